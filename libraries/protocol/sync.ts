@@ -1,0 +1,51 @@
+import type {BasicEvent, ClientEvent, StrippedStateEvent, ToDeviceEvent} from './events.ts';
+
+export type EventList<Event> = {
+    events: Event[];
+};
+
+export type SyncTimeline = EventList<ClientEvent> & {
+
+    /** True when events between the request's token and the first of `events` are omitted. */
+    limited?: boolean;
+
+    /** History token for the events before the first of `events`. */
+    prev_batch?: string;
+};
+
+export type SyncRoomSummary = {
+    'm.heroes'?: string[];
+    'm.joined_member_count'?: number;
+    'm.invited_member_count'?: number;
+};
+
+export type LeftRoomUpdate = {
+
+    /** State changes up to the start of `timeline`. */
+    state?: EventList<ClientEvent>;
+
+    /** State changes up to the end of `timeline`. Replaces `state` on the socket and with `use_state_after`. */
+    state_after?: EventList<ClientEvent>;
+    timeline?: SyncTimeline;
+    account_data?: EventList<BasicEvent>;
+};
+
+export type JoinedRoomUpdate = LeftRoomUpdate & {
+    summary?: SyncRoomSummary;
+    ephemeral?: EventList<BasicEvent>;
+};
+
+export type SyncResponse = {
+    next_batch: string;
+    account_data?: EventList<BasicEvent>;
+    to_device?: EventList<ToDeviceEvent>;
+    device_lists?: {changed?: string[]; left?: string[]};
+    device_one_time_keys_count?: Record<string, number>;
+    device_unused_fallback_key_types?: string[];
+    rooms?: {
+        join?: Record<string, JoinedRoomUpdate>;
+        invite?: Record<string, {invite_state: EventList<StrippedStateEvent>}>;
+        knock?: Record<string, {knock_state: EventList<StrippedStateEvent>}>;
+        leave?: Record<string, LeftRoomUpdate>;
+    };
+};

@@ -1,0 +1,26 @@
+import path from 'node:path';
+
+import {defineConfig} from 'vitest/config';
+
+import tsconfig from './tsconfig.json' with {type: 'json'};
+
+const aliases = Object.entries(tsconfig.compilerOptions.paths).map(([alias, [target = '']]) => ({
+    find: path.posix.dirname(alias),
+    replacement: path.resolve(import.meta.dirname, path.dirname(target)),
+}));
+
+export default defineConfig({
+    resolve: {alias: aliases},
+    test: {
+        hookTimeout: 120_000,
+        testTimeout: 120_000,
+        expect: {poll: {interval: 20, timeout: 30_000}},
+
+        // Each test file starts its own servers, and a stock PostgreSQL allows 100 connections.
+        maxWorkers: 3,
+        projects: [
+            {extends: true, test: {name: 'node', include: ['**/*.test.ts'], exclude: ['**/node_modules', 'test/interop']}},
+            {extends: true, test: {name: 'interop', include: ['test/interop/**/*.test.ts']}},
+        ],
+    },
+});
