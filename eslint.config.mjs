@@ -7,7 +7,7 @@ import typescript from 'typescript-eslint';
 import layers from './eslint/layers.mjs';
 import style from './eslint/style.mjs';
 
-const UNTYPED_FILES = ['**/*.{js,mjs}', '**/*.test.{ts,tsx}', 'e2e/**', 'test/**'];
+const UNTYPED_FILES = ['**/*.{js,mjs}', '**/*.test.{ts,tsx}', 'bench/**', 'e2e/**', 'test/**'];
 
 export default defineConfig([
     globalIgnores(['**/{dist,generated,.expo,.cache,.state}/', '{,dev/}{android,ios}/', 'playwright-report/', 'test-results/']),

@@ -1,0 +1,49 @@
+import {existsSync} from 'node:fs';
+import {userInfo} from 'node:os';
+
+import pg from 'pg';
+
+// Linux packages use the first directory; Homebrew, Postgres.app and source builds use the second.
+const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
+const SOCKET_FILE_NAME = '.s.PGSQL.5432';
+
+/** Returns `DATABASE_URL`, or the local server. A stock server needs no password on its Unix socket, unlike on TCP. */
+export function resolveBaseDatabaseUrl(): string {
+    if (process.env.DATABASE_URL) {
+        return process.env.DATABASE_URL;
+    }
+
+    const host = SOCKET_DIRECTORIES.find((directory) => existsSync(`${directory}/${SOCKET_FILE_NAME}`)) ?? 'localhost';
+    return `postgresql://${encodeURIComponent(userInfo().username)}@${encodeURIComponent(host)}/postgres`;
+}
+
+export function buildDatabaseUrl(name: string): string {
+    const url = new URL(resolveBaseDatabaseUrl());
+    url.pathname = `/${name}`;
+    return url.href;
+}
+
+async function queryBaseDatabase(sql: string, parameters?: string[]): Promise<pg.QueryResult> {
+    const client = new pg.Client({connectionString: resolveBaseDatabaseUrl(), connectionTimeoutMillis: 30_000});
+    await client.connect();
+    try {
+        return await client.query(sql, parameters);
+    } finally {
+        await client.end();
+    }
+}
+
+/** Creates the database unless it exists, and returns its URL. */
+export async function createDatabase(name: string): Promise<string> {
+    const {rowCount} = await queryBaseDatabase('SELECT FROM pg_database WHERE datname = $1', [name]);
+    if (rowCount === 0) {
+        await queryBaseDatabase(`CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`);
+    }
+    return buildDatabaseUrl(name);
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+    // WITH (FORCE) fails for a non-superuser while an autovacuum worker is connected, so end only our own sessions.
+    await queryBaseDatabase('SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user', [name]);
+    await queryBaseDatabase(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
+}
