@@ -1,0 +1,11 @@
+import type {CryptoPort} from '@chancery/crypto-engine/port';
+
+/** Runs the crypto engine and persists its stores: a Web Worker in browsers, a hidden WebView on phones. */
+export type CryptoHost = {
+
+    /** Starts an engine on the store `storeName`. Rejects with a `CryptoHostError` if the engine cannot run. */
+    openPort: (storeName: string) => Promise<CryptoPort>;
+
+    /** Deletes the store `storeName`, which must have no open port. */
+    deleteStore: (storeName: string) => Promise<void>;
+};
