@@ -1,0 +1,23 @@
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+
+import type {LaunchOptions} from '@playwright/test';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findExecutablePath(): string {
+    const directories = (process.env.PATH ?? '').split(path.delimiter);
+    const candidates = EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => path.join(directory, name)));
+    const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+    if (!executablePath) {
+        throw new Error('Chromium was not found on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+    }
+    return executablePath;
+}
+
+export function getLaunchOptions(): LaunchOptions {
+    return {
+        executablePath: findExecutablePath(),
+        args: ['--disable-background-networking', '--disable-component-update', '--disable-domain-reliability', '--no-pings'],
+    };
+}

@@ -1,0 +1,20 @@
+import {defineConfig} from '@playwright/test';
+
+import {getLaunchOptions} from './e2e/support/chromium';
+
+export default defineConfig({
+    testDir: 'e2e',
+    testMatch: '**/*.spec.ts',
+    timeout: 120_000,
+    expect: {timeout: 30_000},
+    forbidOnly: Boolean(process.env.CI),
+    fullyParallel: true,
+    workers: 2,
+    reporter: 'list',
+    use: {
+        actionTimeout: 30_000,
+        launchOptions: getLaunchOptions(),
+        locale: 'en-GB',
+        screenshot: 'only-on-failure',
+    },
+});
