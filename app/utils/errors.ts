@@ -1,0 +1,66 @@
+import {DENIED_SERVER_FIELD, MatrixError} from '@chancery/protocol/errors';
+
+/** The cause of a failure. Views translate it. */
+export type ErrorCode =
+    | 'unreachable'
+    | 'invalid_server_address'
+    | 'not_a_homeserver'
+    | 'invalid_credentials'
+    | 'different_account'
+    | 'account_deactivated'
+    | 'account_locked'
+    | 'signed_out'
+    | 'forbidden'
+    | 'federation_denied'
+    | 'not_found'
+    | 'invalid_input'
+    | 'too_large'
+    | 'rate_limited'
+    | 'server_error'
+    | 'encryption_unavailable'
+    | 'encryption_failed'
+    | 'unknown';
+
+export class AppError extends Error {
+    readonly code: ErrorCode;
+
+    constructor(code: ErrorCode, message: string, cause?: unknown) {
+        super(message, {cause});
+        this.name = 'AppError';
+        this.code = code;
+    }
+}
+
+export type ActionResult<Data = void> = {data: Data; error?: undefined} | {data?: undefined; error: AppError};
+
+const CODES_BY_ERRCODE = new Map<string, ErrorCode>([
+    ['M_TOO_LARGE', 'too_large'],
+    ['M_USER_DEACTIVATED', 'account_deactivated'],
+    ['M_USER_LOCKED', 'account_locked'],
+]);
+
+const CODES_BY_STATUS = new Map<number, ErrorCode>([
+    [400, 'invalid_input'],
+    [401, 'signed_out'],
+    [403, 'forbidden'],
+    [404, 'not_found'],
+    [413, 'too_large'],
+    [429, 'rate_limited'],
+]);
+
+function getMatrixErrorCode(error: MatrixError): ErrorCode {
+    if (DENIED_SERVER_FIELD in error.fields) {
+        return 'federation_denied';
+    }
+    return CODES_BY_ERRCODE.get(error.errcode) ?? CODES_BY_STATUS.get(error.status) ?? 'server_error';
+}
+
+export function toAppError(error: unknown): AppError {
+    if (error instanceof AppError) {
+        return error;
+    }
+    if (error instanceof MatrixError) {
+        return new AppError(getMatrixErrorCode(error), error.message, error);
+    }
+    return new AppError('unknown', error instanceof Error ? error.message : String(error), error);
+}

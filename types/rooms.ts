@@ -1,0 +1,38 @@
+import type {Membership} from '@chancery/protocol/events';
+import type {MessageContent, Person, SendState} from '@typings/timeline';
+
+export type Room = {
+    roomId: string;
+
+    /** The room's name or alias, or else up to three members' names separated by commas. Empty when nobody else was ever in it. */
+    name: string;
+
+    /** The number of other members that a name computed from members omits ("and 4 others"). */
+    unnamedMemberCount: number;
+    topic?: string;
+    membership: Membership;
+
+    /** Set while `membership` is `invite`. */
+    inviter?: Person;
+    isEncrypted: boolean;
+    isDirect: boolean;
+    joinedMemberCount: number;
+    invitedMemberCount: number;
+};
+
+export type RoomPreview = {
+    sender: Person;
+    isOwn: boolean;
+    content: MessageContent;
+
+    /** `failed` while any event of the room's send queue has failed. */
+    sendState: SendState;
+};
+
+export type RoomListRow = Room & {
+    key: string;
+
+    /** The time of the preview. Without a preview, the time at which the account joined or was invited. */
+    lastEventTs: number;
+    preview?: RoomPreview;
+};

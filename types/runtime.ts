@@ -1,0 +1,42 @@
+import type {AccountsApi, Homeserver} from '@typings/accounts';
+import type {CryptoHost} from '@typings/platform/crypto_host';
+import type {Connectivity, Device, ForegroundState} from '@typings/platform/device';
+import type {KeyValueStore} from '@typings/platform/key_value_store';
+import type {SqliteDriver} from '@typings/platform/sqlite';
+import type {Session} from '@typings/session';
+import type {ConnectSocket} from '@typings/socket';
+import type {AppError} from '@utils/errors';
+import type {StoreApi} from 'zustand/vanilla';
+
+export type Fetch = (url: string, options: RequestInit) => Promise<Response>;
+
+/** Everything that an entry point passes to `startRuntime`. */
+export type RuntimeDependencies = {
+    accounts: AccountsApi;
+    connectSocket: ConnectSocket;
+    fetch: Fetch;
+    sqlite: SqliteDriver;
+    secureStore: KeyValueStore;
+    settings: KeyValueStore;
+    cryptoHost: CryptoHost;
+    connectivity: Connectivity;
+    foregroundState: ForegroundState;
+    device: Device;
+};
+
+/** `expired` and `locked` keep the device's data for the same person. `revoked` and `deactivated` wipe it. */
+export type SignOutReason = 'expired' | 'locked' | 'revoked' | 'deactivated';
+
+export type RuntimeState =
+    | {status: 'starting'}
+    | {status: 'start_failed'; error: AppError}
+    | {status: 'server_select'; reason?: SignOutReason; lastServerAddress?: string}
+
+    // With `userId`, only that person can sign in. `signOut` discards their data and frees the device.
+    | {status: 'sign_in'; server: Homeserver; reason?: SignOutReason; userId?: string}
+    | {status: 'signed_in'; session: Session};
+
+export type Runtime = {
+    dependencies: RuntimeDependencies;
+    store: StoreApi<RuntimeState>;
+};
