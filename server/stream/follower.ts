@@ -1,0 +1,158 @@
+/**
+ * Keeps this process's view of the stream current.
+ *
+ * Each batch appends its changes to `stream_log`. The follower reads that log when a notification arrives, on a timer,
+ * and on request, so a lost notification only delays an update. A process that falls behind the retained log resets
+ * its subscribers.
+ */
+import type {StreamChange, StreamHead, StreamSubscriber, StreamUpdate} from './types.ts';
+import type {PoolClient} from 'pg';
+import type {Logger} from 'pino';
+import type {DataSource, QueryRunner} from 'typeorm';
+
+export const NOTIFICATION_CHANNEL = 'chancery_stream';
+
+const POLL_INTERVAL_MS = 500;
+const RETAINED_POSITION_COUNT = 50_000;
+const PRUNE_INTERVAL_POSITIONS = 5_000;
+
+const READ_LOG_SQL = `
+    SELECT counter.epoch, counter.position AS head_position, log.position, log.previous_position, log.changes
+    FROM stream_counter counter LEFT JOIN stream_log log ON log.position > $1
+    WHERE counter.id = 1 ORDER BY log.position`;
+
+type LogRow = {epoch: string; head_position: string; position: string | null; previous_position: string | null; changes: string | null};
+
+export class StreamFollower {
+    head: StreamHead = {epoch: '', position: Number.MAX_SAFE_INTEGER};
+
+    readonly #dataSource: DataSource;
+    readonly #logger: Logger;
+    readonly #subscribers = new Set<StreamSubscriber>();
+    #listener: QueryRunner | undefined;
+    #pollTimer: NodeJS.Timeout | undefined;
+    #activePoll: Promise<void> | undefined;
+    #activeRead: Promise<unknown> = Promise.resolve();
+    #queuedRead: Promise<void> | undefined;
+    #localCommit: Promise<unknown> | undefined;
+    #prunedPosition = 0;
+
+    constructor(dataSource: DataSource, logger: Logger) {
+        this.#dataSource = dataSource;
+        this.#logger = logger;
+    }
+
+    async start(): Promise<void> {
+        await this.#listen();
+        await this.refresh();
+        this.#pollTimer = setInterval(() => {
+            this.#activePoll ??= this.#poll().catch(this.#logReadFailure).finally(() => {
+                this.#activePoll = undefined;
+            });
+        }, POLL_INTERVAL_MS).unref();
+    }
+
+    async stop(): Promise<void> {
+        clearInterval(this.#pollTimer);
+        await this.#activePoll;
+        if (this.#listener?.isReleased === false) {
+            const client = await this.#listener.connect() as PoolClient;
+            client.removeAllListeners('notification');
+            await this.#listener.release();
+        }
+        await this.#activeRead;
+    }
+
+    subscribe(subscriber: StreamSubscriber): void {
+        this.#subscribers.add(subscriber);
+    }
+
+    /** Concurrent callers share one query, which starts after the last of them has called. */
+    refresh(): Promise<void> {
+        if (!this.#queuedRead) {
+            this.#queuedRead = this.#activeRead.then(() => {
+                this.#queuedRead = undefined;
+                return this.#readLog();
+            });
+            this.#activeRead = Promise.allSettled([this.#queuedRead]);
+        }
+        return this.#queuedRead;
+    }
+
+    /** Brings the subscribers exactly to `lockedHead`, which cannot advance while the caller holds the counter lock. */
+    async advanceTo(lockedHead: StreamHead): Promise<void> {
+        const isCurrent = () => this.head.epoch === lockedHead.epoch && this.head.position === lockedHead.position;
+        if (!isCurrent()) {
+            await this.refresh();
+        }
+        if (!isCurrent()) {
+            this.#reset(lockedHead);
+        }
+    }
+
+    /** Defers log processing until `commit` settles, so that this process's own batch is not taken for another's. */
+    trackLocalCommit(commit: Promise<void>): Promise<void> {
+        this.#localCommit = Promise.allSettled([commit]);
+        return commit;
+    }
+
+    publish(update: StreamUpdate): void {
+        this.head = {epoch: this.head.epoch, position: update.position};
+        this.#subscribers.forEach((subscriber) => subscriber.onUpdate(update));
+    }
+
+    #reset(head: StreamHead): void {
+        this.head = head;
+        this.#subscribers.forEach((subscriber) => subscriber.onReset());
+    }
+
+    async #readLog(): Promise<void> {
+        const rows = await this.#dataSource.query<[LogRow, ...LogRow[]]>(READ_LOG_SQL, [this.head.position]);
+        await this.#localCommit;
+
+        const head = {epoch: rows[0].epoch, position: Number(rows[0].head_position)};
+        for (const row of rows) {
+            if (row.changes !== null && head.epoch === this.head.epoch && Number(row.previous_position) === this.head.position) {
+                this.publish({position: Number(row.position), changes: JSON.parse(row.changes) as StreamChange[], isLocal: false});
+            }
+        }
+        if (head.epoch !== this.head.epoch || head.position > this.head.position) {
+            this.#reset(head);
+        }
+    }
+
+    async #listen(): Promise<void> {
+        const listener = this.#dataSource.createQueryRunner();
+        const client = await listener.connect() as PoolClient;
+        this.#listener = listener;
+        client.on('notification', ({payload}) => {
+            this.#handleNotification(Number(payload)).catch(this.#logReadFailure);
+        });
+        await listener.query(`LISTEN ${NOTIFICATION_CHANNEL}`);
+    }
+
+    async #handleNotification(position: number): Promise<void> {
+        await this.#localCommit;
+        if (position > this.head.position) {
+            await this.refresh();
+        }
+    }
+
+    async #poll(): Promise<void> {
+        // TypeORM releases a query runner whose connection has failed.
+        if (this.#listener?.isReleased) {
+            await this.#listen();
+        }
+        await this.refresh();
+
+        const obsoletePosition = this.head.position - RETAINED_POSITION_COUNT;
+        if (obsoletePosition >= this.#prunedPosition + PRUNE_INTERVAL_POSITIONS) {
+            await this.#dataSource.query('DELETE FROM stream_log WHERE position <= $1', [obsoletePosition]);
+            this.#prunedPosition = obsoletePosition;
+        }
+    }
+
+    readonly #logReadFailure = (error: unknown): void => {
+        this.#logger.warn({err: error}, 'Reading the stream log failed; the next poll retries');
+    };
+}

@@ -1,0 +1,46 @@
+import {StreamFollower} from './follower.ts';
+import {StreamWriter} from './writer.ts';
+
+import type {StreamHead, StreamSubscriber, StreamWrite} from './types.ts';
+import type {Logger} from 'pino';
+import type {DataSource} from 'typeorm';
+
+/** The one ordered stream of durable changes that all server processes share. */
+export class Stream {
+    readonly #follower: StreamFollower;
+    readonly #writer: StreamWriter;
+
+    constructor(dataSource: DataSource, logger: Logger) {
+        this.#follower = new StreamFollower(dataSource, logger);
+        this.#writer = new StreamWriter(dataSource, this.#follower);
+    }
+
+    /** The last commit that this process has observed. All earlier positions are committed too. */
+    get head(): StreamHead {
+        return this.#follower.head;
+    }
+
+    start(): Promise<void> {
+        return this.#follower.start();
+    }
+
+    /** Commits the waiting writes and releases the listening connection. */
+    async stop(): Promise<void> {
+        await this.#writer.waitUntilIdle();
+        await this.#follower.stop();
+    }
+
+    /** Resolves with the result of `write` after its batch has committed. If `write` throws, it stores nothing. */
+    write<Result>(write: StreamWrite<Result>): Promise<Result> {
+        return this.#writer.write(write);
+    }
+
+    /** Resolves once `head` and all subscribers reflect every commit, by any process, that preceded the call. */
+    refresh(): Promise<void> {
+        return this.#follower.refresh();
+    }
+
+    subscribe(subscriber: StreamSubscriber): void {
+        this.#follower.subscribe(subscriber);
+    }
+}

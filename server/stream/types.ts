@@ -1,0 +1,68 @@
+import type {EntityManager} from 'typeorm';
+
+/** Keyed by user ID. `session` means that at least one of the user's access tokens may no longer be valid. */
+export type UserChangeKind = 'account_data' | 'device_list' | 'key_counts' | 'membership' | 'session' | 'to_device';
+
+/** Keyed by room ID. `room_devices` means that the device list of a member changed. */
+export type RoomChangeKind = 'room' | 'room_devices';
+
+/** `event` is keyed by event ID and means that a stored event was rewritten. */
+export type ChangeKind = UserChangeKind | RoomChangeKind | 'event';
+
+export type StreamChange = {
+    kind: ChangeKind;
+    key: string;
+};
+
+/** One committed batch, as every process observes it. */
+export type StreamUpdate = {
+
+    /** The last position of the batch. */
+    position: number;
+    changes: StreamChange[];
+
+    /** True when this process committed the batch, so that its participants have already updated their caches. */
+    isLocal: boolean;
+};
+
+export type StreamSubscriber = {
+
+    /** Called synchronously, in commit order, before any write of the batch is acknowledged. */
+    onUpdate: (update: StreamUpdate) => void;
+
+    /** Called when updates were missed or the epoch changed. The subscriber must discard everything that it caches. */
+    onReset: () => void;
+};
+
+/** Buffers the rows of all writes in a batch, so that they are stored with few statements. */
+export type BatchParticipant = {
+    flush: (manager: EntityManager) => Promise<void>;
+    onCommit: () => void;
+    onRollback: () => void;
+};
+
+export type StreamTransaction = {
+
+    /** Runs statements in the batch's transaction. It does not see rows that participants have buffered. */
+    readonly manager: EntityManager;
+
+    /** Returns the next stream position. Rows that are always delivered together may share one. */
+    allocatePosition: () => number;
+
+    /** Announces a change to the subscribers of every process once the batch has committed. */
+    notify: (kind: ChangeKind, key: string) => void;
+
+    /** Returns the batch's participant for `create`, which is called at most once per batch. */
+    getParticipant: <Participant extends BatchParticipant>(create: (transaction: StreamTransaction) => Participant) => Participant;
+};
+
+/**
+ * Runs while the counter row is locked, so it must not call another server or `Stream.write`.
+ * It runs again when its batch is rebuilt, so it must have no effects outside `transaction`.
+ */
+export type StreamWrite<Result> = (transaction: StreamTransaction) => Result | Promise<Result>;
+
+export type StreamHead = {
+    epoch: string;
+    position: number;
+};

@@ -1,0 +1,170 @@
+/**
+ * Commits all waiting writes in one transaction, and acknowledges them only after the commit.
+ *
+ * The transaction locks the counter row first. That serialises the writers of all processes, so positions have no gaps
+ * and appear in commit order, and every cache is exact while a write runs. A write may depend on earlier writes of its
+ * batch, so a failure after any effect rolls the batch back and runs the other writes again.
+ */
+import {setImmediate} from 'node:timers/promises';
+
+import {MatrixError} from '@chancery/protocol/errors';
+
+import {Batch} from './batch.ts';
+
+import type {StreamFollower} from './follower.ts';
+import type {StreamUpdate, StreamWrite} from './types.ts';
+import type {DataSource, QueryRunner} from 'typeorm';
+
+const MAX_BATCH_SIZE = 256;
+const MAX_QUEUE_LENGTH = 20_000;
+const OVERLOAD_RETRY_MS = 1_000;
+
+type QueuedWrite = {
+
+    /** Runs the write, and returns the function that acknowledges its result. */
+    run: (batch: Batch) => Promise<() => void>;
+    reject: (error: unknown) => void;
+    hasConflicted: boolean;
+};
+
+/** Thrown by a participant's `flush` when a compare-and-set fails. It has discarded its cache, so a retry reloads. */
+export class WriteConflictError extends Error {}
+
+/** Aborts a batch whose transaction did not commit. Each of `groups` is retried as a batch of its own. */
+class BatchAbortedError extends Error {
+    readonly groups: QueuedWrite[][];
+
+    constructor(groups: QueuedWrite[][]) {
+        super('The batch was rolled back');
+        this.groups = groups.filter((group) => group.length > 0);
+    }
+}
+
+async function runWrites(batch: Batch, writes: QueuedWrite[]): Promise<Array<() => void>> {
+    const acknowledgements = [];
+    for (const write of writes) {
+        const {effectCount} = batch;
+        try {
+            acknowledgements.push(await write.run(batch));
+        } catch (error) {
+            if (batch.effectCount !== effectCount) {
+                write.reject(error);
+                throw new BatchAbortedError([writes.filter((other) => other !== write)]);
+            }
+
+            // The refusal may depend on an earlier write, so it is final only once that write has committed.
+            acknowledgements.push(() => write.reject(error));
+        }
+    }
+    return acknowledgements;
+}
+
+/** A flush stores the rows of many writes at once, so the write that caused a failure is found by bisection. */
+async function flushBatch(batch: Batch, writes: QueuedWrite[]): Promise<StreamUpdate | undefined> {
+    try {
+        return await batch.flush();
+    } catch (error) {
+        const [write] = writes;
+        if (write && writes.length === 1) {
+            if (write.hasConflicted || !(error instanceof WriteConflictError)) {
+                throw error;
+            }
+            write.hasConflicted = true;
+        }
+        const middleIndex = Math.ceil(writes.length / 2);
+        throw new BatchAbortedError([writes.slice(0, middleIndex), writes.slice(middleIndex)]);
+    }
+}
+
+export class StreamWriter {
+    readonly #dataSource: DataSource;
+    readonly #follower: StreamFollower;
+    readonly #queue: QueuedWrite[] = [];
+    #activeDrain: Promise<void> | undefined;
+
+    constructor(dataSource: DataSource, follower: StreamFollower) {
+        this.#dataSource = dataSource;
+        this.#follower = follower;
+    }
+
+    write<Result>(write: StreamWrite<Result>): Promise<Result> {
+        const {promise, resolve, reject} = Promise.withResolvers<Result>();
+        if (this.#queue.length >= MAX_QUEUE_LENGTH) {
+            reject(new MatrixError(429, 'M_LIMIT_EXCEEDED', 'The write queue is full', {retry_after_ms: OVERLOAD_RETRY_MS}));
+            return promise;
+        }
+
+        const run = async (batch: Batch) => {
+            const result = await write(batch);
+            return () => resolve(result);
+        };
+        this.#queue.push({run, reject, hasConflicted: false});
+        this.#activeDrain ??= this.#drainQueue();
+        return promise;
+    }
+
+    async waitUntilIdle(): Promise<void> {
+        await this.#activeDrain;
+    }
+
+    async #drainQueue(): Promise<void> {
+        while (this.#queue.length > 0) {
+            // Requests that arrived in the same event loop iteration join this batch.
+            await setImmediate();
+            await this.#commitWrites(this.#queue.splice(0, MAX_BATCH_SIZE));
+        }
+        this.#activeDrain = undefined;
+    }
+
+    async #commitWrites(writes: QueuedWrite[]): Promise<void> {
+        try {
+            const acknowledgements = await this.#runTransaction(writes);
+            acknowledgements.forEach((acknowledge) => acknowledge());
+        } catch (error) {
+            if (error instanceof BatchAbortedError) {
+                for (const group of error.groups) {
+                    await this.#commitWrites(group);
+                }
+            } else {
+                // The outcome of a failed COMMIT is unknown, so a retry here could store a write twice.
+                writes.forEach((write) => write.reject(error));
+            }
+        }
+    }
+
+    async #runTransaction(writes: QueuedWrite[]): Promise<Array<() => void>> {
+        const runner = this.#dataSource.createQueryRunner();
+        let batch: Batch | undefined;
+        try {
+            await runner.startTransaction();
+            batch = new Batch(runner.manager, await this.#lockCounter(runner));
+            const acknowledgements = await runWrites(batch, writes);
+            const update = await flushBatch(batch, writes);
+            await this.#follower.trackLocalCommit(this.#commitBatch(runner, batch, update));
+            return acknowledgements;
+        } catch (error) {
+            batch?.onRollback();
+
+            // A rollback fails only on a broken connection, whose transaction PostgreSQL aborts by itself.
+            await Promise.allSettled([runner.rollbackTransaction()]);
+            throw error;
+        } finally {
+            await runner.release();
+        }
+    }
+
+    async #lockCounter({manager}: QueryRunner): Promise<number> {
+        const [row] = await manager.query<[{epoch: string; position: string}]>('SELECT epoch, position FROM stream_counter FOR UPDATE');
+        const position = Number(row.position);
+        await this.#follower.advanceTo({epoch: row.epoch, position});
+        return position;
+    }
+
+    async #commitBatch(runner: QueryRunner, batch: Batch, update: StreamUpdate | undefined): Promise<void> {
+        await runner.commitTransaction();
+        batch.onCommit();
+        if (update) {
+            this.#follower.publish(update);
+        }
+    }
+}
