@@ -1,0 +1,71 @@
+import type {DeviceAddress, Session} from './session.ts';
+import type {Database} from '#database/database';
+import type {Logger} from 'pino';
+
+const FLUSH_INTERVAL_MS = 30_000;
+
+// A row that another transaction holds is skipped, so this statement can never be part of a deadlock.
+const UPDATE_LAST_SEEN = `
+    WITH activity AS (
+        SELECT recorded.*
+        FROM unnest($1::text[], $2::text[], $3::bigint[], $4::text[]) AS recorded (user_id, device_id, ts, ip)
+        JOIN devices USING (user_id, device_id)
+        WHERE devices.last_seen_ts < recorded.ts
+        FOR NO KEY UPDATE OF devices SKIP LOCKED
+    )
+    UPDATE devices SET last_seen_ts = activity.ts, last_seen_ip = activity.ip
+    FROM activity
+    WHERE devices.user_id = activity.user_id AND devices.device_id = activity.device_id
+`;
+
+type Activity = DeviceAddress & {
+    timestamp: number;
+    clientAddress: string;
+};
+
+/** Collects the time of each device's latest request in memory, and stores all of them in one periodic statement. */
+export class LastSeenTracker {
+    readonly #database: Database;
+    readonly #logger: Logger;
+    readonly #activityByToken = new Map<string, Activity>();
+    readonly #timer = setInterval(() => void this.flush(), FLUSH_INTERVAL_MS);
+
+    constructor({database, logger}: {database: Database; logger: Logger}) {
+        this.#database = database;
+        this.#logger = logger;
+    }
+
+    /** `getClientAddress` is called once per device and flush interval. */
+    recordActivity({userId, deviceId, tokenHash}: Session, getClientAddress: () => string): void {
+        const activity = this.#activityByToken.get(tokenHash);
+        if (activity) {
+            activity.timestamp = Date.now();
+        } else {
+            this.#activityByToken.set(tokenHash, {userId, deviceId, timestamp: Date.now(), clientAddress: getClientAddress()});
+        }
+    }
+
+    async flush(): Promise<void> {
+        const activities = [...this.#activityByToken.values()];
+        this.#activityByToken.clear();
+        if (activities.length === 0) {
+            return;
+        }
+
+        try {
+            await this.#database.query(UPDATE_LAST_SEEN, [
+                activities.map(({userId}) => userId),
+                activities.map(({deviceId}) => deviceId),
+                activities.map(({timestamp}) => timestamp),
+                activities.map(({clientAddress}) => clientAddress),
+            ]);
+        } catch (error) {
+            this.#logger.warn({err: error}, 'Cannot store the last-seen times of devices');
+        }
+    }
+
+    stop(): Promise<void> {
+        clearInterval(this.#timer);
+        return this.flush();
+    }
+}

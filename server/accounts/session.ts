@@ -1,0 +1,10 @@
+export type DeviceAddress = {
+    userId: string;
+    deviceId: string;
+};
+
+/** The signed-in device behind a request. */
+export type Session = DeviceAddress & {
+    isAdmin: boolean;
+    tokenHash: string;
+};

@@ -1,0 +1,150 @@
+/**
+ * Authenticates access tokens.
+ *
+ * Valid tokens are cached by their hash, so most requests cost one SHA-256 and no query. Whatever revokes a token or changes
+ * an account's rights calls `publishSessionChange` in its transaction, which reaches the other processes, and
+ * `Sessions.invalidateUser` after the commit. Invalidation drops the user's cache entries and checks the user's open
+ * connections against the database. If notifications were missed, everything is invalidated. Entries also expire, which
+ * bounds the effect of a listener connection that fails silently.
+ */
+import {hash} from 'node:crypto';
+
+import {LRUCache} from 'lru-cache';
+
+import {DEACTIVATED_FIELD} from '@chancery/protocol/account_api';
+import {MatrixError} from '@chancery/protocol/errors';
+
+import {prepareStatement} from '#database/sql';
+import {SetMultimap} from '#utils/set_multimap';
+
+import type {Session} from './session.ts';
+import type {Database} from '#database/database';
+import type {NotificationListener} from '#database/notification_listener';
+import type {SqlExecutor} from '#database/sql';
+import type {Logger} from 'pino';
+
+const SESSION_CHANNEL = 'chancery_sessions';
+const MAX_CACHED_SESSIONS = 100_000;
+const CACHE_TTL_MS = 60_000;
+
+const SELECT_SESSION = prepareStatement(`
+    SELECT user_id AS "userId", device_id AS "deviceId", is_admin AS "isAdmin", deactivated_ts IS NOT NULL AS "isDeactivated"
+    FROM access_tokens JOIN users USING (user_id)
+    WHERE token_hash = $1
+`);
+
+type SessionRow = Omit<Session, 'tokenHash'> & {isDeactivated: boolean};
+
+type RevocationWatcher = {
+    session: Session;
+    listener: (error: MatrixError) => void;
+};
+
+export function hashAccessToken(accessToken: string): string {
+    return hash('sha256', accessToken, 'base64url');
+}
+
+export async function publishSessionChange(transaction: SqlExecutor, userId: string): Promise<void> {
+    await transaction.query('SELECT pg_notify($1, $2)', [SESSION_CHANNEL, userId]);
+}
+
+export class Sessions {
+    readonly #database: Database;
+    readonly #logger: Logger;
+    readonly #watchersByUser = new SetMultimap<string, RevocationWatcher>();
+    readonly #tokenHashesByUser = new SetMultimap<string, string>();
+    readonly #cache = new LRUCache<string, Session>({
+        max: MAX_CACHED_SESSIONS,
+        ttl: CACHE_TTL_MS,
+        dispose: ({userId}, tokenHash) => this.#tokenHashesByUser.delete(userId, tokenHash),
+    });
+
+    #invalidationCount = 0;
+
+    constructor({database, logger}: {database: Database; logger: Logger}) {
+        this.#database = database;
+        this.#logger = logger;
+    }
+
+    subscribeToChanges(notifications: NotificationListener): Promise<void> {
+        return notifications.subscribe(SESSION_CHANNEL, {
+            onNotification: (userId) => this.invalidateUser(userId),
+            onReconnect: () => this.#invalidateAll(),
+        });
+    }
+
+    /** Rejects with 401 `M_UNKNOWN_TOKEN`. */
+    authenticate(accessToken: string): Promise<Session> {
+        return this.#getSession(hashAccessToken(accessToken));
+    }
+
+    /**
+     * Calls `listener` once, never synchronously, when a long-lived connection of `session` must end: with a 401 if the token was
+     * revoked, or with a 503 if that could not be determined. Returns a function that stops watching.
+     */
+    watchRevocation(session: Session, listener: (error: MatrixError) => void): () => void {
+        const watcher = {session, listener};
+        this.#watchersByUser.add(session.userId, watcher);
+
+        // The token may have been revoked since it was authenticated.
+        void this.#checkWatcher(watcher);
+        return () => this.#watchersByUser.delete(session.userId, watcher);
+    }
+
+    invalidateUser(userId: string): void {
+        this.#invalidationCount++;
+        for (const tokenHash of this.#tokenHashesByUser.get(userId)) {
+            this.#cache.delete(tokenHash);
+        }
+        for (const watcher of this.#watchersByUser.get(userId)) {
+            void this.#checkWatcher(watcher);
+        }
+    }
+
+    #invalidateAll(): void {
+        this.#invalidationCount++;
+        this.#cache.clear();
+        for (const watcher of this.#watchersByUser.values()) {
+            void this.#checkWatcher(watcher);
+        }
+    }
+
+    async #getSession(tokenHash: string): Promise<Session> {
+        return this.#cache.get(tokenHash) ?? this.#loadSession(tokenHash);
+    }
+
+    async #loadSession(tokenHash: string): Promise<Session> {
+        const invalidationCount = this.#invalidationCount;
+        const [row] = await this.#database.query<SessionRow>(SELECT_SESSION, [tokenHash]);
+        if (!row) {
+            throw new MatrixError(401, 'M_UNKNOWN_TOKEN', 'The access token is not valid', {soft_logout: false});
+        }
+        if (row.isDeactivated) {
+            throw new MatrixError(401, 'M_UNKNOWN_TOKEN', 'The account is deactivated', {soft_logout: false, [DEACTIVATED_FIELD]: true});
+        }
+
+        // A row that was read while an invalidation arrived may already be stale, so it is not cached.
+        const session = {userId: row.userId, deviceId: row.deviceId, isAdmin: row.isAdmin, tokenHash};
+        if (invalidationCount === this.#invalidationCount) {
+            this.#cache.set(tokenHash, session);
+            this.#tokenHashesByUser.add(session.userId, tokenHash);
+        }
+        return session;
+    }
+
+    async #checkWatcher(watcher: RevocationWatcher): Promise<void> {
+        try {
+            await this.#getSession(watcher.session.tokenHash);
+        } catch (error) {
+            if (!this.#watchersByUser.delete(watcher.session.userId, watcher)) {
+                return;
+            }
+            if (error instanceof MatrixError) {
+                watcher.listener(error);
+                return;
+            }
+            this.#logger.warn({err: error}, 'Cannot check the access token of an open connection');
+            watcher.listener(new MatrixError(503, 'M_UNKNOWN', 'Cannot check the access token'));
+        }
+    }
+}

@@ -1,0 +1,48 @@
+import {MatrixError} from '@chancery/protocol/errors';
+
+import type {Session} from '#accounts/session';
+import type {Route} from '#api/route';
+import type {Services} from '#services';
+import type {Request} from 'express';
+
+const BEARER_PATTERN = /^Bearer +(\S+)$/i;
+
+/** `request.ip` is undefined once the client has disconnected. */
+export function getClientAddress(request: Request): string {
+    return request.ip ?? '';
+}
+
+function getAccessToken(request: Request): string {
+    // Matrix deprecates the query parameter, but servers must still accept it.
+    const {authorization} = request.headers;
+    const accessToken = authorization === undefined ? request.query.access_token : BEARER_PATTERN.exec(authorization)?.[1];
+    if (typeof accessToken !== 'string') {
+        throw new MatrixError(401, 'M_MISSING_TOKEN', 'Expected an "Authorization: Bearer" header');
+    }
+    return accessToken;
+}
+
+async function authenticateRequest(services: Services, request: Request): Promise<Session> {
+    try {
+        return await services.sessions.authenticate(getAccessToken(request));
+    } catch (error) {
+        await services.rateLimiter.consume('anonymous', getClientAddress(request));
+        throw error;
+    }
+}
+
+/** Applies the auth level and the rate limit of `route`. It runs before the body is read. */
+export async function authorizeRequest(services: Services, route: Route, request: Request): Promise<Session | undefined> {
+    if (route.auth === 'none') {
+        await services.rateLimiter.consume(route.rateLimit, getClientAddress(request));
+        return undefined;
+    }
+
+    const session = await authenticateRequest(services, request);
+    await services.rateLimiter.consume(route.rateLimit, session.userId);
+    if (route.auth === 'admin' && !session.isAdmin) {
+        throw new MatrixError(403, 'M_FORBIDDEN', 'This request requires an administrator');
+    }
+    services.lastSeen.recordActivity(session, () => getClientAddress(request));
+    return session;
+}

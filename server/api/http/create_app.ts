@@ -1,0 +1,79 @@
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+
+import {MatrixError} from '@chancery/protocol/errors';
+
+import {createErrorHandler} from './responses.ts';
+import {createRouteHandler} from './route_handler.ts';
+
+import type {HttpMethod, Route} from '#api/route';
+import type {Services} from '#services';
+import type {Express, RequestHandler} from 'express';
+import type {Logger} from 'pino';
+
+const PREFLIGHT_MAX_AGE_SECONDS = 86_400;
+
+/** API responses are JSON, so the headers that only affect documents are left out. */
+const setSecurityHeaders = helmet({
+    contentSecurityPolicy: {useDefaults: false, directives: {defaultSrc: ["'none'"], frameAncestors: ["'none'"]}},
+    crossOriginOpenerPolicy: false,
+    crossOriginResourcePolicy: false,
+    originAgentCluster: false,
+    referrerPolicy: false,
+    strictTransportSecurity: {includeSubDomains: false},
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xFrameOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xPoweredBy: false,
+    xXssProtection: false,
+});
+
+const setCorsHeaders = cors({
+    methods: ['GET', 'POST', 'PUT', 'DELETE', 'OPTIONS'],
+    allowedHeaders: ['X-Requested-With', 'Content-Type', 'Authorization'],
+    maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+});
+
+function createRequestLogger(logger: Logger): RequestHandler {
+    return ({method, path}, response, next) => {
+        const startTime = performance.now();
+        response.once('close', () => {
+            logger.debug({method, path, status: response.statusCode, durationMs: performance.now() - startTime}, 'Request finished');
+        });
+        next();
+    };
+}
+
+function registerRoutes(app: Express, services: Services, routes: Route[]): void {
+    for (const route of [...routes.filter(({isHotPath}) => isHotPath), ...routes.filter(({isHotPath}) => !isHotPath)]) {
+        app[route.method.toLowerCase() as Lowercase<HttpMethod>](route.path, createRouteHandler(services, route));
+    }
+    for (const [path, pathRoutes] of Map.groupBy(routes, (route) => route.path)) {
+        app.all(path, (request, response) => {
+            response.setHeader('Allow', pathRoutes.map(({method}) => method).join(', '));
+            throw new MatrixError(405, 'M_UNRECOGNIZED', `This endpoint does not support ${request.method}`);
+        });
+    }
+}
+
+/** `fallbackHandlers` receive the requests that match none of `routes`. */
+export function createApp(services: Services, routes: Route[], fallbackHandlers: RequestHandler[] = []): Express {
+    const app = express();
+    app.disable('etag');
+    app.disable('x-powered-by');
+    app.enable('case sensitive routing');
+    app.set('trust proxy', services.settings.trustedProxies);
+
+    if (services.logger.isLevelEnabled('debug')) {
+        app.use(createRequestLogger(services.logger));
+    }
+    app.use(setSecurityHeaders, setCorsHeaders);
+    registerRoutes(app, services, routes);
+    app.use(...fallbackHandlers, () => {
+        throw new MatrixError(404, 'M_UNRECOGNIZED', 'Unrecognized endpoint');
+    });
+    app.use(createErrorHandler(services.logger));
+    return app;
+}

@@ -1,0 +1,58 @@
+import {promisify} from 'node:util';
+
+import express from 'express';
+
+import {MatrixError} from '@chancery/protocol/errors';
+
+import {DEFAULT_MAX_BODY_BYTES} from '#api/route';
+import {assertWellFormedJson, parseInput} from '#api/validation';
+
+import type {Route} from '#api/route';
+import type {Request, Response} from 'express';
+import type {z} from 'zod';
+
+type ParsedBody = {
+    body?: unknown;
+    rawBody?: unknown;
+};
+
+const utf8Decoder = new TextDecoder('utf-8', {fatal: true});
+
+function parseJson(bytes: Buffer): unknown {
+    try {
+        return JSON.parse(utf8Decoder.decode(bytes));
+    } catch {
+        throw new MatrixError(400, 'M_NOT_JSON', 'The request body is not valid UTF-8 JSON');
+    }
+}
+
+function parseBody(schema: z.ZodType, bytes: Buffer | undefined): ParsedBody {
+    if (!bytes?.length) {
+        return {body: parseInput(schema, undefined, 'M_NOT_JSON')};
+    }
+
+    const rawBody = parseJson(bytes);
+    assertWellFormedJson(rawBody);
+    return {body: parseInput(schema, rawBody, 'M_BAD_JSON'), rawBody};
+}
+
+/** Matrix clients need not send a `Content-Type`, so every body is read as JSON. */
+export function createBodyReader(route: Route): (request: Request, response: Response) => Promise<ParsedBody> {
+    const readBytes = promisify(express.raw({type: () => true, inflate: false, limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES}));
+
+    return async (request, response) => {
+        await readBytes(request, response);
+        return route.body ? parseBody(route.body, request.body as Buffer | undefined) : {};
+    };
+}
+
+export function parseUrlParameters(route: Route, request: Request): {params: unknown; query: unknown} {
+    // PostgreSQL cannot store NUL in text, and this is the only way to write one in a URL.
+    if (request.url.includes('%00')) {
+        throw new MatrixError(400, 'M_INVALID_PARAM', 'The URL contains a NUL character');
+    }
+    return {
+        params: route.params && parseInput(route.params, request.params, 'M_INVALID_PARAM'),
+        query: route.query && parseInput(route.query, request.query, 'M_INVALID_PARAM'),
+    };
+}

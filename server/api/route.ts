@@ -1,0 +1,60 @@
+import type {Session} from '#accounts/session';
+import type {RateLimitClass} from '#rate_limits/rate_limiter';
+import type {Services} from '#services';
+import type {Request} from 'express';
+import type {z} from 'zod';
+
+export const CLIENT_V3 = '/_matrix/client/v3';
+export const DEFAULT_MAX_BODY_BYTES = 65_536;
+
+export type HttpMethod = 'GET' | 'POST' | 'PUT' | 'DELETE';
+export type AuthLevel = 'none' | 'user' | 'admin';
+
+/** An object to serialise, or JSON that is already serialised, as a string or a Buffer. The status is 200. */
+export type RouteResult = object | string;
+
+export type RouteContext<Auth extends AuthLevel = AuthLevel, Params = unknown, Query = unknown, Body = unknown> = {
+    services: Services;
+    session: Auth extends 'none' ? undefined : Session;
+    params: Params;
+    query: Query;
+    body: Body;
+
+    /** The parsed JSON body before schema validation, which is what a request signature covers. */
+    rawBody: unknown;
+    request: Request;
+
+    /**
+     * For long polls. The signal aborts when the client disconnects, the server stops or the access token is revoked.
+     * The handler should then return what it has. After a revocation the client receives a 401 instead.
+     */
+    createAbortSignal: () => AbortSignal;
+};
+
+export type Route<Auth extends AuthLevel = AuthLevel, Params = unknown, Query = unknown, Body = unknown> = {
+    method: HttpMethod;
+
+    /** An Express path. A trailing slash is always accepted. */
+    path: string;
+    auth: Auth;
+
+    /** Counted per user, or per client address when `auth` is `none`. */
+    rateLimit: RateLimitClass;
+
+    /** Express tries routes in order, so the few that carry most of the traffic are registered first. */
+    isHotPath?: boolean;
+    maxBodyBytes?: number;
+    params?: z.ZodType<Params>;
+    query?: z.ZodType<Query>;
+
+    /** Without a schema the body is ignored. An empty body is valid if the schema accepts `undefined`, as with `.prefault({})`. */
+    body?: z.ZodType<Body>;
+    handler: (context: RouteContext<Auth, Params, Query, Body>) => RouteResult | Promise<RouteResult>;
+};
+
+/** Infers the handler's context from the schemas, then erases those types so that routes fit in one table. */
+export function defineRoute<Auth extends AuthLevel, Params = undefined, Query = undefined, Body = undefined>(
+    route: Route<Auth, Params, Query, Body>,
+): Route {
+    return route as unknown as Route;
+}

@@ -1,0 +1,98 @@
+import {EntitySchema} from 'typeorm';
+
+import type {EntitySchemaOptions} from 'typeorm';
+
+type ForeignKey = NonNullable<EntitySchemaOptions<unknown>['foreignKeys']>[number];
+
+export type User = {
+    userId: string;
+    displayName: string | null;
+    avatarUrl: string | null;
+    email: string | null;
+    passwordHash: string | null;
+    isAdmin: boolean;
+    createdTs: number;
+    deactivatedTs: number | null;
+};
+
+export type Device = {
+    userId: string;
+    deviceId: string;
+    displayName: string | null;
+    lastSeenTs: number;
+    lastSeenIp: string;
+};
+
+export function referenceUser(name: string): ForeignKey {
+    return {name, target: 'User', columnNames: ['userId'], referencedColumnNames: ['userId'], onDelete: 'CASCADE'};
+}
+
+export function referenceDevice(name: string): ForeignKey {
+    const columnNames = ['userId', 'deviceId'];
+    return {name, target: 'Device', columnNames, referencedColumnNames: columnNames, onDelete: 'CASCADE'};
+}
+
+/** One row: the server name that every stored identifier contains. */
+export const ServerIdentityEntity = new EntitySchema<{id: number; serverName: string}>({
+    name: 'ServerIdentity',
+    tableName: 'server_identity',
+    columns: {
+        id: {type: 'smallint', primary: true},
+        serverName: {name: 'server_name', type: 'text'},
+    },
+});
+
+export const UserEntity = new EntitySchema<User>({
+    name: 'User',
+    tableName: 'users',
+    columns: {
+        userId: {name: 'user_id', type: 'text', primary: true},
+        displayName: {name: 'display_name', type: 'text', nullable: true},
+        avatarUrl: {name: 'avatar_url', type: 'text', nullable: true},
+        email: {type: 'text', nullable: true},
+        passwordHash: {name: 'password_hash', type: 'text', nullable: true},
+        isAdmin: {name: 'is_admin', type: 'boolean'},
+        createdTs: {name: 'created_ts', type: 'bigint'},
+        deactivatedTs: {name: 'deactivated_ts', type: 'bigint', nullable: true},
+    },
+    uniques: [{name: 'users_email_key', columns: ['email']}],
+});
+
+export const UserSearchTermEntity = new EntitySchema<{term: string; userId: string}>({
+    name: 'UserSearchTerm',
+    tableName: 'user_search_terms',
+    columns: {
+        userId: {name: 'user_id', type: 'text', primary: true},
+        term: {type: 'text', collation: 'C', primary: true},
+    },
+    indices: [{name: 'user_search_terms_term_idx', columns: ['term', 'userId']}],
+    foreignKeys: [referenceUser('user_search_terms_user_id_fkey')],
+});
+
+export const DeviceEntity = new EntitySchema<Device>({
+    name: 'Device',
+    tableName: 'devices',
+    columns: {
+        userId: {name: 'user_id', type: 'text', primary: true},
+        deviceId: {name: 'device_id', type: 'text', primary: true},
+        displayName: {name: 'display_name', type: 'text', nullable: true},
+        lastSeenTs: {name: 'last_seen_ts', type: 'bigint'},
+        lastSeenIp: {name: 'last_seen_ip', type: 'text'},
+    },
+    foreignKeys: [referenceUser('devices_user_id_fkey')],
+});
+
+/** The tokens of a deactivated account outlive its devices, so that each device can be told why it lost access. */
+export const AccessTokenEntity = new EntitySchema<{tokenHash: string; userId: string; deviceId: string}>({
+    name: 'AccessToken',
+    tableName: 'access_tokens',
+    columns: {
+        userId: {name: 'user_id', type: 'text', primary: true},
+        deviceId: {name: 'device_id', type: 'text', primary: true},
+        tokenHash: {name: 'token_hash', type: 'text'},
+    },
+    uniques: [{name: 'access_tokens_token_hash_key', columns: ['tokenHash']}],
+    foreignKeys: [referenceUser('access_tokens_user_id_fkey')],
+});
+
+export const ACCOUNT_ENTITIES = [ServerIdentityEntity, UserEntity, UserSearchTermEntity, DeviceEntity, AccessTokenEntity];

@@ -1,0 +1,50 @@
+import type {MigrationInterface, QueryRunner} from 'typeorm';
+
+export class CreateAccounts1799400000000 implements MigrationInterface {
+    async up(queryRunner: QueryRunner): Promise<void> {
+        await queryRunner.query(`
+            CREATE TABLE server_identity (
+                id smallint PRIMARY KEY,
+                server_name text NOT NULL
+            );
+
+            CREATE TABLE users (
+                user_id text PRIMARY KEY,
+                display_name text,
+                avatar_url text,
+                email text UNIQUE,
+                password_hash text,
+                is_admin boolean NOT NULL,
+                created_ts bigint NOT NULL,
+                deactivated_ts bigint
+            );
+
+            CREATE TABLE user_search_terms (
+                user_id text REFERENCES users ON DELETE CASCADE,
+                term text COLLATE "C",
+                PRIMARY KEY (user_id, term)
+            );
+            CREATE INDEX user_search_terms_term_idx ON user_search_terms (term, user_id);
+
+            CREATE TABLE devices (
+                user_id text REFERENCES users ON DELETE CASCADE,
+                device_id text,
+                display_name text,
+                last_seen_ts bigint NOT NULL,
+                last_seen_ip text NOT NULL,
+                PRIMARY KEY (user_id, device_id)
+            );
+
+            CREATE TABLE access_tokens (
+                user_id text REFERENCES users ON DELETE CASCADE,
+                device_id text,
+                token_hash text NOT NULL UNIQUE,
+                PRIMARY KEY (user_id, device_id)
+            );
+        `);
+    }
+
+    async down(queryRunner: QueryRunner): Promise<void> {
+        await queryRunner.query('DROP TABLE access_tokens, devices, user_search_terms, users, server_identity');
+    }
+}

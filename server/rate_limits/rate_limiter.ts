@@ -1,0 +1,58 @@
+import {RateLimiterMemory, RateLimiterRes} from 'rate-limiter-flexible';
+
+import {MatrixError} from '@chancery/protocol/errors';
+
+/**
+ * Points per window of `duration` seconds, counted in each process. Authenticated requests are counted per user, so
+ * colleagues behind one address never share a limit. Limits that are counted per address are sized for a whole office.
+ */
+export const RATE_LIMITS = {
+
+    // Per client address.
+    anonymous: {points: 30_000, duration: 60},
+    login: {points: 3_000, duration: 60},
+    federation: {points: 60_000, duration: 60},
+
+    // Per user.
+    read: {points: 3_000, duration: 10},
+    sync: {points: 3_000, duration: 10},
+    send: {points: 1_000, duration: 10},
+    write: {points: 1_000, duration: 10},
+    search: {points: 200, duration: 10},
+    createRoom: {points: 300, duration: 60},
+    admin: {points: 2_000, duration: 10},
+
+    // Wrong passwords: per account and client address, and per account.
+    passwordFailure: {points: 10, duration: 300},
+    accountPasswordFailure: {points: 100, duration: 300},
+} as const;
+
+export type RateLimitClass = keyof typeof RATE_LIMITS;
+
+export class RateLimiter {
+    readonly #limiters: Record<RateLimitClass, RateLimiterMemory>;
+
+    constructor(factor: number) {
+        const entries = Object.entries(RATE_LIMITS).map(([limitClass, {points, duration}]) => (
+            [limitClass, new RateLimiterMemory({points: Math.ceil(points * factor), duration, keyPrefix: ''})]
+        ));
+        this.#limiters = Object.fromEntries(entries) as Record<RateLimitClass, RateLimiterMemory>;
+    }
+
+    /** Counts one request of `key`, and rejects with 429 `M_LIMIT_EXCEEDED` past the limit. */
+    async consume(limitClass: RateLimitClass, key: string): Promise<void> {
+        try {
+            await this.#limiters[limitClass].consume(key);
+        } catch (error) {
+            if (error instanceof RateLimiterRes) {
+                throw new MatrixError(429, 'M_LIMIT_EXCEEDED', 'Too many requests', {retry_after_ms: error.msBeforeNext});
+            }
+            throw error;
+        }
+    }
+
+    /** Reverses one `consume`. */
+    async refund(limitClass: RateLimitClass, key: string): Promise<void> {
+        await this.#limiters[limitClass].reward(key);
+    }
+}

@@ -1,0 +1,40 @@
+import {createServer} from 'node:http';
+
+import {createApp} from '#api/http/create_app';
+import {startListening, stopListening} from '#api/http/listener';
+import {ROUTES} from '#api/routes';
+
+import {createServices} from './services.ts';
+
+import type {ServerDependencies, Services} from './services.ts';
+
+export type ServerOptions = ServerDependencies & {
+
+    /** The exported web client, served under `/app/`. Without it the server has only the API. */
+    webClientDirectory?: string;
+};
+
+export type RunningServer = {
+
+    /** The address that the server listens on. */
+    url: string;
+    services: Services;
+
+    /** Ends long polls, lets other requests finish, then releases every resource. */
+    stop: () => Promise<void>;
+};
+
+/** Rejects with a `StartupError` for a failure that the operator can correct, having released what it had started. */
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+    await using resources = new AsyncDisposableStack();
+    const services = await createServices(options, resources);
+    const httpServer = createServer(createApp(services, ROUTES));
+
+    const {host, port} = options.settings;
+    const address = await startListening(httpServer, {host, port, portSetting: 'PORT'});
+    resources.defer(() => stopListening(httpServer));
+    resources.defer(() => services.shutdown.start());
+
+    const runningResources = resources.move();
+    return {url: `http://${address}`, services, stop: () => runningResources.disposeAsync()};
+}

@@ -1,0 +1,36 @@
+import {HttpClient} from './http_client.ts';
+
+export type TestCredentials = {
+    username: string;
+    password: string;
+    userId: string;
+    deviceId: string;
+    accessToken: string;
+};
+
+/** One signed-in device. Its requests carry its access token. */
+export class TestUser extends HttpClient {
+    readonly username: string;
+    readonly password: string;
+    readonly userId: string;
+    readonly deviceId: string;
+    declare readonly accessToken: string;
+
+    constructor(baseUrl: string, credentials: TestCredentials) {
+        super(baseUrl, credentials.accessToken);
+        this.username = credentials.username;
+        this.password = credentials.password;
+        this.userId = credentials.userId;
+        this.deviceId = credentials.deviceId;
+    }
+
+    /** Returns the same device, sending its requests to another process. */
+    connectTo({url}: {url: string}): TestUser {
+        return new TestUser(url, this);
+    }
+
+    /** Builds the `auth` field of a request that needs user-interactive authentication. */
+    buildPasswordAuth(session?: string) {
+        return {type: 'm.login.password', identifier: {type: 'm.id.user', user: this.userId}, password: this.password, session};
+    }
+}
