@@ -48,8 +48,8 @@ export class Logins {
         const mayReplaceToken = request.deviceId !== undefined;
         const accessToken = `chy_${randomBytes(ACCESS_TOKEN_BYTES).toString('base64url')}`;
 
-        const {isAdmin} = await this.#database.manager.transaction(async (transaction) => {
-            const manager = transaction;
+        const {isAdmin} = await this.#database.runTransaction(async (transaction) => {
+            const {manager} = transaction;
             const user = await manager.findOneOrFail(UserEntity, {where: {userId}, lock: {mode: 'pessimistic_read'}});
             if (user.deactivatedTs !== null) {
                 throw new MatrixError(403, 'M_USER_DEACTIVATED', 'The account is deactivated');

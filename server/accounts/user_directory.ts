@@ -8,12 +8,11 @@
 import {buildUserId, isValidLocalUsername} from '@chancery/protocol/identifiers';
 
 import {UserSearchTermEntity} from '#database/entities/accounts';
-import {runQuery} from '#database/sql';
 
 import {buildSearchTerms, splitSearchWords} from './search_terms.ts';
 
 import type {Database} from '#database/database';
-import type {EntityManager} from 'typeorm';
+import type {SqlExecutor} from '#database/sql';
 import type {Settings} from '#settings/schema';
 
 const MAX_QUERY_WORDS = 6;
@@ -29,14 +28,14 @@ type SearchResponse = {
     results: Array<{user_id: string; display_name?: string; avatar_url?: string}>;
 };
 
-export async function removeFromDirectory(manager: EntityManager, userId: string): Promise<void> {
-    await manager.delete(UserSearchTermEntity, {userId});
+export async function removeFromDirectory(transaction: SqlExecutor, userId: string): Promise<void> {
+    await transaction.manager.delete(UserSearchTermEntity, {userId});
 }
 
-export async function indexInDirectory(manager: EntityManager, userId: string, displayName: string | null): Promise<void> {
+export async function indexInDirectory(transaction: SqlExecutor, userId: string, displayName: string | null): Promise<void> {
     const terms = buildSearchTerms(userId.slice(1, userId.indexOf(':')), displayName ?? '');
-    await removeFromDirectory(manager, userId);
-    await runQuery(manager, 'INSERT INTO user_search_terms (user_id, term) SELECT $1, unnest($2::text[])', [userId, terms]);
+    await removeFromDirectory(transaction, userId);
+    await transaction.query('INSERT INTO user_search_terms (user_id, term) SELECT $1, unnest($2::text[])', [userId, terms]);
 }
 
 /** `$1` is the row limit, and the following `wordCount` parameters are `LIKE` patterns. */

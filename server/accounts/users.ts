@@ -3,7 +3,7 @@ import {buildUserId, isWithinIdentifierLimit} from '@chancery/protocol/identifie
 import {MAX_IDENTIFIER_BYTES} from '@chancery/protocol/limits';
 
 import {UserEntity} from '#database/entities/accounts';
-import {prepareStatement, runQuery} from '#database/sql';
+import {prepareStatement} from '#database/sql';
 
 import {hashPassword} from './passwords.ts';
 import {indexInDirectory} from './user_directory.ts';
@@ -48,11 +48,11 @@ export class Users {
 
         const name = displayName || username;
         const passwordHash = password === undefined ? null : await hashPassword(password);
-        await this.#database.manager.transaction(async (manager) => {
-            const insertedRows = await runQuery(manager, INSERT_USER, [userId, name, email, passwordHash, admin, Date.now()]);
+        await this.#database.runTransaction(async (transaction) => {
+            const insertedRows = await transaction.query(INSERT_USER, [userId, name, email, passwordHash, admin, Date.now()]);
             if (insertedRows.length > 0) {
-                await indexInDirectory(manager, userId, name);
-            } else if (await manager.existsBy(UserEntity, {userId})) {
+                await indexInDirectory(transaction, userId, name);
+            } else if (await transaction.manager.existsBy(UserEntity, {userId})) {
                 throw new MatrixError(400, 'M_USER_IN_USE', `The user ID ${userId} is already taken`);
             } else {
                 throw new MatrixError(400, 'M_THREEPID_IN_USE', `The e-mail address ${email} belongs to another account`);

@@ -6,11 +6,11 @@ import {StartupError} from '#utils/startup_error';
 import {describeConnectionError} from './connection_errors.ts';
 import {migrateDatabase} from './migrate.ts';
 import {ENTITIES, MIGRATIONS} from './schema.ts';
-import {runQuery} from './sql.ts';
+import {createSqlExecutor} from './sql.ts';
 
-import type {Statement} from './sql.ts';
+import type {PreparedStatement, SqlExecutor} from './sql.ts';
 import type {Settings} from '#settings/schema';
-import type {QueryResultRow} from 'pg';
+import type {PoolClient, QueryResultRow} from 'pg';
 import type {Logger} from 'pino';
 import type {EntityManager} from 'typeorm';
 
@@ -19,7 +19,7 @@ const CONNECT_TIMEOUT_MS = 15_000;
 /** Prepared statements live as long as their connection, so idle connections are kept for several minutes. */
 const IDLE_TIMEOUT_MS = 300_000;
 
-export class Database {
+export class Database implements SqlExecutor {
     readonly dataSource: DataSource;
     readonly manager: EntityManager;
 
@@ -28,9 +28,23 @@ export class Database {
         this.manager = dataSource.manager;
     }
 
-    /** Calls `runQuery` on a pooled connection. */
-    query<Row extends QueryResultRow>(statement: Statement, values?: unknown[]): Promise<Row[]> {
-        return runQuery<Row>(this.manager, statement, values);
+    query<Row extends QueryResultRow>(statement: string | PreparedStatement, parameters?: unknown[]): Promise<Row[]> {
+        return this.withConnection((connection) => connection.query<Row>(statement, parameters));
+    }
+
+    /** Commits when `callback` resolves and rolls back when it rejects. */
+    runTransaction<Result>(callback: (transaction: SqlExecutor) => Promise<Result>): Promise<Result> {
+        return this.withConnection((connection) => connection.manager.transaction(() => callback(connection)));
+    }
+
+    /** Reserves one pooled connection for `callback`, which must not wait for a second one. */
+    async withConnection<Result>(callback: (connection: SqlExecutor) => Promise<Result>): Promise<Result> {
+        const queryRunner = this.dataSource.createQueryRunner();
+        try {
+            return await callback(createSqlExecutor(queryRunner, await queryRunner.connect() as PoolClient));
+        } finally {
+            await queryRunner.release();
+        }
     }
 
     close(): Promise<void> {

@@ -1,34 +1,33 @@
 import {hash} from 'node:crypto';
 
 import type {PoolClient, QueryResultRow} from 'pg';
-import type {EntityManager} from 'typeorm';
+import type {EntityManager, QueryRunner} from 'typeorm';
 
 export type PreparedStatement = {
     name: string;
     text: string;
 };
 
-export type Statement = string | PreparedStatement;
+/** The connection pool, one connection or one transaction. `bigint` columns are read as numbers. */
+export type SqlExecutor = {
+    manager: EntityManager;
+
+    /** Resolves to the result rows, for `UPDATE` and `DELETE ... RETURNING` too. Rejects with pg's `DatabaseError`. */
+    query<Row extends QueryResultRow>(statement: string | PreparedStatement, parameters?: unknown[]): Promise<Row[]>;
+};
 
 /** Names a statement so that PostgreSQL parses it once per connection. Call it at module level, with constant text. */
 export function prepareStatement(text: string): PreparedStatement {
     return {name: hash('sha256', text, 'base64url'), text};
 }
 
-/**
- * Runs a statement in the transaction of `manager`, or on a pooled connection if it has none. Resolves to the result rows, for
- * `UPDATE` and `DELETE ... RETURNING` too, with `bigint` columns as numbers. Rejects with pg's `DatabaseError`.
- */
-export async function runQuery<Row extends QueryResultRow>(manager: EntityManager, statement: Statement, values?: unknown[]): Promise<Row[]> {
-    const queryRunner = manager.queryRunner ?? manager.dataSource.createQueryRunner();
-    try {
-        // `QueryRunner.query` cannot name a statement, so this uses the driver connection that the runner holds.
-        const client = await queryRunner.connect() as PoolClient;
-        const config = typeof statement === 'string' ? {text: statement, values} : {name: statement.name, text: statement.text, values};
-        return (await client.query<Row>(config)).rows;
-    } finally {
-        if (!manager.queryRunner) {
-            await queryRunner.release();
-        }
-    }
+/** `QueryRunner.query` cannot name a statement, so statements run on the driver connection that the runner holds. */
+export function createSqlExecutor(queryRunner: QueryRunner, client: PoolClient): SqlExecutor {
+    return {
+        manager: queryRunner.manager,
+        async query<Row extends QueryResultRow>(statement: string | PreparedStatement, values?: unknown[]) {
+            const config = typeof statement === 'string' ? {text: statement, values} : {name: statement.name, text: statement.text, values};
+            return (await client.query<Row>(config)).rows;
+        },
+    };
 }
