@@ -11,7 +11,7 @@ export type CryptoHostErrorCode =
     /** WebAssembly is disabled, for example by iOS Lockdown Mode. */
     | 'webassembly_unavailable'
 
-    /** The engine stopped or did not load. The port is unusable; a new port resumes from the last durable state. */
+    /** The engine failed or did not load. The port is unusable; a new port resumes from the last durable state. */
     | 'terminated';
 
 export class CryptoHostError extends Error {
@@ -22,4 +22,8 @@ export class CryptoHostError extends Error {
         this.name = 'CryptoHostError';
         this.code = code;
     }
+}
+
+export function isCryptoHostError(error: unknown, code: CryptoHostErrorCode): error is CryptoHostError {
+    return error instanceof CryptoHostError && error.code === code;
 }

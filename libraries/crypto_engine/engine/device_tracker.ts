@@ -1,0 +1,63 @@
+import {getServerName} from '@chancery/protocol/identifiers';
+import {RequestType, type OlmMachine} from '@matrix-org/matrix-sdk-crypto-wasm';
+
+import {hasDevices} from './devices.ts';
+import {consumeIdentifier, createUserIds, isSupportedUserId} from './identifiers.ts';
+import {createKeyQuery, getOutgoingRequestsOfType} from './requests.ts';
+
+import type {OutgoingRequest} from '../messages.ts';
+import type {SyncChanges} from '../types.ts';
+import type {JsonObject} from '@chancery/protocol/events';
+
+function getQueriedUserIds(query: OutgoingRequest): string[] {
+    return Object.keys(query.body.device_keys as JsonObject);
+}
+
+/**
+ * Records whose device lists are current. `OlmMachine` reveals that only by creating key queries, which invalidates
+ * those in flight. With this record, sending to current users does not wait for a slow query about other users.
+ */
+export class DeviceTracker {
+    private readonly machine: OlmMachine;
+    private readonly currentUserIds = new Set<string>();
+
+    constructor(machine: OlmMachine) {
+        this.machine = machine;
+    }
+
+    invalidateUsers(changes: SyncChanges): void {
+        if (changes.isReset) {
+            this.currentUserIds.clear();
+        }
+        for (const userId of changes.changedUserIds) {
+            this.currentUserIds.delete(userId);
+        }
+    }
+
+    getStaleUserIds(userIds: string[]): string[] {
+        return userIds.filter((userId) => !this.currentUserIds.has(userId) && isSupportedUserId(userId));
+    }
+
+    async trackUsers(userIds: string[]): Promise<OutgoingRequest[]> {
+        await this.machine.updateTrackedUsers(createUserIds(userIds));
+        const pendingQueries = await getOutgoingRequestsOfType(this.machine, RequestType.KeysQuery);
+        const pendingUserIds = new Set(pendingQueries.flatMap(getQueriedUserIds));
+        const queries = userIds.some((userId) => pendingUserIds.has(userId)) ? pendingQueries : [];
+
+        const polledUserIds = [];
+        for (const userId of userIds.filter((id) => !pendingUserIds.has(id))) {
+            if (await this.requiresPolling(userId)) {
+                polledUserIds.push(userId);
+            } else {
+                this.currentUserIds.add(userId);
+            }
+        }
+        return polledUserIds.length > 0 ? [...queries, createKeyQuery(this.machine, polledUserIds)] : queries;
+    }
+
+    /** A local user without devices is queried before every event, because their first sign-in can be ahead of this device's sync. */
+    private async requiresPolling(userId: string): Promise<boolean> {
+        const isLocalUser = getServerName(userId) === getServerName(consumeIdentifier(this.machine.userId));
+        return isLocalUser && !await hasDevices(this.machine, userId);
+    }
+}

@@ -1,0 +1,28 @@
+import {LocalTrust, UserId, type Device, type OlmMachine} from '@matrix-org/matrix-sdk-crypto-wasm';
+
+import {consumeIdentifier} from './identifiers.ts';
+
+async function getDevices(machine: OlmMachine, userId: string): Promise<Device[]> {
+    using user = new UserId(userId);
+    using userDevices = await machine.getUserDevices(user);
+    return userDevices.devices();
+}
+
+export async function hasDevices(machine: OlmMachine, userId: string): Promise<boolean> {
+    const devices = await getDevices(machine, userId);
+    for (const device of devices) {
+        device.free();
+    }
+    return devices.length > 0;
+}
+
+/** Blocks the devices that `userId` has not cross-signed, except the current device, and unblocks the rest. */
+export async function blockUnsignedDevices(machine: OlmMachine, userId: string): Promise<void> {
+    const currentDeviceId = userId === consumeIdentifier(machine.userId) ? consumeIdentifier(machine.deviceId) : undefined;
+    for (using device of await getDevices(machine, userId)) {
+        const shouldBlock = consumeIdentifier(device.deviceId) !== currentDeviceId && !device.isCrossSignedByOwner();
+        if (shouldBlock !== device.isBlacklisted()) {
+            await device.setLocalTrust(shouldBlock ? LocalTrust.BlackListed : LocalTrust.Unset);
+        }
+    }
+}

@@ -1,0 +1,95 @@
+/**
+ * The engine's end of a `CryptoPort`: an `OlmMachine` on IndexedDB behind the methods of `messages.ts`.
+ *
+ * Wasm objects are freed with `using`. The exceptions are those that the bindings take ownership of: the items of
+ * a `UserId[]` argument and the value assigned to `sharingStrategy`.
+ */
+import {DeviceId, OlmMachine, StoreHandle, UserId} from '@matrix-org/matrix-sdk-crypto-wasm';
+
+import {decryptEvents} from './decryption.ts';
+import {DeviceTracker} from './device_tracker.ts';
+import {discardRoomKey, encryptEvent} from './encryption.ts';
+import {createKeyUploads, pinIdentity} from './identities.ts';
+import {openPinStore, type PinStore} from './pin_store.ts';
+import {createKeyClaim, createKeyQuery, getOutgoingRequests, receiveResponse} from './requests.ts';
+import {receiveSyncChanges} from './sync_changes.ts';
+import {UpdateCollector} from './update_collector.ts';
+
+import type {EngineAccount, EngineMethods, EngineRequest, EngineResponse} from '../messages.ts';
+import type {CryptoPort} from '../port.ts';
+
+function parseStoreKey(storeKey: string): Uint8Array {
+    if (!(/^[0-9a-f]{64}$/i).test(storeKey)) {
+        throw new Error('storeKey must consist of 64 hexadecimal digits');
+    }
+    return Uint8Array.from(storeKey.matchAll(/../g), ([digits]) => parseInt(digits, 16));
+}
+
+async function openMachine(storeName: string, account: EngineAccount): Promise<OlmMachine> {
+    using userId = new UserId(account.userId);
+    using deviceId = new DeviceId(account.deviceId);
+    using store = await StoreHandle.openWithKey(storeName, parseStoreKey(account.storeKey));
+    const machine = await OlmMachine.initFromStore(userId, deviceId, store);
+
+    // A new device would otherwise send one to-device request for every room key in its history.
+    machine.roomKeyRequestsEnabled = false;
+    return machine;
+}
+
+function createMethods(machine: OlmMachine, pinStore: PinStore): EngineMethods {
+    const deviceTracker = new DeviceTracker(machine);
+    return {
+        receiveSyncChanges: (changes) => {
+            deviceTracker.invalidateUsers(changes);
+            return receiveSyncChanges(machine, changes);
+        },
+        getOutgoingRequests: () => getOutgoingRequests(machine),
+        receiveResponse: ({handle, body}) => receiveResponse(machine, handle, body),
+        getStaleUserIds: (userIds) => Promise.resolve(deviceTracker.getStaleUserIds(userIds)),
+        trackUsers: (userIds) => deviceTracker.trackUsers(userIds),
+        createKeyQuery: (userIds) => Promise.resolve(createKeyQuery(machine, userIds)),
+        createKeyClaim: (userIds) => createKeyClaim(machine, userIds),
+        hasPinnedOwnIdentity: async () => await pinStore.getMasterKey() !== undefined,
+        createKeyUploads: () => createKeyUploads(machine),
+        pinIdentity: (userId) => pinIdentity(machine, pinStore, userId),
+        encryptEvent: ({room, event}) => encryptEvent(machine, pinStore, room, event),
+        decryptEvents: (events) => decryptEvents(machine, events),
+        discardRoomKey: (roomId) => discardRoomKey(machine, roomId),
+    };
+}
+
+/** The wasm module must be initialised. The names of the engine's databases start with `${storeName}::`. */
+export function createEngine(storeName: string): CryptoPort {
+    const updateCollector = new UpdateCollector();
+    let state: {machine: OlmMachine; pinStore: PinStore; methods: EngineMethods} | undefined;
+
+    async function openAccount(account: EngineAccount): Promise<void> {
+        const machine = await openMachine(storeName, account);
+        const pinStore = await openPinStore(storeName);
+        updateCollector.observeMachine(machine);
+        state = {machine, pinStore, methods: createMethods(machine, pinStore)};
+    }
+
+    function dispatchRequest(request: EngineRequest): Promise<unknown> {
+        if (request.method === 'open') {
+            return openAccount(request.params);
+        }
+        if (!state) {
+            throw new Error('The engine is not open');
+        }
+        return state.methods[request.method](request.params as never);
+    }
+
+    return {
+        call: async (request) => {
+            const result = await dispatchRequest(JSON.parse(request) as EngineRequest);
+            return JSON.stringify({result, updates: updateCollector.takeUpdates()} satisfies EngineResponse);
+        },
+        close: () => {
+            state?.machine.close();
+            state?.pinStore.close();
+            state = undefined;
+            return Promise.resolve();
+        },
+    };
+}
