@@ -1,4 +1,5 @@
 import type {CryptoPort} from '@chancery/crypto-engine/port';
+import type {ComponentType} from 'react';
 
 /** Runs the crypto engine and persists its stores: a Web Worker in browsers, a hidden WebView on phones. */
 export type CryptoHost = {
@@ -8,4 +9,11 @@ export type CryptoHost = {
 
     /** Deletes the store `storeName`, which must have no open port. */
     deleteStore: (storeName: string) => Promise<void>;
+};
+
+export type MountableCryptoHost = {
+    host: CryptoHost;
+
+    /** On phones, an invisible view that must stay mounted while `host` is in use. */
+    HostView?: ComponentType;
 };

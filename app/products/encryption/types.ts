@@ -36,6 +36,12 @@ export type EncryptionManager = {
     /** Opens the store (no network needed), then publishes this device's keys in the background. Rejects with a `CryptoHostError`. */
     start: () => Promise<void>;
 
+    /**
+     * Resolves once the server has this device's keys, so that new messages are encrypted for it. Rejects with the error
+     * of the current attempt, in which case the attempts continue in the background.
+     */
+    publishKeys: () => Promise<void>;
+
     /** Resolves once `changes` are durably committed. Needs no network. Replaying a batch is safe. */
     receiveSyncChanges: (changes: SyncChanges) => Promise<void>;
 

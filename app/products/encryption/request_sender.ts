@@ -1,0 +1,38 @@
+import type {SendMatrixRequest} from './types';
+import type {EngineClient} from '@chancery/crypto-engine/client';
+import type {OutgoingRequest} from '@chancery/crypto-engine/messages';
+
+/** Sends the engine's requests to the homeserver and passes the responses back. The engine reissues a request that failed. */
+export class RequestSender {
+    private readonly engine: EngineClient;
+    private readonly sendMatrixRequest: SendMatrixRequest;
+
+    constructor(engine: EngineClient, sendMatrixRequest: SendMatrixRequest) {
+        this.engine = engine;
+        this.sendMatrixRequest = sendMatrixRequest;
+    }
+
+    async sendRequest({method, path, body, handle}: OutgoingRequest): Promise<void> {
+        const responseBody = await this.sendMatrixRequest(method, path, body);
+        if (handle) {
+            await this.engine.call('receiveResponse', {handle, body: responseBody});
+        }
+    }
+
+    /** Stops at the first failure. */
+    async sendInOrder(requests: OutgoingRequest[]): Promise<void> {
+        for (const request of requests) {
+            await this.sendRequest(request);
+        }
+    }
+
+    /** Keeps the order within each request type, so that a type that fails does not block the others. */
+    async sendByType(requests: OutgoingRequest[]): Promise<void> {
+        const types = new Set(requests.map(({handle}) => handle?.type));
+        const results = [...types].map((type) => this.sendInOrder(requests.filter(({handle}) => handle?.type === type)));
+
+        // The caller's lock must outlast every request, so the first failure is thrown only after all have settled.
+        await Promise.allSettled(results);
+        await Promise.all(results);
+    }
+}
