@@ -1,33 +1,43 @@
+import {prepareStatement} from '#database/sql';
+
 import {NOTIFICATION_CHANNEL} from './follower.ts';
 
 import type {BatchParticipant, ChangeKind, StreamChange, StreamTransaction, StreamUpdate} from './types.ts';
+import type {PreparedStatement, SqlExecutor} from '#database/sql';
+import type {QueryResultRow} from 'pg';
 import type {EntityManager} from 'typeorm';
 
-const ADVANCE_COUNTER_SQL = `
+const ADVANCE_COUNTER = prepareStatement(`
     WITH counter AS (UPDATE stream_counter SET position = $1),
         log AS (INSERT INTO stream_log (position, previous_position, changes) VALUES ($1, $2, $3))
-    SELECT pg_notify('${NOTIFICATION_CHANNEL}', $1::bigint::text)`;
+    SELECT pg_notify('${NOTIFICATION_CHANNEL}', $1::bigint::text)
+`);
 
 /** The state of one attempt to commit a batch of writes. */
 export class Batch implements StreamTransaction {
     /** Increases whenever a write may have changed the batch. A write that fails without increasing it needs no rollback. */
     effectCount = 0;
 
-    readonly #manager: EntityManager;
+    readonly #connection: SqlExecutor;
     readonly #previousPosition: number;
     readonly #changes = new Map<string, StreamChange>();
     readonly #participants = new Map<unknown, BatchParticipant>();
     #position: number;
 
-    constructor(manager: EntityManager, previousPosition: number) {
-        this.#manager = manager;
+    constructor(connection: SqlExecutor, previousPosition: number) {
+        this.#connection = connection;
         this.#previousPosition = previousPosition;
         this.#position = previousPosition;
     }
 
     get manager(): EntityManager {
         this.effectCount++;
-        return this.#manager;
+        return this.#connection.manager;
+    }
+
+    query<Row extends QueryResultRow>(statement: string | PreparedStatement, parameters?: unknown[]): Promise<Row[]> {
+        this.effectCount++;
+        return this.#connection.query<Row>(statement, parameters);
     }
 
     allocatePosition(): number {
@@ -49,7 +59,7 @@ export class Batch implements StreamTransaction {
     /** Stores the buffered rows and advances the counter. Returns undefined when the batch did not touch the stream. */
     async flush(): Promise<StreamUpdate | undefined> {
         for (const participant of this.#participants.values()) {
-            await participant.flush(this.#manager);
+            await participant.flush(this.#connection);
         }
 
         const changes = [...this.#changes.values()];
@@ -59,7 +69,7 @@ export class Batch implements StreamTransaction {
             }
             this.allocatePosition();
         }
-        await this.#manager.query(ADVANCE_COUNTER_SQL, [this.#position, this.#previousPosition, JSON.stringify(changes)]);
+        await this.#connection.query(ADVANCE_COUNTER, [this.#position, this.#previousPosition, JSON.stringify(changes)]);
         return {position: this.#position, changes, isLocal: true};
     }
 

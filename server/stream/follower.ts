@@ -5,10 +5,13 @@
  * and on request, so a lost notification only delays an update. A process that falls behind the retained log resets
  * its subscribers.
  */
+import {prepareStatement} from '#database/sql';
+
 import type {StreamChange, StreamHead, StreamSubscriber, StreamUpdate} from './types.ts';
+import type {Database} from '#database/database';
 import type {PoolClient} from 'pg';
 import type {Logger} from 'pino';
-import type {DataSource, QueryRunner} from 'typeorm';
+import type {QueryRunner} from 'typeorm';
 
 export const NOTIFICATION_CHANNEL = 'chancery_stream';
 
@@ -16,20 +19,25 @@ const POLL_INTERVAL_MS = 500;
 const RETAINED_POSITION_COUNT = 50_000;
 const PRUNE_INTERVAL_POSITIONS = 5_000;
 
-const READ_LOG_SQL = `
-    SELECT counter.epoch, counter.position AS head_position, log.position, log.previous_position, log.changes
-    FROM stream_counter counter LEFT JOIN stream_log log ON log.position > $1
-    WHERE counter.id = 1 ORDER BY log.position`;
+const READ_LOG = prepareStatement(`
+    SELECT epoch, position, (
+        SELECT coalesce(json_agg(log ORDER BY log.position), '[]')
+        FROM stream_log log
+        WHERE counter.position > $1 AND log.position > $1 AND log.position <= counter.position
+    ) AS entries
+    FROM stream_counter counter
+    WHERE id = 1
+`);
 
-type LogRow = {epoch: string; head_position: string; position: string | null; previous_position: string | null; changes: string | null};
+type LogRow = StreamHead & {entries: Array<{position: number; previous_position: number; changes: string}>};
 
 export class StreamFollower {
     head: StreamHead = {epoch: '', position: Number.MAX_SAFE_INTEGER};
 
-    readonly #dataSource: DataSource;
+    readonly #database: Database;
     readonly #logger: Logger;
     readonly #subscribers = new Set<StreamSubscriber>();
-    #listener: QueryRunner | undefined;
+    #listener: {runner: QueryRunner; client: PoolClient} | undefined;
     #pollTimer: NodeJS.Timeout | undefined;
     #activePoll: Promise<void> | undefined;
     #activeRead: Promise<unknown> = Promise.resolve();
@@ -37,8 +45,8 @@ export class StreamFollower {
     #localCommit: Promise<unknown> | undefined;
     #prunedPosition = 0;
 
-    constructor(dataSource: DataSource, logger: Logger) {
-        this.#dataSource = dataSource;
+    constructor(database: Database, logger: Logger) {
+        this.#database = database;
         this.#logger = logger;
     }
 
@@ -55,11 +63,8 @@ export class StreamFollower {
     async stop(): Promise<void> {
         clearInterval(this.#pollTimer);
         await this.#activePoll;
-        if (this.#listener?.isReleased === false) {
-            const client = await this.#listener.connect() as PoolClient;
-            client.removeAllListeners('notification');
-            await this.#listener.release();
-        }
+        this.#listener?.client.removeAllListeners('notification');
+        await this.#listener?.runner.release();
         await this.#activeRead;
     }
 
@@ -107,13 +112,12 @@ export class StreamFollower {
     }
 
     async #readLog(): Promise<void> {
-        const rows = await this.#dataSource.query<[LogRow, ...LogRow[]]>(READ_LOG_SQL, [this.head.position]);
+        const [{entries, ...head}] = await this.#database.query(READ_LOG, [this.head.position]) as [LogRow];
         await this.#localCommit;
 
-        const head = {epoch: rows[0].epoch, position: Number(rows[0].head_position)};
-        for (const row of rows) {
-            if (row.changes !== null && head.epoch === this.head.epoch && Number(row.previous_position) === this.head.position) {
-                this.publish({position: Number(row.position), changes: JSON.parse(row.changes) as StreamChange[], isLocal: false});
+        for (const entry of entries) {
+            if (head.epoch === this.head.epoch && entry.previous_position === this.head.position) {
+                this.publish({position: entry.position, changes: JSON.parse(entry.changes) as StreamChange[], isLocal: false});
             }
         }
         if (head.epoch !== this.head.epoch || head.position > this.head.position) {
@@ -122,13 +126,13 @@ export class StreamFollower {
     }
 
     async #listen(): Promise<void> {
-        const listener = this.#dataSource.createQueryRunner();
-        const client = await listener.connect() as PoolClient;
-        this.#listener = listener;
+        const runner = this.#database.dataSource.createQueryRunner();
+        const client = await runner.connect() as PoolClient;
+        this.#listener = {runner, client};
         client.on('notification', ({payload}) => {
             this.#handleNotification(Number(payload)).catch(this.#logReadFailure);
         });
-        await listener.query(`LISTEN ${NOTIFICATION_CHANNEL}`);
+        await runner.query(`LISTEN ${NOTIFICATION_CHANNEL}`);
     }
 
     async #handleNotification(position: number): Promise<void> {
@@ -140,14 +144,14 @@ export class StreamFollower {
 
     async #poll(): Promise<void> {
         // TypeORM releases a query runner whose connection has failed.
-        if (this.#listener?.isReleased) {
+        if (this.#listener?.runner.isReleased) {
             await this.#listen();
         }
         await this.refresh();
 
         const obsoletePosition = this.head.position - RETAINED_POSITION_COUNT;
         if (obsoletePosition >= this.#prunedPosition + PRUNE_INTERVAL_POSITIONS) {
-            await this.#dataSource.query('DELETE FROM stream_log WHERE position <= $1', [obsoletePosition]);
+            await this.#database.query('DELETE FROM stream_log WHERE position <= $1', [obsoletePosition]);
             this.#prunedPosition = obsoletePosition;
         }
     }

@@ -2,17 +2,17 @@ import {StreamFollower} from './follower.ts';
 import {StreamWriter} from './writer.ts';
 
 import type {StreamHead, StreamSubscriber, StreamWrite} from './types.ts';
+import type {Database} from '#database/database';
 import type {Logger} from 'pino';
-import type {DataSource} from 'typeorm';
 
 /** The one ordered stream of durable changes that all server processes share. */
 export class Stream {
     readonly #follower: StreamFollower;
     readonly #writer: StreamWriter;
 
-    constructor(dataSource: DataSource, logger: Logger) {
-        this.#follower = new StreamFollower(dataSource, logger);
-        this.#writer = new StreamWriter(dataSource, this.#follower);
+    constructor({database, logger}: {database: Database; logger: Logger}) {
+        this.#follower = new StreamFollower(database, logger);
+        this.#writer = new StreamWriter(database.dataSource, this.#follower);
     }
 
     /** The last commit that this process has observed. All earlier positions are committed too. */

@@ -1,4 +1,4 @@
-import type {EntityManager} from 'typeorm';
+import type {SqlExecutor} from '#database/sql';
 
 /** Keyed by user ID. `session` means that at least one of the user's access tokens may no longer be valid. */
 export type UserChangeKind = 'account_data' | 'device_list' | 'key_counts' | 'membership' | 'session' | 'to_device';
@@ -36,15 +36,13 @@ export type StreamSubscriber = {
 
 /** Buffers the rows of all writes in a batch, so that they are stored with few statements. */
 export type BatchParticipant = {
-    flush: (manager: EntityManager) => Promise<void>;
+    flush: (connection: SqlExecutor) => Promise<void>;
     onCommit: () => void;
     onRollback: () => void;
 };
 
-export type StreamTransaction = {
-
-    /** Runs statements in the batch's transaction. It does not see rows that participants have buffered. */
-    readonly manager: EntityManager;
+/** Statements run in the batch's transaction. They do not see the rows that participants have buffered. */
+export type StreamTransaction = SqlExecutor & {
 
     /** Returns the next stream position. Rows that are always delivered together may share one. */
     allocatePosition: () => number;

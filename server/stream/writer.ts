@@ -9,15 +9,20 @@ import {setImmediate} from 'node:timers/promises';
 
 import {MatrixError} from '@chancery/protocol/errors';
 
+import {createSqlExecutor, prepareStatement} from '#database/sql';
+
 import {Batch} from './batch.ts';
 
 import type {StreamFollower} from './follower.ts';
-import type {StreamUpdate, StreamWrite} from './types.ts';
+import type {StreamHead, StreamUpdate, StreamWrite} from './types.ts';
+import type {PoolClient} from 'pg';
 import type {DataSource, QueryRunner} from 'typeorm';
 
 const MAX_BATCH_SIZE = 256;
 const MAX_QUEUE_LENGTH = 20_000;
 const OVERLOAD_RETRY_MS = 1_000;
+
+const LOCK_COUNTER = prepareStatement('SELECT epoch, position FROM stream_counter FOR UPDATE');
 
 type QueuedWrite = {
 
@@ -136,8 +141,12 @@ export class StreamWriter {
         const runner = this.#dataSource.createQueryRunner();
         let batch: Batch | undefined;
         try {
+            const connection = createSqlExecutor(runner, await runner.connect() as PoolClient);
             await runner.startTransaction();
-            batch = new Batch(runner.manager, await this.#lockCounter(runner));
+            const [lockedHead] = await connection.query(LOCK_COUNTER) as [StreamHead];
+            await this.#follower.advanceTo(lockedHead);
+
+            batch = new Batch(connection, lockedHead.position);
             const acknowledgements = await runWrites(batch, writes);
             const update = await flushBatch(batch, writes);
             await this.#follower.trackLocalCommit(this.#commitBatch(runner, batch, update));
@@ -151,13 +160,6 @@ export class StreamWriter {
         } finally {
             await runner.release();
         }
-    }
-
-    async #lockCounter({manager}: QueryRunner): Promise<number> {
-        const [row] = await manager.query<[{epoch: string; position: string}]>('SELECT epoch, position FROM stream_counter FOR UPDATE');
-        const position = Number(row.position);
-        await this.#follower.advanceTo({epoch: row.epoch, position});
-        return position;
     }
 
     async #commitBatch(runner: QueryRunner, batch: Batch, update: StreamUpdate | undefined): Promise<void> {

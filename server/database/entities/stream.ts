@@ -1,6 +1,7 @@
 import {EntitySchema} from 'typeorm';
 
-export const StreamCounterEntity = new EntitySchema<{id: number; epoch: string; position: string}>({
+/** One row: the last allocated stream position, and the epoch that it counts in. */
+const StreamCounterEntity = new EntitySchema({
     name: 'StreamCounter',
     tableName: 'stream_counter',
     columns: {
@@ -10,12 +11,15 @@ export const StreamCounterEntity = new EntitySchema<{id: number; epoch: string; 
     },
 });
 
-export const StreamLogEntity = new EntitySchema<{position: string; previousPosition: string; changes: string}>({
+/** One row per recent batch, from which the other processes learn what changed. */
+const StreamLogEntity = new EntitySchema({
     name: 'StreamLog',
     tableName: 'stream_log',
     columns: {
         position: {type: 'bigint', primary: true},
-        previousPosition: {type: 'bigint', name: 'previous_position'},
+        previousPosition: {name: 'previous_position', type: 'bigint'},
         changes: {type: 'text'},
     },
 });
+
+export const STREAM_ENTITIES = [StreamCounterEntity, StreamLogEntity];

@@ -1,0 +1,67 @@
+import {prepareStatement} from '#database/sql';
+
+import type {SqlExecutor} from '#database/sql';
+import type {StreamTransaction} from '#stream/types';
+import type {Membership, StrippedStateEvent} from '@chancery/protocol/events';
+
+/** A local user's transition in one room. A profile change of a joined member is not a transition. */
+export type MembershipChange = {
+    roomId: string;
+    position: number;
+    membership: Membership;
+
+    /** Null when state resolution removed the user's member event. */
+    eventId: string | null;
+};
+
+const SELECT_JOINED_ROOMS = prepareStatement("SELECT room_id FROM room_members WHERE user_id = $1 AND membership = 'join'");
+
+const SELECT_ROOM_PEERS = `
+    SELECT DISTINCT peer.user_id
+    FROM room_members peer JOIN room_members own USING (room_id)
+    WHERE own.user_id = $1 AND own.membership = 'join' AND peer.user_id = ANY ($2) AND peer.membership IN ('join', 'invite')
+`;
+
+const SELECT_CHANGES = 'SELECT room_id AS "roomId", position, membership, event_id AS "eventId" FROM membership_changes WHERE user_id = $1';
+const SELECT_CHANGES_AFTER = prepareStatement(`${SELECT_CHANGES} AND position > $2 ORDER BY position`);
+const SELECT_CHANGES_IN_ROOM = prepareStatement(`${SELECT_CHANGES} AND room_id = $2 ORDER BY position`);
+
+export async function listJoinedRoomIds(database: SqlExecutor, userId: string): Promise<string[]> {
+    const rows = await database.query<{room_id: string}>(SELECT_JOINED_ROOMS, [userId]);
+    return rows.map((row) => row.room_id);
+}
+
+/** Returns those of `candidateIds` who are joined or invited to a room that `userId` has joined. */
+export async function filterRoomPeers(database: SqlExecutor, userId: string, candidateIds: string[]): Promise<Set<string>> {
+    const rows = candidateIds.length > 0 ? await database.query<{user_id: string}>(SELECT_ROOM_PEERS, [userId, candidateIds]) : [];
+    return new Set(rows.map((row) => row.user_id));
+}
+
+/** Announces that the devices or cross-signing keys of `userId`, who may be remote, changed. */
+export async function notifyDeviceListChange(transaction: StreamTransaction, userId: string): Promise<void> {
+    transaction.notify('device_list', userId);
+    for (const roomId of await listJoinedRoomIds(transaction, userId)) {
+        transaction.notify('room_devices', roomId);
+    }
+}
+
+export function listMembershipChanges(database: SqlExecutor, userId: string, after: number): Promise<MembershipChange[]> {
+    return database.query(SELECT_CHANGES_AFTER, [userId, after]);
+}
+
+export function listMembershipChangesInRoom(database: SqlExecutor, userId: string, roomId: string): Promise<MembershipChange[]> {
+    return database.query(SELECT_CHANGES_IN_ROOM, [userId, roomId]);
+}
+
+/** Returns the stripped state that another server supplied with the invite or knock at `position`. */
+export async function findSuppliedStrippedState(
+    database: SqlExecutor,
+    userId: string,
+    position: number,
+): Promise<StrippedStateEvent[] | undefined> {
+    const [row] = await database.query<{stripped_state: string}>(
+        'SELECT stripped_state FROM membership_changes WHERE user_id = $1 AND position = $2 AND stripped_state IS NOT NULL',
+        [userId, position],
+    );
+    return row && JSON.parse(row.stripped_state) as StrippedStateEvent[];
+}
