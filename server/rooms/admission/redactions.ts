@@ -1,0 +1,48 @@
+import {EventType} from '@chancery/protocol/events';
+import {getServerName} from '@chancery/protocol/identifiers';
+import {getUserLevel} from '@chancery/protocol/power_levels';
+
+import {encodeCanonicalJson} from '#rooms/protocol/canonical_json';
+import {getRedactedEventId, redactPdu} from '#rooms/protocol/redaction';
+import {loadPowerLevels} from '#rooms/room_state';
+
+import type {RoomBatch} from '#rooms/store/room_batch';
+import type {RoomDraft} from '#rooms/store/room_draft';
+import type {StoredEvent} from '#rooms/store/stored_event';
+
+/** A server may redact its own users' events. The create event stays whole, because the room's rules depend on its content. */
+async function canRedact(batch: RoomBatch, room: RoomDraft, redaction: StoredEvent, target: StoredEvent): Promise<boolean> {
+    if (redaction.status !== 'accepted' || !redaction.state || redaction.roomId !== target.roomId || target.pdu.type === EventType.Create) {
+        return false;
+    }
+    if (getServerName(redaction.pdu.sender) === getServerName(target.pdu.sender)) {
+        return true;
+    }
+
+    const levels = await loadPowerLevels(batch, room, redaction.state.before);
+    return getUserLevel(levels, redaction.pdu.sender) >= levels.redact;
+}
+
+async function applyRedaction(batch: RoomBatch, room: RoomDraft, redactionId: string, targetId: string): Promise<void> {
+    const events = await batch.getEvents([redactionId, targetId]);
+    const redaction = events.get(redactionId);
+    const target = events.get(targetId);
+    if (!redaction || !target || target.redactedBy !== undefined || !await canRedact(batch, room, redaction, target)) {
+        return;
+    }
+
+    const pdu = redactPdu(target.pdu, room.head.version);
+    const json = encodeCanonicalJson(pdu);
+    batch.rewriteEvent(room, {event: {...target, pdu, size: json.length, redactedBy: redactionId}, json});
+}
+
+/** Prunes the target of `event` if it is a redaction, and prunes `event` if a redaction of it arrived first. */
+export async function applyRedactions(batch: RoomBatch, room: RoomDraft, {eventId, pdu}: StoredEvent): Promise<void> {
+    const targetId = getRedactedEventId(pdu, room.head.version);
+    if (targetId !== undefined) {
+        await applyRedaction(batch, room, eventId, targetId);
+    }
+    for (const redactionId of batch.listRedactionIds(eventId)) {
+        await applyRedaction(batch, room, redactionId, eventId);
+    }
+}

@@ -1,0 +1,56 @@
+import {MatrixError} from '@chancery/protocol/errors';
+import {isJsonObject} from '@chancery/protocol/events';
+import {getServerName, isRoomId} from '@chancery/protocol/identifiers';
+import {getUserLevel} from '@chancery/protocol/power_levels';
+
+import {JOIN_RULES_TUPLE} from './protocol/pdu.ts';
+import {loadPowerLevels, loadStateEvents} from './room_state.ts';
+
+import type {RoomGraph} from './room_graph.ts';
+import type {EventReader} from './store/event_store.ts';
+import type {RoomView} from './store/room_draft.ts';
+
+const MAX_ALLOWED_ROOMS = 100;
+
+function listAllowedRoomIds(allow: unknown): string[] {
+    const conditions = Array.isArray(allow) ? allow.filter(isJsonObject) : [];
+    const roomIds = conditions.filter(({type}) => type === 'm.room_membership').map((condition) => condition.room_id);
+    return roomIds.filter(isRoomId).slice(0, MAX_ALLOWED_ROOMS);
+}
+
+/**
+ * Returns the local member who vouches for the join of `userId`, or undefined if the join needs nobody to.
+ * Throws the errors of `make_join` if the room is restricted and this server cannot or will not vouch.
+ */
+export async function findJoinAuthoriser(
+    graph: RoomGraph,
+    room: RoomView,
+    userId: string,
+    reader: EventReader = graph.events,
+): Promise<string | undefined> {
+    const {states, currentStateId, head: {version}} = room;
+    const joinRules = (await loadStateEvents(reader, room, [JOIN_RULES_TUPLE])).get(JOIN_RULES_TUPLE)?.pdu.content ?? {};
+    const isRestricted = (joinRules.join_rule === 'restricted' && version.hasRestrictedJoins) ||
+        (joinRules.join_rule === 'knock_restricted' && version.hasKnockRestrictedJoins);
+    if (!isRestricted || ['join', 'invite', 'ban'].includes(states.getMembership(currentStateId, userId))) {
+        return undefined;
+    }
+
+    const allowedRooms = await graph.rooms.getRooms(listAllowedRoomIds(joinRules.allow));
+    const knownRooms = allowedRooms.filter(({isResident}) => isResident);
+    const isLocal = (memberId: string) => getServerName(memberId) === graph.signingKey.serverName;
+    if (!knownRooms.some((allowed) => allowed.states.getMembership(allowed.currentStateId, userId) === 'join')) {
+        if (knownRooms.length < allowedRooms.length && !isLocal(userId)) {
+            throw new MatrixError(400, 'M_UNABLE_TO_AUTHORISE_JOIN', 'This server is not in every room that the join rule allows');
+        }
+        throw new MatrixError(403, 'M_FORBIDDEN', `${userId} is in none of the rooms that the join rule allows`);
+    }
+
+    const levels = await loadPowerLevels(reader, room);
+    const authoriser = states.iterateMembers(currentStateId).
+        find((member) => member.value === 'join' && isLocal(member.userId) && getUserLevel(levels, member.userId) >= levels.invite);
+    if (!authoriser) {
+        throw new MatrixError(400, 'M_UNABLE_TO_GRANT_JOIN', 'No member on this server has the power to invite');
+    }
+    return authoriser.userId;
+}

@@ -1,0 +1,54 @@
+import {EventStore} from './store/event_store.ts';
+import {RoomBatch} from './store/room_batch.ts';
+import {RoomStore} from './store/room_store.ts';
+
+import type {SigningKey} from './protocol/json_signing.ts';
+import type {Room} from './store/room.ts';
+import type {Database} from '#database/database';
+import type {Settings} from '#settings/schema';
+import type {Stream} from '#stream/stream';
+import type {StreamTransaction} from '#stream/types';
+
+/** The event graphs of all rooms: committed data for readers, and batches for writers. It applies no access rules. */
+export class RoomGraph {
+    readonly events: EventStore;
+    readonly rooms: RoomStore;
+    readonly signingKey: SigningKey;
+
+    readonly #stream: Stream;
+    readonly #queuedTransactionKeys = new Set<string>();
+    readonly #createBatch: (transaction: StreamTransaction) => RoomBatch;
+
+    constructor(dependencies: {database: Database; settings: Settings; signingKey: SigningKey; stream: Stream}) {
+        const {database, signingKey, stream} = dependencies;
+        const events = new EventStore(dependencies);
+        const rooms = new RoomStore(dependencies);
+        const queuedTransactionKeys = this.#queuedTransactionKeys;
+        this.events = events;
+        this.rooms = rooms;
+        this.signingKey = signingKey;
+        this.#stream = stream;
+        this.#createBatch = (transaction) => new RoomBatch({database, events, rooms, signingKey, queuedTransactionKeys}, transaction);
+    }
+
+    /** Returns the room with every commit, by any process, that preceded the call. An unknown room is empty. */
+    async getLatestRoom(roomId: string): Promise<Room> {
+        await this.#stream.refresh();
+        return this.rooms.getRoom(roomId);
+    }
+
+    /** Runs `write` as a stream write, so the restrictions of `StreamWrite` apply. */
+    write<Result>(write: (batch: RoomBatch) => Promise<Result>): Promise<Result> {
+        return this.#stream.write((transaction) => write(transaction.getParticipant(this.#createBatch)));
+    }
+
+    /** Resolves to the ID of the event stored under `transactionKey`, and runs `write` only if there is none. */
+    async writeOnce(transactionKey: string, write: (batch: RoomBatch) => Promise<string>): Promise<string> {
+        this.#queuedTransactionKeys.add(transactionKey);
+        try {
+            return await this.write(async (batch) => await batch.findEventIdByTransaction(transactionKey) ?? write(batch));
+        } finally {
+            this.#queuedTransactionKeys.delete(transactionKey);
+        }
+    }
+}

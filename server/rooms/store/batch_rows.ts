@@ -1,0 +1,117 @@
+import {prepareStatement} from '#database/sql';
+
+import type {RoomDraft} from './room_draft.ts';
+import type {StoredEvent} from './stored_event.ts';
+import type {SqlExecutor} from '#database/sql';
+import type {MembershipChange} from '#rooms/membership_queries';
+import type {Membership, StrippedStateEvent} from '@chancery/protocol/events';
+
+/** An event with the columns that are written and never read back into memory. */
+export type PendingEvent = {
+    event: StoredEvent;
+    json: string;
+    redacts?: string;
+    isActivity?: boolean;
+    isOutbound?: boolean;
+};
+
+export type PendingMember = {roomId: string; userId: string; membership: Membership};
+export type PendingMembershipChange = MembershipChange & {userId: string; strippedState?: StrippedStateEvent[]};
+
+// An event is written again when it is redacted or stops being an outlier. A room is written only at its next revision.
+const WRITE_EVENTS_AND_ROOMS = prepareStatement(`
+    WITH written_events AS (
+        INSERT INTO events SELECT * FROM json_populate_recordset(NULL::events, $1)
+        ON CONFLICT (event_id) DO UPDATE SET
+            status = excluded.status, position = excluded.position, json = excluded.json, redacted_by = excluded.redacted_by,
+            history_position = excluded.history_position, history_offset = excluded.history_offset,
+            state_before = excluded.state_before, state_after = excluded.state_after, follows_gap = excluded.follows_gap,
+            is_activity = events.is_activity OR excluded.is_activity, is_outbound = events.is_outbound OR excluded.is_outbound
+    )
+    INSERT INTO rooms SELECT * FROM json_populate_recordset(NULL::rooms, $2)
+    ON CONFLICT (room_id) DO UPDATE SET
+        version = excluded.version, revision = excluded.revision, extremities = excluded.extremities, gaps = excluded.gaps,
+        last_position = excluded.last_position, activity_position = excluded.activity_position, activity_ts = excluded.activity_ts,
+        is_published = excluded.is_published
+    WHERE rooms.revision = excluded.revision - 1
+    RETURNING room_id
+`);
+
+const WRITE_STATE = prepareStatement(`
+    WITH states AS (
+        INSERT INTO room_states SELECT * FROM json_populate_recordset(NULL::room_states, $1)
+    ), members AS (
+        INSERT INTO room_members SELECT * FROM json_populate_recordset(NULL::room_members, $2)
+        ON CONFLICT (room_id, user_id) DO UPDATE SET membership = excluded.membership
+    )
+    INSERT INTO membership_changes SELECT * FROM json_populate_recordset(NULL::membership_changes, $3)
+`);
+
+function toEventRow({event, json, redacts, isActivity = false, isOutbound = false}: PendingEvent) {
+    return {
+        event_id: event.eventId,
+        room_id: event.roomId,
+        status: event.status,
+        position: event.order?.offset === 0 ? event.order.position : undefined,
+        history_position: event.order?.position,
+        history_offset: event.order?.offset,
+        state_before: event.state?.before,
+        state_after: event.state?.after,
+        follows_gap: event.followsGap ?? false,
+        is_activity: isActivity,
+        is_outbound: isOutbound,
+        auth_event_ids: event.pdu.auth_events,
+        redacts,
+        redacted_by: event.redactedBy,
+        transaction_key: event.transaction?.key,
+        device_id: event.transaction?.deviceId,
+        txn_id: event.transaction?.txnId,
+        json,
+    };
+}
+
+function toRoomRow({roomId, head}: RoomDraft) {
+    return {
+        room_id: roomId,
+        version: head.version.id,
+        revision: head.revision,
+        extremities: JSON.stringify(head.extremities),
+        gaps: JSON.stringify(head.gaps),
+        last_position: head.lastPosition,
+        activity_position: head.activityPosition,
+        activity_ts: head.activityTs,
+        is_published: head.isPublished,
+    };
+}
+
+function toStateRows({roomId, states, room}: RoomDraft) {
+    return states.listDeltas(room.firstUncommittedStateId).map(({id, parentId, position, changes}) => (
+        {room_id: roomId, state_id: id, parent_id: parentId, position, changes: JSON.stringify(changes)}
+    ));
+}
+
+function toMembershipChangeRow({userId, position, roomId, membership, eventId, strippedState}: PendingMembershipChange) {
+    return {user_id: userId, position, room_id: roomId, membership, event_id: eventId, stripped_state: JSON.stringify(strippedState)};
+}
+
+/** Resolves to false if the compare-and-set of any room failed. */
+export async function writeEventsAndRooms(connection: SqlExecutor, events: PendingEvent[], drafts: RoomDraft[]): Promise<boolean> {
+    const parameters = [JSON.stringify(events.map(toEventRow)), JSON.stringify(drafts.map(toRoomRow))];
+    return (await connection.query(WRITE_EVENTS_AND_ROOMS, parameters)).length === drafts.length;
+}
+
+export async function writeState(
+    connection: SqlExecutor,
+    drafts: RoomDraft[],
+    members: PendingMember[],
+    membershipChanges: PendingMembershipChange[],
+): Promise<void> {
+    const rowSets = [
+        drafts.flatMap(toStateRows),
+        members.map(({roomId, userId, membership}) => ({room_id: roomId, user_id: userId, membership})),
+        membershipChanges.map(toMembershipChangeRow),
+    ];
+    if (rowSets.some((rows) => rows.length > 0)) {
+        await connection.query(WRITE_STATE, rowSets.map((rows) => JSON.stringify(rows)));
+    }
+}

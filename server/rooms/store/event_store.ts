@@ -1,0 +1,116 @@
+import {LRUCache} from 'lru-cache';
+
+import {prepareStatement} from '#database/sql';
+
+import {EVENT_COLUMNS, parseEventRow} from './stored_event.ts';
+
+import type {EventRow, StoredEvent} from './stored_event.ts';
+import type {Database} from '#database/database';
+import type {Stream} from '#stream/stream';
+
+const MAX_CACHE_BYTES = 32 * 1024 * 1024;
+const ENTRY_OVERHEAD_BYTES = 600;
+
+// LIMIT forces one index lookup per ID. A prepared `= ANY` keeps the sequential scan that suited the table when it was small.
+const SELECT_EVENTS = prepareStatement(`
+    SELECT event.* FROM unnest($1::text[]) AS id, LATERAL (SELECT ${EVENT_COLUMNS} FROM events WHERE event_id = id LIMIT 1) event
+`);
+
+const SELECT_AUTH_CHAIN = `
+    WITH RECURSIVE chain (id) AS (
+        SELECT unnest($1::text[])
+        UNION
+        SELECT unnest((SELECT auth_event_ids FROM events WHERE event_id = chain.id)) FROM chain
+    )
+    SELECT id FROM chain
+`;
+
+export type EventsById = Map<string, StoredEvent>;
+
+/** Reads events by ID. Unknown IDs have no entry in the result. */
+export type EventReader = {
+    getEvents: (eventIds: Iterable<string>) => Promise<EventsById>;
+};
+
+/** Committed events, behind a bounded cache that the stream invalidates. */
+export class EventStore implements EventReader {
+    readonly #database: Database;
+    readonly #activeLoads = new Map<string, Promise<EventsById>>();
+    readonly #cache = new LRUCache<string, StoredEvent>({
+        maxSize: MAX_CACHE_BYTES,
+        sizeCalculation: ({size}) => size + ENTRY_OVERHEAD_BYTES,
+    });
+
+    constructor({database, stream}: {database: Database; stream: Stream}) {
+        this.#database = database;
+        stream.subscribe({
+            onUpdate: ({changes}) => {
+                for (const {key} of changes.filter(({kind}) => kind === 'event')) {
+                    this.#cache.delete(key);
+                    this.#activeLoads.delete(key);
+                }
+            },
+            onReset: () => {
+                this.#cache.clear();
+                this.#activeLoads.clear();
+            },
+        });
+    }
+
+    async findEvent(eventId: string): Promise<StoredEvent | undefined> {
+        return (await this.getEvents([eventId])).get(eventId);
+    }
+
+    async getEvents(eventIds: Iterable<string>): Promise<EventsById> {
+        const events: EventsById = new Map();
+        const missingIds = new Set<string>();
+        for (const eventId of eventIds) {
+            const event = this.#cache.get(eventId);
+            if (event) {
+                events.set(eventId, event);
+            } else {
+                missingIds.add(eventId);
+            }
+        }
+
+        if (missingIds.size > 0) {
+            for (const loadedEvents of await Promise.all(this.#joinLoads([...missingIds]))) {
+                loadedEvents.values().filter(({eventId}) => missingIds.has(eventId)).forEach((event) => events.set(event.eventId, event));
+            }
+        }
+        return events;
+    }
+
+    /** Returns `authEventIds` and the IDs of all events that they reach through `auth_events`. */
+    async expandAuthChain(authEventIds: Iterable<string>): Promise<string[]> {
+        const rows = await this.#database.query<{id: string}>(SELECT_AUTH_CHAIN, [[...new Set(authEventIds)]]);
+        return rows.map(({id}) => id);
+    }
+
+    cacheCommittedEvent(event: StoredEvent): void {
+        this.#cache.set(event.eventId, event);
+    }
+
+    /** Concurrent readers of an event share one query. */
+    #joinLoads(eventIds: string[]): Set<Promise<EventsById>> {
+        const loads = new Set(eventIds.flatMap((eventId) => this.#activeLoads.get(eventId) ?? []));
+        const newIds = eventIds.filter((eventId) => !this.#activeLoads.has(eventId));
+        return newIds.length > 0 ? loads.add(this.#loadEvents(newIds)) : loads;
+    }
+
+    async #loadEvents(eventIds: string[]): Promise<EventsById> {
+        const load = this.#database.query<EventRow>(SELECT_EVENTS, [eventIds]).
+            then((rows) => new Map(rows.map((row) => [row.event_id, parseEventRow(row)])));
+        eventIds.forEach((eventId) => this.#activeLoads.set(eventId, load));
+
+        // An event that is rewritten during the query is no longer listed as part of this load, and must not be cached.
+        const isCurrent = (eventId: string) => this.#activeLoads.get(eventId) === load;
+        try {
+            const events = await load;
+            events.values().filter(({eventId}) => isCurrent(eventId)).forEach((event) => this.cacheCommittedEvent(event));
+            return events;
+        } finally {
+            eventIds.filter(isCurrent).forEach((eventId) => this.#activeLoads.delete(eventId));
+        }
+    }
+}

@@ -1,0 +1,163 @@
+import {prepareStatement} from '#database/sql';
+import {WriteConflictError} from '#stream/writer';
+import {SetMultimap} from '#utils/set_multimap';
+
+import {writeEventsAndRooms, writeState} from './batch_rows.ts';
+import {RoomDraft} from './room_draft.ts';
+
+import type {PendingEvent, PendingMember, PendingMembershipChange} from './batch_rows.ts';
+import type {EventReader, EventsById, EventStore} from './event_store.ts';
+import type {RoomStore} from './room_store.ts';
+import type {SqlExecutor} from '#database/sql';
+import type {SigningKey} from '#rooms/protocol/json_signing';
+import type {BatchParticipant, StreamTransaction} from '#stream/types';
+
+const SELECT_TRANSACTIONS = prepareStatement(`
+    SELECT key, (SELECT event_id FROM events WHERE transaction_key = key) FROM unnest($1::text[]) AS key
+`);
+
+export type RoomBatchDependencies = {
+    database: SqlExecutor;
+    events: EventStore;
+    rooms: RoomStore;
+    signingKey: SigningKey;
+
+    /** The transaction keys of all queued writes, so that a batch looks them up with one query. */
+    queuedTransactionKeys: ReadonlySet<string>;
+};
+
+/** The room changes of one stream batch. Its reads see the committed data and the changes of earlier writes in the batch. */
+export class RoomBatch implements BatchParticipant, EventReader {
+    readonly transaction: StreamTransaction;
+    readonly signingKey: SigningKey;
+
+    readonly #dependencies: RoomBatchDependencies;
+    readonly #drafts = new Map<string, RoomDraft>();
+    readonly #pendingEvents = new Map<string, PendingEvent>();
+    readonly #members = new Map<string, PendingMember>();
+    readonly #membershipChanges: PendingMembershipChange[] = [];
+    readonly #eventIdsByTransactionKey = new Map<string, string | null>();
+    readonly #redactionIdsByTarget = new SetMultimap<string, string>();
+    readonly #prefetchedIds = new Set<string>();
+    readonly #prefetchedEvents: EventsById = new Map();
+
+    constructor(dependencies: RoomBatchDependencies, transaction: StreamTransaction) {
+        this.#dependencies = dependencies;
+        this.transaction = transaction;
+        this.signingKey = dependencies.signingKey;
+    }
+
+    async getRoom(roomId: string): Promise<RoomDraft> {
+        const draft = this.#drafts.get(roomId) ?? new RoomDraft(await this.#dependencies.rooms.getRoom(roomId), this.transaction);
+        this.#drafts.set(roomId, draft);
+        return draft;
+    }
+
+    async getEvents(eventIds: Iterable<string>): Promise<EventsById> {
+        const ids = [...eventIds];
+        const unknownIds = ids.filter((eventId) => !this.#pendingEvents.has(eventId) && !this.#prefetchedIds.has(eventId));
+        const events = await this.#dependencies.events.getEvents(unknownIds);
+        for (const eventId of ids) {
+            const event = this.#pendingEvents.get(eventId)?.event ?? this.#prefetchedEvents.get(eventId);
+            if (event) {
+                events.set(eventId, event);
+            }
+        }
+        return events;
+    }
+
+    /** Returns the IDs of all events that `eventIds` reach through `auth_events`. */
+    async getAuthChain(eventIds: Iterable<string>): Promise<string[]> {
+        const chainIds = new Set((await this.getEvents(eventIds)).values().flatMap(({pdu}) => pdu.auth_events));
+        for (const eventId of chainIds) {
+            this.#pendingEvents.get(eventId)?.event.pdu.auth_events.forEach((authEventId) => chainIds.add(authEventId));
+        }
+        return this.#dependencies.events.expandAuthChain(chainIds);
+    }
+
+    /** Loads the stored copies and the redactions of events that are about to be admitted, with two queries for all of them. */
+    async prefetchEvents(eventIds: string[]): Promise<void> {
+        const newIds = eventIds.filter((eventId) => !this.#prefetchedIds.has(eventId));
+        if (newIds.length === 0) {
+            return;
+        }
+
+        const {database, events} = this.#dependencies;
+        const [storedEvents, redactions] = await Promise.all([
+            events.getEvents(newIds),
+            database.query<{redacts: string; event_id: string}>('SELECT redacts, event_id FROM events WHERE redacts = ANY ($1)', [newIds]),
+        ]);
+        storedEvents.forEach((event, eventId) => this.#prefetchedEvents.set(eventId, event));
+        redactions.forEach((row) => this.#redactionIdsByTarget.add(row.redacts, row.event_id));
+        newIds.forEach((eventId) => this.#prefetchedIds.add(eventId));
+    }
+
+    /** `targetId` must have been prefetched. */
+    listRedactionIds(targetId: string): string[] {
+        return [...this.#redactionIdsByTarget.get(targetId)];
+    }
+
+    async findEventIdByTransaction(transactionKey: string): Promise<string | undefined> {
+        const knownKeys = this.#eventIdsByTransactionKey;
+        if (!knownKeys.has(transactionKey)) {
+            const keys = [...this.#dependencies.queuedTransactionKeys.difference(knownKeys).add(transactionKey)];
+            const rows = await this.#dependencies.database.query<{key: string; event_id: string | null}>(SELECT_TRANSACTIONS, [keys]);
+            rows.forEach((row) => knownKeys.set(row.key, row.event_id));
+        }
+        return knownKeys.get(transactionKey) ?? undefined;
+    }
+
+    insertEvent(draft: RoomDraft, pending: PendingEvent): void {
+        const {eventId, transaction} = pending.event;
+        draft.updateHead({});
+        this.#pendingEvents.set(eventId, pending);
+        if (transaction) {
+            this.#eventIdsByTransactionKey.set(transaction.key, eventId);
+        }
+        if (pending.redacts !== undefined) {
+            this.#redactionIdsByTarget.add(pending.redacts, eventId);
+        }
+    }
+
+    rewriteEvent(draft: RoomDraft, pending: PendingEvent): void {
+        this.transaction.notify('event', pending.event.eventId);
+        this.insertEvent(draft, {...this.#pendingEvents.get(pending.event.eventId), ...pending});
+    }
+
+    setMember(member: PendingMember): void {
+        this.#members.set(JSON.stringify([member.roomId, member.userId]), member);
+    }
+
+    addMembershipChange(change: PendingMembershipChange): void {
+        this.transaction.notify('membership', change.userId);
+        this.#membershipChanges.push(change);
+    }
+
+    async flush(connection: SqlExecutor): Promise<void> {
+        const drafts = this.#listModifiedDrafts();
+        if (drafts.length === 0) {
+            return;
+        }
+        if (!await writeEventsAndRooms(connection, [...this.#pendingEvents.values()], drafts)) {
+            drafts.forEach(({roomId}) => this.#dependencies.rooms.markStale(roomId));
+            throw new WriteConflictError('The revision of a room differs from the cached one');
+        }
+        await writeState(connection, drafts, [...this.#members.values()], this.#membershipChanges);
+    }
+
+    onCommit(): void {
+        this.#pendingEvents.forEach(({event}) => this.#dependencies.events.cacheCommittedEvent(event));
+        for (const {room, head, newEntries} of this.#listModifiedDrafts()) {
+            room.commit(head, newEntries);
+            this.#dependencies.rooms.cacheCommittedRoom(room);
+        }
+    }
+
+    onRollback(): void {
+        this.#drafts.forEach(({room}) => room.discardUncommittedStates());
+    }
+
+    #listModifiedDrafts(): RoomDraft[] {
+        return [...this.#drafts.values()].filter(({isModified}) => isModified);
+    }
+}
