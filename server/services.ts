@@ -6,7 +6,9 @@ import {UserDirectory} from '#accounts/user_directory';
 import {Users} from '#accounts/users';
 import {openDatabase} from '#database/database';
 import {NotificationListener} from '#database/notification_listener';
+import {loadSigningKey} from '#federation/keys/signing_key_store';
 import {RateLimiter} from '#rate_limits/rate_limiter';
+import {Stream} from '#stream/stream';
 import {Shutdown} from '#utils/shutdown';
 
 import type {Settings} from '#settings/schema';
@@ -28,7 +30,13 @@ async function createInfrastructure(dependencies: ServerDependencies, resources:
     await notifications.start();
     resources.defer(() => notifications.stop());
 
-    return {...dependencies, database, notifications, rateLimiter: new RateLimiter(settings.rateLimitFactor), shutdown: new Shutdown()};
+    const stream = new Stream({database, logger});
+    resources.defer(() => stream.stop());
+    await stream.start();
+
+    const signingKey = await loadSigningKey(database, settings.serverName);
+    const rateLimiter = new RateLimiter(settings.rateLimitFactor);
+    return {...dependencies, database, notifications, stream, signingKey, rateLimiter, shutdown: new Shutdown()};
 }
 
 export type Infrastructure = Awaited<ReturnType<typeof createInfrastructure>>;
