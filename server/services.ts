@@ -1,12 +1,17 @@
-import {LastSeenTracker} from '#accounts/last_seen';
-import {Logins} from '#accounts/logins';
+import {DENIED_SERVER_FIELD, MatrixError} from '@chancery/protocol/errors';
+
+import {createAccountServices} from '#accounts/account_services';
+import {Profiles} from '#accounts/profiles';
 import {pinServerName} from '#accounts/server_identity';
-import {Sessions} from '#accounts/sessions';
-import {UserDirectory} from '#accounts/user_directory';
-import {Users} from '#accounts/users';
 import {openDatabase} from '#database/database';
-import {NotificationListener} from '#database/notification_listener';
+import {scheduleExpiredRowDeletion} from '#database/expired_rows';
 import {loadSigningKey} from '#federation/keys/signing_key_store';
+import {DeviceLists} from '#keys/device_lists';
+import {createKeyServices} from '#keys/key_services';
+import {TransactionReceiver} from '#federation/inbound/transactions';
+import {loadSigningKey} from '#federation/keys/signing_key_store';
+import {createFederationTransport} from '#federation/transport_services';
+import {Policy} from '#organisation/policy';
 import {RateLimiter} from '#rate_limits/rate_limiter';
 import {Stream} from '#stream/stream';
 import {Shutdown} from '#utils/shutdown';
@@ -26,39 +31,32 @@ async function createInfrastructure(dependencies: ServerDependencies, resources:
     resources.defer(() => database.close());
     await pinServerName(database, settings.serverName);
 
-    const notifications = new NotificationListener({database, logger});
-    await notifications.start();
-    resources.defer(() => notifications.stop());
-
     const stream = new Stream({database, logger});
     resources.defer(() => stream.stop());
     await stream.start();
 
     const signingKey = await loadSigningKey(database, settings.serverName);
     const rateLimiter = new RateLimiter(settings.rateLimitFactor);
-    return {...dependencies, database, notifications, stream, signingKey, rateLimiter, shutdown: new Shutdown()};
+    return {...dependencies, database, stream, signingKey, rateLimiter, shutdown: new Shutdown()};
 }
 
 export type Infrastructure = Awaited<ReturnType<typeof createInfrastructure>>;
 
+function refuseRemoteServer(serverName: string): never {
+    throw new MatrixError(403, 'M_FORBIDDEN', `Federation with ${serverName} is not allowed`, {[DENIED_SERVER_FIELD]: serverName});
+}
+
 /** Constructs the services in dependency order. Disposing of `resources` stops them in reverse order. */
 export async function createServices(dependencies: ServerDependencies, resources: AsyncDisposableStack) {
     const infrastructure = await createInfrastructure(dependencies, resources);
-    const users = new Users(infrastructure);
+    resources.use(scheduleExpiredRowDeletion(infrastructure));
 
-    const sessions = new Sessions(infrastructure);
-    await sessions.subscribeToChanges(infrastructure.notifications);
-    const lastSeen = new LastSeenTracker(infrastructure);
-    resources.defer(() => lastSeen.stop());
+    const deviceLists = new DeviceLists(infrastructure);
+    const accountServices = createAccountServices({...infrastructure, deviceLists}, resources);
+    const keyServices = createKeyServices({...infrastructure, ...accountServices, deviceLists, getRemoteKeySource: refuseRemoteServer});
+    const profiles = new Profiles({...infrastructure, ...accountServices, updateMemberEvents: () => Promise.resolve()});
 
-    return {
-        ...infrastructure,
-        users,
-        sessions,
-        lastSeen,
-        logins: new Logins({...infrastructure, sessions}),
-        userDirectory: new UserDirectory(infrastructure),
-    };
+    return {...infrastructure, ...accountServices, ...keyServices, deviceLists, profiles};
 }
 
 export type Services = Awaited<ReturnType<typeof createServices>>;

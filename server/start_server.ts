@@ -1,8 +1,10 @@
 import {createServer} from 'node:http';
 
+import {startTlsListener} from '#api/federation/tls_listener';
 import {createApp} from '#api/http/create_app';
 import {startListening, stopListening} from '#api/http/listener';
 import {ROUTES} from '#api/routes';
+import {createWebClientRouter} from '#api/web_client';
 
 import {createServices} from './services.ts';
 
@@ -28,12 +30,15 @@ export type RunningServer = {
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
     await using resources = new AsyncDisposableStack();
     const services = await createServices(options, resources);
-    const httpServer = createServer(createApp(services, ROUTES));
+    const webClientHandlers = options.webClientDirectory ? [createWebClientRouter(services, options.webClientDirectory)] : [];
+    const httpServer = createServer(createApp(services, ROUTES, webClientHandlers));
 
     const {host, port} = options.settings;
     const address = await startListening(httpServer, {host, port, portSetting: 'PORT'});
     resources.defer(() => stopListening(httpServer));
+    await startTlsListener(services, resources);
     resources.defer(() => services.shutdown.start());
+    services.federation.outbox.start();
 
     const runningResources = resources.move();
     return {url: `http://${address}`, services, stop: () => runningResources.disposeAsync()};

@@ -1,4 +1,4 @@
-import type {DeviceAddress, Session} from './session.ts';
+import type {DeviceAddress} from './session.ts';
 import type {Database} from '#database/database';
 import type {Logger} from 'pino';
 
@@ -27,27 +27,37 @@ type Activity = DeviceAddress & {
 export class LastSeenTracker {
     readonly #database: Database;
     readonly #logger: Logger;
-    readonly #activityByToken = new Map<string, Activity>();
-    readonly #timer = setInterval(() => void this.flush(), FLUSH_INTERVAL_MS);
+    readonly #activitiesByUser = new Map<string, Map<string, Activity>>();
+    readonly #timer = setInterval(() => void this.#flushAll(), FLUSH_INTERVAL_MS);
 
     constructor({database, logger}: {database: Database; logger: Logger}) {
         this.#database = database;
         this.#logger = logger;
     }
 
-    /** `getClientAddress` is called once per device and flush interval. */
-    recordActivity({userId, deviceId, tokenHash}: Session, getClientAddress: () => string): void {
-        const activity = this.#activityByToken.get(tokenHash);
-        if (activity) {
-            activity.timestamp = Date.now();
-        } else {
-            this.#activityByToken.set(tokenHash, {userId, deviceId, timestamp: Date.now(), clientAddress: getClientAddress()});
-        }
+    /** `getClientAddress` is called once per device and flush. */
+    recordActivity({userId, deviceId}: DeviceAddress, getClientAddress: () => string): void {
+        const activities = this.#activitiesByUser.get(userId) ?? new Map<string, Activity>();
+        const clientAddress = activities.get(deviceId)?.clientAddress ?? getClientAddress();
+        this.#activitiesByUser.set(userId, activities.set(deviceId, {userId, deviceId, timestamp: Date.now(), clientAddress}));
     }
 
-    async flush(): Promise<void> {
-        const activities = [...this.#activityByToken.values()];
-        this.#activityByToken.clear();
+    flushUser(userId: string): Promise<void> {
+        return this.#flush([userId]);
+    }
+
+    stop(): Promise<void> {
+        clearInterval(this.#timer);
+        return this.#flushAll();
+    }
+
+    #flushAll(): Promise<void> {
+        return this.#flush([...this.#activitiesByUser.keys()]);
+    }
+
+    async #flush(userIds: string[]): Promise<void> {
+        const activities = userIds.flatMap((userId) => [...this.#activitiesByUser.get(userId)?.values() ?? []]);
+        userIds.forEach((userId) => this.#activitiesByUser.delete(userId));
         if (activities.length === 0) {
             return;
         }
@@ -62,10 +72,5 @@ export class LastSeenTracker {
         } catch (error) {
             this.#logger.warn({err: error}, 'Cannot store the last-seen times of devices');
         }
-    }
-
-    stop(): Promise<void> {
-        clearInterval(this.#timer);
-        return this.flush();
     }
 }

@@ -2,17 +2,29 @@ import {randomBytes, randomInt} from 'node:crypto';
 
 import {MatrixError} from '@chancery/protocol/errors';
 
-import {AccessTokenEntity, DeviceEntity, UserEntity} from '#database/entities/accounts';
+import {prepareStatement} from '#database/sql';
 
-import {hashAccessToken, publishSessionChange} from './sessions.ts';
+import {hashAccessToken} from './sessions.ts';
 
 import type {DeviceAddress} from './session.ts';
-import type {Sessions} from './sessions.ts';
-import type {Database} from '#database/database';
+import type {Stream} from '#stream/stream';
 
 const ACCESS_TOKEN_BYTES = 32;
 const DEVICE_ID_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const DEVICE_ID_LENGTH = 10;
+
+const UPSERT_DEVICE_AND_TOKEN = prepareStatement(`
+    WITH account AS (
+        SELECT user_id, is_admin FROM users WHERE user_id = $1 AND deactivated_ts IS NULL
+    ), device AS (
+        INSERT INTO devices (user_id, device_id, display_name, last_seen_ts, last_seen_ip) SELECT user_id, $2, $3, $4, $5 FROM account
+        ON CONFLICT (user_id, device_id) DO UPDATE SET last_seen_ts = excluded.last_seen_ts, last_seen_ip = excluded.last_seen_ip
+    ), token AS (
+        INSERT INTO access_tokens (user_id, device_id, token_hash) SELECT user_id, $2, $6 FROM account
+        ON CONFLICT (user_id, device_id) DO UPDATE SET token_hash = excluded.token_hash
+    )
+    SELECT is_admin FROM account
+`);
 
 type LoginRequest = {
     userId: string;
@@ -34,40 +46,24 @@ function generateDeviceId(): string {
 
 /** The last step of every way of signing in, and therefore the one place that refuses deactivated accounts. */
 export class Logins {
-    readonly #database: Database;
-    readonly #sessions: Sessions;
+    readonly #stream: Stream;
 
-    constructor({database, sessions}: {database: Database; sessions: Sessions}) {
-        this.#database = database;
-        this.#sessions = sessions;
+    constructor({stream}: {stream: Stream}) {
+        this.#stream = stream;
     }
 
     /** The caller has already verified the identity of `userId`. */
-    async issueCredentials(request: LoginRequest): Promise<Credentials> {
-        const {userId, clientAddress, deviceId = generateDeviceId(), deviceName = null} = request;
-        const mayReplaceToken = request.deviceId !== undefined;
+    async issueCredentials({userId, clientAddress, deviceId = generateDeviceId(), deviceName}: LoginRequest): Promise<Credentials> {
         const accessToken = `chy_${randomBytes(ACCESS_TOKEN_BYTES).toString('base64url')}`;
+        const parameters = [userId, deviceId, deviceName, Date.now(), clientAddress, hashAccessToken(accessToken)];
 
-        const {isAdmin} = await this.#database.runTransaction(async (transaction) => {
-            const {manager} = transaction;
-            const user = await manager.findOneOrFail(UserEntity, {where: {userId}, lock: {mode: 'pessimistic_read'}});
-            if (user.deactivatedTs !== null) {
-                throw new MatrixError(403, 'M_USER_DEACTIVATED', 'The account is deactivated');
-            }
-
-            await manager.createQueryBuilder().insert().into(DeviceEntity).
-                values({userId, deviceId, displayName: deviceName, lastSeenTs: Date.now(), lastSeenIp: clientAddress}).
-                orUpdate(['last_seen_ts', 'last_seen_ip'], ['user_id', 'device_id']).
-                execute();
-            await manager.upsert(AccessTokenEntity, {userId, deviceId, tokenHash: hashAccessToken(accessToken)}, ['userId', 'deviceId']);
-            if (mayReplaceToken) {
-                await publishSessionChange(transaction, userId);
-            }
-            return user;
+        const [account] = await this.#stream.write((transaction) => {
+            transaction.notify('session', userId);
+            return transaction.query<{is_admin: boolean}>(UPSERT_DEVICE_AND_TOKEN, parameters);
         });
-        if (mayReplaceToken) {
-            this.#sessions.invalidateUser(userId);
+        if (!account) {
+            throw new MatrixError(403, 'M_USER_DEACTIVATED', 'The account is deactivated');
         }
-        return {userId, deviceId, accessToken, isAdmin};
+        return {userId, deviceId, accessToken, isAdmin: account.is_admin};
     }
 }

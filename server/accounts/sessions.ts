@@ -1,11 +1,9 @@
 /**
  * Authenticates access tokens.
  *
- * Valid tokens are cached by their hash, so most requests cost one SHA-256 and no query. Whatever revokes a token or changes
- * an account's rights calls `publishSessionChange` in its transaction, which reaches the other processes, and
- * `Sessions.invalidateUser` after the commit. Invalidation drops the user's cache entries and checks the user's open
- * connections against the database. If notifications were missed, everything is invalidated. Entries also expire, which
- * bounds the effect of a listener connection that fails silently.
+ * Valid tokens are cached by their hash, so most requests cost one SHA-256 and no query. Whatever revokes a token or changes an
+ * account's rights does so in a stream write that notifies `session`. Every process then drops the user's cache entries and
+ * checks the user's open connections against the database. Entries also expire, so a manual change in SQL takes effect too.
  */
 import {hash} from 'node:crypto';
 
@@ -19,11 +17,10 @@ import {SetMultimap} from '#utils/set_multimap';
 
 import type {Session} from './session.ts';
 import type {Database} from '#database/database';
-import type {NotificationListener} from '#database/notification_listener';
 import type {SqlExecutor} from '#database/sql';
+import type {Stream} from '#stream/stream';
 import type {Logger} from 'pino';
 
-const SESSION_CHANNEL = 'chancery_sessions';
 const MAX_CACHED_SESSIONS = 100_000;
 const CACHE_TTL_MS = 60_000;
 
@@ -44,8 +41,16 @@ export function hashAccessToken(accessToken: string): string {
     return hash('sha256', accessToken, 'base64url');
 }
 
-export async function publishSessionChange(transaction: SqlExecutor, userId: string): Promise<void> {
-    await transaction.query('SELECT pg_notify($1, $2)', [SESSION_CHANNEL, userId]);
+/** Bypasses the cache. Rejects with 401 `M_UNKNOWN_TOKEN`. */
+export async function loadSession(executor: SqlExecutor, tokenHash: string): Promise<Session> {
+    const [row] = await executor.query<SessionRow>(SELECT_SESSION, [tokenHash]);
+    if (!row) {
+        throw new MatrixError(401, 'M_UNKNOWN_TOKEN', 'The access token is not valid', {soft_logout: false});
+    }
+    if (row.isDeactivated) {
+        throw new MatrixError(401, 'M_UNKNOWN_TOKEN', 'The account is deactivated', {soft_logout: false, [DEACTIVATED_FIELD]: true});
+    }
+    return {userId: row.userId, deviceId: row.deviceId, isAdmin: row.isAdmin, tokenHash};
 }
 
 export class Sessions {
@@ -61,15 +66,12 @@ export class Sessions {
 
     #invalidationCount = 0;
 
-    constructor({database, logger}: {database: Database; logger: Logger}) {
+    constructor({database, stream, logger}: {database: Database; stream: Stream; logger: Logger}) {
         this.#database = database;
         this.#logger = logger;
-    }
-
-    subscribeToChanges(notifications: NotificationListener): Promise<void> {
-        return notifications.subscribe(SESSION_CHANNEL, {
-            onNotification: (userId) => this.invalidateUser(userId),
-            onReconnect: () => this.#invalidateAll(),
+        stream.subscribe({
+            onUpdate: ({changes}) => changes.filter(({kind}) => kind === 'session').forEach(({key}) => this.#invalidateUser(key)),
+            onReset: () => this.#invalidateAll(),
         });
     }
 
@@ -91,7 +93,7 @@ export class Sessions {
         return () => this.#watchersByUser.delete(session.userId, watcher);
     }
 
-    invalidateUser(userId: string): void {
+    #invalidateUser(userId: string): void {
         this.#invalidationCount++;
         for (const tokenHash of this.#tokenHashesByUser.get(userId)) {
             this.#cache.delete(tokenHash);
@@ -110,21 +112,14 @@ export class Sessions {
     }
 
     async #getSession(tokenHash: string): Promise<Session> {
-        return this.#cache.get(tokenHash) ?? this.#loadSession(tokenHash);
+        return this.#cache.get(tokenHash) ?? this.#loadIntoCache(tokenHash);
     }
 
-    async #loadSession(tokenHash: string): Promise<Session> {
+    async #loadIntoCache(tokenHash: string): Promise<Session> {
         const invalidationCount = this.#invalidationCount;
-        const [row] = await this.#database.query<SessionRow>(SELECT_SESSION, [tokenHash]);
-        if (!row) {
-            throw new MatrixError(401, 'M_UNKNOWN_TOKEN', 'The access token is not valid', {soft_logout: false});
-        }
-        if (row.isDeactivated) {
-            throw new MatrixError(401, 'M_UNKNOWN_TOKEN', 'The account is deactivated', {soft_logout: false, [DEACTIVATED_FIELD]: true});
-        }
+        const session = await loadSession(this.#database, tokenHash);
 
         // A row that was read while an invalidation arrived may already be stale, so it is not cached.
-        const session = {userId: row.userId, deviceId: row.deviceId, isAdmin: row.isAdmin, tokenHash};
         if (invalidationCount === this.#invalidationCount) {
             this.#cache.set(tokenHash, session);
             this.#tokenHashesByUser.add(session.userId, tokenHash);

@@ -1,8 +1,28 @@
+import {ADMIN_USER_ROUTES} from './app/admin_users.ts';
 import {HEALTH_ROUTES} from './app/health.ts';
+import {POLICY_ROUTES} from './app/policy.ts';
+import {FEDERATION_ROUTES} from './federation/routes.ts';
+import {ACCOUNT_DATA_ROUTES} from './matrix/account_data.ts';
+import {DEVICE_ROUTES} from './matrix/devices.ts';
+import {DISCOVERY_ROUTES} from './matrix/discovery.ts';
+import {KEY_ROUTES} from './matrix/keys.ts';
+import {LOGIN_ROUTES} from './matrix/login.ts';
+import {PROFILE_ROUTES} from './matrix/profiles.ts';
+import {PUSH_RULE_ROUTES} from './matrix/push_rules.ts';
 
 import type {Route} from './route.ts';
 
 /** Every HTTP endpoint of the client listener. */
 export const ROUTES: Route[] = [
     ...HEALTH_ROUTES,
+    ...ACCOUNT_DATA_ROUTES,
+    ...DEVICE_ROUTES,
+    ...DISCOVERY_ROUTES,
+    ...KEY_ROUTES,
+    ...LOGIN_ROUTES,
+    ...PROFILE_ROUTES,
+    ...PUSH_RULE_ROUTES,
+    ...ADMIN_USER_ROUTES,
+    ...POLICY_ROUTES,
+    ...FEDERATION_ROUTES,
 ];

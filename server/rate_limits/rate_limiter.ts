@@ -20,6 +20,8 @@ export const RATE_LIMITS = {
     write: {points: 1_000, duration: 10},
     search: {points: 200, duration: 10},
     createRoom: {points: 300, duration: 60},
+    profile: {points: 60, duration: 60},
+    crossSigning: {points: 120, duration: 60},
     admin: {points: 2_000, duration: 10},
 
     // Wrong passwords: per account and client address, and per account.
@@ -51,8 +53,21 @@ export class RateLimiter {
         }
     }
 
-    /** Reverses one `consume`. */
-    async refund(limitClass: RateLimitClass, key: string): Promise<void> {
-        await this.#limiters[limitClass].reward(key);
+    /**
+     * Runs `attempt`, and counts it only if it resolves to undefined. The point is reserved beforehand, so that concurrent
+     * attempts cannot exceed the limit.
+     */
+    async limitFailures<Result>(limitClass: RateLimitClass, key: string, attempt: () => Promise<Result>): Promise<Result> {
+        let hasFailed = false;
+        try {
+            await this.consume(limitClass, key);
+            const result = await attempt();
+            hasFailed = result === undefined;
+            return result;
+        } finally {
+            if (!hasFailed) {
+                await this.#limiters[limitClass].reward(key);
+            }
+        }
     }
 }

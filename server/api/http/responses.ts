@@ -1,5 +1,7 @@
 import {MatrixError} from '@chancery/protocol/errors';
 
+import {AuthChallengeError} from '#accounts/interactive_auth';
+
 import type {RouteResult} from '#api/route';
 import type {ErrorRequestHandler, Response} from 'express';
 import type {Logger} from 'pino';
@@ -39,6 +41,11 @@ function convertExpectedError(error: unknown): MatrixError | undefined {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     return (error: unknown, request, response, _next) => {
+        if (error instanceof AuthChallengeError) {
+            sendJson(response, 401, error.body);
+            return;
+        }
+
         let matrixError = convertExpectedError(error);
         if (!matrixError) {
             // The query string is omitted because it may hold an access token.

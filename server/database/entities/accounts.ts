@@ -23,6 +23,25 @@ export type Device = {
     lastSeenIp: string;
 };
 
+/** A session of user-interactive authentication. */
+type AuthChallenge = {
+    challengeId: string;
+    userId: string;
+    deviceId: string;
+    operationHash: string;
+    expiresTs: number;
+};
+
+type AccountDataEntry = {
+    userId: string;
+
+    /** Empty for global account data. */
+    roomId: string;
+    type: string;
+    contentJson: string;
+    position: number;
+};
+
 export function referenceUser(name: string): ForeignKey {
     return {name, target: 'User', columnNames: ['userId'], referencedColumnNames: ['userId'], onDelete: 'CASCADE'};
 }
@@ -95,4 +114,38 @@ export const AccessTokenEntity = new EntitySchema<{tokenHash: string; userId: st
     foreignKeys: [referenceUser('access_tokens_user_id_fkey')],
 });
 
-export const ACCOUNT_ENTITIES = [ServerIdentityEntity, UserEntity, UserSearchTermEntity, DeviceEntity, AccessTokenEntity];
+export const AuthChallengeEntity = new EntitySchema<AuthChallenge>({
+    name: 'AuthChallenge',
+    tableName: 'auth_challenges',
+    columns: {
+        challengeId: {name: 'challenge_id', type: 'text', primary: true},
+        userId: {name: 'user_id', type: 'text'},
+        deviceId: {name: 'device_id', type: 'text'},
+        operationHash: {name: 'operation_hash', type: 'text'},
+        expiresTs: {name: 'expires_ts', type: 'bigint'},
+    },
+    foreignKeys: [referenceUser('auth_challenges_user_id_fkey')],
+});
+
+export const AccountDataEntity = new EntitySchema<AccountDataEntry>({
+    name: 'AccountData',
+    tableName: 'account_data',
+    columns: {
+        userId: {name: 'user_id', type: 'text', primary: true},
+        roomId: {name: 'room_id', type: 'text', primary: true},
+        type: {type: 'text', primary: true},
+        contentJson: {name: 'content_json', type: 'text'},
+        position: {type: 'bigint'},
+    },
+    foreignKeys: [referenceUser('account_data_user_id_fkey')],
+});
+
+export const ACCOUNT_ENTITIES = [
+    ServerIdentityEntity,
+    UserEntity,
+    UserSearchTermEntity,
+    DeviceEntity,
+    AccessTokenEntity,
+    AuthChallengeEntity,
+    AccountDataEntity,
+];

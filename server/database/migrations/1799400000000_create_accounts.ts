@@ -41,10 +41,27 @@ export class CreateAccounts1799400000000 implements MigrationInterface {
                 token_hash text NOT NULL UNIQUE,
                 PRIMARY KEY (user_id, device_id)
             );
+
+            CREATE TABLE auth_challenges (
+                challenge_id text PRIMARY KEY,
+                user_id text NOT NULL REFERENCES users ON DELETE CASCADE,
+                device_id text NOT NULL,
+                operation_hash text NOT NULL,
+                expires_ts bigint NOT NULL
+            );
+
+            CREATE TABLE account_data (
+                user_id text REFERENCES users ON DELETE CASCADE,
+                room_id text,
+                type text,
+                content_json text NOT NULL,
+                position bigint NOT NULL,
+                PRIMARY KEY (user_id, room_id, type)
+            );
         `);
     }
 
     async down(queryRunner: QueryRunner): Promise<void> {
-        await queryRunner.query('DROP TABLE access_tokens, devices, user_search_terms, users, server_identity');
+        await queryRunner.query('DROP TABLE account_data, auth_challenges, access_tokens, devices, user_search_terms, users, server_identity');
     }
 }

@@ -1,0 +1,48 @@
+import {CLIENT_V3, defineRoute} from '#api/route';
+import {DEFAULT_ROOM_VERSION, ROOM_VERSIONS} from '#rooms/protocol/room_versions';
+
+import type {Settings} from '#settings/schema';
+
+/** Clients switch features on by version, so a version is listed only when the endpoints that it implies are served. */
+const MATRIX_VERSIONS = ['v1.1'];
+
+export function buildClientDiscovery(settings: Settings): object {
+    return {'m.homeserver': {base_url: settings.publicUrl}};
+}
+
+export const DISCOVERY_ROUTES = [
+    defineRoute({
+        method: 'GET',
+        path: '/.well-known/matrix/client',
+        auth: 'none',
+        rateLimit: 'anonymous',
+        handler: ({services}) => buildClientDiscovery(services.settings),
+    }),
+    defineRoute({
+        method: 'GET',
+        path: '/_matrix/client/versions',
+        auth: 'none',
+        rateLimit: 'anonymous',
+        handler: () => ({versions: MATRIX_VERSIONS, unstable_features: {}}),
+    }),
+    defineRoute({
+        method: 'GET',
+        path: `${CLIENT_V3}/capabilities`,
+        auth: 'user',
+        rateLimit: 'read',
+        handler: () => ({
+            capabilities: {
+                'm.3pid_changes': {enabled: false},
+                'm.change_password': {enabled: false},
+                'm.get_login_token': {enabled: false},
+                'm.profile_fields': {enabled: true, allowed: ['displayname', 'avatar_url']},
+                'm.room_versions': {
+                    default: DEFAULT_ROOM_VERSION.id,
+                    available: Object.fromEntries(ROOM_VERSIONS.keys().map((id) => [id, 'stable'])),
+                },
+                'm.set_avatar_url': {enabled: true},
+                'm.set_displayname': {enabled: true},
+            },
+        }),
+    }),
+];

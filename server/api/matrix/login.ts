@@ -1,0 +1,102 @@
+import {z} from 'zod';
+
+import {displayNameSchema, IS_ADMIN_FIELD} from '@chancery/protocol/account_api';
+import {MatrixError} from '@chancery/protocol/errors';
+import {identifierSchema} from '@chancery/protocol/room_api';
+
+import {PASSWORD_LOGIN_TYPE, passwordCredentialsSchema} from '#accounts/password_authenticator';
+import {getClientAddress} from '#api/http/authentication';
+import {CLIENT_V3, defineRoute} from '#api/route';
+import {parseInput} from '#api/validation';
+
+import {buildClientDiscovery} from './discovery.ts';
+
+import type {Services} from '#services';
+
+const loginBodySchema = z.looseObject({
+    type: identifierSchema,
+    device_id: identifierSchema.refine((deviceId) => deviceId !== '*', 'Expected a device ID other than "*"').nullish(),
+    initial_device_display_name: displayNameSchema.nullish(),
+});
+
+async function identifyUser(services: Services, body: z.output<typeof loginBodySchema>, clientAddress: string): Promise<string> {
+    if (body.type !== PASSWORD_LOGIN_TYPE) {
+        throw new MatrixError(400, 'M_UNKNOWN', `The login type ${body.type} is not supported`);
+    }
+
+    const credentials = parseInput(passwordCredentialsSchema, body, 'M_BAD_JSON');
+    const userId = await services.passwordAuthenticator.identifyUser(credentials, clientAddress);
+    if (userId === undefined) {
+        throw new MatrixError(403, 'M_FORBIDDEN', 'The username or password is not correct');
+    }
+    return userId;
+}
+
+export const LOGIN_ROUTES = [
+    defineRoute({
+        method: 'GET',
+        path: `${CLIENT_V3}/login`,
+        auth: 'none',
+        rateLimit: 'anonymous',
+        handler: () => ({flows: [{type: PASSWORD_LOGIN_TYPE}]}),
+    }),
+    defineRoute({
+        method: 'POST',
+        path: `${CLIENT_V3}/login`,
+        auth: 'none',
+        rateLimit: 'login',
+        body: loginBodySchema,
+        async handler({services, body, request}) {
+            const clientAddress = getClientAddress(request);
+            const credentials = await services.logins.issueCredentials({
+                userId: await identifyUser(services, body, clientAddress),
+                clientAddress,
+                deviceId: body.device_id ?? undefined,
+                deviceName: body.initial_device_display_name ?? undefined,
+            });
+            return {
+                user_id: credentials.userId,
+                device_id: credentials.deviceId,
+                access_token: credentials.accessToken,
+                well_known: buildClientDiscovery(services.settings),
+                [IS_ADMIN_FIELD]: credentials.isAdmin,
+            };
+        },
+    }),
+    defineRoute({
+        method: 'POST',
+        path: `${CLIENT_V3}/register`,
+        auth: 'none',
+        rateLimit: 'anonymous',
+        handler() {
+            throw new MatrixError(403, 'M_FORBIDDEN', 'Registration is disabled: the organisation provides accounts');
+        },
+    }),
+    defineRoute({
+        method: 'GET',
+        path: `${CLIENT_V3}/account/whoami`,
+        auth: 'user',
+        rateLimit: 'read',
+        handler: ({session}) => ({user_id: session.userId, device_id: session.deviceId, is_guest: false, [IS_ADMIN_FIELD]: session.isAdmin}),
+    }),
+    defineRoute({
+        method: 'POST',
+        path: `${CLIENT_V3}/logout`,
+        auth: 'user',
+        rateLimit: 'write',
+        async handler({services, session}) {
+            await services.devices.signOut(session.userId, [session.deviceId]);
+            return {};
+        },
+    }),
+    defineRoute({
+        method: 'POST',
+        path: `${CLIENT_V3}/logout/all`,
+        auth: 'user',
+        rateLimit: 'write',
+        async handler({services, session}) {
+            await services.devices.signOut(session.userId);
+            return {};
+        },
+    }),
+];
