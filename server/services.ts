@@ -5,12 +5,11 @@ import {Profiles} from '#accounts/profiles';
 import {pinServerName} from '#accounts/server_identity';
 import {openDatabase} from '#database/database';
 import {scheduleExpiredRowDeletion} from '#database/expired_rows';
-import {loadSigningKey} from '#federation/keys/signing_key_store';
-import {DeviceLists} from '#keys/device_lists';
-import {createKeyServices} from '#keys/key_services';
 import {TransactionReceiver} from '#federation/inbound/transactions';
 import {loadSigningKey} from '#federation/keys/signing_key_store';
 import {createFederationTransport} from '#federation/transport_services';
+import {DeviceLists} from '#keys/device_lists';
+import {createKeyServices} from '#keys/key_services';
 import {Policy} from '#organisation/policy';
 import {RateLimiter} from '#rate_limits/rate_limiter';
 import {Stream} from '#stream/stream';
@@ -37,7 +36,7 @@ async function createInfrastructure(dependencies: ServerDependencies, resources:
 
     const signingKey = await loadSigningKey(database, settings.serverName);
     const rateLimiter = new RateLimiter(settings.rateLimitFactor);
-    return {...dependencies, database, stream, signingKey, rateLimiter, shutdown: new Shutdown()};
+    return {...dependencies, database, stream, signingKey, rateLimiter, policy: new Policy({database, settings}), shutdown: new Shutdown()};
 }
 
 export type Infrastructure = Awaited<ReturnType<typeof createInfrastructure>>;
@@ -51,12 +50,16 @@ export async function createServices(dependencies: ServerDependencies, resources
     const infrastructure = await createInfrastructure(dependencies, resources);
     resources.use(scheduleExpiredRowDeletion(infrastructure));
 
+    const federation = createFederationTransport(infrastructure);
+    resources.defer(() => federation.stop());
+
     const deviceLists = new DeviceLists(infrastructure);
     const accountServices = createAccountServices({...infrastructure, deviceLists}, resources);
     const keyServices = createKeyServices({...infrastructure, ...accountServices, deviceLists, getRemoteKeySource: refuseRemoteServer});
     const profiles = new Profiles({...infrastructure, ...accountServices, updateMemberEvents: () => Promise.resolve()});
+    const inboundTransactions = new TransactionReceiver(federation);
 
-    return {...infrastructure, ...accountServices, ...keyServices, deviceLists, profiles};
+    return {...infrastructure, ...accountServices, ...keyServices, federation, inboundTransactions, deviceLists, profiles};
 }
 
 export type Services = Awaited<ReturnType<typeof createServices>>;

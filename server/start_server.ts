@@ -38,7 +38,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     resources.defer(() => stopListening(httpServer));
     await startTlsListener(services, resources);
     resources.defer(() => services.shutdown.start());
-    services.federation.outbox.start();
+    await services.federation.outbox.start();
 
     const runningResources = resources.move();
     return {url: `http://${address}`, services, stop: () => runningResources.disposeAsync()};

@@ -30,6 +30,14 @@ export const environmentSchema = z.object({
     CHANCERY_PUBLIC_URL: z.url({protocol: /^https?$/, error: 'expected an http or https URL such as https://chat.example.org'}).
         transform((url) => url.replace(/\/+$/, '')).
         describe('The address at which clients reach this server, such as https://chat.example.org.'),
+    CHANCERY_FEDERATION_PORT: createIntegerSchema(1, MAX_PORT).optional().
+        describe('The port of a TLS listener for other homeservers, usually 8448. Not needed behind a reverse proxy.'),
+    CHANCERY_TLS_CERT: z.string().optional().
+        describe('The path to the PEM certificate chain of the TLS listener.'),
+    CHANCERY_TLS_KEY: z.string().optional().
+        describe('The path to the PEM private key of the TLS listener.'),
+    CHANCERY_PRIVATE_NETWORKS: cidrListSchema.default([]).
+        describe('Comma-separated CIDRs that outbound requests may reach although they are not public.'),
     CHANCERY_DATABASE_POOL_SIZE: createIntegerSchema(3, 1_000).default(10).
         describe('The maximum number of PostgreSQL connections of one process.'),
     CHANCERY_TRUSTED_PROXIES: cidrListSchema.prefault('127.0.0.0/8,::1/128').
@@ -46,6 +54,10 @@ export const settingsSchema = environmentSchema.transform((environment) => ({
     port: environment.PORT,
     serverName: environment.CHANCERY_SERVER_NAME,
     publicUrl: environment.CHANCERY_PUBLIC_URL,
+    federationPort: environment.CHANCERY_FEDERATION_PORT,
+    tlsCertificatePath: environment.CHANCERY_TLS_CERT,
+    tlsKeyPath: environment.CHANCERY_TLS_KEY,
+    privateNetworks: environment.CHANCERY_PRIVATE_NETWORKS,
     databasePoolSize: environment.CHANCERY_DATABASE_POOL_SIZE,
     trustedProxies: environment.CHANCERY_TRUSTED_PROXIES,
     rateLimitFactor: environment.CHANCERY_RATE_LIMIT_FACTOR,

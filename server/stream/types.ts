@@ -6,8 +6,8 @@ export type UserChangeKind = 'account_data' | 'device_list' | 'key_counts' | 'me
 /** Keyed by room ID. `room_devices` means that the device list of a member changed. */
 export type RoomChangeKind = 'room' | 'room_devices';
 
-/** `event` is keyed by event ID and means that a stored event was rewritten. */
-export type ChangeKind = UserChangeKind | RoomChangeKind | 'event';
+/** `event` is keyed by event ID and means that a stored event was rewritten. `outbox` is keyed by server name. */
+export type ChangeKind = UserChangeKind | RoomChangeKind | 'event' | 'outbox';
 
 export type StreamChange = {
     kind: ChangeKind;

@@ -1,0 +1,21 @@
+import {policyUpdateSchema} from '@chancery/protocol/policy_api';
+
+import {defineRoute} from '#api/route';
+
+export const POLICY_ROUTES = [
+    defineRoute({
+        method: 'GET',
+        path: '/admin/policy',
+        auth: 'admin',
+        rateLimit: 'admin',
+        handler: ({services}) => services.policy.getPolicy(),
+    }),
+    defineRoute({
+        method: 'PUT',
+        path: '/admin/policy',
+        auth: 'admin',
+        rateLimit: 'admin',
+        body: policyUpdateSchema,
+        handler: ({services, body}) => services.policy.updatePolicy(body),
+    }),
+];

@@ -1,0 +1,172 @@
+/**
+ * Finds the public keys of other servers. No public notary is used.
+ *
+ * A key is fetched from its own server. If that server is unlisted or unreachable, the peer that delivered the event is
+ * asked instead. A peer's word has limits: its keys verify only events that the same peer delivers, they never authenticate
+ * a request, and once a server has published keys to us directly, a peer can extend their validity but not add to them.
+ */
+import {MatrixError} from '@chancery/protocol/errors';
+import {LRUCache} from 'lru-cache';
+import {z} from 'zod';
+
+import {RemoteServerKeyEntity, type RemoteServerKey} from '#database/entities/federation';
+import {getSignatures, signJson, verifyJsonSignature, type SigningKey} from '#rooms/protocol/json_signing';
+
+import {buildKeyDocument, extractKeys, keyDocumentSchema, type KeyDocument} from './key_documents.ts';
+
+import type {Database} from '#database/database';
+import type {FederationClient} from '#federation/transport/client';
+import type {Logger} from 'pino';
+
+export const KEY_V2 = '/_matrix/key/v2';
+
+const FETCH_LIMITS = {timeoutMs: 10_000, maxResponseBytes: 65_536};
+const MAX_CACHED_SERVERS = 10_000;
+const STORED_KEYS_TTL_MS = 600_000;
+
+/** The minimum time between two fetches of a server's keys from one provider, so that unknown key IDs cause little traffic. */
+const REFETCH_INTERVAL_MS = {afterSuccess: 30_000, afterFailure: 1_000};
+
+export type KeyQuery = {
+    serverName: string;
+    keyId: string;
+
+    /** The time at which the key must have been valid. */
+    timestamp: number;
+};
+
+type KeyRingDependencies = {client: FederationClient; database: Database; logger: Logger; signingKey: SigningKey};
+
+function findValidKey(keys: RemoteServerKey[], {keyId, timestamp}: KeyQuery, providerName: string): RemoteServerKey | undefined {
+    return keys.find((key) => key.providerName === providerName && key.keyId === keyId && key.validUntilTs >= timestamp);
+}
+
+function selectDirectKeys(keys: RemoteServerKey[]): RemoteServerKey[] {
+    return keys.filter((key) => key.providerName === key.serverName);
+}
+
+function findTrustedKey(keys: RemoteServerKey[], query: KeyQuery, peerName: string): string | undefined {
+    const publicKey = (findValidKey(keys, query, query.serverName) ?? findValidKey(keys, query, peerName))?.publicKey;
+    const directKeys = selectDirectKeys(keys);
+    const isConfirmed = directKeys.some((key) => key.publicKey === publicKey && (key.document !== null || key.validUntilTs >= query.timestamp));
+    return directKeys.length === 0 || isConfirmed ? publicKey : undefined;
+}
+
+export class KeyRing {
+    readonly #dependencies: KeyRingDependencies;
+
+    readonly #storedKeys = new LRUCache<string, RemoteServerKey[]>({
+        max: MAX_CACHED_SERVERS,
+        ttl: STORED_KEYS_TTL_MS,
+        ignoreFetchAbort: true,
+        fetchMethod: (serverName) => this.#readKeys(serverName),
+    });
+
+    /** Has an entry for each (server, provider) fetch that is in progress or recent. */
+    readonly #recentFetches = new LRUCache<string, boolean, {query: KeyQuery; providerName: string}>({
+        max: MAX_CACHED_SERVERS,
+        ttl: REFETCH_INTERVAL_MS.afterSuccess,
+        ignoreFetchAbort: true,
+        fetchMethod: async (_cacheKey, _previous, {context, options}) => {
+            const hasSucceeded = await this.#fetchKeys(context.query, context.providerName);
+            options.ttl = hasSucceeded ? REFETCH_INTERVAL_MS.afterSuccess : REFETCH_INTERVAL_MS.afterFailure;
+            return hasSucceeded;
+        },
+    });
+
+    constructor(dependencies: KeyRingDependencies) {
+        this.#dependencies = dependencies;
+    }
+
+    /** Returns a key that `serverName` itself publishes as current. */
+    async findRequestKey(serverName: string, keyId: string): Promise<string | undefined> {
+        const query = {serverName, keyId, timestamp: Date.now()};
+        const key = findValidKey(await this.#storedKeys.forceFetch(serverName), query, serverName) ??
+            findValidKey(await this.#refreshKeys(query, serverName), query, serverName);
+        return key?.document ? key.publicKey : undefined;
+    }
+
+    /** Returns a key for an event that `peerName` delivered. */
+    async findEventKey(query: KeyQuery, peerName: string): Promise<string | undefined> {
+        const {signingKey} = this.#dependencies;
+        if (query.serverName === signingKey.serverName) {
+            return query.keyId === signingKey.keyId ? signingKey.publicKey : undefined;
+        }
+        return findTrustedKey(await this.#storedKeys.forceFetch(query.serverName), query, peerName) ??
+            findTrustedKey(await this.#refreshKeys(query, query.serverName), query, peerName) ??
+            findTrustedKey(await this.#refreshKeys(query, peerName), query, peerName);
+    }
+
+    /** Answers a peer's key query from storage: we hold the keys of every event that we can have sent to it. */
+    async listKeyDocuments(serverNames: string[]): Promise<KeyDocument[]> {
+        const {signingKey} = this.#dependencies;
+        const documents = serverNames.includes(signingKey.serverName) ? [buildKeyDocument(signingKey)] : [];
+        for (const serverName of serverNames) {
+            const keys = await this.#readKeys(serverName);
+            const directKeys = selectDirectKeys(keys);
+            for (const json of new Set((directKeys.length > 0 ? directKeys : keys).flatMap(({document}) => document ?? []))) {
+                documents.push(signJson(JSON.parse(json) as KeyDocument, signingKey));
+            }
+        }
+        return documents;
+    }
+
+    #readKeys(serverName: string): Promise<RemoteServerKey[]> {
+        return this.#dependencies.database.manager.findBy(RemoteServerKeyEntity, {serverName});
+    }
+
+    async #refreshKeys(query: KeyQuery, providerName: string): Promise<RemoteServerKey[]> {
+        await this.#recentFetches.fetch(`${query.serverName} ${providerName}`, {context: {query, providerName}});
+        return this.#storedKeys.forceFetch(query.serverName);
+    }
+
+    async #fetchKeys(query: KeyQuery, providerName: string): Promise<boolean> {
+        const {database, logger} = this.#dependencies;
+        const {serverName} = query;
+        try {
+            const documents = await (providerName === serverName ? this.#requestFromOwner(serverName) : this.#requestFromPeer(query, providerName));
+            const keys = documents.
+                filter((document) => document.server_name === serverName).
+                sort((left, right) => left.valid_until_ts - right.valid_until_ts).
+                flatMap((document) => extractKeys(document, providerName));
+            const latestKeys = [...new Map(keys.map((key) => [key.keyId, key])).values()];
+            await database.manager.upsert(RemoteServerKeyEntity, latestKeys, ['serverName', 'providerName', 'keyId']);
+            this.#storedKeys.set(serverName, await this.#readKeys(serverName));
+            return true;
+        } catch (error) {
+            if (!(error instanceof MatrixError)) {
+                throw error;
+            }
+            logger.debug({err: error, serverName, providerName}, 'Cannot fetch signing keys');
+            return false;
+        }
+    }
+
+    async #requestFromOwner(destination: string): Promise<KeyDocument[]> {
+        const path = `${KEY_V2}/server`;
+        return [await this.#dependencies.client.sendRequest({...FETCH_LIMITS, destination, method: 'GET', path, responseSchema: keyDocumentSchema})];
+    }
+
+    async #requestFromPeer({serverName, keyId, timestamp}: KeyQuery, peerName: string): Promise<KeyDocument[]> {
+        const {server_keys: documents} = await this.#dependencies.client.sendRequest({
+            ...FETCH_LIMITS,
+            destination: peerName,
+            method: 'POST',
+            path: `${KEY_V2}/query`,
+            body: {server_keys: {[serverName]: {[keyId]: {minimum_valid_until_ts: timestamp}}}},
+            responseSchema: z.object({server_keys: z.array(keyDocumentSchema)}),
+        });
+        const signedDocuments = await Promise.all(documents.map(async (document) => (await this.#isSignedBy(document, peerName) ? [document] : [])));
+        return signedDocuments.flat();
+    }
+
+    async #isSignedBy(document: KeyDocument, peerName: string): Promise<boolean> {
+        for (const keyId of getSignatures(document, peerName).keys()) {
+            const publicKey = await this.findRequestKey(peerName, keyId);
+            if (publicKey !== undefined) {
+                return verifyJsonSignature(document, peerName, keyId, publicKey);
+            }
+        }
+        return false;
+    }
+}

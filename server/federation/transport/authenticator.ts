@@ -1,0 +1,82 @@
+import {MatrixError} from '@chancery/protocol/errors';
+import {parseServerName} from '@chancery/protocol/identifiers';
+
+import {encodeCanonicalJson} from '#rooms/protocol/canonical_json';
+import {verifyTextSignature} from '#rooms/protocol/json_signing';
+
+import {encodeSignedRequest, parseAuthorizationHeader, type RequestCredentials} from './request_signing.ts';
+
+import type {KeyRing} from '#federation/keys/key_ring';
+import type {Outbox} from '#federation/outbox/outbox';
+import type {Policy} from '#organisation/policy';
+import type {Settings} from '#settings/schema';
+
+export type InboundRequest = {
+    method: string;
+    uri: string;
+    authorization?: string;
+    body?: string;
+};
+
+type AuthenticatorDependencies = {keyRing: KeyRing; outbox: Outbox; policy: Policy; settings: Settings};
+
+function createUnauthorizedError(message: string): MatrixError {
+    return new MatrixError(401, 'M_UNAUTHORIZED', message);
+}
+
+function parseContent(body: string | undefined): unknown {
+    try {
+        return body === undefined ? undefined : JSON.parse(body);
+    } catch {
+        throw new MatrixError(400, 'M_NOT_JSON', 'The request body is not valid JSON');
+    }
+}
+
+/** Every request from another homeserver passes through here, and so through the allow-list. */
+export class RequestAuthenticator {
+    readonly #dependencies: AuthenticatorDependencies;
+
+    constructor(dependencies: AuthenticatorDependencies) {
+        this.#dependencies = dependencies;
+    }
+
+    /** Resolves to the name of the requesting server and the parsed body that it signed. */
+    async authenticateRequest({method, uri, authorization, body}: InboundRequest): Promise<{origin: string; content: unknown}> {
+        const {keyRing, outbox, policy, settings} = this.#dependencies;
+        const {origin, keyId, signature} = this.#parseCredentials(authorization);
+        if (!await policy.isServerAllowed(origin)) {
+            throw new MatrixError(403, 'M_FORBIDDEN', `${settings.serverName} does not allow contact with ${origin}`);
+        }
+
+        const publicKey = await keyRing.findRequestKey(origin, keyId);
+        if (publicKey === undefined) {
+            throw createUnauthorizedError(`Cannot obtain a valid key ${keyId} from ${origin}`);
+        }
+
+        // The body is tried as it was sent before it is re-encoded, because a transaction may hold a value that has no
+        // canonical form, such as a float. That must invalidate one item, not block the sender's whole queue.
+        const content = parseContent(body);
+        const isSigned = (json: string | undefined) => {
+            return verifyTextSignature(encodeSignedRequest({method, uri, origin, destination: settings.serverName, body: json}), signature, publicKey);
+        };
+        if (!isSigned(body) && (body === undefined || !isSigned(encodeCanonicalJson(content)))) {
+            throw createUnauthorizedError('The request signature is invalid');
+        }
+
+        await outbox.resetBackoff(origin);
+        return {origin, content};
+    }
+
+    #parseCredentials(authorization = ''): RequestCredentials {
+        const credentials = parseAuthorizationHeader(authorization);
+        if (!credentials || !parseServerName(credentials.origin)) {
+            throw createUnauthorizedError('Expected an "Authorization: X-Matrix" header with origin, key and sig');
+        }
+
+        const {serverName} = this.#dependencies.settings;
+        if (credentials.destination !== undefined && credentials.destination !== serverName) {
+            throw createUnauthorizedError(`The destination of the request is not ${serverName}`);
+        }
+        return credentials;
+    }
+}
