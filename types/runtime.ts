@@ -1,3 +1,4 @@
+import type {SessionManager} from '@managers/session_manager';
 import type {AccountsApi, Homeserver} from '@typings/accounts';
 import type {CryptoHost} from '@typings/platform/crypto_host';
 import type {Connectivity, Device, ForegroundState} from '@typings/platform/device';
@@ -39,4 +40,5 @@ export type RuntimeState =
 export type Runtime = {
     dependencies: RuntimeDependencies;
     store: StoreApi<RuntimeState>;
+    sessionManager: SessionManager;
 };

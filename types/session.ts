@@ -1,4 +1,9 @@
+import type {RestClient} from '@client/rest/client';
+import type {Database} from '@database/database';
+import type {EncryptionManager} from '@encryption/types';
+import type {SyncManager} from '@managers/sync_manager';
 import type {Homeserver} from '@typings/accounts';
+import type {Device} from '@typings/platform/device';
 import type {TimelineWindow} from '@typings/timeline';
 import type {ErrorCode} from '@utils/errors';
 import type {StoreApi} from 'zustand/vanilla';
@@ -25,7 +30,22 @@ export type SessionState = {
     timelineWindows: ReadonlyMap<string, TimelineWindow>;
 };
 
-export type Session = {
+/** What the actions and managers of a signed-in account share. */
+export type SessionContext = {
     account: Account;
     store: StoreApi<SessionState>;
+    client: RestClient;
+    database: Database;
+    device: Device;
+    encryption: EncryptionManager;
+
+    /** Aborts when the session closes. */
+    signal: AbortSignal;
+};
+
+export type Session = SessionContext & {
+    syncManager: SyncManager;
+
+    /** Stops all background work and closes the database and the crypto engine. Deletes nothing. */
+    close: () => Promise<void>;
 };

@@ -1,3 +1,4 @@
+import type {SenderTrust} from '@chancery/crypto-engine/types';
 import type {ErrorCode} from '@utils/errors';
 
 export type Person = {
@@ -51,6 +52,9 @@ export type MessageItem = {
 
     /** True for a plaintext message in an encrypted room. */
     isUnencrypted: boolean;
+
+    /** Set once the message has been decrypted. */
+    senderTrust?: SenderTrust;
 };
 
 export type StateItem = {

@@ -1,4 +1,6 @@
+import {CryptoHostError} from '@chancery/crypto-engine/port';
 import {DENIED_SERVER_FIELD, MatrixError} from '@chancery/protocol/errors';
+import {IdentityChangedError} from '@encryption/errors';
 
 /** The cause of a failure. Views translate it. */
 export type ErrorCode =
@@ -19,6 +21,7 @@ export type ErrorCode =
     | 'server_error'
     | 'encryption_unavailable'
     | 'encryption_failed'
+    | 'identity_changed'
     | 'unknown';
 
 export class AppError extends Error {
@@ -52,6 +55,9 @@ function getMatrixErrorCode(error: MatrixError): ErrorCode {
     if (DENIED_SERVER_FIELD in error.fields) {
         return 'federation_denied';
     }
+    if ('flows' in error.fields) {
+        return 'invalid_credentials';
+    }
     return CODES_BY_ERRCODE.get(error.errcode) ?? CODES_BY_STATUS.get(error.status) ?? 'server_error';
 }
 
@@ -61,6 +67,13 @@ export function toAppError(error: unknown): AppError {
     }
     if (error instanceof MatrixError) {
         return new AppError(getMatrixErrorCode(error), error.message, error);
+    }
+    if (error instanceof IdentityChangedError) {
+        return new AppError('identity_changed', error.message, error);
+    }
+    if (error instanceof CryptoHostError) {
+        const code = error.code === 'webassembly_unavailable' ? 'encryption_unavailable' : 'encryption_failed';
+        return new AppError(code, error.message, error);
     }
     return new AppError('unknown', error instanceof Error ? error.message : String(error), error);
 }

@@ -1,0 +1,74 @@
+import {runAction} from '@actions/run_action';
+import {EventType} from '@chancery/protocol/events';
+import {getUtf8ByteLength} from '@chancery/protocol/identifiers';
+import {MAX_EVENT_BYTES} from '@chancery/protocol/limits';
+import {deleteUnsentEvent, enqueueEvent, requeueFailedEvent} from '@database/writers/send_queue';
+import {readRoomRow} from '@queries/rooms';
+import {readQueueEntry} from '@queries/send_queue';
+import {moveTimelineWindow} from '@store/session_store';
+import {AppError} from '@utils/errors';
+import {replaceLoneSurrogates} from '@utils/untrusted_text';
+
+import type {BasicEvent} from '@chancery/protocol/events';
+import type {SessionContext} from '@typings/session';
+import type {ActionResult} from '@utils/errors';
+
+/** Covers what Megolm and the server add: IDs, keys, references to earlier events, hashes and signatures. */
+const ENVELOPE_BYTES = 5_536;
+
+/** The ciphertext is Base64, which takes 4 bytes for every 3. */
+export const MAX_CONTENT_BYTES = ((MAX_EVENT_BYTES - ENVELOPE_BYTES) * 3) / 4;
+
+async function queueEvent({database, device, store}: SessionContext, roomId: string, event: BasicEvent): Promise<{txnId: string}> {
+    const byteCount = getUtf8ByteLength(JSON.stringify(event.content));
+    if (byteCount > MAX_CONTENT_BYTES) {
+        throw new AppError('too_large', `Event content has ${byteCount} bytes, more than ${MAX_CONTENT_BYTES}`);
+    }
+
+    const txnId = device.createUuid();
+    await database.write(async (transaction) => {
+        if ((await readRoomRow(transaction, roomId))?.membership !== 'join') {
+            throw new AppError('forbidden', `The account is not joined to ${roomId}`);
+        }
+        await enqueueEvent(transaction, roomId, txnId, event);
+    });
+
+    if (store.getState().timelineWindows.get(roomId)?.newestPosition !== undefined) {
+        moveTimelineWindow(store, roomId, {});
+    }
+    return {txnId};
+}
+
+/** Resolves once the message is stored in the send queue. */
+export function sendTextMessage(session: SessionContext, roomId: string, text: string): Promise<ActionResult<{txnId: string}>> {
+    return runAction(() => {
+        const body = replaceLoneSurrogates(text.trim());
+        if (body === '') {
+            throw new AppError('invalid_input', 'Expected text to be non-blank');
+        }
+        return queueEvent(session, roomId, {type: EventType.Message, content: {msgtype: 'm.text', body, 'm.mentions': {}}});
+    });
+}
+
+export function retryMessage({database}: SessionContext, roomId: string, txnId: string): Promise<ActionResult> {
+    return runAction(() => database.write((transaction) => requeueFailedEvent(transaction, roomId, txnId)));
+}
+
+/** Accepts the changed identities that made a message fail with `identity_changed`, and sends it. */
+export function acceptIdentityChange({database, encryption}: SessionContext, roomId: string, txnId: string): Promise<ActionResult> {
+    return runAction(async () => {
+        const entry = await database.read((reader) => readQueueEntry(reader, roomId, txnId));
+        for (const userId of JSON.parse(entry?.changed_user_ids ?? '[]') as string[]) {
+            await encryption.acknowledgeIdentityChange(userId);
+        }
+        await database.write((transaction) => requeueFailedEvent(transaction, roomId, txnId));
+    });
+}
+
+export function deleteUnsentMessage({database}: SessionContext, roomId: string, txnId: string): Promise<ActionResult> {
+    return runAction(async () => {
+        if (!await database.write((transaction) => deleteUnsentEvent(transaction, roomId, txnId))) {
+            throw new AppError('not_found', `No queued or failed event has txnId ${txnId}`);
+        }
+    });
+}

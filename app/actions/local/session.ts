@@ -1,0 +1,13 @@
+import {runAction} from '@actions/run_action';
+
+import type {Runtime} from '@typings/runtime';
+import type {Session} from '@typings/session';
+import type {ActionResult} from '@utils/errors';
+
+export function retryStart(runtime: Runtime): Promise<ActionResult> {
+    return runAction(() => runtime.sessionManager.restore());
+}
+
+export function reconnect(session: Session): void {
+    session.syncManager.ensureConnected();
+}

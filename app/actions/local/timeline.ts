@@ -1,0 +1,30 @@
+import {runAction} from '@actions/run_action';
+import {TIMELINE_PAGE_SIZE} from '@constants/timeline';
+import {findNewerPosition} from '@queries/timeline_window';
+import {moveTimelineWindow, setTimelineWindow} from '@store/session_store';
+
+import type {SessionContext} from '@typings/session';
+import type {ActionResult} from '@utils/errors';
+
+/** While a room is open, its events are decrypted first and the gaps in its window are filled. */
+export function openRoom({store}: SessionContext, roomId: string): Promise<ActionResult> {
+    return runAction(() => setTimelineWindow(store, roomId, {}));
+}
+
+export function closeRoom({store}: SessionContext, roomId: string): void {
+    setTimelineWindow(store, roomId, undefined);
+}
+
+export function showLatestEvents({store}: SessionContext, roomId: string): Promise<ActionResult> {
+    return runAction(() => moveTimelineWindow(store, roomId, {}));
+}
+
+export function loadNewerEvents({database, store}: SessionContext, roomId: string): Promise<ActionResult> {
+    return runAction(() => database.read(async (reader) => {
+        const window = store.getState().timelineWindows.get(roomId);
+        if (window?.newestPosition !== undefined) {
+            const newestPosition = await findNewerPosition(reader, roomId, window.newestPosition + 1, TIMELINE_PAGE_SIZE);
+            moveTimelineWindow(store, roomId, {...window, newestPosition});
+        }
+    }));
+}

@@ -1,0 +1,34 @@
+import {storeAccountData} from '@database/writers/account_data';
+import {storeRoomUpdates} from '@database/writers/rooms';
+import {deleteUnechoedEvents} from '@database/writers/send_queue';
+import {addKeyInboxEntry, clearSyncedData, storeSyncToken} from '@database/writers/sync_state';
+
+import type {SyncChanges} from '@chancery/crypto-engine/types';
+import type {SyncBatch} from '@client/sync_batch';
+import type {SessionContext} from '@typings/session';
+
+function hasKeyChanges({toDeviceEvents, changedUserIds, leftUserIds}: SyncChanges): boolean {
+    return toDeviceEvents.length + changedUserIds.length + leftUserIds.length > 0;
+}
+
+/** Stores a sync response and its token in one transaction. */
+export async function storeSyncBatch(session: SessionContext, batch: SyncBatch, haveKeyCountsChanged: boolean): Promise<void> {
+    const {account, database, store} = session;
+    await database.write(async (transaction) => {
+        if (batch.isReset) {
+            await clearSyncedData(transaction);
+        }
+        if (batch.isReset || haveKeyCountsChanged || hasKeyChanges(batch.keyChanges)) {
+            await addKeyInboxEntry(transaction, batch.keyChanges);
+        }
+        await storeAccountData(transaction, batch);
+        await storeRoomUpdates(transaction, account.userId, batch.rooms);
+        await deleteUnechoedEvents(transaction);
+        await storeSyncToken(transaction, batch.nextToken);
+    });
+
+    const {isInitialSyncDone, timelineWindows} = store.getState();
+    if (batch.isReset || !isInitialSyncDone) {
+        store.setState({isInitialSyncDone: true, timelineWindows: new Map([...timelineWindows.keys()].map((roomId) => [roomId, {}]))});
+    }
+}

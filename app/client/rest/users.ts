@@ -1,0 +1,56 @@
+import {z} from 'zod';
+
+import {MatrixError} from '@chancery/protocol/errors';
+import {MAX_DISPLAY_NAME_LENGTH} from '@chancery/protocol/limits';
+import {userIdSchema} from '@chancery/protocol/room_api';
+import {CLIENT_API_PATH, parseResponse} from '@client/http';
+import {createLenientArraySchema} from '@client/schemas';
+import {sanitizeLabel} from '@utils/untrusted_text';
+
+import type {RestClient} from './client';
+import type {JsonObject} from '@chancery/protocol/events';
+import type {Person} from '@typings/timeline';
+
+const DIRECTORY_RESULT_LIMIT = 50;
+
+const directorySchema = z.object({
+    results: createLenientArraySchema(z.object({user_id: userIdSchema, display_name: z.unknown().optional()})),
+});
+
+function toPerson(userId: string, displayName: unknown): Person {
+    return {userId, displayName: sanitizeLabel(displayName, MAX_DISPLAY_NAME_LENGTH) ?? userId};
+}
+
+function getAccountDataPath(userId: string, type: string): string {
+    return `${CLIENT_API_PATH}/user/${encodeURIComponent(userId)}/account_data/${encodeURIComponent(type)}`;
+}
+
+async function getOptionalResource(client: RestClient, path: string): Promise<JsonObject | undefined> {
+    try {
+        return await client.request('GET', path);
+    } catch (error) {
+        if (error instanceof MatrixError && error.errcode === 'M_NOT_FOUND') {
+            return undefined;
+        }
+        throw error;
+    }
+}
+
+export async function searchDirectory(client: RestClient, term: string): Promise<Person[]> {
+    const body = {search_term: term, limit: DIRECTORY_RESULT_LIMIT};
+    const {results} = parseResponse(directorySchema, await client.request('POST', `${CLIENT_API_PATH}/user_directory/search`, body));
+    return results.map((result) => toPerson(result.user_id, result.display_name));
+}
+
+export async function getProfile(client: RestClient, userId: string): Promise<Person | undefined> {
+    const profile = await getOptionalResource(client, `${CLIENT_API_PATH}/profile/${encodeURIComponent(userId)}`);
+    return profile && toPerson(userId, profile.displayname);
+}
+
+export function getAccountData(client: RestClient, userId: string, type: string): Promise<JsonObject | undefined> {
+    return getOptionalResource(client, getAccountDataPath(userId, type));
+}
+
+export async function putAccountData(client: RestClient, userId: string, type: string, content: JsonObject): Promise<void> {
+    await client.request('PUT', getAccountDataPath(userId, type), content);
+}

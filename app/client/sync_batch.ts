@@ -1,0 +1,114 @@
+import {z} from 'zod';
+
+import {isRoomId} from '@chancery/protocol/identifiers';
+import {jsonObjectSchema, userIdSchema} from '@chancery/protocol/room_api';
+import {logWarning} from '@utils/log';
+
+import {parseResponse} from './http';
+import {basicEventSchema, createLenientArraySchema, stateEventSchema, timelineEventSchema, toDeviceEventSchema} from './schemas';
+
+import type {StateEvent, TimelineEvent} from './schemas';
+import type {SyncChanges} from '@chancery/crypto-engine/types';
+import type {BasicEvent, JsonObject, Membership} from '@chancery/protocol/events';
+
+export type RoomUpdate = {
+    roomId: string;
+    membership: Membership;
+
+    /** State changes up to the end of `timelineEvents`. */
+    stateEvents: StateEvent[];
+    timelineEvents: TimelineEvent[];
+    isLimited: boolean;
+    historyToken?: string;
+    accountData: BasicEvent[];
+    heroIds?: string[];
+    joinedMemberCount?: number;
+    invitedMemberCount?: number;
+};
+
+/** A validated sync response. */
+export type SyncBatch = {
+    nextToken: string;
+    isReset: boolean;
+    hasMoreRooms: boolean;
+    rooms: RoomUpdate[];
+    accountData: BasicEvent[];
+    keyChanges: SyncChanges;
+};
+
+const ROOM_SECTIONS = ['leave', 'knock', 'invite', 'join'] as const;
+
+function createEventListSchema<Event>(eventSchema: z.ZodType<Event>) {
+    return z.object({events: createLenientArraySchema(eventSchema)}).optional().catch(undefined);
+}
+
+const roomSchema = z.object({
+    state_after: createEventListSchema(stateEventSchema),
+    invite_state: createEventListSchema(stateEventSchema),
+    knock_state: createEventListSchema(stateEventSchema),
+    account_data: createEventListSchema(basicEventSchema),
+    timeline: z.object({
+        events: createLenientArraySchema(timelineEventSchema),
+        limited: z.boolean().optional(),
+        prev_batch: z.string().optional(),
+    }).optional(),
+    summary: z.object({
+        'm.heroes': z.array(z.string()).optional(),
+        'm.joined_member_count': z.int().optional(),
+        'm.invited_member_count': z.int().optional(),
+    }).optional().catch(undefined),
+});
+
+const userIdsSchema = createLenientArraySchema(userIdSchema);
+const responseSchema = z.object({
+    next_batch: z.string(),
+    is_reset: z.boolean().default(false),
+    has_more_rooms: z.boolean().default(false),
+    rooms: z.record(z.string(), jsonObjectSchema.optional()).default({}),
+    account_data: createEventListSchema(basicEventSchema),
+    to_device: createEventListSchema(toDeviceEventSchema),
+    device_lists: z.object({changed: userIdsSchema, left: userIdsSchema}).optional(),
+    device_one_time_keys_count: z.record(z.string(), z.int()).optional(),
+    device_unused_fallback_key_types: z.array(z.string()).optional(),
+});
+
+function parseRoomSection(membership: Membership, section: JsonObject = {}): RoomUpdate[] {
+    return Object.entries(section).flatMap(([roomId, value]) => {
+        const {data: room} = roomSchema.safeParse(value);
+        if (!room || !isRoomId(roomId)) {
+            logWarning('Skipped a malformed room update', roomId);
+            return [];
+        }
+        return {
+            roomId,
+            membership,
+            stateEvents: (room.state_after ?? room.invite_state ?? room.knock_state)?.events ?? [],
+            timelineEvents: room.timeline?.events ?? [],
+            isLimited: room.timeline?.limited ?? false,
+            historyToken: room.timeline?.prev_batch,
+            accountData: room.account_data?.events ?? [],
+            heroIds: room.summary?.['m.heroes'],
+            joinedMemberCount: room.summary?.['m.joined_member_count'],
+            invitedMemberCount: room.summary?.['m.invited_member_count'],
+        };
+    });
+}
+
+export function parseSyncBatch(body: unknown): SyncBatch {
+    const response = parseResponse(responseSchema, body);
+    return {
+        nextToken: response.next_batch,
+        isReset: response.is_reset,
+        hasMoreRooms: response.has_more_rooms,
+        rooms: ROOM_SECTIONS.flatMap((membership) => parseRoomSection(membership, response.rooms[membership])),
+        accountData: response.account_data?.events ?? [],
+        keyChanges: {
+            toDeviceEvents: response.to_device?.events ?? [],
+            changedUserIds: response.device_lists?.changed ?? [],
+            leftUserIds: response.device_lists?.left ?? [],
+            oneTimeKeyCounts: response.device_one_time_keys_count,
+            unusedFallbackKeyTypes: response.device_unused_fallback_key_types,
+            isReset: response.is_reset,
+        },
+    };
+}

@@ -1,0 +1,32 @@
+export type TableName =
+    | 'account_data'
+    | 'direct_rooms'
+    | 'encrypted_rooms'
+    | 'events'
+    | 'gaps'
+    | 'key_inbox'
+    | 'members'
+    | 'room_state'
+    | 'rooms'
+    | 'send_queue';
+
+/** The tables that one transaction changed, and for each table the rooms. */
+export class ChangeSet {
+    private readonly roomIdsByTable = new Map<TableName, Set<string>>();
+
+    add(table: TableName, roomId?: string): void {
+        const roomIds = this.roomIdsByTable.get(table) ?? new Set();
+        this.roomIdsByTable.set(table, roomIds);
+        if (roomId !== undefined) {
+            roomIds.add(roomId);
+        }
+    }
+
+    hasTable(table: TableName): boolean {
+        return this.roomIdsByTable.has(table);
+    }
+
+    getRoomIds(tables: TableName[]): Set<string> {
+        return new Set(tables.flatMap((table) => [...this.roomIdsByTable.get(table) ?? []]));
+    }
+}

@@ -1,0 +1,91 @@
+// One connection, used by one reader or writer at a time. Statements are asynchronous, so without the lock a read
+// could run inside another caller's transaction and see half of it.
+
+import {Mutex} from 'async-mutex';
+
+import {AppError} from '@utils/errors';
+
+import {applyMigrations} from './migrations';
+import {Reader, Transaction} from './transaction';
+
+import type {ChangeSet} from './change_set';
+import type {Unsubscribe} from '@typings/platform/device';
+import type {SqliteConnection, SqliteDriver} from '@typings/platform/sqlite';
+
+type ChangeListener = (changes: ChangeSet) => void;
+
+export const DATABASE_NAME = 'chancery.db';
+
+// A commit must be durable, because the server deletes to-device messages once the sync token advances.
+const CONNECTION_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY';
+
+export class Database {
+    private readonly connection: SqliteConnection;
+    private readonly mutex = new Mutex();
+    private readonly listeners = new Set<ChangeListener>();
+    private isClosed = false;
+
+    constructor(connection: SqliteConnection) {
+        this.connection = connection;
+    }
+
+    read<Result>(operation: (reader: Reader) => Promise<Result>): Promise<Result> {
+        return this.runExclusive(() => operation(new Reader(this.connection)));
+    }
+
+    /** Runs `operation` in one transaction, and notifies the listeners after the commit. */
+    async write<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+        const transaction = new Transaction(this.connection);
+        const result = await this.runExclusive(() => this.runTransaction(() => operation(transaction)));
+        this.listeners.forEach((listener) => listener(transaction.changes));
+        return result;
+    }
+
+    subscribe(listener: ChangeListener): Unsubscribe {
+        this.listeners.add(listener);
+        return () => this.listeners.delete(listener);
+    }
+
+    /** Waits for the operations that are already queued. Later ones reject. */
+    close(): Promise<void> {
+        this.listeners.clear();
+        return this.runExclusive(() => {
+            this.isClosed = true;
+            return this.connection.close();
+        });
+    }
+
+    private runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
+        return this.mutex.runExclusive(() => {
+            if (this.isClosed) {
+                throw new AppError('signed_out', 'The database is closed');
+            }
+            return operation();
+        });
+    }
+
+    private async runTransaction<Result>(operation: () => Promise<Result>): Promise<Result> {
+        await this.connection.executeScript('BEGIN IMMEDIATE');
+        try {
+            const result = await operation();
+            await this.connection.executeScript('COMMIT');
+            return result;
+        } catch (error) {
+            // After some errors, such as a full disk, SQLite has already rolled back and ROLLBACK fails.
+            await Promise.allSettled([this.connection.executeScript('ROLLBACK')]);
+            throw error;
+        }
+    }
+}
+
+export async function openDatabase(driver: SqliteDriver): Promise<Database> {
+    const connection = await driver.openDatabase(DATABASE_NAME);
+    try {
+        await connection.executeScript(CONNECTION_PRAGMAS);
+        await applyMigrations(connection);
+    } catch (error) {
+        await connection.close();
+        throw error;
+    }
+    return new Database(connection);
+}

@@ -1,0 +1,94 @@
+import {EventType} from '@chancery/protocol/events';
+import {getMembershipChange, isMessageEvent, parseOpaqueId, parseRelation, parseRoomChange} from '@utils/event_content';
+
+import {parseContent, toSqlBoolean} from './rows';
+
+import type {EventRow} from './rows';
+import type {DecryptionResult, EncryptedEvent} from '@chancery/crypto-engine/types';
+import type {JsonObject} from '@chancery/protocol/events';
+import type {TimelineEvent} from '@client/schemas';
+
+type PayloadColumns = Pick<EventRow, 'type' | 'content' | 'category' | 'relation_type' | 'related_event_id'>;
+
+/** Returns the columns that follow from the type and content of an event that is not a state event. */
+export function getMessageColumns(type: string, content: JsonObject): PayloadColumns {
+    const relation = parseRelation(content);
+    return {
+        type,
+        content: type === EventType.Encrypted ? '{}' : JSON.stringify(content),
+        category: isMessageEvent(type, relation) ? 'message' : 'hidden',
+        relation_type: relation?.type ?? null,
+        related_event_id: relation?.eventId ?? null,
+    };
+}
+
+function isVisibleStateEvent({type, content, sender, state_key: stateKey, unsigned}: TimelineEvent): boolean {
+    if (type === EventType.Member) {
+        return getMembershipChange(unsigned?.prev_content?.membership, content.membership, sender === stateKey) !== undefined;
+    }
+    return stateKey === '' && parseRoomChange(type, content) !== undefined;
+}
+
+function getPayloadColumns(event: TimelineEvent): PayloadColumns {
+    const columns = getMessageColumns(event.type, event.content);
+    if (event.state_key !== undefined) {
+        return {...columns, category: isVisibleStateEvent(event) ? 'state' : 'hidden', relation_type: null, related_event_id: null};
+    }
+    if (event.type === EventType.Redaction) {
+        // Before room version 11, the server authorises only the top-level `redacts`.
+        return {...columns, relation_type: null, related_event_id: parseOpaqueId(event.redacts ?? event.content.redacts) ?? null};
+    }
+    return columns;
+}
+
+export function toEventRow(roomId: string, position: number, event: TimelineEvent): EventRow {
+    const isRedacted = event.unsigned?.redacted_because !== undefined;
+    const isEncrypted = event.type === EventType.Encrypted && event.state_key === undefined;
+    const needsDecryption = isEncrypted && !isRedacted;
+    return {
+        ...getPayloadColumns(event),
+        room_id: roomId,
+        event_id: event.event_id,
+        position,
+        txn_id: event.unsigned?.transaction_id ?? null,
+        sender: event.sender,
+        origin_ts: event.origin_server_ts,
+        state_key: event.state_key ?? null,
+        previous_membership: parseOpaqueId(event.unsigned?.prev_content?.membership) ?? null,
+        is_redacted: toSqlBoolean(isRedacted),
+        is_encrypted: toSqlBoolean(isEncrypted),
+        needs_decryption: toSqlBoolean(needsDecryption),
+        encrypted_content: needsDecryption ? JSON.stringify(event.content) : null,
+        session_id: needsDecryption ? parseOpaqueId(event.content.session_id) ?? null : null,
+        decryption_failure: null,
+        sender_trust: null,
+    };
+}
+
+export function toEncryptedEvent(row: EventRow): EncryptedEvent {
+    return {
+        roomId: row.room_id,
+        event: {
+            type: EventType.Encrypted,
+            event_id: row.event_id,
+            sender: row.sender,
+            origin_server_ts: row.origin_ts,
+            content: parseContent(row.encrypted_content),
+        },
+    };
+}
+
+export function applyDecryptionResult(row: EventRow, result: DecryptionResult): EventRow {
+    if (result.status === 'failed') {
+        const hasPlaintext = row.type !== EventType.Encrypted;
+        return {...row, needs_decryption: 0, decryption_failure: hasPlaintext ? null : result.cause};
+    }
+    return {
+        ...row,
+        ...getMessageColumns(result.type, result.content),
+        needs_decryption: 0,
+        decryption_failure: null,
+        sender_trust: result.senderTrust,
+        encrypted_content: result.senderTrust === 'cross_signed' ? null : row.encrypted_content,
+    };
+}

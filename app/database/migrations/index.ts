@@ -1,0 +1,20 @@
+import initialSchema from './001_initial_schema';
+
+import type {SqliteConnection} from '@typings/platform/sqlite';
+
+/** Append only. `PRAGMA user_version` holds the number of migrations that a database has had. */
+const MIGRATIONS = [initialSchema];
+
+export async function applyMigrations(connection: SqliteConnection): Promise<void> {
+    const [row] = await connection.executeQuery<{user_version: number}>('PRAGMA user_version', []);
+    const version = row?.user_version ?? 0;
+    if (version > MIGRATIONS.length) {
+        throw new Error(`Database schema version ${version} is newer than the supported version ${MIGRATIONS.length}`);
+    }
+
+    for (const [index, script] of MIGRATIONS.entries()) {
+        if (index >= version) {
+            await connection.executeScript(`BEGIN; ${script}; PRAGMA user_version = ${index + 1}; COMMIT`);
+        }
+    }
+}

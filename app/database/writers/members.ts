@@ -1,0 +1,78 @@
+// Sync loads members lazily, but a room key must reach every member. So the complete list is fetched on demand, kept
+// current by sync, and marked incomplete whenever sync may have omitted a change.
+
+import {EventType} from '@chancery/protocol/events';
+import {isUserId} from '@chancery/protocol/identifiers';
+import {MAX_DISPLAY_NAME_LENGTH} from '@chancery/protocol/limits';
+import {VALUE_LIST} from '@database/transaction';
+import {parseOpaqueId} from '@utils/event_content';
+import {getNameKey, sanitizeLabel} from '@utils/untrusted_text';
+
+import {requestKeyRotation} from './encrypted_rooms';
+import {updateRoomSummaries} from './room_summaries';
+
+import type {StateEvent} from '@client/schemas';
+import type {RoomUpdate} from '@client/sync_batch';
+import type {MemberRow} from '@database/rows';
+import type {Transaction} from '@database/transaction';
+
+function toMemberRows(roomId: string, events: StateEvent[]): MemberRow[] {
+    return events.filter((event) => event.type === EventType.Member && isUserId(event.state_key)).map((event) => {
+        const displayName = sanitizeLabel(event.content.displayname, MAX_DISPLAY_NAME_LENGTH);
+        return {
+            room_id: roomId,
+            user_id: event.state_key,
+            event_id: event.event_id ?? null,
+            membership: parseOpaqueId(event.content.membership) ?? null,
+            display_name: displayName ?? null,
+            name_key: displayName === undefined ? null : getNameKey(displayName),
+        };
+    });
+}
+
+function mayOmitMemberChanges({membership, isLimited, stateEvents, timelineEvents}: RoomUpdate): boolean {
+    const reportedUserIds = new Set(stateEvents.filter((event) => event.type === EventType.Member).map((event) => event.state_key));
+    const hasUnreportedChange = timelineEvents.some((event) => {
+        return event.type === EventType.Member && event.state_key !== undefined && !reportedUserIds.has(event.state_key);
+    });
+    return isLimited || membership !== 'join' || hasUnreportedChange;
+}
+
+function hasDeparture({stateEvents, timelineEvents}: RoomUpdate): boolean {
+    return [...stateEvents, ...timelineEvents].some(({type, content}) => {
+        return type === EventType.Member && (content.membership === 'leave' || content.membership === 'ban');
+    });
+}
+
+export async function storeSyncedMembers(transaction: Transaction, updates: RoomUpdate[]): Promise<void> {
+    const rows = updates.flatMap((update) => toMemberRows(update.roomId, update.stateEvents));
+    const changedRoomIds = await transaction.upsertRows('members', rows);
+    const incompleteRoomIds = updates.filter(mayOmitMemberChanges).map((update) => update.roomId);
+    if (changedRoomIds.length === 0 && incompleteRoomIds.length === 0) {
+        return;
+    }
+
+    await transaction.mutate('rooms', `
+        UPDATE rooms SET members_version = members_version + 1, has_all_members = has_all_members AND room_id NOT IN ${VALUE_LIST}
+        WHERE room_id IN ${VALUE_LIST}
+    `, incompleteRoomIds, [...changedRoomIds, ...incompleteRoomIds]);
+    await requestKeyRotation(transaction, [...incompleteRoomIds, ...updates.filter(hasDeparture).map((update) => update.roomId)]);
+}
+
+/** Stores the names of unknown senders. A page of history says nothing about current membership. */
+export async function storeHistoricalMembers(transaction: Transaction, roomId: string, events: StateEvent[]): Promise<void> {
+    const rows = toMemberRows(roomId, events).map((row) => ({...row, membership: null}));
+    await transaction.insertRows('members', rows, 'ON CONFLICT DO NOTHING');
+}
+
+/** Stores a complete member list, unless sync has changed the members since it was requested at `membersVersion`. */
+export async function storeAllMembers(transaction: Transaction, roomId: string, membersVersion: number, events: StateEvent[]) {
+    const completeSql = 'UPDATE rooms SET has_all_members = 1 WHERE room_id = ? AND members_version = ? AND has_all_members = 0';
+    if ((await transaction.mutate('rooms', completeSql, roomId, membersVersion)).length === 0) {
+        return;
+    }
+
+    await transaction.mutate('members', 'UPDATE members SET membership = NULL WHERE room_id = ?', roomId);
+    await transaction.upsertRows('members', toMemberRows(roomId, events));
+    await updateRoomSummaries(transaction);
+}

@@ -1,0 +1,97 @@
+import {EventType} from '@chancery/protocol/events';
+import {VALUE_LIST} from '@database/transaction';
+
+import {addDirectRooms} from './account_data';
+import {rememberEncryption} from './encrypted_rooms';
+import {storeSyncedMembers} from './members';
+import {updateRoomSummaries} from './room_summaries';
+import {appendChunks, buildTimelineChunk, deleteTimelines} from './timeline';
+
+import type {StateEvent} from '@client/schemas';
+import type {RoomUpdate} from '@client/sync_batch';
+import type {SyncedRoomRow} from '@database/rows';
+import type {Transaction} from '@database/transaction';
+
+const NAME_SOURCE_COLUMNS = ['hero_ids', 'joined_member_count', 'invited_member_count'] as const;
+
+function findMemberEvent(update: RoomUpdate, userId: string): StateEvent | undefined {
+    return update.stateEvents.findLast((event) => event.type === EventType.Member && event.state_key === userId);
+}
+
+function buildRoomRow(userId: string, update: RoomUpdate, stored: SyncedRoomRow | undefined, nextPosition: number): SyncedRoomRow {
+    const ownEvent = findMemberEvent(update, userId);
+    const inviterId = update.membership === 'invite' ? ownEvent?.sender : undefined;
+    const heroIds = inviterId === undefined ? update.heroIds : [inviterId];
+    return {
+        room_id: update.roomId,
+        membership: update.membership,
+        membership_ts: stored?.membership === update.membership ? stored.membership_ts : ownEvent?.origin_server_ts ?? Date.now(),
+        inviter_id: inviterId ?? null,
+        hero_ids: heroIds ? JSON.stringify(heroIds) : stored?.hero_ids ?? '[]',
+        joined_member_count: update.joinedMemberCount ?? stored?.joined_member_count ?? 0,
+        invited_member_count: update.invitedMemberCount ?? stored?.invited_member_count ?? 0,
+        next_position: nextPosition,
+    };
+}
+
+/** A join delivers the room afresh. It replaces the unauthenticated state of an invite and what an earlier stay left behind. */
+async function clearJoinedRooms(transaction: Transaction, roomIds: string[]): Promise<void> {
+    if (roomIds.length > 0) {
+        await transaction.mutate('room_state', `DELETE FROM room_state WHERE room_id IN ${VALUE_LIST}`, roomIds);
+        await transaction.mutate('members', `DELETE FROM members WHERE room_id IN ${VALUE_LIST}`, roomIds);
+        await deleteTimelines(transaction, roomIds);
+    }
+}
+
+async function storeRoomState(transaction: Transaction, updates: RoomUpdate[]): Promise<void> {
+    const rows = updates.flatMap(({roomId, stateEvents}) => stateEvents.filter((event) => event.type !== EventType.Member).map((event) => ({
+        room_id: roomId,
+        type: event.type,
+        state_key: event.state_key,
+        event_id: event.event_id ?? null,
+        sender: event.sender,
+        content: JSON.stringify(event.content),
+    })));
+    await transaction.upsertRows('room_state', rows);
+
+    const encryptionRows = rows.filter((row) => row.type === EventType.Encryption && row.state_key === '');
+    await rememberEncryption(transaction, encryptionRows.map((row) => ({room_id: row.room_id, content: row.content})));
+}
+
+async function storeDirectInvites(transaction: Transaction, userId: string, updates: RoomUpdate[]): Promise<void> {
+    await addDirectRooms(transaction, updates.flatMap((update) => {
+        const invite = update.membership === 'invite' ? findMemberEvent(update, userId) : undefined;
+        return invite?.content.is_direct === true ? {room_id: update.roomId, user_id: invite.sender} : [];
+    }));
+}
+
+/** Stores the rooms of one sync response. The number of statements does not depend on the number of rooms or events. */
+export async function storeRoomUpdates(transaction: Transaction, userId: string, updates: RoomUpdate[]): Promise<void> {
+    if (updates.length === 0) {
+        return;
+    }
+
+    const roomIds = updates.map((update) => update.roomId);
+    const storedRows = await transaction.query<SyncedRoomRow>(`SELECT * FROM rooms WHERE room_id IN ${VALUE_LIST}`, roomIds);
+    const storedRooms = new Map(storedRows.map((row) => [row.room_id, row]));
+    const rooms = updates.map((update) => {
+        const stored = storedRooms.get(update.roomId);
+        const chunk = buildTimelineChunk(update, stored);
+        return {stored, chunk, row: buildRoomRow(userId, update, stored, chunk.nextPosition)};
+    });
+
+    for (const {stored, row} of rooms) {
+        if (NAME_SOURCE_COLUMNS.some((column) => row[column] !== stored?.[column])) {
+            transaction.changes.add('members', row.room_id);
+        }
+    }
+
+    const joinedRooms = rooms.filter(({stored, row}) => stored && stored.membership !== 'join' && row.membership === 'join');
+    await clearJoinedRooms(transaction, joinedRooms.map(({row}) => row.room_id));
+    await transaction.upsertRows('rooms', rooms.map(({row}) => row));
+    await storeRoomState(transaction, updates);
+    await storeSyncedMembers(transaction, updates);
+    await storeDirectInvites(transaction, userId, updates);
+    await appendChunks(transaction, userId, rooms.map(({chunk}) => chunk));
+    await updateRoomSummaries(transaction);
+}

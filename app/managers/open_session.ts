@@ -1,0 +1,115 @@
+import {createRestClient} from '@client/rest/client';
+import {openDatabase} from '@database/database';
+import {requeueEvents} from '@database/writers/send_queue';
+import {createEncryptionManager} from '@encryption/manager';
+import {readSyncToken} from '@queries/sync_state';
+import {createSessionStore} from '@store/session_store';
+import {toAppError} from '@utils/errors';
+
+import {DecryptionManager} from './decryption_manager';
+import {startDirectRoomPublisher} from './direct_room_publisher';
+import {startKeyInbox} from './key_inbox';
+import {startOpenRoomLoader} from './open_room_loader';
+import {SendQueue} from './send_queue';
+import {createSessionTask, logBackgroundFailure} from './session_task';
+import {SyncManager} from './sync_manager';
+
+import type {Database} from '@database/database';
+import type {RuntimeDependencies} from '@typings/runtime';
+import type {Account, Session, SessionContext} from '@typings/session';
+
+type SessionOptions = {
+    dependencies: RuntimeDependencies;
+    account: Account;
+    accessToken: string;
+    storeKey: string;
+
+    /** Receives the error of every failed request, on HTTP and on the socket. */
+    onRequestError: (error: unknown) => void;
+};
+
+/** Returns the sync token, and queues again what was in flight when the previous run ended. */
+async function recoverDatabase(database: Database): Promise<string | undefined> {
+    try {
+        await database.write((transaction) => requeueEvents(transaction, 'sending'));
+        return await database.read(readSyncToken);
+    } catch (error) {
+        await database.close();
+        throw error;
+    }
+}
+
+function startEncryption({encryption, store, signal}: SessionContext): void {
+    createSessionTask('Starting the crypto engine', signal, async () => {
+        try {
+            await encryption.start();
+            store.setState({encryptionErrorCode: undefined});
+        } catch (error) {
+            store.setState({encryptionErrorCode: toAppError(error).code});
+            throw error;
+        }
+    }).requestRun();
+
+    store.subscribe((state, previousState) => {
+        if (state.connectionState === 'online' && previousState.connectionState !== 'online') {
+            encryption.retryRequests();
+        }
+    });
+}
+
+function watchDevice({connectivity, foregroundState}: RuntimeDependencies, syncManager: SyncManager, signal: AbortSignal): void {
+    signal.addEventListener('abort', connectivity.subscribe((hasNetwork) => {
+        if (hasNetwork) {
+            syncManager.ensureConnected();
+        } else {
+            syncManager.handleNetworkLoss();
+        }
+    }));
+    signal.addEventListener('abort', foregroundState.subscribe((isForeground) => {
+        if (isForeground) {
+            syncManager.ensureConnected();
+        }
+    }));
+}
+
+/** Opens the stored data of `account` and starts its managers. Waits for neither the network nor the crypto engine. */
+export async function openSession({dependencies, account, accessToken, storeKey, onRequestError}: SessionOptions): Promise<Session> {
+    const {fetch, connectSocket, sqlite, cryptoHost, device} = dependencies;
+    const {userId, deviceId, server: {baseUrl}} = account;
+    const database = await openDatabase(sqlite);
+    const token = await recoverDatabase(database);
+
+    const controller = new AbortController();
+    const {signal} = controller;
+    const client = createRestClient({fetch, baseUrl, accessToken, signal, onRequestError});
+    const encryption = createEncryptionManager({
+        userId,
+        deviceId,
+        storeKey,
+        host: cryptoHost,
+        sendRequest: client.request,
+        onRoomKeysChanged: (keyIds) => decryptionManager.requestRetry({kind: 'keys', sessionIds: keyIds.map((keyId) => keyId.sessionId)}),
+        onDevicesChanged: (userIds) => decryptionManager.requestRetry({kind: 'devices', userIds}),
+        onBackgroundError: (error) => logBackgroundFailure('A key request', error),
+    });
+    const session: SessionContext = {account, client, database, device, encryption, signal, store: createSessionStore(token !== undefined)};
+
+    const keyInbox = startKeyInbox(session);
+    const decryptionManager = new DecryptionManager(session, keyInbox);
+    const connect = (connectionSignal: AbortSignal) => connectSocket(baseUrl, accessToken, connectionSignal);
+    const syncManager = new SyncManager({session, token, connect, onRequestError});
+
+    startEncryption(session);
+    decryptionManager.start();
+    new SendQueue({session, syncManager, keyInbox, onRequestError}).start();
+    startOpenRoomLoader(session);
+    startDirectRoomPublisher(session);
+    void syncManager.run();
+    watchDevice(dependencies, syncManager, signal);
+
+    const close = async () => {
+        controller.abort();
+        await encryption.close().finally(() => database.close());
+    };
+    return {...session, syncManager, close};
+}

@@ -1,0 +1,197 @@
+// Owns the transitions between signed out and signed in. They run one at a time, and each stores its intent before it
+// acts, so that `restore` can finish one that a kill interrupted.
+
+import {Mutex} from 'async-mutex';
+
+import {revokeAccessToken} from '@client/rest/client';
+import {getSignOutReason} from '@client/sign_out_reason';
+import {DATABASE_NAME} from '@database/database';
+import {ACCESS_TOKEN_KEY, CRYPTO_STORE_KEY, readSessionRecord, writeSessionRecord} from '@store/stored_session';
+import {AppError, toAppError} from '@utils/errors';
+import {logError} from '@utils/log';
+
+import {openSession} from './open_session';
+import {logBackgroundFailure} from './session_task';
+import {wipeSessionData} from './session_wipe';
+
+import type {SessionRecord} from '@store/stored_session';
+import type {Credentials, Homeserver} from '@typings/accounts';
+import type {Device} from '@typings/platform/device';
+import type {RuntimeDependencies, RuntimeState, SignOutReason} from '@typings/runtime';
+import type {Account, Session} from '@typings/session';
+import type {StoreApi} from 'zustand/vanilla';
+
+/** Returns 64 hexadecimal digits. The first 8 digits of a version 4 UUID are all random. */
+function createStoreKey(device: Device): string {
+    return Array.from({length: 8}, () => device.createUuid().slice(0, 8)).join('');
+}
+
+/** Nobody can encrypt for a device before its keys are on the server. After a failure, the encryption manager tries again itself. */
+function publishDeviceKeys({encryption}: Session): Promise<void> {
+    return encryption.publishKeys().catch((error: unknown) => logBackgroundFailure('Publishing the device keys', error));
+}
+
+function getSignedOutState({account, status, reason}: SessionRecord): RuntimeState {
+    if (status === 'suspended') {
+        return {status: 'sign_in', server: account.server, reason, userId: account.userId};
+    }
+    return reason === 'revoked' ? {status: 'sign_in', server: account.server, reason} : {status: 'server_select', reason};
+}
+
+export class SessionManager {
+    private readonly dependencies: RuntimeDependencies;
+    private readonly store: StoreApi<RuntimeState>;
+    private readonly mutex = new Mutex();
+    private session?: Session;
+
+    constructor(dependencies: RuntimeDependencies, store: StoreApi<RuntimeState>) {
+        this.dependencies = dependencies;
+        this.store = store;
+    }
+
+    /** Resumes whatever the previous run stored. Needs no network. */
+    restore(): Promise<void> {
+        return this.runTransition(async (record) => {
+            if (record) {
+                await this.applyRecord(record);
+            } else {
+                this.setState({status: 'server_select'});
+            }
+        });
+    }
+
+    /** `logIn` receives the ID of the suspended device, if there is one, so that the same person keeps its keys and queue. */
+    async signIn(server: Homeserver, logIn: (deviceId: string | undefined) => Promise<Credentials>): Promise<void> {
+        const previous = await this.mutex.runExclusive(() => readSessionRecord(this.dependencies.settings));
+        const suspendedAccount = previous?.status === 'suspended' ? previous.account : undefined;
+        const {userId, deviceId, accessToken} = await logIn(suspendedAccount?.deviceId);
+        if (suspendedAccount && suspendedAccount.userId !== userId) {
+            this.revokeToken(server, accessToken);
+            throw new AppError('different_account', `This device holds the data of ${suspendedAccount.userId}, not of ${userId}`);
+        }
+
+        const account = {userId, deviceId, server};
+        await this.runTransition(async (record) => {
+            if (record?.status !== 'suspended' || record.account.deviceId !== deviceId) {
+                await this.prepareNewDevice(record);
+            }
+            await this.dependencies.secureStore.setItem(ACCESS_TOKEN_KEY, accessToken);
+            await writeSessionRecord(this.dependencies.settings, {account, status: 'active'});
+            await this.startSession(account, publishDeviceKeys);
+        });
+    }
+
+    /** Wipes the device without waiting for the server to revoke the token. */
+    signOut(): Promise<void> {
+        return this.runTransition(async (record) => {
+            if (!record) {
+                const state = this.store.getState();
+                this.setState({status: 'server_select', lastServerAddress: state.status === 'sign_in' ? state.server.name : undefined});
+                return;
+            }
+
+            const accessToken = await this.dependencies.secureStore.getItem(ACCESS_TOKEN_KEY);
+            if (accessToken !== null) {
+                this.revokeToken(record.account.server, accessToken);
+            }
+            await this.storeAndApplyRecord({account: record.account, status: 'wiping'});
+        });
+    }
+
+    /** Closes the session and keeps its data. */
+    stop(): Promise<void> {
+        return this.mutex.runExclusive(() => this.closeSession());
+    }
+
+    private runTransition(transition: (record: SessionRecord | undefined) => Promise<void>): Promise<void> {
+        return this.mutex.runExclusive(async () => {
+            try {
+                await transition(await readSessionRecord(this.dependencies.settings));
+            } catch (error) {
+                this.setState({status: 'start_failed', error: toAppError(error)});
+                throw error;
+            }
+        });
+    }
+
+    private async prepareNewDevice(previous: SessionRecord | undefined): Promise<void> {
+        const {secureStore, sqlite, device} = this.dependencies;
+        if (previous) {
+            await this.storeAndApplyRecord({account: previous.account, status: 'wiping'});
+        }
+
+        // A browser can clear the settings and keep the database.
+        await sqlite.deleteDatabase(DATABASE_NAME);
+        await secureStore.setItem(CRYPTO_STORE_KEY, createStoreKey(device));
+    }
+
+    private async storeAndApplyRecord(record: SessionRecord): Promise<void> {
+        await writeSessionRecord(this.dependencies.settings, record);
+        await this.applyRecord(record);
+    }
+
+    private async applyRecord(record: SessionRecord): Promise<void> {
+        await this.closeSession();
+        if (record.status === 'active') {
+            await this.startSession(record.account);
+            return;
+        }
+
+        if (record.status === 'wiping') {
+            await wipeSessionData(this.dependencies, record.account);
+        } else {
+            await this.dependencies.secureStore.removeItem(ACCESS_TOKEN_KEY);
+        }
+        this.setState(getSignedOutState(record));
+    }
+
+    private async startSession(account: Account, prepareSession?: (session: Session) => Promise<void>): Promise<void> {
+        const {dependencies} = this;
+        const accessToken = await dependencies.secureStore.getItem(ACCESS_TOKEN_KEY);
+        const storeKey = await dependencies.secureStore.getItem(CRYPTO_STORE_KEY);
+        if (accessToken === null || storeKey === null) {
+            // A backup restored to another phone has the settings and none of the secrets.
+            await this.storeAndApplyRecord({account, status: 'wiping', reason: 'revoked'});
+            return;
+        }
+
+        const onRequestError = (error: unknown) => {
+            const reason = getSignOutReason(error);
+            if (reason) {
+                this.endSession(account, reason).catch((cause: unknown) => logError('Ending the session failed', cause));
+            }
+        };
+        this.session = await openSession({dependencies, account, accessToken, storeKey, onRequestError});
+        await prepareSession?.(this.session);
+        this.setState({status: 'signed_in', session: this.session});
+    }
+
+    private endSession(account: Account, reason: SignOutReason): Promise<void> {
+        return this.runTransition(async () => {
+            // A late response to an earlier session must not end the current one.
+            if (this.session?.account === account) {
+                const status = reason === 'expired' || reason === 'locked' ? 'suspended' : 'wiping';
+                await this.storeAndApplyRecord({account, status, reason});
+            }
+        });
+    }
+
+    private async closeSession(): Promise<void> {
+        const {session} = this;
+        if (session) {
+            this.session = undefined;
+            this.setState({status: 'starting'});
+            await session.close();
+        }
+    }
+
+    private revokeToken(server: Homeserver, accessToken: string): void {
+        revokeAccessToken(this.dependencies.fetch, server.baseUrl, accessToken).catch((error: unknown) => {
+            logBackgroundFailure('Revoking the access token', error);
+        });
+    }
+
+    private setState(state: RuntimeState): void {
+        this.store.setState(state, true);
+    }
+}

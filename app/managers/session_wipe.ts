@@ -1,0 +1,16 @@
+import {DATABASE_NAME} from '@database/database';
+import {deleteEncryptionStore} from '@encryption/manager';
+import {ACCESS_TOKEN_KEY, CRYPTO_STORE_KEY, deleteSessionRecord} from '@store/stored_session';
+
+import type {RuntimeDependencies} from '@typings/runtime';
+import type {Account} from '@typings/session';
+
+/** Deletes everything that a closed session stored. The record goes last, and each step can be repeated. */
+export async function wipeSessionData(dependencies: RuntimeDependencies, account: Account): Promise<void> {
+    const {secureStore, settings, sqlite, cryptoHost} = dependencies;
+    await secureStore.removeItem(ACCESS_TOKEN_KEY);
+    await secureStore.removeItem(CRYPTO_STORE_KEY);
+    await sqlite.deleteDatabase(DATABASE_NAME);
+    await deleteEncryptionStore(cryptoHost, account.deviceId);
+    await deleteSessionRecord(settings);
+}

@@ -1,0 +1,27 @@
+import {createStore} from 'zustand/vanilla';
+
+import type {SessionState} from '@typings/session';
+import type {TimelineWindow} from '@typings/timeline';
+import type {StoreApi} from 'zustand/vanilla';
+
+export function createSessionStore(isInitialSyncDone: boolean): StoreApi<SessionState> {
+    return createStore<SessionState>(() => ({connectionState: 'connecting', isInitialSyncDone, timelineWindows: new Map()}));
+}
+
+/** A `window` of undefined closes the room. */
+export function setTimelineWindow(store: StoreApi<SessionState>, roomId: string, window: TimelineWindow | undefined): void {
+    const timelineWindows = new Map(store.getState().timelineWindows);
+    if (window) {
+        timelineWindows.set(roomId, window);
+    } else {
+        timelineWindows.delete(roomId);
+    }
+    store.setState({timelineWindows});
+}
+
+/** Does nothing if the room has been closed. */
+export function moveTimelineWindow(store: StoreApi<SessionState>, roomId: string, window: TimelineWindow): void {
+    if (store.getState().timelineWindows.has(roomId)) {
+        setTimelineWindow(store, roomId, window);
+    }
+}

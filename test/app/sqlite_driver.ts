@@ -1,0 +1,35 @@
+import {rm} from 'node:fs/promises';
+import path from 'node:path';
+import {DatabaseSync} from 'node:sqlite';
+
+import type {SqliteDriver} from '@typings/platform/sqlite';
+
+// Captured before a test installs fake timers.
+const {setImmediate} = globalThis;
+
+/** Real drivers answer from another thread, so other callbacks run between any two statements. */
+function yieldToEventLoop(): Promise<void> {
+    return new Promise((resolve) => setImmediate(resolve));
+}
+
+export function createNodeSqliteDriver(directory: string): SqliteDriver {
+    return {
+        openDatabase: async (name) => {
+            const database = new DatabaseSync(path.join(directory, name));
+            return {
+                executeScript: async (sql) => {
+                    await yieldToEventLoop();
+                    database.exec(sql);
+                },
+                executeQuery: async (sql, parameters) => {
+                    await yieldToEventLoop();
+                    return database.prepare(sql).all(...parameters) as never[];
+                },
+                close: async () => database[Symbol.dispose](),
+            };
+        },
+        deleteDatabase: async (name) => {
+            await Promise.all(['', '-wal', '-shm'].map((suffix) => rm(path.join(directory, name + suffix), {force: true})));
+        },
+    };
+}
