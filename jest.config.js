@@ -1,6 +1,15 @@
 const ES_MODULE_PACKAGES = [
-    '@expo', '@formatjs', '@gorhom', '@react-native', '@react-navigation', '@shopify/flash-list',
-    'expo', 'intl-messageformat', 'react-intl', 'react-native', 'standard-navigation',
+    '@expo',
+    '@formatjs',
+    '@gorhom',
+    '@react-native',
+    '@react-navigation',
+    '@shopify/flash-list',
+    'expo',
+    'intl-messageformat',
+    'react-intl',
+    'react-native',
+    'standard-navigation',
 ];
 
 function createProject(platform) {

@@ -1,0 +1,77 @@
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+
+import Button from '@components/button';
+import FloatingPanel from '@components/overlay/floating_panel';
+import Sheet from '@components/overlay/sheet';
+import Text from '@components/text';
+import {RADIUS} from '@constants/layout';
+import {useIsWideLayout} from '@hooks/wide_layout';
+import {COMMON_MESSAGES} from '@i18n/common_messages';
+
+import type {OverlayProps} from '@components/overlay/types';
+import type {ComponentProps, ReactNode} from 'react';
+
+type Props = {
+    title: string;
+    message?: string;
+    action?: ComponentProps<typeof Button>;
+
+    /** Defaults to "Cancel". */
+    closeLabel?: string;
+    onClose: () => void;
+    children?: ReactNode;
+};
+
+const styles = StyleSheet.create({
+    panel: {width: 440, borderRadius: RADIUS.card},
+    sheetContent: {gap: 12, paddingHorizontal: 20, paddingVertical: 8},
+    panelContent: {gap: 12, padding: 24},
+    sheetButtons: {flexDirection: 'column-reverse', gap: 8, marginTop: 12},
+    panelButtons: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8, marginTop: 12},
+});
+
+function CenteredPanel(props: OverlayProps) {
+    return (
+        <FloatingPanel
+            {...props}
+            hasScrim={true}
+            style={styles.panel}
+        />
+    );
+}
+
+/** A bottom sheet on narrow layouts and a centred modal on wide ones. It is open while it is mounted. */
+export default function Dialog({title, message, action, closeLabel, onClose, children}: Props) {
+    const intl = useIntl();
+    const isWide = useIsWideLayout();
+    const Container = isWide ? CenteredPanel : Sheet;
+
+    return (
+        <Container
+            label={title}
+            onClose={onClose}
+        >
+            <View style={isWide ? styles.panelContent : styles.sheetContent}>
+                <Text
+                    role='heading'
+                    aria-level={2}
+                    variant='title'
+                    color='headerText'
+                >
+                    {title}
+                </Text>
+                {Boolean(message) && <Text>{message}</Text>}
+                {children}
+                <View style={isWide ? styles.panelButtons : styles.sheetButtons}>
+                    <Button
+                        variant='secondary'
+                        label={closeLabel ?? intl.formatMessage(COMMON_MESSAGES.cancel)}
+                        onPress={onClose}
+                    />
+                    {action && <Button {...action} />}
+                </View>
+            </View>
+        </Container>
+    );
+}

@@ -1,0 +1,71 @@
+import {useIntl} from 'react-intl';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+
+import {acceptInvite, declineInvite} from '@actions/remote/rooms';
+import Banner from '@components/banner';
+import Button from '@components/button';
+import {useSession} from '@context/session';
+import {useAction} from '@hooks/action';
+
+type Props = {
+    roomId: string;
+    onAccepted?: () => void;
+    style?: StyleProp<ViewStyle>;
+};
+
+const styles = StyleSheet.create({
+    container: {gap: 8},
+    buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+    button: {flexGrow: 1},
+});
+
+export default function InviteActions({roomId, onAccepted, style}: Props) {
+    const intl = useIntl();
+    const session = useSession();
+    const acceptAction = useAction(acceptInvite);
+    const declineAction = useAction(declineInvite);
+    const errorMessage = acceptAction.errorMessage ?? declineAction.errorMessage;
+
+    const handleAccept = async () => {
+        declineAction.clearError();
+        const {error} = await acceptAction.run(session, roomId);
+        if (!error) {
+            onAccepted?.();
+        }
+    };
+
+    const handleDecline = async () => {
+        acceptAction.clearError();
+        await declineAction.run(session, roomId);
+    };
+
+    return (
+        <View style={[styles.container, style]}>
+            <View style={styles.buttons}>
+                <Button
+                    variant='secondary'
+                    size='compact'
+                    label={intl.formatMessage({id: 'invite.decline', defaultMessage: 'Decline'})}
+                    isLoading={declineAction.isPending}
+                    disabled={acceptAction.isPending}
+                    onPress={handleDecline}
+                    style={styles.button}
+                />
+                <Button
+                    size='compact'
+                    label={intl.formatMessage({id: 'invite.accept', defaultMessage: 'Accept'})}
+                    isLoading={acceptAction.isPending}
+                    disabled={declineAction.isPending}
+                    onPress={handleAccept}
+                    style={styles.button}
+                />
+            </View>
+            {errorMessage !== undefined && (
+                <Banner
+                    tone='error'
+                    message={errorMessage}
+                />
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,38 @@
+import Sheet from '@components/overlay/sheet';
+import {useIsWideLayout} from '@hooks/wide_layout';
+
+import Dropdown from './dropdown';
+import MenuItems, {type MenuItem} from './menu_items';
+
+import type {MenuPosition} from '@hooks/menu_anchor';
+
+type Props = {
+    label: string;
+    items: MenuItem[];
+    position: MenuPosition;
+    onClose: () => void;
+};
+
+/** A bottom sheet on narrow layouts and a dropdown at `position` on wide ones. It is open while it is mounted. */
+export default function Menu({label, items, position, onClose}: Props) {
+    const Container = useIsWideLayout() ? Dropdown : Sheet;
+
+    const selectItem = (item: MenuItem) => {
+        onClose();
+        item.onPress();
+    };
+
+    return (
+        <Container
+            label={label}
+            position={position}
+            onClose={onClose}
+        >
+            <MenuItems
+                label={label}
+                items={items}
+                onSelect={selectItem}
+            />
+        </Container>
+    );
+}

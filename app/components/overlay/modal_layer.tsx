@@ -1,0 +1,44 @@
+import {Portal} from '@gorhom/portal';
+import {use, useEffect} from 'react';
+import {BackHandler, Keyboard, StyleSheet} from 'react-native';
+import Animated, {FadeOut} from 'react-native-reanimated';
+
+import {OverlayCountContext} from './overlay_host';
+
+import type {OverlayProps} from './types';
+
+const EXIT_ANIMATION = FadeOut.duration(150);
+
+/** Uses a portal, because iOS cannot present a picker or a second `Modal` while a `Modal` is being dismissed. */
+export default function ModalLayer({label, onClose, children}: OverlayProps) {
+    const setOverlayCount = use(OverlayCountContext);
+
+    useEffect(() => {
+        Keyboard.dismiss();
+        setOverlayCount?.((count) => count + 1);
+        return () => setOverlayCount?.((count) => count - 1);
+    }, [setOverlayCount]);
+
+    useEffect(() => {
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            onClose();
+            return true;
+        });
+        return () => subscription.remove();
+    }, [onClose]);
+
+    return (
+        <Portal>
+            <Animated.View
+                role='dialog'
+                aria-label={label}
+                aria-modal={true}
+                onAccessibilityEscape={onClose}
+                exiting={EXIT_ANIMATION}
+                style={StyleSheet.absoluteFill}
+            >
+                {children}
+            </Animated.View>
+        </Portal>
+    );
+}

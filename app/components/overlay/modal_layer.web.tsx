@@ -1,0 +1,16 @@
+import {Modal} from 'react-native';
+
+import type {OverlayProps} from './types';
+
+/** React Native Web's `Modal` traps focus, restores it on close, and calls `onRequestClose` on Escape. */
+export default function ModalLayer({label, onClose, children}: OverlayProps) {
+    return (
+        <Modal
+            transparent={true}
+            aria-label={label}
+            onRequestClose={onClose}
+        >
+            {children}
+        </Modal>
+    );
+}

@@ -1,0 +1,69 @@
+import BottomSheet, {BottomSheetBackdrop, BottomSheetScrollView, type BottomSheetBackdropProps} from '@gorhom/bottom-sheet';
+import {useIntl} from 'react-intl';
+import {View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {RADIUS} from '@constants/layout';
+import {createStylesHook} from '@context/theme';
+import {COMMON_MESSAGES} from '@i18n/common_messages';
+
+import ModalLayer from './modal_layer';
+
+import type {OverlayProps} from './types';
+
+const useStyles = createStylesHook((theme) => ({
+    backdrop: {backgroundColor: theme.scrim},
+    sheet: {borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, backgroundColor: theme.raisedSurface},
+    handle: {alignSelf: 'center', width: 36, height: 4, marginVertical: 10, borderRadius: 2, backgroundColor: theme.border},
+}));
+
+function SheetBackdrop({style, ...props}: BottomSheetBackdropProps) {
+    const intl = useIntl();
+    const styles = useStyles();
+    return (
+        <BottomSheetBackdrop
+            {...props}
+            appearsOnIndex={0}
+            disappearsOnIndex={-1}
+            opacity={1}
+            accessibilityLabel={intl.formatMessage(COMMON_MESSAGES.close)}
+            style={[style, styles.backdrop]}
+        />
+    );
+}
+
+// The library's own handle, background and container are announced as sliders.
+function SheetHandle() {
+    return <View style={useStyles().handle} />;
+}
+
+export default function Sheet({label, onClose, children}: OverlayProps) {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const keyboardHeight = useKeyboardState((state) => state.height);
+
+    return (
+        <ModalLayer
+            label={label}
+            onClose={onClose}
+        >
+            <BottomSheet
+                accessible={false}
+                accessibilityRole='none'
+                accessibilityLabel={null}
+                enablePanDownToClose={true}
+                topInset={insets.top}
+                backdropComponent={SheetBackdrop}
+                backgroundComponent={null}
+                handleComponent={SheetHandle}
+                onClose={onClose}
+                style={styles.sheet}
+            >
+                <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
+                    <View style={{paddingBottom: Math.max(insets.bottom, keyboardHeight) + 8}}>{children}</View>
+                </BottomSheetScrollView>
+            </BottomSheet>
+        </ModalLayer>
+    );
+}

@@ -1,0 +1,9 @@
+import type {ReactNode} from 'react';
+
+export type OverlayProps = {
+
+    /** The accessible name. */
+    label: string;
+    onClose: () => void;
+    children: ReactNode;
+};

@@ -1,0 +1,57 @@
+import {useIntl} from 'react-intl';
+
+import Avatar from '@components/avatar';
+import Icon from '@components/icon';
+import Text from '@components/text';
+import Touchable from '@components/touchable';
+import {RADIUS} from '@constants/layout';
+import {createStylesHook} from '@context/theme';
+
+import type {Person} from '@typings/timeline';
+
+type Props = {
+    person: Person;
+    onRemove: () => void;
+};
+
+const useStyles = createStylesHook((theme) => ({
+    chip: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 8,
+        maxWidth: '100%',
+        paddingHorizontal: 8,
+        borderRadius: RADIUS.menu,
+        backgroundColor: theme.accentTint,
+    },
+    name: {flexShrink: 1},
+}));
+
+export default function PersonChip({person, onRemove}: Props) {
+    const intl = useIntl();
+    const styles = useStyles();
+    return (
+        <Touchable
+            role='button'
+            aria-label={intl.formatMessage({id: 'people_picker.remove', defaultMessage: 'Remove {name}'}, {name: person.displayName})}
+            onPress={onRemove}
+            style={styles.chip}
+        >
+            <Avatar
+                name={person.displayName}
+                size={28}
+            />
+            <Text
+                variant='secondary'
+                numberOfLines={1}
+                style={styles.name}
+            >
+                {person.displayName}
+            </Text>
+            <Icon
+                name='close'
+                size={18}
+            />
+        </Touchable>
+    );
+}

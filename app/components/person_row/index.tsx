@@ -1,0 +1,47 @@
+import {StyleSheet, View} from 'react-native';
+
+import Avatar from '@components/avatar';
+import Text from '@components/text';
+import Touchable, {type TouchableProps} from '@components/touchable';
+
+import type {Person} from '@typings/timeline';
+import type {ReactNode} from 'react';
+
+type Props = Omit<TouchableProps, 'children' | 'style'> & {
+    person: Person;
+    trailing?: ReactNode;
+};
+
+const styles = StyleSheet.create({
+    row: {flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 16, paddingVertical: 8},
+    texts: {flex: 1},
+});
+
+export default function PersonRow({person, trailing, ...props}: Props) {
+    return (
+        <Touchable
+            {...props}
+            style={styles.row}
+        >
+            <Avatar
+                name={person.displayName}
+                size={40}
+            />
+            <View style={styles.texts}>
+                <Text
+                    color='headerText'
+                    numberOfLines={1}
+                >
+                    {person.displayName}
+                </Text>
+                <Text
+                    variant='secondary'
+                    color='secondaryText'
+                >
+                    {person.userId}
+                </Text>
+            </View>
+            {trailing}
+        </Touchable>
+    );
+}

@@ -1,0 +1,99 @@
+import {useState, type ReactNode} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+
+import BareInput, {type BareInputProps} from '@components/bare_input';
+import Text from '@components/text';
+import {RADIUS} from '@constants/layout';
+import {TYPOGRAPHY} from '@constants/typography';
+import {createStylesHook} from '@context/theme';
+import {useAnnouncement} from '@hooks/announcement';
+
+export type TextFieldProps = Omit<BareInputProps, 'onBlur' | 'onFocus' | 'style' | 'value'> & {
+    label: string;
+    value: string;
+    error?: string;
+    hint?: string;
+    trailing?: ReactNode;
+    onBlur?: () => void;
+};
+
+const LABEL_TOP = 4;
+
+const useStyles = createStylesHook((theme) => ({
+    container: {gap: 4},
+    frame: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        borderWidth: 1,
+        borderColor: theme.border,
+        borderRadius: RADIUS.control,
+        backgroundColor: theme.surface,
+    },
+    focusedFrame: {borderColor: theme.link, outlineColor: theme.link, outlineStyle: 'solid', outlineWidth: 1},
+    invalidFrame: {borderColor: theme.errorText, outlineColor: theme.errorText},
+    label: {position: 'absolute', top: 11, left: 16, right: 16, pointerEvents: 'none'},
+    floatingLabel: {top: LABEL_TOP},
+    input: {flex: 1, minHeight: 46, paddingHorizontal: 16, paddingBottom: 4},
+    multilineInput: {minHeight: 64, paddingTop: 2, textAlignVertical: 'top'},
+}));
+
+export default function TextField({label, error, hint, trailing, placeholder, onBlur, ...props}: TextFieldProps) {
+    const styles = useStyles();
+    const {fontScale} = useWindowDimensions();
+    const [isFocused, setIsFocused] = useState(false);
+    const isLabelFloating = isFocused || props.value !== '';
+    const paddingTop = LABEL_TOP + (TYPOGRAPHY.caption.lineHeight * fontScale);
+    useAnnouncement(error);
+
+    const handleBlur = () => {
+        setIsFocused(false);
+        onBlur?.();
+    };
+
+    return (
+        <View style={styles.container}>
+            <View style={[styles.frame, isFocused && styles.focusedFrame, Boolean(error) && styles.invalidFrame]}>
+                <BareInput
+                    {...props}
+                    aria-label={label}
+                    aria-invalid={Boolean(error)}
+                    accessibilityHint={error ?? hint}
+                    placeholder={isFocused ? placeholder : undefined}
+                    onFocus={() => setIsFocused(true)}
+                    onBlur={handleBlur}
+                    style={[styles.input, props.multiline ? [styles.multilineInput, {marginTop: paddingTop}] : {paddingTop}]}
+                />
+                <View
+                    aria-hidden={true}
+                    style={[styles.label, isLabelFloating && styles.floatingLabel]}
+                >
+                    <Text
+                        variant={isLabelFloating ? 'caption' : 'body'}
+                        color='secondaryText'
+                        numberOfLines={1}
+                    >
+                        {label}
+                    </Text>
+                </View>
+                {trailing}
+            </View>
+            {Boolean(error) && (
+                <Text
+                    role='alert'
+                    variant='secondary'
+                    color='errorText'
+                >
+                    {error}
+                </Text>
+            )}
+            {!error && Boolean(hint) && (
+                <Text
+                    variant='caption'
+                    color='secondaryText'
+                >
+                    {hint}
+                </Text>
+            )}
+        </View>
+    );
+}

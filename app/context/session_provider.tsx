@@ -1,0 +1,28 @@
+import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
+import {useEffect, useState, type ReactNode} from 'react';
+
+import {SessionContext} from './session';
+
+import type {Session} from '@typings/session';
+
+type Props = {
+    session: Session;
+    children: ReactNode;
+};
+
+function createQueryClient(): QueryClient {
+    // A request fails at once when offline, so that its screen shows the error and a Retry button.
+    return new QueryClient({defaultOptions: {queries: {networkMode: 'always', refetchOnReconnect: true, retry: false}}});
+}
+
+/** Provides `session`, and a cache of server responses that is discarded with it. */
+export function SessionProvider({session, children}: Props) {
+    const [queryClient] = useState(createQueryClient);
+    useEffect(() => () => queryClient.clear(), [queryClient]);
+
+    return (
+        <SessionContext value={session}>
+            <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+        </SessionContext>
+    );
+}

@@ -1,0 +1,17 @@
+import {CommonActions, NavigationContainerRefContext} from '@react-navigation/native';
+import {use, useCallback} from 'react';
+
+import type {MainStackParams} from '@typings/navigation';
+
+/** Returns a function that opens a screen directly above Home, in place of any open screens. */
+export function useOpenScreen() {
+    const container = use(NavigationContainerRefContext);
+
+    return useCallback(<Name extends keyof MainStackParams>(name: Name, params?: MainStackParams[Name]) => {
+        const state = container?.getRootState();
+        if (container && state) {
+            const routes = [...state.routes.slice(0, 1), {name, params}];
+            container.dispatch({...CommonActions.reset({...state, index: 1, routes}), target: state.key});
+        }
+    }, [container]);
+}

@@ -1,0 +1,34 @@
+import {defineMessages, type IntlShape} from 'react-intl';
+
+import type {MembershipChange, StateItem} from '@typings/timeline';
+
+const MEMBERSHIP_MESSAGES = defineMessages<MembershipChange>({
+    joined: {id: 'state.joined', defaultMessage: '{target} joined'},
+    left: {id: 'state.left', defaultMessage: '{target} left'},
+    invited: {id: 'state.invited', defaultMessage: '{sender} invited {target}'},
+    declined: {id: 'state.declined', defaultMessage: '{target} declined the invitation'},
+    uninvited: {id: 'state.uninvited', defaultMessage: '{sender} withdrew the invitation for {target}'},
+    removed: {id: 'state.removed', defaultMessage: '{sender} removed {target}'},
+    banned: {id: 'state.banned', defaultMessage: '{sender} banned {target}'},
+    unbanned: {id: 'state.unbanned', defaultMessage: '{sender} lifted the ban on {target}'},
+    knocked: {id: 'state.knocked', defaultMessage: '{target} asked to join'},
+});
+
+export function formatStateChange(intl: IntlShape, {change, sender: {displayName: sender}}: StateItem): string {
+    switch (change.kind) {
+        case 'membership':
+            return intl.formatMessage(MEMBERSHIP_MESSAGES[change.change], {sender, target: change.target.displayName});
+        case 'room_created':
+            return intl.formatMessage({id: 'state.room_created', defaultMessage: '{sender} started this conversation'}, {sender});
+        case 'encryption_enabled':
+            return intl.formatMessage({id: 'state.encryption_enabled', defaultMessage: 'Messages from here on are end-to-end encrypted'});
+        case 'name_changed':
+            return change.name ?
+                    intl.formatMessage({id: 'state.name_changed', defaultMessage: '{sender} named the room “{name}”'}, {sender, name: change.name}) :
+                    intl.formatMessage({id: 'state.name_removed', defaultMessage: "{sender} removed the room's name"}, {sender});
+        case 'topic_changed':
+            return change.topic ?
+                    intl.formatMessage({id: 'state.topic_changed', defaultMessage: '{sender} set the topic to “{topic}”'}, {sender, topic: change.topic}) :
+                    intl.formatMessage({id: 'state.topic_removed', defaultMessage: '{sender} removed the topic'}, {sender});
+    }
+}

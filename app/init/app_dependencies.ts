@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import {createAccountsApi} from '@client/accounts';
+import {connectSocket} from '@client/socket';
+import {connectivity} from '@platform/connectivity';
+import {createCryptoHost} from '@platform/crypto_host';
+import {getDefaultServerAddress} from '@platform/default_server';
+import {device} from '@platform/device';
+import {foregroundState} from '@platform/foreground_state';
+import {secureStore} from '@platform/secure_store';
+import {sqlite} from '@platform/sqlite';
+
+import type {AppDependencies} from '@typings/app_dependencies';
+import type {Fetch} from '@typings/runtime';
+
+// Browsers throw if `fetch` is called as a method of another object.
+const fetchResource: Fetch = (url, options) => fetch(url, options);
+
+export function createAppDependencies(): AppDependencies {
+    const {host, HostView} = createCryptoHost(sqlite);
+    return {
+        accounts: createAccountsApi(fetchResource),
+        connectSocket,
+        fetch: fetchResource,
+        sqlite,
+        secureStore,
+        settings: AsyncStorage,
+        cryptoHost: host,
+        CryptoHostView: HostView,
+        connectivity,
+        foregroundState,
+        device,
+        defaultServerAddress: getDefaultServerAddress(),
+    };
+}

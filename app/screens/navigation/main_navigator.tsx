@@ -1,0 +1,54 @@
+import {createStackNavigator} from '@react-navigation/stack';
+
+import {useIsWideLayout} from '@hooks/wide_layout';
+import Home from '@screens/home';
+import NewDirectMessage from '@screens/new_direct_message';
+import NewRoom from '@screens/new_room';
+import Room from '@screens/room';
+
+import {MAIN_LINKING} from './linking';
+import NavigationRoot from './navigation_root';
+import {renderScreenLayout, STACK_SCREEN_OPTIONS} from './screen_defaults';
+import SplitLayout from './split_layout';
+
+import type {MainStackParams} from '@typings/navigation';
+
+const Stack = createStackNavigator<MainStackParams>();
+
+export default function MainNavigator() {
+    const isWide = useIsWideLayout();
+
+    return (
+        <NavigationRoot linking={MAIN_LINKING}>
+            <Stack.Navigator
+                screenOptions={{...STACK_SCREEN_OPTIONS, ...isWide && {animation: 'none'}}}
+                screenLayout={renderScreenLayout}
+                layout={({state, navigation, children}) => (
+                    <SplitLayout
+                        state={state}
+                        onSelectTab={(screen) => navigation.navigate('Home', {screen}, {pop: true})}
+                    >
+                        {children}
+                    </SplitLayout>
+                )}
+            >
+                <Stack.Screen
+                    name='Home'
+                    component={Home}
+                />
+                <Stack.Screen
+                    name='Room'
+                    component={Room}
+                />
+                <Stack.Screen
+                    name='NewRoom'
+                    component={NewRoom}
+                />
+                <Stack.Screen
+                    name='NewDirectMessage'
+                    component={NewDirectMessage}
+                />
+            </Stack.Navigator>
+        </NavigationRoot>
+    );
+}

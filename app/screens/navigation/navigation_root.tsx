@@ -1,0 +1,33 @@
+import {DefaultTheme, NavigationContainer, type DocumentTitleOptions, type LinkingOptions} from '@react-navigation/native';
+import {useMemo, type ReactNode} from 'react';
+
+import OverlayHost from '@components/overlay/overlay_host';
+import {useTheme} from '@context/theme';
+
+type Props<Params extends object> = {
+    linking: LinkingOptions<Params>;
+    children: ReactNode;
+};
+
+const DOCUMENT_TITLE: DocumentTitleOptions = {
+    formatter: (options) => (options?.title ? `${options.title} – Chancery` : 'Chancery'),
+};
+
+export default function NavigationRoot<Params extends object>({linking, children}: Props<Params>) {
+    const theme = useTheme();
+    const navigationTheme = useMemo(() => ({
+        ...DefaultTheme,
+        dark: theme.isDark,
+        colors: {...DefaultTheme.colors, background: theme.surface},
+    }), [theme]);
+
+    return (
+        <NavigationContainer
+            linking={linking}
+            theme={navigationTheme}
+            documentTitle={DOCUMENT_TITLE}
+        >
+            <OverlayHost>{children}</OverlayHost>
+        </NavigationContainer>
+    );
+}

@@ -1,0 +1,39 @@
+import {createStackNavigator} from '@react-navigation/stack';
+
+import ServerSelect from '@screens/server_select';
+import SignIn from '@screens/sign_in';
+
+import {SIGN_IN_LINKING} from './linking';
+import NavigationRoot from './navigation_root';
+import {renderScreenLayout, STACK_SCREEN_OPTIONS} from './screen_defaults';
+
+import type {SignInStackParams} from '@typings/navigation';
+import type {RuntimeState} from '@typings/runtime';
+
+type Props = {
+    state: Extract<RuntimeState, {status: 'server_select' | 'sign_in'}>;
+};
+
+const Stack = createStackNavigator<SignInStackParams>();
+
+export default function SignInNavigator({state}: Props) {
+    return (
+        <NavigationRoot linking={SIGN_IN_LINKING}>
+            <Stack.Navigator
+                screenOptions={STACK_SCREEN_OPTIONS}
+                screenLayout={renderScreenLayout}
+            >
+                {state.status === 'server_select' ? (
+                    <Stack.Screen
+                        name='ServerSelect'
+                        options={{animationTypeForReplace: 'pop'}}
+                    >
+                        {() => <ServerSelect {...state} />}
+                    </Stack.Screen>
+                ) : (
+                    <Stack.Screen name='SignIn'>{() => <SignIn {...state} />}</Stack.Screen>
+                )}
+            </Stack.Navigator>
+        </NavigationRoot>
+    );
+}

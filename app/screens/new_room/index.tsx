@@ -1,0 +1,102 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useEffect, useState} from 'react';
+import {useController, useForm} from 'react-hook-form';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+
+import {createRoom} from '@actions/remote/rooms';
+import {MAX_INVITEES_PER_REQUEST, MAX_ROOM_NAME_LENGTH, MAX_ROOM_TOPIC_LENGTH} from '@chancery/protocol/limits';
+import DiscardGuard from '@components/discard_guard';
+import FormScrollView from '@components/form_scroll_view';
+import FormTextField from '@components/form_text_field';
+import Header from '@components/header';
+import PeoplePicker from '@components/people_picker';
+import SubmitBar from '@components/submit_bar';
+import {useSession} from '@context/session';
+import {useAction} from '@hooks/action';
+
+import AccessOptions from './access_options';
+import {DEFAULT_VALUES, newRoomFormSchema, toCreateRoomBody} from './form';
+
+import type {MainScreenProps} from '@typings/navigation';
+
+const styles = StyleSheet.create({
+    screen: {flex: 1},
+    fields: {gap: 16},
+});
+
+export default function NewRoom({navigation}: MainScreenProps<'NewRoom'>) {
+    const intl = useIntl();
+    const session = useSession();
+    const {run, isPending, errorMessage} = useAction(createRoom);
+    const {control, formState, handleSubmit, setFocus} = useForm({resolver: zodResolver(newRoomFormSchema), defaultValues: DEFAULT_VALUES});
+    const {field: invitees} = useController({control, name: 'invitees'});
+    const [createdRoomId, setCreatedRoomId] = useState<string>();
+
+    // Navigates from an effect, so that the discard guard has been released by then.
+    useEffect(() => {
+        if (createdRoomId) {
+            navigation.replace('Room', {roomId: createdRoomId});
+        }
+    }, [navigation, createdRoomId]);
+
+    useEffect(() => setFocus('name'), [setFocus]);
+
+    const submitForm = handleSubmit(async (values) => {
+        const {data} = await run(session, toCreateRoomBody(values));
+        setCreatedRoomId(data?.roomId);
+    });
+
+    return (
+        <View
+            style={styles.screen}
+            testID='new_room.screen'
+        >
+            <Header
+                title={intl.formatMessage({id: 'new_room.title', defaultMessage: 'New room'})}
+                onBack={() => navigation.goBack()}
+            />
+            <FormScrollView>
+                <View style={styles.fields}>
+                    <FormTextField
+                        control={control}
+                        name='name'
+                        label={intl.formatMessage({id: 'new_room.name', defaultMessage: 'Room name'})}
+                        invalidMessage={intl.formatMessage(
+                            {id: 'new_room.name.invalid', defaultMessage: 'Enter a name of up to {maxLength, number} characters.'},
+                            {maxLength: MAX_ROOM_NAME_LENGTH},
+                        )}
+                        autoComplete='off'
+                        enterKeyHint='next'
+                        submitBehavior='submit'
+                        onSubmitEditing={() => setFocus('topic')}
+                    />
+                    <FormTextField
+                        control={control}
+                        name='topic'
+                        label={intl.formatMessage({id: 'new_room.topic', defaultMessage: 'Topic (optional)'})}
+                        invalidMessage={intl.formatMessage(
+                            {id: 'new_room.topic.invalid', defaultMessage: 'Shorten the topic to {maxLength, number} characters.'},
+                            {maxLength: MAX_ROOM_TOPIC_LENGTH},
+                        )}
+                        multiline={true}
+                    />
+                </View>
+                <AccessOptions control={control} />
+                <PeoplePicker
+                    title={intl.formatMessage({id: 'new_room.invitees', defaultMessage: 'Invite people'})}
+                    selection={invitees.value}
+                    maxCount={MAX_INVITEES_PER_REQUEST}
+                    onChange={invitees.onChange}
+                />
+            </FormScrollView>
+            <SubmitBar
+                label={intl.formatMessage({id: 'new_room.create', defaultMessage: 'Create room'})}
+                isLoading={isPending}
+                errorMessage={errorMessage}
+                onPress={submitForm}
+            />
+            <DiscardGuard hasUnsavedInput={formState.isDirty && !createdRoomId} />
+        </View>
+    );
+}

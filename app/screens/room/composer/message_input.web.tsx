@@ -1,0 +1,51 @@
+import {useEffect, useLayoutEffect} from 'react';
+
+import BareInput from '@components/bare_input';
+
+import type {MessageInputProps} from './types';
+import type {TextInputKeyPressEvent} from 'react-native';
+
+// Safari ends a composition before the keydown that confirms it, and identifies that event only by this code.
+const IME_KEY_CODE = 229;
+
+function isSendKey(event: unknown): boolean {
+    return event instanceof KeyboardEvent &&
+        event.key === 'Enter' && !event.shiftKey && !event.isComposing && event.keyCode !== IME_KEY_CODE;
+}
+
+function fitHeightToContent(textArea: HTMLElement): void {
+    const borderHeight = textArea.offsetHeight - textArea.clientHeight;
+    textArea.style.height = '0';
+    textArea.style.height = `${textArea.scrollHeight + borderHeight}px`;
+}
+
+export default function MessageInput({ref, onSubmitEditing, ...props}: MessageInputProps) {
+    useLayoutEffect(() => {
+        if (ref.current instanceof HTMLElement) {
+            fitHeightToContent(ref.current);
+        }
+    }, [ref, props.value]);
+
+    // On a touch screen, focus would open the keyboard over the conversation.
+    useEffect(() => {
+        if (!matchMedia('(pointer: coarse)').matches) {
+            ref.current?.focus();
+        }
+    }, [ref]);
+
+    const handleKeyPress = (event: TextInputKeyPressEvent) => {
+        if (isSendKey(event.nativeEvent)) {
+            event.preventDefault();
+            onSubmitEditing();
+        }
+    };
+
+    return (
+        <BareInput
+            {...props}
+            ref={ref}
+            multiline={true}
+            onKeyPress={handleKeyPress}
+        />
+    );
+}

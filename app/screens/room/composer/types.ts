@@ -1,0 +1,8 @@
+import type {BareInputProps} from '@components/bare_input';
+import type {RefObject} from 'react';
+import type {TextInputInstance} from 'react-native';
+
+export type MessageInputProps = Omit<BareInputProps, 'onSubmitEditing' | 'ref'> & {
+    ref: RefObject<TextInputInstance | null>;
+    onSubmitEditing: () => void;
+};

@@ -1,0 +1,52 @@
+import {useEffect, useMemo, useRef} from 'react';
+
+import {closeRoom, openRoom, showLatestEvents} from '@actions/local/timeline';
+import KeyboardScreen from '@components/keyboard_screen';
+import LoadingState from '@components/loading_state';
+import {useSession} from '@context/session';
+import {useLiveQuery} from '@hooks/live_query';
+import {observeTimeline} from '@queries/timeline';
+
+import Composer from './composer';
+import TimelineList, {type TimelineListHandle} from './timeline';
+
+import type {Room} from '@typings/rooms';
+
+type Props = {
+    room: Room;
+};
+
+export default function Conversation({room}: Props) {
+    const {roomId} = room;
+    const session = useSession();
+    const listRef = useRef<TimelineListHandle>(null);
+    const {data: timeline} = useLiveQuery(useMemo(() => observeTimeline(session, roomId), [session, roomId]));
+
+    useEffect(() => {
+        void openRoom(session, roomId);
+        return () => closeRoom(session, roomId);
+    }, [session, roomId]);
+
+    const showLatestMessage = async () => {
+        if (timeline?.hasNewer) {
+            await showLatestEvents(session, roomId);
+        }
+        listRef.current?.scrollToLatest();
+    };
+
+    return (
+        <KeyboardScreen>
+            {timeline ? (
+                <TimelineList
+                    ref={listRef}
+                    room={room}
+                    timeline={timeline}
+                />
+            ) : <LoadingState />}
+            <Composer
+                room={room}
+                onQueued={showLatestMessage}
+            />
+        </KeyboardScreen>
+    );
+}

@@ -1,0 +1,64 @@
+import {useIntl} from 'react-intl';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+
+import Avatar from '@components/avatar';
+import InviteActions from '@components/invite_actions';
+import Text from '@components/text';
+import {formatInvitation, formatRoomName} from '@i18n/room_text';
+
+import type {Room} from '@typings/rooms';
+
+type Props = {
+    room: Room;
+};
+
+const styles = StyleSheet.create({
+    screen: {flex: 1},
+    column: {flexGrow: 1, alignSelf: 'center', justifyContent: 'center', width: '100%', maxWidth: 448, gap: 16, padding: 24},
+    avatar: {alignSelf: 'center'},
+    centered: {textAlign: 'center'},
+});
+
+export default function InvitePreview({room}: Props) {
+    const intl = useIntl();
+    return (
+        <SafeAreaView
+            edges={['bottom']}
+            style={styles.screen}
+        >
+            <ScrollView contentContainerStyle={styles.column}>
+                <View style={styles.avatar}>
+                    <Avatar
+                        name={room.name}
+                        size={80}
+                    />
+                </View>
+                <Text
+                    variant='title'
+                    color='headerText'
+                    style={styles.centered}
+                >
+                    {formatRoomName(intl, room)}
+                </Text>
+                {Boolean(room.topic) && <Text style={styles.centered}>{room.topic}</Text>}
+                <View>
+                    <Text
+                        color='secondaryText'
+                        style={styles.centered}
+                    >
+                        {formatInvitation(intl, room)}
+                    </Text>
+                    <Text
+                        variant='secondary'
+                        color='secondaryText'
+                        style={styles.centered}
+                    >
+                        {room.inviter?.userId}
+                    </Text>
+                </View>
+                <InviteActions roomId={room.roomId} />
+            </ScrollView>
+        </SafeAreaView>
+    );
+}

@@ -1,0 +1,91 @@
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+
+import Avatar from '@components/avatar';
+import Icon from '@components/icon';
+import Text from '@components/text';
+
+import Bubble from './bubble';
+import SendNotice from './send_notice';
+
+import type {MessageItem} from '@typings/timeline';
+
+type Props = {
+    message: MessageItem;
+    roomId: string;
+    startsGroup: boolean;
+    showsSenderName: boolean;
+};
+
+const AVATAR_SIZE = 32;
+
+const styles = StyleSheet.create({
+    row: {flexDirection: 'row', gap: 10, paddingStart: 12, paddingEnd: 16, paddingTop: 4},
+    groupStart: {paddingTop: 16},
+    ownRow: {justifyContent: 'flex-end'},
+    avatar: {width: AVATAR_SIZE},
+    column: {flexShrink: 1, alignItems: 'flex-start', width: '80%', maxWidth: 640, gap: 4},
+    ownColumn: {alignItems: 'flex-end'},
+    warning: {flexDirection: 'row', alignItems: 'center', gap: 4},
+});
+
+export default function Message({message, roomId, startsGroup, showsSenderName}: Props) {
+    const intl = useIntl();
+    const {isOwn, sender, txnId} = message;
+
+    return (
+        <View
+            role='article'
+            aria-label={sender.displayName}
+            style={[styles.row, startsGroup && styles.groupStart, isOwn && styles.ownRow]}
+            testID='room.message'
+        >
+            {!isOwn && (
+                <View style={styles.avatar}>
+                    {startsGroup && (
+                        <Avatar
+                            name={sender.displayName}
+                            size={AVATAR_SIZE}
+                        />
+                    )}
+                </View>
+            )}
+            <View style={[styles.column, isOwn && styles.ownColumn]}>
+                {startsGroup && showsSenderName && !isOwn && (
+                    <Text
+                        variant='captionStrong'
+                        color='secondaryText'
+                    >
+                        {sender.displayName}
+                    </Text>
+                )}
+                <Bubble
+                    message={message}
+                    hasTail={startsGroup}
+                />
+                {message.isUnencrypted && (
+                    <View style={styles.warning}>
+                        <Icon
+                            name='lock-open-alert-outline'
+                            size={14}
+                            color='errorText'
+                        />
+                        <Text
+                            variant='caption'
+                            color='errorText'
+                        >
+                            {intl.formatMessage({id: 'message.unencrypted', defaultMessage: 'Not encrypted'})}
+                        </Text>
+                    </View>
+                )}
+                {txnId !== undefined && (
+                    <SendNotice
+                        roomId={roomId}
+                        txnId={txnId}
+                        status={message.sendStatus}
+                    />
+                )}
+            </View>
+        </View>
+    );
+}

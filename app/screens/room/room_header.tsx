@@ -1,0 +1,49 @@
+import {useIntl, type IntlShape} from 'react-intl';
+
+import Avatar from '@components/avatar';
+import EncryptionMark from '@components/encryption_mark';
+import Header from '@components/header';
+import {formatRoomName} from '@i18n/room_text';
+
+import type {Room} from '@typings/rooms';
+
+type Props = {
+    room: Room;
+    onBack?: () => void;
+};
+
+function formatSubtitle(intl: IntlShape, {membership, isDirect, joinedMemberCount, invitedMemberCount, topic}: Room): string {
+    if (membership !== 'join') {
+        return '';
+    }
+    if (isDirect && joinedMemberCount === 1 && invitedMemberCount === 1) {
+        return intl.formatMessage({id: 'room.header.invitation_pending', defaultMessage: 'Invited, has not joined yet'});
+    }
+    if (isDirect && joinedMemberCount === 2 && invitedMemberCount === 0) {
+        return intl.formatMessage({id: 'room.header.direct', defaultMessage: 'Direct message'});
+    }
+
+    const members = intl.formatMessage(
+        {id: 'room.header.members', defaultMessage: '{joinedMemberCount, plural, one {# member} other {# members}}{invitedMemberCount, plural, =0 {} other {, # invited}}'},
+        {joinedMemberCount, invitedMemberCount},
+    );
+    return topic ? `${members} · ${topic}` : members;
+}
+
+export default function RoomHeader({room, onBack}: Props) {
+    const intl = useIntl();
+    return (
+        <Header
+            title={formatRoomName(intl, room)}
+            subtitle={formatSubtitle(intl, room)}
+            titleAccessory={room.isEncrypted && <EncryptionMark />}
+            leading={(
+                <Avatar
+                    name={room.name}
+                    size={36}
+                />
+            )}
+            onBack={onBack}
+        />
+    );
+}

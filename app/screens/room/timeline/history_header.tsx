@@ -1,0 +1,51 @@
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+
+import Banner from '@components/banner';
+import Spinner from '@components/spinner';
+import {COMMON_MESSAGES} from '@i18n/common_messages';
+
+import DayDivider from './day_divider';
+
+import type {Timeline} from '@typings/timeline';
+
+type Props = {
+    timeline: Timeline;
+    currentDayTs: number;
+    hasFailed: boolean;
+    onRetry: () => void;
+};
+
+const styles = StyleSheet.create({
+
+    // The height is the same in every state, because the list does not compensate for a change in its header.
+    header: {minHeight: 96, justifyContent: 'flex-end'},
+    banner: {alignSelf: 'center', width: '94%', maxWidth: 400},
+});
+
+/** The area above the oldest loaded event. */
+export default function HistoryHeader({timeline, currentDayTs, hasFailed, onRetry}: Props) {
+    const intl = useIntl();
+    if (!timeline.hasOlder) {
+        return <View style={styles.header} />;
+    }
+
+    const oldestItem = timeline.items.find((item) => item.kind !== 'gap');
+    return (
+        <View style={styles.header}>
+            {hasFailed ? (
+                <Banner
+                    message={intl.formatMessage({id: 'timeline.history_failed', defaultMessage: "Can't load earlier messages"})}
+                    action={{label: intl.formatMessage(COMMON_MESSAGES.retry), onPress: onRetry}}
+                    style={styles.banner}
+                />
+            ) : <Spinner />}
+            {oldestItem && (
+                <DayDivider
+                    timestamp={oldestItem.timestamp}
+                    currentDayTs={currentDayTs}
+                />
+            )}
+        </View>
+    );
+}

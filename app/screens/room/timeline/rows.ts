@@ -1,0 +1,36 @@
+import {countCalendarDays} from '@utils/dates';
+
+import type {MessageItem, Timeline, TimelineItem} from '@typings/timeline';
+
+export type TimelineRow = {
+    item: TimelineItem;
+    startsDay: boolean;
+    startsGroup: boolean;
+};
+
+const MAX_GROUP_INTERVAL_MS = 5 * 60_000;
+
+function continuesGroup(message: MessageItem, previousItem: TimelineItem | undefined): boolean {
+    return previousItem?.kind === 'message' &&
+        previousItem.sender.userId === message.sender.userId &&
+        Math.abs(message.timestamp - previousItem.timestamp) <= MAX_GROUP_INTERVAL_MS;
+}
+
+/**
+ * Loading an older page must not change the height of an existing row, or the content below it would move. So the first
+ * row has no day divider while older events exist, and the rows in `pageStartKeys`, each once the first, keep starting a group.
+ */
+export function buildTimelineRows({items, hasOlder}: Timeline, pageStartKeys: ReadonlySet<string>, timeZone?: string): TimelineRow[] {
+    let previousTs: number | undefined;
+
+    return items.map((item, index) => {
+        if (item.kind === 'gap') {
+            return {item, startsDay: false, startsGroup: true};
+        }
+
+        const startsDay = previousTs === undefined ? !hasOlder : countCalendarDays(previousTs, item.timestamp, timeZone) !== 0;
+        const isGrouped = item.kind === 'message' && !startsDay && !pageStartKeys.has(item.key) && continuesGroup(item, items[index - 1]);
+        previousTs = item.timestamp;
+        return {item, startsDay, startsGroup: !isGrouped};
+    });
+}

@@ -1,0 +1,62 @@
+import {useIntl, type IntlShape} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+
+import SendStateIcon from '@components/send_state_icon';
+import Text from '@components/text';
+import {formatMessageContent} from '@i18n/message_text';
+import {formatInvitation} from '@i18n/room_text';
+
+import type {RoomListRow} from '@typings/rooms';
+
+type Props = {
+    room: RoomListRow;
+};
+
+const MAX_PREVIEW_LENGTH = 200;
+
+const styles = StyleSheet.create({
+    line: {flexDirection: 'row', alignItems: 'center', gap: 4},
+    text: {flexShrink: 1},
+});
+
+function formatPreview(intl: IntlShape, room: RoomListRow): string {
+    if (room.membership === 'invite') {
+        return formatInvitation(intl, room);
+    }
+    if (!room.preview) {
+        return intl.formatMessage({id: 'room_list.preview.none', defaultMessage: 'No messages yet'});
+    }
+
+    const {content, sender, isOwn} = room.preview;
+    const text = formatMessageContent(intl, content, sender).slice(0, MAX_PREVIEW_LENGTH).replace(/\s+/g, ' ');
+    if (content.kind === 'emote' || (room.isDirect && !isOwn)) {
+        return text;
+    }
+    return isOwn ?
+            intl.formatMessage({id: 'room_list.preview.own', defaultMessage: 'You: {text}'}, {text}) :
+            intl.formatMessage({id: 'room_list.preview.other', defaultMessage: '{name}: {text}'}, {name: sender.displayName, text});
+}
+
+export default function PreviewLine({room}: Props) {
+    const intl = useIntl();
+    const sendState = room.preview?.sendState ?? 'sent';
+
+    return (
+        <View style={styles.line}>
+            {sendState !== 'sent' && (
+                <SendStateIcon
+                    state={sendState}
+                    color={sendState === 'failed' ? 'errorText' : 'secondaryText'}
+                />
+            )}
+            <Text
+                variant='secondary'
+                color='secondaryText'
+                numberOfLines={1}
+                style={styles.text}
+            >
+                {formatPreview(intl, room)}
+            </Text>
+        </View>
+    );
+}

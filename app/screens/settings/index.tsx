@@ -1,0 +1,47 @@
+import {useIntl} from 'react-intl';
+import {ScrollView, View} from 'react-native';
+
+import Card from '@components/card';
+import Header from '@components/header';
+import OptionRow from '@components/option_row';
+import {useSession} from '@context/session';
+import {createStylesHook} from '@context/theme';
+
+import ProfileBlock from './profile_block';
+import SignOutRow from './sign_out_row';
+
+const useStyles = createStylesHook((theme) => ({
+    screen: {flex: 1, backgroundColor: theme.header},
+    content: {gap: 16, padding: 16},
+}));
+
+export default function Settings() {
+    const intl = useIntl();
+    const styles = useStyles();
+    const {account} = useSession();
+
+    return (
+        <View
+            style={styles.screen}
+            testID='settings.screen'
+        >
+            <Header title={intl.formatMessage({id: 'settings.title', defaultMessage: 'Settings'})} />
+            <ScrollView contentContainerStyle={styles.content}>
+                <Card><ProfileBlock /></Card>
+                <Card>
+                    <OptionRow
+                        icon='domain'
+                        label={intl.formatMessage({id: 'settings.server', defaultMessage: 'Server'})}
+                        description={account.server.name}
+                    />
+                    <OptionRow
+                        icon='devices'
+                        label={intl.formatMessage({id: 'settings.device_id', defaultMessage: 'Device ID'})}
+                        description={account.deviceId}
+                    />
+                </Card>
+                <Card><SignOutRow /></Card>
+            </ScrollView>
+        </View>
+    );
+}

@@ -1,0 +1,41 @@
+import {useMemo, useState} from 'react';
+import {useIntl} from 'react-intl';
+
+import Banner from '@components/banner';
+import OptionRow from '@components/option_row';
+import SignOutDialog from '@components/sign_out_dialog';
+import {useSession} from '@context/session';
+import {useLiveQuery} from '@hooks/live_query';
+import {COMMON_MESSAGES} from '@i18n/common_messages';
+import {observeUnsentCount} from '@queries/send_queue';
+
+export default function SignOutRow() {
+    const intl = useIntl();
+    const session = useSession();
+    const [isDialogOpen, setIsDialogOpen] = useState(false);
+    const {data: unsentCount = 0} = useLiveQuery(useMemo(() => observeUnsentCount(session), [session]));
+
+    return (
+        <>
+            <OptionRow
+                icon='logout'
+                label={intl.formatMessage(COMMON_MESSAGES.signOut)}
+                isDestructive={true}
+                onPress={() => setIsDialogOpen(true)}
+            />
+            {isDialogOpen && (
+                <SignOutDialog onClose={() => setIsDialogOpen(false)}>
+                    {unsentCount > 0 && (
+                        <Banner
+                            tone='error'
+                            message={intl.formatMessage(
+                                {id: 'sign_out.unsent', defaultMessage: '{unsentCount, plural, one {# message has} other {# messages have}} not been sent and will be lost.'},
+                                {unsentCount},
+                            )}
+                        />
+                    )}
+                </SignOutDialog>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,78 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm} from 'react-hook-form';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {z} from 'zod';
+
+import {signInWithPassword} from '@actions/remote/session';
+import Banner from '@components/banner';
+import Button from '@components/button';
+import FormTextField from '@components/form_text_field';
+import PasswordField from '@components/password_field';
+import {useRuntime} from '@context/runtime';
+import {useAction} from '@hooks/action';
+
+type Props = {
+    userId?: string;
+};
+
+const formSchema = z.object({username: z.string().trim().min(1), password: z.string().min(1)});
+
+const styles = StyleSheet.create({
+    form: {gap: 16},
+});
+
+export default function PasswordForm({userId}: Props) {
+    const intl = useIntl();
+    const runtime = useRuntime();
+    const {run, isPending, errorMessage} = useAction(signInWithPassword);
+    const {control, handleSubmit, setFocus} = useForm({
+        resolver: zodResolver(formSchema),
+        defaultValues: {username: userId ?? '', password: ''},
+    });
+
+    const submitForm = handleSubmit(async ({username, password}) => {
+        if (!isPending) {
+            await run(runtime, username, password);
+        }
+    });
+
+    return (
+        <View style={styles.form}>
+            <FormTextField
+                control={control}
+                name='username'
+                label={intl.formatMessage({id: 'sign_in.username', defaultMessage: 'Username'})}
+                invalidMessage={intl.formatMessage({id: 'sign_in.username.invalid', defaultMessage: 'Enter your username.'})}
+                readOnly={userId !== undefined}
+                autoCapitalize='none'
+                autoComplete='username'
+                autoCorrect={false}
+                autoFocus={userId === undefined}
+                enterKeyHint='next'
+                submitBehavior='submit'
+                onSubmitEditing={() => setFocus('password')}
+            />
+            <PasswordField
+                control={control}
+                name='password'
+                label={intl.formatMessage({id: 'sign_in.password', defaultMessage: 'Password'})}
+                invalidMessage={intl.formatMessage({id: 'sign_in.password.invalid', defaultMessage: 'Enter your password.'})}
+                autoComplete='current-password'
+                enterKeyHint='go'
+                onSubmitEditing={() => submitForm()}
+            />
+            {errorMessage !== undefined && (
+                <Banner
+                    tone='error'
+                    message={errorMessage}
+                />
+            )}
+            <Button
+                label={intl.formatMessage({id: 'sign_in.submit', defaultMessage: 'Sign in'})}
+                isLoading={isPending}
+                onPress={submitForm}
+            />
+        </View>
+    );
+}

@@ -1,0 +1,19 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content">
+    <meta name="color-scheme" content="light dark">
+    <title>%WEB_TITLE%</title>
+    <style>
+      html, body, #root { height: 100%; }
+      body { overflow: hidden; }
+      #root { display: flex; }
+      * { scrollbar-width: thin; }
+    </style>
+  </head>
+  <body>
+    <noscript>Chancery needs JavaScript. Turn it on for this address, then reload the page.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,12 @@
+import type {RuntimeDependencies} from '@typings/runtime';
+import type {ComponentType} from 'react';
+
+/** Everything that an entry point passes to `startApp`. Views read it through `useDependencies`. */
+export type AppDependencies = RuntimeDependencies & {
+
+    /** The invisible view in which `cryptoHost` runs on phones. */
+    CryptoHostView?: ComponentType;
+
+    /** The initial value of Server select. */
+    defaultServerAddress: string;
+};

@@ -1,0 +1,21 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {StackScreenProps} from '@react-navigation/stack';
+
+export type SignInStackParams = {
+    ServerSelect: undefined;
+    SignIn: undefined;
+};
+
+export type HomeTabParams = {
+    Chats: undefined;
+    Settings: undefined;
+};
+
+export type MainStackParams = {
+    Home: NavigatorScreenParams<HomeTabParams> | undefined;
+    Room: {roomId: string};
+    NewRoom: undefined;
+    NewDirectMessage: undefined;
+};
+
+export type MainScreenProps<Name extends keyof MainStackParams> = StackScreenProps<MainStackParams, Name>;
