@@ -1,12 +1,14 @@
 import {EngineClient} from '@chancery/crypto-engine/client';
 import {getRecipientIds} from '@chancery/crypto-engine/recipients';
 
-import {BackgroundTask} from './background_task';
+import {BackgroundTask} from '@utils/background_task';
+
 import {KeyExchange} from './key_exchange';
 import {RequestSender} from './request_sender';
 import {RoomEncryptor} from './room_encryptor';
 
 import type {EncryptionManager, EncryptionManagerOptions} from './types';
+import type {CryptoHost} from '@typings/platform/crypto_host';
 
 /** The store name is also a file name on phones, and the server chooses `deviceId`. */
 function getStoreName(deviceId: string): string {
@@ -34,12 +36,8 @@ export function createEncryptionManager(options: EncryptionManagerOptions): Encr
     const sender = new RequestSender(engine, options.sendRequest);
     const keyExchange = new KeyExchange(engine, sender, options.userId);
     const roomEncryptor = new RoomEncryptor(engine, sender);
-    const requestTask = new BackgroundTask(() => keyExchange.sendPendingRequests(), options.onBackgroundError);
-
-    function closeEngine(): Promise<void> {
-        requestTask.stop();
-        return engine.close();
-    }
+    const abortController = new AbortController();
+    const requestTask = new BackgroundTask(abortController.signal, () => keyExchange.sendPendingRequests(), options.onBackgroundError);
 
     return {
         start: () => {
@@ -67,10 +65,14 @@ export function createEncryptionManager(options: EncryptionManagerOptions): Encr
         discardRoomKey: (roomId) => engine.call('discardRoomKey', roomId),
         acknowledgeIdentityChange: (userId) => engine.call('pinIdentity', userId),
         retryRequests: () => requestTask.requestImmediateRun(),
-        close: closeEngine,
-        wipe: async () => {
-            await closeEngine();
-            await options.host.deleteStore(getStoreName(options.deviceId));
+        close: () => {
+            abortController.abort();
+            return engine.close();
         },
     };
+}
+
+/** Deletes all keys of `deviceId`, whose manager must be closed. Repeating the call is safe. */
+export function deleteEncryptionStore(host: CryptoHost, deviceId: string): Promise<void> {
+    return host.deleteStore(getStoreName(deviceId));
 }

@@ -65,7 +65,4 @@ export type EncryptionManager = {
 
     /** Stops the engine and keeps its store. */
     close: () => Promise<void>;
-
-    /** Stops the engine and deletes its store. Works without `start`. */
-    wipe: () => Promise<void>;
 };

@@ -6,8 +6,8 @@ import {interceptWrites} from '../mirror/interception.ts';
 import {Journal} from '../mirror/journal.ts';
 import {createDatabases, writeRecords, writeRevisions} from '../mirror/refill.ts';
 
-import type {ContextMessage, ContextMethods, ContextRequest} from './messages.ts';
 import type {CryptoPort} from '../port.ts';
+import type {ContextMessage, ContextMethods, ContextRequest} from './messages.ts';
 
 function createMethods(wasmUrl: string): ContextMethods {
     const wasmInitialization = initAsync(wasmUrl);

@@ -1,4 +1,3 @@
-import {isJsonObject, type JsonObject} from '@chancery/protocol/events';
 import {
     DecryptionErrorCode,
     DecryptionSettings,
@@ -9,6 +8,8 @@ import {
     type DecryptedRoomEvent,
     type OlmMachine,
 } from '@matrix-org/matrix-sdk-crypto-wasm';
+
+import {isJsonObject, type JsonObject} from '@chancery/protocol/events';
 
 import {createUserIds} from './identifiers.ts';
 

@@ -1,5 +1,6 @@
-import {getServerName} from '@chancery/protocol/identifiers';
 import {RequestType, type OlmMachine} from '@matrix-org/matrix-sdk-crypto-wasm';
+
+import {getServerName} from '@chancery/protocol/identifiers';
 
 import {hasDevices} from './devices.ts';
 import {consumeIdentifier, createUserIds, isSupportedUserId} from './identifiers.ts';

@@ -14,9 +14,9 @@ import {consumeIdentifier, createUserIds, isSupportedUserId} from './identifiers
 import {getIdentityState, type IdentityState} from './identities.ts';
 import {consumeRequest} from './requests.ts';
 
-import type {PinStore} from './pin_store.ts';
 import type {EncryptionResult} from '../messages.ts';
 import type {EncryptedRoom} from '../types.ts';
+import type {PinStore} from './pin_store.ts';
 import type {BasicEvent, JsonObject} from '@chancery/protocol/events';
 
 type Recipient = {

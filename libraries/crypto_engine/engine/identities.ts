@@ -3,8 +3,8 @@ import {OwnUserIdentity, RequestType, UserId, type KeysUploadRequest, type OlmMa
 import {consumeRequest, getOutgoingRequestsOfType} from './requests.ts';
 import {generateFallbackKey} from './sync_changes.ts';
 
-import type {PinStore} from './pin_store.ts';
 import type {OutgoingRequest} from '../messages.ts';
+import type {PinStore} from './pin_store.ts';
 
 export type IdentityState = 'missing' | 'pinned' | 'verified' | 'changed';
 
@@ -24,7 +24,7 @@ export async function getIdentityState(machine: OlmMachine, pinStore: PinStore, 
     }
     const isPinned = identity instanceof OwnUserIdentity ?
         getPublicMasterKey(identity) === await pinStore.getMasterKey() :
-        !identity.identityNeedsUserApproval();
+            !identity.identityNeedsUserApproval();
     return isPinned && !identity.hasVerificationViolation() ? 'pinned' : 'changed';
 }
 

@@ -16,8 +16,8 @@ export async function receiveSyncChanges(machine: OlmMachine, changes: SyncChang
 
     // `receiveSyncChanges` reads a missing count as zero, and the MSC4186 variant reads it as unchanged.
     const processedEvents = changes.oneTimeKeyCounts ?
-        await machine.receiveSyncChanges(events, deviceLists, keyCounts, fallbackKeyTypes) :
-        await machine.receiveSyncChangesMsc4186(events, deviceLists, keyCounts, fallbackKeyTypes);
+            await machine.receiveSyncChanges(events, deviceLists, keyCounts, fallbackKeyTypes) :
+            await machine.receiveSyncChangesMsc4186(events, deviceLists, keyCounts, fallbackKeyTypes);
     for (const event of processedEvents) {
         event.free();
     }

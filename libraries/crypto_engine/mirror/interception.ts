@@ -58,8 +58,8 @@ function recordDelete(journal: Journal, objectStore: IDBObjectStore, request: ID
 
 function interceptObjectStoreWrites(journal: Journal): void {
     for (const name of ['add', 'put'] as const) {
-        wrapMethod(IDBObjectStore.prototype, name, (objectStore, callOriginal, args) => {
-            return recordPut(journal, objectStore, callOriginal(...args), args[0]);
+        wrapMethod(IDBObjectStore.prototype, name, (objectStore, callOriginal, [value, key]) => {
+            return recordPut(journal, objectStore, callOriginal(value, key), value);
         });
     }
     wrapMethod(IDBObjectStore.prototype, 'delete', (objectStore, callOriginal, [keyOrRange]) => {

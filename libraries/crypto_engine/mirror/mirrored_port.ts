@@ -1,7 +1,7 @@
 import {CryptoHostError, type CryptoPort} from '../port.ts';
 
-import type {DatabaseDescriptor, Mirror} from './types.ts';
 import type {ContextChannel} from '../context/channel.ts';
+import type {DatabaseDescriptor, Mirror} from './types.ts';
 
 type MirroredPortOptions = {
     storeName: string;
