@@ -12,9 +12,14 @@ import {DeviceLists} from '#keys/device_lists';
 import {createKeyServices} from '#keys/key_services';
 import {Policy} from '#organisation/policy';
 import {RateLimiter} from '#rate_limits/rate_limiter';
+import {RoomGraph} from '#rooms/room_graph';
+import {createRoomServices} from '#rooms/room_services';
 import {Stream} from '#stream/stream';
+import {SyncFilters} from '#sync/filters';
+import {SyncEngine} from '#sync/sync_engine';
 import {Shutdown} from '#utils/shutdown';
 
+import type {RoomFederation} from '#rooms/room_federation';
 import type {Settings} from '#settings/schema';
 import type {Logger} from 'pino';
 
@@ -45,6 +50,17 @@ function refuseRemoteServer(serverName: string): never {
     throw new MatrixError(403, 'M_FORBIDDEN', `Federation with ${serverName} is not allowed`, {[DENIED_SERVER_FIELD]: serverName});
 }
 
+const closedRoomFederation: RoomFederation = {
+    assertServerAllowed: refuseRemoteServer,
+    listPublicRooms: refuseRemoteServer,
+    resolveAlias: (alias) => refuseRemoteServer(alias),
+    joinRoom: ({serverNames}) => refuseRemoteServer(serverNames.join()),
+    knockOnRoom: ({serverNames}) => refuseRemoteServer(serverNames.join()),
+    leaveRoom: ({serverNames}) => refuseRemoteServer(serverNames.join()),
+    sendInvite: ({roomId}) => refuseRemoteServer(roomId),
+    backfill: ({roomId}) => refuseRemoteServer(roomId),
+};
+
 /** Constructs the services in dependency order. Disposing of `resources` stops them in reverse order. */
 export async function createServices(dependencies: ServerDependencies, resources: AsyncDisposableStack) {
     const infrastructure = await createInfrastructure(dependencies, resources);
@@ -56,10 +72,17 @@ export async function createServices(dependencies: ServerDependencies, resources
     const deviceLists = new DeviceLists(infrastructure);
     const accountServices = createAccountServices({...infrastructure, deviceLists}, resources);
     const keyServices = createKeyServices({...infrastructure, ...accountServices, deviceLists, getRemoteKeySource: refuseRemoteServer});
-    const profiles = new Profiles({...infrastructure, ...accountServices, updateMemberEvents: () => Promise.resolve()});
+
+    const graph = new RoomGraph({...infrastructure, outbox: federation.outbox});
+    const rooms = createRoomServices({...infrastructure, ...accountServices, graph, roomFederation: closedRoomFederation});
+    const sync = new SyncEngine({...infrastructure, ...accountServices, ...keyServices, deviceLists, graph});
+    const roomServices = {graph, rooms, sync, syncFilters: new SyncFilters(infrastructure)};
+
+    const updateMemberEvents = (userId: string) => rooms.membership.updateProfile(userId);
+    const profiles = new Profiles({...infrastructure, ...accountServices, updateMemberEvents});
     const inboundTransactions = new TransactionReceiver(federation);
 
-    return {...infrastructure, ...accountServices, ...keyServices, federation, inboundTransactions, deviceLists, profiles};
+    return {...infrastructure, ...accountServices, ...keyServices, ...roomServices, federation, inboundTransactions, deviceLists, profiles};
 }
 
 export type Services = Awaited<ReturnType<typeof createServices>>;

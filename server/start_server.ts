@@ -4,6 +4,7 @@ import {startTlsListener} from '#api/federation/tls_listener';
 import {createApp} from '#api/http/create_app';
 import {startListening, stopListening} from '#api/http/listener';
 import {ROUTES} from '#api/routes';
+import {attachSocketServer} from '#api/socket/socket_server';
 import {createWebClientRouter} from '#api/web_client';
 
 import {createServices} from './services.ts';
@@ -32,6 +33,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const services = await createServices(options, resources);
     const webClientHandlers = options.webClientDirectory ? [createWebClientRouter(services, options.webClientDirectory)] : [];
     const httpServer = createServer(createApp(services, ROUTES, webClientHandlers));
+    attachSocketServer(httpServer, services);
 
     const {host, port} = options.settings;
     const address = await startListening(httpServer, {host, port, portSetting: 'PORT'});

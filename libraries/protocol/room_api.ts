@@ -1,15 +1,17 @@
 import {z} from 'zod';
 
 import {isJsonObject} from './events.ts';
-import {isRoomId, isUserId, isWithinIdentifierLimit} from './identifiers.ts';
+import {isRoomId, isUserId, isWithinIdentifierLimit, parseRoomAlias} from './identifiers.ts';
 import {MAX_IDENTIFIER_BYTES, MAX_INVITEES_PER_REQUEST, MAX_ROOM_NAME_LENGTH, MAX_ROOM_TOPIC_LENGTH} from './limits.ts';
 
+import type {ErrorBody} from './errors.ts';
 import type {ClientEvent, HistoryVisibility, JoinRule, JsonObject, Membership} from './events.ts';
 
 /** Passes the object through by reference. `z.record` would copy it and drop a `__proto__` key. */
 export const jsonObjectSchema = z.custom<JsonObject>(isJsonObject, 'Expected a JSON object');
 export const userIdSchema = z.string().refine(isUserId, 'Expected a user ID of the form @name:server');
 export const roomIdSchema = z.string().refine(isRoomId, 'Expected a room ID that starts with "!"');
+export const roomAliasSchema = z.string().refine((alias) => parseRoomAlias(alias), 'Expected an alias of the form #name:server');
 export const identifierSchema = z.string().
     min(1).
     refine(isWithinIdentifierLimit, `Expected at most ${MAX_IDENTIFIER_BYTES} bytes`).
@@ -41,6 +43,9 @@ export type CreateRoomBody = z.input<typeof createRoomBodySchema>;
 
 export type CreateRoomResponse = {
     roomId: string;
+
+    /** Invitees on other servers whose invitation failed after the room was created. */
+    failedInvites?: Array<ErrorBody & {userId: string}>;
 };
 
 export type SendEventResponse = {
@@ -76,4 +81,25 @@ export type RoomHistoryResponse = {
 
     /** The `from` of the next, older page. Absent at the start of the visible history. */
     nextToken?: string;
+};
+
+export type PublicRoom = {
+    room_id: string;
+    name?: string;
+    topic?: string;
+    avatar_url?: string;
+    canonical_alias?: string;
+    room_type?: string;
+    join_rule: JoinRule;
+    num_joined_members: number;
+    world_readable: boolean;
+    guest_can_join: boolean;
+};
+
+/** Response of Matrix's `/publicRooms`. */
+export type PublicRoomsResponse = {
+    chunk: PublicRoom[];
+    next_batch?: string;
+    prev_batch?: string;
+    total_room_count_estimate: number;
 };

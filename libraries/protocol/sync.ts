@@ -26,6 +26,9 @@ export type LeftRoomUpdate = {
 
     /** State changes up to the end of `timeline`. Replaces `state` on the socket and with `use_state_after`. */
     state_after?: EventList<ClientEvent>;
+
+    /** State that state resolution removed without a replacement, which Matrix cannot express. */
+    'app.chancery.removed_state'?: Array<{type: string; state_key: string}>;
     timeline?: SyncTimeline;
     account_data?: EventList<BasicEvent>;
 };

@@ -1,6 +1,7 @@
 import {ADMIN_USER_ROUTES} from './app/admin_users.ts';
 import {HEALTH_ROUTES} from './app/health.ts';
 import {POLICY_ROUTES} from './app/policy.ts';
+import {APP_ROOM_ROUTES} from './app/rooms.ts';
 import {FEDERATION_ROUTES} from './federation/routes.ts';
 import {ACCOUNT_DATA_ROUTES} from './matrix/account_data.ts';
 import {DEVICE_ROUTES} from './matrix/devices.ts';
@@ -9,12 +10,21 @@ import {KEY_ROUTES} from './matrix/keys.ts';
 import {LOGIN_ROUTES} from './matrix/login.ts';
 import {PROFILE_ROUTES} from './matrix/profiles.ts';
 import {PUSH_RULE_ROUTES} from './matrix/push_rules.ts';
+import {ROOM_DIRECTORY_ROUTES} from './matrix/room_directory.ts';
+import {ROOM_EVENT_ROUTES} from './matrix/room_events.ts';
+import {ROOM_MEMBERSHIP_ROUTES} from './matrix/room_membership.ts';
+import {SYNC_ROUTES} from './matrix/sync.ts';
 
 import type {Route} from './route.ts';
 
 /** Every HTTP endpoint of the client listener. */
 export const ROUTES: Route[] = [
     ...HEALTH_ROUTES,
+    ...SYNC_ROUTES,
+    ...ROOM_EVENT_ROUTES,
+    ...APP_ROOM_ROUTES,
+    ...ROOM_MEMBERSHIP_ROUTES,
+    ...ROOM_DIRECTORY_ROUTES,
     ...ACCOUNT_DATA_ROUTES,
     ...DEVICE_ROUTES,
     ...DISCOVERY_ROUTES,

@@ -4,7 +4,7 @@ import {getServerName, isRoomId} from '@chancery/protocol/identifiers';
 import {getUserLevel} from '@chancery/protocol/power_levels';
 
 import {JOIN_RULES_TUPLE} from './protocol/pdu.ts';
-import {loadPowerLevels, loadStateEvents} from './room_state.ts';
+import {loadPowerLevels, loadStateEvent} from './room_state.ts';
 
 import type {RoomGraph} from './room_graph.ts';
 import type {EventReader} from './store/event_store.ts';
@@ -29,7 +29,7 @@ export async function findJoinAuthoriser(
     reader: EventReader = graph.events,
 ): Promise<string | undefined> {
     const {states, currentStateId, head: {version}} = room;
-    const joinRules = (await loadStateEvents(reader, room, [JOIN_RULES_TUPLE])).get(JOIN_RULES_TUPLE)?.pdu.content ?? {};
+    const joinRules = (await loadStateEvent(reader, room, JOIN_RULES_TUPLE))?.pdu.content ?? {};
     const isRestricted = (joinRules.join_rule === 'restricted' && version.hasRestrictedJoins) ||
         (joinRules.join_rule === 'knock_restricted' && version.hasKnockRestrictedJoins);
     if (!isRestricted || ['join', 'invite', 'ban'].includes(states.getMembership(currentStateId, userId))) {

@@ -4,6 +4,7 @@ import {RoomStore} from './store/room_store.ts';
 
 import type {SigningKey} from './protocol/json_signing.ts';
 import type {Room} from './store/room.ts';
+import type {PduOutbox} from './store/room_batch.ts';
 import type {Database} from '#database/database';
 import type {Settings} from '#settings/schema';
 import type {Stream} from '#stream/stream';
@@ -19,16 +20,15 @@ export class RoomGraph {
     readonly #queuedTransactionKeys = new Set<string>();
     readonly #createBatch: (transaction: StreamTransaction) => RoomBatch;
 
-    constructor(dependencies: {database: Database; settings: Settings; signingKey: SigningKey; stream: Stream}) {
-        const {database, signingKey, stream} = dependencies;
+    constructor(dependencies: {database: Database; outbox: PduOutbox; settings: Settings; signingKey: SigningKey; stream: Stream}) {
         const events = new EventStore(dependencies);
         const rooms = new RoomStore(dependencies);
-        const queuedTransactionKeys = this.#queuedTransactionKeys;
+        const batchDependencies = {...dependencies, events, rooms, queuedTransactionKeys: this.#queuedTransactionKeys};
         this.events = events;
         this.rooms = rooms;
-        this.signingKey = signingKey;
-        this.#stream = stream;
-        this.#createBatch = (transaction) => new RoomBatch({database, events, rooms, signingKey, queuedTransactionKeys}, transaction);
+        this.signingKey = dependencies.signingKey;
+        this.#stream = dependencies.stream;
+        this.#createBatch = (transaction) => new RoomBatch(batchDependencies, transaction);
     }
 
     /** Returns the room with every commit, by any process, that preceded the call. An unknown room is empty. */

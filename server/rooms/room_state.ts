@@ -15,7 +15,7 @@ import type {PowerLevels} from '@chancery/protocol/power_levels';
 export const ENCRYPTION_TUPLE = toStateTuple(EventType.Encryption, '');
 export const HISTORY_VISIBILITY_TUPLE = toStateTuple(EventType.HistoryVisibility, '');
 
-const STRIPPED_STATE_TUPLES = [
+export const STRIPPED_STATE_TUPLES = [
     EventType.Create, EventType.Name, EventType.Avatar, EventType.Topic, EventType.JoinRules, EventType.CanonicalAlias,
     EventType.Encryption,
 ].map((type) => toStateTuple(type, ''));
@@ -48,6 +48,10 @@ export async function loadStateEvents(
         }
     }
     return eventsByTuple;
+}
+
+export async function loadStateEvent(reader: EventReader, room: RoomView, tuple: string): Promise<StoredEvent | undefined> {
+    return (await loadStateEvents(reader, room, [tuple])).get(tuple);
 }
 
 export async function loadPowerLevels(reader: EventReader, room: RoomView, stateId = room.currentStateId): Promise<PowerLevels> {

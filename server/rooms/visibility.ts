@@ -33,16 +33,15 @@ export function getHistoryVisibility({states}: Room, stateId: number): HistoryVi
     return HISTORY_VISIBILITIES.find((visibility) => visibility === value) ?? 'shared';
 }
 
-/** `changes` are the user's transitions in the room, oldest first. */
-export function createUserViewer(room: Room, userId: string, changes: MembershipChange[]): Viewer {
-    const memberTuple = toMemberTuple(userId);
+/** Computes `Viewer.joinedUntil` from a user's transitions in one room, oldest first. */
+export function getJoinedUntil(changes: MembershipChange[]): number {
     const lastJoinIndex = changes.findLastIndex(({membership}) => membership === 'join');
-    return {
-        room,
-        userId,
-        joinedUntil: lastJoinIndex === -1 ? 0 : changes[lastJoinIndex + 1]?.position ?? Infinity,
-        getMembership: (stateId) => room.states.getEntry(stateId, memberTuple)?.value,
-    };
+    return lastJoinIndex === -1 ? 0 : changes[lastJoinIndex + 1]?.position ?? Infinity;
+}
+
+export function createUserViewer(room: Room, userId: string, joinedUntil: number): Viewer {
+    const memberTuple = toMemberTuple(userId);
+    return {room, userId, joinedUntil, getMembership: (stateId) => room.states.getEntry(stateId, memberTuple)?.value};
 }
 
 function findServerMembership(room: Room, serverName: string, stateId: number): string {
@@ -69,7 +68,7 @@ export function createServerViewer(room: Room, serverName: string): Viewer {
     return {room, joinedUntil: getMembership(room.currentStateId) === 'join' ? Infinity : 0, getMembership};
 }
 
-function isVisibleInState(viewer: Viewer, stateId: number, position: number): boolean {
+export function isStateVisible(viewer: Viewer, stateId: number, position: number): boolean {
     const visibility = getHistoryVisibility(viewer.room, stateId);
     if (visibility === 'world_readable') {
         return true;
@@ -104,7 +103,7 @@ export function canSeeEvent(viewer: Viewer, {roomId, pdu, status, state, order}:
         return false;
     }
     const position = order?.position ?? Number.MAX_SAFE_INTEGER;
-    return isVisibleInState(viewer, state.after, position) || isVisibleInState(viewer, state.before, position);
+    return isStateVisible(viewer, state.after, position) || isStateVisible(viewer, state.before, position);
 }
 
 /** Returns the last stream position at which `viewer` may read the room. Throws a 403 if it may read nothing. */

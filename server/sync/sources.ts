@@ -18,15 +18,23 @@ export type KeyCounts = {
 
 /** What sync reads from outside the rooms. Every range excludes `after` and includes `upTo`. */
 export type SyncSources = {
+    accountData: {
 
-    /** Returns the entries last written after `after`. Without `after`, returns all of them, including `m.push_rules`. */
-    listAccountData: (userId: string, after: number | undefined) => Promise<AccountDataChange[]>;
+        /** Returns the entries last written after `after`. Without `after`, returns all of them, including `m.push_rules`. */
+        listAccountData: (userId: string, after: number | undefined) => Promise<AccountDataChange[]>;
+    };
+    toDevice: {
 
-    /** Returns the oldest messages first. The messages of one device have distinct positions. */
-    listToDeviceMessages: (userId: string, deviceId: string, after: number, upTo: number, limit: number) => Promise<ToDeviceMessage[]>;
-    deleteToDeviceMessages: (userId: string, deviceId: string, upTo: number) => Promise<void>;
+        /** Returns the oldest messages first. The messages of one device have distinct positions. */
+        listMessages: (userId: string, deviceId: string, after: number, upTo: number, limit: number) => Promise<ToDeviceMessage[]>;
+        deleteMessages: (userId: string, deviceId: string, upTo: number) => Promise<void>;
+    };
+    deviceLists: {
 
-    /** Returns every user, local or remote, whose device list last changed after `after`. */
-    listChangedDeviceLists: (after: number) => Promise<string[]>;
-    getKeyCounts: (userId: string, deviceId: string) => Promise<KeyCounts>;
+        /** Returns every user, local or remote, whose device list last changed after `after`. */
+        listChangedUsers: (after: number) => Promise<string[]>;
+    };
+    keyUploads: {
+        getKeyCounts: (userId: string, deviceId: string) => Promise<KeyCounts>;
+    };
 };

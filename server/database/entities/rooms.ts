@@ -26,14 +26,12 @@ const EventEntity = new EntitySchema({
         eventId: {name: 'event_id', type: 'text', primary: true},
         roomId: {name: 'room_id', type: 'text'},
         status: {type: 'text'},
-        position: {type: 'bigint', nullable: true},
         historyPosition: {name: 'history_position', type: 'bigint', nullable: true},
         historyOffset: {name: 'history_offset', type: 'bigint', nullable: true},
         stateBefore: {name: 'state_before', type: 'integer', nullable: true},
         stateAfter: {name: 'state_after', type: 'integer', nullable: true},
         followsGap: {name: 'follows_gap', type: 'boolean'},
         isActivity: {name: 'is_activity', type: 'boolean'},
-        isOutbound: {name: 'is_outbound', type: 'boolean'},
         authEventIds: {name: 'auth_event_ids', type: 'text', array: true},
         redacts: {type: 'text', nullable: true},
         redactedBy: {name: 'redacted_by', type: 'text', nullable: true},
@@ -46,7 +44,6 @@ const EventEntity = new EntitySchema({
         {name: 'events_history_idx', columns: ['roomId', 'historyPosition', 'historyOffset'], unique: true},
         {name: 'events_transaction_idx', columns: ['transactionKey'], unique: true, where: 'transaction_key IS NOT NULL'},
         {name: 'events_redacts_idx', columns: ['redacts'], where: 'redacts IS NOT NULL'},
-        {name: 'events_outbound_idx', columns: ['position'], where: 'is_outbound'},
     ],
 });
 
@@ -101,4 +98,16 @@ export const RoomAliasEntity = new EntitySchema<{alias: string; roomId: string; 
     indices: [{name: 'room_aliases_room_idx', columns: ['roomId']}],
 });
 
-export const ROOM_ENTITIES = [RoomEntity, EventEntity, RoomStateEntity, RoomMemberEntity, MembershipChangeEntity, RoomAliasEntity];
+export const SyncFilterEntity = new EntitySchema<{userId: string; filterId: string; json: string}>({
+    name: 'SyncFilter',
+    tableName: 'sync_filters',
+    columns: {
+        userId: {name: 'user_id', type: 'text', primary: true},
+        filterId: {name: 'filter_id', type: 'text', primary: true},
+        json: {type: 'text'},
+    },
+});
+
+export const ROOM_ENTITIES = [
+    RoomEntity, EventEntity, RoomStateEntity, RoomMemberEntity, MembershipChangeEntity, RoomAliasEntity, SyncFilterEntity,
+];

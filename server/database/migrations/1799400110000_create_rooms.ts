@@ -21,14 +21,12 @@ export class CreateRooms1799400110000 implements MigrationInterface {
                 event_id text PRIMARY KEY,
                 room_id text NOT NULL,
                 status text NOT NULL,
-                position bigint,
                 history_position bigint,
                 history_offset bigint,
                 state_before integer,
                 state_after integer,
                 follows_gap boolean NOT NULL,
                 is_activity boolean NOT NULL,
-                is_outbound boolean NOT NULL,
                 auth_event_ids text[] NOT NULL,
                 redacts text,
                 redacted_by text,
@@ -40,7 +38,6 @@ export class CreateRooms1799400110000 implements MigrationInterface {
             CREATE UNIQUE INDEX events_history_idx ON events (room_id, history_position, history_offset);
             CREATE UNIQUE INDEX events_transaction_idx ON events (transaction_key) WHERE transaction_key IS NOT NULL;
             CREATE INDEX events_redacts_idx ON events (redacts) WHERE redacts IS NOT NULL;
-            CREATE INDEX events_outbound_idx ON events (position) WHERE is_outbound;
 
             CREATE TABLE room_states (
                 room_id text,
@@ -76,10 +73,17 @@ export class CreateRooms1799400110000 implements MigrationInterface {
                 creator text NOT NULL
             );
             CREATE INDEX room_aliases_room_idx ON room_aliases (room_id);
+
+            CREATE TABLE sync_filters (
+                user_id text,
+                filter_id text,
+                json text NOT NULL,
+                PRIMARY KEY (user_id, filter_id)
+            );
         `);
     }
 
     async down(queryRunner: QueryRunner): Promise<void> {
-        await queryRunner.query('DROP TABLE room_aliases, membership_changes, room_members, room_states, events, rooms');
+        await queryRunner.query('DROP TABLE sync_filters, room_aliases, membership_changes, room_members, room_states, events, rooms');
     }
 }

@@ -8,7 +8,7 @@
  */
 import {MatrixError} from '@chancery/protocol/errors';
 import {EventType} from '@chancery/protocol/events';
-import {parseUserId} from '@chancery/protocol/identifiers';
+import {getServerName, parseUserId} from '@chancery/protocol/identifiers';
 
 import {CREATE_TUPLE, getStateTuple} from '#rooms/protocol/pdu';
 import {getRedactedEventId} from '#rooms/protocol/redaction';
@@ -26,7 +26,7 @@ import type {RoomBatch} from '#rooms/store/room_batch';
 import type {RoomDraft} from '#rooms/store/room_draft';
 import type {StoredEvent} from '#rooms/store/stored_event';
 
-type Placement = AdmissionResult & Pick<StoredEvent, 'state' | 'order' | 'followsGap'> & {isActivity?: boolean; isOutbound?: boolean};
+type Placement = AdmissionResult & Pick<StoredEvent, 'state' | 'order' | 'followsGap'> & {isActivity?: boolean};
 
 const OUT_OF_BAND_MEMBERSHIPS = ['invite', 'knock', 'leave', 'ban'] as const;
 
@@ -60,17 +60,19 @@ function addStateAfter(room: RoomDraft, event: RoomEvent, stateBeforeId: number,
     return tuple === undefined ? stateBeforeId : room.addState(stateBeforeId, [toStateEntry(tuple, event)], position);
 }
 
-function hasRemoteMembers(room: RoomDraft, stateId: number): boolean {
-    const {joined, joinedLocally} = room.states.getMemberCounts(stateId);
-    return joined > joinedLocally;
+/** The servers joined before the event include that of a user whom it removes. A submitting server has the event already. */
+function distributeEvent(batch: RoomBatch, room: RoomDraft, {eventId, pdu}: RoomEvent, stateBeforeId: number): void {
+    const destinations = room.states.listJoinedServers(stateBeforeId);
+    const target = pdu.type === EventType.Member ? pdu.state_key : undefined;
+    if (target !== undefined && ['invite', 'knock'].includes(room.states.getMembership(stateBeforeId, target))) {
+        destinations.add(getServerName(target));
+    }
+    destinations.delete(getServerName(pdu.sender));
+    batch.outbox.enqueuePdu(batch.transaction, eventId, destinations);
 }
 
 function isResident(room: RoomDraft): boolean {
     return room.states.getMemberCounts(room.currentStateId).joinedLocally > 0;
-}
-
-function targetsRemoteUser(batch: RoomBatch, {pdu}: RoomEvent): boolean {
-    return pdu.type === EventType.Member && parseUserId(pdu.state_key ?? '')?.serverName !== batch.signingKey.serverName;
 }
 
 async function appendLiveEvent(batch: RoomBatch, room: RoomDraft, {event, origin}: Admission, before: StateBefore): Promise<Placement> {
@@ -94,15 +96,16 @@ async function appendLiveEvent(batch: RoomBatch, room: RoomDraft, {event, origin
     room.appendToTimeline({position, eventId});
     recordMembershipChanges(batch, room, previousStateId, position);
     updateHistoryGaps(room, eventId, before.missingEventIds, position);
+    if (origin === 'local' || origin === 'submitted') {
+        distributeEvent(batch, room, event, before.stateId);
+    }
 
-    const hasRemoteRecipients = hasRemoteMembers(room, before.stateId) || targetsRemoteUser(batch, event);
     return {
         status: 'accepted',
         state: {before: before.stateId, after: stateId},
         order: {position, offset: 0},
         followsGap: before.missingEventIds.length > 0,
         isActivity,
-        isOutbound: hasRemoteRecipients && (origin === 'local' || origin === 'submitted'),
     };
 }
 
@@ -125,7 +128,7 @@ async function placeInGraph(batch: RoomBatch, room: RoomDraft, admission: Admiss
 function placeOutOfBand(batch: RoomBatch, room: RoomDraft, {event, strippedState = []}: Admission & {origin: 'out_of_band'}): Placement {
     const {eventId, roomId, pdu: {type, content, state_key: userId = ''}} = event;
     const membership = OUT_OF_BAND_MEMBERSHIPS.find((candidate) => candidate === content.membership);
-    if (type !== EventType.Member || !membership || targetsRemoteUser(batch, event)) {
+    if (type !== EventType.Member || !membership || parseUserId(userId)?.serverName !== batch.signingKey.serverName) {
         throw new MatrixError(400, 'M_INVALID_PARAM', 'Expected an invite, knock, leave or ban of a user of this server');
     }
 
@@ -170,10 +173,10 @@ export async function admitEvent(batch: RoomBatch, admission: Admission): Promis
         assertSameCreateEvent(room, eventId);
     }
 
-    const {status, reason, state, order, followsGap, isActivity, isOutbound} = await placeEvent(batch, room, admission);
+    const {status, reason, state, order, followsGap, isActivity} = await placeEvent(batch, room, admission);
     const transaction = admission.origin === 'local' ? admission.transaction : undefined;
     const event = {eventId, roomId, pdu, status, size: json.length, state, order, followsGap, redactedBy: undefined, transaction};
-    const pending = {event, json, redacts: getRedactedEventId(pdu, admission.version), isActivity, isOutbound};
+    const pending = {event, json, redacts: getRedactedEventId(pdu, admission.version), isActivity};
     if (existing) {
         batch.rewriteEvent(room, pending);
     } else {

@@ -1,5 +1,6 @@
 import {MatrixError} from '@chancery/protocol/errors';
 
+import {assertEncryptionPolicy} from '#rooms/encryption_policy';
 import {selectAuthTuples} from '#rooms/protocol/auth_selection';
 import {checkEventFormat} from '#rooms/protocol/event_format';
 import {buildEvent} from '#rooms/protocol/event_signing';
@@ -60,6 +61,7 @@ export async function appendLocalEvent(
     draft: EventDraft,
     transaction?: ClientTransaction,
 ): Promise<string> {
+    assertEncryptionPolicy(room, draft);
     const {version} = room.head;
     const event = buildEvent(buildTemplate(room, draft), version, batch.signingKey);
     await admitEvent(batch, {origin: 'local', event, version, transaction});

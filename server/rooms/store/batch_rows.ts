@@ -12,7 +12,6 @@ export type PendingEvent = {
     json: string;
     redacts?: string;
     isActivity?: boolean;
-    isOutbound?: boolean;
 };
 
 export type PendingMember = {roomId: string; userId: string; membership: Membership};
@@ -23,10 +22,10 @@ const WRITE_EVENTS_AND_ROOMS = prepareStatement(`
     WITH written_events AS (
         INSERT INTO events SELECT * FROM json_populate_recordset(NULL::events, $1)
         ON CONFLICT (event_id) DO UPDATE SET
-            status = excluded.status, position = excluded.position, json = excluded.json, redacted_by = excluded.redacted_by,
+            status = excluded.status, json = excluded.json, redacted_by = excluded.redacted_by,
             history_position = excluded.history_position, history_offset = excluded.history_offset,
             state_before = excluded.state_before, state_after = excluded.state_after, follows_gap = excluded.follows_gap,
-            is_activity = events.is_activity OR excluded.is_activity, is_outbound = events.is_outbound OR excluded.is_outbound
+            is_activity = events.is_activity OR excluded.is_activity
     )
     INSERT INTO rooms SELECT * FROM json_populate_recordset(NULL::rooms, $2)
     ON CONFLICT (room_id) DO UPDATE SET
@@ -47,19 +46,17 @@ const WRITE_STATE = prepareStatement(`
     INSERT INTO membership_changes SELECT * FROM json_populate_recordset(NULL::membership_changes, $3)
 `);
 
-function toEventRow({event, json, redacts, isActivity = false, isOutbound = false}: PendingEvent) {
+function toEventRow({event, json, redacts, isActivity = false}: PendingEvent) {
     return {
         event_id: event.eventId,
         room_id: event.roomId,
         status: event.status,
-        position: event.order?.offset === 0 ? event.order.position : undefined,
         history_position: event.order?.position,
         history_offset: event.order?.offset,
         state_before: event.state?.before,
         state_after: event.state?.after,
         follows_gap: event.followsGap ?? false,
         is_activity: isActivity,
-        is_outbound: isOutbound,
         auth_event_ids: event.pdu.auth_events,
         redacts,
         redacted_by: event.redactedBy,

@@ -1,3 +1,5 @@
+import {setImmediate} from 'node:timers/promises';
+
 import {LRUCache} from 'lru-cache';
 
 import {prepareStatement} from '#database/sql';
@@ -32,14 +34,21 @@ export type EventReader = {
     getEvents: (eventIds: Iterable<string>) => Promise<EventsById>;
 };
 
+type EventLoad = {
+    eventIds: string[];
+    result: Promise<EventsById>;
+};
+
 /** Committed events, behind a bounded cache that the stream invalidates. */
 export class EventStore implements EventReader {
     readonly #database: Database;
-    readonly #activeLoads = new Map<string, Promise<EventsById>>();
+    readonly #activeLoads = new Map<string, EventLoad>();
     readonly #cache = new LRUCache<string, StoredEvent>({
         maxSize: MAX_CACHE_BYTES,
         sizeCalculation: ({size}) => size + ENTRY_OVERHEAD_BYTES,
     });
+
+    #queuedLoad: EventLoad | undefined;
 
     constructor({database, stream}: {database: Database; stream: Stream}) {
         this.#database = database;
@@ -61,6 +70,12 @@ export class EventStore implements EventReader {
         return (await this.getEvents([eventId])).get(eventId);
     }
 
+    /** Returns the known events in the order of `eventIds`. */
+    async listEvents(eventIds: string[]): Promise<StoredEvent[]> {
+        const events = await this.getEvents(eventIds);
+        return eventIds.map((eventId) => events.get(eventId)).filter((event) => event !== undefined);
+    }
+
     async getEvents(eventIds: Iterable<string>): Promise<EventsById> {
         const events: EventsById = new Map();
         const missingIds = new Set<string>();
@@ -74,7 +89,7 @@ export class EventStore implements EventReader {
         }
 
         if (missingIds.size > 0) {
-            for (const loadedEvents of await Promise.all(this.#joinLoads([...missingIds]))) {
+            for (const loadedEvents of await Promise.all(new Set([...missingIds].map((eventId) => this.#joinLoad(eventId))))) {
                 loadedEvents.values().filter(({eventId}) => missingIds.has(eventId)).forEach((event) => events.set(event.eventId, event));
             }
         }
@@ -91,26 +106,34 @@ export class EventStore implements EventReader {
         this.#cache.set(event.eventId, event);
     }
 
-    /** Concurrent readers of an event share one query. */
-    #joinLoads(eventIds: string[]): Set<Promise<EventsById>> {
-        const loads = new Set(eventIds.flatMap((eventId) => this.#activeLoads.get(eventId) ?? []));
-        const newIds = eventIds.filter((eventId) => !this.#activeLoads.has(eventId));
-        return newIds.length > 0 ? loads.add(this.#loadEvents(newIds)) : loads;
+    /** Readers share the load of an event, and all events that are requested in one event loop iteration share a query. */
+    #joinLoad(eventId: string): Promise<EventsById> {
+        let load = this.#activeLoads.get(eventId);
+        if (!load) {
+            this.#queuedLoad ??= this.#queueLoad();
+            load = this.#queuedLoad;
+            load.eventIds.push(eventId);
+            this.#activeLoads.set(eventId, load);
+        }
+        return load.result;
     }
 
-    async #loadEvents(eventIds: string[]): Promise<EventsById> {
-        const load = this.#database.query<EventRow>(SELECT_EVENTS, [eventIds]).
-            then((rows) => new Map(rows.map((row) => [row.event_id, parseEventRow(row)])));
-        eventIds.forEach((eventId) => this.#activeLoads.set(eventId, load));
+    #queueLoad(): EventLoad {
+        const load: EventLoad = {eventIds: [], result: setImmediate().then(() => this.#runLoad(load))};
+        return load;
+    }
+
+    async #runLoad(load: EventLoad): Promise<EventsById> {
+        this.#queuedLoad = undefined;
 
         // An event that is rewritten during the query is no longer listed as part of this load, and must not be cached.
         const isCurrent = (eventId: string) => this.#activeLoads.get(eventId) === load;
         try {
-            const events = await load;
-            events.values().filter(({eventId}) => isCurrent(eventId)).forEach((event) => this.cacheCommittedEvent(event));
-            return events;
+            const events = (await this.#database.query<EventRow>(SELECT_EVENTS, [load.eventIds])).map(parseEventRow);
+            events.filter(({eventId}) => isCurrent(eventId)).forEach((event) => this.cacheCommittedEvent(event));
+            return new Map(events.map((event) => [event.eventId, event]));
         } finally {
-            eventIds.filter(isCurrent).forEach((eventId) => this.#activeLoads.delete(eventId));
+            load.eventIds.filter(isCurrent).forEach((eventId) => this.#activeLoads.delete(eventId));
         }
     }
 }

@@ -16,9 +16,15 @@ const SELECT_TRANSACTIONS = prepareStatement(`
     SELECT key, (SELECT event_id FROM events WHERE transaction_key = key) FROM unnest($1::text[]) AS key
 `);
 
+/** Queues an event for other servers in the transaction that stores it. `destinations` may include this server. */
+export type PduOutbox = {
+    enqueuePdu: (transaction: StreamTransaction, eventId: string, destinations: Iterable<string>) => void;
+};
+
 export type RoomBatchDependencies = {
     database: SqlExecutor;
     events: EventStore;
+    outbox: PduOutbox;
     rooms: RoomStore;
     signingKey: SigningKey;
 
@@ -29,6 +35,7 @@ export type RoomBatchDependencies = {
 /** The room changes of one stream batch. Its reads see the committed data and the changes of earlier writes in the batch. */
 export class RoomBatch implements BatchParticipant, EventReader {
     readonly transaction: StreamTransaction;
+    readonly outbox: PduOutbox;
     readonly signingKey: SigningKey;
 
     readonly #dependencies: RoomBatchDependencies;
@@ -44,6 +51,7 @@ export class RoomBatch implements BatchParticipant, EventReader {
     constructor(dependencies: RoomBatchDependencies, transaction: StreamTransaction) {
         this.#dependencies = dependencies;
         this.transaction = transaction;
+        this.outbox = dependencies.outbox;
         this.signingKey = dependencies.signingKey;
     }
 

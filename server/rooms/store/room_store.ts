@@ -33,7 +33,7 @@ const SELECT_ROOMS = prepareStatement(`
         (
             SELECT coalesce(json_agg(entry ORDER BY position), '[]')
             FROM (
-                SELECT position, event_id AS "eventId" FROM events
+                SELECT history_position AS position, event_id AS "eventId" FROM events
                 WHERE room_id = cached.id AND history_position > cached.position AND history_offset = 0
                 ORDER BY history_position DESC LIMIT ${RECENT_TIMELINE_LENGTH}
             ) entry

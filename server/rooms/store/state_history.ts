@@ -92,6 +92,8 @@ export class StateHistory {
         {id: EMPTY_STATE_ID, parentId: EMPTY_STATE_ID, changes: [], branchId: 0, hasChild: false, joined: 0, invited: 0, joinedLocally: 0},
     ];
 
+    #joinedByServer = {stateId: EMPTY_STATE_ID, counts: new Map<string, number>()};
+
     constructor(serverName: string) {
         this.#serverName = serverName;
     }
@@ -118,6 +120,9 @@ export class StateHistory {
 
     /** Removes `firstId` and all later states. */
     truncate(firstId: number): void {
+        if (this.#joinedByServer.stateId >= firstId) {
+            this.listJoinedServers(firstId - 1);
+        }
         for (const node of this.#nodes.slice(firstId)) {
             const parent = this.#getNode(node.parentId);
             parent.hasChild &&= parent.branchId !== node.branchId;
@@ -173,8 +178,18 @@ export class StateHistory {
         return [...this.listNonMemberEntries(stateId), ...this.iterateMembers(stateId)];
     }
 
+    /** Adjusts the counts of the previous call, so that the cost does not grow with the number of members. */
     listJoinedServers(stateId: number): Set<string> {
-        return new Set(this.iterateMembers(stateId).filter(({value}) => value === 'join').map(({userId}) => getServerName(userId)));
+        const {stateId: countedId, counts} = this.#joinedByServer;
+        for (const {tuple, value} of this.diffStates(countedId, stateId)) {
+            const userId = this.#userIdsByMemberTuple.get(tuple);
+            if (userId !== undefined) {
+                const delta = Number(value === 'join') - Number(this.getEntry(countedId, tuple)?.value === 'join');
+                counts.set(getServerName(userId), (counts.get(getServerName(userId)) ?? 0) + delta);
+            }
+        }
+        this.#joinedByServer = {stateId, counts};
+        return new Set([...counts].filter(([, count]) => count > 0).map(([serverName]) => serverName));
     }
 
     getStateMap(stateId: number): StateMap {

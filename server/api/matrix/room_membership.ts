@@ -1,0 +1,128 @@
+import {z} from 'zod';
+
+import {roomAliasSchema, roomIdSchema, userIdSchema} from '@chancery/protocol/room_api';
+
+import {roomParamsSchema, tokenParameterSchema} from '#api/query_schemas';
+import {CLIENT_V3, defineRoute} from '#api/route';
+import {MAX_ROOM_OPTIONS_BYTES, roomOptionsSchema} from '#rooms/initial_state';
+
+import type {Route} from '#api/route';
+import type {Membership} from '@chancery/protocol/events';
+
+const MAX_VIA_SERVERS = 20;
+const ROOM_PATH = `${CLIENT_V3}/rooms/:roomId`;
+
+const membershipSchema = z.enum(['join', 'invite', 'knock', 'leave', 'ban']);
+const reasonBodySchema = z.object({reason: z.string().optional()});
+const serverListSchema = z.union([z.string().transform((name) => [name]), z.array(z.string()).max(MAX_VIA_SERVERS)]).optional();
+
+function defineEntryRoute(path: string, membership: 'join' | 'knock'): Route {
+    return defineRoute({
+        method: 'POST',
+        path,
+        auth: 'user',
+        rateLimit: 'write',
+        params: z.object({roomIdOrAlias: z.union([roomIdSchema, roomAliasSchema], 'Expected a room ID or alias')}),
+        query: z.object({via: serverListSchema, server_name: serverListSchema}),
+        body: reasonBodySchema.prefault({}),
+        async handler({services: {rooms}, session: {userId}, params: {roomIdOrAlias}, query, body}) {
+            const {roomId, servers} = roomIdOrAlias.startsWith('#') ?
+                await rooms.aliases.resolveAlias(roomIdOrAlias) :
+                {roomId: roomIdOrAlias, servers: query.via ?? query.server_name};
+            await rooms.membership.changeMembership({roomId, sender: userId, target: userId, serverNames: servers}, membership, body.reason);
+            return {room_id: roomId};
+        },
+    });
+}
+
+function defineModerationRoute(action: string, membership: Membership, requiredMemberships?: Membership[]): Route {
+    return defineRoute({
+        method: 'POST',
+        path: `${ROOM_PATH}/${action}`,
+        auth: 'user',
+        rateLimit: 'write',
+        params: roomParamsSchema,
+        body: reasonBodySchema.extend({user_id: userIdSchema}),
+        async handler({services, session, params: {roomId}, body}) {
+            const request = {roomId, sender: session.userId, target: body.user_id, requiredMemberships};
+            await services.rooms.membership.changeMembership(request, membership, body.reason);
+            return {};
+        },
+    });
+}
+
+function readText(value: unknown): string | undefined {
+    return typeof value === 'string' ? value : undefined;
+}
+
+export const ROOM_MEMBERSHIP_ROUTES = [
+    defineRoute({
+        method: 'POST',
+        path: `${CLIENT_V3}/createRoom`,
+        auth: 'user',
+        rateLimit: 'createRoom',
+        maxBodyBytes: MAX_ROOM_OPTIONS_BYTES,
+        body: roomOptionsSchema,
+        async handler({services, session, body}) {
+            const {roomId, failedInvites: [failure]} = await services.rooms.creator.createRoom(session.userId, body);
+
+            // The room exists, but Matrix has no way to report a partial success.
+            if (failure) {
+                throw failure.error;
+            }
+            return {room_id: roomId};
+        },
+    }),
+    defineEntryRoute(`${CLIENT_V3}/rooms/:roomIdOrAlias/join`, 'join'),
+    defineEntryRoute(`${CLIENT_V3}/join/:roomIdOrAlias`, 'join'),
+    defineEntryRoute(`${CLIENT_V3}/knock/:roomIdOrAlias`, 'knock'),
+    defineModerationRoute('invite', 'invite'),
+    defineModerationRoute('kick', 'leave', ['join', 'invite', 'knock']),
+    defineModerationRoute('ban', 'ban'),
+    defineModerationRoute('unban', 'leave', ['ban']),
+    defineRoute({
+        method: 'POST',
+        path: `${ROOM_PATH}/leave`,
+        auth: 'user',
+        rateLimit: 'write',
+        params: roomParamsSchema,
+        body: reasonBodySchema.prefault({}),
+        async handler({services, session: {userId}, params: {roomId}, body}) {
+            await services.rooms.membership.changeMembership({roomId, sender: userId, target: userId}, 'leave', body.reason);
+            return {};
+        },
+    }),
+    defineRoute({
+        method: 'GET',
+        path: `${CLIENT_V3}/joined_rooms`,
+        auth: 'user',
+        rateLimit: 'read',
+        handler: async ({services, session}) => ({joined_rooms: await services.rooms.reader.listJoinedRoomIds(session.userId)}),
+    }),
+    defineRoute({
+        method: 'GET',
+        path: `${ROOM_PATH}/members`,
+        auth: 'user',
+        rateLimit: 'read',
+        params: roomParamsSchema,
+        query: z.object({at: tokenParameterSchema, membership: membershipSchema.optional(), not_membership: membershipSchema.optional()}),
+        async handler({services, session, params, query: {at, membership, not_membership: notMembership}}) {
+            return {chunk: await services.rooms.reader.listMembers(session, params.roomId, {at, membership, notMembership})};
+        },
+    }),
+    defineRoute({
+        method: 'GET',
+        path: `${ROOM_PATH}/joined_members`,
+        auth: 'user',
+        rateLimit: 'read',
+        params: roomParamsSchema,
+        async handler({services, session, params}) {
+            const members = await services.rooms.reader.listJoinedMembers(session, params.roomId);
+            return {
+                joined: Object.fromEntries(members.map(({state_key: userId = '', content}) => (
+                    [userId, {display_name: readText(content.displayname), avatar_url: readText(content.avatar_url)}]
+                ))),
+            };
+        },
+    }),
+];

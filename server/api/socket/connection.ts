@@ -1,0 +1,112 @@
+import {MatrixError} from '@chancery/protocol/errors';
+import {SYNC_TIMEOUT_MS} from '@chancery/protocol/limits';
+import {socketSendRequestSchema, socketSyncRequestSchema} from '@chancery/protocol/socket_api';
+
+import {assertWellFormedJson, parseInput} from '#api/validation';
+import {syncFilterSchema} from '#sync/filters';
+
+import {toSocketError} from './socket_errors.ts';
+
+import type {Session} from '#accounts/session';
+import type {Services} from '#services';
+import type {SendEventResponse} from '@chancery/protocol/room_api';
+import type {SocketSyncResponse} from '@chancery/protocol/socket_api';
+import type {DefaultEventsMap, Socket} from 'socket.io';
+
+/** Counts syncs that are waiting, and those whose response the client has not read, so it bounds a connection's memory. */
+const MAX_PENDING_SYNCS = 8;
+const PENDING_SYNC_RETRY_MS = 1_000;
+const SYNC_FILTER = syncFilterSchema.parse({room: {state: {lazy_load_members: true}, timeline: {limit: 100}}});
+const INITIAL_PAGING = {firstPageSize: 20, pageSize: 100, timelineLimit: 20};
+
+export type SocketData = {session: Session; clientAddress: string};
+export type ClientSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
+
+type Acknowledge = (response: object) => void;
+
+/** Serves the requests of one authenticated socket until it closes or its access token is revoked. */
+export class SocketConnection {
+    readonly #services: Services;
+    readonly #socket: ClientSocket;
+    readonly #closeController = new AbortController();
+    readonly #pendingAcknowledgements = new Set<Acknowledge>();
+    #pendingSyncCount = 0;
+
+    constructor(services: Services, socket: ClientSocket) {
+        this.#services = services;
+        this.#socket = socket;
+    }
+
+    start(): void {
+        const socket = this.#socket;
+        const unwatchRevocation = this.#services.sessions.watchRevocation(socket.data.session, (error) => this.#close(error));
+        socket.once('disconnect', () => {
+            unwatchRevocation();
+            this.#closeController.abort();
+        });
+        socket.onAny((name: unknown, ...values: unknown[]) => {
+            const acknowledge = typeof values.at(-1) === 'function' ? values.pop() as Acknowledge : () => undefined;
+            void this.#answerRequest(name, values[0], acknowledge);
+        });
+    }
+
+    #close(error: MatrixError): void {
+        this.#pendingAcknowledgements.forEach((acknowledge) => acknowledge(toSocketError(error, this.#services.logger)));
+        this.#socket.disconnect(true);
+    }
+
+    async #answerRequest(name: unknown, request: unknown, acknowledge: Acknowledge): Promise<void> {
+        this.#pendingAcknowledgements.add(acknowledge);
+        try {
+            acknowledge(await this.#handleRequest(name, request));
+        } catch (error) {
+            acknowledge(toSocketError(error, this.#services.logger));
+        } finally {
+            this.#pendingAcknowledgements.delete(acknowledge);
+        }
+    }
+
+    async #handleRequest(name: unknown, request: unknown): Promise<object> {
+        const {session, clientAddress} = this.#socket.data;
+        await this.#services.rateLimiter.consume(name === 'sync' ? 'sync' : 'send', session.userId);
+        this.#services.lastSeen.recordActivity(session, () => clientAddress);
+        assertWellFormedJson(request);
+
+        switch (name) {
+            case 'send':
+                return this.#handleSend(request);
+            case 'sync':
+                return this.#handleSync(request ?? {});
+            default:
+                throw new MatrixError(404, 'M_UNRECOGNIZED', 'Expected the event "send" or "sync"');
+        }
+    }
+
+    async #handleSend(input: unknown): Promise<SendEventResponse> {
+        const request = parseInput(socketSendRequestSchema, input, 'M_BAD_JSON');
+        return {eventId: await this.#services.rooms.sender.sendEvent(this.#socket.data.session, request)};
+    }
+
+    async #handleSync(input: unknown): Promise<SocketSyncResponse> {
+        const {since, timeoutMs = SYNC_TIMEOUT_MS} = parseInput(socketSyncRequestSchema, input, 'M_BAD_JSON');
+        if (this.#pendingSyncCount >= MAX_PENDING_SYNCS) {
+            throw new MatrixError(429, 'M_LIMIT_EXCEEDED', 'Too many syncs are pending', {retry_after_ms: PENDING_SYNC_RETRY_MS});
+        }
+
+        this.#pendingSyncCount++;
+        try {
+            const {response, isReset, hasMoreRooms} = await this.#services.sync.waitForUpdates({
+                requester: this.#socket.data.session,
+                since,
+                timeoutMs: Math.min(timeoutMs, SYNC_TIMEOUT_MS),
+                filter: SYNC_FILTER,
+                useStateAfter: true,
+                initialPaging: INITIAL_PAGING,
+            }, this.#closeController.signal);
+            return {...response, is_reset: isReset || undefined, has_more_rooms: hasMoreRooms || undefined};
+        } finally {
+            // Engine.IO drains its buffer only after the transport has written the previous packets.
+            this.#socket.conn.once('drain', () => this.#pendingSyncCount--);
+        }
+    }
+}

@@ -1,0 +1,21 @@
+import {MatrixError} from '@chancery/protocol/errors';
+import {EventType, MEGOLM_ALGORITHM} from '@chancery/protocol/events';
+
+import {ENCRYPTION_TUPLE} from './room_state.ts';
+
+import type {EventDraft} from './protocol/pdu.ts';
+import type {RoomView} from './store/room_draft.ts';
+
+export function isRoomEncrypted(room: RoomView, stateId = room.currentStateId): boolean {
+    return room.states.getEntry(stateId, ENCRYPTION_TUPLE) !== undefined;
+}
+
+/** Applies to local users only: refusing such an event from another server would split the room. */
+export function assertEncryptionPolicy(room: RoomView, {type, content}: EventDraft): void {
+    if (type === EventType.Message && isRoomEncrypted(room)) {
+        throw new MatrixError(403, 'M_FORBIDDEN', 'The room is encrypted, so it does not accept unencrypted messages');
+    }
+    if (type === EventType.Encryption && content.algorithm !== MEGOLM_ALGORITHM) {
+        throw new MatrixError(403, 'M_FORBIDDEN', `Encryption cannot be turned off: content.algorithm must be ${MEGOLM_ALGORITHM}`);
+    }
+}

@@ -1,0 +1,113 @@
+import {MatrixError} from '@chancery/protocol/errors';
+
+import {formatStateEvents, formatTimelineEvents} from './client_events.ts';
+import {parseHistoryToken} from './history_token.ts';
+import {listJoinedRoomIds, listMembershipChangesInRoom} from './membership_queries.ts';
+import {toStateTuple} from './protocol/pdu.ts';
+import {assertJoined} from './room_state.ts';
+import {EMPTY_STATE_ID} from './store/state_history.ts';
+import {canSeeEvent, createUserViewer, getJoinedUntil, getReadablePosition, isStateVisible} from './visibility.ts';
+
+import type {EventAudience} from './client_events.ts';
+import type {RoomGraph} from './room_graph.ts';
+import type {Room} from './store/room.ts';
+import type {StateEntry} from './store/state_history.ts';
+import type {DeviceAddress} from '#accounts/session';
+import type {Database} from '#database/database';
+import type {ClientEvent, Membership} from '@chancery/protocol/events';
+
+export type MemberQuery = {
+
+    /** A sync or history token. */
+    at?: string;
+    membership?: Membership;
+    notMembership?: Membership;
+};
+
+/** When both conditions are given, Matrix selects the members that meet either. */
+function matchesMemberQuery(value: string | undefined, {membership, notMembership}: MemberQuery): boolean {
+    if (notMembership === undefined) {
+        return membership === undefined || value === membership;
+    }
+    return value === membership || value !== notMembership;
+}
+
+/** Reads state and single events on behalf of a user. Someone who has left reads the state as it was when they left. */
+export class RoomReader {
+    readonly #database: Database;
+    readonly #graph: RoomGraph;
+
+    constructor({database, graph}: {database: Database; graph: RoomGraph}) {
+        this.#database = database;
+        this.#graph = graph;
+    }
+
+    async createAudience({userId, deviceId}: DeviceAddress, room: Room): Promise<EventAudience> {
+        const isJoined = room.states.getMembership(room.currentStateId, userId) === 'join';
+        const {lastPosition} = room.head;
+        const joinedUntil = isJoined ? Infinity : getJoinedUntil(await listMembershipChangesInRoom(this.#database, userId, roomId));
+
+        // The user may be removed while the request is served, so the viewer ends at the position that was checked.
+        return {viewer: createUserViewer(room, userId, Math.min(joinedUntil, lastPosition)), deviceId, includesRoomId: true};
+    }
+
+    listJoinedRoomIds(userId: string): Promise<string[]> {
+        return listJoinedRoomIds(this.#database, userId);
+    }
+
+    async getEvent(requester: DeviceAddress, roomId: string, eventId: string): Promise<ClientEvent> {
+        const audience = await this.#loadAudience(requester, roomId);
+        const events = (await this.#graph.events.listEvents([eventId])).filter((event) => canSeeEvent(audience.viewer, event));
+        const [event] = await formatTimelineEvents(this.#graph.events, audience, events);
+        if (!event) {
+            throw new MatrixError(404, 'M_NOT_FOUND', 'The event does not exist or is not visible to the user');
+        }
+        return event;
+    }
+
+    async listState(requester: DeviceAddress, roomId: string): Promise<ClientEvent[]> {
+        const audience = await this.#loadAudience(requester, roomId);
+        const {room} = audience.viewer;
+        return this.#formatEntries(audience, room.states.listEntries(room.getStateIdAt(getReadablePosition(audience.viewer))));
+    }
+
+    async getStateEvent(requester: DeviceAddress, roomId: string, type: string, stateKey: string): Promise<ClientEvent> {
+        const audience = await this.#loadAudience(requester, roomId);
+        const {room} = audience.viewer;
+        const entry = room.states.getEntry(room.getStateIdAt(getReadablePosition(audience.viewer)), toStateTuple(type, stateKey));
+        const [event] = await this.#formatEntries(audience, entry ? [entry] : []);
+        if (!event) {
+            throw new MatrixError(404, 'M_NOT_FOUND', 'The room has no state event with that type and state key');
+        }
+        return event;
+    }
+
+    async listMembers(requester: DeviceAddress, roomId: string, query: MemberQuery): Promise<ClientEvent[]> {
+        const at = query.at === undefined ? {position: Infinity, offset: 1} : parseHistoryToken(query.at);
+        const audience = await this.#loadAudience(requester, roomId);
+        const {room} = audience.viewer;
+        const position = Math.min(at.offset > 0 ? at.position : at.position - 1, getReadablePosition(audience.viewer));
+        const stateId = room.getStateIdAt(position);
+
+        // An earlier state that the user may not see is replaced by the latest one that they may.
+        const isVisible = isStateVisible(audience.viewer, stateId, position) && stateId !== EMPTY_STATE_ID;
+        const members = room.states.iterateMembers(isVisible ? stateId : room.getStateIdAt(getReadablePosition(audience.viewer)));
+        return this.#formatEntries(audience, members.filter(({value}) => matchesMemberQuery(value, query)).toArray());
+    }
+
+    async listJoinedMembers(requester: DeviceAddress, roomId: string): Promise<ClientEvent[]> {
+        const audience = await this.#loadAudience(requester, roomId);
+        const {room} = audience.viewer;
+        assertJoined(room, requester.userId);
+        return this.#formatEntries(audience, [...room.states.iterateMembers(room.currentStateId)].filter(({value}) => value === 'join'));
+    }
+
+    async #loadAudience(requester: DeviceAddress, roomId: string): Promise<EventAudience> {
+        return this.createAudience(requester, await this.#graph.getLatestRoom(roomId));
+    }
+
+    async #formatEntries(audience: EventAudience, entries: StateEntry[]): Promise<ClientEvent[]> {
+        const {events} = this.#graph;
+        return formatStateEvents(events, audience, await events.listEvents(entries.map(({eventId}) => eventId)));
+    }
+}

@@ -1,0 +1,61 @@
+import {getJoinedUntil} from '#rooms/visibility';
+
+import type {RoomRange, SyncDependencies, SyncRange} from './types.ts';
+import type {SqlExecutor} from '#database/sql';
+import type {MembershipChange} from '#rooms/membership_queries';
+
+const SELECT_ACTIVITY = `
+    SELECT room_id, CASE WHEN activity_position <= $2 THEN activity_position ELSE (
+        SELECT coalesce(max(history_position), 0) FROM events WHERE room_id = rooms.room_id AND history_position <= $2 AND is_activity
+    ) END AS position
+    FROM rooms
+    WHERE room_id = ANY ($1)
+`;
+
+function listChangesInRoom({feed, upTo}: SyncRange, roomId: string): MembershipChange[] {
+    return feed.membershipChangesByRoom.get(roomId)?.filter(({position}) => position <= upTo) ?? [];
+}
+
+/** Returns the user's last transition in each room, up to the end of the range. */
+export function listMemberships(range: SyncRange): MembershipChange[] {
+    return [...range.feed.membershipChangesByRoom.keys()].flatMap((roomId) => listChangesInRoom(range, roomId).slice(-1));
+}
+
+/** Orders invites first, then by activity up to `upTo`. Later events do not affect the order, so it is the same for every page. */
+export async function sortByRecency(database: SqlExecutor, memberships: MembershipChange[], upTo: number): Promise<MembershipChange[]> {
+    const rows = await database.query<{room_id: string; position: number}>(SELECT_ACTIVITY, [memberships.map(({roomId}) => roomId), upTo]);
+    const activityPositions = new Map(rows.map((row) => [row.room_id, row.position]));
+    const getRank = ({roomId, position, membership}: MembershipChange) => (
+        membership === 'invite' ? upTo + position : Math.max(position, activityPositions.get(roomId) ?? 0)
+    );
+    return memberships.toSorted((left, right) => getRank(right) - getRank(left));
+}
+
+async function queryChangedRoomIds(database: SqlExecutor, range: SyncRange, after: number): Promise<string[]> {
+    const joinedIds = listMemberships(range).filter(({membership}) => membership === 'join').map(({roomId}) => roomId);
+    const statement = 'SELECT room_id FROM rooms WHERE room_id = ANY ($1) AND last_position > $2';
+    return (await database.query<{room_id: string}>(statement, [joinedIds, after])).map((row) => row.room_id);
+}
+
+/** Returns the joined rooms that may have new events, and the rooms in which the user's membership changed. */
+export async function listChangedRoomIds(database: SqlExecutor, range: Required<SyncRange>): Promise<string[]> {
+    const {feed, since: {position: after}} = range;
+    const activeRoomIds = feed.listChangedRoomIds(after) ?? await queryChangedRoomIds(database, range, after);
+    return [...new Set([...activeRoomIds, ...feed.listMembershipChanges(after).map(({roomId}) => roomId)])];
+}
+
+export async function loadRoomRanges({graph}: SyncDependencies, range: SyncRange, roomIds: string[]): Promise<RoomRange[]> {
+    const since = range.since?.position ?? 0;
+    return (await graph.rooms.getRooms(roomIds)).flatMap((room) => {
+        const changes = listChangesInRoom(range, room.roomId);
+        const change = changes.at(-1);
+        if (!change || (change.membership !== 'join' && change.position <= since)) {
+            return [];
+        }
+
+        const joinedUntil = getJoinedUntil(changes);
+        const isNewlyJoined = changes.some(({membership, position}) => membership === 'join' && position > since);
+        const upTo = Math.min(range.upTo, joinedUntil);
+        return {room, change, joinedUntil, after: isNewlyJoined ? 0 : since, upTo, hasTimeline: joinedUntil > since};
+    });
+}
