@@ -7,10 +7,10 @@ import typescript from 'typescript-eslint';
 import layers from './eslint/layers.mjs';
 import style from './eslint/style.mjs';
 
-const UNTYPED_FILES = ['**/*.{js,mjs}', '**/*.test.{ts,tsx}', 'bench/**', 'e2e/**', 'test/**'];
+const UNTYPED_FILES = ['**/*.{cjs,js,mjs}', '**/*.test.{ts,tsx}', 'bench/**', 'e2e/**', 'test/**'];
 
 export default defineConfig([
-    globalIgnores(['**/{dist,generated,.expo,.cache,.state}/', '{,dev/}{android,ios}/', 'playwright-report/', 'test-results/']),
+    globalIgnores(['**/{dist,generated,.expo,.cache}/', '{,dev/}{android,ios}/', 'playwright-report/', 'test-results/']),
     javascript.configs.recommended,
     typescript.configs.recommendedTypeChecked,
     style,

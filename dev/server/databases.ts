@@ -3,9 +3,13 @@ import {userInfo} from 'node:os';
 
 import pg from 'pg';
 
+import {describeConnectionError} from '@chancery/server/database/connection_errors';
+import {StartupError} from '@chancery/server/utils/startup_error';
+
 // Linux packages use the first directory; Homebrew, Postgres.app and source builds use the second.
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const SOCKET_FILE_NAME = '.s.PGSQL.5432';
+const INSUFFICIENT_PRIVILEGE = '42501';
 
 /** Returns `DATABASE_URL`, or the local server. A stock server needs no password on its Unix socket, unlike on TCP. */
 export function resolveBaseDatabaseUrl(): string {
@@ -25,9 +29,17 @@ export function buildDatabaseUrl(name: string): string {
 
 async function queryBaseDatabase(sql: string, parameters?: string[]): Promise<pg.QueryResult> {
     const client = new pg.Client({connectionString: resolveBaseDatabaseUrl(), connectionTimeoutMillis: 30_000});
-    await client.connect();
+    await client.connect().catch((error: unknown) => {
+        throw new StartupError(describeConnectionError(error), {cause: error});
+    });
     try {
         return await client.query(sql, parameters);
+    } catch (error) {
+        if (error instanceof pg.DatabaseError && error.code === INSUFFICIENT_PRIVILEGE) {
+            const command = `sudo -u postgres psql -c 'ALTER ROLE "${client.user}" CREATEDB'`;
+            throw new StartupError(`The PostgreSQL role "${client.user}" cannot create databases. Run: ${command}`, {cause: error});
+        }
+        throw error;
     } finally {
         await client.end();
     }
