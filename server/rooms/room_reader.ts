@@ -45,7 +45,7 @@ export class RoomReader {
     async createAudience({userId, deviceId}: DeviceAddress, room: Room): Promise<EventAudience> {
         const isJoined = room.states.getMembership(room.currentStateId, userId) === 'join';
         const {lastPosition} = room.head;
-        const joinedUntil = isJoined ? Infinity : getJoinedUntil(await listMembershipChangesInRoom(this.#database, userId, roomId));
+        const joinedUntil = isJoined ? Infinity : getJoinedUntil(await listMembershipChangesInRoom(this.#database, userId, room.roomId));
 
         // The user may be removed while the request is served, so the viewer ends at the position that was checked.
         return {viewer: createUserViewer(room, userId, Math.min(joinedUntil, lastPosition)), deviceId, includesRoomId: true};
