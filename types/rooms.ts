@@ -1,5 +1,6 @@
 import type {Membership} from '@chancery/protocol/events';
 import type {MessageContent, Person, SendState} from '@typings/timeline';
+import type {AppError} from '@utils/errors';
 
 export type Room = {
     roomId: string;
@@ -35,4 +36,11 @@ export type RoomListRow = Room & {
     /** The time of the preview. Without a preview, the time at which the account joined or was invited. */
     lastEventTs: number;
     preview?: RoomPreview;
+};
+
+export type CreatedRoom = {
+    roomId: string;
+
+    /** Invitees on other servers whose invitation failed after the room was created. */
+    failedInvites: Array<{userId: string; error: AppError}>;
 };

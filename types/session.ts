@@ -14,7 +14,7 @@ export type Account = {
     server: Homeserver;
 };
 
-/** `connecting` lasts only until the first attempt ends. The state stays `offline` during later attempts. */
+/** `connecting` means that no attempt has failed yet. After a failure, the state stays `offline` during further attempts. */
 export type ConnectionState = 'connecting' | 'online' | 'offline';
 
 export type SessionState = {

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {EventType} from '@chancery/protocol/events';
 import {isRoomId} from '@chancery/protocol/identifiers';
 import {jsonObjectSchema, userIdSchema} from '@chancery/protocol/room_api';
 import {logWarning} from '@utils/log';
@@ -17,8 +18,14 @@ export type RoomUpdate = {
 
     /** State changes up to the end of `timelineEvents`. */
     stateEvents: StateEvent[];
+
+    /** State that state resolution removed without a replacement. */
+    removedState: Array<Pick<StateEvent, 'type' | 'state_key'>>;
     timelineEvents: TimelineEvent[];
     isLimited: boolean;
+
+    /** True if the timeline begins with the creation of the room. */
+    isWholeTimeline: boolean;
     historyToken?: string;
     accountData: BasicEvent[];
     heroIds?: string[];
@@ -44,6 +51,7 @@ function createEventListSchema<Event>(eventSchema: z.ZodType<Event>) {
 
 const roomSchema = z.object({
     state_after: createEventListSchema(stateEventSchema),
+    'app.chancery.removed_state': createLenientArraySchema(stateEventSchema.pick({type: true, state_key: true})),
     invite_state: createEventListSchema(stateEventSchema),
     knock_state: createEventListSchema(stateEventSchema),
     account_data: createEventListSchema(basicEventSchema),
@@ -79,12 +87,16 @@ function parseRoomSection(membership: Membership, section: JsonObject = {}): Roo
             logWarning('Skipped a malformed room update', roomId);
             return [];
         }
+
+        const firstEvent = room.timeline?.events[0];
         return {
             roomId,
             membership,
             stateEvents: (room.state_after ?? room.invite_state ?? room.knock_state)?.events ?? [],
+            removedState: room['app.chancery.removed_state'],
             timelineEvents: room.timeline?.events ?? [],
             isLimited: room.timeline?.limited ?? false,
+            isWholeTimeline: firstEvent?.type === EventType.Create && firstEvent.state_key === '',
             historyToken: room.timeline?.prev_batch,
             accountData: room.account_data?.events ?? [],
             heroIds: room.summary?.['m.heroes'],

@@ -45,7 +45,7 @@ export class SendQueue {
             changes.getRoomIds(['send_queue']).forEach((roomId) => this.requestFlush(roomId));
 
             // After an epoch reset, a queue waits until sync delivers its room again.
-            changes.getRoomIds(['room_state']).forEach((roomId) => this.tasksByRoomId.get(roomId)?.requestRun());
+            changes.getRoomIds(['members']).forEach((roomId) => this.tasksByRoomId.get(roomId)?.requestRun());
         });
         store.subscribe((state, previousState) => {
             if (state.connectionState !== previousState.connectionState) {

@@ -46,6 +46,9 @@ export class SyncManager {
     async run(): Promise<void> {
         const {signal, store} = this.options.session;
         while (!signal.aborted) {
+            if (store.getState().connectionState === 'online') {
+                store.setState({connectionState: 'connecting'});
+            }
             this.shouldSkipBackoff = false;
             await this.runConnection();
             if (!signal.aborted && !this.shouldSkipBackoff) {

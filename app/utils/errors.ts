@@ -37,6 +37,8 @@ export class AppError extends Error {
 export type ActionResult<Data = void> = {data: Data; error?: undefined} | {data?: undefined; error: AppError};
 
 const CODES_BY_ERRCODE = new Map<string, ErrorCode>([
+    ['M_FORBIDDEN', 'forbidden'],
+    ['M_NOT_FOUND', 'not_found'],
     ['M_TOO_LARGE', 'too_large'],
     ['M_USER_DEACTIVATED', 'account_deactivated'],
     ['M_USER_LOCKED', 'account_locked'],

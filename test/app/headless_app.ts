@@ -28,10 +28,24 @@ import type {MessageItem} from '@typings/timeline';
 
 export type HeadlessAppOptions = Partial<Transport> & {cryptoHost?: CryptoHost};
 
+function trackStoreNames(host: CryptoHost, storeNames: Set<string>): CryptoHost {
+    return {
+        openPort: (storeName) => {
+            storeNames.add(storeName);
+            return host.openPort(storeName);
+        },
+        deleteStore: (storeName) => {
+            storeNames.delete(storeName);
+            return host.deleteStore(storeName);
+        },
+    };
+}
+
 /** The app without its views, on one simulated device. Its storage lasts across `kill` and `open` until `dispose`. */
 export class HeadlessApp {
     readonly directory: string;
     readonly cryptoHost: CryptoHost;
+    readonly cryptoStoreNames = new Set<string>();
     readonly secureStore = createMemoryStore();
     readonly settings = createMemoryStore();
     readonly network = new SwitchableNetwork();
@@ -44,7 +58,7 @@ export class HeadlessApp {
 
     constructor(directory: string, options: HeadlessAppOptions) {
         this.directory = directory;
-        this.cryptoHost = options.cryptoHost ?? createInProcessCryptoHost();
+        this.cryptoHost = trackStoreNames(options.cryptoHost ?? createInProcessCryptoHost(), this.cryptoStoreNames);
         this.#transport = {fetch: options.fetch ?? fetch, connectSocket: options.connectSocket ?? connectSocket};
     }
 

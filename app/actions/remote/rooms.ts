@@ -10,7 +10,8 @@ import {AppError} from '@utils/errors';
 import {waitForTimeout} from '@utils/timing';
 
 import type {Membership} from '@chancery/protocol/events';
-import type {CreateRoomBody, CreateRoomResponse} from '@chancery/protocol/room_api';
+import type {CreateRoomBody} from '@chancery/protocol/room_api';
+import type {CreatedRoom} from '@typings/rooms';
 import type {SessionContext} from '@typings/session';
 import type {ActionResult} from '@utils/errors';
 
@@ -29,23 +30,23 @@ async function waitForMembership(session: SessionContext, roomId: string, member
     unsubscribe();
 }
 
-async function requestRoom(session: SessionContext, input: CreateRoomBody): Promise<CreateRoomResponse> {
+async function requestRoom(session: SessionContext, input: CreateRoomBody): Promise<CreatedRoom> {
     const {data: body, error} = createRoomBodySchema.safeParse(input);
     if (error) {
         throw new AppError('invalid_input', error.message, error);
     }
 
-    const {roomId} = await postRoom(session.client, body);
+    const {roomId, failedInvites} = await postRoom(session.client, body);
     await session.database.write(async (transaction) => {
         if (body.encrypted) {
             await rememberEncryption(transaction, [{room_id: roomId, content: JSON.stringify({algorithm: MEGOLM_ALGORITHM})}]);
         }
-        if (body.isDirect) {
+        if (body.isDirect && failedInvites.length === 0) {
             await addDirectRooms(transaction, body.invitees.map((userId) => ({room_id: roomId, user_id: userId})));
         }
     });
     await waitForMembership(session, roomId, 'join');
-    return {roomId};
+    return {roomId, failedInvites};
 }
 
 async function changeMembership(session: SessionContext, roomId: string, membership: 'join' | 'leave'): Promise<void> {
@@ -53,13 +54,22 @@ async function changeMembership(session: SessionContext, roomId: string, members
     await waitForMembership(session, roomId, membership);
 }
 
+async function requestDirectRoom(session: SessionContext, userId: string): Promise<{roomId: string}> {
+    const {roomId, failedInvites: [failedInvite]} = await requestRoom(session, {isDirect: true, invitees: [userId]});
+    if (failedInvite) {
+        await changeMembership(session, roomId, 'leave');
+        throw failedInvite.error;
+    }
+    return {roomId};
+}
+
 /** Resolves once sync has delivered the room. */
-export function createRoom(session: SessionContext, body: CreateRoomBody): Promise<ActionResult<CreateRoomResponse>> {
+export function createRoom(session: SessionContext, body: CreateRoomBody): Promise<ActionResult<CreatedRoom>> {
     return runAction(() => requestRoom(session, body));
 }
 
 /** Reuses the direct room with `userId` or accepts their invite to one. Otherwise creates a room. */
-export function startDirectChat(session: SessionContext, userId: string): Promise<ActionResult<CreateRoomResponse>> {
+export function startDirectChat(session: SessionContext, userId: string): Promise<ActionResult<{roomId: string}>> {
     return runAction(async () => {
         if (userId === session.account.userId) {
             throw new AppError('invalid_input', "Expected userId to differ from the account's own");
@@ -67,7 +77,7 @@ export function startDirectChat(session: SessionContext, userId: string): Promis
 
         const room = await session.database.read((reader) => findDirectRoom(reader, userId));
         if (!room) {
-            return requestRoom(session, {isDirect: true, invitees: [userId]});
+            return requestDirectRoom(session, userId);
         }
         if (room.membership === 'invite') {
             await changeMembership(session, room.room_id, 'join');

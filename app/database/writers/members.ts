@@ -30,12 +30,12 @@ function toMemberRows(roomId: string, events: StateEvent[]): MemberRow[] {
     });
 }
 
-function mayOmitMemberChanges({membership, isLimited, stateEvents, timelineEvents}: RoomUpdate): boolean {
+function mayOmitMemberChanges({membership, isLimited, isWholeTimeline, stateEvents, removedState, timelineEvents}: RoomUpdate): boolean {
     const reportedUserIds = new Set(stateEvents.filter((event) => event.type === EventType.Member).map((event) => event.state_key));
-    const hasUnreportedChange = timelineEvents.some((event) => {
+    const hasUnreportedChange = [...timelineEvents, ...removedState].some((event) => {
         return event.type === EventType.Member && event.state_key !== undefined && !reportedUserIds.has(event.state_key);
     });
-    return isLimited || membership !== 'join' || hasUnreportedChange;
+    return isLimited || isWholeTimeline || membership !== 'join' || hasUnreportedChange;
 }
 
 function hasDeparture({stateEvents, timelineEvents}: RoomUpdate): boolean {

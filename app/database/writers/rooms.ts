@@ -1,5 +1,5 @@
 import {EventType} from '@chancery/protocol/events';
-import {VALUE_LIST} from '@database/transaction';
+import {PAIR_LIST, VALUE_LIST} from '@database/transaction';
 
 import {addDirectRooms} from './account_data';
 import {rememberEncryption} from './encrypted_rooms';
@@ -34,6 +34,11 @@ function buildRoomRow(userId: string, update: RoomUpdate, stored: SyncedRoomRow 
     };
 }
 
+/** After leaving and joining again between two syncs, only the timeline shows that the room is delivered afresh. */
+function isNewJoin(update: RoomUpdate, stored: SyncedRoomRow): boolean {
+    return update.membership === 'join' && (stored.membership !== 'join' || update.isWholeTimeline);
+}
+
 /** A join delivers the room afresh. It replaces the unauthenticated state of an invite and what an earlier stay left behind. */
 async function clearJoinedRooms(transaction: Transaction, roomIds: string[]): Promise<void> {
     if (roomIds.length > 0) {
@@ -58,6 +63,19 @@ async function storeRoomState(transaction: Transaction, updates: RoomUpdate[]): 
     await rememberEncryption(transaction, encryptionRows.map((row) => ({room_id: row.room_id, content: row.content})));
 }
 
+async function deleteRemovedState(transaction: Transaction, updates: RoomUpdate[]): Promise<void> {
+    for (const {roomId, removedState} of updates.filter((update) => update.removedState.length > 0)) {
+        const keys = removedState.map((entry) => [entry.type, entry.state_key]);
+        const userIds = removedState.filter((entry) => entry.type === EventType.Member).map((entry) => entry.state_key);
+        await transaction.mutate('room_state', `
+            DELETE FROM room_state WHERE room_id = ? AND (type, state_key) IN ${PAIR_LIST}
+        `, roomId, keys);
+        await transaction.mutate('members', `
+            UPDATE members SET membership = NULL WHERE room_id = ? AND user_id IN ${VALUE_LIST}
+        `, roomId, userIds);
+    }
+}
+
 async function storeDirectInvites(transaction: Transaction, userId: string, updates: RoomUpdate[]): Promise<void> {
     await addDirectRooms(transaction, updates.flatMap((update) => {
         const invite = update.membership === 'invite' ? findMemberEvent(update, userId) : undefined;
@@ -77,7 +95,7 @@ export async function storeRoomUpdates(transaction: Transaction, userId: string,
     const rooms = updates.map((update) => {
         const stored = storedRooms.get(update.roomId);
         const chunk = buildTimelineChunk(update, stored);
-        return {stored, chunk, row: buildRoomRow(userId, update, stored, chunk.nextPosition)};
+        return {update, stored, chunk, row: buildRoomRow(userId, update, stored, chunk.nextPosition)};
     });
 
     for (const {stored, row} of rooms) {
@@ -86,9 +104,10 @@ export async function storeRoomUpdates(transaction: Transaction, userId: string,
         }
     }
 
-    const joinedRooms = rooms.filter(({stored, row}) => stored && stored.membership !== 'join' && row.membership === 'join');
+    const joinedRooms = rooms.filter(({update, stored}) => stored && isNewJoin(update, stored));
     await clearJoinedRooms(transaction, joinedRooms.map(({row}) => row.room_id));
     await transaction.upsertRows('rooms', rooms.map(({row}) => row));
+    await deleteRemovedState(transaction, updates);
     await storeRoomState(transaction, updates);
     await storeSyncedMembers(transaction, updates);
     await storeDirectInvites(transaction, userId, updates);

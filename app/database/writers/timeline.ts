@@ -27,7 +27,7 @@ const GAP_CAPACITY = 2 ** 28;
 export function buildTimelineChunk(update: RoomUpdate, storedRoom: SyncedRoomRow | undefined): TimelineChunk {
     const {roomId, timelineEvents, historyToken} = update;
     const isContinuous = storedRoom?.membership === 'join' && !update.isLimited;
-    const hasGap = !isContinuous && historyToken !== undefined && timelineEvents[0]?.type !== EventType.Create;
+    const hasGap = !isContinuous && historyToken !== undefined && !update.isWholeTimeline;
     const firstPosition = (storedRoom?.next_position ?? 0) + (hasGap ? GAP_CAPACITY : 0);
     return {
         gap: hasGap ? {room_id: roomId, position: firstPosition - 1, token: historyToken} : undefined,

@@ -1,0 +1,69 @@
+import {afterAll, beforeAll, expect, test} from 'vitest';
+
+import {EventType, MEGOLM_ALGORITHM} from '@chancery/protocol/events';
+import {readSendStatuses, startSignedInApp} from '@test/app/app_fixture';
+import {generateName, startTestServer} from '@test/server/test_server';
+
+import {readSdkTexts, startSdkClient} from './sdk_client';
+
+import type {TestServer} from '@test/server/test_server';
+
+let server: TestServer;
+
+beforeAll(async () => {
+    server = await startTestServer();
+});
+
+afterAll(() => server.stop());
+
+async function exchangeMessages(creator: 'app' | 'sdk') {
+    const app = await startSignedInApp(server, await server.createUser());
+    const sdk = await startSdkClient(server.url, await server.logIn(await server.createUser()));
+    const encryptionEvent = {type: EventType.Encryption, state_key: '', content: {algorithm: MEGOLM_ALGORITHM}};
+    const roomId = creator === 'app' ?
+            await app.createRoom({invitees: [sdk.getSafeUserId()]}) :
+            (await sdk.createRoom({invite: [app.userId], initial_state: [encryptionEvent]})).room_id;
+    await (creator === 'app' ? sdk : app).joinRoom(roomId);
+    await expect.poll(() => sdk.getRoom(roomId)?.getJoinedMemberCount()).toBe(2);
+
+    const texts = [generateName('question'), generateName('answer')];
+    await app.sendText(roomId, texts[0]);
+    await expect.poll(() => readSdkTexts(sdk, roomId)).toHaveLength(1);
+    await sdk.sendTextMessage(roomId, texts[1]);
+    return {app, sdk, roomId, texts};
+}
+
+/** Returns the tables of which any row contains `text`, in a text column or a binary one. */
+async function findTablesContaining(text: string): Promise<string[]> {
+    const {database} = server.services;
+    const tables = await database.query<{tablename: string}>("SELECT tablename FROM pg_tables WHERE schemaname = 'public'", []);
+    const matches = await Promise.all(tables.map(async ({tablename}) => {
+        const dump = JSON.stringify(await database.query(`SELECT table_row::text FROM "${tablename}" table_row`, []));
+        return dump.includes(text) || dump.includes(Buffer.from(text).toString('hex')) ? [tablename] : [];
+    }));
+    return matches.flat();
+}
+
+test.each(['app', 'sdk'] as const)("the app and matrix-js-sdk read each other's messages in a room of the %s", async (creator) => {
+    const {app, sdk, roomId, texts} = await exchangeMessages(creator);
+
+    await expect.poll(() => app.readMessages(roomId)).toMatchObject(texts.map((body) => ({content: {body}, isUnencrypted: false})));
+    await expect.poll(() => readSdkTexts(sdk, roomId)).toEqual(texts);
+});
+
+test('no table of the server holds the text of an encrypted conversation', async () => {
+    const {texts} = await exchangeMessages('app');
+
+    expect(await Promise.all(texts.map(findTablesContaining))).toEqual([[], []]);
+});
+
+test('the same search finds the text of an unencrypted room', async () => {
+    const app = await startSignedInApp(server, await server.createUser());
+    const roomId = await app.createRoom({visibility: 'public', encrypted: false});
+    const text = generateName('announcement');
+
+    await app.sendText(roomId, text);
+    await expect.poll(() => readSendStatuses(app, roomId)).toEqual([{state: 'sent'}]);
+
+    expect(await findTablesContaining(text)).toHaveLength(1);
+});
