@@ -2,9 +2,10 @@ import 'fake-indexeddb/auto';
 
 import {randomUUID} from 'node:crypto';
 
+import {initAsync} from '@matrix-org/matrix-sdk-crypto-wasm';
+
 import {createEngine} from '@chancery/crypto-engine/engine/engine';
 import {deleteDatabases} from '@chancery/crypto-engine/mirror/databases';
-import {initAsync} from '@matrix-org/matrix-sdk-crypto-wasm';
 
 import type {CryptoHost} from '@typings/platform/crypto_host';
 

@@ -1,6 +1,7 @@
-import pageAsset from '@chancery/crypto-engine/generated/page.html';
 import {Asset} from 'expo-asset';
 import {WebView} from 'react-native-webview';
+
+import pageAsset from '@chancery/crypto-engine/generated/page.html';
 
 import {createWebViewContainer} from './webview_container';
 import {createWebViewHost} from './webview_host';

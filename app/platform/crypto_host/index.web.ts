@@ -1,5 +1,6 @@
-import wasmAsset from '@chancery/crypto-engine/generated/engine.wasm';
 import {Asset} from 'expo-asset';
+
+import wasmAsset from '@chancery/crypto-engine/generated/engine.wasm';
 
 import {createWorkerHost} from './worker_host';
 

@@ -1,8 +1,9 @@
-import {ContextChannel} from '@chancery/crypto-engine/context/channel';
-import {CryptoHostError} from '@chancery/crypto-engine/port';
 import {createRef, type ComponentType, type RefObject} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {createStore, useStore} from 'zustand';
+
+import {ContextChannel} from '@chancery/crypto-engine/context/channel';
+import {CryptoHostError} from '@chancery/crypto-engine/port';
 
 import EngineWebView from './engine_webview';
 

@@ -1,8 +1,9 @@
+import {deleteDB} from 'idb';
+
 import {ContextChannel} from '@chancery/crypto-engine/context/channel';
 import {deleteDatabases} from '@chancery/crypto-engine/mirror/databases';
 import {openMirroredPort} from '@chancery/crypto-engine/mirror/mirrored_port';
 import {CryptoHostError} from '@chancery/crypto-engine/port';
-import {deleteDB} from 'idb';
 
 import {openIndexedDbMirror} from './indexeddb_mirror';
 

@@ -1,6 +1,5 @@
 import {EngineClient} from '@chancery/crypto-engine/client';
 import {getRecipientIds} from '@chancery/crypto-engine/recipients';
-
 import {BackgroundTask} from '@utils/background_task';
 
 import {KeyExchange} from './key_exchange';
