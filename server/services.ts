@@ -5,8 +5,8 @@ import {Profiles} from '#accounts/profiles';
 import {pinServerName} from '#accounts/server_identity';
 import {openDatabase} from '#database/database';
 import {scheduleExpiredRowDeletion} from '#database/expired_rows';
-import {TransactionReceiver} from '#federation/inbound/transactions';
 import {loadSigningKey} from '#federation/keys/signing_key_store';
+import {createFederatedRooms} from '#federation/room_services';
 import {createFederationTransport} from '#federation/transport_services';
 import {DeviceLists} from '#keys/device_lists';
 import {createKeyServices} from '#keys/key_services';
@@ -19,7 +19,6 @@ import {SyncFilters} from '#sync/filters';
 import {SyncEngine} from '#sync/sync_engine';
 import {Shutdown} from '#utils/shutdown';
 
-import type {RoomFederation} from '#rooms/room_federation';
 import type {Settings} from '#settings/schema';
 import type {Logger} from 'pino';
 
@@ -50,39 +49,31 @@ function refuseRemoteServer(serverName: string): never {
     throw new MatrixError(403, 'M_FORBIDDEN', `Federation with ${serverName} is not allowed`, {[DENIED_SERVER_FIELD]: serverName});
 }
 
-const closedRoomFederation: RoomFederation = {
-    assertServerAllowed: refuseRemoteServer,
-    listPublicRooms: refuseRemoteServer,
-    resolveAlias: (alias) => refuseRemoteServer(alias),
-    joinRoom: ({serverNames}) => refuseRemoteServer(serverNames.join()),
-    knockOnRoom: ({serverNames}) => refuseRemoteServer(serverNames.join()),
-    leaveRoom: ({serverNames}) => refuseRemoteServer(serverNames.join()),
-    sendInvite: ({roomId}) => refuseRemoteServer(roomId),
-    backfill: ({roomId}) => refuseRemoteServer(roomId),
-};
-
 /** Constructs the services in dependency order. Disposing of `resources` stops them in reverse order. */
 export async function createServices(dependencies: ServerDependencies, resources: AsyncDisposableStack) {
     const infrastructure = await createInfrastructure(dependencies, resources);
     resources.use(scheduleExpiredRowDeletion(infrastructure));
 
     const federation = createFederationTransport(infrastructure);
-    resources.defer(() => federation.stop());
-
     const deviceLists = new DeviceLists(infrastructure);
     const accountServices = createAccountServices({...infrastructure, deviceLists}, resources);
     const keyServices = createKeyServices({...infrastructure, ...accountServices, deviceLists, getRemoteKeySource: refuseRemoteServer});
 
     const graph = new RoomGraph({...infrastructure, outbox: federation.outbox});
-    const rooms = createRoomServices({...infrastructure, ...accountServices, graph, roomFederation: closedRoomFederation});
+    const federatedRooms = createFederatedRooms({...infrastructure, ...accountServices, ...federation, graph});
+    resources.defer(async () => {
+        // Stopping the transport aborts the requests for which the inbox may be waiting.
+        await Promise.all([federatedRooms.inbox.stop(), federation.stop()]);
+    });
+
+    const rooms = createRoomServices({...infrastructure, ...accountServices, graph, roomFederation: federatedRooms.outbound});
     const sync = new SyncEngine({...infrastructure, ...accountServices, ...keyServices, deviceLists, graph});
     const roomServices = {graph, rooms, sync, syncFilters: new SyncFilters(infrastructure)};
 
     const updateMemberEvents = (userId: string) => rooms.membership.updateProfile(userId);
     const profiles = new Profiles({...infrastructure, ...accountServices, updateMemberEvents});
-    const inboundTransactions = new TransactionReceiver(federation);
 
-    return {...infrastructure, ...accountServices, ...keyServices, ...roomServices, federation, inboundTransactions, deviceLists, profiles};
+    return {...infrastructure, ...accountServices, ...keyServices, ...roomServices, federation, federatedRooms, deviceLists, profiles};
 }
 
 export type Services = Awaited<ReturnType<typeof createServices>>;

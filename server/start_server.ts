@@ -41,6 +41,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await startTlsListener(services, resources);
     resources.defer(() => services.shutdown.start());
     await services.federation.outbox.start();
+    services.federatedRooms.inbox.start();
 
     const runningResources = resources.move();
     return {url: `http://${address}`, services, stop: () => runningResources.disposeAsync()};

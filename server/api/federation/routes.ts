@@ -1,4 +1,7 @@
 import {SERVER_DISCOVERY_ROUTES} from './discovery.ts';
+import {HISTORY_ROUTES} from './history.ts';
+import {MEMBERSHIP_ROUTES} from './membership.ts';
+import {QUERY_ROUTES} from './queries.ts';
 import {TRANSACTION_ROUTES} from './transactions.ts';
 
 import type {Route} from '#api/route';
@@ -6,5 +9,8 @@ import type {Route} from '#api/route';
 /** The Server-Server API. The main listener serves it behind a reverse proxy, and the TLS listener serves nothing else. */
 export const FEDERATION_ROUTES: Route[] = [
     ...TRANSACTION_ROUTES,
+    ...MEMBERSHIP_ROUTES,
+    ...HISTORY_ROUTES,
+    ...QUERY_ROUTES,
     ...SERVER_DISCOVERY_ROUTES,
 ];

@@ -17,6 +17,6 @@ export const TRANSACTION_ROUTES = [
         maxBodyBytes: MAX_TRANSACTION_BYTES,
         params: z.object({txnId: z.string().max(MAX_IDENTIFIER_BYTES)}),
         body: transactionSchema,
-        handler: ({services, origin, params, body}) => services.inboundTransactions.receiveTransaction({...body, ...params, origin}),
+        handler: ({services, origin, params, body}) => services.federatedRooms.transactions.receiveTransaction({...body, ...params, origin}),
     }),
 ];

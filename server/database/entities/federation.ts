@@ -17,7 +17,18 @@ export type RemoteServerKey = {
 
 type Destination = {serverName: string; failureCount: number; nextAttemptTs: number; leaseExpiresTs: number; lastItemId: number};
 type OutboxItem = {destination: string; id: number; eventId: string | null; edu: string | null; createdTs: number};
-type InboxItem = {origin: string; roomId: string; id: number; pdu: string; attemptCount: number; nextAttemptTs: number};
+
+export type InboxItem = {
+    origin: string;
+    roomId: string;
+    id: number;
+    pdu: string;
+
+    /** The stripped state, as JSON, of an invite that arrived through `/invite`. Null for a PDU of a transaction. */
+    inviteState: string | null;
+    attemptCount: number;
+    nextAttemptTs: number;
+};
 
 /** One row. */
 export const OrganisationPolicyEntity = new EntitySchema<OrganisationPolicy & {id: number}>({
@@ -86,6 +97,7 @@ const InboxItemEntity = new EntitySchema<InboxItem>({
         roomId: {name: 'room_id', type: 'text', primary: true},
         id: {type: 'bigint', primary: true, generated: 'increment'},
         pdu: {type: 'text'},
+        inviteState: {name: 'invite_state', type: 'text', nullable: true},
         attemptCount: {name: 'attempt_count', type: 'integer', default: 0},
         nextAttemptTs: {name: 'next_attempt_ts', type: 'bigint', default: 0},
     },

@@ -48,6 +48,7 @@ export class CreateFederation1799400200000 implements MigrationInterface {
                 room_id text,
                 id bigserial,
                 pdu text NOT NULL,
+                invite_state text,
                 attempt_count integer NOT NULL DEFAULT 0,
                 next_attempt_ts bigint NOT NULL DEFAULT 0,
                 PRIMARY KEY (origin, room_id, id)

@@ -1,6 +1,6 @@
-import {MatrixError} from '@chancery/protocol/errors';
 import {z} from 'zod';
 
+import {isInvalidInputError} from '#federation/transport/errors';
 import {encodeCanonicalJson} from '#rooms/protocol/canonical_json';
 
 import type {Logger} from 'pino';
@@ -13,10 +13,6 @@ import type {Logger} from 'pino';
 export type EduHandler<Content> = (origin: string, content: Content) => Promise<void>;
 
 const eduSchema = z.object({edu_type: z.string(), content: z.unknown()});
-
-export function isInvalidInputError(error: unknown): error is Error {
-    return error instanceof z.ZodError || (error instanceof MatrixError && error.status < 500 && error.status !== 429);
-}
 
 export class EduRegistry {
     readonly #logger: Logger;

@@ -2,6 +2,7 @@ import {LRUCache} from 'lru-cache';
 import {z} from 'zod';
 
 import type {EduRegistry} from './edu_registry.ts';
+import type {PduReceiver, PduResults} from './pdu_receiver.ts';
 
 const MAX_PDUS = 50;
 const MAX_EDUS = 100;
@@ -15,8 +16,8 @@ export const transactionSchema = z.object({
 });
 
 type InboundTransaction = z.output<typeof transactionSchema> & {origin: string; txnId: string};
-type TransactionResponse = {pdus: Record<string, {error?: string}>};
-type ReceiverDependencies = {edus: EduRegistry};
+type TransactionResponse = {pdus: PduResults};
+type ReceiverDependencies = {edus: EduRegistry; pduReceiver: PduReceiver};
 
 export class TransactionReceiver {
     readonly #dependencies: ReceiverDependencies;
@@ -38,11 +39,11 @@ export class TransactionReceiver {
         return this.#responses.forceFetch(`${transaction.origin} ${transaction.txnId}`, {context: transaction});
     }
 
-    async #processTransaction({origin, edus}: InboundTransaction): Promise<TransactionResponse> {
+    async #processTransaction({origin, edus, pdus}: InboundTransaction): Promise<TransactionResponse> {
         // EDUs go first because they carry the keys of the messages.
         for (const edu of edus) {
             await this.#dependencies.edus.dispatchEdu(origin, edu);
         }
-        return {pdus: {}};
+        return {pdus: await this.#dependencies.pduReceiver.receivePdus(origin, pdus)};
     }
 }

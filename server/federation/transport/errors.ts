@@ -47,3 +47,8 @@ export class RemoteRefusalError extends FederationError {
         this.remoteBody = body;
     }
 }
+
+/** Whether `error` blames what a peer sent, so that processing it again cannot succeed. */
+export function isInvalidInputError(error: unknown): error is Error {
+    return error instanceof z.ZodError || (error instanceof MatrixError && error.status < 500 && error.status !== 429);
+}

@@ -1,4 +1,5 @@
 import {createPrivateKey, createPublicKey, sign, verify, type KeyObject} from 'node:crypto';
+import {promisify} from 'node:util';
 
 import {isJsonObject} from '@chancery/protocol/events';
 import {LRUCache} from 'lru-cache';
@@ -21,6 +22,8 @@ const PUBLIC_KEY_BYTES = 32;
 /** The DER header that turns a 32-byte Ed25519 seed into a PKCS #8 document (RFC 8410). */
 const PKCS8_ED25519_HEADER = Buffer.from('302e020100300506032b657004220420', 'hex');
 
+const verifyAsync = promisify(verify);
+
 const publicKeyCache = new LRUCache<string, KeyObject>({
     max: 1_000,
     memoMethod: (base64Url) => createPublicKey({format: 'jwk', key: {kty: 'OKP', crv: 'Ed25519', x: base64Url}}),
@@ -40,13 +43,21 @@ export function signText(text: string, key: SigningKey): string {
     return removeBase64Padding(sign(null, Buffer.from(text), key.privateKey).toString('base64'));
 }
 
+function importPublicKey(publicKey: string): KeyObject | undefined {
+    const keyBytes = Buffer.from(publicKey, 'base64');
+    return keyBytes.length === PUBLIC_KEY_BYTES ? publicKeyCache.memo(keyBytes.toString('base64url')) : undefined;
+}
+
 /** `signature` and `publicKey` are Base64. A malformed one fails the check. */
 export function verifyTextSignature(text: string, signature: string, publicKey: string): boolean {
-    const keyBytes = Buffer.from(publicKey, 'base64');
-    if (keyBytes.length !== PUBLIC_KEY_BYTES) {
-        return false;
-    }
-    return verify(null, Buffer.from(text), publicKeyCache.memo(keyBytes.toString('base64url')), Buffer.from(signature, 'base64'));
+    const key = importPublicKey(publicKey);
+    return key !== undefined && verify(null, Buffer.from(text), key, Buffer.from(signature, 'base64'));
+}
+
+/** `verifyTextSignature` on the thread pool, so that many checks use several cores and do not block the event loop. */
+export async function verifyTextSignatureAsync(text: string, signature: string, publicKey: string): Promise<boolean> {
+    const key = importPublicKey(publicKey);
+    return key !== undefined && verifyAsync(null, Buffer.from(text), key, Buffer.from(signature, 'base64'));
 }
 
 export function encodeSignedPart(value: object): string {
