@@ -1,0 +1,16 @@
+import {createAppDependencies} from '@init/app_dependencies';
+import {startApp} from '@init/start_app';
+
+import {createSampleAccountsApi} from './sample_accounts_api';
+
+import type {Homeserver} from '@typings/accounts';
+
+// `npm run dev` sets this variable, and Metro inlines it.
+const sampleServers = JSON.parse(String(process.env.EXPO_PUBLIC_SAMPLE_SERVERS)) as Homeserver[];
+const dependencies = createAppDependencies();
+
+startApp({
+    ...dependencies,
+    accounts: createSampleAccountsApi(sampleServers, dependencies.accounts),
+    defaultServerAddress: sampleServers[0]?.name ?? '',
+});
