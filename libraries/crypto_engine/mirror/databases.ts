@@ -6,6 +6,10 @@ import type {DatabaseDescriptor, ObjectStoreSchema} from './types.ts';
 export const REVISION_OBJECT_STORE = 'mirror_revision';
 export const REVISION_KEY = 'revision';
 
+export function hasRevisionObjectStore(database: IDBDatabase): boolean {
+    return database.objectStoreNames.contains(REVISION_OBJECT_STORE);
+}
+
 async function getDatabaseNames(storeName: string): Promise<string[]> {
     const databases = await indexedDB.databases();
     return databases.flatMap(({name}) => (name?.startsWith(`${storeName}::`) ? [name] : []));
@@ -22,6 +26,9 @@ function describeObjectStore(objectStore: IDBObjectStore): ObjectStoreSchema {
 export async function describeDatabase(name: string): Promise<DatabaseDescriptor> {
     const database = await openDB(name);
     try {
+        if (!hasRevisionObjectStore(unwrap(database))) {
+            return {name, version: database.version, objectStores: []};
+        }
         const objectStoreNames = Array.from(database.objectStoreNames);
         const transaction = database.transaction(objectStoreNames);
         const objectStores = objectStoreNames.map((storeName) => describeObjectStore(unwrap(transaction.objectStore(storeName))));

@@ -1,6 +1,6 @@
 import {stringify} from 'devalue';
 
-import {REVISION_OBJECT_STORE} from './databases.ts';
+import {hasRevisionObjectStore, REVISION_OBJECT_STORE} from './databases.ts';
 
 import type {Write} from './change_set.ts';
 import type {Journal} from './journal.ts';
@@ -92,27 +92,35 @@ function observeConnection(journal: Journal, database: IDBDatabase): void {
     });
 }
 
-/** Adds the revision object store to each database and to the scope of each read-write transaction. */
-function interceptConnections(journal: Journal): void {
+function interceptSchemaChanges(journal: Journal): void {
     const upgradeTransactions = new WeakMap<IDBDatabase, IDBTransaction>();
     wrapMethod(IDBFactory.prototype, 'open', (_factory, callOriginal, args) => {
         const request = callOriginal(...args);
         request.addEventListener('success', () => observeConnection(journal, request.result));
-        request.addEventListener('upgradeneeded', ({oldVersion}) => {
-            if (oldVersion === 0) {
-                request.result.createObjectStore(REVISION_OBJECT_STORE);
-            }
+        request.addEventListener('upgradeneeded', () => {
             const transaction = request.transaction as IDBTransaction;
             upgradeTransactions.set(request.result, transaction);
-            journal.trackTransaction(transaction);
+            if (hasRevisionObjectStore(request.result)) {
+                journal.trackTransaction(transaction);
+            }
         });
         return request;
+    });
+    wrapMethod(IDBDatabase.prototype, 'createObjectStore', (database, callOriginal, args) => {
+        // The engine recognises a new database by its lack of object stores, so this one is not created any earlier.
+        if (!hasRevisionObjectStore(database)) {
+            journal.trackTransaction(callOriginal(REVISION_OBJECT_STORE).transaction);
+        }
+        return callOriginal(...args);
     });
     wrapMethod(IDBDatabase.prototype, 'deleteObjectStore', (database, callOriginal, [name]) => {
         // The intercepted `clear` removes the object store's records from the mirror.
         upgradeTransactions.get(database)?.objectStore(name).clear();
         callOriginal(name);
     });
+}
+
+function interceptTransactionScopes(): void {
     wrapMethod(IDBDatabase.prototype, 'transaction', (_database, callOriginal, [names, mode, options]) => {
         const scope = typeof names === 'string' ? [names] : [...names];
         return callOriginal(mode === 'readwrite' ? [...scope, REVISION_OBJECT_STORE] : scope, mode, options);
@@ -121,7 +129,8 @@ function interceptConnections(journal: Journal): void {
 
 /** Wraps the standard IndexedDB methods of this JavaScript context so that `journal` receives every write. */
 export function interceptWrites(journal: Journal): void {
-    interceptConnections(journal);
+    interceptSchemaChanges(journal);
+    interceptTransactionScopes();
     interceptObjectStoreWrites(journal);
     interceptCursorWrites(journal);
 }
