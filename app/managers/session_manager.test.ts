@@ -100,6 +100,18 @@ describe('signing out', () => {
     });
 });
 
+test('a device that was offline when its account was deactivated wipes itself on reconnecting', async () => {
+    const [admin, user] = await Promise.all([server.createUser({admin: true}), server.createUser()]);
+    const app = await startSignedInApp(server, user);
+    await app.goOffline();
+    await admin.post(`/admin/users/${user.userId}/deactivate`);
+
+    app.network.goOnline();
+
+    await expect.poll(() => app.state).toEqual({status: 'server_select', reason: 'deactivated'});
+    expect(await listStoredData(app)).toEqual([]);
+});
+
 describe.each([
     ['an HTTP request', async ({app, routes}, error) => {
         routes.set('/user_directory/search', () => Response.json(error.toBody(), {status: error.status}));

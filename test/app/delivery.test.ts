@@ -4,7 +4,7 @@ import {retryMessage} from '@actions/local/messages';
 import {MatrixError} from '@chancery/protocol/errors';
 import {startTestServer} from '@test/server/test_server';
 
-import {interceptSocket, readSendStatuses, startAppConversation} from './app_fixture';
+import {interceptSocket, readSendStatuses, sendEventsBeyondSyncLimit, startAppConversation} from './app_fixture';
 
 import type {TestServer} from '@test/server/test_server';
 
@@ -65,9 +65,7 @@ test('a message whose acknowledgement is lost and whose echo falls into a gap is
     const firstTxnId = await ada.sendText(roomId, 'A');
     await expect.poll(() => ben.readTexts(roomId)).toEqual(['A']);
     await ada.kill();
-    for (let index = 0; index < 110; index++) {
-        await benUser.put(`/rooms/${roomId}/events/${index}`, {type: 'org.example.filler', content: {}});
-    }
+    await sendEventsBeyondSyncLimit(benUser, roomId);
 
     await ada.open();
     const secondTxnId = await ada.sendText(roomId, 'B');

@@ -6,12 +6,11 @@ import {replaceIdentity} from '@test/crypto/device_fixture';
 import {V3} from '@test/server/http_client';
 import {startTestServer} from '@test/server/test_server';
 
-import {interceptSocket, readSendStatuses, startAppConversation, startSignedInApp} from './app_fixture';
+import {interceptSocket, readSendStatuses, sendEventsBeyondSyncLimit, startAppConversation, startSignedInApp} from './app_fixture';
 
 import type {HeadlessApp} from './headless_app';
 import type {ToDeviceEvent} from '@chancery/protocol/events';
 import type {TestServer} from '@test/server/test_server';
-import type {TestUser} from '@test/server/test_user';
 
 let server: TestServer;
 
@@ -48,11 +47,6 @@ async function startWithDelayedKey() {
 async function sendAndWait(app: HeadlessApp, roomId: string, text: string): Promise<void> {
     await app.sendText(roomId, text);
     await expect.poll(async () => (await readSendStatuses(app, roomId)).at(-1)).toEqual({state: 'sent'});
-}
-
-async function sendEventsBeyondSyncLimit(user: TestUser, roomId: string): Promise<void> {
-    const body = {type: 'org.example.filler', content: {}};
-    await Promise.all(Array.from({length: 110}, (_value, index) => user.put(`/rooms/${roomId}/events/${index}`, body)));
 }
 
 test('an undecryptable message heals, in the preview too, when its key arrives', async () => {

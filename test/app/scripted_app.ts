@@ -7,6 +7,7 @@ import {ScriptedSocketServer} from './scripted_socket_server';
 import {OWN_USER_ID} from './sync_fixtures';
 
 import type {ScriptedUpdate} from './scripted_socket_server';
+import type {CryptoHost} from '@typings/platform/crypto_host';
 import type {Fetch} from '@typings/runtime';
 
 /** Maps the end of a URL path to a function that returns a `Response`, or the body of a successful one. */
@@ -28,13 +29,13 @@ export function createStubFetch(routes: StubRoutes): Fetch {
 }
 
 /** Signs a headless app in to a scripted socket server and stub HTTP routes. The app is disposed when the test finishes. */
-export async function startScriptedApp() {
+export async function startScriptedApp(cryptoHost?: CryptoHost) {
     const routes: StubRoutes = new Map([
         ['/versions', () => ({versions: ['v1.19']})],
         ['/login', () => ({flows: [{type: 'm.login.password'}], user_id: OWN_USER_ID, device_id: 'DEVICE', access_token: 'token'})],
     ]);
     const socketServer = new ScriptedSocketServer();
-    const app = await startHeadlessApp({fetch: createStubFetch(routes), connectSocket: socketServer.connectSocket});
+    const app = await startHeadlessApp({fetch: createStubFetch(routes), connectSocket: socketServer.connectSocket, cryptoHost});
     onTestFinished(() => app.dispose());
     await app.signIn('example.test', {username: 'ada', password: crypto.randomUUID()});
 

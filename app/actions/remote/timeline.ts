@@ -10,6 +10,7 @@ import type {GapRow} from '@database/rows';
 import type {Reader} from '@database/transaction';
 import type {PositionRange} from '@queries/timeline_window';
 import type {SessionContext} from '@typings/session';
+import type {TimelineWindow} from '@typings/timeline';
 import type {ActionResult} from '@utils/errors';
 
 /** Bounds one scroll through a stretch of history that holds only hidden events. */
@@ -48,6 +49,11 @@ async function findPrecedingPage(reader: Reader, roomId: string, range: Position
     return {oldestPosition: await findOlderPosition(reader, roomId, newestPosition, TIMELINE_PAGE_SIZE), newestPosition};
 }
 
+async function findExtendedWindow(reader: Reader, roomId: string, range: PositionRange): Promise<TimelineWindow> {
+    const {oldestPosition} = await findPrecedingPage(reader, roomId, range);
+    return {oldestPosition, newestPosition: await findNewerPosition(reader, roomId, oldestPosition, MAX_TIMELINE_WINDOW_SIZE)};
+}
+
 async function fetchPrecedingPage(session: SessionContext, roomId: string, range: PositionRange): Promise<void> {
     const {database, store} = session;
     for (let pageCount = 0; pageCount < MAX_PAGES_PER_LOAD && store.getState().connectionState === 'online'; pageCount++) {
@@ -62,16 +68,19 @@ async function fetchPrecedingPage(session: SessionContext, roomId: string, range
 /** Extends the window of an open room by one page. Without the server, it extends over the cached events and shows the gaps. */
 export function loadOlderEvents(session: SessionContext, roomId: string): Promise<ActionResult> {
     const {database, store} = session;
+    const getWindow = () => store.getState().timelineWindows.get(roomId) ?? {};
     return runAction(async () => {
-        const range = await database.read((reader) => resolveWindow(reader, roomId, store.getState().timelineWindows.get(roomId) ?? {}));
+        const window = getWindow();
+        const range = await database.read((reader) => resolveWindow(reader, roomId, window));
         try {
             await fetchPrecedingPage(session, roomId, range);
         } finally {
-            await database.read(async (reader) => {
-                const {oldestPosition} = await findPrecedingPage(reader, roomId, range);
-                const newestPosition = await findNewerPosition(reader, roomId, oldestPosition, MAX_TIMELINE_WINDOW_SIZE);
-                moveTimelineWindow(store, roomId, {oldestPosition, newestPosition});
-            });
+            const extendedWindow = await database.read((reader) => findExtendedWindow(reader, roomId, range));
+
+            // The window may have jumped to the newest events while the page was in flight.
+            if (getWindow().newestPosition === window.newestPosition) {
+                moveTimelineWindow(store, roomId, extendedWindow);
+            }
         }
     });
 }
