@@ -1,7 +1,5 @@
 import {parseArgs} from 'node:util';
 
-import {createUserBodySchema} from '@chancery/protocol/account_api';
-
 import {pinServerName} from '#accounts/server_identity';
 import {Users} from '#accounts/users';
 import {parseInput} from '#api/validation';
@@ -11,6 +9,7 @@ import {createLogger} from '#utils/logger';
 import {readPassword} from '#utils/read_password';
 import {runCommand} from '#utils/run_command';
 import {StartupError} from '#utils/startup_error';
+import {createUserBodySchema} from '@chancery/protocol/account_api';
 
 const USAGE = 'Usage: npm run admin -- create-user NAME [--admin] (the password is read from standard input)';
 

@@ -3,17 +3,11 @@ import path from 'node:path';
 import {parseSettings} from '#settings/parse_settings';
 import {createLogger} from '#utils/logger';
 import {runCommand} from '#utils/run_command';
+import {waitForTerminationSignal} from '#utils/termination_signal';
 
 import {startServer} from './start_server.ts';
 
 const WEB_CLIENT_DIRECTORY = path.resolve(import.meta.dirname, '../dist/web');
-
-/** The listeners stay registered, because Ctrl-C under npm delivers the signal twice. */
-function waitForTerminationSignal(): Promise<NodeJS.Signals> {
-    return new Promise((resolve) => {
-        process.on('SIGINT', resolve).on('SIGTERM', resolve);
-    });
-}
 
 await runCommand(async () => {
     const settings = parseSettings(process.env);

@@ -1,9 +1,8 @@
-import {MatrixError} from '@chancery/protocol/errors';
-import {EventType} from '@chancery/protocol/events';
-
 import {AccountDataEntity} from '#database/entities/accounts';
 import {prepareStatement} from '#database/sql';
 import {buildDefaultPushRules} from '#push/default_rules';
+import {MatrixError} from '@chancery/protocol/errors';
+import {EventType} from '@chancery/protocol/events';
 
 import type {Database} from '#database/database';
 import type {Stream} from '#stream/stream';

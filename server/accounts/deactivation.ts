@@ -1,13 +1,12 @@
 import {IsNull, Not} from 'typeorm';
 
-import {MatrixError} from '@chancery/protocol/errors';
-
 import {UserEntity} from '#database/entities/accounts';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import {removeFromDirectory} from './user_directory.ts';
 
-import type {Devices} from './devices.ts';
 import type {Stream} from '#stream/stream';
+import type {Devices} from './devices.ts';
 import type {EntityManager} from 'typeorm';
 
 async function assertCanDeactivate(manager: EntityManager, userId: string): Promise<void> {

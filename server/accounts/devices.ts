@@ -1,17 +1,16 @@
 import {In} from 'typeorm';
 
+import {AccessTokenEntity, DeviceEntity} from '#database/entities/accounts';
 import {MatrixError} from '@chancery/protocol/errors';
 
-import {AccessTokenEntity, DeviceEntity} from '#database/entities/accounts';
-
-import type {AuthRequest, InteractiveAuth} from './interactive_auth.ts';
-import type {LastSeenTracker} from './last_seen.ts';
-import type {DeviceAddress} from './session.ts';
 import type {Database} from '#database/database';
 import type {Device} from '#database/entities/accounts';
 import type {DeviceLists} from '#keys/device_lists';
 import type {Stream} from '#stream/stream';
 import type {StreamTransaction} from '#stream/types';
+import type {AuthRequest, InteractiveAuth} from './interactive_auth.ts';
+import type {LastSeenTracker} from './last_seen.ts';
+import type {DeviceAddress} from './session.ts';
 
 type Dependencies = {
     database: Database;

@@ -10,13 +10,12 @@ import {hash, randomUUID} from 'node:crypto';
 import {MoreThan} from 'typeorm';
 import {z} from 'zod';
 
+import {AuthChallengeEntity} from '#database/entities/accounts';
 import {MatrixError} from '@chancery/protocol/errors';
 import {identifierSchema} from '@chancery/protocol/room_api';
 
-import {AuthChallengeEntity} from '#database/entities/accounts';
-
-import type {DeviceAddress} from './session.ts';
 import type {Database} from '#database/database';
+import type {DeviceAddress} from './session.ts';
 
 const CHALLENGE_LIFETIME_MS = 900_000;
 
@@ -101,7 +100,8 @@ export class InteractiveAuth {
     }
 
     async #consumeChallenge(challengeId: string, scope: ChallengeScope): Promise<boolean> {
-        const {affected} = await this.#database.manager.delete(AuthChallengeEntity, {...scope, challengeId, expiresTs: MoreThan(Date.now())});
+        const criteria = {...scope, challengeId, expiresTs: MoreThan(Date.now())};
+        const {affected} = await this.#database.manager.delete(AuthChallengeEntity, criteria);
         return affected === 1;
     }
 }

@@ -1,5 +1,5 @@
-import type {DeviceAddress} from './session.ts';
 import type {Database} from '#database/database';
+import type {DeviceAddress} from './session.ts';
 import type {Logger} from 'pino';
 
 const FLUSH_INTERVAL_MS = 30_000;
@@ -10,7 +10,7 @@ const UPDATE_LAST_SEEN = `
         SELECT recorded.*
         FROM unnest($1::text[], $2::text[], $3::bigint[], $4::text[]) AS recorded (user_id, device_id, ts, ip)
         JOIN devices USING (user_id, device_id)
-        WHERE devices.last_seen_ts < recorded.ts
+        WHERE devices.last_seen_ts <= recorded.ts
         FOR NO KEY UPDATE OF devices SKIP LOCKED
     )
     UPDATE devices SET last_seen_ts = activity.ts, last_seen_ip = activity.ip

@@ -1,13 +1,12 @@
 import {randomBytes, randomInt} from 'node:crypto';
 
-import {MatrixError} from '@chancery/protocol/errors';
-
 import {prepareStatement} from '#database/sql';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import {hashAccessToken} from './sessions.ts';
 
-import type {DeviceAddress} from './session.ts';
 import type {Stream} from '#stream/stream';
+import type {DeviceAddress} from './session.ts';
 
 const ACCESS_TOKEN_BYTES = 32;
 const DEVICE_ID_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';

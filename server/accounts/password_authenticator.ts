@@ -1,17 +1,16 @@
 import {z} from 'zod';
 
+import {UserEntity} from '#database/entities/accounts';
 import {MAX_PASSWORD_LENGTH, textSchema} from '@chancery/protocol/account_api';
 import {buildUserId} from '@chancery/protocol/identifiers';
 import {MAX_IDENTIFIER_BYTES} from '@chancery/protocol/limits';
 
-import {UserEntity} from '#database/entities/accounts';
-
 import {verifyPassword} from './passwords.ts';
 
-import type {AuthStage, StageAttempt} from './interactive_auth.ts';
 import type {Database} from '#database/database';
 import type {RateLimiter} from '#rate_limits/rate_limiter';
 import type {Settings} from '#settings/schema';
+import type {AuthStage, StageAttempt} from './interactive_auth.ts';
 
 export const PASSWORD_LOGIN_TYPE = 'm.login.password';
 

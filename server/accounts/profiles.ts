@@ -1,13 +1,12 @@
 import {IsNull} from 'typeorm';
 
-import {MatrixError} from '@chancery/protocol/errors';
-
 import {UserEntity} from '#database/entities/accounts';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import {indexInDirectory} from './user_directory.ts';
 
-import type {Profile, Users} from './users.ts';
 import type {Database} from '#database/database';
+import type {Profile, Users} from './users.ts';
 
 type Dependencies = {
     database: Database;

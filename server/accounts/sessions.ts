@@ -9,16 +9,15 @@ import {hash} from 'node:crypto';
 
 import {LRUCache} from 'lru-cache';
 
+import {prepareStatement} from '#database/sql';
+import {SetMultimap} from '#utils/set_multimap';
 import {DEACTIVATED_FIELD} from '@chancery/protocol/account_api';
 import {MatrixError} from '@chancery/protocol/errors';
 
-import {prepareStatement} from '#database/sql';
-import {SetMultimap} from '#utils/set_multimap';
-
-import type {Session} from './session.ts';
 import type {Database} from '#database/database';
 import type {SqlExecutor} from '#database/sql';
 import type {Stream} from '#stream/stream';
+import type {Session} from './session.ts';
 import type {Logger} from 'pino';
 
 const MAX_CACHED_SESSIONS = 100_000;

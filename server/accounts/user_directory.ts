@@ -5,9 +5,8 @@
  * of a B-tree index and no PostgreSQL extension is needed. A user matches when every word of the query is a prefix of one of
  * their terms. The longest word drives the scan, in index order, which puts exact matches first and stops at the limit.
  */
-import {buildUserId, isValidLocalUsername} from '@chancery/protocol/identifiers';
-
 import {UserSearchTermEntity} from '#database/entities/accounts';
+import {buildUserId, isValidLocalUsername} from '@chancery/protocol/identifiers';
 
 import {buildSearchTerms, splitSearchWords} from './search_terms.ts';
 

@@ -1,9 +1,8 @@
+import {UserEntity} from '#database/entities/accounts';
+import {prepareStatement} from '#database/sql';
 import {MatrixError} from '@chancery/protocol/errors';
 import {buildUserId, isWithinIdentifierLimit} from '@chancery/protocol/identifiers';
 import {MAX_IDENTIFIER_BYTES} from '@chancery/protocol/limits';
-
-import {UserEntity} from '#database/entities/accounts';
-import {prepareStatement} from '#database/sql';
 
 import {hashPassword} from './passwords.ts';
 import {indexInDirectory} from './user_directory.ts';

@@ -1,4 +1,6 @@
-import {TypeOverrides, types} from 'pg';
+import {userInfo} from 'node:os';
+
+import {defaults, TypeOverrides, types} from 'pg';
 import {DataSource} from 'typeorm';
 
 import {StartupError} from '#utils/startup_error';
@@ -8,8 +10,8 @@ import {migrateDatabase} from './migrate.ts';
 import {ENTITIES, MIGRATIONS} from './schema.ts';
 import {createSqlExecutor} from './sql.ts';
 
-import type {PreparedStatement, SqlExecutor} from './sql.ts';
 import type {Settings} from '#settings/schema';
+import type {PreparedStatement, SqlExecutor} from './sql.ts';
 import type {PoolClient, QueryResultRow} from 'pg';
 import type {Logger} from 'pino';
 import type {EntityManager} from 'typeorm';
@@ -53,6 +55,11 @@ export class Database implements SqlExecutor {
 }
 
 function createDataSource(settings: Settings, logger: Logger): DataSource {
+    // Like psql, an address without a role means the operating system's user. pg reads $USER, which services often lack.
+    if (!settings.databaseUrl.includes('@')) {
+        defaults.user ??= userInfo().username;
+    }
+
     // Stream positions, counts and millisecond timestamps all stay below 2^53.
     const typeOverrides = new TypeOverrides();
     typeOverrides.setTypeParser(types.builtins.INT8, Number);

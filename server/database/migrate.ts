@@ -24,6 +24,14 @@ async function assertCanCreateTables(manager: EntityManager): Promise<void> {
     }
 }
 
+/** `SQL_ASCII` stores bytes unchanged. Any other encoding would refuse some of the text that users send. */
+async function assertCanStoreUnicode(manager: EntityManager): Promise<void> {
+    const [{encoding}] = await manager.query<[{encoding: string}]>("SELECT current_setting('server_encoding') AS encoding");
+    if (encoding !== 'UTF8' && encoding !== 'SQL_ASCII') {
+        throw new StartupError(`The database encoding is ${encoding}. Create it with "createdb --encoding=UTF8 --template=template0".`);
+    }
+}
+
 /** Runs all pending migrations in one transaction. An advisory lock serialises processes that start together. */
 export async function migrateDatabase(dataSource: DataSource, logger: Logger): Promise<void> {
     const migrations = await dataSource.transaction(async (manager) => {
@@ -31,6 +39,7 @@ export async function migrateDatabase(dataSource: DataSource, logger: Logger): P
 
         const executor = new MigrationExecutor(dataSource, manager.queryRunner);
         await assertCanCreateTables(manager);
+        await assertCanStoreUnicode(manager);
         await assertSchemaIsKnown(dataSource, executor);
         return executor.executePendingMigrations();
     });

@@ -1,20 +1,19 @@
 import {In} from 'typeorm';
 
-import {MatrixError} from '@chancery/protocol/errors';
-
 import {DeviceEntity} from '#database/entities/accounts';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import {deleteIdentity, loadIdentity, storeCrossSigningKey} from './key_store.ts';
 import {isSameKey, listValidSignatures} from './signed_keys.ts';
 
-import type {DeviceLists} from './device_lists.ts';
-import type {Identity} from './key_store.ts';
-import type {CrossSigningKey} from './schemas.ts';
 import type {AuthRequest, InteractiveAuth} from '#accounts/interactive_auth';
 import type {CrossSigningUsage} from '#database/entities/keys';
 import type {SqlExecutor} from '#database/sql';
 import type {Stream} from '#stream/stream';
 import type {StreamTransaction} from '#stream/types';
+import type {DeviceLists} from './device_lists.ts';
+import type {Identity} from './key_store.ts';
+import type {CrossSigningKey} from './schemas.ts';
 
 const USAGES: CrossSigningUsage[] = ['master', 'self_signing', 'user_signing'];
 

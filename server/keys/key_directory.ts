@@ -1,19 +1,18 @@
+import {prepareStatement} from '#database/sql';
 import {MatrixError} from '@chancery/protocol/errors';
 import {getServerName} from '@chancery/protocol/identifiers';
-
-import {prepareStatement} from '#database/sql';
 
 import {loadIdentity} from './key_store.ts';
 import {mergeSignatures} from './signed_keys.ts';
 
+import type {Database} from '#database/database';
+import type {Settings} from '#settings/schema';
 import type {KeySource, PublishedKeys} from './local_keys.ts';
 import type {ClaimedKeys} from './pre_key_store.ts';
 import type {CrossSigningKey, DeviceKeys, KeyClaims, KeyQuery} from './schemas.ts';
-import type {Database} from '#database/database';
-import type {Settings} from '#settings/schema';
 import type {ErrorBody} from '@chancery/protocol/errors';
 
-const DEFAULT_TIMEOUT_MS = 10_000;
+export const DEFAULT_REMOTE_TIMEOUT_MS = 10_000;
 
 const SELECT_USER_SIGNATURES = prepareStatement(`
     SELECT target_user_id, target_key_id, signing_key_id, signature FROM user_signatures WHERE user_id = $1 AND target_user_id = ANY ($2)
@@ -65,7 +64,7 @@ export class KeyDirectory {
         this.#dependencies = dependencies;
     }
 
-    async queryKeys(requesterId: string, query: KeyQuery, timeoutMs = DEFAULT_TIMEOUT_MS): Promise<KeyQueryResponse> {
+    async queryKeys(requesterId: string, query: KeyQuery, timeoutMs = DEFAULT_REMOTE_TIMEOUT_MS): Promise<KeyQueryResponse> {
         const {database} = this.#dependencies;
         const [{results, failures}, signatures, ownIdentity] = await Promise.all([
             this.#callSources(query, (source, serverQuery) => source.getPublishedKeys([...serverQuery.keys()], timeoutMs)),
@@ -83,7 +82,7 @@ export class KeyDirectory {
         return {...response, user_signing_keys: {[requesterId]: ownIdentity?.user_signing}, failures};
     }
 
-    async claimKeys(claims: KeyClaims, timeoutMs = DEFAULT_TIMEOUT_MS): Promise<{one_time_keys: ClaimedKeys; failures: Failures}> {
+    async claimKeys(claims: KeyClaims, timeoutMs: number): Promise<{one_time_keys: ClaimedKeys; failures: Failures}> {
         const {results, failures} = await this.#callSources(claims, (source, serverClaims) => source.claimKeys(serverClaims, timeoutMs));
         return {one_time_keys: Object.fromEntries(results.flatMap((claimedKeys) => Object.entries(claimedKeys))), failures};
     }

@@ -5,10 +5,10 @@ import {LocalKeys} from './local_keys.ts';
 import {SignatureUploads} from './signature_uploads.ts';
 import {ToDevice} from './to_device.ts';
 
-import type {DeviceLists} from './device_lists.ts';
-import type {KeySource} from './local_keys.ts';
 import type {InteractiveAuth} from '#accounts/interactive_auth';
 import type {Infrastructure} from '#services';
+import type {DeviceLists} from './device_lists.ts';
+import type {KeySource} from './local_keys.ts';
 
 type Dependencies = Infrastructure & {
     deviceLists: DeviceLists;

@@ -4,9 +4,9 @@ import {prepareStatement} from '#database/sql';
 
 import {serializeKey} from './signed_keys.ts';
 
-import type {CrossSigningKey, DeviceKeys} from './schemas.ts';
 import type {CrossSigningUsage} from '#database/entities/keys';
 import type {SqlExecutor} from '#database/sql';
+import type {CrossSigningKey, DeviceKeys} from './schemas.ts';
 
 const SELECT_DEVICE_KEYS = prepareStatement(`
     SELECT key_json, display_name FROM device_keys JOIN devices USING (user_id, device_id) WHERE user_id = ANY ($1)

@@ -1,19 +1,20 @@
-import {MatrixError} from '@chancery/protocol/errors';
+import {isDeepStrictEqual} from 'node:util';
 
 import {loadSession} from '#accounts/sessions';
 import {getSignatures} from '#rooms/protocol/json_signing';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import {loadDeviceKeys, storeDeviceKeys} from './key_store.ts';
 import {countKeys, deletePreKeys, storeFallbackKeys, storeOneTimeKeys} from './pre_key_store.ts';
 import {isSameKey, mergeSignatures, serializeKey} from './signed_keys.ts';
 
-import type {DeviceLists} from './device_lists.ts';
-import type {KeyCounts} from './pre_key_store.ts';
-import type {DeviceKeys, PreKeys} from './schemas.ts';
 import type {Session} from '#accounts/session';
 import type {Database} from '#database/database';
 import type {Stream} from '#stream/stream';
 import type {StreamTransaction} from '#stream/types';
+import type {DeviceLists} from './device_lists.ts';
+import type {KeyCounts} from './pre_key_store.ts';
+import type {DeviceKeys, PreKeys} from './schemas.ts';
 
 export const MAX_UNCLAIMED_KEYS = 2_000;
 
@@ -79,7 +80,7 @@ export class KeyUploads {
         let keys = uploadedKeys;
         if (storedKeys && isSameKey(uploadedKeys, storedKeys)) {
             keys = mergeSignatures(storedKeys, userId, [...getSignatures(uploadedKeys, userId)]);
-        } else if (storedKeys) {
+        } else if (storedKeys && !isDeepStrictEqual(storedKeys.keys, uploadedKeys.keys)) {
             // The device has lost its Olm account, so it could not decrypt a message sent with one of its earlier pre-keys.
             await deletePreKeys(transaction, {userId, deviceId});
         }

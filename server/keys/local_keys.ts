@@ -1,10 +1,10 @@
 import {loadDeviceKeys, loadIdentities} from './key_store.ts';
 import {claimPreKeys} from './pre_key_store.ts';
 
-import type {ClaimedKeys} from './pre_key_store.ts';
-import type {CrossSigningKey, DeviceKeys, KeyClaims} from './schemas.ts';
 import type {Database} from '#database/database';
 import type {Stream} from '#stream/stream';
+import type {ClaimedKeys} from './pre_key_store.ts';
+import type {CrossSigningKey, DeviceKeys, KeyClaims} from './schemas.ts';
 
 /** What a user publishes to everyone. */
 export type PublishedKeys = {

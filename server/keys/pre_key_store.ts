@@ -5,17 +5,17 @@
  * unclaimed key. A claimed key is marked rather than deleted: a client that missed the response to its upload repeats it, and
  * that must not make the key available again.
  */
-import {MatrixError} from '@chancery/protocol/errors';
 
 import {FallbackKeyEntity, OneTimeKeyEntity} from '#database/entities/keys';
 import {prepareStatement} from '#database/sql';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import {encodeKeyJson} from './signed_keys.ts';
 
-import type {KeyClaims, PreKeys} from './schemas.ts';
 import type {DeviceAddress} from '#accounts/session';
 import type {SqlExecutor} from '#database/sql';
 import type {StreamTransaction} from '#stream/types';
+import type {KeyClaims, PreKeys} from './schemas.ts';
 
 const OLM_KEY_ALGORITHM = 'signed_curve25519';
 
@@ -118,7 +118,9 @@ export async function deletePreKeys(transaction: StreamTransaction, {userId, dev
 
 /** Hands out each device's oldest one-time key, or its fallback key if it has none. */
 export async function claimPreKeys(transaction: StreamTransaction, claims: KeyClaims): Promise<ClaimedKeys> {
-    const requests = [...claims].flatMap(([userId, devices]) => [...devices].map(([deviceId, algorithm]) => ({userId, deviceId, algorithm})));
+    const requests = [...claims].flatMap(([userId, devices]) => (
+        [...devices].map(([deviceId, algorithm]) => ({userId, deviceId, algorithm}))
+    ));
     const rows = await transaction.query<ClaimedKeyRow>(CLAIM_KEYS, [
         requests.map(({userId}) => userId),
         requests.map(({deviceId}) => deviceId),
@@ -128,7 +130,8 @@ export async function claimPreKeys(transaction: StreamTransaction, claims: KeyCl
 
     const claimedKeys: ClaimedKeys = {};
     for (const [userId, userRows] of Map.groupBy(rows, (row) => row.user_id)) {
-        claimedKeys[userId] = Object.fromEntries(userRows.map((row) => [row.device_id, {[row.key_id]: JSON.parse(row.key_json) as unknown}]));
+        const entries = userRows.map((row) => [row.device_id, {[row.key_id]: JSON.parse(row.key_json) as unknown}] as const);
+        claimedKeys[userId] = Object.fromEntries(entries);
         transaction.notify('key_counts', userId);
     }
     return claimedKeys;

@@ -1,8 +1,7 @@
 import {z} from 'zod';
 
-import {identifierSchema, jsonObjectSchema, userIdSchema} from '@chancery/protocol/room_api';
-
 import {createMapSchema} from '#utils/map_schema';
+import {identifierSchema, jsonObjectSchema, userIdSchema} from '@chancery/protocol/room_api';
 
 const ED25519_PUBLIC_KEY_PATTERN = /^[A-Za-z0-9+/]{43}$/;
 

@@ -5,19 +5,18 @@
  * so they are merged into the stored key. A signature on another user's master key reveals whom the signer has verified, so it
  * is stored apart and shown only to the signer.
  */
-import {MatrixError} from '@chancery/protocol/errors';
-
 import {UserSignatureEntity} from '#database/entities/keys';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import {loadDeviceKeys, loadIdentity, storeCrossSigningKey, storeDeviceKeys} from './key_store.ts';
 import {isSameKey, listValidSignatures, mergeSignatures} from './signed_keys.ts';
 
+import type {Stream} from '#stream/stream';
+import type {StreamTransaction} from '#stream/types';
 import type {DeviceLists} from './device_lists.ts';
 import type {KeyDirectory} from './key_directory.ts';
 import type {CrossSigningKey, SignatureUpload} from './schemas.ts';
 import type {KeySignatures, SignedKey} from './signed_keys.ts';
-import type {Stream} from '#stream/stream';
-import type {StreamTransaction} from '#stream/types';
 import type {ErrorBody} from '@chancery/protocol/errors';
 import type {JsonObject} from '@chancery/protocol/events';
 

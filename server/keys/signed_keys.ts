@@ -1,7 +1,6 @@
-import {MatrixError} from '@chancery/protocol/errors';
-
 import {encodeCanonicalJson} from '#rooms/protocol/canonical_json';
 import {encodeSignedPart, getSignatures, verifyJsonSignature} from '#rooms/protocol/json_signing';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import type {CrossSigningKey, DeviceKeys} from './schemas.ts';
 

@@ -1,16 +1,15 @@
+import {loadSession} from '#accounts/sessions';
+import {prepareStatement} from '#database/sql';
 import {MatrixError} from '@chancery/protocol/errors';
 import {getServerName} from '@chancery/protocol/identifiers';
 import {MAX_EVENT_BYTES} from '@chancery/protocol/limits';
 
-import {loadSession} from '#accounts/sessions';
-import {prepareStatement} from '#database/sql';
-
-import type {ToDeviceMessages} from './schemas.ts';
 import type {Session} from '#accounts/session';
 import type {Database} from '#database/database';
 import type {Settings} from '#settings/schema';
 import type {Stream} from '#stream/stream';
 import type {StreamTransaction} from '#stream/types';
+import type {ToDeviceMessages} from './schemas.ts';
 import type {ToDeviceEvent} from '@chancery/protocol/events';
 
 const INSERT_TRANSACTION = prepareStatement(`

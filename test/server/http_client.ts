@@ -52,3 +52,8 @@ export class HttpClient {
         return this.requestOk('PUT', path, {body});
     }
 }
+
+/** Builds the `toMatchObject` pattern of a failed response. */
+export function matchError(status: number, errcode: string) {
+    return {status, body: {errcode}};
+}

@@ -1,10 +1,9 @@
 import {z} from 'zod';
 
-import {createUserBodySchema} from '@chancery/protocol/account_api';
-import {userIdSchema} from '@chancery/protocol/room_api';
-
 import {deactivateUser} from '#accounts/deactivation';
 import {defineRoute} from '#api/route';
+import {createUserBodySchema} from '@chancery/protocol/account_api';
+import {userIdSchema} from '@chancery/protocol/room_api';
 
 export const ADMIN_USER_ROUTES = [
     defineRoute({

@@ -2,10 +2,9 @@ import {promisify} from 'node:util';
 
 import express from 'express';
 
-import {MatrixError} from '@chancery/protocol/errors';
-
 import {DEFAULT_MAX_BODY_BYTES} from '#api/route';
 import {assertWellFormedJson, parseInput} from '#api/validation';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import type {Route} from '#api/route';
 import type {Request, Response} from 'express';

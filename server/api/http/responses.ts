@@ -1,6 +1,5 @@
-import {MatrixError} from '@chancery/protocol/errors';
-
 import {AuthChallengeError} from '#accounts/interactive_auth';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import type {RouteResult} from '#api/route';
 import type {ErrorRequestHandler, Response} from 'express';

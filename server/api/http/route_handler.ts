@@ -39,8 +39,8 @@ export function createRouteHandler(services: Services, route: Route): RequestHan
 
     return async (request, response) => {
         const session = await authorizeRequest(services, route, request);
-        const {params, query} = parseUrlParameters(route, request);
         const {body, rawBody} = await readBody(request, response);
+        const {params, query} = parseUrlParameters(route, request);
 
         let revocationError: MatrixError | undefined;
         const createAbortSignal = () => createRequestSignal(services, session, response, (error) => {

@@ -1,9 +1,8 @@
 import {z} from 'zod';
 
+import {CLIENT_V3, defineRoute} from '#api/route';
 import {MatrixError} from '@chancery/protocol/errors';
 import {identifierSchema, jsonObjectSchema, roomIdSchema, userIdSchema} from '@chancery/protocol/room_api';
-
-import {CLIENT_V3, defineRoute} from '#api/route';
 
 import {assertOwnUser} from './own_user.ts';
 

@@ -1,11 +1,10 @@
 import {z} from 'zod';
 
-import {displayNameSchema} from '@chancery/protocol/account_api';
-import {identifierSchema} from '@chancery/protocol/room_api';
-
 import {authDataSchema} from '#accounts/interactive_auth';
 import {getClientAddress} from '#api/http/authentication';
 import {CLIENT_V3, defineRoute} from '#api/route';
+import {displayNameSchema} from '@chancery/protocol/account_api';
+import {identifierSchema} from '@chancery/protocol/room_api';
 
 const MAX_DEVICES_PER_DELETION = 1_000;
 

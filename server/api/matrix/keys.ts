@@ -1,10 +1,9 @@
 import {z} from 'zod';
 
-import {identifierSchema} from '@chancery/protocol/room_api';
-
 import {authDataSchema} from '#accounts/interactive_auth';
 import {getClientAddress} from '#api/http/authentication';
 import {CLIENT_V3, defineRoute} from '#api/route';
+import {DEFAULT_REMOTE_TIMEOUT_MS} from '#keys/key_directory';
 import {
     crossSigningKeySchema,
     deviceKeysSchema,
@@ -14,6 +13,7 @@ import {
     signatureUploadSchema,
     toDeviceMessagesSchema,
 } from '#keys/schemas';
+import {identifierSchema} from '@chancery/protocol/room_api';
 
 const MAX_KEY_REQUEST_BYTES = 1_048_576;
 
@@ -21,7 +21,8 @@ const MAX_KEY_REQUEST_BYTES = 1_048_576;
 const MAX_TO_DEVICE_REQUEST_BYTES = 2_097_152;
 const MAX_REMOTE_TIMEOUT_MS = 60_000;
 
-const timeoutSchema = z.int().min(0).transform((timeoutMs) => Math.min(timeoutMs, MAX_REMOTE_TIMEOUT_MS)).nullish();
+const timeoutSchema = z.int().min(0).nullish().
+    transform((timeoutMs) => Math.min(timeoutMs ?? DEFAULT_REMOTE_TIMEOUT_MS, MAX_REMOTE_TIMEOUT_MS));
 
 export const KEY_ROUTES = [
     defineRoute({
@@ -48,7 +49,7 @@ export const KEY_ROUTES = [
         rateLimit: 'read',
         maxBodyBytes: MAX_KEY_REQUEST_BYTES,
         body: z.object({device_keys: keyQuerySchema, timeout: timeoutSchema}),
-        handler: ({services, session, body}) => services.keyDirectory.queryKeys(session.userId, body.device_keys, body.timeout ?? undefined),
+        handler: ({services, session, body}) => services.keyDirectory.queryKeys(session.userId, body.device_keys, body.timeout),
     }),
     defineRoute({
         method: 'POST',
@@ -57,7 +58,7 @@ export const KEY_ROUTES = [
         rateLimit: 'write',
         maxBodyBytes: MAX_KEY_REQUEST_BYTES,
         body: z.object({one_time_keys: keyClaimsSchema, timeout: timeoutSchema}),
-        handler: ({services, body}) => services.keyDirectory.claimKeys(body.one_time_keys, body.timeout ?? undefined),
+        handler: ({services, body}) => services.keyDirectory.claimKeys(body.one_time_keys, body.timeout),
     }),
     defineRoute({
         method: 'POST',

@@ -1,13 +1,12 @@
 import {z} from 'zod';
 
-import {displayNameSchema, IS_ADMIN_FIELD} from '@chancery/protocol/account_api';
-import {MatrixError} from '@chancery/protocol/errors';
-import {identifierSchema} from '@chancery/protocol/room_api';
-
 import {PASSWORD_LOGIN_TYPE, passwordCredentialsSchema} from '#accounts/password_authenticator';
 import {getClientAddress} from '#api/http/authentication';
 import {CLIENT_V3, defineRoute} from '#api/route';
 import {parseInput} from '#api/validation';
+import {displayNameSchema, IS_ADMIN_FIELD} from '@chancery/protocol/account_api';
+import {MatrixError} from '@chancery/protocol/errors';
+import {identifierSchema} from '@chancery/protocol/room_api';
 
 import {buildClientDiscovery} from './discovery.ts';
 
@@ -77,7 +76,7 @@ export const LOGIN_ROUTES = [
         path: `${CLIENT_V3}/account/whoami`,
         auth: 'user',
         rateLimit: 'read',
-        handler: ({session}) => ({user_id: session.userId, device_id: session.deviceId, is_guest: false, [IS_ADMIN_FIELD]: session.isAdmin}),
+        handler: ({session}) => ({user_id: session.userId, device_id: session.deviceId, [IS_ADMIN_FIELD]: session.isAdmin}),
     }),
     defineRoute({
         method: 'POST',

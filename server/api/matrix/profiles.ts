@@ -1,11 +1,10 @@
 import {z} from 'zod';
 
+import {CLIENT_V3, defineRoute} from '#api/route';
+import {parseInput} from '#api/validation';
 import {displayNameSchema, textSchema} from '@chancery/protocol/account_api';
 import {MatrixError} from '@chancery/protocol/errors';
 import {identifierSchema, jsonObjectSchema, userIdSchema} from '@chancery/protocol/room_api';
-
-import {CLIENT_V3, defineRoute} from '#api/route';
-import {parseInput} from '#api/validation';
 
 import {assertOwnUser} from './own_user.ts';
 

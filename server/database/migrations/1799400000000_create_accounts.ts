@@ -62,6 +62,8 @@ export class CreateAccounts1799400000000 implements MigrationInterface {
     }
 
     async down(queryRunner: QueryRunner): Promise<void> {
-        await queryRunner.query('DROP TABLE account_data, auth_challenges, access_tokens, devices, user_search_terms, users, server_identity');
+        await queryRunner.query(`
+            DROP TABLE account_data, auth_challenges, access_tokens, devices, user_search_terms, users, server_identity
+        `);
     }
 }

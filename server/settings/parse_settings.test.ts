@@ -1,0 +1,50 @@
+import {describe, expect, it} from 'vitest';
+
+import {parseSettings} from './parse_settings.ts';
+import {environmentSchema} from './schema.ts';
+
+const REQUIRED_SETTINGS = {
+    DATABASE_URL: 'postgresql://localhost/chancery',
+    CHANCERY_SERVER_NAME: 'example.org',
+    CHANCERY_PUBLIC_URL: 'https://chat.example.org',
+};
+
+describe('parseSettings', () => {
+    it('needs only the three required settings', () => {
+        expect(parseSettings(REQUIRED_SETTINGS)).toMatchObject({host: '127.0.0.1', port: 8008, rateLimitFactor: 1});
+    });
+
+    it('treats an empty variable as unset', () => {
+        expect(parseSettings({...REQUIRED_SETTINGS, PORT: ' '}).port).toBe(8008);
+    });
+
+    it('normalises the server name and the public URL', () => {
+        const environment = {...REQUIRED_SETTINGS, CHANCERY_SERVER_NAME: ' Example.ORG', CHANCERY_PUBLIC_URL: 'http://localhost:8008/'};
+
+        expect(parseSettings(environment)).toMatchObject({serverName: 'example.org', publicUrl: 'http://localhost:8008'});
+    });
+
+    it('names every missing setting', () => {
+        expect(() => parseSettings({})).toThrow(/DATABASE_URL is not set.*CHANCERY_SERVER_NAME is not set.*CHANCERY_PUBLIC_URL is not set/);
+    });
+
+    it.each([
+        ['PORT', 'http'],
+        ['PORT', '65536'],
+        ['CHANCERY_SERVER_NAME', 'https://example.org'],
+        ['CHANCERY_PUBLIC_URL', 'chat.example.org'],
+        ['CHANCERY_RATE_LIMIT_FACTOR', '0'],
+        ['CHANCERY_TRUSTED_PROXIES', '10.0.0.0/8,proxy'],
+    ])('refuses %s=%s', (name, value) => {
+        expect(() => parseSettings({...REQUIRED_SETTINGS, [name]: value})).toThrow(`${name} is invalid: expected`);
+    });
+
+    it('does not repeat an invalid database address', () => {
+        expect(() => parseSettings({...REQUIRED_SETTINGS, DATABASE_URL: 'mysql://ada:secret@localhost'})).
+            toThrow(/^DATABASE_URL is invalid(?!.*secret)/);
+    });
+
+    it('has a description for every setting', () => {
+        expect(Object.entries(environmentSchema.shape).filter(([, schema]) => !schema.description).map(([name]) => name)).toEqual([]);
+    });
+});
