@@ -6,6 +6,7 @@ import {pinServerName} from '#accounts/server_identity';
 import {openDatabase} from '#database/database';
 import {scheduleExpiredRowDeletion} from '#database/expired_rows';
 import {loadSigningKey} from '#federation/keys/signing_key_store';
+import {fetchRemoteProfile} from '#federation/remote_queries';
 import {createFederatedRooms} from '#federation/room_services';
 import {createFederationTransport} from '#federation/transport_services';
 import {DeviceLists} from '#keys/device_lists';
@@ -71,7 +72,12 @@ export async function createServices(dependencies: ServerDependencies, resources
     const roomServices = {graph, rooms, sync, syncFilters: new SyncFilters(infrastructure)};
 
     const updateMemberEvents = (userId: string) => rooms.membership.updateProfile(userId);
-    const profiles = new Profiles({...infrastructure, ...accountServices, updateMemberEvents});
+    const profiles = new Profiles({
+        ...infrastructure,
+        ...accountServices,
+        fetchRemoteProfile: (userId) => fetchRemoteProfile(federation.client, userId),
+        updateMemberEvents,
+    });
 
     return {...infrastructure, ...accountServices, ...keyServices, ...roomServices, federation, federatedRooms, deviceLists, profiles};
 }

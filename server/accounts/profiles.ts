@@ -2,15 +2,19 @@ import {IsNull} from 'typeorm';
 
 import {UserEntity} from '#database/entities/accounts';
 import {MatrixError} from '@chancery/protocol/errors';
+import {getServerName} from '@chancery/protocol/identifiers';
 
 import {indexInDirectory} from './user_directory.ts';
 
 import type {Database} from '#database/database';
+import type {Settings} from '#settings/schema';
 import type {Profile, Users} from './users.ts';
 
 type Dependencies = {
     database: Database;
+    settings: Settings;
     users: Users;
+    fetchRemoteProfile: (userId: string) => Promise<Profile>;
 
     /** Copies the stored profile into the user's member event in each joined room. */
     updateMemberEvents: (userId: string) => Promise<void>;
@@ -23,7 +27,12 @@ export class Profiles {
         this.#dependencies = dependencies;
     }
 
-    async getProfile(userId: string): Promise<Profile> {
+    getProfile(userId: string): Promise<Profile> {
+        const {fetchRemoteProfile, settings} = this.#dependencies;
+        return getServerName(userId) === settings.serverName ? this.getLocalProfile(userId) : fetchRemoteProfile(userId);
+    }
+
+    async getLocalProfile(userId: string): Promise<Profile> {
         const profile = (await this.#dependencies.users.getProfiles([userId])).get(userId);
         if (!profile) {
             throw new MatrixError(404, 'M_NOT_FOUND', `There is no profile for ${userId}`);
