@@ -1,23 +1,22 @@
 import {z} from 'zod';
 
+import {RoomAliasEntity} from '#database/entities/rooms';
 import {MatrixError} from '@chancery/protocol/errors';
 import {EventType} from '@chancery/protocol/events';
 import {getServerName, parseRoomAlias} from '@chancery/protocol/identifiers';
 import {getRequiredLevel, getUserLevel} from '@chancery/protocol/power_levels';
 import {roomAliasSchema} from '@chancery/protocol/room_api';
 
-import {RoomAliasEntity} from '#database/entities/rooms';
-
 import {toStateTuple} from './protocol/pdu.ts';
 import {assertJoined, loadPowerLevels, loadStateEvent} from './room_state.ts';
 import {getHistoryVisibility} from './visibility.ts';
 
-import type {ResolvedAlias, RoomFederation} from './room_federation.ts';
-import type {RoomGraph} from './room_graph.ts';
 import type {Session} from '#accounts/session';
 import type {Database} from '#database/database';
 import type {SqlExecutor} from '#database/sql';
 import type {Settings} from '#settings/schema';
+import type {ResolvedAlias, RoomFederation} from './room_federation.ts';
+import type {RoomGraph} from './room_graph.ts';
 import type {JsonObject} from '@chancery/protocol/events';
 
 const MAX_ALTERNATIVE_ALIASES = 50;
@@ -112,7 +111,7 @@ export class RoomAliases {
         const {graph} = this.#dependencies;
         const {data: aliases} = canonicalAliasSchema.safeParse(content);
         if (!aliases) {
-            throw new MatrixError(400, 'M_INVALID_PARAM', `Expected a valid alias and at most ${MAX_ALTERNATIVE_ALIASES} valid alt_aliases`);
+            throw new MatrixError(400, 'M_INVALID_PARAM', `Expected a valid alias and up to ${MAX_ALTERNATIVE_ALIASES} valid alt_aliases`);
         }
 
         const room = await graph.getLatestRoom(roomId);

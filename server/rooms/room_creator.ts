@@ -1,7 +1,8 @@
+import {randomBytes} from 'node:crypto';
+
 import {MatrixError} from '@chancery/protocol/errors';
 import {EventType} from '@chancery/protocol/events';
 import {getServerName} from '@chancery/protocol/identifiers';
-import {randomBytes} from 'node:crypto';
 
 import {admitEvent} from './admission/admit_event.ts';
 import {appendLocalEvent} from './admission/local_events.ts';
@@ -11,12 +12,12 @@ import {DEFAULT_ROOM_VERSION, getRoomVersion} from './protocol/room_versions.ts'
 import {assertLocalAlias, insertAlias} from './room_aliases.ts';
 import {toMemberDraft} from './room_membership.ts';
 
+import type {Profile} from '#accounts/users';
 import type {RoomOptions, RoomPlan} from './initial_state.ts';
 import type {RoomGraph} from './room_graph.ts';
 import type {RoomMembership} from './room_membership.ts';
 import type {RoomBatch} from './store/room_batch.ts';
 import type {RoomDraft} from './store/room_draft.ts';
-import type {Profile} from '#accounts/users';
 import type {JsonObject} from '@chancery/protocol/events';
 
 const ROOM_ID_RANDOM_BYTES = 12;
@@ -104,7 +105,8 @@ export class RoomCreator {
 
         const profiles = await this.#membership.loadInviteeProfiles([creator, ...plan.invitees], options.creation_content ?? {});
         const roomId = await this.#graph.write((batch) => writeRoom(batch, plan, profiles)).catch((error: unknown) => {
-            throw error instanceof MatrixError && error.status === 403 ? new MatrixError(400, 'M_INVALID_ROOM_STATE', error.message) : error;
+            const isRefusedState = error instanceof MatrixError && error.status === 403;
+            throw isRefusedState ? new MatrixError(400, 'M_INVALID_ROOM_STATE', error.message) : error;
         });
 
         const inviteesByServer = Map.groupBy(plan.invitees.filter((userId) => !profiles.has(userId)), getServerName);

@@ -3,10 +3,10 @@ import {EventType} from '@chancery/protocol/events';
 import {findSuppliedStrippedState} from './membership_queries.ts';
 import {loadStrippedStateEvents, stripStateEvent} from './room_state.ts';
 
+import type {SqlExecutor} from '#database/sql';
 import type {MembershipChange} from './membership_queries.ts';
 import type {EventStore} from './store/event_store.ts';
 import type {Room} from './store/room.ts';
-import type {SqlExecutor} from '#database/sql';
 import type {JoinRule, JsonObject, StrippedStateEvent} from '@chancery/protocol/events';
 
 const JOIN_RULES: JoinRule[] = ['invite', 'public', 'knock', 'restricted', 'knock_restricted', 'private'];
@@ -54,6 +54,7 @@ export async function loadStrippedState(
 
     const {pdu, order} = memberEvent;
     const suppliedState = order?.position === position ? undefined : await findSuppliedStrippedState(database, userId, position);
-    const state = suppliedState ?? (await loadStrippedStateEvents(events, room, pdu.sender, room.getStateIdAt(position))).map((event) => event.pdu);
+    const state = suppliedState ??
+        (await loadStrippedStateEvents(events, room, pdu.sender, room.getStateIdAt(position))).map((event) => event.pdu);
     return [...state.filter((event) => event.type !== EventType.Member || event.state_key !== userId), pdu].map(stripStateEvent);
 }

@@ -1,6 +1,5 @@
-import {MatrixError} from '@chancery/protocol/errors';
-
 import {splitSearchWords} from '#accounts/search_terms';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import {assertCanManageListing} from './room_aliases.ts';
 import {describeRoom} from './room_description.ts';
@@ -8,14 +7,14 @@ import {loadStateEvents, STRIPPED_STATE_TUPLES} from './room_state.ts';
 import {EMPTY_STATE_ID} from './store/state_history.ts';
 import {getHistoryVisibility} from './visibility.ts';
 
-import type {PublicRoomsQuery, RoomFederation} from './room_federation.ts';
-import type {RoomGraph} from './room_graph.ts';
-import type {Room} from './store/room.ts';
-import type {RoomView} from './store/room_draft.ts';
 import type {Session} from '#accounts/session';
 import type {Database} from '#database/database';
 import type {Settings} from '#settings/schema';
 import type {Stream} from '#stream/stream';
+import type {PublicRoomsQuery, RoomFederation} from './room_federation.ts';
+import type {RoomGraph} from './room_graph.ts';
+import type {Room} from './store/room.ts';
+import type {RoomView} from './store/room_draft.ts';
 import type {PublicRoom, PublicRoomsResponse} from '@chancery/protocol/room_api';
 
 const MAX_PAGE_SIZE = 500;

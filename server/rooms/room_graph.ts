@@ -2,13 +2,13 @@ import {EventStore} from './store/event_store.ts';
 import {RoomBatch} from './store/room_batch.ts';
 import {RoomStore} from './store/room_store.ts';
 
-import type {SigningKey} from './protocol/json_signing.ts';
-import type {Room} from './store/room.ts';
-import type {PduOutbox} from './store/room_batch.ts';
 import type {Database} from '#database/database';
 import type {Settings} from '#settings/schema';
 import type {Stream} from '#stream/stream';
 import type {StreamTransaction} from '#stream/types';
+import type {SigningKey} from './protocol/json_signing.ts';
+import type {Room} from './store/room.ts';
+import type {PduOutbox} from './store/room_batch.ts';
 
 /** The event graphs of all rooms: committed data for readers, and batches for writers. It applies no access rules. */
 export class RoomGraph {

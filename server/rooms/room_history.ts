@@ -14,6 +14,9 @@ import {toMemberTuple} from './protocol/pdu.ts';
 import {listHistoryEntries} from './store/history_queries.ts';
 import {canSeeEvent, getReadablePosition} from './visibility.ts';
 
+import type {DeviceAddress} from '#accounts/session';
+import type {Database} from '#database/database';
+import type {Stream} from '#stream/stream';
 import type {EventAudience} from './client_events.ts';
 import type {EventFilter} from './event_filter.ts';
 import type {RoomFederation} from './room_federation.ts';
@@ -21,9 +24,6 @@ import type {RoomGraph} from './room_graph.ts';
 import type {RoomReader} from './room_reader.ts';
 import type {HistoryGap, Room} from './store/room.ts';
 import type {HistoryOrder, StoredEvent} from './store/stored_event.ts';
-import type {DeviceAddress} from '#accounts/session';
-import type {Database} from '#database/database';
-import type {Stream} from '#stream/stream';
 import type {ClientEvent} from '@chancery/protocol/events';
 
 const MAX_READS_PER_PAGE = 8;
@@ -102,8 +102,8 @@ export class RoomHistory {
         const start = isBackward ? getEarlierOrder(from ?? HISTORY_END, readableEnd) : from ?? HISTORY_START;
         const scan: PageScan = {...view, events: [], cursor: start};
         const hasMore = isBackward ?
-            await this.#scanBackward(requester, scan, to ?? HISTORY_START, boundedQuery) :
-            await this.#scanRange(scan, getEarlierOrder(to ?? HISTORY_END, readableEnd), boundedQuery);
+                await this.#scanBackward(requester, scan, to ?? HISTORY_START, boundedQuery) :
+                await this.#scanRange(scan, getEarlierOrder(to ?? HISTORY_END, readableEnd), boundedQuery);
 
         const {audience, events, cursor} = scan;
         const oldestFirst = isBackward ? events.toReversed() : events;

@@ -5,11 +5,11 @@ import {describeRoom, loadStrippedState} from './room_description.ts';
 import {loadStrippedStateEvents} from './room_state.ts';
 import {getHistoryVisibility} from './visibility.ts';
 
+import type {Database} from '#database/database';
+import type {Stream} from '#stream/stream';
 import type {MembershipChange} from './membership_queries.ts';
 import type {RoomGraph} from './room_graph.ts';
 import type {Room} from './store/room.ts';
-import type {Database} from '#database/database';
-import type {Stream} from '#stream/stream';
 import type {BasicEvent} from '@chancery/protocol/events';
 import type {RoomSummary} from '@chancery/protocol/room_api';
 
@@ -57,8 +57,8 @@ export class RoomList {
         const {membership, position, eventId} = change;
         const isJoined = membership === 'join';
         const state = isJoined ?
-            (await loadStrippedStateEvents(events, room, userId)).map(({pdu}) => pdu) :
-            await loadStrippedState({database, events}, room, userId, change);
+                (await loadStrippedStateEvents(events, room, userId)).map(({pdu}) => pdu) :
+                await loadStrippedState({database, events}, room, userId, change);
         const memberEvent = eventId === null ? undefined : (await events.findEvent(eventId))?.pdu;
 
         const {name, topic, avatarUrl, joinRule, isEncrypted, createContent} = describeRoom(state);

@@ -18,6 +18,9 @@ import {CREATE_TUPLE, getNextDepth, toMemberTuple} from './protocol/pdu.ts';
 import {findJoinAuthoriser} from './restricted_joins.ts';
 import {assertJoined, createNotInRoomError, loadStateEvent} from './room_state.ts';
 
+import type {Profile, Users} from '#accounts/users';
+import type {Database} from '#database/database';
+import type {Settings} from '#settings/schema';
 import type {EventDraft} from './protocol/pdu.ts';
 import type {RemoteMembershipRequest, RoomFederation} from './room_federation.ts';
 import type {RoomGraph} from './room_graph.ts';
@@ -25,9 +28,6 @@ import type {Room} from './store/room.ts';
 import type {RoomBatch} from './store/room_batch.ts';
 import type {RoomView} from './store/room_draft.ts';
 import type {StoredEvent} from './store/stored_event.ts';
-import type {Profile, Users} from '#accounts/users';
-import type {Database} from '#database/database';
-import type {Settings} from '#settings/schema';
 import type {JsonObject, Membership} from '@chancery/protocol/events';
 import type {Logger} from 'pino';
 
@@ -191,12 +191,14 @@ export class RoomMembership {
             const room = await batch.getRoom(roomId);
             const membership = room.states.getMembership(room.currentStateId, target);
             if (requiredMemberships?.includes(membership) === false) {
-                throw new MatrixError(403, 'M_FORBIDDEN', `The membership of ${target} is ${membership}, not ${requiredMemberships.join(' or ')}`);
+                const expected = requiredMemberships.join(' or ');
+                throw new MatrixError(403, 'M_FORBIDDEN', `The membership of ${target} is ${membership}, not ${expected}`);
             }
 
             const isJoin = content.membership === 'join' && sender === target;
             const authoriser = isJoin ? await findJoinAuthoriser(graph, room, target, batch) : undefined;
-            return appendMemberEvent(batch, room, request, authoriser ? {...content, join_authorised_via_users_server: authoriser} : content);
+            const authorisation = authoriser === undefined ? {} : {join_authorised_via_users_server: authoriser};
+            return appendMemberEvent(batch, room, request, {...content, ...authorisation});
         });
     }
 

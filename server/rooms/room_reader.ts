@@ -8,12 +8,12 @@ import {assertJoined} from './room_state.ts';
 import {EMPTY_STATE_ID} from './store/state_history.ts';
 import {canSeeEvent, createUserViewer, getJoinedUntil, getReadablePosition, isStateVisible} from './visibility.ts';
 
+import type {DeviceAddress} from '#accounts/session';
+import type {Database} from '#database/database';
 import type {EventAudience} from './client_events.ts';
 import type {RoomGraph} from './room_graph.ts';
 import type {Room} from './store/room.ts';
 import type {StateEntry} from './store/state_history.ts';
-import type {DeviceAddress} from '#accounts/session';
-import type {Database} from '#database/database';
 import type {ClientEvent, Membership} from '@chancery/protocol/events';
 
 export type MemberQuery = {

@@ -9,13 +9,13 @@ import {appendLocalEvent} from './admission/local_events.ts';
 import {isEventId, toStateTuple} from './protocol/pdu.ts';
 import {assertJoined, loadPowerLevels, loadStateEvent} from './room_state.ts';
 
+import type {DeviceAddress} from '#accounts/session';
 import type {EventDraft} from './protocol/pdu.ts';
 import type {RoomAliases} from './room_aliases.ts';
 import type {RoomGraph} from './room_graph.ts';
 import type {RoomMembership} from './room_membership.ts';
 import type {EventReader} from './store/event_store.ts';
 import type {RoomView} from './store/room_draft.ts';
-import type {DeviceAddress} from '#accounts/session';
 import type {JsonObject} from '@chancery/protocol/events';
 import type {SocketSendRequest} from '@chancery/protocol/socket_api';
 
@@ -72,6 +72,9 @@ export class RoomSender {
         const {aliases, graph, membership} = this.#dependencies;
         if (type === EventType.Member) {
             return membership.sendMemberEvent({roomId, sender, target: stateKey}, content);
+        }
+        if (type === EventType.Redaction) {
+            throw new MatrixError(400, 'M_INVALID_PARAM', 'A redaction cannot be a state event');
         }
         if (type === EventType.CanonicalAlias && stateKey === '') {
             await aliases.assertValidCanonicalAlias(sender, roomId, content);

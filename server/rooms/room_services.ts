@@ -7,10 +7,10 @@ import {RoomMembership} from './room_membership.ts';
 import {RoomReader} from './room_reader.ts';
 import {RoomSender} from './room_sender.ts';
 
-import type {RoomFederation} from './room_federation.ts';
-import type {RoomListDependencies} from './room_list.ts';
 import type {Users} from '#accounts/users';
 import type {Infrastructure} from '#services';
+import type {RoomFederation} from './room_federation.ts';
+import type {RoomListDependencies} from './room_list.ts';
 
 /** The room operations of local users, which every transport calls. */
 export function createRoomServices(dependencies: Infrastructure & RoomListDependencies & {roomFederation: RoomFederation; users: Users}) {

@@ -16,7 +16,12 @@ export const ENCRYPTION_TUPLE = toStateTuple(EventType.Encryption, '');
 export const HISTORY_VISIBILITY_TUPLE = toStateTuple(EventType.HistoryVisibility, '');
 
 export const STRIPPED_STATE_TUPLES = [
-    EventType.Create, EventType.Name, EventType.Avatar, EventType.Topic, EventType.JoinRules, EventType.CanonicalAlias,
+    EventType.Create,
+    EventType.Name,
+    EventType.Avatar,
+    EventType.Topic,
+    EventType.JoinRules,
+    EventType.CanonicalAlias,
     EventType.Encryption,
 ].map((type) => toStateTuple(type, ''));
 

@@ -2,8 +2,8 @@ import {prepareStatement} from '#database/sql';
 
 import {NOTIFICATION_CHANNEL} from './follower.ts';
 
-import type {BatchParticipant, ChangeKind, StreamChange, StreamTransaction, StreamUpdate} from './types.ts';
 import type {PreparedStatement, SqlExecutor} from '#database/sql';
+import type {BatchParticipant, ChangeKind, StreamChange, StreamTransaction, StreamUpdate} from './types.ts';
 import type {QueryResultRow} from 'pg';
 import type {EntityManager} from 'typeorm';
 

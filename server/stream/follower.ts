@@ -7,8 +7,8 @@
  */
 import {prepareStatement} from '#database/sql';
 
-import type {StreamChange, StreamHead, StreamSubscriber, StreamUpdate} from './types.ts';
 import type {Database} from '#database/database';
+import type {StreamChange, StreamHead, StreamSubscriber, StreamUpdate} from './types.ts';
 import type {PoolClient} from 'pg';
 import type {Logger} from 'pino';
 import type {QueryRunner} from 'typeorm';

@@ -1,8 +1,8 @@
 import {StreamFollower} from './follower.ts';
 import {StreamWriter} from './writer.ts';
 
-import type {StreamHead, StreamSubscriber, StreamWrite} from './types.ts';
 import type {Database} from '#database/database';
+import type {StreamHead, StreamSubscriber, StreamWrite} from './types.ts';
 import type {Logger} from 'pino';
 
 /** The one ordered stream of durable changes that all server processes share. */

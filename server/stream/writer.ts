@@ -7,9 +7,8 @@
  */
 import {setImmediate} from 'node:timers/promises';
 
-import {MatrixError} from '@chancery/protocol/errors';
-
 import {createSqlExecutor, prepareStatement} from '#database/sql';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import {Batch} from './batch.ts';
 

@@ -39,7 +39,8 @@ function collectPeerChanges({arrived, departed}: PeerChanges, {room, change, aft
 
     const isJoined = change.membership === 'join';
     if (!isJoined || !isRoomEncrypted(room, startId)) {
-        states.iterateMembers(endId).filter(({value}) => isTracked(value)).forEach(({userId}) => (isJoined ? arrived : departed).add(userId));
+        const userIds = isJoined ? arrived : departed;
+        states.iterateMembers(endId).filter(({value}) => isTracked(value)).forEach(({userId}) => userIds.add(userId));
     }
     for (const {tuple, value} of after === 0 ? [] : states.diffStates(startId, endId)) {
         const userId = getMemberUserId(tuple);

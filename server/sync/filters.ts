@@ -3,10 +3,9 @@ import {hash} from 'node:crypto';
 import {LRUCache} from 'lru-cache';
 import {z} from 'zod';
 
-import {MatrixError} from '@chancery/protocol/errors';
-
 import {SyncFilterEntity} from '#database/entities/rooms';
 import {eventFilterSchema, roomSelectionSchema} from '#rooms/event_filter';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import type {Database} from '#database/database';
 
@@ -49,7 +48,7 @@ export class SyncFilters {
     async saveFilter(userId: string, definition: unknown): Promise<string> {
         const json = JSON.stringify(definition);
         const filterId = hash('sha256', json, 'hex').slice(0, FILTER_ID_LENGTH);
-        await this.#database.manager.createQueryBuilder().insert().into(SyncFilterEntity).values({userId, filterId, json}).orIgnore().execute();
+        await this.#database.manager.upsert(SyncFilterEntity, {userId, filterId, json}, ['userId', 'filterId']);
         return filterId;
     }
 

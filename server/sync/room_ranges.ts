@@ -1,8 +1,8 @@
 import {getJoinedUntil} from '#rooms/visibility';
 
-import type {RoomRange, SyncDependencies, SyncRange} from './types.ts';
 import type {SqlExecutor} from '#database/sql';
 import type {MembershipChange} from '#rooms/membership_queries';
+import type {RoomRange, SyncDependencies, SyncRange} from './types.ts';
 
 const SELECT_ACTIVITY = `
     SELECT room_id, CASE WHEN activity_position <= $2 THEN activity_position ELSE (

@@ -9,8 +9,8 @@ import {createUserViewer} from '#rooms/visibility';
 import {buildRoomSummary, selectStateUpdate} from './state_update.ts';
 import {dropOverruledState, loadTimeline} from './timeline.ts';
 
-import type {RoomRange, SyncDependencies, SyncRequest} from './types.ts';
 import type {EventAudience} from '#rooms/client_events';
+import type {RoomRange, SyncDependencies, SyncRequest} from './types.ts';
 import type {BasicEvent} from '@chancery/protocol/events';
 import type {JoinedRoomUpdate, LeftRoomUpdate, SyncResponse} from '@chancery/protocol/sync';
 

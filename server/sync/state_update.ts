@@ -1,10 +1,10 @@
 import {getStateTuple, toMemberTuple} from '#rooms/protocol/pdu';
 import {isStateEntry} from '#rooms/store/state_history';
 
-import type {RoomRange, SyncRequest} from './types.ts';
 import type {Room} from '#rooms/store/room';
 import type {StateEntry} from '#rooms/store/state_history';
 import type {StoredEvent} from '#rooms/store/stored_event';
+import type {RoomRange, SyncRequest} from './types.ts';
 import type {SyncRoomSummary} from '@chancery/protocol/sync';
 
 const HERO_COUNT = 5;

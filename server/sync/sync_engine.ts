@@ -6,19 +6,18 @@
  * continue from its token. The user's feed says what changed in between, so an incremental sync reads only that, and
  * usually from memory.
  */
-import {MatrixError} from '@chancery/protocol/errors';
-
 import {parseSyncToken} from '#stream/sync_token';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import {listDeviceListChanges} from './device_updates.ts';
 import {FeedRegistry} from './feed_registry.ts';
 import {listChangedRoomIds, loadRoomRanges} from './room_ranges.ts';
 import {buildSyncResult} from './sync_response.ts';
 
-import type {DeviceListChanges} from './device_updates.ts';
-import type {SyncDependencies, SyncRequest} from './types.ts';
 import type {SyncToken} from '#stream/sync_token';
 import type {StreamHead} from '#stream/types';
+import type {DeviceListChanges} from './device_updates.ts';
+import type {SyncDependencies, SyncRequest} from './types.ts';
 import type {SyncResponse} from '@chancery/protocol/sync';
 
 const MAX_TIMEOUT_MS = 300_000;

@@ -5,11 +5,11 @@ import {listDeviceListChanges, readKeyCounts, readToDeviceUpdate} from './device
 import {listChangedRoomIds, listMemberships, loadRoomRanges, sortByRecency} from './room_ranges.ts';
 import {buildRoomUpdates} from './room_updates.ts';
 
+import type {SyncToken} from '#stream/sync_token';
+import type {StreamHead} from '#stream/types';
 import type {AccountDataChange} from './sources.ts';
 import type {SyncDependencies, SyncRange, SyncRequest} from './types.ts';
 import type {UserFeed} from './user_feed.ts';
-import type {SyncToken} from '#stream/sync_token';
-import type {StreamHead} from '#stream/types';
 import type {BasicEvent} from '@chancery/protocol/events';
 import type {SyncResponse} from '@chancery/protocol/sync';
 
@@ -29,7 +29,12 @@ type RoomSelection = {
     nextOffset: number;
 };
 
-async function selectInitialRooms({database}: SyncDependencies, request: SyncRequest, range: SyncRange, offset: number): Promise<RoomSelection> {
+async function selectInitialRooms(
+    {database}: SyncDependencies,
+    request: SyncRequest,
+    range: SyncRange,
+    offset: number,
+): Promise<RoomSelection> {
     const {filter, initialPaging} = request;
     const memberships = listMemberships(range).
         filter(({membership}) => filter.room.include_leave || (membership !== 'leave' && membership !== 'ban'));
@@ -58,7 +63,8 @@ async function readAccountData({accountData}: SyncDependencies, {feed, since}: S
         return accountData.listAccountData(feed.userId, undefined);
     }
 
-    const changes = feed.mayHaveChanged('account_data', since.position) ? await accountData.listAccountData(feed.userId, since.position) : [];
+    const mayHaveChanged = feed.mayHaveChanged('account_data', since.position);
+    const changes = mayHaveChanged ? await accountData.listAccountData(feed.userId, since.position) : [];
     const joins = feed.listMembershipChanges(since.position).filter(({membership}) => membership === 'join');
     if (joins.length === 0) {
         return changes;
@@ -99,8 +105,8 @@ export async function buildSyncResult(
 
     const accountDataByRoom = groupAccountData(accountData, request);
     const {roomIds, nextOffset} = range.since ?
-        await selectChangedRooms(dependencies, request, {...range, since: range.since}, accountData) :
-        await selectInitialRooms(dependencies, request, range, token?.roomOffset ?? 0);
+            await selectChangedRooms(dependencies, request, {...range, since: range.since}, accountData) :
+            await selectInitialRooms(dependencies, request, range, token?.roomOffset ?? 0);
     const roomRanges = await loadRoomRanges(dependencies, range, roomIds.filter((roomId) => matchesRoom(filter.room, roomId)));
 
     const requestedLimit = (range.since ? undefined : request.initialPaging?.timelineLimit) ?? filter.room.timeline.limit;

@@ -3,10 +3,10 @@ import {getStateTuple} from '#rooms/protocol/pdu';
 import {listLiveEntries} from '#rooms/store/history_queries';
 import {canSeeEvent} from '#rooms/visibility';
 
-import type {RoomRange, SyncDependencies} from './types.ts';
 import type {EventFilter} from '#rooms/event_filter';
 import type {StoredEvent} from '#rooms/store/stored_event';
 import type {Viewer} from '#rooms/visibility';
+import type {RoomRange, SyncDependencies} from './types.ts';
 
 const MAX_READS = 4;
 const MIN_REPEATED_READ_SIZE = 50;

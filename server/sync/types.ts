@@ -1,6 +1,3 @@
-import type {SyncFilter} from './filters.ts';
-import type {SyncSources} from './sources.ts';
-import type {UserFeed} from './user_feed.ts';
 import type {DeviceAddress} from '#accounts/session';
 import type {Database} from '#database/database';
 import type {MembershipChange} from '#rooms/membership_queries';
@@ -8,6 +5,9 @@ import type {RoomGraph} from '#rooms/room_graph';
 import type {Room} from '#rooms/store/room';
 import type {Stream} from '#stream/stream';
 import type {SyncToken} from '#stream/sync_token';
+import type {SyncFilter} from './filters.ts';
+import type {SyncSources} from './sources.ts';
+import type {UserFeed} from './user_feed.ts';
 
 export type SyncDependencies = SyncSources & {database: Database; graph: RoomGraph; stream: Stream};
 

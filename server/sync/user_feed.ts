@@ -1,6 +1,6 @@
-import type {KeyCounts} from './sources.ts';
 import type {MembershipChange} from '#rooms/membership_queries';
 import type {ChangeKind} from '#stream/types';
+import type {KeyCounts} from './sources.ts';
 
 const MAX_RECENT_ROOMS = 128;
 

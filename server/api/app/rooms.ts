@@ -1,19 +1,19 @@
 import {z} from 'zod';
 
-import {EventType, MEGOLM_ALGORITHM} from '@chancery/protocol/events';
-import {createRoomBodySchema, identifierSchema, sendEventBodySchema} from '@chancery/protocol/room_api';
-
 import {countParameterSchema, roomParamsSchema, tokenParameterSchema} from '#api/query_schemas';
 import {defineRoute} from '#api/route';
 import {MAX_ROOM_OPTIONS_BYTES} from '#rooms/initial_state';
 import {DIRECT_ROOM_FIELD} from '#rooms/room_list';
+import {EventType, MEGOLM_ALGORITHM} from '@chancery/protocol/events';
+import {createRoomBodySchema, identifierSchema, sendEventBodySchema} from '@chancery/protocol/room_api';
 
 import type {RoomOptions} from '#rooms/initial_state';
 import type {CreateRoomResponse, RoomHistoryResponse, RoomListResponse, SendEventResponse} from '@chancery/protocol/room_api';
 
 const DEFAULT_HISTORY_PAGE_SIZE = 50;
 
-function toRoomOptions({name, topic, visibility, encrypted, federate, isDirect, invitees}: z.output<typeof createRoomBodySchema>): RoomOptions {
+function toRoomOptions(body: z.output<typeof createRoomBodySchema>): RoomOptions {
+    const {name, topic, visibility, encrypted, federate, isDirect, invitees} = body;
     const isPublic = visibility === 'public';
     return {
         name,

@@ -1,11 +1,10 @@
 import {z} from 'zod';
 
+import {countParameterSchema, roomParamsSchema, tokenParameterSchema} from '#api/query_schemas';
+import {CLIENT_V3, defineRoute} from '#api/route';
 import {parseServerName} from '@chancery/protocol/identifiers';
 import {MAX_ROOM_NAME_LENGTH} from '@chancery/protocol/limits';
 import {roomAliasSchema, roomIdSchema} from '@chancery/protocol/room_api';
-
-import {countParameterSchema, roomParamsSchema, tokenParameterSchema} from '#api/query_schemas';
-import {CLIENT_V3, defineRoute} from '#api/route';
 
 import type {PublicRoomsQuery} from '#rooms/room_federation';
 
@@ -70,7 +69,9 @@ export const ROOM_DIRECTORY_ROUTES = [
         auth: 'user',
         rateLimit: 'read',
         params: roomParamsSchema,
-        handler: async ({services, session, params}) => ({aliases: await services.rooms.aliases.listAliases(session.userId, params.roomId)}),
+        async handler({services, session, params}) {
+            return {aliases: await services.rooms.aliases.listAliases(session.userId, params.roomId)};
+        },
     }),
     defineRoute({
         method: 'GET',

@@ -1,11 +1,10 @@
 import {z} from 'zod';
 
-import {EventType} from '@chancery/protocol/events';
-import {identifierSchema, jsonObjectSchema} from '@chancery/protocol/room_api';
-
 import {countParameterSchema, jsonParameterSchema, roomParamsSchema, tokenParameterSchema} from '#api/query_schemas';
 import {CLIENT_V3, defineRoute} from '#api/route';
 import {eventFilterSchema} from '#rooms/event_filter';
+import {EventType} from '@chancery/protocol/events';
+import {identifierSchema, jsonObjectSchema} from '@chancery/protocol/room_api';
 
 const DEFAULT_PAGE_SIZE = 10;
 const ROOM_PATH = `${CLIENT_V3}/rooms/:roomId`;

@@ -1,10 +1,9 @@
 import {z} from 'zod';
 
-import {roomAliasSchema, roomIdSchema, userIdSchema} from '@chancery/protocol/room_api';
-
 import {roomParamsSchema, tokenParameterSchema} from '#api/query_schemas';
 import {CLIENT_V3, defineRoute} from '#api/route';
 import {MAX_ROOM_OPTIONS_BYTES, roomOptionsSchema} from '#rooms/initial_state';
+import {roomAliasSchema, roomIdSchema, userIdSchema} from '@chancery/protocol/room_api';
 
 import type {Route} from '#api/route';
 import type {Membership} from '@chancery/protocol/events';
@@ -27,9 +26,10 @@ function defineEntryRoute(path: string, membership: 'join' | 'knock'): Route {
         body: reasonBodySchema.prefault({}),
         async handler({services: {rooms}, session: {userId}, params: {roomIdOrAlias}, query, body}) {
             const {roomId, servers} = roomIdOrAlias.startsWith('#') ?
-                await rooms.aliases.resolveAlias(roomIdOrAlias) :
-                {roomId: roomIdOrAlias, servers: query.via ?? query.server_name};
-            await rooms.membership.changeMembership({roomId, sender: userId, target: userId, serverNames: servers}, membership, body.reason);
+                    await rooms.aliases.resolveAlias(roomIdOrAlias) :
+                    {roomId: roomIdOrAlias, servers: query.via ?? query.server_name};
+            const request = {roomId, sender: userId, target: userId, serverNames: servers};
+            await rooms.membership.changeMembership(request, membership, body.reason);
             return {room_id: roomId};
         },
     });

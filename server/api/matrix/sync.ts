@@ -1,11 +1,10 @@
 import {z} from 'zod';
 
-import {identifierSchema, userIdSchema} from '@chancery/protocol/room_api';
-
 import {countParameterSchema, jsonParameterSchema, tokenParameterSchema} from '#api/query_schemas';
 import {CLIENT_V3, defineRoute} from '#api/route';
 import {parseInput} from '#api/validation';
 import {syncFilterSchema} from '#sync/filters';
+import {identifierSchema, userIdSchema} from '@chancery/protocol/room_api';
 
 import {assertOwnUser} from './own_user.ts';
 
@@ -28,8 +27,8 @@ export const SYNC_ROUTES = [
         async handler({services, session, query, createAbortSignal}) {
             const {since, timeout: timeoutMs, full_state: fullState, use_state_after: useStateAfter} = query;
             const filter = query.filter.startsWith('{') ?
-                parseInput(inlineFilterSchema, query.filter, 'M_INVALID_PARAM') :
-                (await services.syncFilters.getFilter(session.userId, query.filter)).filter;
+                    parseInput(inlineFilterSchema, query.filter, 'M_INVALID_PARAM') :
+                    (await services.syncFilters.getFilter(session.userId, query.filter)).filter;
             const request = {requester: session, since, timeoutMs, filter, fullState, useStateAfter};
             return (await services.sync.waitForUpdates(request, createAbortSignal())).response;
         },

@@ -1,9 +1,8 @@
+import {assertWellFormedJson, parseInput} from '#api/validation';
+import {syncFilterSchema} from '#sync/filters';
 import {MatrixError} from '@chancery/protocol/errors';
 import {SYNC_TIMEOUT_MS} from '@chancery/protocol/limits';
 import {socketSendRequestSchema, socketSyncRequestSchema} from '@chancery/protocol/socket_api';
-
-import {assertWellFormedJson, parseInput} from '#api/validation';
-import {syncFilterSchema} from '#sync/filters';
 
 import {toSocketError} from './socket_errors.ts';
 

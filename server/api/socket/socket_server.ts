@@ -6,8 +6,8 @@ import {MatrixError} from '@chancery/protocol/errors';
 import {SocketConnection} from './connection.ts';
 import {toSocketError} from './socket_errors.ts';
 
-import type {ClientSocket, SocketData} from './connection.ts';
 import type {Services} from '#services';
+import type {ClientSocket, SocketData} from './connection.ts';
 import type {Server as HttpServer} from 'node:http';
 import type {DefaultEventsMap} from 'socket.io';
 

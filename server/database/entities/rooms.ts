@@ -109,5 +109,11 @@ export const SyncFilterEntity = new EntitySchema<{userId: string; filterId: stri
 });
 
 export const ROOM_ENTITIES = [
-    RoomEntity, EventEntity, RoomStateEntity, RoomMemberEntity, MembershipChangeEntity, RoomAliasEntity, SyncFilterEntity,
+    RoomEntity,
+    EventEntity,
+    RoomStateEntity,
+    RoomMemberEntity,
+    MembershipChangeEntity,
+    RoomAliasEntity,
+    SyncFilterEntity,
 ];

@@ -6,27 +6,28 @@
  * event keeps its state, so that later events can cite it, and never enters the history. An event that this server would
  * have to vouch for is refused with a 403 instead of being stored.
  */
-import {MatrixError} from '@chancery/protocol/errors';
-import {EventType} from '@chancery/protocol/events';
-import {getServerName, parseUserId} from '@chancery/protocol/identifiers';
 
 import {CREATE_TUPLE, getStateTuple} from '#rooms/protocol/pdu';
 import {getRedactedEventId} from '#rooms/protocol/redaction';
 import {EMPTY_STATE_ID, toStateEntry} from '#rooms/store/state_history';
+import {MatrixError} from '@chancery/protocol/errors';
+import {EventType} from '@chancery/protocol/events';
+import {getServerName, parseUserId} from '@chancery/protocol/identifiers';
 
 import {authoriseEvent} from './authorisation.ts';
 import {applyRedactions} from './redactions.ts';
 import {computeExtremities, isActivityEvent, recordMembershipChanges, resolveCurrentState, updateHistoryGaps} from './room_advance.ts';
 import {assertSameCreateEvent, citesAllExtremities, computeStateBefore} from './state_computation.ts';
 
-import type {StateBefore} from './state_computation.ts';
-import type {Admission, AdmissionResult} from './types.ts';
 import type {RoomEvent} from '#rooms/protocol/pdu';
 import type {RoomBatch} from '#rooms/store/room_batch';
 import type {RoomDraft} from '#rooms/store/room_draft';
 import type {StoredEvent} from '#rooms/store/stored_event';
+import type {StateBefore} from './state_computation.ts';
+import type {Admission, AdmissionResult} from './types.ts';
 
-type Placement = AdmissionResult & Pick<StoredEvent, 'state' | 'order' | 'followsGap'> & {isActivity?: boolean};
+type Placement = Pick<StoredEvent, 'status' | 'state' | 'order' | 'followsGap'> & {isActivity?: boolean};
+type AdmissionContext = {batch: RoomBatch; room: RoomDraft; storeEvent: (placement: Placement) => void};
 
 const OUT_OF_BAND_MEMBERSHIPS = ['invite', 'knock', 'leave', 'ban'] as const;
 
@@ -75,58 +76,70 @@ function isResident(room: RoomDraft): boolean {
     return room.states.getMemberCounts(room.currentStateId).joinedLocally > 0;
 }
 
-async function appendLiveEvent(batch: RoomBatch, room: RoomDraft, {event, origin}: Admission, before: StateBefore): Promise<Placement> {
+/** State resolution reads the event, so it must be stored first. */
+async function advanceRoom({batch, room}: AdmissionContext, {event, origin}: Admission, stateId: number, position: number): Promise<void> {
     const {eventId, pdu} = event;
-    const position = batch.transaction.allocatePosition();
-    const previousStateId = room.currentStateId;
-    const replacesExtremities = origin === 'remote_join' && !isResident(room);
-
-    const isLinear = citesAllExtremities(room, pdu);
-    const stateId = addStateAfter(room, event, before.stateId, isLinear ? position : undefined);
     let extremities = [{eventId, depth: pdu.depth, stateId}];
-    if (!isLinear) {
+    if (!citesAllExtremities(room, pdu)) {
+        const replacesExtremities = origin === 'remote_join' && !isResident(room);
         extremities = replacesExtremities ? extremities : await computeExtremities(batch, room, event, stateId);
         await resolveCurrentState(batch, room, extremities, position);
     }
+    room.updateHead({extremities});
+    room.appendToTimeline({position, eventId});
+}
+
+async function appendLiveEvent(context: AdmissionContext, admission: Admission, before: StateBefore): Promise<void> {
+    const {batch, room, storeEvent} = context;
+    const {event, origin} = admission;
+    const position = batch.transaction.allocatePosition();
+    const previousStateId = room.currentStateId;
+    const after = addStateAfter(room, event, before.stateId, citesAllExtremities(room, event.pdu) ? position : undefined);
 
     // The first live event counts as activity, so that a room without messages sorts by its arrival.
-    const isActivity = room.head.lastPosition === 0 || isActivityEvent(pdu);
-    const activity = isActivity && {activityPosition: position, activityTs: Math.min(pdu.origin_server_ts, Date.now())};
-    room.updateHead({extremities, ...activity});
-    room.appendToTimeline({position, eventId});
+    const isActivity = room.head.lastPosition === 0 || isActivityEvent(event.pdu);
+    if (isActivity) {
+        room.updateHead({activityPosition: position, activityTs: Math.min(event.pdu.origin_server_ts, Date.now())});
+    }
+
+    const followsGap = before.missingEventIds.length > 0;
+    storeEvent({status: 'accepted', state: {before: before.stateId, after}, order: {position, offset: 0}, followsGap, isActivity});
+    await advanceRoom(context, admission, after, position);
     recordMembershipChanges(batch, room, previousStateId, position);
-    updateHistoryGaps(room, eventId, before.missingEventIds, position);
+    updateHistoryGaps(room, event.eventId, before.missingEventIds, position);
     if (origin === 'local' || origin === 'submitted') {
         distributeEvent(batch, room, event, before.stateId);
     }
-
-    return {
-        status: 'accepted',
-        state: {before: before.stateId, after: stateId},
-        order: {position, offset: 0},
-        followsGap: before.missingEventIds.length > 0,
-        isActivity,
-    };
 }
 
-async function placeInGraph(batch: RoomBatch, room: RoomDraft, admission: Admission): Promise<Placement> {
+async function admitToGraph(context: AdmissionContext, admission: Admission): Promise<AdmissionResult> {
+    const {batch, room, storeEvent} = context;
     const {event} = admission;
     const before = await computeStateBefore(batch, room, event.pdu, 'stateBefore' in admission ? admission.stateBefore : undefined);
     const result = await authoriseEvent(batch, room, admission, before.stateId);
+    const {status} = result;
     assertAcceptedIfVouchedFor(admission, result);
-    if (result.status === 'accepted' && admission.origin !== 'backfilled') {
-        return appendLiveEvent(batch, room, admission, before);
+    if (status === 'accepted' && admission.origin !== 'backfilled') {
+        await appendLiveEvent(context, admission, before);
+        return result;
     }
 
     // Backfill continues past a rejected event, whereas a refused live event must not send readers after its ancestors.
     const order = admission.origin === 'backfilled' ? admission.order : undefined;
     updateHistoryGaps(room, event.eventId, order ? before.missingEventIds : [], order?.position ?? 0);
-    const after = result.status === 'rejected' ? before.stateId : addStateAfter(room, event, before.stateId);
-    return {...result, state: {before: before.stateId, after}, order: result.status === 'accepted' ? order : undefined};
+    const after = status === 'rejected' ? before.stateId : addStateAfter(room, event, before.stateId);
+    storeEvent({status, state: {before: before.stateId, after}, order: status === 'accepted' ? order : undefined});
+    return result;
 }
 
-function placeOutOfBand(batch: RoomBatch, room: RoomDraft, {event, strippedState = []}: Admission & {origin: 'out_of_band'}): Placement {
-    const {eventId, roomId, pdu: {type, content, state_key: userId = ''}} = event;
+async function admitOutlier({batch, room, storeEvent}: AdmissionContext, admission: Admission): Promise<AdmissionResult> {
+    const result = await authoriseEvent(batch, room, admission);
+    storeEvent(result);
+    return result;
+}
+
+function admitOutOfBand({batch, room, storeEvent}: AdmissionContext, admission: Admission & {origin: 'out_of_band'}): AdmissionResult {
+    const {event: {eventId, roomId, pdu: {type, content, state_key: userId = ''}}, strippedState = []} = admission;
     const membership = OUT_OF_BAND_MEMBERSHIPS.find((candidate) => candidate === content.membership);
     if (type !== EventType.Member || !membership || parseUserId(userId)?.serverName !== batch.signingKey.serverName) {
         throw new MatrixError(400, 'M_INVALID_PARAM', 'Expected an invite, knock, leave or ban of a user of this server');
@@ -136,17 +149,18 @@ function placeOutOfBand(batch: RoomBatch, room: RoomDraft, {event, strippedState
     if (!isResident(room)) {
         batch.addMembershipChange({userId, roomId, position: batch.transaction.allocatePosition(), membership, eventId, strippedState});
     }
+    storeEvent({status: 'unverified'});
     return {status: 'unverified'};
 }
 
-async function placeEvent(batch: RoomBatch, room: RoomDraft, admission: Admission): Promise<Placement> {
+async function admitByOrigin(context: AdmissionContext, admission: Admission): Promise<AdmissionResult> {
     switch (admission.origin) {
         case 'out_of_band':
-            return placeOutOfBand(batch, room, admission);
+            return admitOutOfBand(context, admission);
         case 'outlier':
-            return authoriseEvent(batch, room, admission);
+            return admitOutlier(context, admission);
         default:
-            return placeInGraph(batch, room, admission);
+            return admitToGraph(context, admission);
     }
 }
 
@@ -173,17 +187,15 @@ export async function admitEvent(batch: RoomBatch, admission: Admission): Promis
         assertSameCreateEvent(room, eventId);
     }
 
-    const {status, reason, state, order, followsGap, isActivity} = await placeEvent(batch, room, admission);
     const transaction = admission.origin === 'local' ? admission.transaction : undefined;
-    const event = {eventId, roomId, pdu, status, size: json.length, state, order, followsGap, redactedBy: undefined, transaction};
-    const pending = {event, json, redacts: getRedactedEventId(pdu, admission.version), isActivity};
-    if (existing) {
-        batch.rewriteEvent(room, pending);
-    } else {
-        batch.insertEvent(room, pending);
-    }
+    const storeEvent = ({status, state, order, followsGap, isActivity}: Placement) => {
+        const event = {eventId, roomId, pdu, status, size: json.length, state, order, followsGap, redactedBy: undefined, transaction};
+        const pending = {event, json, redacts: getRedactedEventId(pdu, admission.version), isActivity};
+        return existing ? batch.rewriteEvent(room, pending) : batch.insertEvent(room, pending);
+    };
+    const result = await admitByOrigin({batch, room, storeEvent}, admission);
 
     // This also prunes the new copy of an outlier that had been redacted.
-    await applyRedactions(batch, room, event);
-    return {status, reason};
+    await applyRedactions(batch, room, admission.event);
+    return result;
 }

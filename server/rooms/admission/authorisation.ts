@@ -4,11 +4,11 @@ import {CREATE_TUPLE, toCreateEventId} from '#rooms/protocol/pdu';
 import {loadStateEvents} from '#rooms/room_state';
 import {isAuthorised} from '#rooms/store/stored_event';
 
-import type {Admission, AdmissionResult} from './types.ts';
 import type {RejectionReason} from '#rooms/protocol/auth_context';
 import type {PduTemplate} from '#rooms/protocol/pdu';
 import type {EventReader} from '#rooms/store/event_store';
 import type {RoomView} from '#rooms/store/room_draft';
+import type {Admission, AdmissionResult} from './types.ts';
 
 async function checkAgainstAuthEvents(reader: EventReader, {event, version}: Admission): Promise<RejectionReason> {
     const createEventId = toCreateEventId(event.roomId);

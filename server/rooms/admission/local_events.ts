@@ -1,11 +1,10 @@
-import {MatrixError} from '@chancery/protocol/errors';
-
 import {assertEncryptionPolicy} from '#rooms/encryption_policy';
 import {selectAuthTuples} from '#rooms/protocol/auth_selection';
 import {checkEventFormat} from '#rooms/protocol/event_format';
 import {buildEvent} from '#rooms/protocol/event_signing';
 import {getNextDepth, MAX_PREV_EVENTS} from '#rooms/protocol/pdu';
 import {createNotInRoomError} from '#rooms/room_state';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import {admitEvent} from './admit_event.ts';
 import {checkAgainstState} from './authorisation.ts';

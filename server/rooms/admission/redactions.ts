@@ -1,11 +1,11 @@
+import {encodeCanonicalJson} from '#rooms/protocol/canonical_json';
+import {getRedactedEventId, redactPdu} from '#rooms/protocol/redaction';
+import {loadPowerLevels} from '#rooms/room_state';
 import {EventType} from '@chancery/protocol/events';
 import {getServerName} from '@chancery/protocol/identifiers';
 import {getUserLevel} from '@chancery/protocol/power_levels';
 
-import {encodeCanonicalJson} from '#rooms/protocol/canonical_json';
-import {getRedactedEventId, redactPdu} from '#rooms/protocol/redaction';
-import {loadPowerLevels} from '#rooms/room_state';
-
+import type {RoomEvent} from '#rooms/protocol/pdu';
 import type {RoomBatch} from '#rooms/store/room_batch';
 import type {RoomDraft} from '#rooms/store/room_draft';
 import type {StoredEvent} from '#rooms/store/stored_event';
@@ -37,7 +37,7 @@ async function applyRedaction(batch: RoomBatch, room: RoomDraft, redactionId: st
 }
 
 /** Prunes the target of `event` if it is a redaction, and prunes `event` if a redaction of it arrived first. */
-export async function applyRedactions(batch: RoomBatch, room: RoomDraft, {eventId, pdu}: StoredEvent): Promise<void> {
+export async function applyRedactions(batch: RoomBatch, room: RoomDraft, {eventId, pdu}: RoomEvent): Promise<void> {
     const targetId = getRedactedEventId(pdu, room.head.version);
     if (targetId !== undefined) {
         await applyRedaction(batch, room, eventId, targetId);

@@ -1,9 +1,9 @@
 import {admitEvent} from './admit_event.ts';
 
-import type {Admission, AdmissionResult} from './types.ts';
 import type {SerializedEvent, StateMap} from '#rooms/protocol/pdu';
 import type {RoomVersion} from '#rooms/protocol/room_versions';
 import type {RoomBatch} from '#rooms/store/room_batch';
+import type {Admission, AdmissionResult} from './types.ts';
 
 export type BackfilledEvent = {
     event: SerializedEvent;

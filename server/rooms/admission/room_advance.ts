@@ -1,7 +1,6 @@
+import {getMemberUserId} from '#rooms/store/state_history';
 import {EventType, isJsonObject} from '@chancery/protocol/events';
 import {getServerName} from '@chancery/protocol/identifiers';
-
-import {getMemberUserId} from '#rooms/store/state_history';
 
 import {resolveToChanges} from './state_computation.ts';
 
@@ -14,7 +13,12 @@ import type {Membership} from '@chancery/protocol/events';
 const MAX_HISTORY_GAPS = 200;
 const MAX_SUPERSEDED_EVENTS = 1_000;
 const ACTIVITY_TYPES = new Set<string>([
-    EventType.Message, EventType.Encrypted, 'm.sticker', 'm.call.invite', 'm.poll.start', 'org.matrix.msc3381.poll.start',
+    EventType.Message,
+    EventType.Encrypted,
+    'm.sticker',
+    'm.call.invite',
+    'm.poll.start',
+    'org.matrix.msc3381.poll.start',
 ]);
 const SILENT_RELATION_TYPES = new Set<unknown>(['m.annotation', 'm.reference', 'm.replace']);
 

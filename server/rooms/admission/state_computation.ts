@@ -1,9 +1,8 @@
-import {MatrixError} from '@chancery/protocol/errors';
-
 import {CREATE_TUPLE, getStateTuple} from '#rooms/protocol/pdu';
 import {resolveState} from '#rooms/protocol/state_resolution';
 import {EMPTY_STATE_ID, toStateEntry} from '#rooms/store/state_history';
 import {isAuthorised} from '#rooms/store/stored_event';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import type {Pdu, StateMap} from '#rooms/protocol/pdu';
 import type {RoomBatch} from '#rooms/store/room_batch';

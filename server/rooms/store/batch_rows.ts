@@ -1,9 +1,9 @@
 import {prepareStatement} from '#database/sql';
 
-import type {RoomDraft} from './room_draft.ts';
-import type {StoredEvent} from './stored_event.ts';
 import type {SqlExecutor} from '#database/sql';
 import type {MembershipChange} from '#rooms/membership_queries';
+import type {RoomDraft} from './room_draft.ts';
+import type {StoredEvent} from './stored_event.ts';
 import type {Membership, StrippedStateEvent} from '@chancery/protocol/events';
 
 /** An event with the columns that are written and never read back into memory. */

@@ -6,9 +6,9 @@ import {prepareStatement} from '#database/sql';
 
 import {EVENT_COLUMNS, parseEventRow} from './stored_event.ts';
 
-import type {EventRow, StoredEvent} from './stored_event.ts';
 import type {Database} from '#database/database';
 import type {Stream} from '#stream/stream';
+import type {EventRow, StoredEvent} from './stored_event.ts';
 
 const MAX_CACHE_BYTES = 32 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 600;

@@ -2,9 +2,9 @@ import {prepareStatement} from '#database/sql';
 
 import {RECENT_TIMELINE_LENGTH} from './room.ts';
 
+import type {SqlExecutor} from '#database/sql';
 import type {Room, TimelineEntry} from './room.ts';
 import type {HistoryOrder} from './stored_event.ts';
-import type {SqlExecutor} from '#database/sql';
 
 export type HistoryEntry = HistoryOrder & {eventId: string};
 
@@ -46,7 +46,13 @@ export function listHistoryEntries(database: SqlExecutor, roomId: string, range:
 }
 
 /** Returns the last `limit` live events in the positions `(after, upTo]`, newest first. Recent ones need no query. */
-export async function listLiveEntries(database: SqlExecutor, room: Room, after: number, upTo: number, limit: number): Promise<TimelineEntry[]> {
+export async function listLiveEntries(
+    database: SqlExecutor,
+    room: Room,
+    after: number,
+    upTo: number,
+    limit: number,
+): Promise<TimelineEntry[]> {
     const {recentTimeline} = room;
     const entries = recentTimeline.filter(({position}) => position > after && position <= upTo);
     const coversRange = recentTimeline.length < RECENT_TIMELINE_LENGTH || recentTimeline.some(({position}) => position <= after);

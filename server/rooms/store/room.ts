@@ -2,8 +2,8 @@ import {DEFAULT_ROOM_VERSION} from '#rooms/protocol/room_versions';
 
 import {EMPTY_STATE_ID, findFloorIndex, StateHistory} from './state_history.ts';
 
-import type {StateDelta} from './state_history.ts';
 import type {RoomVersion} from '#rooms/protocol/room_versions';
+import type {StateDelta} from './state_history.ts';
 
 export const RECENT_TIMELINE_LENGTH = 32;
 

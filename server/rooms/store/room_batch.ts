@@ -5,12 +5,12 @@ import {SetMultimap} from '#utils/set_multimap';
 import {writeEventsAndRooms, writeState} from './batch_rows.ts';
 import {RoomDraft} from './room_draft.ts';
 
-import type {PendingEvent, PendingMember, PendingMembershipChange} from './batch_rows.ts';
-import type {EventReader, EventsById, EventStore} from './event_store.ts';
-import type {RoomStore} from './room_store.ts';
 import type {SqlExecutor} from '#database/sql';
 import type {SigningKey} from '#rooms/protocol/json_signing';
 import type {BatchParticipant, StreamTransaction} from '#stream/types';
+import type {PendingEvent, PendingMember, PendingMembershipChange} from './batch_rows.ts';
+import type {EventReader, EventsById, EventStore} from './event_store.ts';
+import type {RoomStore} from './room_store.ts';
 
 const SELECT_TRANSACTIONS = prepareStatement(`
     SELECT key, (SELECT event_id FROM events WHERE transaction_key = key) FROM unnest($1::text[]) AS key

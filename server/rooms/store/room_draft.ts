@@ -1,6 +1,6 @@
+import type {StreamTransaction} from '#stream/types';
 import type {Room, RoomHead, TimelineEntry} from './room.ts';
 import type {StateChange, StateHistory} from './state_history.ts';
-import type {StreamTransaction} from '#stream/types';
 
 /** What `Room` and `RoomDraft` have in common. */
 export type RoomView = {

@@ -11,11 +11,11 @@ import {getRoomVersion} from '#rooms/protocol/room_versions';
 
 import {RECENT_TIMELINE_LENGTH, Room} from './room.ts';
 
-import type {Extremity, HistoryGap, RoomHead, TimelineEntry} from './room.ts';
-import type {StateChange} from './state_history.ts';
 import type {Database} from '#database/database';
 import type {Settings} from '#settings/schema';
 import type {Stream} from '#stream/stream';
+import type {Extremity, HistoryGap, RoomHead, TimelineEntry} from './room.ts';
+import type {StateChange} from './state_history.ts';
 
 /** Counted in state changes, of about 700 bytes each. */
 const MAX_CACHE_SIZE = 400_000;

@@ -6,10 +6,9 @@
  * branch otherwise. A room without forks is one branch. For each state tuple, the entries that it ever had are kept in
  * order of state ID, so a lookup is a binary search for the last entry that an ancestor wrote.
  */
+import {parseStateTuple, toMemberTuple} from '#rooms/protocol/pdu';
 import {EventType} from '@chancery/protocol/events';
 import {getServerName} from '@chancery/protocol/identifiers';
-
-import {parseStateTuple, toMemberTuple} from '#rooms/protocol/pdu';
 
 import type {RoomEvent, StateMap} from '#rooms/protocol/pdu';
 import type {Membership} from '@chancery/protocol/events';
