@@ -16,6 +16,9 @@ export function assertWellFormedJson(value: unknown, depth = 1): void {
     if (typeof value !== 'object' || value === null) {
         return;
     }
+    if (ArrayBuffer.isView(value)) {
+        throw new MatrixError(400, 'M_BAD_JSON', 'A binary Socket.IO attachment has no JSON form');
+    }
     if (depth > MAX_JSON_DEPTH) {
         throw new MatrixError(400, 'M_BAD_JSON', `JSON is nested deeper than ${MAX_JSON_DEPTH} levels`);
     }

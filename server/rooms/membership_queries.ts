@@ -14,7 +14,7 @@ export type MembershipChange = {
     eventId: string | null;
 };
 
-const SELECT_JOINED_ROOMS = prepareStatement("SELECT room_id FROM room_members WHERE user_id = $1 AND membership = 'join'");
+const SELECT_ROOMS = prepareStatement('SELECT room_id FROM room_members WHERE user_id = $1 AND membership = ANY ($2)');
 
 const SELECT_ROOM_PEERS = `
     SELECT DISTINCT peer.user_id
@@ -26,9 +26,13 @@ const SELECT_CHANGES = 'SELECT room_id AS "roomId", position, membership, event_
 const SELECT_CHANGES_AFTER = prepareStatement(`${SELECT_CHANGES} AND position > $2 ORDER BY position`);
 const SELECT_CHANGES_IN_ROOM = prepareStatement(`${SELECT_CHANGES} AND room_id = $2 ORDER BY position`);
 
-export async function listJoinedRoomIds(database: SqlExecutor, userId: string): Promise<string[]> {
-    const rows = await database.query<{room_id: string}>(SELECT_JOINED_ROOMS, [userId]);
+async function listRoomIds(database: SqlExecutor, userId: string, memberships: Membership[]): Promise<string[]> {
+    const rows = await database.query<{room_id: string}>(SELECT_ROOMS, [userId, memberships]);
     return rows.map((row) => row.room_id);
+}
+
+export function listJoinedRoomIds(database: SqlExecutor, userId: string): Promise<string[]> {
+    return listRoomIds(database, userId, ['join']);
 }
 
 /** Returns those of `candidateIds` who are joined or invited to a room that `userId` has joined. */
@@ -40,7 +44,7 @@ export async function filterRoomPeers(database: SqlExecutor, userId: string, can
 /** Announces that the devices or cross-signing keys of `userId`, who may be remote, changed. */
 export async function notifyDeviceListChange(transaction: StreamTransaction, userId: string): Promise<void> {
     transaction.notify('device_list', userId);
-    for (const roomId of await listJoinedRoomIds(transaction, userId)) {
+    for (const roomId of await listRoomIds(transaction, userId, ['join', 'invite'])) {
         transaction.notify('room_devices', roomId);
     }
 }
