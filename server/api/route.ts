@@ -1,7 +1,9 @@
 import type {Session} from '#accounts/session';
 import type {RateLimitClass} from '#rate_limits/rate_limiter';
 import type {Services} from '#services';
+import type {ByteStream} from '#utils/byte_stream';
 import type {Request} from 'express';
+import type {OutgoingHttpHeaders} from 'node:http';
 import type {z} from 'zod';
 
 export const CLIENT_V3 = '/_matrix/client/v3';
@@ -10,8 +12,21 @@ export const DEFAULT_MAX_BODY_BYTES = 65_536;
 export type HttpMethod = 'GET' | 'POST' | 'PUT' | 'DELETE';
 export type AuthLevel = 'none' | 'user' | 'admin';
 
-/** An object to serialise, or JSON that is already serialised, as a string or a Buffer. The status is 200. */
-export type RouteResult = object | string;
+/** A response with its own status and headers. An iterable body is read only as fast as the client accepts it. */
+export class RawResponse {
+    readonly status: number;
+    readonly headers: OutgoingHttpHeaders;
+    readonly body: string | ByteStream | AsyncIterable<string>;
+
+    constructor(status: number, headers: OutgoingHttpHeaders, body: RawResponse['body']) {
+        this.status = status;
+        this.headers = headers;
+        this.body = body;
+    }
+}
+
+/** Other than a `RawResponse`, it is JSON with status 200: an object to serialise, or a string or Buffer that is serialised already. */
+export type RouteResult = RawResponse | object | string;
 
 export type RouteContext<Auth extends AuthLevel = AuthLevel, Params = unknown, Query = unknown, Body = unknown> = {
     services: Services;
@@ -43,6 +58,9 @@ export type Route<Auth extends AuthLevel = AuthLevel, Params = unknown, Query = 
 
     /** Express tries routes in order, so the few that carry most of the traffic are registered first. */
     isHotPath?: boolean;
+
+    /** Set by `defineUploadRoute`. */
+    isUpload?: boolean;
     maxBodyBytes?: number;
     params?: z.ZodType<Params>;
     query?: z.ZodType<Query>;
@@ -57,4 +75,11 @@ export function defineRoute<Auth extends AuthLevel, Params = undefined, Query = 
     route: Route<Auth, Params, Query, Body>,
 ): Route {
     return route as unknown as Route;
+}
+
+/** The handler's `body` is a stream that fails if the request is cut short or exceeds `CHANCERY_MAX_UPLOAD_BYTES`. */
+export function defineUploadRoute<Params = undefined, Query = undefined>(
+    route: Omit<Route<'user', Params, Query, ByteStream>, 'body' | 'maxBodyBytes'>,
+): Route {
+    return defineRoute({...route, isUpload: true});
 }

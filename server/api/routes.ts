@@ -6,6 +6,7 @@ import {FEDERATION_ROUTES} from './federation/routes.ts';
 import {ACCOUNT_DATA_ROUTES} from './matrix/account_data.ts';
 import {DEVICE_ROUTES} from './matrix/devices.ts';
 import {DISCOVERY_ROUTES} from './matrix/discovery.ts';
+import {KEY_BACKUP_ROUTES} from './matrix/key_backup.ts';
 import {KEY_ROUTES} from './matrix/keys.ts';
 import {LOGIN_ROUTES} from './matrix/login.ts';
 import {PROFILE_ROUTES} from './matrix/profiles.ts';
@@ -29,6 +30,7 @@ export const ROUTES: Route[] = [
     ...DEVICE_ROUTES,
     ...DISCOVERY_ROUTES,
     ...KEY_ROUTES,
+    ...KEY_BACKUP_ROUTES,
     ...LOGIN_ROUTES,
     ...PROFILE_ROUTES,
     ...PUSH_RULE_ROUTES,

@@ -1,10 +1,12 @@
 import {ACCOUNT_ENTITIES} from './entities/accounts.ts';
 import {FEDERATION_ENTITIES} from './entities/federation.ts';
+import {KEY_BACKUP_ENTITIES} from './entities/key_backups.ts';
 import {KEY_ENTITIES} from './entities/keys.ts';
 import {ROOM_ENTITIES} from './entities/rooms.ts';
 import {STREAM_ENTITIES} from './entities/stream.ts';
 import {CreateAccounts1799400000000} from './migrations/1799400000000_create_accounts.ts';
 import {CreateKeys1799400030000} from './migrations/1799400030000_create_keys.ts';
+import {CreateKeyBackups1799400040000} from './migrations/1799400040000_create_key_backups.ts';
 import {CreateStream1799400100000} from './migrations/1799400100000_create_stream.ts';
 import {CreateRooms1799400110000} from './migrations/1799400110000_create_rooms.ts';
 import {CreateFederation1799400200000} from './migrations/1799400200000_create_federation.ts';
@@ -12,6 +14,7 @@ import {CreateFederation1799400200000} from './migrations/1799400200000_create_f
 export const ENTITIES = [
     ...ACCOUNT_ENTITIES,
     ...KEY_ENTITIES,
+    ...KEY_BACKUP_ENTITIES,
     ...STREAM_ENTITIES,
     ...ROOM_ENTITIES,
     ...FEDERATION_ENTITIES,
@@ -20,6 +23,7 @@ export const ENTITIES = [
 export const MIGRATIONS = [
     CreateAccounts1799400000000,
     CreateKeys1799400030000,
+    CreateKeyBackups1799400040000,
     CreateStream1799400100000,
     CreateRooms1799400110000,
     CreateFederation1799400200000,

@@ -1,3 +1,5 @@
+import {BackupKeys} from './backup/backup_keys.ts';
+import {BackupVersions} from './backup/backup_versions.ts';
 import {CrossSigning} from './cross_signing.ts';
 import {KeyDirectory} from './key_directory.ts';
 import {KeyUploads} from './key_uploads.ts';
@@ -22,6 +24,8 @@ export function createKeyServices(dependencies: Dependencies) {
     return {
         localKeys,
         keyDirectory,
+        backupVersions: new BackupVersions(dependencies),
+        backupKeys: new BackupKeys(dependencies),
         keyUploads: new KeyUploads(dependencies),
         crossSigning: new CrossSigning(dependencies),
         signatureUploads: new SignatureUploads({...dependencies, keyDirectory}),

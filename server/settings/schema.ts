@@ -1,8 +1,12 @@
 import {z} from 'zod';
 
 import {parseServerName} from '@chancery/protocol/identifiers';
+import {DEFAULT_MAX_UPLOAD_BYTES} from '@chancery/protocol/media_api';
 
 const MAX_PORT = 65_535;
+
+/** S3 accepts 10,000 parts per object, and each part is 5 MiB. */
+const MAX_UPLOAD_LIMIT_BYTES = 50_000_000_000;
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
 function createIntegerSchema(minimum: number, maximum: number) {
@@ -38,6 +42,8 @@ export const environmentSchema = z.object({
         describe('The path to the PEM private key of the TLS listener.'),
     CHANCERY_PRIVATE_NETWORKS: cidrListSchema.default([]).
         describe('Comma-separated CIDRs that outbound requests may reach although they are not public.'),
+    CHANCERY_MAX_UPLOAD_BYTES: createIntegerSchema(1, MAX_UPLOAD_LIMIT_BYTES).default(DEFAULT_MAX_UPLOAD_BYTES).
+        describe('The size limit of an uploaded file, and of a file fetched from another server.'),
     CHANCERY_DATABASE_POOL_SIZE: createIntegerSchema(3, 1_000).default(10).
         describe('The maximum number of PostgreSQL connections of one process.'),
     CHANCERY_TRUSTED_PROXIES: cidrListSchema.prefault('127.0.0.0/8,::1/128').
@@ -58,6 +64,7 @@ export const settingsSchema = environmentSchema.transform((environment) => ({
     tlsCertificatePath: environment.CHANCERY_TLS_CERT,
     tlsKeyPath: environment.CHANCERY_TLS_KEY,
     privateNetworks: environment.CHANCERY_PRIVATE_NETWORKS,
+    maxUploadBytes: environment.CHANCERY_MAX_UPLOAD_BYTES,
     databasePoolSize: environment.CHANCERY_DATABASE_POOL_SIZE,
     trustedProxies: environment.CHANCERY_TRUSTED_PROXIES,
     rateLimitFactor: environment.CHANCERY_RATE_LIMIT_FACTOR,

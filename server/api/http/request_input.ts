@@ -4,9 +4,14 @@ import express from 'express';
 
 import {DEFAULT_MAX_BODY_BYTES} from '#api/route';
 import {assertWellFormedJson, parseInput} from '#api/validation';
+import {limitByteCount} from '#utils/byte_stream';
 import {MatrixError} from '@chancery/protocol/errors';
 
+import {BodyTooLargeError} from './responses.ts';
+
 import type {Route} from '#api/route';
+import type {Settings} from '#settings/schema';
+import type {ByteStream} from '#utils/byte_stream';
 import type {Request, Response} from 'express';
 import type {z} from 'zod';
 
@@ -14,6 +19,8 @@ type ParsedBody = {
     body?: unknown;
     rawBody?: unknown;
 };
+
+type BodyReader = (request: Request, response: Response) => ParsedBody | Promise<ParsedBody>;
 
 const utf8Decoder = new TextDecoder('utf-8', {fatal: true});
 
@@ -35,8 +42,30 @@ function parseBody(schema: z.ZodType, bytes: Buffer | undefined): ParsedBody {
     return {body: parseInput(schema, rawBody, 'M_BAD_JSON'), rawBody};
 }
 
-/** Matrix clients need not send a `Content-Type`, so every body is read as JSON. */
-export function createBodyReader(route: Route): (request: Request, response: Response) => Promise<ParsedBody> {
+async function* streamRequestBody(request: Request): AsyncGenerator<Buffer> {
+    try {
+        yield* request.iterator({destroyOnReturn: false}) as AsyncIterable<Buffer>;
+    } catch {
+        throw new MatrixError(400, 'M_UNKNOWN', 'The connection closed before the end of the request body');
+    } finally {
+        // Destroying the request would close the connection before the error response, so unread bytes are discarded instead.
+        request.resume();
+    }
+}
+
+function openUploadBody(request: Request, maxBytes: number): ByteStream {
+    if (Number(request.headers['content-length']) > maxBytes) {
+        throw new BodyTooLargeError(maxBytes);
+    }
+    return limitByteCount(streamRequestBody(request), maxBytes, () => new BodyTooLargeError(maxBytes));
+}
+
+/** Matrix clients need not send a `Content-Type`, so every body except an upload is read as JSON. */
+export function createBodyReader(route: Route, settings: Settings): BodyReader {
+    if (route.isUpload) {
+        return (request) => ({body: openUploadBody(request, settings.maxUploadBytes)});
+    }
+
     const readBytes = promisify(express.raw({type: () => true, inflate: false, limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES}));
 
     return async (request, response) => {

@@ -1,12 +1,25 @@
+import {once} from 'node:events';
+import {Readable} from 'node:stream';
+import {pipeline} from 'node:stream/promises';
+
 import {AuthChallengeError} from '#accounts/interactive_auth';
 import {MatrixError} from '@chancery/protocol/errors';
 
-import type {RouteResult} from '#api/route';
+import type {RawResponse, RouteResult} from '#api/route';
 import type {ErrorRequestHandler, Response} from 'express';
 import type {Logger} from 'pino';
 
 /** The errors of Express and its middleware. */
 type HttpError = Error & {status: number; limit?: number};
+
+/** What `pipeline` reports when the client disconnects before or during the response. */
+const DISCONNECT_ERROR_CODES = new Set<unknown>(['ERR_STREAM_UNABLE_TO_PIPE', 'ERR_STREAM_PREMATURE_CLOSE']);
+
+export class BodyTooLargeError extends MatrixError {
+    constructor(maxBytes: number | undefined) {
+        super(413, 'M_TOO_LARGE', `The request body exceeds ${maxBytes} bytes`);
+    }
+}
 
 export function sendJson(response: Response, status: number, result: RouteResult): void {
     const json = typeof result === 'string' || Buffer.isBuffer(result) ? result : JSON.stringify(result);
@@ -16,6 +29,21 @@ export function sendJson(response: Response, status: number, result: RouteResult
         'Content-Type': 'application/json',
     });
     response.end(json);
+}
+
+export async function sendRawResponse(response: Response, {status, headers, body}: RawResponse): Promise<void> {
+    const source = Readable.from(response.req.method === 'HEAD' ? [] : body, {objectMode: false});
+    try {
+        // The headers wait for the first chunk, so that a source that cannot be opened still gets an error response.
+        await once(source, 'readable');
+        await pipeline(source, response.writeHead(status, {'Cache-Control': 'no-store', ...headers}));
+    } catch (error) {
+        if (!DISCONNECT_ERROR_CODES.has((error as NodeJS.ErrnoException).code)) {
+            throw error;
+        }
+    } finally {
+        source.destroy();
+    }
 }
 
 function isClientHttpError(error: unknown): error is HttpError {
@@ -30,7 +58,7 @@ function convertExpectedError(error: unknown): MatrixError | undefined {
         return undefined;
     }
     if (error.status === 413) {
-        return new MatrixError(413, 'M_TOO_LARGE', `The request body exceeds ${error.limit} bytes`);
+        return new BodyTooLargeError(error.limit);
     }
     if (error.name === 'URIError') {
         return new MatrixError(400, 'M_INVALID_PARAM', 'The URL contains invalid percent-encoding');

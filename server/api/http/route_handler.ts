@@ -1,6 +1,8 @@
+import {RawResponse} from '#api/route';
+
 import {authorizeRequest} from './authentication.ts';
 import {createBodyReader, parseUrlParameters} from './request_input.ts';
-import {sendJson} from './responses.ts';
+import {sendJson, sendRawResponse} from './responses.ts';
 
 import type {Session} from '#accounts/session';
 import type {Route} from '#api/route';
@@ -35,7 +37,7 @@ function createRequestSignal(
 }
 
 export function createRouteHandler(services: Services, route: Route): RequestHandler {
-    const readBody = createBodyReader(route);
+    const readBody = createBodyReader(route, services.settings);
 
     return async (request, response) => {
         const session = await authorizeRequest(services, route, request);
@@ -50,6 +52,10 @@ export function createRouteHandler(services: Services, route: Route): RequestHan
         if (revocationError) {
             throw revocationError;
         }
-        sendJson(response, 200, result);
+        if (result instanceof RawResponse) {
+            await sendRawResponse(response, result);
+        } else {
+            sendJson(response, 200, result);
+        }
     };
 }
