@@ -1,6 +1,10 @@
+import {setTimeout} from 'node:timers/promises';
+
+import * as fc from 'fast-check';
 import {afterAll, beforeAll, expect, test, vi} from 'vitest';
 
 import {retryMessage} from '@actions/local/messages';
+import {openRoom} from '@actions/local/timeline';
 import {MatrixError} from '@chancery/protocol/errors';
 import {startTestServer} from '@test/server/test_server';
 
@@ -104,4 +108,36 @@ test('a message queued while the server is down arrives after its restart', asyn
     await server.start();
 
     await expect.poll(() => ben.readTexts(roomId)).toEqual(['A']);
+});
+
+test('after any sequence of sends, outages and kills, both people read every message once and in the order written', async () => {
+    const stepArbitrary = fc.record({
+        appIndex: fc.integer({min: 0, max: 1}),
+        action: fc.constantFrom('send', 'send', 'send', 'goOffline', 'goOnline', 'goOnline', 'restart'),
+        pauseMs: fc.integer({min: 0, max: 40}),
+    });
+
+    await fc.assert(fc.asyncProperty(fc.array(stepArbitrary, {minLength: 40, maxLength: 40}), async (steps) => {
+        const {ada, ben, roomId} = await startAppConversation(server);
+        const apps = [ada, ben];
+        const expectedTexts: string[][] = [[], []];
+        for (const [stepIndex, {appIndex, action, pauseMs}] of steps.entries()) {
+            if (action === 'send') {
+                expectedTexts[appIndex].push(`${appIndex}:${stepIndex}`);
+                await apps[appIndex].sendText(roomId, `${appIndex}:${stepIndex}`);
+            } else {
+                await apps[appIndex][action]();
+            }
+            await setTimeout(pauseMs);
+        }
+
+        await Promise.all(apps.map((app) => app.goOnline().then(() => openRoom(app.session, roomId))));
+
+        for (const app of apps) {
+            await expect.poll(async () => {
+                const texts = await app.readTexts(roomId);
+                return apps.map((_app, appIndex) => texts.filter((text) => text.startsWith(`${appIndex}:`)));
+            }).toEqual(expectedTexts);
+        }
+    }), {seed: 1, numRuns: 3, endOnFailure: true});
 });
