@@ -21,6 +21,12 @@ const CONNECT_TIMEOUT_MS = 15_000;
 /** Prepared statements live as long as their connection, so idle connections are kept for several minutes. */
 const IDLE_TIMEOUT_MS = 300_000;
 
+/**
+ * Statements are short index lookups, for which JIT compilation costs more than it saves. The page cost of an SSD keeps a
+ * statement that was prepared on a small table from scanning it sequentially once it has grown.
+ */
+const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
+
 export class Database implements SqlExecutor {
     readonly dataSource: DataSource;
     readonly manager: EntityManager;
@@ -75,7 +81,13 @@ function createDataSource(settings: Settings, logger: Logger): DataSource {
         poolErrorHandler: (error: unknown) => logger.warn({err: error}, 'An idle database connection failed'),
 
         // pg parses the address itself, so that Unix socket addresses and libpq parameters work.
-        extra: {connectionString: settings.databaseUrl, idleTimeoutMillis: IDLE_TIMEOUT_MS, keepAlive: true, types: typeOverrides},
+        extra: {
+            connectionString: settings.databaseUrl,
+            idleTimeoutMillis: IDLE_TIMEOUT_MS,
+            keepAlive: true,
+            options: PLANNER_OPTIONS,
+            types: typeOverrides,
+        },
     });
 }
 

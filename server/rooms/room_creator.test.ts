@@ -24,8 +24,17 @@ describe('POST /createRoom', () => {
     it('sends the initial events in the order that Matrix specifies', async ({alice, bob}) => {
         const roomId = await createRoom(alice, [], {name: 'Plans', topic: 'Q3', room_alias_name: alice.username, invite: [bob.userId]});
         expect(await listEventTypes(alice, roomId)).toEqual([
-            'create', 'member', 'power_levels', 'canonical_alias', 'join_rules', 'history_visibility', 'guest_access', 'encryption',
-            'name', 'topic', 'member',
+            'create',
+            'member',
+            'power_levels',
+            'canonical_alias',
+            'join_rules',
+            'history_visibility',
+            'guest_access',
+            'encryption',
+            'name',
+            'topic',
+            'member',
         ]);
     });
 

@@ -66,6 +66,16 @@ describe('a restricted room', () => {
     });
 });
 
+describe('leaving', () => {
+    it('can be repeated by a former member, and is refused for a stranger', async ({alice, bob, carol}) => {
+        const roomId = await createRoom(alice, [bob]);
+        await changeMembership(bob, roomId, 'leave');
+
+        expect((await requestMembership(bob, roomId, 'leave')).status).toBe(200);
+        expect((await requestMembership(carol, roomId, 'leave')).status).toBe(403);
+    });
+});
+
 describe('knocking', () => {
     it.for([['knock', 200], ['invite', 403]])('under the join rule %s answers %i', async ([joinRule, status], {alice, bob}) => {
         const roomId = await createRoomWithJoinRules(alice, {join_rule: joinRule});

@@ -169,7 +169,9 @@ export class RoomMembership {
     }
 
     async #changeOwnMembership(room: Room, request: MembershipRequest, content: JsonObject): Promise<string> {
-        if (!canBuildEvents(room)) {
+        // An invite from another server may be missing from the room's state, and then only an out-of-band leave can end it.
+        const isAbsentFromState = room.states.getMembership(room.currentStateId, request.sender) === 'leave';
+        if (!canBuildEvents(room) || (isAbsentFromState && content.membership === 'leave')) {
             return this.#sendThroughRemoteServer(room, request, content);
         }
 

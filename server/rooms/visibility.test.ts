@@ -2,7 +2,16 @@ import {describe, expect, it} from 'vitest';
 
 import {setUpRoomTests} from '@test/rooms/room_fixture';
 import {
-    buildRoomPath, changeMembership, createRoom, getState, getSyncToken, listLabels, readHistory, requestSync, sendMessage, setState,
+    buildRoomPath,
+    changeMembership,
+    createRoom,
+    getState,
+    getSyncToken,
+    listLabels,
+    readHistory,
+    requestSync,
+    sendMessage,
+    setState,
 } from '@test/rooms/room_requests';
 
 setUpRoomTests();
@@ -49,7 +58,8 @@ describe.for([
         const roomId = await createRoomWithVisibility(alice, visibility);
         await changeMembership(alice, roomId, 'invite', bob);
 
-        const requests = READ_ROUTES.flatMap((route) => [bob, carol].map((user) => user.request('GET', `${buildRoomPath(roomId)}/${route}`)));
+        const paths = READ_ROUTES.map((route) => `${buildRoomPath(roomId)}/${route}`);
+        const requests = paths.flatMap((path) => [bob.request('GET', path), carol.request('GET', path)]);
         const statuses = new Set((await Promise.all(requests)).map(({status}) => status));
         expect([...statuses]).toEqual([visibility === 'world_readable' ? 200 : 403]);
     });

@@ -5,8 +5,6 @@
  * and appear in commit order, and every cache is exact while a write runs. A write may depend on earlier writes of its
  * batch, so a failure after any effect rolls the batch back and runs the other writes again.
  */
-import {setImmediate} from 'node:timers/promises';
-
 import {createSqlExecutor, prepareStatement} from '#database/sql';
 import {MatrixError} from '@chancery/protocol/errors';
 
@@ -17,7 +15,8 @@ import type {StreamHead, StreamUpdate, StreamWrite} from './types.ts';
 import type {PoolClient} from 'pg';
 import type {DataSource, QueryRunner} from 'typeorm';
 
-const MAX_BATCH_SIZE = 256;
+export const MAX_BATCH_SIZE = 256;
+
 const MAX_QUEUE_LENGTH = 20_000;
 const OVERLOAD_RETRY_MS = 1_000;
 
@@ -113,21 +112,20 @@ export class StreamWriter {
 
     async #drainQueue(): Promise<void> {
         while (this.#queue.length > 0) {
-            // Requests that arrived in the same event loop iteration join this batch.
-            await setImmediate();
-            await this.#commitWrites(this.#queue.splice(0, MAX_BATCH_SIZE));
+            await this.#commitWrites(this.#queue.splice(0, MAX_BATCH_SIZE), MAX_BATCH_SIZE);
         }
         this.#activeDrain = undefined;
     }
 
-    async #commitWrites(writes: QueuedWrite[]): Promise<void> {
+    /** Writes that arrive before the counter is locked are added to `writes`, up to `maxSize`. */
+    async #commitWrites(writes: QueuedWrite[], maxSize: number): Promise<void> {
         try {
-            const acknowledgements = await this.#runTransaction(writes);
+            const acknowledgements = await this.#runTransaction(writes, maxSize);
             acknowledgements.forEach((acknowledge) => acknowledge());
         } catch (error) {
             if (error instanceof BatchAbortedError) {
                 for (const group of error.groups) {
-                    await this.#commitWrites(group);
+                    await this.#commitWrites(group, group.length);
                 }
             } else {
                 // The outcome of a failed COMMIT is unknown, so a retry here could store a write twice.
@@ -136,7 +134,7 @@ export class StreamWriter {
         }
     }
 
-    async #runTransaction(writes: QueuedWrite[]): Promise<Array<() => void>> {
+    async #runTransaction(writes: QueuedWrite[], maxSize: number): Promise<Array<() => void>> {
         const runner = this.#dataSource.createQueryRunner();
         let batch: Batch | undefined;
         try {
@@ -144,6 +142,7 @@ export class StreamWriter {
             await runner.startTransaction();
             const [lockedHead] = await connection.query(LOCK_COUNTER) as [StreamHead];
             await this.#follower.advanceTo(lockedHead);
+            writes.push(...this.#queue.splice(0, maxSize - writes.length));
 
             batch = new Batch(connection, lockedHead.position);
             const acknowledgements = await runWrites(batch, writes);

@@ -3,7 +3,15 @@ import {describe, expect, it, onTestFinished} from 'vitest';
 
 import {createUser, setUpRoomTests} from '@test/rooms/room_fixture';
 import {
-    buildRoomPath, changeMembership, createRoom, ENCRYPTED, getSyncToken, listLabels, readHistory, requestMembership, requestSync,
+    buildRoomPath,
+    changeMembership,
+    createRoom,
+    ENCRYPTED,
+    getSyncToken,
+    listLabels,
+    readHistory,
+    requestMembership,
+    requestSync,
     sendMessage,
 } from '@test/rooms/room_requests';
 
@@ -35,8 +43,9 @@ class SyncedRooms {
             const stateEvents = stateAfter?.events ?? [...state.events, ...timeline.events.filter((event) => 'state_key' in event)];
             const earlierEvents = timeline.limited ? await readHistory(user, roomId, {from: timeline.prev_batch}) : [];
             const knownIds = timeline.limited ? [] : known?.eventIds ?? [];
+            const stateEntries = stateEvents.map((event) => [`${event.type} ${event.state_key}`, event.event_id]);
             this.rooms.set(roomId, {
-                state: new Map([...known?.state ?? [], ...stateEvents.map((event) => [`${event.type} ${event.state_key}`, event.event_id])]),
+                state: new Map([...known?.state ?? [], ...stateEntries]),
                 eventIds: [...new Set([...knownIds, ...[...earlierEvents, ...timeline.events].map((event) => event.event_id)])],
             });
         }
@@ -46,7 +55,10 @@ class SyncedRooms {
 
 describe('after random actions on two processes', () => {
     const actionsArbitrary = fc.array(fc.record({
-        name: fc.constantFrom('send', 'send', 'state', 'sync', 'sync', 'sync', 'invite', 'join', 'join', 'leave', 'knock', 'kick', 'ban', 'unban'),
+        name: fc.oneof(
+            fc.constantFrom('send', 'state', 'sync'),
+            fc.constantFrom('invite', 'join', 'join', 'join', 'leave', 'knock', 'kick', 'ban', 'unban'),
+        ),
         actorIndex: fc.nat(2),
         targetIndex: fc.nat(2),
         roomIndex: fc.nat(1),
@@ -97,8 +109,10 @@ describe('two processes', () => {
     async function receiveLabels(listeners, roomId: string, since: string, count: number): Promise<string[]> {
         const response = await requestSync(listeners[0], {since, timeout: 300_000, filter: {room: {timeline: {limit: 200}}}});
         const labels = listLabels(response.rooms?.join[roomId].timeline.events);
-        const remainingCount = count - labels.length;
-        return [...labels, ...remainingCount > 0 ? await receiveLabels(listeners.toReversed(), roomId, response.next_batch, remainingCount) : []];
+        if (labels.length >= count) {
+            return labels;
+        }
+        return [...labels, ...await receiveLabels(listeners.toReversed(), roomId, response.next_batch, count - labels.length)];
     }
 
     it('deliver concurrent messages once and in order, although each is sent to both', async ({server, alice, bob, carol}) => {

@@ -7,7 +7,7 @@ import {UserFeed} from './user_feed.ts';
 
 import type {Database} from '#database/database';
 import type {Stream} from '#stream/stream';
-import type {StreamUpdate} from '#stream/types';
+import type {StreamHead, StreamUpdate} from '#stream/types';
 
 /** Counted in membership changes. Feeds that a request is using are not counted, and are never evicted. */
 const MAX_IDLE_SIZE = 500_000;
@@ -38,7 +38,7 @@ export class FeedRegistry {
     }
 
     /** Calls `callback` with the user's feed and a stream head up to which the feed is complete. */
-    async withFeed<Result>(userId: string, callback: (feed: UserFeed, head: Stream['head']) => Promise<Result>): Promise<Result> {
+    async withFeed<Result>(userId: string, callback: (feed: UserFeed, head: StreamHead) => Promise<Result>): Promise<Result> {
         const feed = this.#feeds.get(userId) ?? new UserFeed(userId, this.#stream.head.position);
         this.#feeds.set(userId, feed);
         this.#idleFeeds.delete(userId);
@@ -66,7 +66,6 @@ export class FeedRegistry {
         }
 
         const headPosition = this.#stream.head.position;
-        const mayHaveMissedChanges = feed.loadedPosition !== -1 || headPosition > position;
         feed.loadedPosition = position;
         for (const change of changes) {
             feed.addMembershipChange(change);
@@ -77,7 +76,7 @@ export class FeedRegistry {
 
             // Changes of the room between the join and this subscription were not routed to the feed.
             this.#feedsByJoinedRoom.add(change.roomId, feed);
-            if (mayHaveMissedChanges) {
+            if (headPosition > feed.createdPosition) {
                 feed.recordRoomChange({roomId: change.roomId, position: headPosition});
                 feed.recordChange('room_devices', headPosition);
             }

@@ -2,7 +2,15 @@ import {describe, expect, it} from 'vitest';
 
 import {addDevice, createUser, setUpRoomTests} from '@test/rooms/room_fixture';
 import {
-    changeMembership, createRoom, getSyncToken, listLabels, readHistory, requestSync, sendMessage, sendMessages, setState,
+    changeMembership,
+    createRoom,
+    getSyncToken,
+    listLabels,
+    readHistory,
+    requestSync,
+    sendMessage,
+    sendMessages,
+    setState,
 } from '@test/rooms/room_requests';
 import {V3} from '@test/server/http_client';
 
@@ -37,6 +45,16 @@ describe('the long poll', () => {
 
         const {join} = (await requestSync(alice, {since})).rooms;
         expect(Object.values(join).map(({timeline}) => listLabels(timeline.events))).toEqual([['missed']]);
+    });
+
+    it('misses no room when more changes happened than a process remembers', async ({alice}) => {
+        const [quietRoomId, ...busyRoomIds] = [await createRoom(alice), await createRoom(alice), await createRoom(alice)];
+        const since = await getSyncToken(alice);
+        await sendMessage(alice, quietRoomId, 'early');
+        for (let index = 0; index < 130; index++) {
+            await sendMessage(alice, busyRoomIds[index % 2], 'later');
+        }
+        expect(listLabels((await requestSync(alice, {since})).rooms.join[quietRoomId].timeline.events)).toEqual(['early']);
     });
 
     it('refuses a token that it did not issue', async ({alice}) => {

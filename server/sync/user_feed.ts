@@ -23,6 +23,7 @@ export type DeviceSyncState = {
  */
 export class UserFeed {
     readonly userId: string;
+    readonly createdPosition: number;
 
     /** Oldest first. */
     readonly membershipChanges: MembershipChange[] = [];
@@ -39,7 +40,6 @@ export class UserFeed {
     /** True once the feed no longer receives changes. */
     isClosed = false;
 
-    readonly #createdPosition: number;
     readonly #positionsByKind: Partial<Record<ChangeKind, number>> = {};
     readonly #deviceStates = new Map<string, DeviceSyncState>();
     readonly #waiters = new Set<() => void>();
@@ -50,7 +50,7 @@ export class UserFeed {
 
     constructor(userId: string, position: number) {
         this.userId = userId;
-        this.#createdPosition = position;
+        this.createdPosition = position;
         this.#recentRoomsStart = position;
     }
 
@@ -63,7 +63,7 @@ export class UserFeed {
     }
 
     mayHaveChanged(kind: ChangeKind, after: number): boolean {
-        return after < this.#createdPosition || this.hasChanged(kind, after);
+        return after < this.createdPosition || this.hasChanged(kind, after);
     }
 
     /** Returns the joined rooms that changed after `after`, or undefined if the feed does not reach back that far. */

@@ -39,13 +39,11 @@ export const ROOM_DIRECTORY_ROUTES = [
             return {};
         },
     }),
-
-    // Matrix allows the directory to be read without a token. Here it is internal to the organisation, so every route needs one.
     defineRoute({
         method: 'GET',
         path: ALIAS_PATH,
-        auth: 'user',
-        rateLimit: 'search',
+        auth: 'none',
+        rateLimit: 'anonymous',
         params: aliasParamsSchema,
         async handler({services, params}) {
             const {roomId, servers} = await services.rooms.aliases.resolveAlias(params.alias);
@@ -76,8 +74,8 @@ export const ROOM_DIRECTORY_ROUTES = [
     defineRoute({
         method: 'GET',
         path: VISIBILITY_PATH,
-        auth: 'user',
-        rateLimit: 'read',
+        auth: 'none',
+        rateLimit: 'anonymous',
         params: roomParamsSchema,
         async handler({services, params}) {
             return {visibility: await services.rooms.directory.isPublished(params.roomId) ? 'public' : 'private'};
@@ -95,6 +93,8 @@ export const ROOM_DIRECTORY_ROUTES = [
             return {};
         },
     }),
+
+    // Matrix lets this list be read without a token, but here it is internal to the organisation.
     defineRoute({
         method: 'GET',
         path: `${CLIENT_V3}/publicRooms`,

@@ -13,6 +13,7 @@ import type {DefaultEventsMap} from 'socket.io';
 
 /** Well above the event size limit, so that an oversize event gets `M_TOO_LARGE`. A larger packet closes the connection. */
 const MAX_PACKET_BYTES = 1024 * 1024;
+const MAX_UNSENT_PACKETS = 5_000;
 const HANDSHAKE_TIMEOUT_MS = 15_000;
 
 async function authenticateSocket({rateLimiter, sessions}: Services, socket: ClientSocket, clientAddress: string): Promise<SocketData> {
@@ -31,6 +32,19 @@ async function authenticateSocket({rateLimiter, sessions}: Services, socket: Cli
     }
 }
 
+/** Closes the connection of a client that keeps sending requests without reading the responses. */
+function limitUnsentPackets(connection: ClientSocket['conn']): void {
+    let unsentCount = 0;
+    connection.on('drain', () => {
+        unsentCount = 0;
+    });
+    connection.on('packetCreate', () => {
+        if (++unsentCount > MAX_UNSENT_PACKETS) {
+            connection.close(true);
+        }
+    });
+}
+
 /** Serves Socket.IO on `httpServer` until the shutdown starts. */
 export function attachSocketServer(httpServer: HttpServer, services: Services): void {
     const {logger, settings, shutdown} = services;
@@ -43,6 +57,7 @@ export function attachSocketServer(httpServer: HttpServer, services: Services): 
         allowRequest: (_request, callback) => callback(undefined, !shutdown.hasStarted),
     });
 
+    server.engine.on('connection', limitUnsentPackets);
     server.use((socket, next) => {
         authenticateSocket(services, socket, proxyAddress(socket.request, isTrustedProxy) || socket.handshake.address).then((data) => {
             socket.data = data;

@@ -5,7 +5,16 @@ import {DEFAULT_ROOM_VERSION} from '#rooms/protocol/room_versions';
 import {buildMemberDraft, buildMessageDraft, REMOTE_USER_ID, RemoteEvents} from '@test/rooms/remote_events';
 import {setUpRoomTests} from '@test/rooms/room_fixture';
 import {
-    buildRoomPath, changeMembership, createRoom, getState, getSyncToken, listLabels, readHistory, requestSync, sendMessage, setState,
+    buildRoomPath,
+    changeMembership,
+    createRoom,
+    getState,
+    getSyncToken,
+    listLabels,
+    readHistory,
+    requestSync,
+    sendMessage,
+    setState,
 } from '@test/rooms/room_requests';
 
 import {admitEvent} from './admit_event.ts';
@@ -169,7 +178,9 @@ describe('an invite without its graph', () => {
         await admitInvite(server, '!elsewhere', bob);
         const since = await getSyncToken(bob);
         await changeMembership(bob, '!elsewhere', 'leave');
-        expect((await requestSync(bob, {since})).rooms.leave['!elsewhere'].timeline.events).toMatchObject([{content: {membership: 'leave'}}]);
+
+        const {rooms} = await requestSync(bob, {since});
+        expect(rooms.leave['!elsewhere'].timeline.events).toMatchObject([{content: {membership: 'leave'}}]);
     });
 
     it('does not change a membership in a room that this server is in', async ({server, alice, roomId}) => {

@@ -146,7 +146,7 @@ function admitOutOfBand({batch, room, storeEvent}: AdmissionContext, admission: 
     }
 
     // A resident server receives the event again, with its graph, and changes the membership only if it is authorised.
-    if (!isResident(room)) {
+    if (!isResident(room) || (membership === 'leave' && room.states.getMembership(room.currentStateId, userId) === 'leave')) {
         batch.addMembershipChange({userId, roomId, position: batch.transaction.allocatePosition(), membership, eventId, strippedState});
     }
     storeEvent({status: 'unverified'});

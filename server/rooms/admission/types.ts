@@ -21,7 +21,7 @@ type BackfilledOrigin = {origin: 'backfilled'; order: HistoryOrder; stateBefore?
 /** Part of a state or an auth chain. It is checked against its `auth_events` only. */
 type OutlierOrigin = {origin: 'outlier'};
 
-/** An invite, knock or leave of a local user, without its auth chain. It has no effect while this server is resident. */
+/** An invite, knock or leave of a local user, without its auth chain. While this server is resident, the room's state prevails. */
 type OutOfBandOrigin = {origin: 'out_of_band'; strippedState?: StrippedStateEvent[]};
 
 /** The caller has checked the format, hash and signatures of `event`, and has admitted its auth events and supplied state. */

@@ -13,9 +13,10 @@ import type {EventRow, StoredEvent} from './stored_event.ts';
 const MAX_CACHE_BYTES = 32 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 600;
 
-// LIMIT forces one index lookup per ID. A prepared `= ANY` keeps the sequential scan that suited the table when it was small.
+// PostgreSQL plans a statement with an array parameter again for each call. With a JSON parameter it reuses one plan.
 const SELECT_EVENTS = prepareStatement(`
-    SELECT event.* FROM unnest($1::text[]) AS id, LATERAL (SELECT ${EVENT_COLUMNS} FROM events WHERE event_id = id LIMIT 1) event
+    SELECT event.*
+    FROM json_array_elements_text($1) AS requested (id), LATERAL (SELECT ${EVENT_COLUMNS} FROM events WHERE event_id = id LIMIT 1) event
 `);
 
 const SELECT_AUTH_CHAIN = `
@@ -129,7 +130,7 @@ export class EventStore implements EventReader {
         // An event that is rewritten during the query is no longer listed as part of this load, and must not be cached.
         const isCurrent = (eventId: string) => this.#activeLoads.get(eventId) === load;
         try {
-            const events = (await this.#database.query<EventRow>(SELECT_EVENTS, [load.eventIds])).map(parseEventRow);
+            const events = (await this.#database.query<EventRow>(SELECT_EVENTS, [JSON.stringify(load.eventIds)])).map(parseEventRow);
             events.filter(({eventId}) => isCurrent(eventId)).forEach((event) => this.cacheCommittedEvent(event));
             return new Map(events.map((event) => [event.eventId, event]));
         } finally {

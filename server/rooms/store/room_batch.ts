@@ -1,5 +1,5 @@
 import {prepareStatement} from '#database/sql';
-import {WriteConflictError} from '#stream/writer';
+import {MAX_BATCH_SIZE, WriteConflictError} from '#stream/writer';
 import {SetMultimap} from '#utils/set_multimap';
 
 import {writeEventsAndRooms, writeState} from './batch_rows.ts';
@@ -13,7 +13,7 @@ import type {EventReader, EventsById, EventStore} from './event_store.ts';
 import type {RoomStore} from './room_store.ts';
 
 const SELECT_TRANSACTIONS = prepareStatement(`
-    SELECT key, (SELECT event_id FROM events WHERE transaction_key = key) FROM unnest($1::text[]) AS key
+    SELECT key, (SELECT event_id FROM events WHERE transaction_key = key) FROM json_array_elements_text($1) AS requested (key)
 `);
 
 /** Queues an event for other servers in the transaction that stores it. `destinations` may include this server. */
@@ -108,7 +108,8 @@ export class RoomBatch implements BatchParticipant, EventReader {
     async findEventIdByTransaction(transactionKey: string): Promise<string | undefined> {
         const knownKeys = this.#eventIdsByTransactionKey;
         if (!knownKeys.has(transactionKey)) {
-            const keys = [...this.#dependencies.queuedTransactionKeys.difference(knownKeys).add(transactionKey)];
+            const queuedKeys = this.#dependencies.queuedTransactionKeys.values().filter((key) => !knownKeys.has(key));
+            const keys = JSON.stringify([...new Set(queuedKeys.take(MAX_BATCH_SIZE)).add(transactionKey)]);
             const rows = await this.#dependencies.database.query<{key: string; event_id: string | null}>(SELECT_TRANSACTIONS, [keys]);
             rows.forEach((row) => knownKeys.set(row.key, row.event_id));
         }

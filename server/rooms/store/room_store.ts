@@ -38,7 +38,7 @@ const SELECT_ROOMS = prepareStatement(`
                 ORDER BY history_position DESC LIMIT ${RECENT_TIMELINE_LENGTH}
             ) entry
         ) AS timeline
-    FROM unnest($1::text[], $2::integer[], $3::bigint[]) AS cached (id, next_state_id, position),
+    FROM json_to_recordset($1) AS cached (id text, next_state_id integer, position bigint),
         LATERAL (SELECT * FROM rooms WHERE room_id = cached.id LIMIT 1) room
 `);
 
@@ -150,11 +150,10 @@ export class RoomStore {
     }
 
     async #loadRooms(rooms: Room[]): Promise<void> {
-        const rows = await this.#database.query<RoomRow>(SELECT_ROOMS, [
-            rooms.map(({roomId}) => roomId),
-            rooms.map(({firstUncommittedStateId}) => firstUncommittedStateId),
-            rooms.map(({head}) => head.lastPosition),
-        ]);
+        const cached = rooms.map((room) => (
+            {id: room.roomId, next_state_id: room.firstUncommittedStateId, position: room.head.lastPosition}
+        ));
+        const rows = await this.#database.query<RoomRow>(SELECT_ROOMS, [JSON.stringify(cached)]);
         const rowsByRoomId = new Map(rows.map((row) => [row.roomId, row]));
         for (const room of rooms) {
             const row = rowsByRoomId.get(room.roomId);
