@@ -13,7 +13,7 @@ const ES_MODULE_PACKAGES = [
 ];
 
 function createProject(platform) {
-    const {transform} = require(`jest-expo/${platform}/jest-preset`);
+    const [transformer, babelOptions] = require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
 
     return {
         displayName: platform,
@@ -21,10 +21,18 @@ function createProject(platform) {
         roots: ['<rootDir>/app'],
         testMatch: ['**/*.test.tsx'],
         resolver: 'react-native-reanimated/jest/resolver.js',
+        moduleNameMapper: {
 
-        // The package's CommonJS build evaluates every export of React Native, including those that Jest does not provide.
-        moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
-        transform: {'\\.mjs$': transform['\\.[jt]sx?$']},
+            // The package's CommonJS build evaluates every export of React Native, including those that Jest does not provide.
+            '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+
+            // Tests run the crypto engine in the Jest process, which needs the package's Node entry point.
+            '^@matrix-org/matrix-sdk-crypto-wasm$': require.resolve('@matrix-org/matrix-sdk-crypto-wasm'),
+        },
+        transform: {
+            '/crypto_engine/.+\\.ts$': [transformer, {...babelOptions, plugins: ['@babel/plugin-transform-explicit-resource-management']}],
+            '\\.mjs$': [transformer, babelOptions],
+        },
         transformIgnorePatterns: [
             `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
             '/node_modules/react-native-reanimated/plugin/',
@@ -35,6 +43,7 @@ function createProject(platform) {
             '@shopify/flash-list/jestSetup.js',
             '<rootDir>/test/components/setup.js',
         ],
+        setupFilesAfterEnv: ['<rootDir>/test/components/setup_framework.js'],
     };
 }
 

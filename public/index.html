@@ -10,6 +10,7 @@
       body { overflow: hidden; }
       #root { display: flex; }
       * { scrollbar-width: thin; }
+      div:has(> [data-list-cell]) { reading-flow: source-order; }
     </style>
   </head>
   <body>

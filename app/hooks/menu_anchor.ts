@@ -1,5 +1,7 @@
 import {useRef, useState} from 'react';
 
+import {useIsWideLayout} from './wide_layout';
+
 import type {ViewInstance} from 'react-native';
 
 /** The window coordinates of a dropdown's top left corner. */
@@ -7,12 +9,14 @@ export type MenuPosition = {x: number; y: number};
 
 /** Holds the open state of a `Menu` below the view that receives `anchorRef`. `position` is undefined while it is closed. */
 export function useMenuAnchor() {
+    const isWide = useIsWideLayout();
     const anchorRef = useRef<ViewInstance>(null);
     const [position, setPosition] = useState<MenuPosition>();
 
     const openMenu = () => {
-        const bounds = anchorRef.current?.getBoundingClientRect();
-        setPosition(bounds && {x: bounds.left, y: bounds.bottom});
+        // A narrow layout shows a bottom sheet, which has no position.
+        const bounds = isWide ? anchorRef.current?.getBoundingClientRect() : undefined;
+        setPosition({x: bounds?.left ?? 0, y: bounds?.bottom ?? 0});
     };
 
     return {anchorRef, position, openMenu, closeMenu: () => setPosition(undefined)};

@@ -19,6 +19,6 @@ export function formatInvitation(intl: IntlShape, {inviter, isDirect}: Room): st
         return intl.formatMessage({id: 'room.invitation.direct', defaultMessage: 'Wants to chat with you'});
     }
     return inviter ?
-            intl.formatMessage({id: 'room.invitation.named', defaultMessage: '{name} invited you'}, {name: inviter.displayName}) :
+            intl.formatMessage({id: 'room.invitation.named', defaultMessage: 'Invited by {name}'}, {name: inviter.displayName}) :
             intl.formatMessage({id: 'room.invitation.anonymous', defaultMessage: 'You are invited'});
 }

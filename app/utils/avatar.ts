@@ -7,6 +7,6 @@ export function getInitials(name: string): string {
 }
 
 export function getAvatarColor(name: string): string | undefined {
-    const hash = Array.from(name).reduce((sum, character) => ((sum * 31) + character.charCodeAt(0)) % 65_521, 0);
+    const hash = Array.from(name).reduce((sum, character) => ((sum * 131) + character.charCodeAt(0)) % 65_521, 0);
     return AVATAR_COLORS[hash % AVATAR_COLORS.length];
 }

@@ -49,6 +49,7 @@ export default function Button({label, variant = 'primary', size = 'regular', ic
 
     return (
         <Touchable
+            aria-label={label}
             {...props}
             role='button'
             aria-busy={isLoading}

@@ -10,6 +10,7 @@ import {useAction} from '@hooks/action';
 type Props = {
     roomId: string;
     onAccepted?: () => void;
+    onDeclined?: () => void;
     style?: StyleProp<ViewStyle>;
 };
 
@@ -19,7 +20,7 @@ const styles = StyleSheet.create({
     button: {flexGrow: 1},
 });
 
-export default function InviteActions({roomId, onAccepted, style}: Props) {
+export default function InviteActions({roomId, onAccepted, onDeclined, style}: Props) {
     const intl = useIntl();
     const session = useSession();
     const acceptAction = useAction(acceptInvite);
@@ -36,7 +37,10 @@ export default function InviteActions({roomId, onAccepted, style}: Props) {
 
     const handleDecline = async () => {
         acceptAction.clearError();
-        await declineAction.run(session, roomId);
+        const {error} = await declineAction.run(session, roomId);
+        if (!error) {
+            onDeclined?.();
+        }
     };
 
     return (

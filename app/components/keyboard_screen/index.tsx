@@ -6,7 +6,6 @@ import type {ReactNode} from 'react';
 
 type Props = {
     children: ReactNode;
-    testID?: string;
 };
 
 const styles = StyleSheet.create({
@@ -14,14 +13,13 @@ const styles = StyleSheet.create({
 });
 
 /** A full-height screen that ends in a `BottomBar`, which stays above the keyboard. The keyboard covers the bar's safe area inset. */
-export default function KeyboardScreen({children, testID}: Props) {
+export default function KeyboardScreen({children}: Props) {
     const insets = useSafeAreaInsets();
     return (
         <KeyboardAvoidingView
             behavior='padding'
             keyboardVerticalOffset={-insets.bottom}
             style={styles.screen}
-            testID={testID}
         >
             {children}
         </KeyboardAvoidingView>

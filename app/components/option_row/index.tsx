@@ -54,6 +54,7 @@ export default function OptionRow({label, description, icon, isDestructive = fal
         <Touchable
             {...props}
             role={role}
+            aria-label={description ? `${label}, ${description}` : label}
             onPress={onPress}
             style={styles.row}
         >

@@ -1,12 +1,10 @@
 import BottomSheet, {BottomSheetBackdrop, BottomSheetScrollView, type BottomSheetBackdropProps} from '@gorhom/bottom-sheet';
-import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {RADIUS} from '@constants/layout';
 import {createStylesHook} from '@context/theme';
-import {COMMON_MESSAGES} from '@i18n/common_messages';
 
 import ModalLayer from './modal_layer';
 
@@ -18,8 +16,8 @@ const useStyles = createStylesHook((theme) => ({
     handle: {alignSelf: 'center', width: 36, height: 4, marginVertical: 10, borderRadius: 2, backgroundColor: theme.border},
 }));
 
+// As a button, the backdrop would take the initial focus. Escape, Back and VoiceOver's escape gesture close the sheet.
 function SheetBackdrop({style, ...props}: BottomSheetBackdropProps) {
-    const intl = useIntl();
     const styles = useStyles();
     return (
         <BottomSheetBackdrop
@@ -27,7 +25,9 @@ function SheetBackdrop({style, ...props}: BottomSheetBackdropProps) {
             appearsOnIndex={0}
             disappearsOnIndex={-1}
             opacity={1}
-            accessibilityLabel={intl.formatMessage(COMMON_MESSAGES.close)}
+            accessible={false}
+            accessibilityRole='none'
+            accessibilityLabel={null}
             style={[style, styles.backdrop]}
         />
     );

@@ -1,4 +1,5 @@
 import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {useIsFocused} from '@react-navigation/native';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 
@@ -15,6 +16,7 @@ import type {HomeTabParams} from '@typings/navigation';
 const Tabs = createBottomTabNavigator<HomeTabParams>();
 
 const useStyles = createStylesHook((theme) => ({
+    tabPane: {flex: 1},
     emptyPane: {flex: 1, backgroundColor: theme.timeline},
 }));
 
@@ -26,6 +28,19 @@ function EmptyPane({tab}: {tab: HomeTab}) {
                 title={intl.formatMessage(COMMON_MESSAGES.appName)}
                 description={intl.formatMessage(tab.hint)}
             />
+        </View>
+    );
+}
+
+function TabPane({tab}: {tab: HomeTab}) {
+    // On the web an inactive tab stays in the document, where its controls would still take keyboard focus.
+    const webProps = {inert: !useIsFocused()};
+    return (
+        <View
+            {...webProps}
+            style={useStyles().tabPane}
+        >
+            <tab.Content />
         </View>
     );
 }
@@ -52,7 +67,7 @@ export default function Home() {
                     name={tab.name}
                     options={{title: intl.formatMessage(tab.label)}}
                 >
-                    {() => (isWide ? <EmptyPane tab={tab} /> : <tab.Content />)}
+                    {() => (isWide ? <EmptyPane tab={tab} /> : <TabPane tab={tab} />)}
                 </Tabs.Screen>
             ))}
         </Tabs.Navigator>

@@ -36,6 +36,7 @@ export default function TabBar({activeName, onSelect}: Props) {
                         <Touchable
                             key={name}
                             role='tab'
+                            aria-label={intl.formatMessage(label)}
                             aria-selected={isActive}
                             onPress={() => onSelect(name)}
                             style={styles.tab}

@@ -16,9 +16,11 @@ import {useSession} from '@context/session';
 import {useAction} from '@hooks/action';
 
 import AccessOptions from './access_options';
+import FailedInvitesDialog from './failed_invites_dialog';
 import {DEFAULT_VALUES, newRoomFormSchema, toCreateRoomBody} from './form';
 
 import type {MainScreenProps} from '@typings/navigation';
+import type {CreatedRoom} from '@typings/rooms';
 
 const styles = StyleSheet.create({
     screen: {flex: 1},
@@ -31,20 +33,20 @@ export default function NewRoom({navigation}: MainScreenProps<'NewRoom'>) {
     const {run, isPending, errorMessage} = useAction(createRoom);
     const {control, formState, handleSubmit, setFocus} = useForm({resolver: zodResolver(newRoomFormSchema), defaultValues: DEFAULT_VALUES});
     const {field: invitees} = useController({control, name: 'invitees'});
-    const [createdRoomId, setCreatedRoomId] = useState<string>();
+    const [createdRoom, setCreatedRoom] = useState<CreatedRoom>();
 
     // Navigates from an effect, so that the discard guard has been released by then.
     useEffect(() => {
-        if (createdRoomId) {
-            navigation.replace('Room', {roomId: createdRoomId});
+        if (createdRoom?.failedInvites.length === 0) {
+            navigation.replace('Room', {roomId: createdRoom.roomId});
         }
-    }, [navigation, createdRoomId]);
+    }, [navigation, createdRoom]);
 
     useEffect(() => setFocus('name'), [setFocus]);
 
     const submitForm = handleSubmit(async (values) => {
         const {data} = await run(session, toCreateRoomBody(values));
-        setCreatedRoomId(data?.roomId);
+        setCreatedRoom(data);
     });
 
     return (
@@ -96,7 +98,13 @@ export default function NewRoom({navigation}: MainScreenProps<'NewRoom'>) {
                 errorMessage={errorMessage}
                 onPress={submitForm}
             />
-            <DiscardGuard hasUnsavedInput={formState.isDirty && !createdRoomId} />
+            <DiscardGuard hasUnsavedInput={formState.isDirty && !createdRoom} />
+            {createdRoom && createdRoom.failedInvites.length > 0 && (
+                <FailedInvitesDialog
+                    failedInvites={createdRoom.failedInvites}
+                    onClose={() => setCreatedRoom({...createdRoom, failedInvites: []})}
+                />
+            )}
         </View>
     );
 }

@@ -1,4 +1,5 @@
 import {useEffect, useMemo, useRef} from 'react';
+import {useStore} from 'zustand';
 
 import {closeRoom, openRoom, showLatestEvents} from '@actions/local/timeline';
 import KeyboardScreen from '@components/keyboard_screen';
@@ -21,11 +22,15 @@ export default function Conversation({room}: Props) {
     const session = useSession();
     const listRef = useRef<TimelineListHandle>(null);
     const {data: timeline} = useLiveQuery(useMemo(() => observeTimeline(session, roomId), [session, roomId]));
+    const isRoomOpen = useStore(session.store, (state) => state.timelineWindows.has(roomId));
 
+    // A previous screen for this room unmounts only after its exit animation, and can close the room after this one opened it.
     useEffect(() => {
-        void openRoom(session, roomId);
-        return () => closeRoom(session, roomId);
-    }, [session, roomId]);
+        if (!isRoomOpen) {
+            void openRoom(session, roomId);
+        }
+    }, [session, roomId, isRoomOpen]);
+    useEffect(() => () => closeRoom(session, roomId), [session, roomId]);
 
     const showLatestMessage = async () => {
         if (timeline?.hasNewer) {

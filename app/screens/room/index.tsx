@@ -31,7 +31,11 @@ export default function Room({navigation, route}: MainScreenProps<'Room'>) {
     const isWide = useIsWideLayout();
     const {data: room, isLoading} = useLiveQuery(useMemo(() => observeRoom(session, roomId), [session, roomId]));
     const title = room && formatRoomName(intl, room);
-    const closeScreen = () => navigation.goBack();
+    const closeScreen = () => {
+        if (navigation.isFocused()) {
+            navigation.goBack();
+        }
+    };
     const onBack = isWide ? undefined : closeScreen;
 
     useEffect(() => navigation.setOptions({title}), [navigation, title]);
@@ -41,7 +45,12 @@ export default function Room({navigation, route}: MainScreenProps<'Room'>) {
             case 'join':
                 return <Conversation room={room} />;
             case 'invite':
-                return <InvitePreview room={room} />;
+                return (
+                    <InvitePreview
+                        room={room}
+                        onDeclined={closeScreen}
+                    />
+                );
             default:
                 return isLoading ? <LoadingState /> : <UnavailableRoom onClose={closeScreen} />;
         }

@@ -11,6 +11,7 @@ import type {Room} from '@typings/rooms';
 
 type Props = {
     room: Room;
+    onDeclined: () => void;
 };
 
 const styles = StyleSheet.create({
@@ -20,7 +21,7 @@ const styles = StyleSheet.create({
     centered: {textAlign: 'center'},
 });
 
-export default function InvitePreview({room}: Props) {
+export default function InvitePreview({room, onDeclined}: Props) {
     const intl = useIntl();
     return (
         <SafeAreaView
@@ -57,7 +58,10 @@ export default function InvitePreview({room}: Props) {
                         {room.inviter?.userId}
                     </Text>
                 </View>
-                <InviteActions roomId={room.roomId} />
+                <InviteActions
+                    roomId={room.roomId}
+                    onDeclined={onDeclined}
+                />
             </ScrollView>
         </SafeAreaView>
     );

@@ -13,11 +13,17 @@ type Props = {
 };
 
 const MAX_PREVIEW_LENGTH = 200;
+const MAX_SENDER_LENGTH = 16;
 
 const styles = StyleSheet.create({
     line: {flexDirection: 'row', alignItems: 'center', gap: 4},
     text: {flexShrink: 1},
 });
+
+function shortenName(name: string): string {
+    const characters = Array.from(name);
+    return characters.length > MAX_SENDER_LENGTH ? `${characters.slice(0, MAX_SENDER_LENGTH - 1).join('').trimEnd()}…` : name;
+}
 
 function formatPreview(intl: IntlShape, room: RoomListRow): string {
     if (room.membership === 'invite') {
@@ -34,7 +40,7 @@ function formatPreview(intl: IntlShape, room: RoomListRow): string {
     }
     return isOwn ?
             intl.formatMessage({id: 'room_list.preview.own', defaultMessage: 'You: {text}'}, {text}) :
-            intl.formatMessage({id: 'room_list.preview.other', defaultMessage: '{name}: {text}'}, {name: sender.displayName, text});
+            intl.formatMessage({id: 'room_list.preview.other', defaultMessage: '{name}: {text}'}, {name: shortenName(sender.displayName), text});
 }
 
 export default function PreviewLine({room}: Props) {

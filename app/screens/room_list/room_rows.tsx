@@ -4,6 +4,7 @@ import {useIntl} from 'react-intl';
 
 import Button from '@components/button';
 import EmptyState from '@components/empty_state';
+import ListCell from '@components/list_cell';
 import {useCurrentDayTs} from '@hooks/current_day';
 
 import RoomRow from './room_row';
@@ -51,6 +52,7 @@ export default function RoomRows({rooms, openRoomId, onOpenRoom, onStartChat}: P
         <FlashList
             data={rooms}
             renderItem={renderRow}
+            CellRendererComponent={ListCell}
             keyExtractor={(room) => room.key}
             getItemType={(room) => room.membership}
             maintainVisibleContentPosition={SCROLL_ANCHORING}

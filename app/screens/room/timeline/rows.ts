@@ -16,6 +16,11 @@ function continuesGroup(message: MessageItem, previousItem: TimelineItem | undef
         Math.abs(message.timestamp - previousItem.timestamp) <= MAX_GROUP_INTERVAL_MS;
 }
 
+function isCreatorJoin(item: TimelineItem, previousItem: TimelineItem | undefined): boolean {
+    return previousItem?.kind === 'state' && previousItem.change.kind === 'room_created' &&
+        item.kind === 'state' && item.change.kind === 'membership' && item.change.target.userId === previousItem.sender.userId;
+}
+
 /**
  * Loading an older page must not change the height of an existing row, or the content below it would move. So the first
  * row has no day divider while older events exist, and the rows in `pageStartKeys`, each once the first, keep starting a group.
@@ -23,14 +28,14 @@ function continuesGroup(message: MessageItem, previousItem: TimelineItem | undef
 export function buildTimelineRows({items, hasOlder}: Timeline, pageStartKeys: ReadonlySet<string>, timeZone?: string): TimelineRow[] {
     let previousTs: number | undefined;
 
-    return items.map((item, index) => {
+    return items.filter((item, index) => !isCreatorJoin(item, items[index - 1])).map((item, index, shownItems) => {
         if (item.kind === 'gap') {
             return {item, startsDay: false, startsGroup: true};
         }
 
         const startsDay = previousTs === undefined ? !hasOlder : countCalendarDays(previousTs, item.timestamp, timeZone) !== 0;
-        const isGrouped = item.kind === 'message' && !startsDay && !pageStartKeys.has(item.key) && continuesGroup(item, items[index - 1]);
+        const isGrouped = item.kind === 'message' && continuesGroup(item, shownItems[index - 1]);
         previousTs = item.timestamp;
-        return {item, startsDay, startsGroup: !isGrouped};
+        return {item, startsDay, startsGroup: startsDay || !isGrouped || pageStartKeys.has(item.key)};
     });
 }

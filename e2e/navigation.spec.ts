@@ -1,0 +1,118 @@
+import {DESKTOP_VIEWPORT, expect, PHONE_VIEWPORT, test} from './support/fixtures';
+import {createUnencryptedRoom} from './support/rooms';
+
+test('resizing keeps the open room and its draft', async ({signInNewUser}) => {
+    const alice = await signInNewUser('Alice Archer');
+    await alice.createPrivateRoom('Notes');
+    await alice.composer.fill('draft');
+
+    await alice.page.setViewportSize(PHONE_VIEWPORT);
+    await expect(alice.getHeading('Chats')).toBeHidden();
+    await expect(alice.composer).toHaveValue('draft');
+
+    await alice.page.setViewportSize(DESKTOP_VIEWPORT);
+    await expect(alice.getRoomRow('Notes')).toBeVisible();
+    await expect(alice.composer).toHaveValue('draft');
+});
+
+test("the browser's Back and Forward buttons move between the list and a room", async ({signInNewUser}) => {
+    const alice = await signInNewUser('Alice Archer', {viewport: PHONE_VIEWPORT});
+    await alice.createPrivateRoom('Notes');
+
+    await alice.page.goBack();
+    await expect(alice.getHeading('Chats')).toBeVisible();
+    await expect(alice.page).toHaveURL('/app/chats');
+
+    await alice.page.goForward();
+    await expect(alice.getHeading('Notes')).toBeVisible();
+    await expect(alice.page).toHaveTitle('Notes – Chancery');
+});
+
+test('Back leads to the room list after a room is reloaded', async ({signInNewUser}) => {
+    const alice = await signInNewUser('Alice Archer', {viewport: PHONE_VIEWPORT});
+    await alice.createPrivateRoom('Notes');
+    await alice.page.reload();
+
+    await alice.getButton('Back').click();
+
+    await expect(alice.getRoomRow('Notes')).toBeInViewport();
+});
+
+test('each screen opens from its URL', async ({signInNewUser}) => {
+    const alice = await signInNewUser('Alice Archer');
+    const headingsByPath = {
+        settings: 'Settings',
+        'new-room': 'New room',
+        'new-dm': 'New DM',
+        'rooms/!unknown:example.org': "You're not in this conversation",
+        'no-such-screen': 'Chats',
+    };
+
+    for (const [path, heading] of Object.entries(headingsByPath)) {
+        await alice.page.goto(`/app/${path}`);
+        await expect(alice.getHeading(heading)).toBeVisible();
+    }
+});
+
+test('each room keeps its own draft', async ({signInNewUser}) => {
+    const alice = await signInNewUser('Alice Archer');
+    await alice.createPrivateRoom('Notes');
+    await alice.composer.fill('draft');
+
+    await alice.createPrivateRoom('Budget');
+    await expect(alice.composer).toHaveValue('');
+    await alice.openRoom('Notes');
+
+    await expect(alice.composer).toHaveValue('draft');
+});
+
+test("New room asks before the browser's Back button discards its input", async ({signInNewUser}) => {
+    const alice = await signInNewUser('Alice Archer');
+    await alice.selectPlusMenuItem('New room');
+    await alice.getField('Room name').fill('Budget');
+
+    await alice.page.goBack();
+    await alice.getButton('Keep editing').click();
+
+    await expect(alice.getField('Room name')).toHaveValue('Budget');
+    await expect(alice.page).toHaveURL('/app/new-room');
+});
+
+test('New room asks before a room from the sidebar replaces it', async ({signInNewUser}) => {
+    const alice = await signInNewUser('Alice Archer');
+    await alice.createPrivateRoom('Notes');
+    await alice.selectPlusMenuItem('New room');
+    await alice.getField('Room name').fill('Budget');
+
+    await alice.getRoomRow('Notes').click();
+    await alice.getButton('Discard').click();
+
+    await expect(alice.getHeading('Notes')).toBeVisible();
+});
+
+test('the room list keeps its scroll position while a room is open', async ({signInNewUser}) => {
+    const alice = await signInNewUser('Alice Archer', {viewport: PHONE_VIEWPORT});
+    for (let index = 1; index <= 30; index++) {
+        await createUnencryptedRoom(alice.account, `Room ${index}`);
+    }
+    await alice.getRoomRow('Room 30').hover();
+    await alice.page.mouse.wheel(0, 1200);
+    await alice.openRoom('Room 10');
+
+    await alice.getButton('Back').click();
+
+    await expect(alice.getRoomRow('Room 10')).toBeInViewport();
+});
+
+test('a bottom sheet closes when its backdrop is tapped', async ({signInNewUser}) => {
+    const alice = await signInNewUser('Alice Archer', {viewport: PHONE_VIEWPORT, hasTouch: true});
+    const menu = alice.page.getByRole('menu');
+    await alice.getButton('New conversation').tap();
+    await menu.tap({trial: true});
+    const {y, height} = await menu.boundingBox();
+    expect(PHONE_VIEWPORT.height - y - height).toBeLessThan(16);
+
+    await alice.page.touchscreen.tap(180, 120);
+
+    await expect(menu).toBeHidden();
+});

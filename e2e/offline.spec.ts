@@ -1,0 +1,81 @@
+import {V3} from '@test/server/http_client';
+
+import {expect, test} from './support/fixtures';
+import {createUnencryptedRoom, listEvents} from './support/rooms';
+
+test('a message queued offline is sent exactly once', {tag: '@check-04'}, async ({signInNewUser}) => {
+    const [alice, bob] = await Promise.all([signInNewUser('Alice Archer'), signInNewUser('Bob Baker')]);
+    await alice.createPrivateRoom('Budget', [bob.account]);
+    await bob.acceptInvite('Budget');
+
+    await alice.setOffline(true);
+    await alice.queueMessage('hello');
+    await expect(alice.getSendState('hello', 'Queued')).toBeVisible();
+    expect(await listEvents(alice.account, alice.roomId, 'm.room.encrypted')).toHaveLength(0);
+    await alice.setOffline(false);
+
+    await expect(alice.getSendState('hello', 'Sent')).toBeVisible();
+    await expect.poll(() => bob.readMessages()).toEqual(['hello']);
+    expect(await alice.readMessages()).toEqual(['hello']);
+    expect(await listEvents(alice.account, alice.roomId, 'm.room.encrypted')).toHaveLength(1);
+});
+
+test('queued messages survive closing the app and arrive in order', async ({signInNewUser}) => {
+    const alice = await signInNewUser('Alice Archer');
+    await alice.createPrivateRoom('Notes');
+    const roomUrl = alice.page.url();
+    await alice.setOffline(true);
+    for (const text of ['first', 'second', 'third']) {
+        await alice.queueMessage(text);
+    }
+
+    await alice.page.goto('about:blank');
+    await alice.page.context().setOffline(false);
+    await alice.page.goto(roomUrl);
+
+    await expect(alice.getSendState('third', 'Sent')).toBeVisible();
+    await expect.poll(() => alice.readMessages()).toEqual(['first', 'second', 'third']);
+    expect(await listEvents(alice.account, alice.roomId, 'm.room.encrypted')).toHaveLength(3);
+});
+
+test('the app starts with its cached rooms while the API is unreachable', async ({signInNewUser}) => {
+    const alice = await signInNewUser('Alice Archer');
+    await alice.createPrivateRoom('Notes');
+    await alice.sendMessage('Platform 4 at noon');
+    await alice.page.route((url) => !url.pathname.startsWith('/app/'), (route) => route.abort());
+    await alice.page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+
+    await alice.page.goto('/app/');
+    await expect(alice.offlineBanner).toBeVisible();
+    await alice.openRoom('Notes');
+
+    await expect(alice.getMessage('Platform 4 at noon')).toBeVisible();
+});
+
+test('the app reconnects after the server restarts', async ({server, signInNewUser}) => {
+    const alice = await signInNewUser('Alice Archer');
+    await alice.createPrivateRoom('Notes');
+    await server.stop();
+    await expect(alice.offlineBanner).toBeVisible();
+    await alice.queueMessage('hello');
+
+    await server.start();
+
+    await expect(alice.getSendState('hello', 'Sent')).toBeVisible();
+    await expect(alice.offlineBanner).toBeHidden();
+});
+
+test('a refused message can be retried', async ({server, signInNewUser}) => {
+    const [alice, moderator] = await Promise.all([signInNewUser('Alice Archer'), server.createAccount('Mona Moss')]);
+    const roomId = await createUnencryptedRoom(moderator, 'Announcements', [alice.account]);
+    const powerLevelsPath = `${V3}/rooms/${roomId}/state/m.room.power_levels/`;
+    await moderator.put(powerLevelsPath, {events_default: 50});
+    await alice.openRoom('Announcements');
+    await alice.queueMessage('hello');
+    await expect(alice.getMessage('hello')).toContainText("Not sent. You don't have permission");
+
+    await moderator.put(powerLevelsPath, {events_default: 0});
+    await alice.getButton('Retry').click();
+
+    await expect(alice.getSendState('hello', 'Sent')).toBeVisible();
+});

@@ -1,0 +1,115 @@
+import {AppPage} from './support/app_page';
+import {expect, test} from './support/fixtures';
+
+import type {Page} from '@playwright/test';
+
+/** Returns the contents of every file in the origin's private file system and of Web Storage. */
+function readStoredText(page: Page): Promise<string> {
+    return page.evaluate(async () => {
+        async function readEntry(entry): Promise<string> {
+            return entry.kind === 'file' ? (await entry.getFile()).text() : (await Array.fromAsync(entry.values(), readEntry)).join('');
+        }
+        return await readEntry(await navigator.storage.getDirectory()) + JSON.stringify([localStorage, sessionStorage]);
+    });
+}
+
+/** Returns every IndexedDB record as JSON, with binary values decoded as text. */
+function readIndexedDbRecords(page: Page): Promise<string[]> {
+    return page.evaluate(async () => {
+        const waitForResult = (request) => new Promise((resolve) => {
+            request.onsuccess = () => resolve(request.result);
+        });
+        const decodeBinary = (_key, value) => (value instanceof ArrayBuffer ? new TextDecoder().decode(value) : value);
+        const records = [];
+        for (const {name} of await indexedDB.databases()) {
+            const database = await waitForResult(indexedDB.open(name));
+            for (const storeName of database.objectStoreNames) {
+                records.push(...await waitForResult(database.transaction(storeName).objectStore(storeName).getAll()));
+            }
+            database.close();
+        }
+        return records.map((record) => JSON.stringify(record, decodeBinary));
+    });
+}
+
+async function openSecondTab(app: AppPage): Promise<AppPage> {
+    const secondTab = new AppPage(await app.page.context().newPage());
+    await secondTab.page.goto(app.page.url());
+    await expect(secondTab.getHeading('Chancery is open in another tab')).toBeVisible();
+    return secondTab;
+}
+
+test('a reload keeps the session, the open room and the keys', async ({signInNewUser}) => {
+    const [alice, bob] = await Promise.all([signInNewUser('Alice Archer'), signInNewUser('Bob Baker')]);
+    await alice.createPrivateRoom('Budget', [bob.account]);
+    await bob.acceptInvite('Budget');
+    await alice.sendMessage('before');
+    await expect(bob.getMessage('before')).toBeVisible();
+
+    await bob.page.reload();
+    await alice.sendMessage('after');
+
+    await expect.poll(() => bob.readMessages()).toEqual(['before', 'after']);
+});
+
+test('the access token is not stored in plaintext', async ({openApp, server}) => {
+    const [app, account] = await Promise.all([openApp(), server.createAccount('Alice Archer')]);
+    const loginRequest = app.page.waitForRequest((request) => request.url().endsWith('/login') && request.method() === 'POST');
+
+    await app.signIn(account);
+
+    const loginResponse = await (await loginRequest).response();
+    const {access_token: accessToken} = await loginResponse.json();
+    expect([await readStoredText(app.page), ...await readIndexedDbRecords(app.page)].join().includes(accessToken)).toBe(false);
+});
+
+test('signing out leaves no message, account or key in storage', async ({signInNewUser}) => {
+    const alice = await signInNewUser('Alice Archer');
+    await alice.createPrivateRoom('Notes');
+    await alice.sendMessage('Confidential minutes');
+    const privateTexts = ['Confidential minutes', alice.account.username];
+    const findStoredTexts = async () => {
+        const storedText = await readStoredText(alice.page);
+        return privateTexts.filter((text) => storedText.includes(text));
+    };
+
+    // Reading a file fails while SQLite is writing to it.
+    await expect(async () => expect(await findStoredTexts()).toEqual(privateTexts)).toPass();
+    expect(await readIndexedDbRecords(alice.page)).not.toHaveLength(0);
+
+    await alice.signOut();
+
+    expect(await findStoredTexts()).toEqual([]);
+    expect(await readIndexedDbRecords(alice.page)).toHaveLength(0);
+});
+
+test('"Use here" moves the session to a second tab', async ({signInNewUser}) => {
+    const firstTab = await signInNewUser('Alice Archer');
+    await firstTab.createPrivateRoom('Notes');
+    await firstTab.sendMessage('first tab');
+    const secondTab = await openSecondTab(firstTab);
+
+    await secondTab.getButton('Use here').click();
+    await secondTab.sendMessage('second tab');
+
+    expect(await secondTab.readMessages()).toEqual(['first tab', 'second tab']);
+    await expect(firstTab.getHeading('Chancery is open in another tab')).toBeVisible();
+});
+
+test('a second tab takes over when the first closes', async ({signInNewUser}) => {
+    const firstTab = await signInNewUser('Alice Archer');
+    const secondTab = await openSecondTab(firstTab);
+
+    await firstTab.page.close();
+
+    await expect(secondTab.getHeading('No conversations yet')).toBeVisible();
+});
+
+test('a browser without WebAssembly gets an explanation', async ({openApp}) => {
+    const app = await openApp();
+    await app.page.addInitScript(() => delete globalThis.WebAssembly);
+
+    await app.page.reload();
+
+    await expect(app.page.getByText('Encryption needs WebAssembly')).toBeVisible();
+});

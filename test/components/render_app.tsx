@@ -1,0 +1,69 @@
+import {act, cleanup, render, screen, userEvent} from '@testing-library/react-native';
+import {createStore} from 'zustand/vanilla';
+
+import App from '@init/app';
+import {startHeadlessApp, type HeadlessApp, type HeadlessAppOptions} from '@test/app/headless_app';
+import {ScriptedSocketServer, type ScriptedUpdate} from '@test/app/scripted_socket_server';
+import {OWN_USER_ID} from '@test/app/sync_fixtures';
+
+import {PHONE_WIDTH, setWindowWidth} from './render';
+
+import type {Fetch} from '@typings/runtime';
+
+/** Maps the end of a URL path to a function of the request body. It returns a `Response`, or the body of a successful one. */
+type StubRoutes = Map<string, (body: unknown) => unknown>;
+
+type Options = Pick<HeadlessAppOptions, 'cryptoHost'> & {width?: number};
+
+const runningApps: HeadlessApp[] = [];
+
+afterEach(async () => {
+    await cleanup();
+    await Promise.all(runningApps.splice(0).map((app) => app.dispose()));
+});
+
+function createStubFetch(routes: StubRoutes): Fetch {
+    return async (url, {body, signal}) => {
+        const [, handleRequest] = [...routes].find(([suffix]) => url.split('?')[0].endsWith(suffix)) ?? [];
+        if (!handleRequest || signal.aborted) {
+            throw new TypeError('Network request failed');
+        }
+        const result = await handleRequest(body && JSON.parse(body as string));
+        return result instanceof Response ? result : Response.json(result);
+    };
+}
+
+/** Renders the whole app on the real core and SQLite, with a scripted socket server and stub HTTP routes. */
+export async function renderApp({width = PHONE_WIDTH, cryptoHost}: Options = {}) {
+    const routes: StubRoutes = new Map([
+        ['/versions', () => ({versions: ['v1.19']})],
+        ['/login', () => ({flows: [{type: 'm.login.password'}], user_id: OWN_USER_ID, device_id: 'DEVICE', access_token: 'token'})],
+    ]);
+    const socketServer = new ScriptedSocketServer();
+    const app = await startHeadlessApp({fetch: createStubFetch(routes), connectSocket: socketServer.connectSocket, cryptoHost});
+    runningApps.push(app);
+
+    await setWindowWidth(width);
+    await render(
+        <App
+            dependencies={{...app.runtime.dependencies, defaultServerAddress: ''}}
+            launchStore={createStore(() => ({status: 'running', runtime: app.runtime}))}
+        />,
+    );
+    return {app, routes, socketServer};
+}
+
+export async function renderSignedInApp(updates: ScriptedUpdate[] = [], options?: Options) {
+    const fixture = await renderApp(options);
+    updates.forEach((update) => fixture.socketServer.pushUpdate(update));
+    await act(() => fixture.app.signIn('example.test', {username: 'ada', password: crypto.randomUUID()}));
+    return fixture;
+}
+
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+    await userEvent.press(await screen.findByRole(role, {name}));
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+    await userEvent.paste(await screen.findByLabelText(label), text);
+}
