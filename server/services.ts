@@ -1,10 +1,9 @@
-import {DENIED_SERVER_FIELD, MatrixError} from '@chancery/protocol/errors';
-
 import {createAccountServices} from '#accounts/account_services';
 import {Profiles} from '#accounts/profiles';
 import {pinServerName} from '#accounts/server_identity';
 import {openDatabase} from '#database/database';
 import {scheduleExpiredRowDeletion} from '#database/expired_rows';
+import {createFederatedDevices, createRemoteKeys} from '#federation/devices/device_services';
 import {loadSigningKey} from '#federation/keys/signing_key_store';
 import {fetchRemoteProfile} from '#federation/remote_queries';
 import {createFederatedRooms} from '#federation/room_services';
@@ -46,10 +45,6 @@ async function createInfrastructure(dependencies: ServerDependencies, resources:
 
 export type Infrastructure = Awaited<ReturnType<typeof createInfrastructure>>;
 
-function refuseRemoteServer(serverName: string): never {
-    throw new MatrixError(403, 'M_FORBIDDEN', `Federation with ${serverName} is not allowed`, {[DENIED_SERVER_FIELD]: serverName});
-}
-
 /** Constructs the services in dependency order. Disposing of `resources` stops them in reverse order. */
 export async function createServices(dependencies: ServerDependencies, resources: AsyncDisposableStack) {
     const infrastructure = await createInfrastructure(dependencies, resources);
@@ -58,13 +53,15 @@ export async function createServices(dependencies: ServerDependencies, resources
     const federation = createFederationTransport(infrastructure);
     const deviceLists = new DeviceLists(infrastructure);
     const accountServices = createAccountServices({...infrastructure, deviceLists}, resources);
-    const keyServices = createKeyServices({...infrastructure, ...accountServices, deviceLists, getRemoteKeySource: refuseRemoteServer});
+    const {deviceListCache, getRemoteKeySource} = createRemoteKeys({...infrastructure, ...federation, deviceLists});
+    const keyServices = createKeyServices({...infrastructure, ...accountServices, deviceLists, getRemoteKeySource});
 
     const graph = new RoomGraph({...infrastructure, outbox: federation.outbox});
     const federatedRooms = createFederatedRooms({...infrastructure, ...accountServices, ...federation, graph});
+    const federatedDevices = createFederatedDevices({...infrastructure, ...federation, ...keyServices, deviceListCache, deviceLists, graph});
     resources.defer(async () => {
-        // Stopping the transport aborts the requests for which the inbox may be waiting.
-        await Promise.all([federatedRooms.inbox.stop(), federation.stop()]);
+        // Stopping the transport aborts the requests for which the workers may be waiting.
+        await Promise.all([federatedRooms.inbox.stop(), deviceListCache.stop(), federation.stop()]);
     });
 
     const rooms = createRoomServices({...infrastructure, ...accountServices, graph, roomFederation: federatedRooms.outbound});
@@ -79,7 +76,7 @@ export async function createServices(dependencies: ServerDependencies, resources
         updateMemberEvents,
     });
 
-    return {...infrastructure, ...accountServices, ...keyServices, ...roomServices, federation, federatedRooms, deviceLists, profiles};
+    return {...infrastructure, ...accountServices, ...keyServices, ...roomServices, federation, federatedRooms, federatedDevices, deviceLists, profiles};
 }
 
 export type Services = Awaited<ReturnType<typeof createServices>>;

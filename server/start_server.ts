@@ -42,6 +42,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     resources.defer(() => services.shutdown.start());
     await services.federation.outbox.start();
     services.federatedRooms.inbox.start();
+    services.federatedDevices.deviceListCache.start();
 
     const runningResources = resources.move();
     return {url: `http://${address}`, services, stop: () => runningResources.disposeAsync()};

@@ -17,6 +17,9 @@ export type SyncRoomSummary = {
     'm.heroes'?: string[];
     'm.joined_member_count'?: number;
     'm.invited_member_count'?: number;
+
+    /** The joined and invited users of other servers, whom lazy loading may omit from the state. */
+    'app.chancery.external_member_count'?: number;
 };
 
 export type LeftRoomUpdate = {

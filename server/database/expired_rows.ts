@@ -3,6 +3,7 @@ import {LessThan} from 'typeorm';
 import {startPeriodicTask} from '#utils/periodic_task';
 
 import {AuthChallengeEntity} from './entities/accounts.ts';
+import {ReceivedToDeviceEduEntity} from './entities/federated_devices.ts';
 import {OneTimeKeyEntity, ToDeviceTransactionEntity} from './entities/keys.ts';
 
 import type {Database} from './database.ts';
@@ -16,6 +17,7 @@ const RETRY_WINDOW_MS = 30 * 24 * HOUR_MS;
 export async function deleteExpiredRows({manager}: Database, now: number): Promise<void> {
     await manager.delete(AuthChallengeEntity, {expiresTs: LessThan(now)});
     await manager.delete(OneTimeKeyEntity, {claimedTs: LessThan(now - RETRY_WINDOW_MS)});
+    await manager.delete(ReceivedToDeviceEduEntity, {createdTs: LessThan(now - RETRY_WINDOW_MS)});
     await manager.delete(ToDeviceTransactionEntity, {createdTs: LessThan(now - RETRY_WINDOW_MS)});
 }
 

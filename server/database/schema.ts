@@ -1,4 +1,5 @@
 import {ACCOUNT_ENTITIES} from './entities/accounts.ts';
+import {FEDERATED_DEVICE_ENTITIES} from './entities/federated_devices.ts';
 import {FEDERATION_ENTITIES} from './entities/federation.ts';
 import {KEY_BACKUP_ENTITIES} from './entities/key_backups.ts';
 import {KEY_ENTITIES} from './entities/keys.ts';
@@ -10,6 +11,7 @@ import {CreateKeyBackups1799400040000} from './migrations/1799400040000_create_k
 import {CreateStream1799400100000} from './migrations/1799400100000_create_stream.ts';
 import {CreateRooms1799400110000} from './migrations/1799400110000_create_rooms.ts';
 import {CreateFederation1799400200000} from './migrations/1799400200000_create_federation.ts';
+import {CreateFederatedDevices1799400210000} from './migrations/1799400210000_create_federated_devices.ts';
 
 export const ENTITIES = [
     ...ACCOUNT_ENTITIES,
@@ -18,6 +20,7 @@ export const ENTITIES = [
     ...STREAM_ENTITIES,
     ...ROOM_ENTITIES,
     ...FEDERATION_ENTITIES,
+    ...FEDERATED_DEVICE_ENTITIES,
 ];
 
 export const MIGRATIONS = [
@@ -27,4 +30,5 @@ export const MIGRATIONS = [
     CreateStream1799400100000,
     CreateRooms1799400110000,
     CreateFederation1799400200000,
+    CreateFederatedDevices1799400210000,
 ];

@@ -23,7 +23,7 @@ type Dependencies = {
     settings: Settings;
     localKeys: KeySource;
 
-    /** It, or the source that it returns, throws a `MatrixError` if the server is not allowed or not reachable. */
+    /** A claim through the source rejects with a `MatrixError` if the server is not allowed or not reachable. */
     getRemoteKeySource: (serverName: string) => KeySource;
 };
 
@@ -72,7 +72,7 @@ export class KeyDirectory {
             query.has(requesterId) ? loadIdentity(database, requesterId) : undefined,
         ]);
 
-        const response = formatPublishedKeys(query, results.flatMap((keysByUser) => [...keysByUser]));
+        const response = formatPublishedKeys(query, results.flatMap(({keysByUser}) => [...keysByUser]));
         for (const row of signatures) {
             const masterKey = response.master_keys[row.target_user_id];
             if (masterKey && row.target_key_id in masterKey.keys) {
@@ -83,14 +83,16 @@ export class KeyDirectory {
     }
 
     async claimKeys(claims: KeyClaims, timeoutMs: number): Promise<{one_time_keys: ClaimedKeys; failures: Failures}> {
-        const {results, failures} = await this.#callSources(claims, (source, serverClaims) => source.claimKeys(serverClaims, timeoutMs));
-        return {one_time_keys: Object.fromEntries(results.flatMap((claimedKeys) => Object.entries(claimedKeys))), failures};
+        const {results, failures} = await this.#callSources(claims, async (source, serverClaims) => (
+            {claimedKeys: await source.claimKeys(serverClaims, timeoutMs)}
+        ));
+        return {one_time_keys: Object.fromEntries(results.flatMap(({claimedKeys}) => Object.entries(claimedKeys))), failures};
     }
 
     /** Splits `requestsByUser` by server and calls the sources concurrently. A remote failure does not fail the others. */
     async #callSources<Request, Result>(
         requestsByUser: Map<string, Request>,
-        call: (source: KeySource, requests: Map<string, Request>) => Promise<Result>,
+        call: (source: KeySource, requests: Map<string, Request>) => Promise<Result & {failure?: MatrixError}>,
     ): Promise<{results: Result[]; failures: Failures}> {
         const {settings, localKeys, getRemoteKeySource} = this.#dependencies;
         const results: Result[] = [];
@@ -99,7 +101,11 @@ export class KeyDirectory {
         await Promise.all([...Map.groupBy(requestsByUser, ([userId]) => getServerName(userId))].map(async ([serverName, requests]) => {
             const isLocal = serverName === settings.serverName;
             try {
-                results.push(await call(isLocal ? localKeys : getRemoteKeySource(serverName), new Map(requests)));
+                const result = await call(isLocal ? localKeys : getRemoteKeySource(serverName), new Map(requests));
+                results.push(result);
+                if (result.failure) {
+                    failures.set(serverName, result.failure.toBody());
+                }
             } catch (error) {
                 if (isLocal || !(error instanceof MatrixError)) {
                     throw error;

@@ -45,7 +45,7 @@ export type ToDeviceBatch = {
 };
 
 /** Queues the part of a batch that is addressed to the users of `serverName`, in the transaction that stores the rest. */
-export type ToDeviceForwarder = (transaction: StreamTransaction, serverName: string, batch: ToDeviceBatch) => Promise<void>;
+export type ToDeviceForwarder = (transaction: StreamTransaction, serverName: string, batch: ToDeviceBatch) => void;
 
 type StoredMessage = {position: number; event: ToDeviceEvent};
 
@@ -100,7 +100,7 @@ export class ToDevice {
                 return;
             }
             await deliverToLocalDevices(transaction, batch);
-            await this.#forwardToRemoteServers(transaction, batch);
+            this.#forwardToRemoteServers(transaction, batch);
         });
     }
 
@@ -115,10 +115,10 @@ export class ToDevice {
         await this.#database.query(DELETE_MESSAGES, [userId, deviceId, upTo]);
     }
 
-    async #forwardToRemoteServers(transaction: StreamTransaction, batch: ToDeviceBatch): Promise<void> {
+    #forwardToRemoteServers(transaction: StreamTransaction, batch: ToDeviceBatch): void {
         for (const [serverName, messages] of Map.groupBy(batch.messages, ([userId]) => getServerName(userId))) {
             if (serverName !== this.#serverName) {
-                await this.#forwarder?.(transaction, serverName, {...batch, messages: new Map(messages)});
+                this.#forwarder?.(transaction, serverName, {...batch, messages: new Map(messages)});
             }
         }
     }

@@ -8,7 +8,7 @@ import type {Stream} from '#stream/stream';
 import type {StreamTransaction} from '#stream/types';
 import type {SigningKey} from './protocol/json_signing.ts';
 import type {Room} from './store/room.ts';
-import type {PduOutbox} from './store/room_batch.ts';
+import type {PduOutbox, StateObserver} from './store/room_batch.ts';
 
 /** The event graphs of all rooms: committed data for readers, and batches for writers. It applies no access rules. */
 export class RoomGraph {
@@ -18,17 +18,28 @@ export class RoomGraph {
 
     readonly #stream: Stream;
     readonly #queuedTransactionKeys = new Set<string>();
+    readonly #stateObservers: StateObserver[] = [];
     readonly #createBatch: (transaction: StreamTransaction) => RoomBatch;
 
     constructor(dependencies: {database: Database; outbox: PduOutbox; settings: Settings; signingKey: SigningKey; stream: Stream}) {
         const events = new EventStore(dependencies);
         const rooms = new RoomStore(dependencies);
-        const batchDependencies = {...dependencies, events, rooms, queuedTransactionKeys: this.#queuedTransactionKeys};
+        const batchDependencies = {
+            ...dependencies,
+            events,
+            rooms,
+            queuedTransactionKeys: this.#queuedTransactionKeys,
+            stateObservers: this.#stateObservers,
+        };
         this.events = events;
         this.rooms = rooms;
         this.signingKey = dependencies.signingKey;
         this.#stream = dependencies.stream;
         this.#createBatch = (transaction) => new RoomBatch(batchDependencies, transaction);
+    }
+
+    addStateObserver(observer: StateObserver): void {
+        this.#stateObservers.push(observer);
     }
 
     /** Returns the room with every commit, by any process, that preceded the call. An unknown room is empty. */

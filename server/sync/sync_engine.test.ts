@@ -109,7 +109,12 @@ describe('state', () => {
         const {state, summary} = (await requestSync(alice, {filter: LAZY_FILTER})).rooms.join[roomId];
 
         expect(listMemberIds(state)).toEqual([alice, ...heroes, carol].map(({userId}) => userId).sort());
-        expect(summary).toEqual({'m.heroes': heroes.map(({userId}) => userId), 'm.joined_member_count': 8, 'm.invited_member_count': 0});
+        expect(summary).toEqual({
+            'm.heroes': heroes.map(({userId}) => userId),
+            'm.joined_member_count': 8,
+            'm.invited_member_count': 0,
+            'app.chancery.external_member_count': 0,
+        });
     });
 
     it('names a departed member as the hero of a room in which the user is alone', async ({alice, bob}) => {

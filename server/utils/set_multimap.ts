@@ -2,8 +2,8 @@
 export class SetMultimap<Key, Value> {
     readonly #sets = new Map<Key, Set<Value>>();
 
-    get(key: Key): Iterable<Value> {
-        return this.#sets.get(key) ?? [];
+    get(key: Key): ReadonlySet<Value> {
+        return this.#sets.get(key) ?? new Set();
     }
 
     values(): Iterable<Value> {

@@ -1,3 +1,4 @@
+import {DEVICE_KEY_ROUTES} from './devices.ts';
 import {SERVER_DISCOVERY_ROUTES} from './discovery.ts';
 import {HISTORY_ROUTES} from './history.ts';
 import {MEMBERSHIP_ROUTES} from './membership.ts';
@@ -12,5 +13,6 @@ export const FEDERATION_ROUTES: Route[] = [
     ...MEMBERSHIP_ROUTES,
     ...HISTORY_ROUTES,
     ...QUERY_ROUTES,
+    ...DEVICE_KEY_ROUTES,
     ...SERVER_DISCOVERY_ROUTES,
 ];

@@ -15,7 +15,7 @@ import {
 } from '#keys/schemas';
 import {identifierSchema} from '@chancery/protocol/room_api';
 
-const MAX_KEY_REQUEST_BYTES = 1_048_576;
+export const MAX_KEY_REQUEST_BYTES = 1_048_576;
 
 /** Clients share a room key with up to 250 devices per request, at about 2 KB each. */
 const MAX_TO_DEVICE_REQUEST_BYTES = 2_097_152;

@@ -105,7 +105,10 @@ async function appendLiveEvent(context: AdmissionContext, admission: Admission, 
     const followsGap = before.missingEventIds.length > 0;
     storeEvent({status: 'accepted', state: {before: before.stateId, after}, order: {position, offset: 0}, followsGap, isActivity});
     await advanceRoom(context, admission, after, position);
-    recordMembershipChanges(batch, room, previousStateId, position);
+    if (room.currentStateId !== previousStateId) {
+        recordMembershipChanges(batch, room, previousStateId, position);
+        await batch.notifyStateObservers(room, previousStateId);
+    }
     updateHistoryGaps(room, event.eventId, before.missingEventIds, position);
     if (origin === 'local' || origin === 'submitted') {
         distributeEvent(batch, room, event, before.stateId);

@@ -10,6 +10,7 @@ import type {SigningKey} from '#rooms/protocol/json_signing';
 import type {BatchParticipant, StreamTransaction} from '#stream/types';
 import type {PendingEvent, PendingMember, PendingMembershipChange} from './batch_rows.ts';
 import type {EventReader, EventsById, EventStore} from './event_store.ts';
+import type {RoomView} from './room_draft.ts';
 import type {RoomStore} from './room_store.ts';
 
 const SELECT_TRANSACTIONS = prepareStatement(`
@@ -21,12 +22,16 @@ export type PduOutbox = {
     enqueuePdu: (transaction: StreamTransaction, eventId: string, destinations: Iterable<string>) => void;
 };
 
+/** Runs in the write that changed the current state of `room`, before the batch has stored its rows. */
+export type StateObserver = (transaction: StreamTransaction, room: RoomView, previousStateId: number) => Promise<void>;
+
 export type RoomBatchDependencies = {
     database: SqlExecutor;
     events: EventStore;
     outbox: PduOutbox;
     rooms: RoomStore;
     signingKey: SigningKey;
+    stateObservers: readonly StateObserver[];
 
     /** The transaction keys of all queued writes, so that a batch looks them up with one query. */
     queuedTransactionKeys: ReadonlySet<string>;
@@ -140,6 +145,12 @@ export class RoomBatch implements BatchParticipant, EventReader {
     addMembershipChange(change: PendingMembershipChange): void {
         this.transaction.notify('membership', change.userId);
         this.#membershipChanges.push(change);
+    }
+
+    async notifyStateObservers(room: RoomView, previousStateId: number): Promise<void> {
+        for (const observer of this.#dependencies.stateObservers) {
+            await observer(this.transaction, room, previousStateId);
+        }
     }
 
     async flush(connection: SqlExecutor): Promise<void> {

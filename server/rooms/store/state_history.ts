@@ -41,7 +41,12 @@ export type MemberCounts = {
     joined: number;
     invited: number;
     joinedLocally: number;
+
+    /** The joined and invited users of other servers. */
+    external: number;
 };
+
+const EMPTY_MEMBER_COUNTS: MemberCounts = {joined: 0, invited: 0, joinedLocally: 0, external: 0};
 
 type StateNode = StateDelta & MemberCounts & {
 
@@ -88,7 +93,7 @@ export class StateHistory {
     readonly #userIdsByMemberTuple = new Map<string, string>();
     readonly #nonMemberTuples: string[] = [];
     readonly #nodes: StateNode[] = [
-        {id: EMPTY_STATE_ID, parentId: EMPTY_STATE_ID, changes: [], branchId: 0, hasChild: false, joined: 0, invited: 0, joinedLocally: 0},
+        {id: EMPTY_STATE_ID, parentId: EMPTY_STATE_ID, changes: [], branchId: 0, hasChild: false, ...EMPTY_MEMBER_COUNTS},
     ];
 
     #joinedByServer = {stateId: EMPTY_STATE_ID, counts: new Map<string, number>()};
@@ -103,10 +108,10 @@ export class StateHistory {
 
     append(parentId: number, changes: StateChange[], position?: number): number {
         const parent = this.#getNode(parentId);
-        const {joined, invited, joinedLocally} = parent;
+        const {joined, invited, joinedLocally, external} = parent;
         const id = this.nextId;
         const branchId = parent.hasChild ? id : parent.branchId;
-        const node = {id, parentId, position, changes, branchId, hasChild: false, joined, invited, joinedLocally};
+        const node = {id, parentId, position, changes, branchId, hasChild: false, joined, invited, joinedLocally, external};
         parent.hasChild = true;
         this.#nodes.push(node);
         this.changeCount += changes.length;
@@ -251,8 +256,13 @@ export class StateHistory {
 
         const previousValue = this.getEntry(node.parentId, tuple)?.value;
         const joinedDelta = Number(value === 'join') - Number(previousValue === 'join');
+        const invitedDelta = Number(value === 'invite') - Number(previousValue === 'invite');
         node.joined += joinedDelta;
-        node.joinedLocally += getServerName(userId) === this.#serverName ? joinedDelta : 0;
-        node.invited += Number(value === 'invite') - Number(previousValue === 'invite');
+        node.invited += invitedDelta;
+        if (getServerName(userId) === this.#serverName) {
+            node.joinedLocally += joinedDelta;
+        } else {
+            node.external += joinedDelta + invitedDelta;
+        }
     }
 }

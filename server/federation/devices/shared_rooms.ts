@@ -1,0 +1,71 @@
+import {prepareStatement} from '#database/sql';
+import {getMemberUserId} from '#rooms/store/state_history';
+import {SetMultimap} from '#utils/set_multimap';
+import {getServerName} from '@chancery/protocol/identifiers';
+
+import type {SqlExecutor} from '#database/sql';
+import type {Pdu} from '#rooms/protocol/pdu';
+import type {RoomView} from '#rooms/store/room_draft';
+import type {StreamTransaction} from '#stream/types';
+import type {Membership} from '@chancery/protocol/events';
+
+const SELECT_SHARING_SERVERS = `
+    WITH own AS (
+        SELECT user_id, room_id FROM room_members WHERE user_id = ANY ($1) AND membership = ANY ($2)
+    ), servers AS (
+        SELECT DISTINCT room_id, substr(user_id, strpos(user_id, ':') + 1) AS server_name FROM room_members
+        WHERE room_id IN (SELECT room_id FROM own) AND membership = ANY ($2)
+    )
+    SELECT DISTINCT user_id, server_name FROM own JOIN servers USING (room_id)
+`;
+
+const SELECT_PENDING_INVITES = prepareStatement(`
+    SELECT json FROM events JOIN (
+        SELECT DISTINCT ON (room_id) membership, event_id FROM membership_changes WHERE user_id = $1 ORDER BY room_id, position DESC
+    ) latest USING (event_id)
+    WHERE membership = 'invite'
+`);
+
+/** `serverNames` shared no joined room with the user before. */
+export type NewSharing = {userId: string; serverNames: Set<string>};
+
+/** Returns, by user ID, the servers in the user's rooms, including their own. Only `memberships` count, on both sides. */
+export async function listSharingServers(executor: SqlExecutor, userIds: string[], memberships: Membership[]) {
+    const serversByUser = new SetMultimap<string, string>();
+    for (const row of await executor.query<{user_id: string; server_name: string}>(SELECT_SHARING_SERVERS, [userIds, memberships])) {
+        serversByUser.add(row.user_id, row.server_name);
+    }
+    return serversByUser;
+}
+
+/** Includes the invites to rooms that this server is not in, and whose members it therefore does not know. */
+export async function listInvitingServers(executor: SqlExecutor, userId: string): Promise<string[]> {
+    const invites = await executor.query<{json: string}>(SELECT_PENDING_INVITES, [userId]);
+    return invites.map(({json}) => getServerName((JSON.parse(json) as Pdu).sender));
+}
+
+function listNewlyJoinedUsers({states, currentStateId}: RoomView, previousStateId: number): string[] {
+    return states.diffStates(previousStateId, currentStateId).
+        flatMap(({tuple, value}) => (value === 'join' ? getMemberUserId(tuple) ?? [] : [])).
+        filter((userId) => states.getMembership(previousStateId, userId) !== 'join');
+}
+
+/** Must run in the write that changes the state of `room`, where `room_members` still holds the earlier memberships. */
+export async function listNewSharings(transaction: StreamTransaction, room: RoomView, previousStateId: number): Promise<NewSharing[]> {
+    const {states, currentStateId} = room;
+    const {joined, joinedLocally} = states.getMemberCounts(currentStateId);
+    const newUserIds = joinedLocally > 0 && joined > joinedLocally ? listNewlyJoinedUsers(room, previousStateId) : [];
+    if (newUserIds.length === 0) {
+        return [];
+    }
+
+    const previousServers = states.listJoinedServers(previousStateId);
+    const servers = states.listJoinedServers(currentStateId);
+    const userIds = servers.isSubsetOf(previousServers) ?
+            newUserIds :
+            states.iterateMembers(currentStateId).filter(({value}) => value === 'join').map(({userId}) => userId).toArray();
+    const previousServersByUser = await listSharingServers(transaction, userIds, ['join']);
+    return userIds.
+        map((userId) => ({userId, serverNames: servers.difference(previousServersByUser.get(userId))})).
+        filter(({serverNames}) => serverNames.size > 0);
+}
