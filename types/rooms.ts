@@ -19,6 +19,9 @@ export type Room = {
     isDirect: boolean;
     joinedMemberCount: number;
     invitedMemberCount: number;
+
+    /** Invitees count. Of a room that the account has not joined, only the inviter is known. */
+    hasExternalMembers: boolean;
 };
 
 export type RoomPreview = {

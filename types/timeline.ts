@@ -27,7 +27,7 @@ export type StateChange =
 export type SendState = 'queued' | 'sending' | 'sent' | 'failed';
 
 /** `turn`: nothing is wrong, and the event goes as soon as those before it have. */
-export type WaitReason = 'offline' | 'earlier_failure' | 'turn';
+export type WaitReason = 'offline' | 'earlier_failure' | 'remote_server' | 'earlier_remote_server' | 'turn';
 
 export type SendStatus =
     | {state: 'queued'; waitReason: WaitReason}

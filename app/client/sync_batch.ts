@@ -31,6 +31,7 @@ export type RoomUpdate = {
     heroIds?: string[];
     joinedMemberCount?: number;
     invitedMemberCount?: number;
+    externalMemberCount?: number;
 };
 
 /** A validated sync response. */
@@ -64,6 +65,7 @@ const roomSchema = z.object({
         'm.heroes': z.array(z.string()).optional(),
         'm.joined_member_count': z.int().optional(),
         'm.invited_member_count': z.int().optional(),
+        'app.chancery.external_member_count': z.int().optional(),
     }).optional().catch(undefined),
 });
 
@@ -102,6 +104,7 @@ function parseRoomSection(membership: Membership, section: JsonObject = {}): Roo
             heroIds: room.summary?.['m.heroes'],
             joinedMemberCount: room.summary?.['m.joined_member_count'],
             invitedMemberCount: room.summary?.['m.invited_member_count'],
+            externalMemberCount: room.summary?.['app.chancery.external_member_count'],
         };
     });
 }

@@ -8,7 +8,8 @@ export type TableName =
     | 'members'
     | 'room_state'
     | 'rooms'
-    | 'send_queue';
+    | 'send_queue'
+    | 'unreachable_servers';
 
 /** The tables that one transaction changed, and for each table the rooms. */
 export class ChangeSet {

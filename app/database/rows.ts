@@ -17,6 +17,7 @@ export type SyncedRoomRow = {
     hero_ids: string;
     joined_member_count: number;
     invited_member_count: number;
+    external_member_count: number;
 
     /** The position of the next event that sync delivers. */
     next_position: number;
@@ -41,6 +42,15 @@ export type EncryptedRoomRow = {
 
     /** The number of departures and gaps since the room key was last discarded. */
     pending_rotation_count: number;
+};
+
+/** A server whose users could not be given the room key at the last attempt to encrypt. */
+export type UnreachableServerRow = {
+    room_id: string;
+    server_name: string;
+
+    /** 1 once the person has chosen to send without waiting for the server. */
+    is_skipped: SqlBoolean;
 };
 
 export type DirectRoomRow = {

@@ -13,6 +13,8 @@ export const ERROR_MESSAGES = defineMessages<ErrorCode>({
     signed_out: {id: 'error.signed_out', defaultMessage: 'You are signed out. Sign in again to continue.'},
     forbidden: {id: 'error.forbidden', defaultMessage: "You don't have permission to do this."},
     federation_denied: {id: 'error.federation_denied', defaultMessage: 'This organisation does not allow contact with that server'},
+    remote_unreachable: {id: 'error.remote_unreachable', defaultMessage: "Can't reach the other organisation's server. Check the address, or try again later."},
+    unsupported_room_version: {id: 'error.unsupported_room_version', defaultMessage: "This room's version isn't supported by both organisations' servers. Ask an administrator to upgrade the room or the server."},
     not_found: {id: 'error.not_found', defaultMessage: "That person or room couldn't be found."},
     invalid_input: {id: 'error.invalid_input', defaultMessage: "This wasn't accepted. Check what you entered."},
     too_large: {id: 'error.too_large', defaultMessage: 'This is too large to send.'},

@@ -28,7 +28,7 @@ export class SendQueue {
     private readonly options: SendQueueOptions;
     private readonly tasksByRoomId = new Map<string, BackgroundTask>();
 
-    /** Aborts the delays between attempts when the connection state changes or the session closes. */
+    /** Aborts the delays between attempts when the connection state or the unreachable servers change, or the session closes. */
     private delayController = new AbortController();
 
     constructor(options: SendQueueOptions) {
@@ -42,6 +42,9 @@ export class SendQueue {
         });
 
         database.subscribe((changes) => {
+            if (changes.hasTable('unreachable_servers')) {
+                this.cancelDelays();
+            }
             changes.getRoomIds(['send_queue']).forEach((roomId) => this.requestFlush(roomId));
 
             // After an epoch reset, a queue waits until sync delivers its room again.
@@ -49,12 +52,16 @@ export class SendQueue {
         });
         store.subscribe((state, previousState) => {
             if (state.connectionState !== previousState.connectionState) {
-                this.delayController.abort();
-                this.delayController = new AbortController();
+                this.cancelDelays();
                 resumeTask.requestRun();
             }
         });
         signal.addEventListener('abort', () => this.delayController.abort());
+    }
+
+    private cancelDelays(): void {
+        this.delayController.abort();
+        this.delayController = new AbortController();
     }
 
     private requestFlush(roomId: string): void {

@@ -2,6 +2,7 @@ import {buildMemberNameSql} from '@database/member_names';
 import {parseContent} from '@database/rows';
 import {VALUE_LIST} from '@database/transaction';
 import {parseMessageContent} from '@utils/event_content';
+import {isExternalUser} from '@utils/matrix_address';
 
 import {DatabaseQuery, reuseEqualItems, reuseIfEqual} from './live_query';
 import {toMessageContent} from './timeline_items';
@@ -22,7 +23,7 @@ type LastQueueRow = NamedQueueRow & {has_failure: SqlBoolean};
 const ROOM_TABLES: TableName[] = ['rooms', 'encrypted_rooms', 'direct_rooms'];
 
 const ROOM_COLUMNS = `
-    rooms.room_id, rooms.membership, membership_ts, inviter_id, joined_member_count, invited_member_count,
+    rooms.room_id, rooms.membership, membership_ts, inviter_id, joined_member_count, invited_member_count, external_member_count,
     name, unnamed_member_count, topic, preview_event_id, last_event_ts,
     ${buildMemberNameSql('rooms.room_id', 'inviter_id')} AS inviter_name,
     EXISTS (SELECT 1 FROM encrypted_rooms WHERE room_id = rooms.room_id) AS is_encrypted,
@@ -42,7 +43,7 @@ const LAST_QUEUED_SQL = `
     FROM send_queue entry WHERE sequence IN (SELECT max(sequence) FROM send_queue GROUP BY room_id)
 `;
 
-function toRoom(row: RoomColumns): Room {
+function toRoom(userId: string, row: RoomColumns): Room {
     return {
         roomId: row.room_id,
         name: row.name,
@@ -54,6 +55,7 @@ function toRoom(row: RoomColumns): Room {
         isDirect: Boolean(row.is_direct),
         joinedMemberCount: row.joined_member_count,
         invitedMemberCount: row.invited_member_count,
+        hasExternalMembers: row.external_member_count > 0 || (row.inviter_id !== null && isExternalUser(row.inviter_id, userId)),
     };
 }
 
@@ -87,7 +89,7 @@ async function readListRows(reader: Reader, userId: string, roomIds: Set<string>
     return rows.map((row) => {
         const queued = queuedByRoomId.get(row.room_id);
         const lastEventTs = Math.max(row.last_event_ts ?? row.membership_ts, queued?.created_ts ?? 0);
-        return {...toRoom(row), key: row.room_id, lastEventTs, preview: toPreview(userId, row, queued)};
+        return {...toRoom(userId, row), key: row.room_id, lastEventTs, preview: toPreview(userId, row, queued)};
     });
 }
 
@@ -114,7 +116,7 @@ export function observeRoom(session: SessionContext, roomId: string): LiveQuery<
         roomId,
         load: async (reader, previous) => {
             const row = await reader.queryFirst<RoomColumns>(`SELECT ${ROOM_COLUMNS} FROM rooms WHERE room_id = ?`, roomId);
-            return row && reuseIfEqual(previous, toRoom(row));
+            return row && reuseIfEqual(previous, toRoom(session.account.userId, row));
         },
     });
 }

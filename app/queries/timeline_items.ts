@@ -69,10 +69,20 @@ function toSendStatus(row: SendQueueRow, waitReason: WaitReason): SendStatus {
     }
 }
 
+function getUnblockedReason(row: SendQueueRow, waitingSequence: number, isOffline: boolean): WaitReason {
+    if (isOffline) {
+        return 'offline';
+    }
+    if (row.sequence < waitingSequence) {
+        return 'turn';
+    }
+    return row.sequence === waitingSequence ? 'remote_server' : 'earlier_remote_server';
+}
+
 /** `rows` are the whole queue of one room, in order. */
 export function toQueuedItems(userId: string, rows: NamedQueueRow[], isOffline: boolean): MessageItem[] {
     const blockingSequence = rows.find((row) => row.state === 'failed' && !row.is_refused)?.sequence ?? Infinity;
-    const unblockedReason = isOffline ? 'offline' : 'turn';
+    const waitingSequence = rows.find((row) => row.state === 'queued' && row.error_code === 'remote_unreachable')?.sequence ?? Infinity;
     return rows.map((row) => ({
         kind: 'message',
         key: row.txn_id,
@@ -82,7 +92,7 @@ export function toQueuedItems(userId: string, rows: NamedQueueRow[], isOffline: 
         isOwn: true,
         timestamp: row.created_ts,
         content: parseMessageContent(row.type, parseContent(row.content)),
-        sendStatus: toSendStatus(row, row.sequence > blockingSequence ? 'earlier_failure' : unblockedReason),
+        sendStatus: toSendStatus(row, row.sequence > blockingSequence ? 'earlier_failure' : getUnblockedReason(row, waitingSequence, isOffline)),
         isUnencrypted: false,
     }));
 }

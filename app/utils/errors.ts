@@ -14,6 +14,8 @@ export type ErrorCode =
     | 'signed_out'
     | 'forbidden'
     | 'federation_denied'
+    | 'remote_unreachable'
+    | 'unsupported_room_version'
     | 'not_found'
     | 'invalid_input'
     | 'too_large'
@@ -37,9 +39,12 @@ export class AppError extends Error {
 export type ActionResult<Data = void> = {data: Data; error?: undefined} | {data?: undefined; error: AppError};
 
 const CODES_BY_ERRCODE = new Map<string, ErrorCode>([
+    ['M_CONNECTION_FAILED', 'remote_unreachable'],
     ['M_FORBIDDEN', 'forbidden'],
+    ['M_INCOMPATIBLE_ROOM_VERSION', 'unsupported_room_version'],
     ['M_NOT_FOUND', 'not_found'],
     ['M_TOO_LARGE', 'too_large'],
+    ['M_UNSUPPORTED_ROOM_VERSION', 'unsupported_room_version'],
     ['M_USER_DEACTIVATED', 'account_deactivated'],
     ['M_USER_LOCKED', 'account_locked'],
 ]);

@@ -7,6 +7,9 @@ export const MAX_IDENTIFIER_BYTES = 255;
 /** Nesting depth of any JSON value accepted from a client or another server. */
 export const MAX_JSON_DEPTH = 64;
 
+/** The servers that one join or knock request may name. */
+export const MAX_VIA_SERVERS = 20;
+
 export const MAX_ROOM_NAME_LENGTH = 255;
 export const MAX_ROOM_TOPIC_LENGTH = 2_000;
 export const MAX_DISPLAY_NAME_LENGTH = 256;

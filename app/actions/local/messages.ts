@@ -3,6 +3,7 @@ import {EventType} from '@chancery/protocol/events';
 import {getUtf8ByteLength} from '@chancery/protocol/identifiers';
 import {MAX_EVENT_BYTES} from '@chancery/protocol/limits';
 import {deleteUnsentEvent, enqueueEvent, requeueFailedEvent} from '@database/writers/send_queue';
+import {markServersSkipped} from '@database/writers/unreachable_servers';
 import {readRoomRow} from '@queries/rooms';
 import {readQueueEntry} from '@queries/send_queue';
 import {moveTimelineWindow} from '@store/session_store';
@@ -63,6 +64,11 @@ export function acceptIdentityChange({database, encryption}: SessionContext, roo
         }
         await database.write((transaction) => requeueFailedEvent(transaction, roomId, txnId));
     });
+}
+
+/** Stops the messages of `roomId` from waiting for `serverNames`, until those have been reachable again. */
+export function skipUnreachableServers({database}: SessionContext, roomId: string, serverNames: string[]): Promise<ActionResult> {
+    return runAction(() => database.write((transaction) => markServersSkipped(transaction, roomId, serverNames)));
 }
 
 export function deleteUnsentMessage({database}: SessionContext, roomId: string, txnId: string): Promise<ActionResult> {

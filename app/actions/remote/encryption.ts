@@ -1,8 +1,10 @@
 import {EventType} from '@chancery/protocol/events';
 import {completeKeyRotation} from '@database/writers/encrypted_rooms';
+import {replaceUnreachableServers} from '@database/writers/unreachable_servers';
 import {readEncryptedRoomRow, readKeyRecipients} from '@queries/encryption';
 import {readRoomRow} from '@queries/rooms';
 import {readOldestKeyInboxEntry} from '@queries/sync_state';
+import {readUnreachableServers} from '@queries/unreachable_servers';
 import {AppError} from '@utils/errors';
 
 import {loadAllMembers} from './members';
@@ -35,6 +37,19 @@ async function readReadiness(reader: Reader, roomId: string): Promise<Readiness>
     return {status: 'ready', row, room: await readKeyRecipients(reader, row)};
 }
 
+/** A room key cannot be shared for an earlier event, so an event waits for every server that the person has not skipped. */
+async function checkUnreachableServers({database}: SessionContext, roomId: string, serverNames: string[]): Promise<void> {
+    const rows = await database.read((reader) => readUnreachableServers(reader, roomId));
+    if (rows.length > 0 || serverNames.length > 0) {
+        await database.write((transaction) => replaceUnreachableServers(transaction, roomId, serverNames));
+    }
+
+    const awaitedNames = serverNames.filter((serverName) => !rows.some((row) => row.server_name === serverName && row.is_skipped));
+    if (awaitedNames.length > 0) {
+        throw new AppError('remote_unreachable', `Cannot fetch device keys from ${awaitedNames.join(', ')}`);
+    }
+}
+
 /** Returns the event to send. In an encrypted room, first waits until the member list is complete and the key inbox is empty. */
 export async function encryptForRoom(session: SessionContext, keyInbox: KeyInbox, roomId: string, event: BasicEvent): Promise<BasicEvent> {
     const {database, encryption} = session;
@@ -53,5 +68,6 @@ export async function encryptForRoom(session: SessionContext, keyInbox: KeyInbox
         await encryption.discardRoomKey(roomId);
         await database.write((transaction) => completeKeyRotation(transaction, row));
     }
-    return {type: EventType.Encrypted, content: await encryption.encryptEvent(room, event)};
+    const content = await encryption.encryptEvent(room, event, (serverNames) => checkUnreachableServers(session, roomId, serverNames));
+    return {type: EventType.Encrypted, content};
 }

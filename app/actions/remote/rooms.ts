@@ -1,24 +1,29 @@
 import {runAction} from '@actions/run_action';
 import {MEGOLM_ALGORITHM} from '@chancery/protocol/events';
 import {createRoomBodySchema} from '@chancery/protocol/room_api';
-import {postMembership, postRoom} from '@client/rest/rooms';
+import {JOIN_TIMEOUT_MS, postJoin, postLeave, postRoom, resolveAlias} from '@client/rest/rooms';
 import {addDirectRooms} from '@database/writers/account_data';
 import {rememberEncryption} from '@database/writers/encrypted_rooms';
 import {findDirectRoom} from '@queries/direct_rooms';
 import {observeRoom} from '@queries/rooms';
-import {AppError} from '@utils/errors';
+import {AppError, toAppError} from '@utils/errors';
+import {parseRoomAddress} from '@utils/matrix_address';
 import {waitForTimeout} from '@utils/timing';
 
 import type {Membership} from '@chancery/protocol/events';
 import type {CreateRoomBody} from '@chancery/protocol/room_api';
+import type {JoinTarget} from '@client/rest/rooms';
 import type {CreatedRoom} from '@typings/rooms';
 import type {SessionContext} from '@typings/session';
 import type {ActionResult} from '@utils/errors';
 
 const MEMBERSHIP_SYNC_TIMEOUT_MS = 10_000;
 
-/** Also resolves on timeout: the request has succeeded, and reporting a failure would make the person create a second room. */
-async function waitForMembership(session: SessionContext, roomId: string, membership: Membership): Promise<void> {
+/** The shortest time after which reverse proxies and phones commonly end a request that has no response yet. */
+const IDLE_REQUEST_TIMEOUT_MS = 25_000;
+
+/** Resolves to false on timeout. After a successful request that is no failure: the person would create a second room. */
+async function waitForMembership(session: SessionContext, roomId: string, membership: Membership, timeoutMs = MEMBERSHIP_SYNC_TIMEOUT_MS) {
     const arrival = new AbortController();
     const query = observeRoom(session, roomId);
     const unsubscribe = query.subscribe(() => {
@@ -26,8 +31,9 @@ async function waitForMembership(session: SessionContext, roomId: string, member
             arrival.abort();
         }
     });
-    await waitForTimeout(MEMBERSHIP_SYNC_TIMEOUT_MS, AbortSignal.any([arrival.signal, session.signal]));
+    await waitForTimeout(timeoutMs, AbortSignal.any([arrival.signal, session.signal]));
     unsubscribe();
+    return arrival.signal.aborted;
 }
 
 async function requestRoom(session: SessionContext, input: CreateRoomBody): Promise<CreatedRoom> {
@@ -49,15 +55,30 @@ async function requestRoom(session: SessionContext, input: CreateRoomBody): Prom
     return {roomId, failedInvites};
 }
 
-async function changeMembership(session: SessionContext, roomId: string, membership: 'join' | 'leave'): Promise<void> {
-    await postMembership(session.client, roomId, membership);
-    await waitForMembership(session, roomId, membership);
+async function joinRoom(session: SessionContext, target: JoinTarget): Promise<void> {
+    const startTs = Date.now();
+    try {
+        await postJoin(session.client, target);
+        await waitForMembership(session, target.roomId, 'join');
+    } catch (error) {
+        // The server continues a slow join whose request was cut off, and sync then delivers the room.
+        const elapsedMs = Date.now() - startTs;
+        const mayBeInProgress = toAppError(error).code === 'unreachable' && elapsedMs >= IDLE_REQUEST_TIMEOUT_MS;
+        if (!mayBeInProgress || !await waitForMembership(session, target.roomId, 'join', JOIN_TIMEOUT_MS - elapsedMs)) {
+            throw error;
+        }
+    }
+}
+
+async function leaveRoom(session: SessionContext, roomId: string): Promise<void> {
+    await postLeave(session.client, roomId);
+    await waitForMembership(session, roomId, 'leave');
 }
 
 async function requestDirectRoom(session: SessionContext, userId: string): Promise<{roomId: string}> {
     const {roomId, failedInvites: [failedInvite]} = await requestRoom(session, {isDirect: true, invitees: [userId]});
     if (failedInvite) {
-        await changeMembership(session, roomId, 'leave');
+        await leaveRoom(session, roomId);
         throw failedInvite.error;
     }
     return {roomId};
@@ -80,16 +101,32 @@ export function startDirectChat(session: SessionContext, userId: string): Promis
             return requestDirectRoom(session, userId);
         }
         if (room.membership === 'invite') {
-            await changeMembership(session, room.room_id, 'join');
+            await joinRoom(session, {roomId: room.room_id});
         }
         return {roomId: room.room_id};
     });
 }
 
+/** `text` is an alias, a room ID or a link to either. */
+export function joinRoomByAddress(session: SessionContext, text: string): Promise<ActionResult<{roomId: string}>> {
+    return runAction(async () => {
+        const address = parseRoomAddress(text);
+        if (!address) {
+            throw new AppError('invalid_input', 'Expected text to be a room alias, a room ID or a link to either');
+        }
+
+        const {roomIdOrAlias, viaServerNames} = address;
+        const isAlias = roomIdOrAlias.startsWith('#');
+        const target = isAlias ? await resolveAlias(session.client, roomIdOrAlias) : {roomId: roomIdOrAlias, viaServerNames};
+        await joinRoom(session, target);
+        return {roomId: target.roomId};
+    });
+}
+
 export function acceptInvite(session: SessionContext, roomId: string): Promise<ActionResult> {
-    return runAction(() => changeMembership(session, roomId, 'join'));
+    return runAction(() => joinRoom(session, {roomId}));
 }
 
 export function declineInvite(session: SessionContext, roomId: string): Promise<ActionResult> {
-    return runAction(() => changeMembership(session, roomId, 'leave'));
+    return runAction(() => leaveRoom(session, roomId));
 }

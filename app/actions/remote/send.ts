@@ -15,8 +15,11 @@ const MAX_ERROR_COUNT = 3;
 const RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
+/** An event that waits for another server is retried after this fraction of its age. */
+const REMOTE_RETRY_AGE_RATIO = 0.25;
+
 /** These say nothing about the event, so they use none of its attempts. */
-const UNCOUNTED_CODES = new Set<ErrorCode>(['unreachable', 'rate_limited', 'signed_out', 'account_locked']);
+const UNCOUNTED_CODES = new Set<ErrorCode>(['unreachable', 'remote_unreachable', 'rate_limited', 'signed_out', 'account_locked']);
 
 /** Repeating the request would get the same response. */
 const REFUSAL_CODES = new Set<ErrorCode>(['forbidden', 'federation_denied', 'invalid_input', 'not_found', 'too_large']);
@@ -44,6 +47,15 @@ function toSendFailure(entry: SendQueueRow, error: unknown): SendFailure {
     };
 }
 
+function getRetryDelayMs(entry: SendQueueRow, failure: SendFailure, error: unknown): number {
+    if (failure.error_code === 'remote_unreachable') {
+        return Math.max((Date.now() - entry.created_ts) * REMOTE_RETRY_AGE_RATIO, RETRY_DELAY_MS);
+    }
+
+    const retryAfterMs = error instanceof MatrixError ? error.fields.retry_after_ms : undefined;
+    return typeof retryAfterMs === 'number' ? retryAfterMs : RETRY_DELAY_MS * Math.max(failure.error_count, 1);
+}
+
 /** Stores the outcome of a failed attempt, and returns the delay in milliseconds before the room's next attempt. */
 export async function recordSendError({database}: SessionContext, entry: SendQueueRow, error: unknown): Promise<number> {
     const failure = toSendFailure(entry, error);
@@ -52,7 +64,5 @@ export async function recordSendError({database}: SessionContext, entry: SendQue
         return 0;
     }
 
-    const retryAfterMs = error instanceof MatrixError ? error.fields.retry_after_ms : undefined;
-    const delayMs = typeof retryAfterMs === 'number' ? retryAfterMs : RETRY_DELAY_MS * Math.max(failure.error_count, 1);
-    return Math.min(delayMs, MAX_RETRY_DELAY_MS);
+    return Math.min(getRetryDelayMs(entry, failure, error), MAX_RETRY_DELAY_MS);
 }

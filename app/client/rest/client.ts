@@ -7,7 +7,7 @@ import type {Fetch} from '@typings/runtime';
 export type RestClient = {
 
     /** Sends one authenticated request. `path` is URL-encoded and starts with a slash. */
-    request: (method: HttpMethod, path: string, body?: JsonObject) => Promise<JsonObject>;
+    request: (method: HttpMethod, path: string, body?: JsonObject, timeoutMs?: number) => Promise<JsonObject>;
 };
 
 type RestClientOptions = {
@@ -22,9 +22,9 @@ const LOGOUT_TIMEOUT_MS = 10_000;
 
 export function createRestClient({fetch, baseUrl, accessToken, signal, onRequestError}: RestClientOptions): RestClient {
     return {
-        request: async (method, path, body) => {
+        request: async (method, path, body, timeoutMs) => {
             try {
-                return await requestJson(fetch, {method, url: baseUrl + path, body, accessToken, signal});
+                return await requestJson(fetch, {method, url: baseUrl + path, body, accessToken, signal, timeoutMs});
             } catch (error) {
                 onRequestError(error);
                 throw error;

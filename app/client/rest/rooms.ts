@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {MAX_VIA_SERVERS} from '@chancery/protocol/limits';
 import {roomIdSchema} from '@chancery/protocol/room_api';
 import {CLIENT_API_PATH, parseResponse, toMatrixError} from '@client/http';
 import {createLenientArraySchema, stateEventSchema, timelineEventSchema} from '@client/schemas';
@@ -13,10 +14,14 @@ import type {CreatedRoom} from '@typings/rooms';
 /** A failed invitation has no status of its own: it is another server's failure. */
 const BAD_GATEWAY = 502;
 
+/** Joining through another server includes downloading and verifying the room's whole state. */
+export const JOIN_TIMEOUT_MS = 600_000;
+
 const createdRoomSchema = z.object({
     roomId: roomIdSchema,
     failedInvites: createLenientArraySchema(z.looseObject({userId: z.string(), errcode: z.string()})),
 });
+const aliasSchema = z.object({room_id: roomIdSchema, servers: createLenientArraySchema(z.string())});
 const membersSchema = z.object({chunk: createLenientArraySchema(stateEventSchema)});
 const historyPageSchema = z.object({
     events: createLenientArraySchema(timelineEventSchema),
@@ -26,6 +31,8 @@ const historyPageSchema = z.object({
 
 /** `events` are newest first. */
 export type HistoryPage = z.infer<typeof historyPageSchema>;
+
+export type JoinTarget = {roomId: string; viaServerNames?: string[]};
 
 function getRoomPath(roomId: string): string {
     return `/rooms/${encodeURIComponent(roomId)}`;
@@ -39,8 +46,19 @@ export async function postRoom(client: RestClient, body: CreateRoomBody): Promis
     };
 }
 
-export async function postMembership(client: RestClient, roomId: string, change: 'join' | 'leave'): Promise<void> {
-    await client.request('POST', `${CLIENT_API_PATH}${getRoomPath(roomId)}/${change}`, {});
+export async function resolveAlias(client: RestClient, alias: string): Promise<JoinTarget> {
+    const body = await client.request('GET', `${CLIENT_API_PATH}/directory/room/${encodeURIComponent(alias)}`);
+    const {room_id: roomId, servers} = parseResponse(aliasSchema, body);
+    return {roomId, viaServerNames: servers};
+}
+
+export async function postJoin(client: RestClient, {roomId, viaServerNames = []}: JoinTarget): Promise<void> {
+    const query = viaServerNames.slice(0, MAX_VIA_SERVERS).map((serverName) => `via=${encodeURIComponent(serverName)}`).join('&');
+    await client.request('POST', `${CLIENT_API_PATH}${getRoomPath(roomId)}/join${query && `?${query}`}`, {}, JOIN_TIMEOUT_MS);
+}
+
+export async function postLeave(client: RestClient, roomId: string): Promise<void> {
+    await client.request('POST', `${CLIENT_API_PATH}${getRoomPath(roomId)}/leave`, {});
 }
 
 export async function getMemberEvents(client: RestClient, roomId: string): Promise<StateEvent[]> {

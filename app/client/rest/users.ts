@@ -25,9 +25,9 @@ function getAccountDataPath(userId: string, type: string): string {
     return `${CLIENT_API_PATH}/user/${encodeURIComponent(userId)}/account_data/${encodeURIComponent(type)}`;
 }
 
-async function getOptionalResource(client: RestClient, path: string): Promise<JsonObject | undefined> {
+async function getOptionalResource(client: RestClient, path: string, timeoutMs?: number): Promise<JsonObject | undefined> {
     try {
-        return await client.request('GET', path);
+        return await client.request('GET', path, undefined, timeoutMs);
     } catch (error) {
         if (error instanceof MatrixError && error.errcode === 'M_NOT_FOUND') {
             return undefined;
@@ -42,8 +42,8 @@ export async function searchDirectory(client: RestClient, term: string): Promise
     return results.map((result) => toPerson(result.user_id, result.display_name));
 }
 
-export async function getProfile(client: RestClient, userId: string): Promise<Person | undefined> {
-    const profile = await getOptionalResource(client, `${CLIENT_API_PATH}/profile/${encodeURIComponent(userId)}`);
+export async function getProfile(client: RestClient, userId: string, timeoutMs?: number): Promise<Person | undefined> {
+    const profile = await getOptionalResource(client, `${CLIENT_API_PATH}/profile/${encodeURIComponent(userId)}`, timeoutMs);
     return profile && toPerson(userId, profile.displayname);
 }
 

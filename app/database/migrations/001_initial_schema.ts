@@ -25,6 +25,7 @@ export default `
         hero_ids TEXT NOT NULL,
         joined_member_count INTEGER NOT NULL,
         invited_member_count INTEGER NOT NULL,
+        external_member_count INTEGER NOT NULL,
         next_position INTEGER NOT NULL,
         has_all_members INTEGER NOT NULL DEFAULT 0,
         members_version INTEGER NOT NULL DEFAULT 0,
@@ -39,6 +40,13 @@ export default `
         room_id TEXT NOT NULL PRIMARY KEY,
         content TEXT NOT NULL,
         pending_rotation_count INTEGER NOT NULL DEFAULT 0
+    ) WITHOUT ROWID;
+
+    CREATE TABLE unreachable_servers (
+        room_id TEXT NOT NULL,
+        server_name TEXT NOT NULL,
+        is_skipped INTEGER NOT NULL DEFAULT 0,
+        PRIMARY KEY (room_id, server_name)
     ) WITHOUT ROWID;
 
     CREATE TABLE direct_rooms (

@@ -30,6 +30,7 @@ function buildRoomRow(userId: string, update: RoomUpdate, stored: SyncedRoomRow 
         hero_ids: heroIds ? JSON.stringify(heroIds) : stored?.hero_ids ?? '[]',
         joined_member_count: update.joinedMemberCount ?? stored?.joined_member_count ?? 0,
         invited_member_count: update.invitedMemberCount ?? stored?.invited_member_count ?? 0,
+        external_member_count: update.externalMemberCount ?? stored?.external_member_count ?? 0,
         next_position: nextPosition,
     };
 }

@@ -1,6 +1,7 @@
 import {Mutex} from 'async-mutex';
 
 import {publishInitialKeys} from './key_publication';
+import {excludeServers, listUnreachableServers} from './remote_failures';
 
 import type {RequestSender} from './request_sender';
 import type {EngineClient} from '@chancery/crypto-engine/client';
@@ -41,29 +42,49 @@ export class KeyExchange {
         await this.claimKeys([]);
     }
 
-    /** Updates the device lists of `userIds` and establishes an Olm session with each of their devices. */
-    async prepareRecipients(userIds: string[]): Promise<void> {
+    /**
+     * Updates the device lists of `userIds` and establishes an Olm session with each of their devices.
+     * Resolves with the other servers for whose users that failed.
+     */
+    async prepareRecipients(userIds: string[]): Promise<string[]> {
         await this.publishKeys();
-        await this.updateDeviceLists(userIds);
-        await this.claimKeys(userIds);
+        const failedServerNames = await this.updateDeviceLists(userIds);
+        return [...failedServerNames, ...await this.claimKeys(excludeServers(userIds, failedServerNames))];
     }
 
-    private async updateDeviceLists(userIds: string[]): Promise<void> {
+    private async updateDeviceLists(userIds: string[]): Promise<string[]> {
         const staleUserIds = await this.engine.call('getStaleUserIds', userIds);
         if (staleUserIds.length === 0) {
-            return;
+            return [];
         }
-        await this.outgoingMutex.runExclusive(async () => {
-            await this.sender.sendInOrder(await this.engine.call('trackUsers', staleUserIds));
+        return this.outgoingMutex.runExclusive(async () => {
+            const failedServerNames = new Set<string>();
+            for (const query of await this.engine.call('trackUsers', staleUserIds)) {
+                const response = await this.sender.fetchResponse(query);
+                await this.sender.applyResponse(query, response);
+                listUnreachableServers(query, response, userIds).forEach((serverName) => failedServerNames.add(serverName));
+            }
+            return [...failedServerNames];
         });
     }
 
-    private claimKeys(userIds: string[]): Promise<void> {
-        return this.claimMutex.runExclusive(async () => {
-            const claim = await this.engine.call('createKeyClaim', userIds);
-            if (claim) {
-                await this.sender.sendRequest(claim);
-            }
-        });
+    private claimKeys(userIds: string[]): Promise<string[]> {
+        return this.claimMutex.runExclusive(() => this.claimFromReachableServers(userIds));
+    }
+
+    /** After seeing a failure, the engine silently skips that server for up to 15 minutes. So the claim is repeated without it. */
+    private async claimFromReachableServers(userIds: string[]): Promise<string[]> {
+        const claim = await this.engine.call('createKeyClaim', userIds);
+        if (!claim) {
+            return [];
+        }
+
+        const response = await this.sender.fetchResponse(claim);
+        const failedServerNames = listUnreachableServers(claim, response, userIds);
+        if (failedServerNames.length > 0) {
+            return [...failedServerNames, ...await this.claimFromReachableServers(excludeServers(userIds, failedServerNames))];
+        }
+        await this.sender.applyResponse(claim, response);
+        return [];
     }
 }

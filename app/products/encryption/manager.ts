@@ -48,8 +48,9 @@ export function createEncryptionManager(options: EncryptionManagerOptions): Encr
             await engine.call('receiveSyncChanges', changes);
             requestTask.requestRun();
         },
-        encryptEvent: async (room, event) => {
-            await keyExchange.prepareRecipients(getRecipientIds(room, options.userId));
+        encryptEvent: async (room, event, checkUnreachableServers) => {
+            const unreachableServerNames = await keyExchange.prepareRecipients(getRecipientIds(room, options.userId));
+            await checkUnreachableServers?.(unreachableServerNames);
             return roomEncryptor.encryptEvent(room, event);
         },
         decryptEvents: async (events) => {

@@ -12,8 +12,15 @@ export class RequestSender {
         this.sendMatrixRequest = sendMatrixRequest;
     }
 
-    async sendRequest({method, path, body, handle}: OutgoingRequest): Promise<void> {
-        const responseBody = await this.sendMatrixRequest(method, path, body);
+    async sendRequest(request: OutgoingRequest): Promise<void> {
+        await this.applyResponse(request, await this.fetchResponse(request));
+    }
+
+    fetchResponse({method, path, body}: OutgoingRequest): Promise<unknown> {
+        return this.sendMatrixRequest(method, path, body);
+    }
+
+    async applyResponse({handle}: OutgoingRequest, responseBody: unknown): Promise<void> {
         if (handle) {
             await this.engine.call('receiveResponse', {handle, body: responseBody});
         }

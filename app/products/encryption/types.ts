@@ -8,6 +8,9 @@ import type {CryptoHost} from '@typings/platform/crypto_host';
  */
 export type SendMatrixRequest = (method: 'GET' | 'POST' | 'PUT', path: string, body?: JsonObject) => Promise<unknown>;
 
+/** Receives the other servers, if any, that have devices to which the room key cannot be sent. Rejecting cancels the encryption. */
+export type CheckUnreachableServers = (serverNames: string[]) => Promise<void>;
+
 export type EncryptionManagerOptions = {
     userId: string;
     deviceId: string;
@@ -49,7 +52,7 @@ export type EncryptionManager = {
      * Shares the room key as needed and resolves with the content of an `m.room.encrypted` event. Rejects with
      * `IdentityChangedError`, `CryptoHostError` or the error of `sendRequest`; calling again is safe.
      */
-    encryptEvent: (room: EncryptedRoom, event: BasicEvent) => Promise<JsonObject>;
+    encryptEvent: (room: EncryptedRoom, event: BasicEvent, checkUnreachableServers?: CheckUnreachableServers) => Promise<JsonObject>;
 
     /** Resolves with one result per event, in order. Needs no network. */
     decryptEvents: (events: EncryptedEvent[]) => Promise<DecryptionResult[]>;

@@ -1,17 +1,17 @@
 import {RequestType, type OlmMachine} from '@matrix-org/matrix-sdk-crypto-wasm';
 
+import {isJsonObject} from '@chancery/protocol/events';
 import {getServerName} from '@chancery/protocol/identifiers';
 
 import {hasDevices} from './devices.ts';
 import {consumeIdentifier, createUserIds, isSupportedUserId} from './identifiers.ts';
 import {createKeyQuery, getOutgoingRequestsOfType} from './requests.ts';
 
-import type {OutgoingRequest} from '../messages.ts';
+import type {OutgoingRequest, RequestHandle} from '../messages.ts';
 import type {SyncChanges} from '../types.ts';
-import type {JsonObject} from '@chancery/protocol/events';
 
-function getQueriedUserIds(query: OutgoingRequest): string[] {
-    return Object.keys(query.body.device_keys as JsonObject);
+function listFieldKeys(body: unknown, field: 'device_keys' | 'failures'): string[] {
+    return isJsonObject(body) && isJsonObject(body[field]) ? Object.keys(body[field]) : [];
 }
 
 /**
@@ -21,6 +21,9 @@ function getQueriedUserIds(query: OutgoingRequest): string[] {
 export class DeviceTracker {
     private readonly machine: OlmMachine;
     private readonly currentUserIds = new Set<string>();
+
+    /** `OlmMachine` omits the users of these servers from its own queries for a while, although their lists are outdated. */
+    private readonly failedServerNames = new Set<string>();
 
     constructor(machine: OlmMachine) {
         this.machine = machine;
@@ -35,6 +38,13 @@ export class DeviceTracker {
         }
     }
 
+    recordResponse(handle: RequestHandle, body: unknown): void {
+        if (handle.type === RequestType.KeysQuery as number) {
+            listFieldKeys(body, 'failures').forEach((serverName) => this.failedServerNames.add(serverName));
+            listFieldKeys(body, 'device_keys').forEach((userId) => this.failedServerNames.delete(getServerName(userId)));
+        }
+    }
+
     getStaleUserIds(userIds: string[]): string[] {
         return userIds.filter((userId) => !this.currentUserIds.has(userId) && isSupportedUserId(userId));
     }
@@ -42,12 +52,12 @@ export class DeviceTracker {
     async trackUsers(userIds: string[]): Promise<OutgoingRequest[]> {
         await this.machine.updateTrackedUsers(createUserIds(userIds));
         const pendingQueries = await getOutgoingRequestsOfType(this.machine, RequestType.KeysQuery);
-        const pendingUserIds = new Set(pendingQueries.flatMap(getQueriedUserIds));
+        const pendingUserIds = new Set(pendingQueries.flatMap((query) => listFieldKeys(query.body, 'device_keys')));
         const queries = userIds.some((userId) => pendingUserIds.has(userId)) ? pendingQueries : [];
 
         const polledUserIds = [];
         for (const userId of userIds.filter((id) => !pendingUserIds.has(id))) {
-            if (await this.requiresPolling(userId)) {
+            if (this.failedServerNames.has(getServerName(userId)) || await this.requiresPolling(userId)) {
                 polledUserIds.push(userId);
             } else {
                 this.currentUserIds.add(userId);

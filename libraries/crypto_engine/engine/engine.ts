@@ -44,7 +44,10 @@ function createMethods(machine: OlmMachine, pinStore: PinStore): EngineMethods {
             return receiveSyncChanges(machine, changes);
         },
         getOutgoingRequests: () => getOutgoingRequests(machine),
-        receiveResponse: ({handle, body}) => receiveResponse(machine, handle, body),
+        receiveResponse: ({handle, body}) => {
+            deviceTracker.recordResponse(handle, body);
+            return receiveResponse(machine, handle, body);
+        },
         getStaleUserIds: (userIds) => Promise.resolve(deviceTracker.getStaleUserIds(userIds)),
         trackUsers: (userIds) => deviceTracker.trackUsers(userIds),
         createKeyQuery: (userIds) => Promise.resolve(createKeyQuery(machine, userIds)),

@@ -3,12 +3,12 @@ import {z} from 'zod';
 import {roomParamsSchema, tokenParameterSchema} from '#api/query_schemas';
 import {CLIENT_V3, defineRoute} from '#api/route';
 import {MAX_ROOM_OPTIONS_BYTES, roomOptionsSchema} from '#rooms/initial_state';
+import {MAX_VIA_SERVERS} from '@chancery/protocol/limits';
 import {roomAliasSchema, roomIdSchema, userIdSchema} from '@chancery/protocol/room_api';
 
 import type {Route} from '#api/route';
 import type {Membership} from '@chancery/protocol/events';
 
-const MAX_VIA_SERVERS = 20;
 const ROOM_PATH = `${CLIENT_V3}/rooms/:roomId`;
 
 const membershipSchema = z.enum(['join', 'invite', 'knock', 'leave', 'ban']);
