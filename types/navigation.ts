@@ -16,6 +16,7 @@ export type MainStackParams = {
     Room: {roomId: string};
     NewRoom: undefined;
     NewDirectMessage: undefined;
+    JoinRoom: undefined;
 };
 
 export type MainScreenProps<Name extends keyof MainStackParams> = StackScreenProps<MainStackParams, Name>;

@@ -4,6 +4,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {acceptInvite, declineInvite} from '@actions/remote/rooms';
 import Banner from '@components/banner';
 import Button from '@components/button';
+import JoinProgress from '@components/join_progress';
 import {useSession} from '@context/session';
 import {useAction} from '@hooks/action';
 
@@ -64,6 +65,7 @@ export default function InviteActions({roomId, onAccepted, onDeclined, style}: P
                     style={styles.button}
                 />
             </View>
+            <JoinProgress isJoining={acceptAction.isPending} />
             {errorMessage !== undefined && (
                 <Banner
                     tone='error'

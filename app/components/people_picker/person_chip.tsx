@@ -2,7 +2,7 @@ import {useIntl} from 'react-intl';
 
 import Avatar from '@components/avatar';
 import Icon from '@components/icon';
-import Text from '@components/text';
+import PersonName from '@components/person_name';
 import Touchable from '@components/touchable';
 import {RADIUS} from '@constants/layout';
 import {createStylesHook} from '@context/theme';
@@ -24,7 +24,6 @@ const useStyles = createStylesHook((theme) => ({
         borderRadius: RADIUS.menu,
         backgroundColor: theme.accentTint,
     },
-    name: {flexShrink: 1},
 }));
 
 export default function PersonChip({person, onRemove}: Props) {
@@ -41,13 +40,11 @@ export default function PersonChip({person, onRemove}: Props) {
                 name={person.displayName}
                 size={28}
             />
-            <Text
+            <PersonName
+                person={person}
                 variant='secondary'
                 numberOfLines={1}
-                style={styles.name}
-            >
-                {person.displayName}
-            </Text>
+            />
             <Icon
                 name='close'
                 size={18}

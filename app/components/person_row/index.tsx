@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import Avatar from '@components/avatar';
+import PersonName from '@components/person_name';
 import Text from '@components/text';
 import Touchable, {type TouchableProps} from '@components/touchable';
 
@@ -28,12 +29,11 @@ export default function PersonRow({person, trailing, ...props}: Props) {
                 size={40}
             />
             <View style={styles.texts}>
-                <Text
+                <PersonName
+                    person={person}
                     color='headerText'
                     numberOfLines={1}
-                >
-                    {person.displayName}
-                </Text>
+                />
                 <Text
                     variant='secondary'
                     color='secondaryText'

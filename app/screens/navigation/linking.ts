@@ -26,6 +26,7 @@ export const MAIN_LINKING: LinkingOptions<MainStackParams> = {
             Room: 'rooms/:roomId',
             NewRoom: 'new-room',
             NewDirectMessage: 'new-dm',
+            JoinRoom: 'join',
         },
     },
 };

@@ -2,6 +2,7 @@ import {createStackNavigator} from '@react-navigation/stack';
 
 import {useIsWideLayout} from '@hooks/wide_layout';
 import Home from '@screens/home';
+import JoinRoom from '@screens/join_room';
 import NewDirectMessage from '@screens/new_direct_message';
 import NewRoom from '@screens/new_room';
 import Room from '@screens/room';
@@ -47,6 +48,10 @@ export default function MainNavigator() {
                 <Stack.Screen
                     name='NewDirectMessage'
                     component={NewDirectMessage}
+                />
+                <Stack.Screen
+                    name='JoinRoom'
+                    component={JoinRoom}
                 />
             </Stack.Navigator>
         </NavigationRoot>

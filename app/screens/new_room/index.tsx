@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect, useState} from 'react';
-import {useController, useForm} from 'react-hook-form';
-import {useIntl} from 'react-intl';
+import {useController, useForm, useWatch} from 'react-hook-form';
+import {defineMessage, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
 import {createRoom} from '@actions/remote/rooms';
@@ -14,13 +14,16 @@ import PeoplePicker from '@components/people_picker';
 import SubmitBar from '@components/submit_bar';
 import {useSession} from '@context/session';
 import {useAction} from '@hooks/action';
+import {isExternalUser} from '@utils/matrix_address';
 
 import AccessOptions from './access_options';
 import FailedInvitesDialog from './failed_invites_dialog';
-import {DEFAULT_VALUES, newRoomFormSchema, toCreateRoomBody} from './form';
+import {DEFAULT_VALUES, newRoomFormSchema, resolveAccess, toCreateRoomBody} from './form';
 
 import type {MainScreenProps} from '@typings/navigation';
 import type {CreatedRoom} from '@typings/rooms';
+
+const EXCLUDED_INVITEE_MESSAGE = defineMessage({id: 'new_room.excluded_invitee', defaultMessage: 'To invite external people, turn on “Allow people from other organisations”.'});
 
 const styles = StyleSheet.create({
     screen: {flex: 1},
@@ -34,6 +37,8 @@ export default function NewRoom({navigation}: MainScreenProps<'NewRoom'>) {
     const {control, formState, handleSubmit, setFocus} = useForm({resolver: zodResolver(newRoomFormSchema), defaultValues: DEFAULT_VALUES});
     const {field: invitees} = useController({control, name: 'invitees'});
     const [createdRoom, setCreatedRoom] = useState<CreatedRoom>();
+    const isFederated = useWatch({control, compute: (values) => resolveAccess(values).federate});
+    const hasExcludedInvitee = !isFederated && invitees.value.some(({userId}) => isExternalUser(userId, session.account.userId));
 
     // Navigates from an effect, so that the discard guard has been released by then.
     useEffect(() => {
@@ -45,6 +50,9 @@ export default function NewRoom({navigation}: MainScreenProps<'NewRoom'>) {
     useEffect(() => setFocus('name'), [setFocus]);
 
     const submitForm = handleSubmit(async (values) => {
+        if (hasExcludedInvitee) {
+            return;
+        }
         const {data} = await run(session, toCreateRoomBody(values));
         setCreatedRoom(data);
     });
@@ -95,7 +103,7 @@ export default function NewRoom({navigation}: MainScreenProps<'NewRoom'>) {
             <SubmitBar
                 label={intl.formatMessage({id: 'new_room.create', defaultMessage: 'Create room'})}
                 isLoading={isPending}
-                errorMessage={errorMessage}
+                errorMessage={hasExcludedInvitee ? intl.formatMessage(EXCLUDED_INVITEE_MESSAGE) : errorMessage}
                 onPress={submitForm}
             />
             <DiscardGuard hasUnsavedInput={formState.isDirty && !createdRoom} />

@@ -2,6 +2,7 @@ import {useIntl, type IntlShape} from 'react-intl';
 
 import Avatar from '@components/avatar';
 import EncryptionMark from '@components/encryption_mark';
+import ExternalTag from '@components/external_tag';
 import Header from '@components/header';
 import {formatRoomName} from '@i18n/room_text';
 
@@ -36,7 +37,12 @@ export default function RoomHeader({room, onBack}: Props) {
         <Header
             title={formatRoomName(intl, room)}
             subtitle={formatSubtitle(intl, room)}
-            titleAccessory={room.isEncrypted && <EncryptionMark />}
+            titleAccessory={(
+                <>
+                    {room.isEncrypted && <EncryptionMark />}
+                    {room.hasExternalMembers && <ExternalTag />}
+                </>
+            )}
             leading={(
                 <Avatar
                     name={room.name}

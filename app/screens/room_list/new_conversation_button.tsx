@@ -23,6 +23,11 @@ export default function NewConversationButton() {
             label: intl.formatMessage({id: 'room_list.new_room', defaultMessage: 'New room'}),
             onPress: () => openScreen('NewRoom'),
         },
+        {
+            icon: 'pound',
+            label: intl.formatMessage({id: 'room_list.join_room', defaultMessage: 'Join by address'}),
+            onPress: () => openScreen('JoinRoom'),
+        },
     ];
 
     return (

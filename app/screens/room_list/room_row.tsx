@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import Avatar from '@components/avatar';
 import EncryptionMark from '@components/encryption_mark';
+import ExternalTag from '@components/external_tag';
 import InviteActions from '@components/invite_actions';
 import Text from '@components/text';
 import Touchable from '@components/touchable';
@@ -67,6 +68,7 @@ function RoomRow({room, isOpen, currentDayTs, onOpen}: Props) {
                             {formatRoomName(intl, room)}
                         </Text>
                         {room.isEncrypted && <EncryptionMark />}
+                        {room.hasExternalMembers && <ExternalTag />}
                         <Text
                             variant='caption'
                             color='secondaryText'

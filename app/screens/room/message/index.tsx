@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import Avatar from '@components/avatar';
 import Icon from '@components/icon';
+import PersonName from '@components/person_name';
 import Text from '@components/text';
 
 import Bubble from './bubble';
@@ -52,12 +53,11 @@ export default function Message({message, roomId, startsGroup, showsSenderName}:
             )}
             <View style={[styles.column, isOwn && styles.ownColumn]}>
                 {startsGroup && showsSenderName && !isOwn && (
-                    <Text
+                    <PersonName
+                        person={sender}
                         variant='captionStrong'
                         color='secondaryText'
-                    >
-                        {sender.displayName}
-                    </Text>
+                    />
                 )}
                 <Bubble
                     message={message}
