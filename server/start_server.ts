@@ -5,6 +5,7 @@ import {createApp} from '#api/http/create_app';
 import {startListening, stopListening} from '#api/http/listener';
 import {ROUTES} from '#api/routes';
 import {attachSocketServer} from '#api/socket/socket_server';
+import {createSsoRouter} from '#api/sso/router';
 import {createWebClientRouter} from '#api/web_client';
 
 import {createServices} from './services.ts';
@@ -32,7 +33,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await using resources = new AsyncDisposableStack();
     const services = await createServices(options, resources);
     const webClientHandlers = options.webClientDirectory ? [createWebClientRouter(services, options.webClientDirectory)] : [];
-    const httpServer = createServer(createApp(services, ROUTES, webClientHandlers));
+    const httpServer = createServer(createApp(services, ROUTES, [createSsoRouter(services), ...webClientHandlers]));
     attachSocketServer(httpServer, services);
 
     const {host, port} = options.settings;

@@ -16,13 +16,15 @@ export const DEACTIVATED_FIELD = 'app.chancery.deactivated';
 /** PostgreSQL cannot store NUL in a text column. */
 export const textSchema = z.string().refine((value) => !value.includes('\0'), 'Expected no NUL character');
 export const displayNameSchema = textSchema.trim().max(MAX_DISPLAY_NAME_LENGTH);
+export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email({pattern: z.regexes.html5Email}));
+export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
-/** Body of `POST /admin/users`. An account without a password cannot sign in with one. */
+/** Body of `POST /admin/users`. An account without a password signs in with mailed codes. */
 export const createUserBodySchema = z.object({
     username: z.string().trim().toLowerCase().refine(isValidLocalUsername, 'Expected only a-z, 0-9 and the characters . _ = - / +'),
     displayName: displayNameSchema.optional(),
-    email: z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email({pattern: z.regexes.html5Email})).optional(),
-    password: z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH).optional(),
+    email: emailSchema.optional(),
+    password: newPasswordSchema.optional(),
     admin: z.boolean().optional(),
 });
 

@@ -1,9 +1,13 @@
+import {createAuthenticators} from '#sign_in/authenticators';
+import {CredentialChanges} from '#sign_in/credential_changes';
+import {SingleSignOn} from '#sign_in/single_sign_on';
+import {startPeriodicTask} from '#utils/periodic_task';
+
 import {AccountData} from './account_data.ts';
 import {Devices} from './devices.ts';
 import {InteractiveAuth} from './interactive_auth.ts';
 import {LastSeenTracker} from './last_seen.ts';
 import {Logins} from './logins.ts';
-import {PasswordAuthenticator} from './password_authenticator.ts';
 import {Sessions} from './sessions.ts';
 import {UserDirectory} from './user_directory.ts';
 import {Users} from './users.ts';
@@ -11,21 +15,33 @@ import {Users} from './users.ts';
 import type {DeviceLists} from '#keys/device_lists';
 import type {Infrastructure} from '#services';
 
+const EXPIRY_CHECK_INTERVAL_MS = 1_000;
+
 export function createAccountServices(dependencies: Infrastructure & {deviceLists: DeviceLists}, resources: AsyncDisposableStack) {
     const lastSeen = new LastSeenTracker(dependencies);
     resources.defer(() => lastSeen.stop());
 
-    const passwordAuthenticator = new PasswordAuthenticator(dependencies);
-    const interactiveAuth = new InteractiveAuth({...dependencies, stages: [passwordAuthenticator]});
+    const sessions = new Sessions(dependencies);
+    if (Number.isFinite(dependencies.settings.sessionLifetimeMs)) {
+        const task = {name: 'endExpiredConnections', intervalMs: EXPIRY_CHECK_INTERVAL_MS, run: () => sessions.endExpiredConnections()};
+        resources.use(startPeriodicTask(task, dependencies.logger));
+    }
+
+    const users = new Users(dependencies);
+    const {authStages, ...authenticators} = createAuthenticators({...dependencies, users}, resources);
+    const interactiveAuth = new InteractiveAuth({...dependencies, stages: authStages});
+    const devices = new Devices({...dependencies, interactiveAuth, lastSeen});
     return {
+        ...authenticators,
         lastSeen,
-        passwordAuthenticator,
+        sessions,
+        users,
         interactiveAuth,
-        users: new Users(dependencies),
+        devices,
+        singleSignOn: new SingleSignOn({...dependencies, ...authenticators, interactiveAuth}),
+        credentialChanges: new CredentialChanges({...dependencies, ...authenticators, interactiveAuth, devices}),
         userDirectory: new UserDirectory(dependencies),
-        sessions: new Sessions(dependencies),
         logins: new Logins(dependencies),
-        devices: new Devices({...dependencies, interactiveAuth, lastSeen}),
         accountData: new AccountData(dependencies),
     };
 }

@@ -75,11 +75,14 @@ export class Devices {
 
     /** Revokes the access tokens of `deviceIds`, by default of all the user's devices, and deletes the devices. */
     signOut(userId: string, deviceIds?: string[]): Promise<void> {
-        return this.#dependencies.stream.write(async (transaction) => {
-            await transaction.manager.delete(AccessTokenEntity, {userId, ...deviceIds && {deviceId: In(deviceIds)}});
-            transaction.notify('session', userId);
-            await this.deleteDeviceRows(transaction, userId, deviceIds);
-        });
+        return this.#dependencies.stream.write((transaction) => this.revokeDevices(transaction, userId, deviceIds));
+    }
+
+    /** Does what `signOut` does, as part of a larger write. */
+    async revokeDevices(transaction: StreamTransaction, userId: string, deviceIds?: string[]): Promise<void> {
+        await transaction.manager.delete(AccessTokenEntity, {userId, ...deviceIds && {deviceId: In(deviceIds)}});
+        transaction.notify('session', userId);
+        await this.deleteDeviceRows(transaction, userId, deviceIds);
     }
 
     /** Foreign keys extend the deletion to the devices' keys and undelivered messages. */

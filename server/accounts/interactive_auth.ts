@@ -15,6 +15,7 @@ import {MatrixError} from '@chancery/protocol/errors';
 import {identifierSchema} from '@chancery/protocol/room_api';
 
 import type {Database} from '#database/database';
+import type {AuthChallenge} from '#database/entities/accounts';
 import type {DeviceAddress} from './session.ts';
 
 const CHALLENGE_LIFETIME_MS = 900_000;
@@ -23,7 +24,8 @@ const CHALLENGE_LIFETIME_MS = 900_000;
 export const authDataSchema = z.looseObject({type: z.string().nullish(), session: identifierSchema.nullish()}).nullish();
 
 type AuthData = NonNullable<z.output<typeof authDataSchema>>;
-type ChallengeScope = DeviceAddress & {operationHash: string};
+type Operation = [name: string, ...operationArguments: string[]];
+type ChallengeScope = DeviceAddress & {operationName: string; operationHash: string};
 
 export type StageAttempt = {
     userId: string;
@@ -34,7 +36,9 @@ export type StageAttempt = {
 export type AuthStage = {
     type: string;
     isAvailable: (userId: string) => Promise<boolean>;
-    verifyAttempt: (attempt: StageAttempt) => Promise<boolean>;
+
+    /** Absent from a stage that is completed in a browser, through `completeChallenge`. */
+    verifyAttempt?: (attempt: StageAttempt) => Promise<boolean>;
 };
 
 export type AuthRequest = {
@@ -67,22 +71,35 @@ export class InteractiveAuth {
         this.#stages = stages;
     }
 
-    /** Rejects with `AuthChallengeError` unless `auth` completes a stage. `operation` is the operation's name and arguments. */
-    async confirmOperation({session: {userId, deviceId}, auth, clientAddress}: AuthRequest, operation: string[]): Promise<void> {
+    /** Rejects with `AuthChallengeError` unless `auth` completes a stage. */
+    async confirmOperation({session: {userId, deviceId}, auth, clientAddress}: AuthRequest, operation: Operation): Promise<void> {
         const stages = await this.#listAvailableStages(userId);
-        const scope = {userId, deviceId, operationHash: hash('sha256', JSON.stringify(operation), 'base64url')};
+        const operationHash = hash('sha256', JSON.stringify(operation), 'base64url');
+        const scope = {userId, deviceId, operationName: operation[0], operationHash};
         const challengeId = auth?.session ?? await this.#createChallenge(scope);
-        if (!auth?.type) {
-            throw new AuthChallengeError(challengeId, stages);
+        const challenge = await this.findChallenge(challengeId, scope);
+        if (challenge && !challenge.isCompleted) {
+            if (!auth?.type) {
+                throw new AuthChallengeError(challengeId, stages);
+            }
+            const stage = stages.find(({type}) => type === auth.type);
+            if (!await stage?.verifyAttempt?.({userId, auth, clientAddress})) {
+                throw new AuthChallengeError(challengeId, stages, 'The credentials are not valid');
+            }
         }
-
-        const stage = stages.find(({type}) => type === auth.type);
-        if (!await stage?.verifyAttempt({userId, auth, clientAddress})) {
-            throw new AuthChallengeError(challengeId, stages, 'The credentials are not valid');
-        }
-        if (!await this.#consumeChallenge(challengeId, scope)) {
+        if (!challenge || !await this.#consumeChallenge(challengeId)) {
             throw new AuthChallengeError(await this.#createChallenge(scope), stages, 'The authentication session is not valid');
         }
+    }
+
+    findChallenge(challengeId: string, scope?: ChallengeScope): Promise<AuthChallenge | null> {
+        return this.#database.manager.findOneBy(AuthChallengeEntity, {...scope, challengeId, expiresTs: MoreThan(Date.now())});
+    }
+
+    /** The caller has authenticated the user of the challenge. Resolves to false if the challenge has expired. */
+    async completeChallenge(challengeId: string): Promise<boolean> {
+        const criteria = {challengeId, expiresTs: MoreThan(Date.now())};
+        return (await this.#database.manager.update(AuthChallengeEntity, criteria, {isCompleted: true})).affected === 1;
     }
 
     async #listAvailableStages(userId: string): Promise<AuthStage[]> {
@@ -95,13 +112,13 @@ export class InteractiveAuth {
 
     async #createChallenge(scope: ChallengeScope): Promise<string> {
         const challengeId = randomUUID();
-        await this.#database.manager.insert(AuthChallengeEntity, {...scope, challengeId, expiresTs: Date.now() + CHALLENGE_LIFETIME_MS});
+        const expiresTs = Date.now() + CHALLENGE_LIFETIME_MS;
+        await this.#database.manager.insert(AuthChallengeEntity, {...scope, challengeId, isCompleted: false, expiresTs});
         return challengeId;
     }
 
-    async #consumeChallenge(challengeId: string, scope: ChallengeScope): Promise<boolean> {
-        const criteria = {...scope, challengeId, expiresTs: MoreThan(Date.now())};
-        const {affected} = await this.#database.manager.delete(AuthChallengeEntity, criteria);
+    async #consumeChallenge(challengeId: string): Promise<boolean> {
+        const {affected} = await this.#database.manager.delete(AuthChallengeEntity, {challengeId});
         return affected === 1;
     }
 }

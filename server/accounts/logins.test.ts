@@ -29,7 +29,7 @@ describe('password login', () => {
     });
 
     it('is the advertised flow', async () => {
-        expect(await server.get(`${V3}/login`)).toEqual({flows: [{type: 'm.login.password'}]});
+        expect(await server.get(`${V3}/login`)).toEqual({flows: [{type: 'm.login.password'}, {type: 'm.login.token'}]});
     });
 
     it('issues a token for a new device', async () => {

@@ -1,28 +1,27 @@
-import {randomBytes, randomInt} from 'node:crypto';
+import {randomInt} from 'node:crypto';
 
+import {DeviceEntity, UserEntity} from '#database/entities/accounts';
 import {prepareStatement} from '#database/sql';
+import {generateToken, hashToken} from '#utils/tokens';
 import {MatrixError} from '@chancery/protocol/errors';
 
-import {hashAccessToken} from './sessions.ts';
+import {createLockedError} from './locking.ts';
 
+import type {User} from '#database/entities/accounts';
 import type {Stream} from '#stream/stream';
 import type {DeviceAddress} from './session.ts';
+import type {EntityManager} from 'typeorm';
 
-const ACCESS_TOKEN_BYTES = 32;
 const DEVICE_ID_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const DEVICE_ID_LENGTH = 10;
 
 const UPSERT_DEVICE_AND_TOKEN = prepareStatement(`
-    WITH account AS (
-        SELECT user_id, is_admin FROM users WHERE user_id = $1 AND deactivated_ts IS NULL
-    ), device AS (
-        INSERT INTO devices (user_id, device_id, display_name, last_seen_ts, last_seen_ip) SELECT user_id, $2, $3, $4, $5 FROM account
+    WITH device AS (
+        INSERT INTO devices (user_id, device_id, display_name, last_seen_ts, last_seen_ip) VALUES ($1, $2, $3, $4, $5)
         ON CONFLICT (user_id, device_id) DO UPDATE SET last_seen_ts = excluded.last_seen_ts, last_seen_ip = excluded.last_seen_ip
-    ), token AS (
-        INSERT INTO access_tokens (user_id, device_id, token_hash) SELECT user_id, $2, $6 FROM account
-        ON CONFLICT (user_id, device_id) DO UPDATE SET token_hash = excluded.token_hash
     )
-    SELECT is_admin FROM account
+    INSERT INTO access_tokens (user_id, device_id, token_hash, issued_ts) VALUES ($1, $2, $6, $4)
+    ON CONFLICT (user_id, device_id) DO UPDATE SET token_hash = excluded.token_hash, issued_ts = excluded.issued_ts
 `);
 
 type LoginRequest = {
@@ -32,6 +31,9 @@ type LoginRequest = {
     /** An existing device keeps its name and keys, and its previous access token is revoked. */
     deviceId?: string;
     deviceName?: string;
+
+    /** Ignores a `deviceId` that does not exist. A deleted device has lost its published keys, so its client must start afresh. */
+    resumesDevice?: boolean;
 };
 
 export type Credentials = DeviceAddress & {
@@ -43,7 +45,23 @@ function generateDeviceId(): string {
     return Array.from({length: DEVICE_ID_LENGTH}, () => DEVICE_ID_ALPHABET[randomInt(DEVICE_ID_ALPHABET.length)]).join('');
 }
 
-/** The last step of every way of signing in, and therefore the one place that refuses deactivated accounts. */
+async function selectDeviceId(manager: EntityManager, {userId, deviceId, resumesDevice}: LoginRequest): Promise<string> {
+    if (deviceId === undefined || (resumesDevice && !await manager.existsBy(DeviceEntity, {userId, deviceId}))) {
+        return generateDeviceId();
+    }
+    return deviceId;
+}
+
+function assertCanLogIn(user: User): void {
+    if (user.deactivatedTs !== null) {
+        throw new MatrixError(403, 'M_USER_DEACTIVATED', 'The account is deactivated');
+    }
+    if (user.lockedTs !== null) {
+        throw createLockedError();
+    }
+}
+
+/** The last step of every way of signing in, and therefore the one place that refuses deactivated and locked accounts. */
 export class Logins {
     readonly #stream: Stream;
 
@@ -52,17 +70,19 @@ export class Logins {
     }
 
     /** The caller has already verified the identity of `userId`. */
-    async issueCredentials({userId, clientAddress, deviceId = generateDeviceId(), deviceName}: LoginRequest): Promise<Credentials> {
-        const accessToken = `chy_${randomBytes(ACCESS_TOKEN_BYTES).toString('base64url')}`;
-        const parameters = [userId, deviceId, deviceName, Date.now(), clientAddress, hashAccessToken(accessToken)];
+    issueCredentials(request: LoginRequest): Promise<Credentials> {
+        const {userId, clientAddress, deviceName} = request;
+        const accessToken = `chy_${generateToken()}`;
 
-        const [account] = await this.#stream.write((transaction) => {
+        return this.#stream.write(async (transaction) => {
+            const user = await transaction.manager.findOneByOrFail(UserEntity, {userId});
+            assertCanLogIn(user);
+
+            const deviceId = await selectDeviceId(transaction.manager, request);
+            const parameters = [userId, deviceId, deviceName, Date.now(), clientAddress, hashToken(accessToken)];
+            await transaction.query(UPSERT_DEVICE_AND_TOKEN, parameters);
             transaction.notify('session', userId);
-            return transaction.query<{is_admin: boolean}>(UPSERT_DEVICE_AND_TOKEN, parameters);
+            return {userId, deviceId, accessToken, isAdmin: user.isAdmin};
         });
-        if (!account) {
-            throw new MatrixError(403, 'M_USER_DEACTIVATED', 'The account is deactivated');
-        }
-        return {userId, deviceId, accessToken, isAdmin: account.is_admin};
     }
 }

@@ -6,5 +6,7 @@ export type DeviceAddress = {
 /** The signed-in device behind a request. */
 export type Session = DeviceAddress & {
     isAdmin: boolean;
+    isLocked: boolean;
     tokenHash: string;
+    issuedTs: number;
 };

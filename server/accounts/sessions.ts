@@ -5,17 +5,19 @@
  * account's rights does so in a stream write that notifies `session`. Every process then drops the user's cache entries and
  * checks the user's open connections against the database. Entries also expire, so a manual change in SQL takes effect too.
  */
-import {hash} from 'node:crypto';
-
 import {LRUCache} from 'lru-cache';
 
 import {prepareStatement} from '#database/sql';
 import {SetMultimap} from '#utils/set_multimap';
+import {hashToken} from '#utils/tokens';
 import {DEACTIVATED_FIELD} from '@chancery/protocol/account_api';
 import {MatrixError} from '@chancery/protocol/errors';
 
+import {createLockedError} from './locking.ts';
+
 import type {Database} from '#database/database';
 import type {SqlExecutor} from '#database/sql';
+import type {Settings} from '#settings/schema';
 import type {Stream} from '#stream/stream';
 import type {Session} from './session.ts';
 import type {Logger} from 'pino';
@@ -24,7 +26,8 @@ const MAX_CACHED_SESSIONS = 100_000;
 const CACHE_TTL_MS = 60_000;
 
 const SELECT_SESSION = prepareStatement(`
-    SELECT user_id AS "userId", device_id AS "deviceId", is_admin AS "isAdmin", deactivated_ts IS NOT NULL AS "isDeactivated"
+    SELECT user_id AS "userId", device_id AS "deviceId", is_admin AS "isAdmin", issued_ts AS "issuedTs",
+        locked_ts IS NOT NULL AS "isLocked", deactivated_ts IS NOT NULL AS "isDeactivated"
     FROM access_tokens JOIN users USING (user_id)
     WHERE token_hash = $1
 `);
@@ -36,25 +39,24 @@ type RevocationWatcher = {
     listener: (error: MatrixError) => void;
 };
 
-export function hashAccessToken(accessToken: string): string {
-    return hash('sha256', accessToken, 'base64url');
-}
-
 /** Bypasses the cache. Rejects with 401 `M_UNKNOWN_TOKEN`. */
 export async function loadSession(executor: SqlExecutor, tokenHash: string): Promise<Session> {
     const [row] = await executor.query<SessionRow>(SELECT_SESSION, [tokenHash]);
     if (!row) {
         throw new MatrixError(401, 'M_UNKNOWN_TOKEN', 'The access token is not valid', {soft_logout: false});
     }
-    if (row.isDeactivated) {
+
+    const {isDeactivated, ...session} = row;
+    if (isDeactivated) {
         throw new MatrixError(401, 'M_UNKNOWN_TOKEN', 'The account is deactivated', {soft_logout: false, [DEACTIVATED_FIELD]: true});
     }
-    return {userId: row.userId, deviceId: row.deviceId, isAdmin: row.isAdmin, tokenHash};
+    return {...session, tokenHash};
 }
 
 export class Sessions {
     readonly #database: Database;
     readonly #logger: Logger;
+    readonly #lifetimeMs: number;
     readonly #watchersByUser = new SetMultimap<string, RevocationWatcher>();
     readonly #tokenHashesByUser = new SetMultimap<string, string>();
     readonly #cache = new LRUCache<string, Session>({
@@ -65,18 +67,30 @@ export class Sessions {
 
     #invalidationCount = 0;
 
-    constructor({database, stream, logger}: {database: Database; stream: Stream; logger: Logger}) {
+    constructor({database, stream, logger, settings}: {database: Database; stream: Stream; logger: Logger; settings: Settings}) {
         this.#database = database;
         this.#logger = logger;
+        this.#lifetimeMs = settings.sessionLifetimeMs;
         stream.subscribe({
             onUpdate: ({changes}) => changes.filter(({kind}) => kind === 'session').forEach(({key}) => this.#invalidateUser(key)),
             onReset: () => this.#invalidateAll(),
         });
     }
 
-    /** Rejects with 401 `M_UNKNOWN_TOKEN`. */
+    /** Rejects with 401 `M_UNKNOWN_TOKEN` or `M_USER_LOCKED`. */
     authenticate(accessToken: string): Promise<Session> {
-        return this.#getSession(hashAccessToken(accessToken));
+        return this.#getActiveSession(hashToken(accessToken));
+    }
+
+    /** Also accepts an expired token and the token of a locked account. */
+    authenticateLogout(accessToken: string): Promise<Session> {
+        return this.#getSession(hashToken(accessToken));
+    }
+
+    /** No write announces an expiry, so this runs periodically. */
+    async endExpiredConnections(): Promise<void> {
+        const expiredWatchers = [...this.#watchersByUser.values()].filter(({session}) => this.#hasExpired(session));
+        await Promise.all(expiredWatchers.map((watcher) => this.#checkWatcher(watcher)));
     }
 
     /**
@@ -110,6 +124,21 @@ export class Sessions {
         }
     }
 
+    #hasExpired({issuedTs}: Session): boolean {
+        return Date.now() - issuedTs >= this.#lifetimeMs;
+    }
+
+    async #getActiveSession(tokenHash: string): Promise<Session> {
+        const session = await this.#getSession(tokenHash);
+        if (session.isLocked) {
+            throw createLockedError();
+        }
+        if (this.#hasExpired(session)) {
+            throw new MatrixError(401, 'M_UNKNOWN_TOKEN', 'The access token has expired', {soft_logout: true});
+        }
+        return session;
+    }
+
     async #getSession(tokenHash: string): Promise<Session> {
         return this.#cache.get(tokenHash) ?? this.#loadIntoCache(tokenHash);
     }
@@ -128,7 +157,7 @@ export class Sessions {
 
     async #checkWatcher(watcher: RevocationWatcher): Promise<void> {
         try {
-            await this.#getSession(watcher.session.tokenHash);
+            await this.#getActiveSession(watcher.session.tokenHash);
         } catch (error) {
             if (!this.#watchersByUser.delete(watcher.session.userId, watcher)) {
                 return;

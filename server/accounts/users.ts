@@ -8,6 +8,7 @@ import {hashPassword} from './passwords.ts';
 import {indexInDirectory} from './user_directory.ts';
 
 import type {Database} from '#database/database';
+import type {SqlExecutor} from '#database/sql';
 import type {Settings} from '#settings/schema';
 import type {CreateUserBody} from '@chancery/protocol/account_api';
 
@@ -29,6 +30,8 @@ export type Profile = {
     avatar_url?: string;
 };
 
+type NewUser = Omit<CreateUserBody, 'password'> & {passwordHash?: string};
+
 export class Users {
     readonly #database: Database;
     readonly #serverName: string;
@@ -39,24 +42,26 @@ export class Users {
     }
 
     /** Takes the output of `createUserBodySchema` and resolves to the new user ID. */
-    async createUser({username, displayName, email, password, admin = false}: CreateUserBody): Promise<string> {
+    async createUser({password, ...account}: CreateUserBody): Promise<string> {
+        const passwordHash = password === undefined ? undefined : await hashPassword(password);
+        return this.#database.runTransaction((transaction) => this.insertUser(transaction, {...account, passwordHash}));
+    }
+
+    async insertUser(transaction: SqlExecutor, {username, displayName, email, passwordHash, admin = false}: NewUser): Promise<string> {
         const userId = buildUserId(username, this.#serverName);
         if (!isWithinIdentifierLimit(userId)) {
             throw new MatrixError(400, 'M_INVALID_USERNAME', `The user ID exceeds ${MAX_IDENTIFIER_BYTES} bytes`);
         }
 
         const name = displayName || username;
-        const passwordHash = password === undefined ? null : await hashPassword(password);
-        await this.#database.runTransaction(async (transaction) => {
-            const insertedRows = await transaction.query(INSERT_USER, [userId, name, email, passwordHash, admin, Date.now()]);
-            if (insertedRows.length > 0) {
-                await indexInDirectory(transaction, userId, name);
-            } else if (await transaction.manager.existsBy(UserEntity, {userId})) {
-                throw new MatrixError(400, 'M_USER_IN_USE', `The user ID ${userId} is already taken`);
-            } else {
-                throw new MatrixError(400, 'M_THREEPID_IN_USE', `The e-mail address ${email} belongs to another account`);
-            }
-        });
+        const insertedRows = await transaction.query(INSERT_USER, [userId, name, email, passwordHash, admin, Date.now()]);
+        if (insertedRows.length > 0) {
+            await indexInDirectory(transaction, userId, name);
+        } else if (await transaction.manager.existsBy(UserEntity, {userId})) {
+            throw new MatrixError(400, 'M_USER_IN_USE', `The user ID ${userId} is already taken`);
+        } else {
+            throw new MatrixError(400, 'M_THREEPID_IN_USE', `The e-mail address ${email} belongs to another account`);
+        }
         return userId;
     }
 

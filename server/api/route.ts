@@ -53,6 +53,9 @@ export type Route<Auth extends AuthLevel = AuthLevel, Params = unknown, Query = 
     path: string;
     auth: Auth;
 
+    /** A logout is possible with an expired token and for a locked account too. */
+    isLogout?: boolean;
+
     /** Counted per user, or per client address when `auth` is `none`. */
     rateLimit: RateLimitClass;
 

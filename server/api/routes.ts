@@ -4,6 +4,7 @@ import {POLICY_ROUTES} from './app/policy.ts';
 import {APP_ROOM_ROUTES} from './app/rooms.ts';
 import {FEDERATION_ROUTES} from './federation/routes.ts';
 import {ACCOUNT_DATA_ROUTES} from './matrix/account_data.ts';
+import {CREDENTIAL_ROUTES} from './matrix/credentials.ts';
 import {DEVICE_ROUTES} from './matrix/devices.ts';
 import {DISCOVERY_ROUTES} from './matrix/discovery.ts';
 import {KEY_BACKUP_ROUTES} from './matrix/key_backup.ts';
@@ -32,6 +33,7 @@ export const ROUTES: Route[] = [
     ...KEY_ROUTES,
     ...KEY_BACKUP_ROUTES,
     ...LOGIN_ROUTES,
+    ...CREDENTIAL_ROUTES,
     ...PROFILE_ROUTES,
     ...PUSH_RULE_ROUTES,
     ...ADMIN_USER_ROUTES,

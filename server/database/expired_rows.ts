@@ -5,6 +5,7 @@ import {startPeriodicTask} from '#utils/periodic_task';
 import {AuthChallengeEntity} from './entities/accounts.ts';
 import {ReceivedToDeviceEduEntity} from './entities/federated_devices.ts';
 import {OneTimeKeyEntity, ToDeviceTransactionEntity} from './entities/keys.ts';
+import {EXPIRING_SIGN_IN_ENTITIES} from './entities/sign_in.ts';
 
 import type {Database} from './database.ts';
 import type {Logger} from 'pino';
@@ -15,7 +16,9 @@ const HOUR_MS = 3_600_000;
 const RETRY_WINDOW_MS = 30 * 24 * HOUR_MS;
 
 export async function deleteExpiredRows({manager}: Database, now: number): Promise<void> {
-    await manager.delete(AuthChallengeEntity, {expiresTs: LessThan(now)});
+    for (const entity of [AuthChallengeEntity, ...EXPIRING_SIGN_IN_ENTITIES]) {
+        await manager.delete(entity, {expiresTs: LessThan(now)});
+    }
     await manager.delete(OneTimeKeyEntity, {claimedTs: LessThan(now - RETRY_WINDOW_MS)});
     await manager.delete(ReceivedToDeviceEduEntity, {createdTs: LessThan(now - RETRY_WINDOW_MS)});
     await manager.delete(ToDeviceTransactionEntity, {createdTs: LessThan(now - RETRY_WINDOW_MS)});

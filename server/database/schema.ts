@@ -4,8 +4,10 @@ import {FEDERATION_ENTITIES} from './entities/federation.ts';
 import {KEY_BACKUP_ENTITIES} from './entities/key_backups.ts';
 import {KEY_ENTITIES} from './entities/keys.ts';
 import {ROOM_ENTITIES} from './entities/rooms.ts';
+import {SIGN_IN_ENTITIES} from './entities/sign_in.ts';
 import {STREAM_ENTITIES} from './entities/stream.ts';
 import {CreateAccounts1799400000000} from './migrations/1799400000000_create_accounts.ts';
+import {CreateSignIn1799400010000} from './migrations/1799400010000_create_sign_in.ts';
 import {CreateKeys1799400030000} from './migrations/1799400030000_create_keys.ts';
 import {CreateKeyBackups1799400040000} from './migrations/1799400040000_create_key_backups.ts';
 import {CreateStream1799400100000} from './migrations/1799400100000_create_stream.ts';
@@ -15,6 +17,7 @@ import {CreateFederatedDevices1799400210000} from './migrations/1799400210000_cr
 
 export const ENTITIES = [
     ...ACCOUNT_ENTITIES,
+    ...SIGN_IN_ENTITIES,
     ...KEY_ENTITIES,
     ...KEY_BACKUP_ENTITIES,
     ...STREAM_ENTITIES,
@@ -25,6 +28,7 @@ export const ENTITIES = [
 
 export const MIGRATIONS = [
     CreateAccounts1799400000000,
+    CreateSignIn1799400010000,
     CreateKeys1799400030000,
     CreateKeyBackups1799400040000,
     CreateStream1799400100000,

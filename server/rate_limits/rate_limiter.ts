@@ -11,6 +11,7 @@ export const RATE_LIMITS = {
     // Per client address.
     anonymous: {points: 30_000, duration: 60},
     login: {points: 3_000, duration: 60},
+    sso: {points: 6_000, duration: 60},
     federation: {points: 60_000, duration: 60},
 
     // Per user.
@@ -27,6 +28,9 @@ export const RATE_LIMITS = {
     // Wrong passwords: per account and client address, and per account.
     passwordFailure: {points: 10, duration: 300},
     accountPasswordFailure: {points: 100, duration: 300},
+
+    // Mailed codes: per recipient.
+    codeRequest: {points: 10, duration: 3_600},
 } as const;
 
 export type RateLimitClass = keyof typeof RATE_LIMITS;

@@ -3,6 +3,8 @@ import {z} from 'zod';
 import {parseServerName} from '@chancery/protocol/identifiers';
 import {DEFAULT_MAX_UPLOAD_BYTES} from '@chancery/protocol/media_api';
 
+import type {ProviderSettings} from './provider_schema.ts';
+
 const MAX_PORT = 65_535;
 
 /** S3 accepts 10,000 parts per object, and each part is 5 MiB. */
@@ -14,11 +16,16 @@ function createIntegerSchema(minimum: number, maximum: number) {
     return z.coerce.number(message).int(message).min(minimum, message).max(maximum, message);
 }
 
-const cidrListSchema = z.string().
-    transform((text) => text.split(',').map((entry) => entry.trim())).
-    pipe(z.array(z.union([z.cidrv4(), z.cidrv6()], 'expected comma-separated CIDRs such as 10.0.0.0/8')));
+function createListSchema(entrySchema: z.ZodType<string, string>) {
+    return z.string().transform((text) => text.split(',').map((entry) => entry.trim())).pipe(z.array(entrySchema));
+}
 
-/** Every environment variable that the server reads. */
+const cidrListSchema = createListSchema(z.union([z.cidrv4(), z.cidrv6()], 'expected comma-separated CIDRs such as 10.0.0.0/8'));
+const providerIdSchema = z.string().toLowerCase().regex(/^[a-z0-9]+$/, 'expected comma-separated IDs of letters and digits');
+const booleanSchema = z.stringbool('expected true or false');
+const positiveNumberSchema = z.coerce.number('expected a number above 0').positive('expected a number above 0');
+
+/** Every environment variable that the server reads, except those of each identity provider. */
 export const environmentSchema = z.object({
     DATABASE_URL: z.string().
         regex(/^postgres(ql)?:\/\//, 'expected a URL such as postgresql://user:password@host/database').
@@ -48,7 +55,21 @@ export const environmentSchema = z.object({
         describe('The maximum number of PostgreSQL connections of one process.'),
     CHANCERY_TRUSTED_PROXIES: cidrListSchema.prefault('127.0.0.0/8,::1/128').
         describe('Comma-separated CIDRs of the reverse proxies whose X-Forwarded-For header is trusted.'),
-    CHANCERY_RATE_LIMIT_FACTOR: z.coerce.number('expected a number above 0').positive('expected a number above 0').default(1).
+    CHANCERY_PROVIDERS: createListSchema(providerIdSchema).default([]).
+        describe('Comma-separated IDs of identity providers. The variables CHANCERY_PROVIDER_<ID>_* configure each.'),
+    CHANCERY_PASSWORD_LOGIN: booleanSchema.default(true).
+        describe('Whether accounts may sign in with a password stored on this server. It does not affect LDAP.'),
+    CHANCERY_SSO_REDIRECT_URLS: createListSchema(z.url('expected comma-separated URLs such as https://app.example.org/')).default([]).
+        describe('Comma-separated URL prefixes of other Matrix apps that may receive a login token after single sign-on.'),
+    CHANCERY_SESSION_LIFETIME_HOURS: positiveNumberSchema.default(Infinity).
+        describe('The hours after which a device must sign in again. Unset, a sign-in does not expire.'),
+    CHANCERY_SMTP_URL: z.url({protocol: /^smtps?$/, error: 'expected a URL such as smtp://user:password@host:587'}).optional().
+        describe('The SMTP server for sign-in codes, such as smtp://user:password@host:587 or smtps://host:465.'),
+    CHANCERY_SMTP_REQUIRE_TLS: booleanSchema.default(true).
+        describe('Whether mail is withheld from an smtp:// server that does not offer STARTTLS.'),
+    CHANCERY_MAIL_FROM: z.string().includes('@', 'expected an e-mail address').optional().
+        describe('The sender of mail. The default is "Chancery <noreply@HOST>", with the host of CHANCERY_SERVER_NAME.'),
+    CHANCERY_RATE_LIMIT_FACTOR: positiveNumberSchema.default(1).
         describe('Multiplies every rate limit.'),
     CHANCERY_LOG_LEVEL: z.enum(LOG_LEVELS, `expected one of ${LOG_LEVELS.join(', ')}`).default('info').
         describe('The lowest level that is logged. "debug" logs every request.'),
@@ -67,8 +88,16 @@ export const settingsSchema = environmentSchema.transform((environment) => ({
     maxUploadBytes: environment.CHANCERY_MAX_UPLOAD_BYTES,
     databasePoolSize: environment.CHANCERY_DATABASE_POOL_SIZE,
     trustedProxies: environment.CHANCERY_TRUSTED_PROXIES,
+    webClientUrl: `${environment.CHANCERY_PUBLIC_URL}/app/`,
+    providerIds: [...new Set(environment.CHANCERY_PROVIDERS)],
+    isPasswordLoginEnabled: environment.CHANCERY_PASSWORD_LOGIN,
+    ssoRedirectUrls: environment.CHANCERY_SSO_REDIRECT_URLS,
+    sessionLifetimeMs: environment.CHANCERY_SESSION_LIFETIME_HOURS * 3_600_000,
+    smtpUrl: environment.CHANCERY_SMTP_URL,
+    isSmtpTlsRequired: environment.CHANCERY_SMTP_REQUIRE_TLS,
+    mailFrom: environment.CHANCERY_MAIL_FROM ?? `Chancery <noreply@${parseServerName(environment.CHANCERY_SERVER_NAME)?.host}>`,
     rateLimitFactor: environment.CHANCERY_RATE_LIMIT_FACTOR,
     logLevel: environment.CHANCERY_LOG_LEVEL,
 }));
 
-export type Settings = z.output<typeof settingsSchema>;
+export type Settings = z.output<typeof settingsSchema> & {providers: ProviderSettings[]};

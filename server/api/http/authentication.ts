@@ -22,9 +22,10 @@ function getAccessToken(request: Request): string {
     return accessToken;
 }
 
-async function authenticateRequest(services: Services, request: Request): Promise<Session> {
+async function authenticateRequest(services: Services, route: Route, request: Request): Promise<Session> {
     try {
-        return await services.sessions.authenticate(getAccessToken(request));
+        const accessToken = getAccessToken(request);
+        return await (route.isLogout ? services.sessions.authenticateLogout(accessToken) : services.sessions.authenticate(accessToken));
     } catch (error) {
         await services.rateLimiter.consume('anonymous', getClientAddress(request));
         throw error;
@@ -38,7 +39,7 @@ export async function authorizeRequest(services: Services, route: Route, request
         return undefined;
     }
 
-    const session = await authenticateRequest(services, request);
+    const session = await authenticateRequest(services, route, request);
     await services.rateLimiter.consume(route.rateLimit, session.userId);
     if (route.auth === 'admin' && !session.isAdmin) {
         throw new MatrixError(403, 'M_FORBIDDEN', 'This request requires an administrator');

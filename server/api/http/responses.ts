@@ -50,7 +50,7 @@ function isClientHttpError(error: unknown): error is HttpError {
     return error instanceof Error && 'status' in error && typeof error.status === 'number' && error.status >= 400 && error.status < 500;
 }
 
-function convertExpectedError(error: unknown): MatrixError | undefined {
+export function convertExpectedError(error: unknown): MatrixError | undefined {
     if (error instanceof MatrixError) {
         return error;
     }

@@ -30,10 +30,10 @@ export const DISCOVERY_ROUTES = [
         path: `${CLIENT_V3}/capabilities`,
         auth: 'user',
         rateLimit: 'read',
-        handler: () => ({
+        handler: async ({services, session}) => ({
             capabilities: {
                 'm.3pid_changes': {enabled: false},
-                'm.change_password': {enabled: false},
+                'm.change_password': {enabled: await services.passwordAuthenticator.hasLocalPassword(session.userId)},
                 'm.get_login_token': {enabled: false},
                 'm.profile_fields': {enabled: true, allowed: ['displayname', 'avatar_url']},
                 'm.room_versions': {

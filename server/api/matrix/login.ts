@@ -1,12 +1,13 @@
 import {z} from 'zod';
 
-import {PASSWORD_LOGIN_TYPE, passwordCredentialsSchema} from '#accounts/password_authenticator';
 import {getClientAddress} from '#api/http/authentication';
 import {CLIENT_V3, defineRoute} from '#api/route';
 import {parseInput} from '#api/validation';
+import {passwordCredentialsSchema} from '#sign_in/password_authenticator';
 import {displayNameSchema, IS_ADMIN_FIELD} from '@chancery/protocol/account_api';
 import {MatrixError} from '@chancery/protocol/errors';
 import {identifierSchema} from '@chancery/protocol/room_api';
+import {codeLoginSchema, LoginType, RESUME_DEVICE_FIELD} from '@chancery/protocol/sign_in_api';
 
 import {buildClientDiscovery} from './discovery.ts';
 
@@ -16,19 +17,40 @@ const loginBodySchema = z.looseObject({
     type: identifierSchema,
     device_id: identifierSchema.refine((deviceId) => deviceId !== '*', 'Expected a device ID other than "*"').nullish(),
     initial_device_display_name: displayNameSchema.nullish(),
+    [RESUME_DEVICE_FIELD]: z.boolean().optional(),
 });
 
-async function identifyUser(services: Services, body: z.output<typeof loginBodySchema>, clientAddress: string): Promise<string> {
-    if (body.type !== PASSWORD_LOGIN_TYPE) {
-        throw new MatrixError(400, 'M_UNKNOWN', `The login type ${body.type} is not supported`);
-    }
+const tokenLoginSchema = z.object({token: z.string()});
 
-    const credentials = parseInput(passwordCredentialsSchema, body, 'M_BAD_JSON');
-    const userId = await services.passwordAuthenticator.identifyUser(credentials, clientAddress);
+function listLoginFlows({ssoProviders, passwordAuthenticator, mailer}: Services): Array<{type: string}> {
+    const ssoFlow = {type: LoginType.Sso, identity_providers: ssoProviders.map(({id, name}) => ({id, name}))};
+    return [
+        ssoProviders.length > 0 && ssoFlow,
+        passwordAuthenticator.isEnabled && {type: LoginType.Password},
+        mailer.isConfigured && {type: LoginType.Code},
+        {type: LoginType.Token},
+    ].filter((flow) => flow !== false);
+}
+
+async function identifyByPassword({passwordAuthenticator}: Services, body: unknown, clientAddress: string): Promise<string> {
+    const userId = await passwordAuthenticator.identifyUser(parseInput(passwordCredentialsSchema, body, 'M_BAD_JSON'), clientAddress);
     if (userId === undefined) {
         throw new MatrixError(403, 'M_FORBIDDEN', 'The username or password is not correct');
     }
     return userId;
+}
+
+function identifyUser(services: Services, body: z.output<typeof loginBodySchema>, clientAddress: string): Promise<string> {
+    switch (body.type) {
+        case LoginType.Password:
+            return identifyByPassword(services, body, clientAddress);
+        case LoginType.Token:
+            return services.loginTokens.consumeToken(parseInput(tokenLoginSchema, body, 'M_BAD_JSON').token);
+        case LoginType.Code:
+            return services.codeAuthenticator.identifyUser(parseInput(codeLoginSchema, body, 'M_BAD_JSON'));
+        default:
+            throw new MatrixError(400, 'M_UNKNOWN', `The login type ${body.type} is not supported`);
+    }
 }
 
 export const LOGIN_ROUTES = [
@@ -37,7 +59,7 @@ export const LOGIN_ROUTES = [
         path: `${CLIENT_V3}/login`,
         auth: 'none',
         rateLimit: 'anonymous',
-        handler: () => ({flows: [{type: PASSWORD_LOGIN_TYPE}]}),
+        handler: ({services}) => ({flows: listLoginFlows(services)}),
     }),
     defineRoute({
         method: 'POST',
@@ -52,6 +74,7 @@ export const LOGIN_ROUTES = [
                 clientAddress,
                 deviceId: body.device_id ?? undefined,
                 deviceName: body.initial_device_display_name ?? undefined,
+                resumesDevice: body[RESUME_DEVICE_FIELD],
             });
             return {
                 user_id: credentials.userId,
@@ -82,6 +105,7 @@ export const LOGIN_ROUTES = [
         method: 'POST',
         path: `${CLIENT_V3}/logout`,
         auth: 'user',
+        isLogout: true,
         rateLimit: 'write',
         async handler({services, session}) {
             await services.devices.signOut(session.userId, [session.deviceId]);
@@ -92,6 +116,7 @@ export const LOGIN_ROUTES = [
         method: 'POST',
         path: `${CLIENT_V3}/logout/all`,
         auth: 'user',
+        isLogout: true,
         rateLimit: 'write',
         async handler({services, session}) {
             await services.devices.signOut(session.userId);

@@ -10,8 +10,12 @@ export type User = {
     avatarUrl: string | null;
     email: string | null;
     passwordHash: string | null;
+
+    /** True from a reset of the login until the user has chosen a new password. */
+    requiresNewPassword: boolean;
     isAdmin: boolean;
     createdTs: number;
+    lockedTs: number | null;
     deactivatedTs: number | null;
 };
 
@@ -24,11 +28,15 @@ export type Device = {
 };
 
 /** A session of user-interactive authentication. */
-type AuthChallenge = {
+export type AuthChallenge = {
     challengeId: string;
     userId: string;
     deviceId: string;
+    operationName: string;
     operationHash: string;
+
+    /** True once a stage has been completed in a browser. */
+    isCompleted: boolean;
     expiresTs: number;
 };
 
@@ -70,8 +78,10 @@ export const UserEntity = new EntitySchema<User>({
         avatarUrl: {name: 'avatar_url', type: 'text', nullable: true},
         email: {type: 'text', nullable: true},
         passwordHash: {name: 'password_hash', type: 'text', nullable: true},
+        requiresNewPassword: {name: 'requires_new_password', type: 'boolean', default: false},
         isAdmin: {name: 'is_admin', type: 'boolean'},
         createdTs: {name: 'created_ts', type: 'bigint'},
+        lockedTs: {name: 'locked_ts', type: 'bigint', nullable: true},
         deactivatedTs: {name: 'deactivated_ts', type: 'bigint', nullable: true},
     },
     uniques: [{name: 'users_email_key', columns: ['email']}],
@@ -102,13 +112,14 @@ export const DeviceEntity = new EntitySchema<Device>({
 });
 
 /** The tokens of a deactivated account outlive its devices, so that each device can be told why it lost access. */
-export const AccessTokenEntity = new EntitySchema<{tokenHash: string; userId: string; deviceId: string}>({
+export const AccessTokenEntity = new EntitySchema<{tokenHash: string; userId: string; deviceId: string; issuedTs: number}>({
     name: 'AccessToken',
     tableName: 'access_tokens',
     columns: {
         userId: {name: 'user_id', type: 'text', primary: true},
         deviceId: {name: 'device_id', type: 'text', primary: true},
         tokenHash: {name: 'token_hash', type: 'text'},
+        issuedTs: {name: 'issued_ts', type: 'bigint'},
     },
     uniques: [{name: 'access_tokens_token_hash_key', columns: ['tokenHash']}],
     foreignKeys: [referenceUser('access_tokens_user_id_fkey')],
@@ -121,7 +132,9 @@ export const AuthChallengeEntity = new EntitySchema<AuthChallenge>({
         challengeId: {name: 'challenge_id', type: 'text', primary: true},
         userId: {name: 'user_id', type: 'text'},
         deviceId: {name: 'device_id', type: 'text'},
+        operationName: {name: 'operation_name', type: 'text'},
         operationHash: {name: 'operation_hash', type: 'text'},
+        isCompleted: {name: 'is_completed', type: 'boolean'},
         expiresTs: {name: 'expires_ts', type: 'bigint'},
     },
     foreignKeys: [referenceUser('auth_challenges_user_id_fkey')],

@@ -14,8 +14,10 @@ export class CreateAccounts1799400000000 implements MigrationInterface {
                 avatar_url text,
                 email text UNIQUE,
                 password_hash text,
+                requires_new_password boolean NOT NULL DEFAULT false,
                 is_admin boolean NOT NULL,
                 created_ts bigint NOT NULL,
+                locked_ts bigint,
                 deactivated_ts bigint
             );
 
@@ -39,6 +41,7 @@ export class CreateAccounts1799400000000 implements MigrationInterface {
                 user_id text REFERENCES users ON DELETE CASCADE,
                 device_id text,
                 token_hash text NOT NULL UNIQUE,
+                issued_ts bigint NOT NULL,
                 PRIMARY KEY (user_id, device_id)
             );
 
@@ -46,7 +49,9 @@ export class CreateAccounts1799400000000 implements MigrationInterface {
                 challenge_id text PRIMARY KEY,
                 user_id text NOT NULL REFERENCES users ON DELETE CASCADE,
                 device_id text NOT NULL,
+                operation_name text NOT NULL,
                 operation_hash text NOT NULL,
+                is_completed boolean NOT NULL,
                 expires_ts bigint NOT NULL
             );
 

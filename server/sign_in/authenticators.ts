@@ -1,0 +1,30 @@
+import {Mailer} from '#mail/mailer';
+import {LoginType} from '@chancery/protocol/sign_in_api';
+
+import {CodeAuthenticator} from './code_authenticator.ts';
+import {ExternalAccounts} from './external_accounts.ts';
+import {LoginTokens} from './login_tokens.ts';
+import {PasswordAuthenticator} from './password_authenticator.ts';
+import {createProviders} from './providers/create_providers.ts';
+
+import type {AuthStage} from '#accounts/interactive_auth';
+import type {Users} from '#accounts/users';
+import type {Infrastructure} from '#services';
+
+/** Constructs the services that establish who a person is. */
+export function createAuthenticators(dependencies: Infrastructure & {users: Users}, resources: AsyncDisposableStack) {
+    const {ssoProviders, ldapDirectories} = createProviders(dependencies);
+    const mailer = new Mailer(dependencies);
+    const externalAccounts = new ExternalAccounts(dependencies);
+    const loginTokens = new LoginTokens(dependencies);
+    const passwordAuthenticator = new PasswordAuthenticator({...dependencies, ldapDirectories, externalAccounts});
+    const codeAuthenticator = new CodeAuthenticator({...dependencies, mailer, externalAccounts});
+    resources.defer(() => codeAuthenticator.waitForPendingRequests());
+
+    const ssoStage: AuthStage = {
+        type: LoginType.Sso,
+        isAvailable: async (userId) => await externalAccounts.findIdentity(userId, ssoProviders) !== undefined,
+    };
+    const authStages = [passwordAuthenticator, codeAuthenticator, ssoStage];
+    return {ssoProviders, mailer, externalAccounts, loginTokens, passwordAuthenticator, codeAuthenticator, authStages};
+}
