@@ -14,7 +14,8 @@ export type CertificatePaths = {
 
 /** Writes a certificate for `localhost` and the authority that signed it. The authority's private key is discarded. */
 export async function createLocalhostCertificate(outputDirectory: string): Promise<CertificatePaths> {
-    const ca = await createCA({organization: 'Chancery development', countryCode: 'XX', state: '-', locality: '-', validity: VALIDITY_DAYS});
+    const subject = {organization: 'Chancery development', countryCode: 'XX', state: '-', locality: '-'};
+    const ca = await createCA({...subject, validity: VALIDITY_DAYS});
     const {cert, key} = await createCert({ca, domains: ['localhost'], validity: VALIDITY_DAYS});
     const paths = {
         authorityPath: path.join(outputDirectory, 'ca.crt'),

@@ -26,7 +26,7 @@ const publicRoomSchema = z.object({
     num_joined_members: z.int(),
     world_readable: z.boolean(),
     guest_can_join: z.boolean(),
-    join_rule: z.string().catch('public'),
+    join_rule: z.enum(['invite', 'public', 'knock', 'restricted', 'knock_restricted', 'private']).catch('public'),
     avatar_url: avatarUrlSchema,
     canonical_alias: optionalTextSchema,
     name: optionalTextSchema,
@@ -63,7 +63,11 @@ export async function resolveRemoteAlias(client: FederationClient, alias: string
     return {roomId: response.room_id, servers: [...new Set([destination, ...response.servers.filter(parseServerName)])]};
 }
 
-export function listRemotePublicRooms(client: FederationClient, destination: string, query: PublicRoomsQuery): Promise<PublicRoomsResponse> {
+export function listRemotePublicRooms(
+    client: FederationClient,
+    destination: string,
+    query: PublicRoomsQuery,
+): Promise<PublicRoomsResponse> {
     const {limit = DEFAULT_DIRECTORY_PAGE_SIZE, since, searchTerm, roomTypes} = query;
     return client.sendRequest({
         destination,

@@ -1,7 +1,6 @@
+import {prepareStatement} from '#database/sql';
 import {DENIED_SERVER_FIELD, MatrixError} from '@chancery/protocol/errors';
 import {ALLOW_ALL_SERVERS, type OrganisationPolicy, type PolicyUpdate} from '@chancery/protocol/policy_api';
-
-import {prepareStatement} from '#database/sql';
 
 import type {Database} from '#database/database';
 import type {Settings} from '#settings/schema';

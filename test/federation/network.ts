@@ -6,12 +6,10 @@ import {buildFederationEnvironment, createLocalhostCertificate, trustCertificate
 import {findFreePort} from '../server/ports.ts';
 import {startTestServer} from '../server/test_server.ts';
 
-import {TestPeer} from './test_peer.ts';
+import {TestPeer, type NamedServer} from './test_peer.ts';
 
 import type {CertificatePaths} from '../../dev/server/local_federation.ts';
 import type {TestServer, TestServerOptions} from '../server/test_server.ts';
-
-type NamedServer = {serverName: string};
 
 export async function setAllowList(server: TestServer, peers: NamedServer[]): Promise<void> {
     await server.services.policy.updatePolicy({federationAllow: peers.map(({serverName}) => serverName)});
@@ -33,6 +31,15 @@ export async function runDisconnected<Result>(server: TestServer, action: () => 
         Object.assign(server.environment, connectedEnvironment);
         await server.restart();
     }
+}
+
+/** Runs `action` and discards what it queued for other servers, so that they must fetch it. */
+export function runWithoutDelivery<Result>(server: TestServer, action: () => Promise<Result>): Promise<Result> {
+    return runDisconnected(server, async () => {
+        const result = await action();
+        await server.services.database.query('DELETE FROM federation_outbox');
+        return result;
+    });
 }
 
 /** Homeservers on loopback that trust one certificate authority. */

@@ -15,6 +15,7 @@ import type {TLSSocket} from 'node:tls';
 export const V1 = '/_matrix/federation/v1';
 export const V2 = '/_matrix/federation/v2';
 
+export type NamedServer = {serverName: string};
 export type PeerRequest = {url: string; headers: IncomingHttpHeaders; tlsServerName: unknown; body?: Record<string, unknown>};
 export type PeerResponse = {status?: number; headers?: Record<string, string>; body?: unknown};
 export type PeerHandler = (request: PeerRequest) => PeerResponse | Promise<PeerResponse>;
@@ -55,20 +56,25 @@ export class TestPeer {
         this.#handlers.set(pathPrefix, handler);
     }
 
+    getHandler(pathPrefix: string): PeerHandler {
+        return this.#handlers.get(pathPrefix);
+    }
+
     listRequests(pathPrefix: string): PeerRequest[] {
         return this.requests.filter(({url}) => url.startsWith(pathPrefix));
     }
 
     /** A string `content` is signed and sent unchanged. */
-    async sendRequest({serverName: destination}: {serverName: string}, method: string, uri: string, content?: unknown, key = this.signingKey) {
+    async sendRequest({serverName: destination}: NamedServer, method: string, uri: string, content?: unknown, key = this.signingKey) {
         const body = typeof content === 'object' ? encodeCanonicalJson(content) : content as string | undefined;
         const authorization = buildAuthorizationHeader({method, uri, destination, body}, key);
         const response = await fetch(`https://${destination}${uri}`, {method, body, headers: {authorization, connection: 'close'}});
         return {status: response.status, body: await response.json()};
     }
 
-    sendTransaction(destination: {serverName: string}, items: {pdus?: unknown[]; edus?: unknown[]}, txnId: string = randomUUID()) {
-        return this.sendRequest(destination, 'PUT', `${V1}/send/${txnId}`, {origin: this.serverName, origin_server_ts: 0, pdus: [], ...items});
+    sendTransaction(destination: NamedServer, items: {pdus?: unknown[]; edus?: unknown[]}, txnId: string = randomUUID()) {
+        const transaction = {origin: this.serverName, origin_server_ts: 0, pdus: [], ...items};
+        return this.sendRequest(destination, 'PUT', `${V1}/send/${txnId}`, transaction);
     }
 
     async #handleRequest(message: IncomingMessage, response: ServerResponse): Promise<void> {

@@ -20,7 +20,8 @@ let server: TestServer;
 let peer: TestPeer;
 
 function sendToPeer() {
-    return server.services.federation.client.sendRequest({destination: peer.serverName, method: 'GET', path: '/test', responseSchema: z.object({})});
+    const {client} = server.services.federation;
+    return client.sendRequest({destination: peer.serverName, method: 'GET', path: '/test', responseSchema: z.object({})});
 }
 
 beforeAll(async () => {
@@ -35,7 +36,7 @@ beforeEach(async () => {
 afterAll(() => network.stop());
 
 test('the well-known document names the TLS listener', async () => {
-    expect(await server.get('/.well-known/matrix/server')).toEqual({'m.server': `127.0.0.1:${server.environment.CHANCERY_FEDERATION_PORT}`});
+    expect(await server.get('/.well-known/matrix/server')).toEqual({'m.server': `127.0.0.1:${server.services.settings.federationPort}`});
 });
 
 test('the TLS listener does not serve the admin API', async () => {
@@ -65,6 +66,14 @@ describe('the allow-list', () => {
         expect(await peer.sendTransaction(server, {})).toMatchObject({status: 200});
         await setAllowList(server, []);
         expect(await peer.sendTransaction(server, {})).toMatchObject({status: 403, body: {errcode: 'M_FORBIDDEN'}});
+    });
+
+    test('a change applies at once in another process', async () => {
+        const {url} = await server.startProcess({CHANCERY_FEDERATION_PORT: '', CHANCERY_TLS_CERT: '', CHANCERY_TLS_KEY: ''});
+        const admin = (await server.createUser({admin: true})).connectTo({url});
+        expect(await peer.sendTransaction(server, {})).toMatchObject({status: 200});
+        await admin.put('/admin/policy', {federationAllow: []});
+        expect(await peer.sendTransaction(server, {})).toMatchObject({status: 403});
     });
 
     test('an unlisted server is never contacted, not even for its keys', async () => {

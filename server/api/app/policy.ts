@@ -1,6 +1,5 @@
-import {policyUpdateSchema} from '@chancery/protocol/policy_api';
-
 import {defineRoute} from '#api/route';
+import {policyUpdateSchema} from '@chancery/protocol/policy_api';
 
 export const POLICY_ROUTES = [
     defineRoute({

@@ -1,11 +1,10 @@
 import {z} from 'zod';
 
-import {parseServerName} from '@chancery/protocol/identifiers';
-
 import {defineRoute} from '#api/route';
 import {buildKeyDocument} from '#federation/keys/key_documents';
 import {KEY_V2} from '#federation/keys/key_ring';
 import {FEDERATION_V1} from '#federation/transport/client';
+import {parseServerName} from '@chancery/protocol/identifiers';
 
 import manifest from '../../package.json' with {type: 'json'};
 
@@ -15,6 +14,9 @@ const HTTPS_PORT = 443;
 const MAX_QUERIED_SERVERS = 1_000;
 
 const serverNameSchema = z.string().refine((name) => parseServerName(name) !== undefined, 'Expected a server name');
+const queriedServersSchema = z.looseObject({}).
+    transform((criteria) => Object.keys(criteria)).
+    pipe(z.array(serverNameSchema).max(MAX_QUERIED_SERVERS));
 
 export const SERVER_DISCOVERY_ROUTES = [
     defineRoute({
@@ -52,9 +54,7 @@ export const SERVER_DISCOVERY_ROUTES = [
     defineFederationRoute({
         method: 'POST',
         path: `${KEY_V2}/query`,
-        body: z.object({
-            server_keys: z.looseObject({}).transform((criteria) => Object.keys(criteria)).pipe(z.array(serverNameSchema).max(MAX_QUERIED_SERVERS)),
-        }),
+        body: z.object({server_keys: queriedServersSchema}),
         handler: async ({services, body}) => ({server_keys: await services.federation.keyRing.listKeyDocuments(body.server_keys)}),
     }),
 ];

@@ -13,7 +13,7 @@ async function createTlsServer(certificatePath: string, keyPath: string): Promis
     try {
         return createServer({cert: await readFile(certificatePath), key: await readFile(keyPath)});
     } catch (error) {
-        const message = `CHANCERY_TLS_CERT and CHANCERY_TLS_KEY must be paths to a PEM certificate and its key (${(error as Error).message}).`;
+        const message = `CHANCERY_TLS_CERT and CHANCERY_TLS_KEY must name a PEM certificate and its key (${(error as Error).message}).`;
         throw new StartupError(message, {cause: error});
     }
 }

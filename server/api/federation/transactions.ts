@@ -1,9 +1,8 @@
 import {z} from 'zod';
 
-import {MAX_EVENT_BYTES, MAX_IDENTIFIER_BYTES} from '@chancery/protocol/limits';
-
 import {transactionSchema} from '#federation/inbound/transactions';
 import {FEDERATION_V1} from '#federation/transport/client';
+import {MAX_EVENT_BYTES, MAX_IDENTIFIER_BYTES} from '@chancery/protocol/limits';
 
 import {defineFederationRoute} from './route.ts';
 
@@ -17,6 +16,8 @@ export const TRANSACTION_ROUTES = [
         maxBodyBytes: MAX_TRANSACTION_BYTES,
         params: z.object({txnId: z.string().max(MAX_IDENTIFIER_BYTES)}),
         body: transactionSchema,
-        handler: ({services, origin, params, body}) => services.federatedRooms.transactions.receiveTransaction({...body, ...params, origin}),
+        handler({services, origin, params, body}) {
+            return services.federatedRooms.transactions.receiveTransaction({...body, ...params, origin});
+        },
     }),
 ];

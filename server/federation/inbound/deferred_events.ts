@@ -1,12 +1,11 @@
-import {EventType, type StrippedStateEvent} from '@chancery/protocol/events';
-import {getServerName} from '@chancery/protocol/identifiers';
-
 import {findIdsWithoutVerdict} from '#federation/rooms/event_graph';
 import {verifyEvent} from '#federation/rooms/event_verification';
 import {admitWithAncestors} from '#federation/rooms/missing_events';
 import {assertAllowedByAcl} from '#federation/rooms/server_acl';
 import {admitEvent} from '#rooms/admission/admit_event';
 import {listMembershipChangesInRoom} from '#rooms/membership_queries';
+import {EventType, type StrippedStateEvent} from '@chancery/protocol/events';
+import {getServerName} from '@chancery/protocol/identifiers';
 
 import type {InboxItem} from '#database/entities/federation';
 import type {PeerContext, RoomFederationDependencies} from '#federation/rooms/types';

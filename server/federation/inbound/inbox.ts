@@ -3,12 +3,12 @@
  * to their room is still in progress. The peer's transaction is acknowledged as soon as they are stored, so slow work in
  * one room delays no other, and neither a failed fetch nor a restart loses an event.
  */
-import {MatrixError} from '@chancery/protocol/errors';
 
 import {prepareStatement} from '#database/sql';
 import {getRetryDelayMs} from '#federation/backoff';
 import {KeyedWorker} from '#federation/keyed_worker';
 import {FederationError, isInvalidInputError} from '#federation/transport/errors';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import {processDeferredEvent} from './deferred_events.ts';
 
@@ -103,7 +103,8 @@ export class Inbox {
         } catch (error) {
             const isFinal = isInvalidInputError(error) && !(error instanceof FederationError);
             const level = error instanceof MatrixError ? 'warn' : 'error';
-            this.#dependencies.logger[level]({err: error, origin: item.origin, roomId: item.roomId, isFinal}, 'Cannot admit a received event');
+            const {origin, roomId} = item;
+            this.#dependencies.logger[level]({err: error, origin, roomId, isFinal}, 'Cannot admit a received event');
             return isFinal ? 'done' : 'failed';
         }
     }

@@ -1,19 +1,18 @@
-import {MatrixError} from '@chancery/protocol/errors';
-import {isJsonObject, type JsonObject} from '@chancery/protocol/events';
-import {isRoomId} from '@chancery/protocol/identifiers';
-
 import {findIdsWithoutState, findIdsWithoutVerdict, sortByDependency} from '#federation/rooms/event_graph';
 import {parseRoomEvent, verifySignatures} from '#federation/rooms/event_verification';
 import {assertAllowedByAcl} from '#federation/rooms/server_acl';
 import {isInvalidInputError} from '#federation/transport/errors';
 import {admitEvent} from '#rooms/admission/admit_event';
+import {MatrixError} from '@chancery/protocol/errors';
+import {isJsonObject, type JsonObject} from '@chancery/protocol/events';
+import {isRoomId} from '@chancery/protocol/identifiers';
 
-import type {Inbox} from './inbox.ts';
 import type {PeerContext, RoomFederationDependencies} from '#federation/rooms/types';
 import type {EventDigest} from '#rooms/protocol/event_signing';
 import type {SerializedEvent} from '#rooms/protocol/pdu';
 import type {Room} from '#rooms/store/room';
 import type {RoomBatch} from '#rooms/store/room_batch';
+import type {Inbox} from './inbox.ts';
 
 export type PduResults = Record<string, {error?: string}>;
 
@@ -43,7 +42,8 @@ function recordFailure(verdicts: Verdicts, eventId: string, error: unknown): voi
 }
 
 async function hasAllDependencies(batch: RoomBatch, {pdu}: SerializedEvent): Promise<boolean> {
-    return (await findIdsWithoutState(batch, pdu.prev_events)).size === 0 && (await findIdsWithoutVerdict(batch, pdu.auth_events)).size === 0;
+    return (await findIdsWithoutState(batch, pdu.prev_events)).size === 0 &&
+        (await findIdsWithoutVerdict(batch, pdu.auth_events)).size === 0;
 }
 
 /** Each event is a write of its own, so that it fails alone. They are queued together, and so share one commit. */

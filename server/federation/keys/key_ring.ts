@@ -5,12 +5,12 @@
  * asked instead. A peer's word has limits: its keys verify only events that the same peer delivers, they never authenticate
  * a request, and once a server has published keys to us directly, a peer can extend their validity but not add to them.
  */
-import {MatrixError} from '@chancery/protocol/errors';
 import {LRUCache} from 'lru-cache';
 import {z} from 'zod';
 
 import {RemoteServerKeyEntity, type RemoteServerKey} from '#database/entities/federation';
 import {getSignatures, signJson, verifyJsonSignature, type SigningKey} from '#rooms/protocol/json_signing';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import {buildKeyDocument, extractKeys, keyDocumentSchema, type KeyDocument} from './key_documents.ts';
 
@@ -48,7 +48,8 @@ function selectDirectKeys(keys: RemoteServerKey[]): RemoteServerKey[] {
 function findTrustedKey(keys: RemoteServerKey[], query: KeyQuery, peerName: string): string | undefined {
     const publicKey = (findValidKey(keys, query, query.serverName) ?? findValidKey(keys, query, peerName))?.publicKey;
     const directKeys = selectDirectKeys(keys);
-    const isConfirmed = directKeys.some((key) => key.publicKey === publicKey && (key.document !== null || key.validUntilTs >= query.timestamp));
+    const wasRetired = (key: RemoteServerKey) => key.document === null && key.validUntilTs < query.timestamp;
+    const isConfirmed = directKeys.some((key) => key.publicKey === publicKey && !wasRetired(key));
     return directKeys.length === 0 || isConfirmed ? publicKey : undefined;
 }
 
@@ -62,7 +63,7 @@ export class KeyRing {
         fetchMethod: (serverName) => this.#readKeys(serverName),
     });
 
-    /** Has an entry for each (server, provider) fetch that is in progress or recent. */
+    /** Has an entry for each fetch that is in progress or recent. */
     readonly #recentFetches = new LRUCache<string, boolean, {query: KeyQuery; providerName: string}>({
         max: MAX_CACHED_SERVERS,
         ttl: REFETCH_INTERVAL_MS.afterSuccess,
@@ -116,7 +117,9 @@ export class KeyRing {
     }
 
     async #refreshKeys(query: KeyQuery, providerName: string): Promise<RemoteServerKey[]> {
-        await this.#recentFetches.fetch(`${query.serverName} ${providerName}`, {context: {query, providerName}});
+        // A server returns all of its own keys, whereas a peer is asked for one.
+        const cacheKey = providerName === query.serverName ? providerName : `${query.serverName} ${providerName} ${query.keyId}`;
+        await this.#recentFetches.fetch(cacheKey, {context: {query, providerName}});
         return this.#storedKeys.forceFetch(query.serverName);
     }
 
@@ -124,7 +127,8 @@ export class KeyRing {
         const {database, logger} = this.#dependencies;
         const {serverName} = query;
         try {
-            const documents = await (providerName === serverName ? this.#requestFromOwner(serverName) : this.#requestFromPeer(query, providerName));
+            const isDirect = providerName === serverName;
+            const documents = isDirect ? [await this.#requestFromOwner(serverName)] : await this.#requestFromPeer(query, providerName);
             const keys = documents.
                 filter((document) => document.server_name === serverName).
                 sort((left, right) => left.valid_until_ts - right.valid_until_ts).
@@ -142,9 +146,9 @@ export class KeyRing {
         }
     }
 
-    async #requestFromOwner(destination: string): Promise<KeyDocument[]> {
+    #requestFromOwner(destination: string): Promise<KeyDocument> {
         const path = `${KEY_V2}/server`;
-        return [await this.#dependencies.client.sendRequest({...FETCH_LIMITS, destination, method: 'GET', path, responseSchema: keyDocumentSchema})];
+        return this.#dependencies.client.sendRequest({...FETCH_LIMITS, destination, method: 'GET', path, responseSchema: keyDocumentSchema});
     }
 
     async #requestFromPeer({serverName, keyId, timestamp}: KeyQuery, peerName: string): Promise<KeyDocument[]> {
@@ -156,8 +160,8 @@ export class KeyRing {
             body: {server_keys: {[serverName]: {[keyId]: {minimum_valid_until_ts: timestamp}}}},
             responseSchema: z.object({server_keys: z.array(keyDocumentSchema)}),
         });
-        const signedDocuments = await Promise.all(documents.map(async (document) => (await this.#isSignedBy(document, peerName) ? [document] : [])));
-        return signedDocuments.flat();
+        const signatureResults = await Promise.all(documents.map((document) => this.#isSignedBy(document, peerName)));
+        return documents.filter((_document, index) => signatureResults[index]);
     }
 
     async #isSignedBy(document: KeyDocument, peerName: string): Promise<boolean> {

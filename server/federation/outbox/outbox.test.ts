@@ -100,6 +100,15 @@ test('an item that the peer refuses does not block the others', async () => {
     await expect.poll(() => acceptedValues).toEqual([1, 2, 4, 5]);
 });
 
+test('drops items that could not be delivered for 30 days', async () => {
+    const acceptedValues = collectValues((values) => (values.includes(1) ? {status: 503} : undefined));
+    await enqueueValues([1]);
+    await expect.poll(() => peer.requests.length).toBeGreaterThan(0);
+    await queryDestination('UPDATE federation_outbox SET created_ts = 0 WHERE destination = $1');
+    await enqueueValues([2]);
+    await expect.poll(() => acceptedValues).toEqual([2]);
+});
+
 test('discards items for a server outside the allow-list', async () => {
     await setAllowList(server, []);
     await enqueueValues([1]);

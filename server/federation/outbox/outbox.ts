@@ -6,7 +6,6 @@
  * retry, from any process, has the same ID and contents, and the receiver can recognise it. The lease on a destination
  * therefore only avoids duplicate requests; correctness does not depend on it.
  */
-import {MatrixError} from '@chancery/protocol/errors';
 import {z} from 'zod';
 
 import {getRetryDelayMs} from '#federation/backoff';
@@ -15,6 +14,7 @@ import {buildPath, FEDERATION_V1, type FederationClient} from '#federation/trans
 import {RemoteRefusalError} from '#federation/transport/errors';
 import {ServerDeniedError} from '#organisation/policy';
 import {encodeCanonicalJson, encodeMembers, joinMembers, setMember} from '#rooms/protocol/canonical_json';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import {
     cancelRetryDelay,
@@ -22,16 +22,17 @@ import {
     insertItems,
     listDueDestinations,
     listIdleDestinations,
+    removeItemsBefore,
     removeTransaction,
     scheduleRetry,
 } from './outbox_store.ts';
 
-import type {NewOutboxItem, OutboundTransaction} from './outbox_store.ts';
 import type {Database} from '#database/database';
 import type {SqlExecutor} from '#database/sql';
 import type {Settings} from '#settings/schema';
 import type {Stream} from '#stream/stream';
 import type {StreamTransaction} from '#stream/types';
+import type {NewOutboxItem, OutboundTransaction} from './outbox_store.ts';
 import type {JsonObject} from '@chancery/protocol/events';
 import type {Logger} from 'pino';
 
@@ -55,7 +56,8 @@ function encodeTransaction({items, lastItem}: OutboundTransaction, origin: strin
 
 /** Whether the peer objects to what the transaction contains, so that sending it again unchanged cannot succeed. */
 function isContentRefusal(error: unknown): boolean {
-    return error instanceof RemoteRefusalError && (error.remoteStatus === 413 || (error.remoteStatus === 400 && error.remoteBody !== undefined));
+    return error instanceof RemoteRefusalError &&
+        (error.remoteStatus === 413 || (error.remoteStatus === 400 && error.remoteBody !== undefined));
 }
 
 export class Outbox {
@@ -155,12 +157,22 @@ export class Outbox {
         } else if (isContentRefusal(error) && middleItem) {
             // Bisection isolates the item that the peer refuses, so that the others are delivered.
             await scheduleRetry(database, destination, middleItem.id, 0);
-        } else if (isInvalid || lastItem.createdTs < Date.now() - MAX_ITEM_AGE_MS) {
-            logger.warn({err: error, destination, itemCount: items.length}, 'Dropped undeliverable federation items');
+        } else if (isInvalid) {
+            logger.warn({err: error, destination}, 'Dropped a federation item that the peer refuses');
             await removeTransaction(database, transaction);
         } else {
             logger.warn({err: error, destination, failureCount}, 'A federation transaction failed and will be retried');
             await scheduleRetry(database, destination, lastItem.id, getRetryDelayMs(failureCount));
+            await this.#dropExpiredItems(transaction);
+        }
+    }
+
+    async #dropExpiredItems({destination, lastItem}: OutboundTransaction): Promise<void> {
+        const {database, logger} = this.#dependencies;
+        const cutoffTs = Date.now() - MAX_ITEM_AGE_MS;
+        if (lastItem.createdTs < cutoffTs) {
+            logger.warn({destination, cutoffTs}, 'Dropped expired federation items');
+            await removeItemsBefore(database, destination, cutoffTs);
         }
     }
 }

@@ -67,6 +67,10 @@ export async function removeTransaction(database: SqlExecutor, {destination, las
     await database.query(REMOVE_ITEMS, [destination, lastItem.id]);
 }
 
+export async function removeItemsBefore(database: SqlExecutor, destination: string, cutoffTs: number): Promise<void> {
+    await database.query('DELETE FROM federation_outbox WHERE destination = $1 AND created_ts < $2', [destination, cutoffTs]);
+}
+
 /** Releases the lease. The retry holds the items up to `lastItemId`. */
 export async function scheduleRetry(database: SqlExecutor, destination: string, lastItemId: number, delayMs: number): Promise<void> {
     await database.query(`

@@ -10,10 +10,10 @@ import {checkEvents, selectVerifiedEvents, type CheckedEvent} from './event_veri
 import {pduListSchema, requestFromAnyServer} from './peer_requests.ts';
 import {completeAuthChains, fetchStateBefore} from './remote_state.ts';
 
-import type {PeerContext, RoomFederationDependencies} from './types.ts';
 import type {RoomEvent, SerializedEvent} from '#rooms/protocol/pdu';
 import type {HistoryGap, Room} from '#rooms/store/room';
 import type {RoomBatch} from '#rooms/store/room_batch';
+import type {PeerContext, RoomFederationDependencies} from './types.ts';
 
 const MAX_EVENTS_PER_REQUEST = 100;
 const MAX_GAPS_PER_REQUEST = 20;

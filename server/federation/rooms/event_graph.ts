@@ -1,8 +1,7 @@
-import {EventType} from '@chancery/protocol/events';
-
 import {compareCodePoints} from '#rooms/protocol/canonical_json';
 import {getStateTuple, type RoomEvent} from '#rooms/protocol/pdu';
 import {sortTopologically} from '#rooms/protocol/topological_sort';
+import {EventType} from '@chancery/protocol/events';
 
 import type {EventReader} from '#rooms/store/event_store';
 

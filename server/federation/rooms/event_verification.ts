@@ -1,16 +1,15 @@
 /** The format, hash and signature checks that every event from another server passes before admission. */
 import {setImmediate} from 'node:timers/promises';
 
-import {MatrixError} from '@chancery/protocol/errors';
-import {getServerName, isUserId} from '@chancery/protocol/identifiers';
-
 import {getJoinAuthoriser} from '#rooms/protocol/auth_selection';
 import {parseRemoteEvent} from '#rooms/protocol/event_format';
 import {getSignatures, verifyTextSignatureAsync} from '#rooms/protocol/json_signing';
+import {MatrixError} from '@chancery/protocol/errors';
+import {getServerName, isUserId} from '@chancery/protocol/identifiers';
 
-import type {PeerContext} from './types.ts';
 import type {EventDigest} from '#rooms/protocol/event_signing';
 import type {SerializedEvent} from '#rooms/protocol/pdu';
+import type {PeerContext} from './types.ts';
 
 const MAX_SIGNATURES_PER_SERVER = 8;
 

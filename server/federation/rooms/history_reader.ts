@@ -5,18 +5,18 @@
  * the room's history visibility hides from the server are returned redacted: it needs them to connect its graph, and
  * their signatures stay valid.
  */
-import {MatrixError} from '@chancery/protocol/errors';
 
 import {CREATE_TUPLE, getStateTuple, type Pdu} from '#rooms/protocol/pdu';
 import {redactPdu} from '#rooms/protocol/redaction';
 import {loadStateEvents} from '#rooms/room_state';
 import {canSeeEvent, createServerViewer, type Viewer} from '#rooms/visibility';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import {assertAllowedByAcl} from './server_acl.ts';
 
-import type {EventRequest, RoomRequest} from './types.ts';
 import type {RoomGraph} from '#rooms/room_graph';
 import type {StoredEvent} from '#rooms/store/stored_event';
+import type {EventRequest, RoomRequest} from './types.ts';
 
 const MAX_EVENTS_PER_RESPONSE = 100;
 
@@ -101,7 +101,8 @@ export class HistoryReader {
         await assertAllowedByAcl(this.#graph, room, origin);
 
         const viewer = createServerViewer(room, origin);
-        const events = [...storedEvents.values()].filter((event) => event.roomId === roomId && (isJoined(viewer) || canSeeEvent(viewer, event)));
+        const roomEvents = [...storedEvents.values()].filter((event) => event.roomId === roomId);
+        const events = isJoined(viewer) ? roomEvents : roomEvents.filter((event) => canSeeEvent(viewer, event));
         if (events.length === 0 && isJoined(viewer)) {
             throw new MatrixError(404, 'M_NOT_FOUND', 'None of the requested events is known');
         }

@@ -1,7 +1,4 @@
 /** Answers the handshakes by which a user of another server joins, knocks on or leaves a room that this server is in. */
-import {MatrixError} from '@chancery/protocol/errors';
-import {EventType, type Membership} from '@chancery/protocol/events';
-import {getServerName} from '@chancery/protocol/identifiers';
 
 import {admitEvent} from '#rooms/admission/admit_event';
 import {buildAuthorisedTemplate} from '#rooms/admission/local_events';
@@ -10,15 +7,18 @@ import {countersignEvent} from '#rooms/protocol/event_signing';
 import {findJoinAuthoriser} from '#rooms/restricted_joins';
 import {loadStrippedStateEvents} from '#rooms/room_state';
 import {canSeeEvent, createServerViewer} from '#rooms/visibility';
+import {MatrixError} from '@chancery/protocol/errors';
+import {EventType, type Membership} from '@chancery/protocol/events';
+import {getServerName} from '@chancery/protocol/identifiers';
 
 import {parseRoomEvent, verifySignatures} from './event_verification.ts';
 import {listStateEventIds} from './history_reader.ts';
 import {assertAllowedByAcl} from './server_acl.ts';
 
-import type {HandshakeMembership} from './outbound_membership.ts';
-import type {EventRequest, RoomFederationDependencies, RoomRequest} from './types.ts';
 import type {RoomEvent, SerializedEvent} from '#rooms/protocol/pdu';
 import type {Room} from '#rooms/store/room';
+import type {HandshakeMembership} from './outbound_membership.ts';
+import type {EventRequest, RoomFederationDependencies, RoomRequest} from './types.ts';
 
 type TemplateRequest = RoomRequest & {userId: string; membership: HandshakeMembership; versionIds: string[]};
 export type Submission = EventRequest & {pdu: unknown};
@@ -62,14 +62,15 @@ export class InboundMembership {
 
         const authoriser = membership === 'join' ? await findJoinAuthoriser(graph, room, userId) : undefined;
         const content = {membership, join_authorised_via_users_server: authoriser};
-        const template = await buildAuthorisedTemplate(graph.events, room, {type: EventType.Member, sender: userId, state_key: userId, content});
+        const draft = {type: EventType.Member, sender: userId, state_key: userId, content};
+        const template = await buildAuthorisedTemplate(graph.events, room, draft);
         return {room_version: versionId, event: {...template, origin: signingKey.serverName}};
     }
 
     async acceptJoin(submission: Submission): Promise<object> {
         const {graph} = this.#dependencies;
         const {eventId, pdu} = await this.#admitSubmission(submission, 'join');
-        await this.#sendConcurrentEvents(submission);
+        await this.#exchangeConcurrentEvents(submission);
 
         const {stateIds, authChainIds} = await listStateEventIds(graph, eventId);
         const events = await graph.events.getEvents([...stateIds, ...authChainIds]);
@@ -89,17 +90,24 @@ export class InboundMembership {
         return {};
     }
 
-    /** Events sent during the handshake were not addressed to the joining server, and the join does not cite them. */
-    async #sendConcurrentEvents({origin, roomId, eventId: joinId}: EventRequest): Promise<void> {
-        const {graph} = this.#dependencies;
+    /**
+     * A join does not cite what happened during its handshake. Without this, the joining server would miss those events, and a
+     * server that joined meanwhile would miss the join, until somebody sent another event.
+     */
+    async #exchangeConcurrentEvents({origin, roomId, eventId: joinId}: EventRequest): Promise<void> {
+        const {graph, outbox, stream} = this.#dependencies;
         const room = await graph.getLatestRoom(roomId);
+        const {states, currentStateId, head} = room;
+        const stateAtJoinId = (await graph.events.findEvent(joinId))?.state?.after ?? currentStateId;
+        const newServers = states.listJoinedServers(currentStateId).difference(states.listJoinedServers(stateAtJoinId));
         const viewer = createServerViewer(room, origin);
-        const extremities = await graph.events.getEvents(room.head.extremities.map(({eventId}) => eventId));
-        for (const event of extremities.values()) {
-            if (event.eventId !== joinId && canSeeEvent(viewer, event)) {
-                await graph.write((batch) => Promise.resolve(batch.outbox.enqueuePdu(batch.transaction, event.eventId, [origin])));
-            }
-        }
+        const extremities = await graph.events.listEvents(head.extremities.map(({eventId}) => eventId));
+        const concurrentEvents = extremities.filter((event) => event.eventId !== joinId && canSeeEvent(viewer, event));
+
+        await stream.write((transaction) => {
+            outbox.enqueuePdu(transaction, joinId, newServers);
+            concurrentEvents.forEach(({eventId}) => outbox.enqueuePdu(transaction, eventId, [origin]));
+        });
     }
 
     async #getResidentRoom({origin, roomId}: RoomRequest): Promise<Room> {

@@ -1,8 +1,5 @@
 import {z} from 'zod';
 
-import {MatrixError} from '@chancery/protocol/errors';
-import {getServerName} from '@chancery/protocol/identifiers';
-
 import {buildPath, FEDERATION_V2} from '#federation/transport/client';
 import {InvalidResponseError} from '#federation/transport/errors';
 import {admitEvent} from '#rooms/admission/admit_event';
@@ -10,6 +7,8 @@ import {countersignEvent, digestPdu} from '#rooms/protocol/event_signing';
 import {getSignatures} from '#rooms/protocol/json_signing';
 import {ROOM_VERSIONS} from '#rooms/protocol/room_versions';
 import {loadStrippedStateEvents} from '#rooms/room_state';
+import {MatrixError} from '@chancery/protocol/errors';
+import {getServerName} from '@chancery/protocol/identifiers';
 
 import {verifyEvent, verifyServerSignature} from './event_verification.ts';
 import {assertMatchesRequest, type Submission} from './inbound_membership.ts';
@@ -17,11 +16,11 @@ import {createIncompatibleVersionError} from './outbound_membership.ts';
 import {assertAllowedByAcl} from './server_acl.ts';
 import {parseStrippedState} from './stripped_state.ts';
 
-import type {RoomFederationDependencies} from './types.ts';
 import type {Users} from '#accounts/users';
 import type {Inbox} from '#federation/inbound/inbox';
 import type {SerializedEvent} from '#rooms/protocol/pdu';
 import type {Room} from '#rooms/store/room';
+import type {RoomFederationDependencies} from './types.ts';
 
 type InviteSubmission = Submission & {versionId: string; roomState: unknown[]};
 type InviteDependencies = RoomFederationDependencies & {inbox: Inbox; users: Users};
@@ -79,15 +78,15 @@ export class Invites {
 
         const event = countersignEvent(invite, version, signingKey);
         const strippedState = parseStrippedState(submission.roomState, inviteeId);
-        const wasResident = await graph.write(async (batch) => {
-            await admitEvent(batch, {event, version, origin: 'out_of_band', strippedState});
+        const admission = await graph.write(async (batch) => {
             const {states, currentStateId} = await batch.getRoom(roomId);
-            return states.getMemberCounts(currentStateId).joinedLocally > 0;
+            const isResident = states.getMemberCounts(currentStateId).joinedLocally > 0;
+            return isResident ? undefined : admitEvent(batch, {event, version, origin: 'out_of_band', strippedState});
         });
 
         // A resident server waits for the invite to arrive with its graph. That never happens if the inviter has already
         // removed our last member and that event is still on its way, so the inbox keeps the invite until one of the two arrives.
-        if (wasResident) {
+        if (!admission) {
             await inbox.deferEvents(submission, [event.json], JSON.stringify(strippedState));
         }
         return {event: event.pdu};

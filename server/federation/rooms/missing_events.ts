@@ -15,10 +15,10 @@ import {checkEvents, selectVerifiedEvents, type CheckedEvent} from './event_veri
 import {pduListSchema} from './peer_requests.ts';
 import {completeAuthChains, fetchStateAfter, resolveWithKnownStates} from './remote_state.ts';
 
-import type {PeerContext} from './types.ts';
 import type {Admission} from '#rooms/admission/types';
 import type {Pdu, SerializedEvent, StateMap} from '#rooms/protocol/pdu';
 import type {Room} from '#rooms/store/room';
+import type {PeerContext} from './types.ts';
 
 const MAX_MISSING_EVENTS = 1_000;
 const MAX_REQUESTS = 100;

@@ -1,10 +1,6 @@
 /** The `make_*` and `send_*` handshakes by which a local user joins, knocks on or leaves a room through another server. */
 import {z} from 'zod';
 
-import {MatrixError} from '@chancery/protocol/errors';
-import {EventType} from '@chancery/protocol/events';
-import {getServerName, isUserId} from '@chancery/protocol/identifiers';
-
 import {buildPath, FEDERATION_V1, FEDERATION_V2} from '#federation/transport/client';
 import {InvalidResponseError, RemoteRefusalError} from '#federation/transport/errors';
 import {admitEvent} from '#rooms/admission/admit_event';
@@ -13,14 +9,17 @@ import {graphPositionSchema} from '#rooms/protocol/event_format';
 import {buildEvent} from '#rooms/protocol/event_signing';
 import {CREATE_TUPLE, type SerializedEvent, type StateMap} from '#rooms/protocol/pdu';
 import {ROOM_VERSIONS} from '#rooms/protocol/room_versions';
+import {MatrixError} from '@chancery/protocol/errors';
+import {EventType} from '@chancery/protocol/events';
+import {getServerName, isUserId} from '@chancery/protocol/identifiers';
 
 import {verifyEvents} from './event_verification.ts';
 import {pduListSchema, requestFromAnyServer, ROOM_STATE_LIMITS} from './peer_requests.ts';
 import {loadAuthorisedState, resolveWithKnownStates, storeOutliers} from './remote_state.ts';
 import {parseStrippedState} from './stripped_state.ts';
 
-import type {PeerContext, RoomFederationDependencies} from './types.ts';
 import type {RemoteMembershipRequest} from '#rooms/room_federation';
+import type {PeerContext, RoomFederationDependencies} from './types.ts';
 
 export type HandshakeMembership = 'join' | 'knock' | 'leave';
 

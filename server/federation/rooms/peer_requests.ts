@@ -1,9 +1,8 @@
 import {z} from 'zod';
 
-import {MatrixError} from '@chancery/protocol/errors';
-
 import {FederationError} from '#federation/transport/errors';
 import {ServerDeniedError} from '#organisation/policy';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import type {RoomFederationDependencies} from './types.ts';
 

@@ -3,8 +3,8 @@ import {z} from 'zod';
 
 import {buildPath, FEDERATION_V1} from '#federation/transport/client';
 import {isInvalidInputError} from '#federation/transport/errors';
-import {eventIdSchema} from '#rooms/protocol/event_format';
 import {admitEvents} from '#rooms/admission/remote_events';
+import {eventIdSchema} from '#rooms/protocol/event_format';
 import {resolveState} from '#rooms/protocol/state_resolution';
 import {isAuthorised} from '#rooms/store/stored_event';
 
@@ -12,8 +12,8 @@ import {buildStateMap, findIdsWithoutVerdict, sortByDependency} from './event_gr
 import {verifyEvents} from './event_verification.ts';
 import {pduListSchema, ROOM_STATE_LIMITS} from './peer_requests.ts';
 
-import type {PeerContext} from './types.ts';
 import type {RoomEvent, SerializedEvent, StateMap} from '#rooms/protocol/pdu';
+import type {PeerContext} from './types.ts';
 
 /** Bounds the time for which a large room holds the stream's lock. */
 const MAX_OUTLIERS_PER_WRITE = 500;
@@ -83,7 +83,8 @@ async function fetchStateEvents(peer: PeerContext, eventId: string, missingIds: 
 
 /** Returns the state that `eventIds` form, without the events that are unknown, rejected or of another room. */
 export async function loadAuthorisedState({graph, roomId}: PeerContext, eventIds: string[]): Promise<StateMap> {
-    return buildStateMap((await graph.events.getEvents(eventIds)).values().filter((event) => event.roomId === roomId && isAuthorised(event)));
+    const events = await graph.events.listEvents(eventIds);
+    return buildStateMap(events.filter((event) => event.roomId === roomId && isAuthorised(event)));
 }
 
 /** Returns the peer's view of the state before an event, having stored its events. */

@@ -1,11 +1,10 @@
 import {isIP} from 'node:net';
 
+import {toStateTuple} from '#rooms/protocol/pdu';
+import {loadStateEvents} from '#rooms/room_state';
 import {MatrixError} from '@chancery/protocol/errors';
 import {EventType, type JsonObject} from '@chancery/protocol/events';
 import {parseServerName} from '@chancery/protocol/identifiers';
-
-import {toStateTuple} from '#rooms/protocol/pdu';
-import {loadStateEvents} from '#rooms/room_state';
 
 import type {RoomGraph} from '#rooms/room_graph';
 import type {Room} from '#rooms/store/room';
@@ -40,9 +39,8 @@ export function isAllowedByAcl(acl: JsonObject, serverName: string): boolean {
         return false;
     }
 
-    const isListed = (patterns: unknown) => {
-        return Array.isArray(patterns) && patterns.some((pattern) => typeof pattern === 'string' && matchesGlob(host, pattern.toLowerCase()));
-    };
+    const matchesHost = (pattern: unknown) => typeof pattern === 'string' && matchesGlob(host, pattern.toLowerCase());
+    const isListed = (patterns: unknown) => Array.isArray(patterns) && patterns.some(matchesHost);
     return !isListed(acl.deny) && isListed(acl.allow);
 }
 

@@ -1,10 +1,9 @@
 import {z} from 'zod';
 
+import {encodeCanonicalJson} from '#rooms/protocol/canonical_json';
 import {EventType, isJsonObject, type JsonObject, type StrippedStateEvent} from '@chancery/protocol/events';
 import {isUserId, isWithinIdentifierLimit} from '@chancery/protocol/identifiers';
 import {MAX_EVENT_BYTES} from '@chancery/protocol/limits';
-
-import {encodeCanonicalJson} from '#rooms/protocol/canonical_json';
 
 export const MAX_STRIPPED_STATE_EVENTS = 16;
 

@@ -1,8 +1,7 @@
-import {MatrixError} from '@chancery/protocol/errors';
-import {parseServerName} from '@chancery/protocol/identifiers';
-
 import {encodeCanonicalJson} from '#rooms/protocol/canonical_json';
 import {verifyTextSignature} from '#rooms/protocol/json_signing';
+import {MatrixError} from '@chancery/protocol/errors';
+import {parseServerName} from '@chancery/protocol/identifiers';
 
 import {encodeSignedRequest, parseAuthorizationHeader, type RequestCredentials} from './request_signing.ts';
 
@@ -56,9 +55,8 @@ export class RequestAuthenticator {
         // The body is tried as it was sent before it is re-encoded, because a transaction may hold a value that has no
         // canonical form, such as a float. That must invalidate one item, not block the sender's whole queue.
         const content = parseContent(body);
-        const isSigned = (json: string | undefined) => {
-            return verifyTextSignature(encodeSignedRequest({method, uri, origin, destination: settings.serverName, body: json}), signature, publicKey);
-        };
+        const request = {method, uri, origin, destination: settings.serverName};
+        const isSigned = (json?: string) => verifyTextSignature(encodeSignedRequest({...request, body: json}), signature, publicKey);
         if (!isSigned(body) && (body === undefined || !isSigned(encodeCanonicalJson(content)))) {
             throw createUnauthorizedError('The request signature is invalid');
         }

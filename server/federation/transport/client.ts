@@ -7,10 +7,10 @@ import {encodeCanonicalJson} from '#rooms/protocol/canonical_json';
 import {InvalidResponseError, RemoteRefusalError, ServerUnreachableError} from './errors.ts';
 import {buildAuthorizationHeader} from './request_signing.ts';
 
-import type {ServerDiscovery} from './discovery.ts';
 import type {HttpClient, HttpRequest, HttpResponse} from '#network/http_client';
 import type {Policy} from '#organisation/policy';
 import type {SigningKey} from '#rooms/protocol/json_signing';
+import type {ServerDiscovery} from './discovery.ts';
 import type {Logger} from 'pino';
 
 export const FEDERATION_V1 = '/_matrix/federation/v1';

@@ -42,7 +42,8 @@ test.each([
 });
 
 test('SRV targets are ordered by priority', async () => {
-    const {discovery} = createDiscovery(undefined, {'_matrix-fed._tcp.a.test': [createRecord('backup.test', 20), createRecord('main.test', 10)]});
+    const records = [createRecord('backup.test', 20), createRecord('main.test', 10)];
+    const {discovery} = createDiscovery(undefined, {'_matrix-fed._tcp.a.test': records});
     expect((await discovery.resolveServer('a.test')).origins).toEqual(['https://main.test:9000', 'https://backup.test:9000']);
 });
 

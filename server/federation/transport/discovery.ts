@@ -1,8 +1,9 @@
 import {isIP} from 'node:net';
 
-import {parseServerName, type ServerAddress} from '@chancery/protocol/identifiers';
 import {LRUCache} from 'lru-cache';
 import {z} from 'zod';
+
+import {parseServerName, type ServerAddress} from '@chancery/protocol/identifiers';
 
 import type {HttpClient, HttpResponse} from '#network/http_client';
 import type {SrvRecord} from 'node:dns';

@@ -1,5 +1,6 @@
-import {MatrixError} from '@chancery/protocol/errors';
 import {z} from 'zod';
+
+import {MatrixError} from '@chancery/protocol/errors';
 
 const MAX_REMOTE_MESSAGE_LENGTH = 300;
 

@@ -10,6 +10,11 @@ test.each([
     expect(parseAuthorizationHeader(header)).toEqual({origin: 'a.test:8448', keyId: 'ed25519:1', signature: 'AB+/'});
 });
 
-test.each(['', 'Bearer token', 'X-Matrix origin="a.test",key="ed25519:1"', 'X-Matrix origin="a.test,key=k,sig=s'])('refuses "%s"', (header) => {
+test.each([
+    '',
+    'Bearer token',
+    'X-Matrix origin="a.test",key="ed25519:1"',
+    'X-Matrix origin="a.test,key=k,sig=s',
+])('refuses "%s"', (header) => {
     expect(parseAuthorizationHeader(header)).toBeUndefined();
 });

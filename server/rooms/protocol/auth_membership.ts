@@ -5,7 +5,6 @@ import {getUserLevel} from '@chancery/protocol/power_levels';
 import {getJoinRule, getMembership, isJoinRestricted, isKnockingAllowed, type AuthContext, type RejectionReason} from './auth_context.ts';
 import {getJoinAuthoriser, getThirdPartyProof} from './auth_selection.ts';
 import {encodeSignedPart, getSignatures, verifyTextSignature} from './json_signing.ts';
-
 import {toStateTuple, type PduTemplate} from './pdu.ts';
 
 /** Bounds the signature checks of one third-party invite, which are the product of its keys and its signatures. */

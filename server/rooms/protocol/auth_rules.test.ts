@@ -66,7 +66,9 @@ test.each([
 });
 
 describe('join rules', () => {
-    const draftAuthorisedJoin = (authoriser: string) => draftMember(OUTSIDER, 'join', OUTSIDER, {join_authorised_via_users_server: authoriser});
+    const draftAuthorisedJoin = (authoriser: string) => {
+        return draftMember(OUTSIDER, 'join', OUTSIDER, {join_authorised_via_users_server: authoriser});
+    };
 
     test.each([
         [7, 'knock', draftMember(OUTSIDER, 'knock')],

@@ -1,8 +1,9 @@
+import {z} from 'zod';
+
 import {MatrixError} from '@chancery/protocol/errors';
 import {EventType, isJsonObject, type JsonObject} from '@chancery/protocol/events';
 import {isRoomId, isUserId, isWithinIdentifierLimit} from '@chancery/protocol/identifiers';
 import {MAX_IDENTIFIER_BYTES} from '@chancery/protocol/limits';
-import {z} from 'zod';
 
 import {digestPdu, type EventDigest} from './event_signing.ts';
 import {isEventId, MAX_AUTH_EVENTS, MAX_PREV_EVENTS, type EventDraft, type Pdu} from './pdu.ts';

@@ -1,8 +1,9 @@
 import {createPrivateKey, createPublicKey, sign, verify, type KeyObject} from 'node:crypto';
 import {promisify} from 'node:util';
 
-import {isJsonObject} from '@chancery/protocol/events';
 import {LRUCache} from 'lru-cache';
+
+import {isJsonObject} from '@chancery/protocol/events';
 
 import {encodeCanonicalJson} from './canonical_json.ts';
 
@@ -16,6 +17,8 @@ export type SigningKey = {
     /** Unpadded Base64. */
     publicKey: string;
 };
+
+type Signed = {signatures: Signatures};
 
 const PUBLIC_KEY_BYTES = 32;
 
@@ -81,7 +84,7 @@ export function addSignature(signatures: Signatures | undefined, key: SigningKey
     return {...signatures, [key.serverName]: {...signatures?.[key.serverName], [key.keyId]: signature}};
 }
 
-export function signJson<Value extends object>(value: Value & {signatures?: Signatures}, key: SigningKey): Value & {signatures: Signatures} {
+export function signJson<Value extends object>(value: Value & Partial<Signed>, key: SigningKey): Value & Signed {
     return {...value, signatures: addSignature(value.signatures, key, signText(encodeSignedPart(value), key))};
 }
 

@@ -5,8 +5,18 @@ import {isEventId, type EventDraft, type Pdu} from './pdu.ts';
 import type {RoomVersion} from './room_versions.ts';
 
 const PRESERVED_KEYS = new Set([
-    'auth_events', 'content', 'depth', 'event_id', 'hashes', 'origin_server_ts', 'prev_events', 'room_id', 'sender', 'signatures',
-    'state_key', 'type',
+    'auth_events',
+    'content',
+    'depth',
+    'event_id',
+    'hashes',
+    'origin_server_ts',
+    'prev_events',
+    'room_id',
+    'sender',
+    'signatures',
+    'state_key',
+    'type',
 ]);
 const LEGACY_PRESERVED_KEYS = new Set([...PRESERVED_KEYS, 'membership', 'origin', 'prev_state']);
 const PRESERVED_POWER_LEVEL_KEYS = ['ban', 'events', 'events_default', 'kick', 'redact', 'state_default', 'users', 'users_default'];

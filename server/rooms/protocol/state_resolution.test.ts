@@ -103,7 +103,10 @@ describe.each(['11', '12'])('room version %s', (versionId) => {
 });
 
 describe('state resets that v2.1 prevents', () => {
-    test.each([['11', undefined], ['12', {join_rule: 'invite'}]])('join rules of a user who left, version %s', async (versionId, expected) => {
+    test.each([
+        ['11', undefined],
+        ['12', {join_rule: 'invite'}],
+    ])('join rules of a user who left, version %s', async (versionId, expected) => {
         const [room] = createForks(versionId);
         const outdatedId = room.state.get(JOIN_RULES_TUPLE);
         room.append({...draftState(ALICE, 'm.room.join_rules', {join_rule: 'invite'}), origin_server_ts: Date.now() + 1});
