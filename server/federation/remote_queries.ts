@@ -39,7 +39,7 @@ const publicRoomsSchema = z.object({
     next_batch: optionalTextSchema,
     prev_batch: optionalTextSchema,
     total_room_count_estimate: tolerate(z.int()),
-});
+}).transform((page) => ({...page, total_room_count_estimate: page.total_room_count_estimate ?? page.chunk.length}));
 
 export function fetchRemoteProfile(client: FederationClient, userId: string): Promise<Profile> {
     return client.sendRequest({

@@ -172,6 +172,11 @@ test("a peer's 401 is not passed on as the client's own", async () => {
     await expect(sendToPeer()).rejects.toMatchObject({status: 502, errcode: 'M_UNKNOWN'});
 });
 
+test("an error page of a peer's reverse proxy is reported as a failed connection", async () => {
+    peer.setHandler('/test', () => ({status: 504, body: 'Gateway Timeout'}));
+    await expect(sendToPeer()).rejects.toMatchObject({status: 502, errcode: 'M_CONNECTION_FAILED'});
+});
+
 describe('inbound EDUs', () => {
     const edus = [{edu_type: 'test', content: {value: 1}}];
 

@@ -147,8 +147,9 @@ export class KeyRing {
     }
 
     #requestFromOwner(destination: string): Promise<KeyDocument> {
+        const {client} = this.#dependencies;
         const path = `${KEY_V2}/server`;
-        return this.#dependencies.client.sendRequest({...FETCH_LIMITS, destination, method: 'GET', path, responseSchema: keyDocumentSchema});
+        return client.sendRequest({...FETCH_LIMITS, destination, method: 'GET', path, responseSchema: keyDocumentSchema});
     }
 
     async #requestFromPeer({serverName, keyId, timestamp}: KeyQuery, peerName: string): Promise<KeyDocument[]> {

@@ -1,5 +1,6 @@
 /** Answers the handshakes by which a user of another server joins, knocks on or leaves a room that this server is in. */
 
+import {assertUserOfOrigin} from '#federation/transport/authenticator';
 import {admitEvent} from '#rooms/admission/admit_event';
 import {buildAuthorisedTemplate} from '#rooms/admission/local_events';
 import {getJoinAuthoriser} from '#rooms/protocol/auth_selection';
@@ -49,9 +50,7 @@ export class InboundMembership {
     async buildTemplate(request: TemplateRequest): Promise<object> {
         const {graph, signingKey} = this.#dependencies;
         const {origin, userId, membership, versionIds} = request;
-        if (getServerName(userId) !== origin) {
-            throw new MatrixError(403, 'M_FORBIDDEN', `${userId} is not a user of ${origin}`);
-        }
+        assertUserOfOrigin(userId, origin);
 
         const room = await this.#getResidentRoom(request);
         const versionId = room.head.version.id;

@@ -1,7 +1,7 @@
 import {encodeCanonicalJson} from '#rooms/protocol/canonical_json';
 import {verifyTextSignature} from '#rooms/protocol/json_signing';
 import {MatrixError} from '@chancery/protocol/errors';
-import {parseServerName} from '@chancery/protocol/identifiers';
+import {getServerName, parseServerName} from '@chancery/protocol/identifiers';
 
 import {encodeSignedRequest, parseAuthorizationHeader, type RequestCredentials} from './request_signing.ts';
 
@@ -28,6 +28,13 @@ function parseContent(body: string | undefined): unknown {
         return body === undefined ? undefined : JSON.parse(body);
     } catch {
         throw new MatrixError(400, 'M_NOT_JSON', 'The request body is not valid JSON');
+    }
+}
+
+/** A server may act only for its own users. */
+export function assertUserOfOrigin(userId: string, origin: string): void {
+    if (getServerName(userId) !== origin) {
+        throw new MatrixError(403, 'M_FORBIDDEN', `${userId} is not a user of ${origin}`);
     }
 }
 

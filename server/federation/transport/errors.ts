@@ -15,6 +15,9 @@ const FORWARDED_STATUSES = new Map([
     ['M_UNSUPPORTED_ROOM_VERSION', 400],
 ]);
 
+/** Without a Matrix error in the body, these come from a reverse proxy whose homeserver is down. */
+const GATEWAY_STATUSES = new Set([502, 503, 504]);
+
 const errorBodySchema = z.looseObject({errcode: z.string(), error: z.string().optional()});
 
 /** A request to another server failed. The status and code are safe to pass on to a client. */
@@ -41,7 +44,8 @@ export class RemoteRefusalError extends FederationError {
 
     constructor(serverName: string, remoteStatus: number, responseBody: unknown) {
         const body = errorBodySchema.safeParse(responseBody).data;
-        const errcode = body && FORWARDED_STATUSES.has(body.errcode) ? body.errcode : 'M_UNKNOWN';
+        const defaultErrcode = !body && GATEWAY_STATUSES.has(remoteStatus) ? 'M_CONNECTION_FAILED' : 'M_UNKNOWN';
+        const errcode = body && FORWARDED_STATUSES.has(body.errcode) ? body.errcode : defaultErrcode;
         const reason = (body?.error ?? `HTTP ${remoteStatus}`).slice(0, MAX_REMOTE_MESSAGE_LENGTH);
         super(FORWARDED_STATUSES.get(errcode) ?? 502, errcode, `${serverName} refused the request: ${reason}`);
         this.remoteStatus = remoteStatus;
