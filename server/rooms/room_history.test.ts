@@ -4,7 +4,14 @@ import {MatrixError} from '@chancery/protocol/errors';
 import {buildMemberDraft, buildMessageDraft, RemoteEvents} from '@test/rooms/remote_events';
 import {setUpRoomTests} from '@test/rooms/room_fixture';
 import {
-    buildRoomPath, createRoom, getSyncToken, listLabels, readHistory, requestSync, sendMessage, sendMessages,
+    buildRoomPath,
+    createRoom,
+    getSyncToken,
+    listLabels,
+    readHistory,
+    requestSync,
+    sendMessage,
+    sendMessages,
 } from '@test/rooms/room_requests';
 
 import {admitBackfilledEvents} from './admission/remote_events.ts';

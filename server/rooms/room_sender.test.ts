@@ -2,7 +2,14 @@ import {describe, expect, it} from 'vitest';
 
 import {addDevice, setUpRoomTests} from '@test/rooms/room_fixture';
 import {
-    buildRoomPath, changeMembership, createRoom, ENCRYPTED, listLabels, readHistory, sendMessage, setState,
+    buildRoomPath,
+    changeMembership,
+    createRoom,
+    ENCRYPTED,
+    listLabels,
+    readHistory,
+    sendMessage,
+    setState,
 } from '@test/rooms/room_requests';
 import {connectSocket} from '@test/rooms/socket_client';
 
