@@ -1,3 +1,5 @@
+import type {CodeLogin} from '@chancery/protocol/sign_in_api';
+
 export type ServerLocation = {
 
     /** The name that the person entered, normalised: `example.org` or `localhost:8008`. */
@@ -14,6 +16,7 @@ export type IdentityProvider = {
 
 export type LoginOptions = {
     supportsPassword: boolean;
+    supportsCode: boolean;
     providers: IdentityProvider[];
 };
 
@@ -39,5 +42,7 @@ export type AccountsApi = {
     discoverServer: (location: ServerLocation) => Promise<ServerLocation>;
     getLoginOptions: (baseUrl: string) => Promise<LoginOptions>;
     loginWithPassword: (baseUrl: string, username: string, password: string, device: LoginDevice) => Promise<Credentials>;
+    requestSignInCode: (baseUrl: string, email: string) => Promise<void>;
+    loginWithCode: (baseUrl: string, login: CodeLogin, device: LoginDevice) => Promise<Credentials>;
     exchangeLoginToken: (baseUrl: string, loginToken: string, device: LoginDevice) => Promise<Credentials>;
 };

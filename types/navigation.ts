@@ -14,6 +14,7 @@ export type HomeTabParams = {
 export type MainStackParams = {
     Home: NavigatorScreenParams<HomeTabParams> | undefined;
     Room: {roomId: string};
+    ChangePassword: undefined;
     NewRoom: undefined;
     NewDirectMessage: undefined;
     JoinRoom: undefined;

@@ -4,6 +4,7 @@ import type {EncryptionManager} from '@encryption/types';
 import type {SyncManager} from '@managers/sync_manager';
 import type {Homeserver} from '@typings/accounts';
 import type {Device} from '@typings/platform/device';
+import type {ReauthenticationPrompt} from '@typings/reauthentication';
 import type {TimelineWindow} from '@typings/timeline';
 import type {ErrorCode} from '@utils/errors';
 import type {StoreApi} from 'zustand/vanilla';
@@ -25,6 +26,9 @@ export type SessionState = {
 
     /** Set while the crypto engine cannot start. */
     encryptionErrorCode?: ErrorCode;
+
+    /** Set while a request waits for the person to authenticate again. */
+    reauthentication?: ReauthenticationPrompt;
 
     /** The window of each open room, by room ID. */
     timelineWindows: ReadonlyMap<string, TimelineWindow>;

@@ -43,5 +43,9 @@ test.each([
 test('lists the well-formed identity providers of a server without passwords', async () => {
     const api = createApi({'/login': {flows: [{type: 'm.login.sso', identity_providers: [{id: 'staff', name: 'Staff'}, {id: 7}]}]}});
 
-    expect(await api.getLoginOptions(LOCATION.baseUrl)).toEqual({supportsPassword: false, providers: [{id: 'staff', name: 'Staff'}]});
+    expect(await api.getLoginOptions(LOCATION.baseUrl)).toEqual({
+        supportsPassword: false,
+        supportsCode: false,
+        providers: [{id: 'staff', name: 'Staff'}],
+    });
 });

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {LoginType, RESUME_DEVICE_FIELD, SIGN_IN_CODE_PATH} from '@chancery/protocol/sign_in_api';
 import {AppError, toAppError} from '@utils/errors';
 import {parseHttpUrl} from '@utils/server_address';
 
@@ -54,13 +55,14 @@ async function discoverServer(fetch: Fetch, location: ServerLocation): Promise<S
 async function getLoginOptions(fetch: Fetch, baseUrl: string): Promise<LoginOptions> {
     const {flows} = await fetchDocument(fetch, `${baseUrl}${CLIENT_API_PATH}/login`, loginFlowsSchema);
     return {
-        supportsPassword: flows.some((flow) => flow.type === 'm.login.password'),
-        providers: flows.find((flow) => flow.type === 'm.login.sso')?.identity_providers ?? [],
+        supportsPassword: flows.some((flow) => flow.type === LoginType.Password),
+        supportsCode: flows.some((flow) => flow.type === LoginType.Code),
+        providers: flows.find((flow) => flow.type === LoginType.Sso)?.identity_providers ?? [],
     };
 }
 
 async function requestLogin(fetch: Fetch, baseUrl: string, device: LoginDevice, fields: JsonObject): Promise<Credentials> {
-    const body = {...fields, device_id: device.deviceId, initial_device_display_name: device.displayName};
+    const body = {...fields, device_id: device.deviceId, [RESUME_DEVICE_FIELD]: true, initial_device_display_name: device.displayName};
     const login = parseResponse(loginSchema, await requestJson(fetch, {method: 'POST', url: `${baseUrl}${CLIENT_API_PATH}/login`, body}));
     return {userId: login.user_id, deviceId: login.device_id, accessToken: login.access_token};
 }
@@ -70,8 +72,12 @@ export function createAccountsApi(fetch: Fetch): AccountsApi {
         discoverServer: (location) => discoverServer(fetch, location),
         getLoginOptions: (baseUrl) => getLoginOptions(fetch, baseUrl),
         loginWithPassword: (baseUrl, user, password, device) => {
-            return requestLogin(fetch, baseUrl, device, {type: 'm.login.password', identifier: {type: 'm.id.user', user}, password});
+            return requestLogin(fetch, baseUrl, device, {type: LoginType.Password, identifier: {type: 'm.id.user', user}, password});
         },
-        exchangeLoginToken: (baseUrl, token, device) => requestLogin(fetch, baseUrl, device, {type: 'm.login.token', token}),
+        requestSignInCode: async (baseUrl, email) => {
+            await requestJson(fetch, {method: 'POST', url: baseUrl + SIGN_IN_CODE_PATH, body: {email}});
+        },
+        loginWithCode: (baseUrl, login, device) => requestLogin(fetch, baseUrl, device, {type: LoginType.Code, ...login}),
+        exchangeLoginToken: (baseUrl, token, device) => requestLogin(fetch, baseUrl, device, {type: LoginType.Token, token}),
     };
 }

@@ -18,7 +18,7 @@ export function useAction<Arguments extends unknown[], Data>(action: (...actionA
     const run = useCallback(async (...actionArguments: Arguments) => {
         setState({isPending: true});
         const result = await action(...actionArguments);
-        setState({isPending: false, error: result.error});
+        setState({isPending: false, error: result.error?.code === 'cancelled' ? undefined : result.error});
         return result;
     }, [action]);
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import {createAccountsApi} from '@client/accounts';
 import {connectSocket} from '@client/socket';
+import {authBrowser} from '@platform/auth_browser';
 import {connectivity} from '@platform/connectivity';
 import {createCryptoHost} from '@platform/crypto_host';
 import {getDefaultServerAddress} from '@platform/default_server';
@@ -20,6 +21,7 @@ export function createAppDependencies(): AppDependencies {
     const {host, HostView} = createCryptoHost(sqlite);
     return {
         accounts: createAccountsApi(fetchResource),
+        authBrowser,
         connectSocket,
         fetch: fetchResource,
         sqlite,

@@ -1,5 +1,6 @@
 import {CryptoHostError} from '@chancery/crypto-engine/port';
 import {DENIED_SERVER_FIELD, MatrixError} from '@chancery/protocol/errors';
+import {SignInErrcode} from '@chancery/protocol/sign_in_api';
 import {IdentityChangedError} from '@encryption/errors';
 
 /** The cause of a failure. Views translate it. */
@@ -8,6 +9,15 @@ export type ErrorCode =
     | 'invalid_server_address'
     | 'not_a_homeserver'
     | 'invalid_credentials'
+    | 'invalid_password'
+    | 'invalid_code'
+    | 'new_password_required'
+    | 'mail_unavailable'
+    | 'provider_unavailable'
+    | 'sso_cancelled'
+    | 'sso_failed'
+    | 'sign_in_denied'
+    | 'cancelled'
     | 'different_account'
     | 'account_deactivated'
     | 'account_locked'
@@ -47,6 +57,13 @@ const CODES_BY_ERRCODE = new Map<string, ErrorCode>([
     ['M_UNSUPPORTED_ROOM_VERSION', 'unsupported_room_version'],
     ['M_USER_DEACTIVATED', 'account_deactivated'],
     ['M_USER_LOCKED', 'account_locked'],
+    [SignInErrcode.Denied, 'sign_in_denied'],
+    [SignInErrcode.InvalidCode, 'invalid_code'],
+    [SignInErrcode.MailUnavailable, 'mail_unavailable'],
+    [SignInErrcode.NewPasswordRequired, 'new_password_required'],
+    [SignInErrcode.ProviderUnavailable, 'provider_unavailable'],
+    [SignInErrcode.SsoCancelled, 'sso_cancelled'],
+    [SignInErrcode.SsoFailed, 'sso_failed'],
 ]);
 
 const CODES_BY_STATUS = new Map<number, ErrorCode>([

@@ -12,6 +12,7 @@ import {observeRoom, observeRoomList} from '@queries/rooms';
 import {observeTimeline} from '@queries/timeline';
 import {createInProcessCryptoHost} from '@test/crypto/in_process_host';
 
+import {FakeAuthBrowser} from './fake_auth_browser';
 import {createMemoryStore} from './key_value_store';
 import {KillableStorage} from './killable_storage';
 import {readQuery, unwrapResult, waitForState} from './results';
@@ -48,6 +49,7 @@ export class HeadlessApp {
     readonly cryptoStoreNames = new Set<string>();
     readonly secureStore = createMemoryStore();
     readonly settings = createMemoryStore();
+    readonly authBrowser = new FakeAuthBrowser();
     readonly network = new SwitchableNetwork();
     readonly foregroundState = new BooleanSource();
     runtime: Runtime;
@@ -90,6 +92,7 @@ export class HeadlessApp {
             ...storage.storage,
             ...transport,
             accounts: createAccountsApi(transport.fetch),
+            authBrowser: this.authBrowser,
             connectivity: network.connectivity,
             foregroundState,
             device: {createUuid: () => crypto.randomUUID(), getDisplayName: () => 'Headless app'},

@@ -1,10 +1,14 @@
 import {runAction} from '@actions/run_action';
+import {getSelectedServer, updateSignInState} from '@store/sign_in_state';
 import {AppError, toAppError} from '@utils/errors';
 import {parseServerAddress} from '@utils/server_address';
 
-import type {Homeserver} from '@typings/accounts';
+import type {CodeLogin} from '@chancery/protocol/sign_in_api';
+import type {AccountsApi, Credentials, Homeserver, LoginDevice} from '@typings/accounts';
 import type {Runtime} from '@typings/runtime';
-import type {ActionResult} from '@utils/errors';
+import type {ActionResult, ErrorCode} from '@utils/errors';
+
+type LogIn = (accounts: AccountsApi, baseUrl: string, device: LoginDevice) => Promise<Credentials>;
 
 /** `address` is a server name, a full user ID or a URL. */
 export function selectServer({dependencies: {accounts}, store}: Runtime, address: string): Promise<ActionResult<Homeserver>> {
@@ -18,23 +22,39 @@ export function selectServer({dependencies: {accounts}, store}: Runtime, address
     });
 }
 
-export function signInWithPassword(runtime: Runtime, username: string, password: string): Promise<ActionResult> {
+/** The options stored with a session are out of date if the server's settings have changed since it began. */
+export function refreshLoginOptions({dependencies: {accounts}, store}: Runtime): Promise<ActionResult> {
     return runAction(async () => {
-        const state = runtime.store.getState();
-        if (state.status !== 'sign_in') {
-            throw new AppError('invalid_input', `Expected status sign_in, not ${state.status}`);
-        }
-
-        const {accounts, device} = runtime.dependencies;
-        const displayName = device.getDisplayName();
-        await runtime.sessionManager.signIn(state.server, async (deviceId) => {
-            try {
-                return await accounts.loginWithPassword(state.server.baseUrl, username.trim(), password, {deviceId, displayName});
-            } catch (error) {
-                throw toAppError(error).code === 'forbidden' ? new AppError('invalid_credentials', 'The login was refused', error) : error;
-            }
-        });
+        const server = getSelectedServer(store);
+        updateSignInState(store, server, {server: {...server, ...await accounts.getLoginOptions(server.baseUrl)}});
     });
+}
+
+/** Logs in at the selected server and starts the session. A plain 403 of the login becomes `refusalCode`. */
+export function logInDevice({dependencies, store, sessionManager}: Runtime, refusalCode: ErrorCode, logIn: LogIn): Promise<void> {
+    const server = getSelectedServer(store);
+    return sessionManager.signIn(server, async (deviceId) => {
+        try {
+            return await logIn(dependencies.accounts, server.baseUrl, {deviceId, displayName: dependencies.device.getDisplayName()});
+        } catch (error) {
+            throw toAppError(error).code === 'forbidden' ? new AppError(refusalCode, 'The login was refused', error) : error;
+        }
+    });
+}
+
+export function signInWithPassword(runtime: Runtime, username: string, password: string): Promise<ActionResult> {
+    const logIn: LogIn = (accounts, baseUrl, device) => accounts.loginWithPassword(baseUrl, username.trim(), password, device);
+    return runAction(() => logInDevice(runtime, 'invalid_credentials', logIn));
+}
+
+export function requestSignInCode({dependencies: {accounts}, store}: Runtime, email: string): Promise<ActionResult> {
+    return runAction(() => accounts.requestSignInCode(getSelectedServer(store).baseUrl, email));
+}
+
+/** Fails with `new_password_required` if the code is correct and must be sent again with a new password. */
+export function signInWithCode(runtime: Runtime, login: CodeLogin): Promise<ActionResult> {
+    const logIn: LogIn = (accounts, baseUrl, device) => accounts.loginWithCode(baseUrl, login, device);
+    return runAction(() => logInDevice(runtime, 'invalid_code', logIn));
 }
 
 /** Wipes the token, the database and the keys, and returns to Server select. Needs no network. */

@@ -24,6 +24,7 @@ export const MAIN_LINKING: LinkingOptions<MainStackParams> = {
         screens: {
             Home: {screens: {Chats: 'chats', Settings: 'settings'}},
             Room: 'rooms/:roomId',
+            ChangePassword: 'change-password',
             NewRoom: 'new-room',
             NewDirectMessage: 'new-dm',
             JoinRoom: 'join',

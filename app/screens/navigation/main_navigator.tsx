@@ -1,6 +1,8 @@
 import {createStackNavigator} from '@react-navigation/stack';
 
+import ReauthenticationDialog from '@components/reauthentication_dialog';
 import {useIsWideLayout} from '@hooks/wide_layout';
+import ChangePassword from '@screens/change_password';
 import Home from '@screens/home';
 import JoinRoom from '@screens/join_room';
 import NewDirectMessage from '@screens/new_direct_message';
@@ -53,7 +55,12 @@ export default function MainNavigator() {
                     name='JoinRoom'
                     component={JoinRoom}
                 />
+                <Stack.Screen
+                    name='ChangePassword'
+                    component={ChangePassword}
+                />
             </Stack.Navigator>
+            <ReauthenticationDialog />
         </NavigationRoot>
     );
 }

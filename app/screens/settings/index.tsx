@@ -7,6 +7,7 @@ import OptionRow from '@components/option_row';
 import {useSession} from '@context/session';
 import {createStylesHook} from '@context/theme';
 
+import ChangePasswordCard from './change_password_card';
 import ProfileBlock from './profile_block';
 import SignOutRow from './sign_out_row';
 
@@ -40,6 +41,7 @@ export default function Settings() {
                         description={account.deviceId}
                     />
                 </Card>
+                <ChangePasswordCard />
                 <Card><SignOutRow /></Card>
             </ScrollView>
         </View>

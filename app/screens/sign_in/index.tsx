@@ -1,7 +1,8 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useIntl} from 'react-intl';
+import {View} from 'react-native';
 
-import {signOut} from '@actions/remote/session';
+import {refreshLoginOptions, signOut} from '@actions/remote/session';
 import Banner from '@components/banner';
 import Button from '@components/button';
 import SignInFrame from '@components/sign_in_frame';
@@ -9,48 +10,73 @@ import SignOutDialog from '@components/sign_out_dialog';
 import {useRuntime} from '@context/runtime';
 import {COMMON_MESSAGES} from '@i18n/common_messages';
 
+import CodeSignIn from './code_sign_in';
 import PasswordForm from './password_form';
+import ProviderButtons from './provider_buttons';
+import SsoProgress from './sso_progress';
 
-import type {Homeserver} from '@typings/accounts';
-import type {SignOutReason} from '@typings/runtime';
+import type {SignInState} from '@typings/runtime';
 
-type Props = {
-    server: Homeserver;
-    reason?: SignOutReason;
-
-    /** Set while the device holds the data of this user, who alone can sign in. */
-    userId?: string;
-};
-
-export default function SignIn({server, reason, userId}: Props) {
+export default function SignIn({server, reason, userId, sso}: SignInState) {
     const intl = useIntl();
     const runtime = useRuntime();
     const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+    const [isUsingCode, setIsUsingCode] = useState(false);
+    const {providers, supportsPassword, supportsCode} = server;
 
+    useEffect(() => {
+        if (reason) {
+            void refreshLoginOptions(runtime);
+        }
+    }, [runtime, reason]);
+
+    if (sso) {
+        return <SsoProgress sso={sso} />;
+    }
+    if (isUsingCode) {
+        return <CodeSignIn onBack={() => setIsUsingCode(false)} />;
+    }
     return (
         <SignInFrame
             title={intl.formatMessage({id: 'sign_in.title', defaultMessage: 'Sign in'})}
             subtitle={intl.formatMessage({id: 'sign_in.subtitle', defaultMessage: 'Use your account at {serverName}'}, {serverName: server.name})}
             reason={reason}
         >
-            {server.supportsPassword ? <PasswordForm userId={userId} /> : (
-                <Banner message={intl.formatMessage({id: 'sign_in.no_password', defaultMessage: 'This server does not accept passwords. Ask your administrator how to sign in.'})} />
-            )}
-            {userId ? (
-                <Button
-                    variant='dangerLink'
-                    size='compact'
-                    label={intl.formatMessage(COMMON_MESSAGES.signOut)}
-                    onPress={() => setIsSignOutOpen(true)}
-                />
-            ) : (
-                <Button
-                    variant='link'
-                    size='compact'
-                    label={intl.formatMessage({id: 'sign_in.change_server', defaultMessage: 'Use a different server'})}
-                    onPress={() => signOut(runtime)}
+            {providers.length > 0 && (
+                <ProviderButtons
+                    providers={providers}
+                    hasSeparator={supportsPassword}
                 />
             )}
+            {supportsPassword && <PasswordForm userId={userId} />}
+            {providers.length === 0 && !supportsPassword && !supportsCode && (
+                <Banner message={intl.formatMessage({id: 'sign_in.no_method', defaultMessage: 'Chancery has no way to sign in to this server. Ask your administrator.'})} />
+            )}
+            <View>
+                {supportsCode && (
+                    <Button
+                        variant='link'
+                        size='compact'
+                        label={intl.formatMessage({id: 'sign_in.use_code', defaultMessage: 'Sign in with an e-mailed code'})}
+                        onPress={() => setIsUsingCode(true)}
+                    />
+                )}
+                {userId ? (
+                    <Button
+                        variant='dangerLink'
+                        size='compact'
+                        label={intl.formatMessage(COMMON_MESSAGES.signOut)}
+                        onPress={() => setIsSignOutOpen(true)}
+                    />
+                ) : (
+                    <Button
+                        variant='link'
+                        size='compact'
+                        label={intl.formatMessage({id: 'sign_in.change_server', defaultMessage: 'Use a different server'})}
+                        onPress={() => signOut(runtime)}
+                    />
+                )}
+            </View>
             {isSignOutOpen && <SignOutDialog onClose={() => setIsSignOutOpen(false)} />}
         </SignInFrame>
     );

@@ -1,26 +1,22 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
 import {z} from 'zod';
 
 import {signInWithPassword} from '@actions/remote/session';
-import Banner from '@components/banner';
-import Button from '@components/button';
 import FormTextField from '@components/form_text_field';
 import PasswordField from '@components/password_field';
 import {useRuntime} from '@context/runtime';
 import {useAction} from '@hooks/action';
+import {SIGN_IN_MESSAGES} from '@i18n/sign_in_messages';
+
+import FormLayout from './form_layout';
 
 type Props = {
     userId?: string;
 };
 
 const formSchema = z.object({username: z.string().trim().min(1), password: z.string().min(1)});
-
-const styles = StyleSheet.create({
-    form: {gap: 16},
-});
 
 export default function PasswordForm({userId}: Props) {
     const intl = useIntl();
@@ -38,7 +34,12 @@ export default function PasswordForm({userId}: Props) {
     });
 
     return (
-        <View style={styles.form}>
+        <FormLayout
+            submitLabel={intl.formatMessage(SIGN_IN_MESSAGES.submit)}
+            isPending={isPending}
+            errorMessage={errorMessage}
+            onSubmit={submitForm}
+        >
             <FormTextField
                 control={control}
                 name='username'
@@ -56,23 +57,12 @@ export default function PasswordForm({userId}: Props) {
             <PasswordField
                 control={control}
                 name='password'
-                label={intl.formatMessage({id: 'sign_in.password', defaultMessage: 'Password'})}
-                invalidMessage={intl.formatMessage({id: 'sign_in.password.invalid', defaultMessage: 'Enter your password.'})}
+                label={intl.formatMessage(SIGN_IN_MESSAGES.password)}
+                invalidMessage={intl.formatMessage(SIGN_IN_MESSAGES.missingPassword)}
                 autoComplete='current-password'
                 enterKeyHint='go'
                 onSubmitEditing={() => submitForm()}
             />
-            {errorMessage !== undefined && (
-                <Banner
-                    tone='error'
-                    message={errorMessage}
-                />
-            )}
-            <Button
-                label={intl.formatMessage({id: 'sign_in.submit', defaultMessage: 'Sign in'})}
-                isLoading={isPending}
-                onPress={submitForm}
-            />
-        </View>
+        </FormLayout>
     );
 }
