@@ -22,6 +22,12 @@ export type SampleOrganisation = {
     title: string;
     mailDomain: string;
     users: SampleUser[];
+
+    /** People at the identity provider. Their accounts are created when they first sign in. */
+    ssoUsers: SampleUser[];
+
+    /** Accounts without a password, which sign in with a mailed code. */
+    codeUsers: SampleUser[];
     rooms: SampleRoom[];
 };
 
@@ -34,6 +40,11 @@ const COUNCIL: SampleOrganisation = {
         {username: 'chloe', displayName: 'Chloé Marchand'},
         {username: 'daniel', displayName: 'Daniel Novak'},
     ],
+    ssoUsers: [
+        {username: 'elena', displayName: 'Elena Petrova', admin: true},
+        {username: 'felix', displayName: 'Felix Müller'},
+    ],
+    codeUsers: [{username: 'grace', displayName: 'Grace Adeyemi'}],
     rooms: [
         {
             name: 'Budget planning',
@@ -80,6 +91,8 @@ const SUPPLIER: SampleOrganisation = {
         {username: 'priya', displayName: 'Priya Raman', admin: true},
         {username: 'tomas', displayName: 'Tomás Ferreira'},
     ],
+    ssoUsers: [{username: 'uma', displayName: 'Uma Solberg'}],
+    codeUsers: [],
     rooms: [
         {
             name: 'Halden customer desk',
@@ -93,3 +106,7 @@ const SUPPLIER: SampleOrganisation = {
 };
 
 export const SAMPLE_ORGANISATIONS = [COUNCIL, SUPPLIER];
+
+export function getSampleAddress(organisation: SampleOrganisation, username: string): string {
+    return `${username}@${organisation.mailDomain}`;
+}

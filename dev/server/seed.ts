@@ -5,6 +5,8 @@ import {buildUserId} from '@chancery/protocol/identifiers';
 import {hashPassword} from '@chancery/server/accounts/passwords';
 import {UserEntity} from '@chancery/server/database/entities/accounts';
 
+import {getSampleAddress} from './sample_organisations.ts';
+
 import type {SampleOrganisation, SampleRoom, SampleUser} from './sample_organisations.ts';
 import type {Services} from '@chancery/server/services';
 
@@ -35,9 +37,13 @@ async function seedRoom({rooms, settings}: Services, {name, topic, visibility, a
     }
 }
 
+export function generatePassword(): string {
+    return randomBytes(PASSWORD_BYTES).toString('hex');
+}
+
 /** Passwords are stored only as hashes, so each start sets new ones that it can print. */
 async function setRandomPassword({database, settings}: Services, user: SampleUser): Promise<SampleLogin> {
-    const password = randomBytes(PASSWORD_BYTES).toString('hex');
+    const password = generatePassword();
     const userId = buildUserId(user.username, settings.serverName);
     await database.manager.update(UserEntity, {userId}, {passwordHash: await hashPassword(password)});
     return {...user, password};
@@ -46,8 +52,8 @@ async function setRandomPassword({database, settings}: Services, user: SampleUse
 /** Fills an empty database with `organisation`. A database that has accounts keeps its data. */
 export async function seedOrganisation(services: Services, organisation: SampleOrganisation, partners: string[]): Promise<SampleLogin[]> {
     if (!await services.database.manager.exists(UserEntity)) {
-        for (const user of organisation.users) {
-            await services.users.createUser({...user, email: `${user.username}@${organisation.mailDomain}`});
+        for (const user of [...organisation.users, ...organisation.codeUsers]) {
+            await services.users.createUser({...user, email: getSampleAddress(organisation, user.username)});
         }
         for (const room of organisation.rooms) {
             await seedRoom(services, room);
