@@ -105,6 +105,20 @@ test('receives messages in the way that Android dispatches them', async ({harnes
     expect(await decryptBodies(device, events)).toEqual(['hello']);
 });
 
+test('runs without a native Symbol.dispose, as in WebKit', async ({context, harness, device, sendEvents}) => {
+    const events = await sendEvents(1);
+    await context.addInitScript(() => {
+        const {dispose, ...otherProperties} = Object.getOwnPropertyDescriptors(Symbol);
+        window.Symbol = Object.defineProperties(Symbol.bind(undefined), otherProperties);
+    });
+
+    await device.restart();
+    await device.sync();
+
+    expect(await harness.getEngineContext().evaluate(() => Symbol.keyFor(Symbol.dispose))).toBe('Symbol.dispose');
+    expect(await decryptBodies(device, events)).toEqual(['hello']);
+});
+
 test('blocks network requests from the page', async ({harness, device}) => {
     const canFetch = (url: string) => fetch(url).then(() => true, () => false);
     const url = `${device.user.baseUrl}/_matrix/client/versions`;

@@ -97,6 +97,7 @@ describe('sync changes', () => {
         const malformedEvents = [
             {type: 'm.room.encrypted', sender: 'invalid', content: {ciphertext: 1}},
             {type: 'm.room_key', sender: alice.user.userId, content: {session_key: '\ud800'}},
+            {type: 'm.room_key', sender: alice.user.userId, content: {nested: JSON.parse('['.repeat(500) + ']'.repeat(500))}},
         ];
 
         await bob.manager.receiveSyncChanges({

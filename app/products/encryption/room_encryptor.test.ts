@@ -1,6 +1,7 @@
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
 import {createDevice, replaceIdentity, startConversation, startDevice, startDeviceWithoutIdentity} from '@test/crypto/device_fixture';
+import {createExternalIdentity} from '@test/crypto/external_identity';
 import {createEncryptedRoom} from '@test/crypto/test_device';
 import {V3} from '@test/server/http_client';
 import {startTestServer, type TestServer} from '@test/server/test_server';
@@ -35,6 +36,21 @@ describe('recipient devices', () => {
         expect(await alice.syncAndDecrypt(event)).toMatchObject({content: {body: 'hello'}});
         expect(await bob.syncAndDecrypt(event)).toMatchObject({content: {body: 'hello'}});
         expect(await unsignedDevice.syncAndDecrypt(event)).toEqual({status: 'failed', cause: 'withheld_unverified'});
+    });
+
+    it('unblocks a device once its owner has signed it', async () => {
+        const alice = await startDevice(await server.createUser());
+        const unverifiedSender = await startDevice(await server.logIn(alice.user));
+        const bob = await server.createUser();
+        const identity = await createExternalIdentity(bob);
+        const newDevice = await startDevice(await server.logIn(bob));
+        const room = await createEncryptedRoom(alice.user, [bob]);
+        expect(await newDevice.syncAndDecrypt(await unverifiedSender.sendText(room, 'first'))).toMatchObject({status: 'failed'});
+
+        await identity.signDevice(newDevice.user.deviceId);
+        await unverifiedSender.sync();
+
+        expect(await newDevice.syncAndDecrypt(await unverifiedSender.sendText(room, 'second'))).toMatchObject({content: {body: 'second'}});
     });
 
     it('shares with unsigned devices only for the user who has no identity', async () => {
@@ -190,7 +206,7 @@ describe('changed identity', () => {
         expect(await getReceivedEvents()).toMatchObject([{type: 'm.room.encrypted', sender: alice.user.userId}]);
     });
 
-    it.each(['verified', 'unverified'])('requires a %s device to acknowledge a change of its own identity', async (trust) => {
+    it.each(['verified', 'unverified'])('requires acknowledging a change of the own identity (%s device)', async (trust) => {
         const {alice, bob, room} = await startConversation(server);
         const sender = trust === 'verified' ? alice : await startDevice(await server.logIn(alice.user));
         await replaceIdentity(server, alice.user);
