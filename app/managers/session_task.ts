@@ -2,9 +2,9 @@ import {BackgroundTask} from '@utils/background_task';
 import {toAppError} from '@utils/errors';
 import {logWarning} from '@utils/log';
 
-/** Being offline or signed out is a state that the app shows, so it is not logged. */
+/** Being offline, signed out or cut off from another server is a state that the app shows, so it is not logged. */
 export function logBackgroundFailure(description: string, error: unknown): void {
-    if (!['unreachable', 'signed_out', 'account_locked'].includes(toAppError(error).code)) {
+    if (!['unreachable', 'remote_unreachable', 'signed_out', 'account_locked'].includes(toAppError(error).code)) {
         logWarning(`${description} failed`, error);
     }
 }

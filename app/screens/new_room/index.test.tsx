@@ -47,6 +47,19 @@ it('excludes other organisations from a public room by default', async () => {
     expect(screen.getByRole('switch', {name: /other organisations/})).not.toBeChecked();
 });
 
+it('explains why an external invitee cannot be in a room that excludes other organisations', async () => {
+    const {postRoom} = await openForm();
+    await fillField('Room name', 'Budget');
+    await fillField('Search people', 'Eve:partner.test');
+    await pressControl(/@eve:partner.test/, 'checkbox');
+    await pressControl(/Public/, 'radio');
+
+    await pressControl('Create room');
+
+    expect(await screen.findByText(/^To invite external people/)).toBeOnTheScreen();
+    expect(postRoom).not.toHaveBeenCalled();
+});
+
 it('requires a name', async () => {
     const {postRoom} = await openForm();
     await fillField('Room name', '  ');
