@@ -10,6 +10,7 @@ import {createFederatedRooms} from '#federation/room_services';
 import {createFederationTransport} from '#federation/transport_services';
 import {DeviceLists} from '#keys/device_lists';
 import {createKeyServices} from '#keys/key_services';
+import {createMediaServices} from '#media/media_services';
 import {Policy} from '#organisation/policy';
 import {RateLimiter} from '#rate_limits/rate_limiter';
 import {RoomGraph} from '#rooms/room_graph';
@@ -19,6 +20,7 @@ import {SyncFilters} from '#sync/filters';
 import {SyncEngine} from '#sync/sync_engine';
 import {Shutdown} from '#utils/shutdown';
 
+import type {MediaStore} from '#media/stores/media_store';
 import type {Settings} from '#settings/schema';
 import type {Logger} from 'pino';
 
@@ -26,6 +28,9 @@ import type {Logger} from 'pino';
 export type ServerDependencies = {
     settings: Settings;
     logger: Logger;
+
+    /** Replaces the store that the settings select. */
+    mediaStore?: MediaStore;
 };
 
 async function createInfrastructure(dependencies: ServerDependencies, resources: AsyncDisposableStack) {
@@ -51,6 +56,7 @@ export async function createServices(dependencies: ServerDependencies, resources
     resources.use(scheduleExpiredRowDeletion(infrastructure));
 
     const federation = createFederationTransport(infrastructure);
+    const media = await createMediaServices({...infrastructure, ...federation}, resources);
     const deviceLists = new DeviceLists(infrastructure);
     const accountServices = createAccountServices({...infrastructure, deviceLists}, resources);
     const {deviceListCache, getRemoteKeySource} = createRemoteKeys({...infrastructure, ...federation, deviceLists});
@@ -76,7 +82,18 @@ export async function createServices(dependencies: ServerDependencies, resources
         updateMemberEvents,
     });
 
-    return {...infrastructure, ...accountServices, ...keyServices, ...roomServices, federation, federatedRooms, federatedDevices, deviceLists, profiles};
+    return {
+        ...infrastructure,
+        ...accountServices,
+        ...keyServices,
+        ...roomServices,
+        federation,
+        federatedRooms,
+        federatedDevices,
+        deviceLists,
+        profiles,
+        media,
+    };
 }
 
 export type Services = Awaited<ReturnType<typeof createServices>>;

@@ -15,13 +15,13 @@ import type {TestUser} from '@test/server/test_user';
 let server: TestServer;
 
 beforeAll(async () => {
-    server = await startTestServer();
+    server = await startTestServer({environment: {CHANCERY_MAX_UPLOAD_BYTES: String(DEFAULT_MAX_BODY_BYTES)}});
 });
 
 afterAll(() => server.stop());
 
 /** Adding an endpoint that needs no token is a decision, so it has to be made here too. */
-const PUBLIC_PATH_PATTERN = /^\/(health$|sign-in\/code$|\.well-known\/|_matrix\/(federation\/|key\/|client\/(versions|v3\/(login|register|directory\/.+))$))/;
+const PUBLIC_PATH_PATTERN = /^\/(health$|sign-in\/code$|\.well-known\/|_matrix\/(federation\/|key\/|media\/v3\/(download|thumbnail)\/|client\/(versions|v3\/(login|register|directory\/.+))$))/;
 const FUZZ_RUNS_PER_ROUTE = 30;
 
 let admin: TestUser;
@@ -60,6 +60,8 @@ describe('the route table', () => {
     });
 
     it.each(ROUTES)('answers generated input to $method $path without a server error', async (route) => {
+        // An earlier route may have changed the allow-list, and generated server names must never be contacted.
+        await server.services.policy.updatePolicy({federationAllow: []});
         const user = await server.createUser({admin: true});
         const {roomId} = await user.post('/rooms', {invitees: [member.userId]});
         const {eventId} = await user.put(`/rooms/${roomId}/events/txn`, {type: 'org.example.test', content: {}});

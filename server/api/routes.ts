@@ -1,5 +1,6 @@
 import {ADMIN_USER_ROUTES} from './app/admin_users.ts';
 import {HEALTH_ROUTES} from './app/health.ts';
+import {APP_MEDIA_ROUTES} from './app/media.ts';
 import {POLICY_ROUTES} from './app/policy.ts';
 import {APP_ROOM_ROUTES} from './app/rooms.ts';
 import {FEDERATION_ROUTES} from './federation/routes.ts';
@@ -10,6 +11,7 @@ import {DISCOVERY_ROUTES} from './matrix/discovery.ts';
 import {KEY_BACKUP_ROUTES} from './matrix/key_backup.ts';
 import {KEY_ROUTES} from './matrix/keys.ts';
 import {LOGIN_ROUTES} from './matrix/login.ts';
+import {MEDIA_ROUTES} from './matrix/media.ts';
 import {PROFILE_ROUTES} from './matrix/profiles.ts';
 import {PUSH_RULE_ROUTES} from './matrix/push_rules.ts';
 import {ROOM_DIRECTORY_ROUTES} from './matrix/room_directory.ts';
@@ -34,6 +36,8 @@ export const ROUTES: Route[] = [
     ...KEY_BACKUP_ROUTES,
     ...LOGIN_ROUTES,
     ...CREDENTIAL_ROUTES,
+    ...MEDIA_ROUTES,
+    ...APP_MEDIA_ROUTES,
     ...PROFILE_ROUTES,
     ...PUSH_RULE_ROUTES,
     ...ADMIN_USER_ROUTES,

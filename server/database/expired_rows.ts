@@ -5,6 +5,7 @@ import {startPeriodicTask} from '#utils/periodic_task';
 import {AuthChallengeEntity} from './entities/accounts.ts';
 import {ReceivedToDeviceEduEntity} from './entities/federated_devices.ts';
 import {OneTimeKeyEntity, ToDeviceTransactionEntity} from './entities/keys.ts';
+import {MediaReservationEntity} from './entities/media.ts';
 import {EXPIRING_SIGN_IN_ENTITIES} from './entities/sign_in.ts';
 
 import type {Database} from './database.ts';
@@ -16,7 +17,7 @@ const HOUR_MS = 3_600_000;
 const RETRY_WINDOW_MS = 30 * 24 * HOUR_MS;
 
 export async function deleteExpiredRows({manager}: Database, now: number): Promise<void> {
-    for (const entity of [AuthChallengeEntity, ...EXPIRING_SIGN_IN_ENTITIES]) {
+    for (const entity of [AuthChallengeEntity, MediaReservationEntity, ...EXPIRING_SIGN_IN_ENTITIES]) {
         await manager.delete(entity, {expiresTs: LessThan(now)});
     }
     await manager.delete(OneTimeKeyEntity, {claimedTs: LessThan(now - RETRY_WINDOW_MS)});

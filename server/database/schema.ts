@@ -3,6 +3,7 @@ import {FEDERATED_DEVICE_ENTITIES} from './entities/federated_devices.ts';
 import {FEDERATION_ENTITIES} from './entities/federation.ts';
 import {KEY_BACKUP_ENTITIES} from './entities/key_backups.ts';
 import {KEY_ENTITIES} from './entities/keys.ts';
+import {MEDIA_ENTITIES} from './entities/media.ts';
 import {ROOM_ENTITIES} from './entities/rooms.ts';
 import {SIGN_IN_ENTITIES} from './entities/sign_in.ts';
 import {STREAM_ENTITIES} from './entities/stream.ts';
@@ -14,6 +15,7 @@ import {CreateStream1799400100000} from './migrations/1799400100000_create_strea
 import {CreateRooms1799400110000} from './migrations/1799400110000_create_rooms.ts';
 import {CreateFederation1799400200000} from './migrations/1799400200000_create_federation.ts';
 import {CreateFederatedDevices1799400210000} from './migrations/1799400210000_create_federated_devices.ts';
+import {CreateMedia1799400300000} from './migrations/1799400300000_create_media.ts';
 
 export const ENTITIES = [
     ...ACCOUNT_ENTITIES,
@@ -24,6 +26,7 @@ export const ENTITIES = [
     ...ROOM_ENTITIES,
     ...FEDERATION_ENTITIES,
     ...FEDERATED_DEVICE_ENTITIES,
+    ...MEDIA_ENTITIES,
 ];
 
 export const MIGRATIONS = [
@@ -35,4 +38,5 @@ export const MIGRATIONS = [
     CreateRooms1799400110000,
     CreateFederation1799400200000,
     CreateFederatedDevices1799400210000,
+    CreateMedia1799400300000,
 ];

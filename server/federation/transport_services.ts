@@ -22,6 +22,7 @@ export function createFederationTransport(infrastructure: Infrastructure) {
 
     return {
         client,
+        httpClient,
         keyRing,
         outbox,
         authenticator: new RequestAuthenticator({...infrastructure, keyRing, outbox}),

@@ -23,6 +23,8 @@ export const RATE_LIMITS = {
     createRoom: {points: 300, duration: 60},
     profile: {points: 60, duration: 60},
     crossSigning: {points: 120, duration: 60},
+    upload: {points: 600, duration: 60},
+    download: {points: 2_000, duration: 10},
     admin: {points: 2_000, duration: 10},
 
     // Wrong passwords: per account and client address, and per account.

@@ -6,6 +6,7 @@ import {DEFAULT_MAX_UPLOAD_BYTES} from '@chancery/protocol/media_api';
 import type {ProviderSettings} from './provider_schema.ts';
 
 const MAX_PORT = 65_535;
+const DEFAULT_MEDIA_CACHE_BYTES = 10 * 1024 * 1024 * 1024;
 
 /** S3 accepts 10,000 parts per object, and each part is 5 MiB. */
 const MAX_UPLOAD_LIMIT_BYTES = 50_000_000_000;
@@ -14,6 +15,11 @@ const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 function createIntegerSchema(minimum: number, maximum: number) {
     const message = `expected an integer from ${minimum} to ${maximum}`;
     return z.coerce.number(message).int(message).min(minimum, message).max(maximum, message);
+}
+
+function createBaseUrlSchema(example: string) {
+    const error = `expected an http or https URL such as ${example}`;
+    return z.url({protocol: /^https?$/, error}).transform((url) => url.replace(/\/+$/, ''));
 }
 
 function createListSchema(entrySchema: z.ZodType<string, string>) {
@@ -38,8 +44,7 @@ export const environmentSchema = z.object({
         refine((name) => parseServerName(name) !== undefined, 'expected a host name with an optional port, such as example.org').
         toLowerCase().
         describe('The "server" of @name:server, such as example.org. It cannot change after the first start.'),
-    CHANCERY_PUBLIC_URL: z.url({protocol: /^https?$/, error: 'expected an http or https URL such as https://chat.example.org'}).
-        transform((url) => url.replace(/\/+$/, '')).
+    CHANCERY_PUBLIC_URL: createBaseUrlSchema('https://chat.example.org').
         describe('The address at which clients reach this server, such as https://chat.example.org.'),
     CHANCERY_FEDERATION_PORT: createIntegerSchema(1, MAX_PORT).optional().
         describe('The port of a TLS listener for other homeservers, usually 8448. Not needed behind a reverse proxy.'),
@@ -51,6 +56,16 @@ export const environmentSchema = z.object({
         describe('Comma-separated CIDRs that outbound requests may reach although they are not public.'),
     CHANCERY_MAX_UPLOAD_BYTES: createIntegerSchema(1, MAX_UPLOAD_LIMIT_BYTES).default(DEFAULT_MAX_UPLOAD_BYTES).
         describe('The size limit of an uploaded file, and of a file fetched from another server.'),
+    CHANCERY_MEDIA_CACHE_BYTES: createIntegerSchema(0, Number.MAX_SAFE_INTEGER).default(DEFAULT_MEDIA_CACHE_BYTES).
+        describe('The space in the media store for thumbnails and for files fetched from other servers.'),
+    CHANCERY_S3_BUCKET_URL: createBaseUrlSchema('https://s3.example.org/bucket').optional().
+        describe('The bucket of an S3-compatible media store, such as https://s3.example.org/bucket. Unset, media is in PostgreSQL.'),
+    CHANCERY_S3_REGION: z.string().default('us-east-1').
+        describe('The region of the media bucket.'),
+    CHANCERY_S3_ACCESS_KEY_ID: z.string().optional().
+        describe('The access key ID for the media bucket.'),
+    CHANCERY_S3_SECRET_ACCESS_KEY: z.string().optional().
+        describe('The secret access key for the media bucket.'),
     CHANCERY_DATABASE_POOL_SIZE: createIntegerSchema(3, 1_000).default(10).
         describe('The maximum number of PostgreSQL connections of one process.'),
     CHANCERY_TRUSTED_PROXIES: cidrListSchema.prefault('127.0.0.0/8,::1/128').
@@ -86,6 +101,13 @@ export const settingsSchema = environmentSchema.transform((environment) => ({
     tlsKeyPath: environment.CHANCERY_TLS_KEY,
     privateNetworks: environment.CHANCERY_PRIVATE_NETWORKS,
     maxUploadBytes: environment.CHANCERY_MAX_UPLOAD_BYTES,
+    mediaCacheBytes: environment.CHANCERY_MEDIA_CACHE_BYTES,
+    s3: {
+        bucketUrl: environment.CHANCERY_S3_BUCKET_URL,
+        region: environment.CHANCERY_S3_REGION,
+        accessKeyId: environment.CHANCERY_S3_ACCESS_KEY_ID,
+        secretAccessKey: environment.CHANCERY_S3_SECRET_ACCESS_KEY,
+    },
     databasePoolSize: environment.CHANCERY_DATABASE_POOL_SIZE,
     trustedProxies: environment.CHANCERY_TRUSTED_PROXIES,
     webClientUrl: `${environment.CHANCERY_PUBLIC_URL}/app/`,

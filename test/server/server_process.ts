@@ -10,6 +10,7 @@ export type Environment = Record<string, string | undefined>;
 
 export type ServerProcess = {
     url: string;
+    pid: number;
 
     /** Resolves to the exit code, which is null if the signal killed the process. */
     stop: (signal?: NodeJS.Signals) => Promise<number | null>;
@@ -44,6 +45,7 @@ export async function startServerProcess(environment: Environment): Promise<Serv
     });
     return {
         url,
+        pid: child.pid,
         async stop(signal = 'SIGTERM') {
             child.kill(signal);
             const [exitCode] = await exit;

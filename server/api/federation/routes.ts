@@ -1,6 +1,7 @@
 import {DEVICE_KEY_ROUTES} from './devices.ts';
 import {SERVER_DISCOVERY_ROUTES} from './discovery.ts';
 import {HISTORY_ROUTES} from './history.ts';
+import {FEDERATION_MEDIA_ROUTES} from './media.ts';
 import {MEMBERSHIP_ROUTES} from './membership.ts';
 import {QUERY_ROUTES} from './queries.ts';
 import {TRANSACTION_ROUTES} from './transactions.ts';
@@ -13,6 +14,7 @@ export const FEDERATION_ROUTES: Route[] = [
     ...MEMBERSHIP_ROUTES,
     ...HISTORY_ROUTES,
     ...QUERY_ROUTES,
+    ...FEDERATION_MEDIA_ROUTES,
     ...DEVICE_KEY_ROUTES,
     ...SERVER_DISCOVERY_ROUTES,
 ];

@@ -32,7 +32,7 @@ const setSecurityHeaders = helmet({
 
 const setCorsHeaders = cors({
     methods: ['GET', 'POST', 'PUT', 'DELETE', 'OPTIONS'],
-    allowedHeaders: ['X-Requested-With', 'Content-Type', 'Authorization'],
+    allowedHeaders: ['X-Requested-With', 'Content-Type', 'Authorization', 'Range', 'If-Range'],
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
 });
 

@@ -7,6 +7,12 @@ import type {AddressInfo} from 'node:net';
 
 /** Longer than the 60 s idle timeout of common reverse proxies, so that a proxy never reuses a connection that is closing. */
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+
+/** Node's default of five minutes would end a 100 MB upload on a slow connection. */
+const REQUEST_TIMEOUT_MS = 3_600_000;
+
+/** Ends stalled transfers. It is longer than the longest long poll. */
+const INACTIVITY_TIMEOUT_MS = 600_000;
 const CONNECTION_BACKLOG = 4_096;
 const DRAIN_TIMEOUT_MS = 5_000;
 const DRAIN_POLL_INTERVAL_MS = 20;
@@ -29,6 +35,8 @@ function describeListenError({code, message}: NodeJS.ErrnoException, {host, port
 /** Resolves to the bound `host:port`. */
 export async function startListening(server: Server, options: ListenOptions): Promise<string> {
     server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+    server.requestTimeout = REQUEST_TIMEOUT_MS;
+    server.timeout = INACTIVITY_TIMEOUT_MS;
     try {
         await once(server.listen({host: options.host, port: options.port, backlog: CONNECTION_BACKLOG}), 'listening');
     } catch (error) {

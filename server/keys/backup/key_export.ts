@@ -8,15 +8,22 @@ type KeyRow = {roomId: string; sessionId: string; keyJson: string};
 
 export const EXPORT_PAGE_SIZE = 2_000;
 
-const SELECT_PAGE = `
-    SELECT room_id AS "roomId", session_id AS "sessionId", key_json AS "keyJson" FROM backup_keys
-    WHERE backup_id = $1 AND CASE WHEN $2::text IS NULL THEN (room_id, session_id) > ($3, $4) ELSE room_id = $2 AND session_id > $4 END
-    ORDER BY room_id, session_id LIMIT ${EXPORT_PAGE_SIZE}`;
+const SELECT_KEYS = 'SELECT room_id AS "roomId", session_id AS "sessionId", key_json AS "keyJson" FROM backup_keys';
+
+/** With `backup_id = $1`, PostgreSQL underestimates a backup that is newer than its statistics, and sorts all of it for each page. */
+const SELECT_BACKUP_PAGE = `
+    ${SELECT_KEYS} WHERE (backup_id, room_id, session_id) > ($1, $2, $3) AND backup_id <= $1
+    ORDER BY backup_id, room_id, session_id LIMIT ${EXPORT_PAGE_SIZE}`;
+
+const SELECT_ROOM_PAGE = `
+    ${SELECT_KEYS} WHERE backup_id = $1 AND room_id = $2 AND session_id > $3
+    ORDER BY session_id LIMIT ${EXPORT_PAGE_SIZE}`;
 
 async function* readPages(database: Database, backupId: number, roomId?: string): AsyncGenerator<KeyRow[]> {
-    let cursor: Omit<KeyRow, 'keyJson'> | undefined = {roomId: '', sessionId: ''};
+    const statement = roomId ? SELECT_ROOM_PAGE : SELECT_BACKUP_PAGE;
+    let cursor: Omit<KeyRow, 'keyJson'> | undefined = {roomId: roomId ?? '', sessionId: ''};
     while (cursor) {
-        const page: KeyRow[] = await database.query<KeyRow>(SELECT_PAGE, [backupId, roomId, cursor.roomId, cursor.sessionId]);
+        const page: KeyRow[] = await database.query<KeyRow>(statement, [backupId, cursor.roomId, cursor.sessionId]);
         if (page.length > 0) {
             yield page;
         }
