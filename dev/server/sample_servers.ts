@@ -7,6 +7,7 @@ import {startServer} from '@chancery/server/start_server';
 import {createLogger} from '@chancery/server/utils/logger';
 
 import {createDatabase} from './databases.ts';
+import {openDirectoryMediaStore} from './directory_media_store.ts';
 import {buildFederationEnvironment, createLocalhostCertificate, trustCertificateAuthority} from './local_federation.ts';
 import {startMailSink} from './mail_sink.ts';
 import {SAMPLE_ORGANISATIONS} from './sample_organisations.ts';
@@ -19,6 +20,7 @@ import type {SampleLogin} from './seed.ts';
 
 const FIRST_CLIENT_PORT = Number(process.env.PORT ?? 8008);
 const FIRST_FEDERATION_PORT = Number(process.env.CHANCERY_FEDERATION_PORT ?? 8448);
+const MEDIA_DIRECTORY = path.resolve(import.meta.dirname, '../.media');
 const FIRST_PROVIDER_PORT = FIRST_CLIENT_PORT + SAMPLE_ORGANISATIONS.length;
 
 export type SampleServer = {
@@ -60,7 +62,8 @@ export async function startSampleServers(resources: AsyncDisposableStack, appUrl
         const databaseUrl = await createDatabase(`chancery_dev_${environment.CHANCERY_FEDERATION_PORT}`);
         const defaults = {CHANCERY_LOG_LEVEL: 'warn', ...provider.environment};
         const settings = parseSettings({...defaults, ...process.env, ...environment, DATABASE_URL: databaseUrl});
-        const server = await startServer({settings, logger: createLogger(settings.logLevel)});
+        const mediaStore = await openDirectoryMediaStore(path.join(MEDIA_DIRECTORY, environment.CHANCERY_FEDERATION_PORT));
+        const server = await startServer({settings, mediaStore, logger: createLogger(settings.logLevel)});
         resources.defer(server.stop);
 
         const {serverName, publicUrl} = settings;
