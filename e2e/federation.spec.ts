@@ -10,7 +10,7 @@ function getExternalTag(container: Locator): Locator {
     return container.getByText('External', {exact: true});
 }
 
-test('a supplier on an allowed server is invited by user ID and tagged, and other servers are refused', async ({signInNewUser, openApp, partner}) => {
+test('a supplier is invited and tagged, and an unlisted server is refused', async ({signInNewUser, openApp, partner}) => {
     const [ada, supplier, ben] = await Promise.all([
         signInNewUser('Ada Lindqvist'),
         partner.createAccount('Ben Okafor'),

@@ -82,7 +82,8 @@ function getUnblockedReason(row: SendQueueRow, waitingSequence: number, isOfflin
 /** `rows` are the whole queue of one room, in order. */
 export function toQueuedItems(userId: string, rows: NamedQueueRow[], isOffline: boolean): MessageItem[] {
     const blockingSequence = rows.find((row) => row.state === 'failed' && !row.is_refused)?.sequence ?? Infinity;
-    const waitingSequence = rows.find((row) => row.state === 'queued' && row.error_code === 'remote_unreachable')?.sequence ?? Infinity;
+    const waitingRow = rows.find((row) => row.state === 'queued' && row.error_code === 'remote_unreachable');
+    const waitingSequence = waitingRow?.sequence ?? Infinity;
     return rows.map((row) => ({
         kind: 'message',
         key: row.txn_id,

@@ -14,6 +14,9 @@ export function observeAwaitedServers(session: SessionContext, roomId: string): 
     return new DatabaseQuery<string[]>(session, {
         tables: ['unreachable_servers'],
         roomId,
-        load: async (reader) => (await readUnreachableServers(reader, roomId)).filter((row) => !row.is_skipped).map((row) => row.server_name),
+        load: async (reader) => {
+            const rows = await readUnreachableServers(reader, roomId);
+            return rows.filter((row) => !row.is_skipped).map((row) => row.server_name);
+        },
     });
 }

@@ -44,7 +44,7 @@ describe('parseRoomAddress', () => {
         expect(parseRoomAddress(input)).toEqual({roomIdOrAlias, viaServerNames});
     });
 
-    it.each(['', 'tender', '#:partner.org', '!', '!two words', '@ben:partner.org', 'https://matrix.to/#/@ben:partner.org', 'https://a.org/#/#b:c.org'])(
+    it.each(['', 'tender', '#:a.org', '!', '!two words', '@ben:a.org', 'https://matrix.to/#/@ben:a.org', 'https://a.org/#/#b:c.org'])(
         'rejects %j',
         (input) => expect(parseRoomAddress(input)).toBeUndefined(),
     );

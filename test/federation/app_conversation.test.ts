@@ -104,7 +104,10 @@ describe('an encrypted message to another server', () => {
         await runDisconnected(partner, async () => {
             await ada.sendText(roomId, 'first');
             await ada.sendText(roomId, 'second');
-            await expect.poll(() => readSendStatuses(ada, roomId)).toMatchObject([{waitReason: 'remote_server'}, {waitReason: 'earlier_remote_server'}]);
+            await expect.poll(() => readSendStatuses(ada, roomId)).toMatchObject([
+                {waitReason: 'remote_server'},
+                {waitReason: 'earlier_remote_server'},
+            ]);
         });
         ben.session.syncManager.ensureConnected();
 

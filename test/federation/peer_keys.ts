@@ -8,9 +8,9 @@ import {V3} from '../server/http_client.ts';
 import {generatePeerUser, joinAsPeer} from './peer_rooms.ts';
 import {V1, type TestPeer} from './test_peer.ts';
 
-import type {TestNetwork} from './network.ts';
 import type {TestServer} from '../server/test_server.ts';
 import type {TestUser} from '../server/test_user.ts';
+import type {TestNetwork} from './network.ts';
 
 /** A new peer on the allow-list of `server`, a user on each, and a public room that only the local user has joined. */
 export async function startUnsharedRoom(network: TestNetwork, server: TestServer) {

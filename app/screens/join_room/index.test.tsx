@@ -17,6 +17,7 @@ async function openForm() {
 
 it('shows progress during a slow join, then the room with the tag from its summary', async () => {
     const {routes, socketServer} = await openForm();
+    const summary = {'app.chancery.external_member_count': 1};
     const joinResponse = Promise.withResolvers();
     routes.set('/join', () => joinResponse.promise);
 
@@ -24,7 +25,7 @@ it('shows progress during a slow join, then the room with the tag from its summa
     expect(await screen.findByText(/^Still joining/)).toBeOnTheScreen();
 
     joinResponse.resolve({room_id: ROOM_ID});
-    socketServer.pushUpdate(buildRoomUpdate([buildState('m.room.name', {name: 'Tender'})], {summary: {'app.chancery.external_member_count': 1}}));
+    socketServer.pushUpdate(buildRoomUpdate([buildState('m.room.name', {name: 'Tender'})], {summary}));
     expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
     expect(screen.getByText('External')).toBeOnTheScreen();
 });

@@ -61,7 +61,9 @@ export class DeviceListCache {
             return this.#denyLookup(serverName, userIds, lists);
         }
 
-        const cachedKeys = new Map(lists.flatMap(({userId, keysJson}) => (keysJson ? [[userId, JSON.parse(keysJson) as PublishedKeys]] : [])));
+        const cachedKeys = new Map(lists.flatMap(({userId, keysJson}) => (
+            keysJson === null ? [] : [[userId, JSON.parse(keysJson) as PublishedKeys]]
+        )));
         const missingIds = userIds.filter((userId) => !cachedKeys.has(userId));
         if (missingIds.length === 0) {
             return {keysByUser: cachedKeys};

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {MatrixError} from '@chancery/protocol/errors';
+import {assertUserOfOrigin} from '#federation/transport/authenticator';
 import {getServerName} from '@chancery/protocol/identifiers';
 import {userIdSchema} from '@chancery/protocol/room_api';
 
@@ -23,12 +23,6 @@ type RemoteKeyDependencies = Infrastructure & FederationTransport & {deviceLists
 type Dependencies = RemoteKeyDependencies & {deviceListCache: DeviceListCache; graph: RoomGraph; localKeys: LocalKeys; toDevice: ToDevice};
 
 const keyUpdateSchema = z.object({user_id: userIdSchema});
-
-function assertUserOfOrigin(userId: string, origin: string): void {
-    if (getServerName(userId) !== origin) {
-        throw new MatrixError(403, 'M_FORBIDDEN', `${userId} does not belong to ${origin}`);
-    }
-}
 
 function registerEduHandlers({deviceListCache, edus, stream}: Dependencies): void {
     for (const eduType of [DEVICE_LIST_UPDATE_EDU, SIGNING_KEY_UPDATE_EDU]) {

@@ -30,8 +30,9 @@ describe("a peer's key requests", () => {
         const {deviceKeys} = await publishDeviceKeys(localUser);
         const {body: identity} = await publishIdentity(localUser);
         await localUser.put(`${V3}/devices/${deviceId}`, {display_name: 'Laptop of the minister'});
+        const query = {device_keys: {[userId]: [], '@other:third.test': []}};
 
-        const {body} = await peer.sendRequest(server, 'POST', `${V1}/user/keys/query`, {device_keys: {[userId]: [], '@other:third.test': []}});
+        const {body} = await peer.sendRequest(server, 'POST', `${V1}/user/keys/query`, query);
 
         expect(body).toEqual({
             device_keys: {[userId]: {[deviceId]: deviceKeys}},
@@ -45,7 +46,8 @@ describe("a peer's key requests", () => {
         const {userId, deviceId} = localUser;
         const preKeys = generatePreKeys(['only']);
         await localUser.post(`${V3}/keys/upload`, {one_time_keys: preKeys});
-        const claimKey = () => peer.sendRequest(server, 'POST', `${V1}/user/keys/claim`, {one_time_keys: {[userId]: {[deviceId]: OLM_KEY_ALGORITHM}}});
+        const claim = {one_time_keys: {[userId]: {[deviceId]: OLM_KEY_ALGORITHM}}};
+        const claimKey = () => peer.sendRequest(server, 'POST', `${V1}/user/keys/claim`, claim);
 
         expect((await claimKey()).body).toEqual({one_time_keys: {[userId]: {[deviceId]: preKeys}}});
         expect((await claimKey()).body).toEqual({one_time_keys: {}});
@@ -58,13 +60,19 @@ describe("a peer's key requests", () => {
 
         const {body} = await peer.sendRequest(server, 'GET', `${V1}/user/devices/${localUser.userId}`);
 
-        expect(body).toEqual({user_id: localUser.userId, stream_id: update.stream_id, devices: [{device_id: localUser.deviceId, keys: deviceKeys}]});
+        expect(body).toEqual({
+            user_id: localUser.userId,
+            stream_id: update.stream_id,
+            devices: [{device_id: localUser.deviceId, keys: deviceKeys}],
+        });
     });
 
     it('are refused for the device list of a remote user', async () => {
         const {peer, remoteUser} = await startUnsharedRoom(network, server);
 
-        expect(await peer.sendRequest(server, 'GET', `${V1}/user/devices/${remoteUser.userId}`)).toMatchObject(matchError(400, 'M_INVALID_PARAM'));
+        const response = await peer.sendRequest(server, 'GET', `${V1}/user/devices/${remoteUser.userId}`);
+
+        expect(response).toMatchObject(matchError(400, 'M_INVALID_PARAM'));
     });
 
     it('are refused from outside the allow-list', async () => {

@@ -19,7 +19,8 @@ function createQuery() {
         sendRequest.mockReturnValueOnce(new Promise((resolve) => {
             setTimeout(() => resolve({device_keys: new Map()}), latencyMs);
         }));
-        const [{status}] = await Promise.allSettled([requests.queryKeys(serverName, [], timeoutMs), vi.advanceTimersByTimeAsync(TIMEOUT_MS)]);
+        const query = requests.queryKeys(serverName, [], timeoutMs);
+        const [{status}] = await Promise.allSettled([query, vi.advanceTimersByTimeAsync(TIMEOUT_MS)]);
         return status === 'fulfilled';
     };
 }

@@ -44,6 +44,10 @@ export async function listInvitingServers(executor: SqlExecutor, userId: string)
     return invites.map(({json}) => getServerName((JSON.parse(json) as Pdu).sender));
 }
 
+function listJoinedUsers({states, currentStateId}: RoomView): string[] {
+    return states.iterateMembers(currentStateId).filter(({value}) => value === 'join').map(({userId}) => userId).toArray();
+}
+
 function listNewlyJoinedUsers({states, currentStateId}: RoomView, previousStateId: number): string[] {
     return states.diffStates(previousStateId, currentStateId).
         flatMap(({tuple, value}) => (value === 'join' ? getMemberUserId(tuple) ?? [] : [])).
@@ -61,9 +65,7 @@ export async function listNewSharings(transaction: StreamTransaction, room: Room
 
     const previousServers = states.listJoinedServers(previousStateId);
     const servers = states.listJoinedServers(currentStateId);
-    const userIds = servers.isSubsetOf(previousServers) ?
-            newUserIds :
-            states.iterateMembers(currentStateId).filter(({value}) => value === 'join').map(({userId}) => userId).toArray();
+    const userIds = servers.isSubsetOf(previousServers) ? newUserIds : listJoinedUsers(room);
     const previousServersByUser = await listSharingServers(transaction, userIds, ['join']);
     return userIds.
         map((userId) => ({userId, serverNames: servers.difference(previousServersByUser.get(userId))})).

@@ -66,9 +66,10 @@ describe('the app on Chancery and matrix-js-sdk on Synapse', () => {
         const {user, startDevice} = await createCrossSignedAccount(server);
         const {sdk, roomId} = await startConversation(await startDevice(), user);
         const tablet = await startDevice();
+        const {userId, deviceId} = tablet.session.account;
         await tablet.sendText(roomId, 'new tablet');
         await expect.poll(() => readSdkTexts(sdk, roomId)).toContain('new tablet');
-        await expect.poll(() => sdk.getCrypto().getDeviceVerificationStatus(user.userId, tablet.session.account.deviceId)).toMatchObject({signedByOwner: true});
+        await expect.poll(() => sdk.getCrypto().getDeviceVerificationStatus(userId, deviceId)).toMatchObject({signedByOwner: true});
 
         await sdk.sendTextMessage(roomId, 'welcome');
 
