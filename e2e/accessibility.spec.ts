@@ -22,6 +22,8 @@ for (const [viewport, colorScheme] of [[PHONE_VIEWPORT, 'light'], [DESKTOP_VIEWP
         await app.getButton('Sign in').click();
         await auditScreen(page.getByText('Enter your password.'));
         await app.submitPassword(alice);
+        await auditScreen(app.getButton('Skip'));
+        await app.skipVerification();
         await auditScreen(app.getButton('Accept'));
 
         await app.getButton('New conversation').click();

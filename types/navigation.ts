@@ -18,6 +18,7 @@ export type MainStackParams = {
     NewRoom: undefined;
     NewDirectMessage: undefined;
     JoinRoom: undefined;
+    VerifyDevice: undefined;
 };
 
 export type MainScreenProps<Name extends keyof MainStackParams> = StackScreenProps<MainStackParams, Name>;

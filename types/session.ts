@@ -24,6 +24,9 @@ export type SessionState = {
     /** True once a sync response has been stored, in this run or an earlier one. */
     isInitialSyncDone: boolean;
 
+    /** True if this run of the app created the device by signing in. */
+    isNewDevice?: boolean;
+
     /** Set while the crypto engine cannot start. */
     encryptionErrorCode?: ErrorCode;
 

@@ -14,6 +14,7 @@ const LIGHT_PALETTE = {
     danger: '#b92f33',
     link: '#1c58d9',
     errorText: '#b92f33',
+    successText: '#17704b',
     timeline: '#f4f4f4',
     ownBubble: '#7fdf71',
     ownBubbleText: '#111111',
@@ -34,6 +35,7 @@ const DARK_PALETTE: typeof LIGHT_PALETTE = {
     danger: '#c23b3f',
     link: '#7ba1f2',
     errorText: '#ff7b7b',
+    successText: '#3db887',
     timeline: '#181818',
     ownBubble: '#386bd9',
     ownBubbleText: '#ffffff',
@@ -41,6 +43,9 @@ const DARK_PALETTE: typeof LIGHT_PALETTE = {
 };
 
 export const AVATAR_COLORS = ['#3d63b8', '#1f7a74', '#4d7a2e', '#96620f', '#b5502f', '#ad3f6b', '#7a52b3', '#56687f'];
+
+/** Scanners expect dark modules on a light ground, in either theme. */
+export const QR_CODE_COLORS = {foreground: '#000000', background: '#ffffff'};
 
 function applyAlpha(color: string, alpha: number): string {
     return tinycolor(color).setAlpha(alpha).toRgbString();
@@ -57,6 +62,7 @@ function buildTheme(palette: typeof LIGHT_PALETTE, isDark: boolean) {
         activeDanger: tinycolor(palette.danger).darken(7).toHexString(),
         accentTint: tinycolor.mix(palette.surface, palette.link, 8).toHexString(),
         errorTint: tinycolor.mix(palette.surface, palette.errorText, 8).toHexString(),
+        successTint: tinycolor.mix(palette.surface, palette.successText, 8).toHexString(),
         unsentBubble: tinycolor.mix(palette.timeline, palette.ownBubble, 45).toHexString(),
         hoverFill: applyAlpha(palette.text, 0.04),
         fill: applyAlpha(palette.text, 0.08),

@@ -72,12 +72,16 @@ export class SessionManager {
 
         const account = {userId, deviceId, server};
         await this.runTransition(async (record) => {
-            if (record?.status !== 'suspended' || record.account.deviceId !== deviceId) {
+            const isNewDevice = record?.status !== 'suspended' || record.account.deviceId !== deviceId;
+            if (isNewDevice) {
                 await this.prepareNewDevice(record);
             }
             await this.dependencies.secureStore.setItem(ACCESS_TOKEN_KEY, accessToken);
             await writeSessionRecord(this.dependencies.settings, {account, status: 'active'});
-            await this.startSession(account, publishDeviceKeys);
+            await this.startSession(account, async (session) => {
+                session.store.setState({isNewDevice});
+                await publishDeviceKeys(session);
+            });
         });
     }
 

@@ -63,10 +63,17 @@ export class AppPage {
         await this.getButton('Sign in').click();
     }
 
+    /** Leaves the Verify device screen, which follows the sign-in of every new device. */
+    async skipVerification(): Promise<void> {
+        await this.getButton('Skip').click();
+        await expect(this.getHeading('Verify this device')).toBeHidden();
+    }
+
     /** Starts on Server select, and resolves once the room list has loaded. */
     async signIn(account: Account): Promise<void> {
         await this.getButton('Continue').click();
         await this.submitPassword(account);
+        await this.skipVerification();
         await expect(this.getHeading('No conversations yet').or(this.page.getByTestId('room_list.rows'))).toBeVisible();
     }
 

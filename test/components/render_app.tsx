@@ -57,6 +57,7 @@ export async function renderSignedInApp(updates: ScriptedUpdate[] = [], options?
     const fixture = await renderApp(options);
     updates.forEach((update) => fixture.socketServer.pushUpdate(update));
     await act(() => fixture.app.signIn('example.test', {username: 'ada', password: crypto.randomUUID()}));
+    await pressControl('Skip');
     return fixture;
 }
 

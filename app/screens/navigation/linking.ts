@@ -28,6 +28,7 @@ export const MAIN_LINKING: LinkingOptions<MainStackParams> = {
             NewRoom: 'new-room',
             NewDirectMessage: 'new-dm',
             JoinRoom: 'join',
+            VerifyDevice: 'verify',
         },
     },
 };

@@ -1,6 +1,8 @@
 import {createStackNavigator} from '@react-navigation/stack';
 
 import ReauthenticationDialog from '@components/reauthentication_dialog';
+import {useSession} from '@context/session';
+import VerifyDevice from '@encryption/verification/screens/verify_device';
 import {useIsWideLayout} from '@hooks/wide_layout';
 import ChangePassword from '@screens/change_password';
 import Home from '@screens/home';
@@ -18,11 +20,17 @@ import type {MainStackParams} from '@typings/navigation';
 
 const Stack = createStackNavigator<MainStackParams>();
 
+const NEW_DEVICE_STATE = {routes: [{name: 'Home'}, {name: 'VerifyDevice'}]};
+
 export default function MainNavigator() {
     const isWide = useIsWideLayout();
+    const {isNewDevice} = useSession().store.getState();
 
     return (
-        <NavigationRoot linking={MAIN_LINKING}>
+        <NavigationRoot
+            linking={MAIN_LINKING}
+            initialState={isNewDevice ? NEW_DEVICE_STATE : undefined}
+        >
             <Stack.Navigator
                 screenOptions={{...STACK_SCREEN_OPTIONS, ...isWide && {animation: 'none'}}}
                 screenLayout={renderScreenLayout}
@@ -58,6 +66,10 @@ export default function MainNavigator() {
                 <Stack.Screen
                     name='ChangePassword'
                     component={ChangePassword}
+                />
+                <Stack.Screen
+                    name='VerifyDevice'
+                    component={VerifyDevice}
                 />
             </Stack.Navigator>
             <ReauthenticationDialog />

@@ -1,11 +1,16 @@
-import {DefaultTheme, NavigationContainer, type DocumentTitleOptions, type LinkingOptions} from '@react-navigation/native';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo, type ReactNode} from 'react';
 
 import OverlayHost from '@components/overlay/overlay_host';
 import {useTheme} from '@context/theme';
 
+import type {DocumentTitleOptions, InitialState, LinkingOptions} from '@react-navigation/native';
+
 type Props<Params extends object> = {
     linking: LinkingOptions<Params>;
+
+    /** Takes precedence over the URL that opened the app. */
+    initialState?: InitialState;
     children: ReactNode;
 };
 
@@ -13,7 +18,7 @@ const DOCUMENT_TITLE: DocumentTitleOptions = {
     formatter: (options) => (options?.title ? `${options.title} – Chancery` : 'Chancery'),
 };
 
-export default function NavigationRoot<Params extends object>({linking, children}: Props<Params>) {
+export default function NavigationRoot<Params extends object>({linking, initialState, children}: Props<Params>) {
     const theme = useTheme();
     const navigationTheme = useMemo(() => ({
         ...DefaultTheme,
@@ -24,6 +29,7 @@ export default function NavigationRoot<Params extends object>({linking, children
     return (
         <NavigationContainer
             linking={linking}
+            initialState={initialState}
             theme={navigationTheme}
             documentTitle={DOCUMENT_TITLE}
         >

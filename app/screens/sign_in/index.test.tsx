@@ -17,6 +17,7 @@ it('signs in with a password and shows the empty room list', async () => {
     await fillField('Username', 'ada');
     await fillField('Password', crypto.randomUUID());
     await pressControl('Sign in');
+    await pressControl('Skip');
 
     expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
 });
