@@ -6,10 +6,11 @@ import {text} from 'node:stream/consumers';
 import Provider from 'oidc-provider';
 
 import {startListening, stopListening} from '@chancery/server/api/http/listener';
-import {getProviderPrefix} from '@chancery/server/settings/provider_schema';
 import {SSO_PATH} from '@chancery/server/sign_in/providers/create_providers';
 import {loadHtmlTemplate} from '@chancery/server/utils/templates';
 import {generateToken} from '@chancery/server/utils/tokens';
+
+import {buildProviderEnvironment} from './provider_environment.ts';
 
 import type {IncomingMessage, ServerResponse} from 'node:http';
 import type {Configuration} from 'oidc-provider';
@@ -25,6 +26,9 @@ export type ProviderUser = {
 
     /** Any of `name`, `email`, `email_verified` and `groups`. */
     claims: Record<string, unknown>;
+
+    /** Replaces the `auth_time` of each login, in seconds. */
+    authTime?: number;
 };
 
 export type IdentityProviderOptions = {
@@ -72,7 +76,7 @@ async function submitLoginForm(provider: Provider, users: ProviderUser[], reques
     }
 
     const user = users.find(({username, password}) => username === form.get('username') && password === form.get('password'));
-    return user && provider.interactionResult(request, response, {login: {accountId: user.subject}});
+    return user && provider.interactionResult(request, response, {login: {accountId: user.subject, ts: user.authTime}});
 }
 
 function createProvider(issuer: string, options: IdentityProviderOptions, clientSecret: string): Provider {
@@ -106,9 +110,4 @@ export async function startIdentityProvider(options: IdentityProviderOptions) {
 
     const variables = {TYPE: 'oidc', NAME: options.name, ISSUER: issuer, CLIENT_ID, CLIENT_SECRET: clientSecret, SCOPES};
     return {environment: buildProviderEnvironment(options.id, variables), start, stop: () => stopListening(server)};
-}
-
-/** Gives each of `variables` the prefix of the provider's settings. */
-export function buildProviderEnvironment(providerId: string, variables: Record<string, string>): Record<string, string> {
-    return Object.fromEntries(Object.entries(variables).map(([name, value]) => [getProviderPrefix(providerId) + name, value]));
 }

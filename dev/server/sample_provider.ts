@@ -1,4 +1,5 @@
-import {buildProviderEnvironment, startIdentityProvider} from './identity_provider.ts';
+import {startIdentityProvider} from './identity_provider.ts';
+import {buildProviderEnvironment} from './provider_environment.ts';
 import {getSampleAddress} from './sample_organisations.ts';
 import {generatePassword} from './seed.ts';
 

@@ -44,6 +44,15 @@ describe('parseSettings', () => {
             toThrow(/^DATABASE_URL is invalid(?!.*secret)/);
     });
 
+    it.each([
+        [{}, 'CHANCERY_PROVIDER_STAFF_TYPE is not set. The protocol'],
+        [{CHANCERY_PROVIDER_STAFF_TYPE: 'saml'}, 'CHANCERY_PROVIDER_STAFF_ENTITY_ID is not set'],
+        [{CHANCERY_PROVIDER_STAFF_TYPE: 'oidc', CHANCERY_PROVIDER_STAFF_ISSUER: 'http://example.org'}, 'ISSUER is invalid'],
+        [{CHANCERY_PROVIDER_STAFF_TYPE: 'ldap', CHANCERY_PROVIDER_STAFF_USER_FILTER: '(uid=*)'}, 'USER_FILTER is invalid'],
+    ])('explains the provider settings %j', (variables, message) => {
+        expect(() => parseSettings({...REQUIRED_SETTINGS, CHANCERY_PROVIDERS: 'Staff', ...variables})).toThrow(message);
+    });
+
     it('has a description for every setting', () => {
         expect(Object.entries(environmentSchema.shape).filter(([, schema]) => !schema.description).map(([name]) => name)).toEqual([]);
     });
