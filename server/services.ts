@@ -64,7 +64,14 @@ export async function createServices(dependencies: ServerDependencies, resources
 
     const graph = new RoomGraph({...infrastructure, outbox: federation.outbox});
     const federatedRooms = createFederatedRooms({...infrastructure, ...accountServices, ...federation, graph});
-    const federatedDevices = createFederatedDevices({...infrastructure, ...federation, ...keyServices, deviceListCache, deviceLists, graph});
+    const federatedDevices = createFederatedDevices({
+        ...infrastructure,
+        ...federation,
+        ...keyServices,
+        deviceListCache,
+        deviceLists,
+        graph,
+    });
     resources.defer(async () => {
         // Stopping the transport aborts the requests for which the workers may be waiting.
         await Promise.all([federatedRooms.inbox.stop(), deviceListCache.stop(), federation.stop()]);
