@@ -1,5 +1,6 @@
 import {createAuthenticators} from '#sign_in/authenticators';
 import {CredentialChanges} from '#sign_in/credential_changes';
+import {QrLogins} from '#sign_in/qr_logins';
 import {SingleSignOn} from '#sign_in/single_sign_on';
 import {startPeriodicTask} from '#utils/periodic_task';
 
@@ -40,6 +41,7 @@ export function createAccountServices(dependencies: Infrastructure & {deviceList
         devices,
         singleSignOn: new SingleSignOn({...dependencies, ...authenticators, interactiveAuth}),
         credentialChanges: new CredentialChanges({...dependencies, ...authenticators, interactiveAuth, devices}),
+        qrLogins: new QrLogins({...dependencies, ...authenticators}),
         userDirectory: new UserDirectory(dependencies),
         logins: new Logins(dependencies),
         accountData: new AccountData(dependencies),

@@ -20,12 +20,18 @@ const UPSERT_DEVICE_AND_TOKEN = prepareStatement(`
         INSERT INTO devices (user_id, device_id, display_name, last_seen_ts, last_seen_ip) VALUES ($1, $2, $3, $4, $5)
         ON CONFLICT (user_id, device_id) DO UPDATE SET last_seen_ts = excluded.last_seen_ts, last_seen_ip = excluded.last_seen_ip
     )
-    INSERT INTO access_tokens (user_id, device_id, token_hash, issued_ts) VALUES ($1, $2, $6, $4)
+    INSERT INTO access_tokens (user_id, device_id, token_hash, issued_ts) VALUES ($1, $2, $6, $7)
     ON CONFLICT (user_id, device_id) DO UPDATE SET token_hash = excluded.token_hash, issued_ts = excluded.issued_ts
 `);
 
-type LoginRequest = {
+export type Authentication = {
     userId: string;
+
+    /** The start of the session lifetime. Defaults to now. */
+    authenticatedTs?: number;
+};
+
+type LoginRequest = Authentication & {
     clientAddress: string;
 
     /** An existing device keeps its name and keys, and its previous access token is revoked. */
@@ -71,7 +77,7 @@ export class Logins {
 
     /** The caller has already verified the identity of `userId`. */
     issueCredentials(request: LoginRequest): Promise<Credentials> {
-        const {userId, clientAddress, deviceName} = request;
+        const {userId, clientAddress, deviceName, authenticatedTs = Date.now()} = request;
         const accessToken = `chy_${generateToken()}`;
 
         return this.#stream.write(async (transaction) => {
@@ -79,7 +85,7 @@ export class Logins {
             assertCanLogIn(user);
 
             const deviceId = await selectDeviceId(transaction.manager, request);
-            const parameters = [userId, deviceId, deviceName, Date.now(), clientAddress, hashToken(accessToken)];
+            const parameters = [userId, deviceId, deviceName, Date.now(), clientAddress, hashToken(accessToken), authenticatedTs];
             await transaction.query(UPSERT_DEVICE_AND_TOKEN, parameters);
             transaction.notify('session', userId);
             return {userId, deviceId, accessToken, isAdmin: user.isAdmin};

@@ -2,6 +2,7 @@ import {ADMIN_USER_ROUTES} from './app/admin_users.ts';
 import {HEALTH_ROUTES} from './app/health.ts';
 import {APP_MEDIA_ROUTES} from './app/media.ts';
 import {POLICY_ROUTES} from './app/policy.ts';
+import {QR_LOGIN_ROUTES} from './app/qr_logins.ts';
 import {APP_ROOM_ROUTES} from './app/rooms.ts';
 import {FEDERATION_ROUTES} from './federation/routes.ts';
 import {ACCOUNT_DATA_ROUTES} from './matrix/account_data.ts';
@@ -35,6 +36,7 @@ export const ROUTES: Route[] = [
     ...KEY_ROUTES,
     ...KEY_BACKUP_ROUTES,
     ...LOGIN_ROUTES,
+    ...QR_LOGIN_ROUTES,
     ...CREDENTIAL_ROUTES,
     ...MEDIA_ROUTES,
     ...APP_MEDIA_ROUTES,

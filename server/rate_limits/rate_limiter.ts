@@ -12,6 +12,7 @@ export const RATE_LIMITS = {
     anonymous: {points: 30_000, duration: 60},
     login: {points: 3_000, duration: 60},
     sso: {points: 6_000, duration: 60},
+    rendezvous: {points: 500, duration: 300},
     federation: {points: 60_000, duration: 60},
 
     // Per user.

@@ -1,5 +1,6 @@
 import {MatrixError} from '@chancery/protocol/errors';
 import {EventType, MEGOLM_ALGORITHM} from '@chancery/protocol/events';
+import {isRoomVerificationRequest} from '@chancery/protocol/verification';
 
 import {ENCRYPTION_TUPLE} from './room_state.ts';
 
@@ -12,7 +13,8 @@ export function isRoomEncrypted(room: RoomView, stateId = room.currentStateId): 
 
 /** Applies to local users only: refusing such an event from another server would split the room. */
 export function assertEncryptionPolicy(room: RoomView, {type, content}: EventDraft): void {
-    if (type === EventType.Message && isRoomEncrypted(room)) {
+    // Verification events are not encrypted, because the two devices may not share room keys yet.
+    if (type === EventType.Message && !isRoomVerificationRequest({type, content}) && isRoomEncrypted(room)) {
         throw new MatrixError(403, 'M_FORBIDDEN', 'The room is encrypted, so it does not accept unencrypted messages');
     }
     if (type === EventType.Encryption && content.algorithm !== MEGOLM_ALGORITHM) {

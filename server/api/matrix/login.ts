@@ -11,6 +11,7 @@ import {codeLoginSchema, LoginType, RESUME_DEVICE_FIELD} from '@chancery/protoco
 
 import {buildClientDiscovery} from './discovery.ts';
 
+import type {Authentication} from '#accounts/logins';
 import type {Services} from '#services';
 
 const loginBodySchema = z.looseObject({
@@ -40,14 +41,14 @@ async function identifyByPassword({passwordAuthenticator}: Services, body: unkno
     return userId;
 }
 
-function identifyUser(services: Services, body: z.output<typeof loginBodySchema>, clientAddress: string): Promise<string> {
+async function identifyUser(services: Services, body: z.output<typeof loginBodySchema>, clientAddress: string): Promise<Authentication> {
     switch (body.type) {
         case LoginType.Password:
-            return identifyByPassword(services, body, clientAddress);
+            return {userId: await identifyByPassword(services, body, clientAddress)};
         case LoginType.Token:
             return services.loginTokens.consumeToken(parseInput(tokenLoginSchema, body, 'M_BAD_JSON').token);
         case LoginType.Code:
-            return services.codeAuthenticator.identifyUser(parseInput(codeLoginSchema, body, 'M_BAD_JSON'));
+            return {userId: await services.codeAuthenticator.identifyUser(parseInput(codeLoginSchema, body, 'M_BAD_JSON'))};
         default:
             throw new MatrixError(400, 'M_UNKNOWN', `The login type ${body.type} is not supported`);
     }
@@ -70,7 +71,7 @@ export const LOGIN_ROUTES = [
         async handler({services, body, request}) {
             const clientAddress = getClientAddress(request);
             const credentials = await services.logins.issueCredentials({
-                userId: await identifyUser(services, body, clientAddress),
+                ...await identifyUser(services, body, clientAddress),
                 clientAddress,
                 deviceId: body.device_id ?? undefined,
                 deviceName: body.initial_device_display_name ?? undefined,

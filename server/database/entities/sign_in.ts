@@ -71,15 +71,27 @@ export const SamlAssertionEntity = new EntitySchema<{assertionKey: string; expir
     },
 });
 
-export const LoginTokenEntity = new EntitySchema<{tokenHash: string; userId: string; expiresTs: number}>({
+export const LoginTokenEntity = new EntitySchema<{tokenHash: string; userId: string; approverTokenHash: string | null; expiresTs: number}>({
     name: 'LoginToken',
     tableName: 'login_tokens',
     columns: {
         tokenHash: {name: 'token_hash', type: 'text', primary: true},
         userId: {name: 'user_id', type: 'text'},
+        approverTokenHash: {name: 'approver_token_hash', type: 'text', nullable: true},
         expiresTs: {name: 'expires_ts', type: 'bigint'},
     },
     foreignKeys: [referenceUser('login_tokens_user_id_fkey')],
+});
+
+export const RendezvousEntity = new EntitySchema<{rendezvousId: string; messages: string[]; isApproved: boolean; expiresTs: number}>({
+    name: 'Rendezvous',
+    tableName: 'login_rendezvous',
+    columns: {
+        rendezvousId: {name: 'rendezvous_id', type: 'text', primary: true},
+        messages: {type: 'text', array: true},
+        isApproved: {name: 'is_approved', type: 'boolean'},
+        expiresTs: {name: 'expires_ts', type: 'bigint'},
+    },
 });
 
 export const MailedCodeEntity = new EntitySchema<MailedCode>({
@@ -95,5 +107,5 @@ export const MailedCodeEntity = new EntitySchema<MailedCode>({
     foreignKeys: [referenceUser('mailed_codes_user_id_fkey')],
 });
 
-export const EXPIRING_SIGN_IN_ENTITIES = [SsoFlowEntity, SamlAssertionEntity, LoginTokenEntity, MailedCodeEntity];
+export const EXPIRING_SIGN_IN_ENTITIES = [SsoFlowEntity, SamlAssertionEntity, LoginTokenEntity, RendezvousEntity, MailedCodeEntity];
 export const SIGN_IN_ENTITIES = [ExternalIdentityEntity, ...EXPIRING_SIGN_IN_ENTITIES];

@@ -29,6 +29,14 @@ export class CreateSignIn1799400010000 implements MigrationInterface {
             CREATE TABLE login_tokens (
                 token_hash text PRIMARY KEY,
                 user_id text NOT NULL REFERENCES users ON DELETE CASCADE,
+                approver_token_hash text,
+                expires_ts bigint NOT NULL
+            );
+
+            CREATE TABLE login_rendezvous (
+                rendezvous_id text PRIMARY KEY,
+                messages text[] NOT NULL,
+                is_approved boolean NOT NULL,
                 expires_ts bigint NOT NULL
             );
 
@@ -44,6 +52,6 @@ export class CreateSignIn1799400010000 implements MigrationInterface {
     }
 
     async down(queryRunner: QueryRunner): Promise<void> {
-        await queryRunner.query('DROP TABLE mailed_codes, login_tokens, saml_assertions, sso_flows, external_identities');
+        await queryRunner.query('DROP TABLE mailed_codes, login_rendezvous, login_tokens, saml_assertions, sso_flows, external_identities');
     }
 }
