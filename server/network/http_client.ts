@@ -4,8 +4,11 @@
  */
 import {lookup} from 'node:dns';
 import {isIP, type LookupFunction} from 'node:net';
+import {text} from 'node:stream/consumers';
 
 import {Agent, buildConnector, type Dispatcher} from 'undici';
+
+import {limitByteCount} from '#utils/byte_stream';
 
 import type {AddressGuard} from './address_guard.ts';
 
@@ -20,6 +23,9 @@ export type HttpRequest = {
 
     /** Covers the whole exchange, from connecting to the last byte of the body. */
     timeoutMs: number;
+
+    /** Covers the wait for the response headers, and each pause in the body. */
+    idleTimeoutMs?: number;
     maxResponseBytes: number;
 };
 
@@ -28,6 +34,11 @@ export type HttpResponse = {
     headers: Dispatcher.ResponseData['headers'];
     body: string;
 };
+
+export type StreamedRequest = Omit<HttpRequest, 'maxResponseBytes'>;
+
+/** Disposing of it aborts the request, unless the body has been read to its end. */
+export type StreamedResponse = Omit<HttpResponse, 'body'> & {body: AsyncIterable<Buffer>} & Disposable;
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const MAX_REDIRECTS = 5;
@@ -68,17 +79,8 @@ function createGuardedConnector(isAddressAllowed: AddressGuard): buildConnector.
     };
 }
 
-async function readBody(body: AsyncIterable<Buffer>, maxBytes: number): Promise<string> {
-    const chunks: Buffer[] = [];
-    let byteCount = 0;
-    for await (const chunk of body) {
-        byteCount += chunk.length;
-        if (byteCount > maxBytes) {
-            throw new Error(`The response exceeds ${maxBytes} bytes`);
-        }
-        chunks.push(chunk);
-    }
-    return Buffer.concat(chunks).toString();
+export async function readResponse({status, headers, body}: StreamedResponse, maxBytes: number): Promise<HttpResponse> {
+    return {status, headers, body: await text(limitByteCount(body, maxBytes, () => new Error(`The response exceeds ${maxBytes} bytes`)))};
 }
 
 export class HttpClient {
@@ -89,27 +91,39 @@ export class HttpClient {
     }
 
     /** Does not follow redirects. */
-    async sendRequest({timeoutMs, maxResponseBytes, ...request}: HttpRequest): Promise<HttpResponse> {
-        const {statusCode, headers, body} = await this.#agent.request({...request, signal: AbortSignal.timeout(timeoutMs)});
-        return {status: statusCode, headers, body: await readBody(body, maxResponseBytes)};
+    async openResponse({timeoutMs, idleTimeoutMs, ...request}: StreamedRequest): Promise<StreamedResponse> {
+        const timeouts = {signal: AbortSignal.timeout(timeoutMs), headersTimeout: idleTimeoutMs, bodyTimeout: idleTimeoutMs};
+        const {statusCode, headers, body} = await this.#agent.request({...request, ...timeouts});
+
+        // undici reports the destruction of an unread body as an `error` event, which needs a listener.
+        return {status: statusCode, headers, body, [Symbol.dispose]: () => body.on('error', () => undefined).destroy()};
     }
 
-    /** Follows redirects to HTTPS URLs only. `limits` apply to each request. */
-    async getFollowingRedirects(startUrl: URL, limits: Pick<HttpRequest, 'timeoutMs' | 'maxResponseBytes'>): Promise<HttpResponse> {
+    /** Follows redirects to HTTPS URLs only. `timeouts` apply to each request. */
+    async openFollowingRedirects(startUrl: URL, timeouts: Pick<HttpRequest, 'timeoutMs' | 'idleTimeoutMs'>): Promise<StreamedResponse> {
         let url = startUrl;
         for (let redirectCount = 0; redirectCount <= MAX_REDIRECTS; redirectCount++) {
             if (url.protocol !== 'https:') {
                 throw new Error(`Expected an https URL, got ${url.protocol}`);
             }
 
-            const response = await this.sendRequest({...limits, method: 'GET', origin: url.origin, path: url.pathname + url.search});
+            const response = await this.openResponse({...timeouts, method: 'GET', origin: url.origin, path: url.pathname + url.search});
             const {location} = response.headers;
             if (!REDIRECT_STATUSES.has(response.status) || typeof location !== 'string') {
                 return response;
             }
+            response[Symbol.dispose]();
             url = new URL(location, url);
         }
-        throw new Error(`${startUrl.href} redirects more than ${MAX_REDIRECTS} times`);
+        throw new Error(`${startUrl.origin}${startUrl.pathname} redirects more than ${MAX_REDIRECTS} times`);
+    }
+
+    async sendRequest({maxResponseBytes, ...request}: HttpRequest): Promise<HttpResponse> {
+        return readResponse(await this.openResponse(request), maxResponseBytes);
+    }
+
+    async getFollowingRedirects(startUrl: URL, limits: Pick<HttpRequest, 'timeoutMs' | 'maxResponseBytes'>): Promise<HttpResponse> {
+        return readResponse(await this.openFollowingRedirects(startUrl, {timeoutMs: limits.timeoutMs}), limits.maxResponseBytes);
     }
 
     /** Aborts the requests in progress and refuses new ones. */

@@ -14,7 +14,7 @@ export async function* limitByteCount(source: ByteStream, maxBytes: number, crea
 }
 
 /** Yields chunks of `chunkBytes`, then any remainder. They share one buffer, so each is valid only until the next is requested. */
-export async function* splitIntoChunks(source: ByteStream, chunkBytes: number): AsyncGenerator<Buffer, void> {
+export async function* splitIntoChunks(source: ByteStream, chunkBytes: number): AsyncGenerator<Buffer<ArrayBuffer>> {
     const chunk = Buffer.allocUnsafe(chunkBytes);
     let filledBytes = 0;
     for await (const bytes of source) {

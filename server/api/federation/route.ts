@@ -11,6 +11,7 @@ type FederationContext<Params, Query, Body> = {
     params: Params;
     query: Query;
     body: Body;
+    createAbortSignal: () => AbortSignal;
 };
 
 type SharedRouteFields = 'method' | 'path' | 'maxBodyBytes' | 'params' | 'query' | 'body';
@@ -27,7 +28,7 @@ export function defineFederationRoute<Params = undefined, Query = undefined, Bod
         ...route,
         auth: 'none',
         rateLimit: 'federation',
-        async handler({services, params, query, request}) {
+        async handler({services, params, query, request, createAbortSignal}) {
             const {origin, content} = await services.federation.authenticator.authenticateRequest({
                 method: request.method,
                 uri: request.originalUrl,
@@ -35,7 +36,7 @@ export function defineFederationRoute<Params = undefined, Query = undefined, Bod
                 body: (request.body as Buffer | undefined)?.toString() || undefined,
             });
             const body = bodySchema && parseInput(bodySchema, content, 'M_BAD_JSON');
-            return handler({services, origin, params, query, body: body as Body});
+            return handler({services, origin, params, query, body: body as Body, createAbortSignal});
         },
     });
 }

@@ -19,13 +19,15 @@ const DOWNLOAD_HEADERS = {
 
 /** HTTP allows a server to ignore `Range`, which this does for a malformed header and for several ranges. */
 function selectRange(request: Request, byteCount: number, etag: string): ByteRange | 'unsatisfiable' | undefined {
-    if (!request.get('Range')?.startsWith('bytes=') || (request.get('If-Range') ?? etag) !== etag || byteCount === 0) {
+    const header = request.get('Range');
+    if (!header?.startsWith('bytes=') || (request.get('If-Range') ?? etag) !== etag || byteCount === 0) {
         return undefined;
     }
 
     const ranges = request.range(byteCount, {combine: true});
     if (ranges === -1) {
-        return 'unsatisfiable';
+        // Express also reports a suffix that is longer than the file as unsatisfiable, but it selects the whole file.
+        return header.startsWith('bytes=-') ? undefined : 'unsatisfiable';
     }
     return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
 }

@@ -2,12 +2,13 @@ import {stringify as encodeQuery, type ParsedUrlQueryInput} from 'node:querystri
 
 import {z} from 'zod';
 
+import {readResponse} from '#network/http_client';
 import {encodeCanonicalJson} from '#rooms/protocol/canonical_json';
 
 import {InvalidResponseError, RemoteRefusalError, ServerUnreachableError} from './errors.ts';
 import {buildAuthorizationHeader} from './request_signing.ts';
 
-import type {HttpClient, HttpRequest, HttpResponse} from '#network/http_client';
+import type {HttpClient, HttpRequest, StreamedRequest, StreamedResponse} from '#network/http_client';
 import type {Policy} from '#organisation/policy';
 import type {SigningKey} from '#rooms/protocol/json_signing';
 import type {ServerDiscovery} from './discovery.ts';
@@ -19,7 +20,7 @@ export const FEDERATION_V2 = '/_matrix/federation/v2';
 const DEFAULT_TIMEOUT_MS = 20_000;
 const DEFAULT_MAX_RESPONSE_BYTES = 10 * 1024 * 1024;
 
-export type FederationRequest<Response> = {
+type SignedRequest = {
     destination: string;
     method: HttpRequest['method'];
 
@@ -29,10 +30,14 @@ export type FederationRequest<Response> = {
 
     /** An object to encode, or canonical JSON text. */
     body?: object | string;
-    responseSchema: z.ZodType<Response>;
     timeoutMs?: number;
+    idleTimeoutMs?: number;
+
+    /** The limit for a JSON response. */
     maxResponseBytes?: number;
 };
+
+export type FederationRequest<Response> = SignedRequest & {responseSchema: z.ZodType<Response>};
 
 type ClientDependencies = {
     discovery: ServerDiscovery;
@@ -69,7 +74,16 @@ export class FederationClient {
 
     /** Rejects with `ServerDeniedError` or a `FederationError`. It does not retry. */
     async sendRequest<Response>(request: FederationRequest<Response>): Promise<Response> {
-        const {destination, method, timeoutMs = DEFAULT_TIMEOUT_MS, maxResponseBytes = DEFAULT_MAX_RESPONSE_BYTES} = request;
+        const result = request.responseSchema.safeParse(await this.#readJson(request, await this.openResponse(request)));
+        if (!result.success) {
+            throw new InvalidResponseError(request.destination, z.prettifyError(result.error));
+        }
+        return result.data;
+    }
+
+    /** Like `sendRequest`, but leaves the body of a successful response to the caller. */
+    async openResponse(request: SignedRequest): Promise<StreamedResponse> {
+        const {destination, method, timeoutMs = DEFAULT_TIMEOUT_MS, idleTimeoutMs} = request;
         await this.#dependencies.policy.assertServerAllowed(destination);
 
         const uri = buildUri(request.path, request.query);
@@ -79,39 +93,44 @@ export class FederationClient {
             'content-type': 'application/json',
             'user-agent': 'Chancery',
         };
-        const response = await this.#sendToServer(destination, {method, path: uri, headers, body, timeoutMs, maxResponseBytes});
-        const responseBody = parseJsonOrUndefined(response.body);
+        const response = await this.#sendToServer(destination, {method, path: uri, headers, body, timeoutMs, idleTimeoutMs});
         if (response.status !== 200) {
-            throw new RemoteRefusalError(destination, response.status, responseBody);
+            throw new RemoteRefusalError(destination, response.status, await this.#readJson(request, response));
         }
-
-        const result = request.responseSchema.safeParse(responseBody);
-        if (!result.success) {
-            throw new InvalidResponseError(destination, z.prettifyError(result.error));
-        }
-        return result.data;
+        return response;
     }
 
-    async #sendToServer(destination: string, request: Omit<HttpRequest, 'origin'>): Promise<HttpResponse> {
-        const {discovery, logger} = this.#dependencies;
+    async #readJson(request: SignedRequest, response: StreamedResponse): Promise<unknown> {
         try {
-            const {hostHeader, origins} = await discovery.resolveServer(destination);
+            return parseJsonOrUndefined((await readResponse(response, request.maxResponseBytes ?? DEFAULT_MAX_RESPONSE_BYTES)).body);
+        } catch (error) {
+            throw this.#reportUnreachable(request.destination, error);
+        }
+    }
+
+    async #sendToServer(destination: string, request: Omit<StreamedRequest, 'origin'>): Promise<StreamedResponse> {
+        try {
+            const {hostHeader, origins} = await this.#dependencies.discovery.resolveServer(destination);
             return await this.#sendToFirstReachable(origins, {...request, headers: {...request.headers, host: hostHeader}});
         } catch (error) {
-            logger.warn({err: error, destination}, 'Cannot reach a federation peer');
-            throw new ServerUnreachableError(destination, error);
+            throw this.#reportUnreachable(destination, error);
         }
     }
 
-    async #sendToFirstReachable(origins: string[], request: Omit<HttpRequest, 'origin'>): Promise<HttpResponse> {
+    async #sendToFirstReachable(origins: string[], request: Omit<StreamedRequest, 'origin'>): Promise<StreamedResponse> {
         let lastError: unknown;
         for (const origin of origins) {
             try {
-                return await this.#dependencies.httpClient.sendRequest({...request, origin});
+                return await this.#dependencies.httpClient.openResponse({...request, origin});
             } catch (error) {
                 lastError = error;
             }
         }
         throw lastError;
+    }
+
+    #reportUnreachable(destination: string, error: unknown): ServerUnreachableError {
+        this.#dependencies.logger.warn({err: error, destination}, 'Cannot reach a federation peer');
+        return new ServerUnreachableError(destination, error);
     }
 }

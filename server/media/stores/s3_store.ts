@@ -54,7 +54,7 @@ export class S3MediaStore implements MediaStore {
     /** The length is not known in advance, so a multipart upload starts only once the first part is full. */
     async writeBlob(blobId: string, content: ByteStream): Promise<void> {
         let uploadPath: string | undefined;
-        let smallObject: Buffer = Buffer.alloc(0);
+        let smallObject = Buffer.alloc(0);
         const etags: string[] = [];
         for await (const part of splitIntoChunks(content, PART_BYTES)) {
             if (uploadPath || part.length === PART_BYTES) {
@@ -92,7 +92,7 @@ export class S3MediaStore implements MediaStore {
         return buildUploadPath(blobId, readRequiredText(xml, 'UploadId'));
     }
 
-    async #sendRequest(method: string, path: string, body?: Buffer | string): Promise<{etag: string; xml: string}> {
+    async #sendRequest(method: string, path: string, body?: RequestInit['body']): Promise<{etag: string; xml: string}> {
         const response = await this.#openResponse(path, {method, body});
         return {etag: response.headers.get('etag') ?? '', xml: await response.text()};
     }

@@ -3,9 +3,9 @@ import {once} from 'node:events';
 import {mkdtempDisposable, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import {setTimeout as sleep} from 'node:timers/promises';
 
 import {AwsClient} from 'aws4fetch';
-import {expect, vi} from 'vitest';
 
 import {findFreePort} from '../../server/ports.ts';
 import {generateName} from '../../server/test_server.ts';
@@ -26,6 +26,16 @@ const SERVER_FLAGS = [
     '-master.volumeSizeLimitMB=64',
     '-volume.max=100',
 ];
+
+async function createBucketWhenReady(client: AwsClient, bucketUrl: string): Promise<void> {
+    const deadline = performance.now() + START_TIMEOUT_MS;
+    while (!await client.fetch(bucketUrl, {method: 'PUT'}).then(({ok}) => ok, () => false)) {
+        if (performance.now() > deadline) {
+            throw new Error(`SeaweedFS did not create ${bucketUrl} within ${START_TIMEOUT_MS} ms`);
+        }
+        await sleep(START_POLL_INTERVAL_MS);
+    }
+}
 
 /** Starts the `weed` on PATH with one empty bucket. Disposing of `resources` stops it and deletes its data. */
 export async function startSeaweedFs(resources: AsyncDisposableStack): Promise<{bucket: S3Bucket; client: AwsClient}> {
@@ -49,8 +59,6 @@ export async function startSeaweedFs(resources: AsyncDisposableStack): Promise<{
     const credentials = {region: 'us-east-1', accessKeyId: accessKey, secretAccessKey: secretKey};
     const client = new AwsClient({...credentials, service: 's3'});
     const bucketUrl = `http://127.0.0.1:${ports.get('-s3.port')}/media`;
-    await vi.waitFor(async () => {
-        expect((await client.fetch(bucketUrl, {method: 'PUT'})).status).toBe(200);
-    }, {timeout: START_TIMEOUT_MS, interval: START_POLL_INTERVAL_MS});
+    await createBucketWhenReady(client, bucketUrl);
     return {bucket: {...credentials, bucketUrl}, client};
 }
