@@ -51,7 +51,11 @@ describe('parseRoomAddress', () => {
 });
 
 describe('isExternalUser', () => {
-    it.each([['@ben:example.org', false], ['@ada:example.org:8448', true], ['@ada:sub.example.org', true]])('of %s is %s', (userId, expected) => {
+    it.each([
+        ['@ben:example.org', false],
+        ['@ada:example.org:8448', true],
+        ['@ada:sub.example.org', true],
+    ])('of %s is %s', (userId, expected) => {
         expect(isExternalUser(userId, '@ada:example.org')).toBe(expected);
     });
 });
