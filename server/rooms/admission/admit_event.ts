@@ -7,6 +7,7 @@
  * have to vouch for is refused with a 403 instead of being stored.
  */
 
+import {encodeCanonicalJson} from '#rooms/protocol/canonical_json';
 import {CREATE_TUPLE, getStateTuple} from '#rooms/protocol/pdu';
 import {getRedactedEventId} from '#rooms/protocol/redaction';
 import {EMPTY_STATE_ID, toStateEntry} from '#rooms/store/state_history';
@@ -19,7 +20,7 @@ import {applyRedactions} from './redactions.ts';
 import {computeExtremities, isActivityEvent, recordMembershipChanges, resolveCurrentState, updateHistoryGaps} from './room_advance.ts';
 import {assertSameCreateEvent, citesAllExtremities, computeStateBefore} from './state_computation.ts';
 
-import type {RoomEvent} from '#rooms/protocol/pdu';
+import type {RoomEvent, SerializedEvent} from '#rooms/protocol/pdu';
 import type {RoomBatch} from '#rooms/store/room_batch';
 import type {RoomDraft} from '#rooms/store/room_draft';
 import type {StoredEvent} from '#rooms/store/stored_event';
@@ -175,15 +176,24 @@ async function findStoredCopy(batch: RoomBatch, {event: {eventId}, origin}: Admi
     return (await batch.getEvents([eventId])).get(eventId);
 }
 
+/** A peer may send a redacted copy of an outlier, as backfill of hidden history does. That must not erase the room's state. */
+function selectFullerCopy(incoming: SerializedEvent, stored: StoredEvent | undefined): SerializedEvent {
+    if (!stored || JSON.stringify(incoming.pdu.content).length > JSON.stringify(stored.pdu.content).length) {
+        return incoming;
+    }
+    return {...incoming, pdu: stored.pdu, json: encodeCanonicalJson(stored.pdu)};
+}
+
 /** Admitting an event twice changes nothing and returns the first verdict. */
-export async function admitEvent(batch: RoomBatch, admission: Admission): Promise<AdmissionResult> {
-    const {eventId, roomId, pdu, json} = admission.event;
-    const existing = await findStoredCopy(batch, admission);
-    if (existing && isAlreadyAdmitted(existing, admission)) {
-        assertAcceptedIfVouchedFor(admission, existing);
+export async function admitEvent(batch: RoomBatch, request: Admission): Promise<AdmissionResult> {
+    const existing = await findStoredCopy(batch, request);
+    if (existing && isAlreadyAdmitted(existing, request)) {
+        assertAcceptedIfVouchedFor(request, existing);
         return {status: existing.status};
     }
 
+    const admission = {...request, event: selectFullerCopy(request.event, existing)};
+    const {eventId, roomId, pdu, json} = admission.event;
     const room = await batch.getRoom(roomId);
     adoptRoomVersion(room, admission);
     if (getStateTuple(pdu) === CREATE_TUPLE) {
