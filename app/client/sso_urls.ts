@@ -20,7 +20,8 @@ export function parseLoginToken(attempt: SsoAttempt, returnedUrl: string | undef
 
     const loginToken = query.get('loginToken');
     if (loginToken === null) {
-        throw new MatrixError(403, query.get('errcode') ?? SignInErrcode.SsoFailed, 'The server issued no login token');
+        const errcode = Object.values(SignInErrcode).find((candidate) => candidate === query.get('errcode'));
+        throw new MatrixError(403, errcode ?? SignInErrcode.SsoFailed, 'The server issued no login token');
     }
     return loginToken;
 }

@@ -197,6 +197,15 @@ describe('a flow', () => {
         expect(await otherBrowser.visit(callbackUrl)).toMatchObject({status: 400, text: expect.stringContaining('another browser')});
     });
 
+    it('is bound over HTTPS by a cookie that a cross-site POST carries', async () => {
+        const secureServer = await startTestServer({environment: {CHANCERY_PUBLIC_URL: 'https://chancery.test'}});
+        onTestFinished(() => secureServer.stop());
+
+        const {headers} = await fetch(buildLoginUrl(secureServer, 'staff'), {redirect: 'manual'});
+
+        expect(headers.get('set-cookie')).toMatch(/^__Host-chancery_sso=.+; Path=\/; .+; HttpOnly; Secure; SameSite=None$/);
+    });
+
     it('completes only once', async () => {
         const {browser, callbackUrl} = await runUntilCallback();
         await browser.visit(callbackUrl);

@@ -48,7 +48,12 @@ export default function SignIn({server, reason, userId, sso}: SignInState) {
                     hasSeparator={supportsPassword}
                 />
             )}
-            {supportsPassword && <PasswordForm userId={userId} />}
+            {supportsPassword && (
+                <PasswordForm
+                    userId={userId}
+                    autoFocus={providers.length === 0}
+                />
+            )}
             {providers.length === 0 && !supportsPassword && !supportsCode && (
                 <Banner message={intl.formatMessage({id: 'sign_in.no_method', defaultMessage: 'Chancery has no way to sign in to this server. Ask your administrator.'})} />
             )}

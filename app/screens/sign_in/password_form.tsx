@@ -14,11 +14,12 @@ import FormLayout from './form_layout';
 
 type Props = {
     userId?: string;
+    autoFocus: boolean;
 };
 
 const formSchema = z.object({username: z.string().trim().min(1), password: z.string().min(1)});
 
-export default function PasswordForm({userId}: Props) {
+export default function PasswordForm({userId, autoFocus}: Props) {
     const intl = useIntl();
     const runtime = useRuntime();
     const {run, isPending, errorMessage} = useAction(signInWithPassword);
@@ -49,7 +50,7 @@ export default function PasswordForm({userId}: Props) {
                 autoCapitalize='none'
                 autoComplete='username'
                 autoCorrect={false}
-                autoFocus={userId === undefined}
+                autoFocus={autoFocus && userId === undefined}
                 enterKeyHint='next'
                 submitBehavior='submit'
                 onSubmitEditing={() => setFocus('password')}
