@@ -97,6 +97,7 @@ test('the room list keeps its scroll position while a room is open', async ({sig
     }
     await alice.getRoomRow('Room 30').hover();
     await alice.page.mouse.wheel(0, 1200);
+    await expect(alice.getRoomRow('Room 10')).toBeInViewport();
     await alice.openRoom('Room 10');
 
     await alice.getButton('Back').click();

@@ -37,6 +37,10 @@ export class Homeserver {
             ...overrides,
         };
         await this.start();
+        const indexResponse = await fetch(`${this.url}/app/`);
+        if (!indexResponse.ok) {
+            throw new Error(`GET /app/ returned ${indexResponse.status}: ${await indexResponse.text()}`);
+        }
 
         const password = generateName('password');
         const {exitCode, stderr} = await runEntryPoint(['admin.ts', 'create-user', 'admin', '--admin'], this.#environment, password);

@@ -1,5 +1,4 @@
 import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {useIsFocused} from '@react-navigation/native';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 
@@ -7,6 +6,7 @@ import EmptyState from '@components/empty_state';
 import {createStylesHook} from '@context/theme';
 import {useIsWideLayout} from '@hooks/wide_layout';
 import {COMMON_MESSAGES} from '@i18n/common_messages';
+import {renderScreenLayout} from '@screens/navigation/screen_defaults';
 
 import TabBar from './tab_bar';
 import {HOME_TABS, type HomeTab} from './tabs';
@@ -16,7 +16,6 @@ import type {HomeTabParams} from '@typings/navigation';
 const Tabs = createBottomTabNavigator<HomeTabParams>();
 
 const useStyles = createStylesHook((theme) => ({
-    tabPane: {flex: 1},
     emptyPane: {flex: 1, backgroundColor: theme.timeline},
 }));
 
@@ -28,19 +27,6 @@ function EmptyPane({tab}: {tab: HomeTab}) {
                 title={intl.formatMessage(COMMON_MESSAGES.appName)}
                 description={intl.formatMessage(tab.hint)}
             />
-        </View>
-    );
-}
-
-function TabPane({tab}: {tab: HomeTab}) {
-    // On the web an inactive tab stays in the document, where its controls would still take keyboard focus.
-    const webProps = {inert: !useIsFocused()};
-    return (
-        <View
-            {...webProps}
-            style={useStyles().tabPane}
-        >
-            <tab.Content />
         </View>
     );
 }
@@ -59,6 +45,7 @@ export default function Home() {
     return (
         <Tabs.Navigator
             screenOptions={{headerShown: false}}
+            screenLayout={renderScreenLayout}
             tabBar={renderTabBar}
         >
             {HOME_TABS.map((tab) => (
@@ -67,7 +54,7 @@ export default function Home() {
                     name={tab.name}
                     options={{title: intl.formatMessage(tab.label)}}
                 >
-                    {() => (isWide ? <EmptyPane tab={tab} /> : <TabPane tab={tab} />)}
+                    {() => (isWide ? <EmptyPane tab={tab} /> : <tab.Content />)}
                 </Tabs.Screen>
             ))}
         </Tabs.Navigator>
