@@ -21,8 +21,7 @@ export async function openMediaStore({database, settings}: {database: Database; 
     try {
         await store.checkAccess();
     } catch (error) {
-        // `fetch` reports the reason for a network failure as the cause of its error.
-        const {message} = ((error as Error).cause ?? error) as Error;
+        const {message} = error as Error;
         throw new StartupError(`Cannot use the media bucket (${message}). Check the CHANCERY_S3_* settings.`, {cause: error});
     }
     return store;

@@ -1,12 +1,15 @@
 import {DOMParser} from '@xmldom/xmldom';
-import {AwsClient} from 'aws4fetch';
+import {AwsV4Signer} from 'aws4fetch';
+import {Agent, request, RetryAgent} from 'undici';
 
 import {splitIntoChunks} from '#utils/byte_stream';
 
 import type {ByteStream} from '#utils/byte_stream';
 import type {ByteRange, MediaStore} from './media_store.ts';
+import type {Dispatcher} from 'undici';
 
 export type S3Bucket = {bucketUrl: string; region: string; accessKeyId: string; secretAccessKey: string};
+type RequestContent = {headers?: Record<string, string>; body?: Buffer | string};
 
 /** The smallest part that S3 accepts. Each upload holds one part in memory. */
 const PART_BYTES = 5 * 1024 * 1024;
@@ -36,14 +39,15 @@ function formatPartList(etags: string[]): string {
     return `<CompleteMultipartUpload xmlns="http://s3.amazonaws.com/doc/2006-03-01/">${parts.join('')}</CompleteMultipartUpload>`;
 }
 
-/** One object per blob. */
+/** One object per blob. Requests go through undici rather than `fetch`, which copies every part. */
 export class S3MediaStore implements MediaStore {
     readonly #bucketUrl: string;
-    readonly #client: AwsClient;
+    readonly #credentials: Omit<S3Bucket, 'bucketUrl'>;
+    readonly #dispatcher = new RetryAgent(new Agent(), {maxRetries: MAX_RETRIES});
 
     constructor({bucketUrl, ...credentials}: S3Bucket) {
         this.#bucketUrl = bucketUrl;
-        this.#client = new AwsClient({...credentials, service: 's3', retries: MAX_RETRIES});
+        this.#credentials = credentials;
     }
 
     /** Rejects unless the bucket exists and accepts the credentials. */
@@ -73,10 +77,8 @@ export class S3MediaStore implements MediaStore {
     }
 
     async* readBlob(blobId: string, {start, end}: ByteRange): AsyncGenerator<Buffer> {
-        const {body} = await this.#openResponse(`/${blobId}`, {method: 'GET', headers: {range: `bytes=${start}-${end}`}});
-        for await (const bytes of body as AsyncIterable<Uint8Array>) {
-            yield Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-        }
+        const {body} = await this.#openResponse('GET', `/${blobId}`, {headers: {range: `bytes=${start}-${end}`}});
+        yield* body as AsyncIterable<Buffer>;
     }
 
     async deleteBlob(blobId: string): Promise<void> {
@@ -92,16 +94,20 @@ export class S3MediaStore implements MediaStore {
         return buildUploadPath(blobId, readRequiredText(xml, 'UploadId'));
     }
 
-    async #sendRequest(method: string, path: string, body?: RequestInit['body']): Promise<{etag: string; xml: string}> {
-        const response = await this.#openResponse(path, {method, body});
-        return {etag: response.headers.get('etag') ?? '', xml: await response.text()};
+    async #sendRequest(method: string, path: string, body?: RequestContent['body']): Promise<{etag: string; xml: string}> {
+        const response = await this.#openResponse(method, path, {body});
+        return {etag: String(response.headers.etag), xml: await response.body.text()};
     }
 
-    async #openResponse(path: string, request: RequestInit): Promise<Response> {
-        const response = await this.#client.fetch(this.#bucketUrl + path, {...request, redirect: 'error'});
-        if (!response.ok) {
-            const reason = (await response.text()).slice(0, MAX_ERROR_LENGTH);
-            throw new Error(`${request.method} ${response.url} returned HTTP ${response.status} ${reason}`.trim());
+    async #openResponse(method: string, path: string, {headers, body}: RequestContent): Promise<Dispatcher.ResponseData> {
+        const url = this.#bucketUrl + path;
+
+        // For S3, aws4fetch signs the payload as UNSIGNED-PAYLOAD, so it does not need the body.
+        const signed = await new AwsV4Signer({...this.#credentials, service: 's3', method, url, headers}).sign();
+        const response = await request(url, {method, headers: Object.fromEntries(signed.headers), body, dispatcher: this.#dispatcher});
+        if (response.statusCode >= 300) {
+            const reason = (await response.body.text()).slice(0, MAX_ERROR_LENGTH);
+            throw new Error(`${method} ${url} returned HTTP ${response.statusCode} ${reason}`.trim());
         }
         return response;
     }
