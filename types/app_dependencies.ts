@@ -1,3 +1,5 @@
+import type {Permissions} from '@typings/platform/permissions';
+import type {QrCameraProps} from '@typings/platform/qr_camera';
 import type {RuntimeDependencies} from '@typings/runtime';
 import type {ComponentType} from 'react';
 
@@ -9,4 +11,6 @@ export type AppDependencies = RuntimeDependencies & {
 
     /** The initial value of Server select. */
     defaultServerAddress: string;
+    permissions: Permissions;
+    QrCamera: ComponentType<QrCameraProps>;
 };

@@ -5,10 +5,11 @@ import {AVATAR_COLORS, DARK_THEME, LIGHT_THEME, type ThemeColor} from './theme';
 
 const MIN_CONTRAST = 4.5;
 const SURFACES: ThemeColor[] = ['surface', 'raisedSurface', 'header', 'tabBar', 'selectedRow', 'timeline', 'otherBubble', 'accentTint'];
-const TEXT_COLORS: ThemeColor[] = ['text', 'secondaryText', 'headerText', 'link', 'errorText'];
+const TEXT_COLORS: ThemeColor[] = ['text', 'secondaryText', 'headerText', 'link', 'errorText', 'successText'];
 const COLOR_PAIRS: ThemeColor[][] = [
     ...TEXT_COLORS.flatMap((foreground) => SURFACES.map((background) => [foreground, background])),
     ['errorText', 'errorTint'],
+    ['successText', 'successTint'],
     ['onAccent', 'accent'],
     ['onAccent', 'activeAccent'],
     ['onAccent', 'danger'],

@@ -47,6 +47,9 @@ export const AVATAR_COLORS = ['#3d63b8', '#1f7a74', '#4d7a2e', '#96620f', '#b550
 /** Scanners expect dark modules on a light ground, in either theme. */
 export const QR_CODE_COLORS = {foreground: '#000000', background: '#ffffff'};
 
+/** What is drawn over a camera preview, in either theme. */
+export const CAMERA_COLORS = {backdrop: '#000000', mask: '#00000099', frame: '#3db887', control: '#3f4350', activeControl: '#62656f'};
+
 function applyAlpha(color: string, alpha: number): string {
     return tinycolor(color).setAlpha(alpha).toRgbString();
 }

@@ -8,6 +8,8 @@ import {createCryptoHost} from '@platform/crypto_host';
 import {getDefaultServerAddress} from '@platform/default_server';
 import {device} from '@platform/device';
 import {foregroundState} from '@platform/foreground_state';
+import {permissions} from '@platform/permissions';
+import QrCamera from '@platform/qr_camera';
 import {secureStore} from '@platform/secure_store';
 import {sqlite} from '@platform/sqlite';
 
@@ -33,5 +35,7 @@ export function createAppDependencies(): AppDependencies {
         foregroundState,
         device,
         defaultServerAddress: getDefaultServerAddress(),
+        permissions,
+        QrCamera,
     };
 }

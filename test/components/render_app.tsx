@@ -6,6 +6,8 @@ import {startHeadlessApp, type HeadlessApp, type HeadlessAppOptions} from '@test
 import {ScriptedSocketServer, type ScriptedUpdate} from '@test/app/scripted_socket_server';
 import {OWN_USER_ID} from '@test/app/sync_fixtures';
 
+import {FakePermissions} from './fake_permissions';
+import FakeQrCamera from './fake_qr_camera';
 import {PHONE_WIDTH, setWindowWidth} from './render';
 
 import type {Fetch} from '@typings/runtime';
@@ -42,15 +44,16 @@ export async function renderApp({width = PHONE_WIDTH, cryptoHost}: Options = {})
     const socketServer = new ScriptedSocketServer();
     const app = await startHeadlessApp({fetch: createStubFetch(routes), connectSocket: socketServer.connectSocket, cryptoHost});
     runningApps.push(app);
+    const permissions = new FakePermissions();
 
     await setWindowWidth(width);
     await render(
         <App
-            dependencies={{...app.runtime.dependencies, defaultServerAddress: ''}}
+            dependencies={{...app.runtime.dependencies, defaultServerAddress: '', permissions, QrCamera: FakeQrCamera}}
             launchStore={createStore(() => ({status: 'running', runtime: app.runtime}))}
         />,
     );
-    return {app, routes, socketServer};
+    return {app, routes, socketServer, permissions};
 }
 
 export async function renderSignedInApp(updates: ScriptedUpdate[] = [], options?: Options) {

@@ -1,0 +1,26 @@
+import {Platform} from 'react-native';
+import {openSettings, PERMISSIONS, request, requestNotifications, type PermissionStatus as SystemStatus} from 'react-native-permissions';
+
+import type {Permissions, PermissionStatus} from '@typings/platform/permissions';
+
+const SYSTEM_PERMISSIONS = Platform.OS === 'ios' ?
+        {camera: PERMISSIONS.IOS.CAMERA, microphone: PERMISSIONS.IOS.MICROPHONE} :
+        {camera: PERMISSIONS.ANDROID.CAMERA, microphone: PERMISSIONS.ANDROID.RECORD_AUDIO};
+
+const STATUSES: Record<SystemStatus, PermissionStatus> = {
+    granted: 'granted',
+    limited: 'granted',
+    denied: 'denied',
+    blocked: 'denied',
+    unavailable: 'unavailable',
+};
+
+export const permissions: Permissions = {
+    async request(name) {
+        if (name === 'notifications') {
+            return STATUSES[(await requestNotifications(['alert', 'badge', 'sound'])).status];
+        }
+        return STATUSES[await request(SYSTEM_PERMISSIONS[name])];
+    },
+    openSettings: () => openSettings(),
+};

@@ -1,0 +1,26 @@
+import type {Permissions, PermissionStatus} from '@typings/platform/permissions';
+
+/** Browsers ask for a capture permission only when a capture starts. */
+async function requestCapture(constraints: MediaStreamConstraints): Promise<PermissionStatus> {
+    try {
+        const stream = await navigator.mediaDevices.getUserMedia(constraints);
+        stream.getTracks().forEach((track) => track.stop());
+        return 'granted';
+    } catch (error) {
+        return error instanceof DOMException && error.name === 'NotAllowedError' ? 'denied' : 'unavailable';
+    }
+}
+
+async function requestNotifications(): Promise<PermissionStatus> {
+    // Safari on iOS has the API only in web apps that were added to the home screen.
+    if (!('Notification' in window)) {
+        return 'unavailable';
+    }
+    return await Notification.requestPermission() === 'granted' ? 'granted' : 'denied';
+}
+
+export const permissions: Permissions = {
+    request(name) {
+        return name === 'notifications' ? requestNotifications() : requestCapture({video: name === 'camera', audio: name === 'microphone'});
+    },
+};
