@@ -21,7 +21,7 @@ import type {MediaAddress} from '@chancery/protocol/media_api';
 export type UploadWait = {timeoutMs: number; signal: AbortSignal};
 
 export const MAX_RESERVATIONS_PER_USER = 50;
-export const RESERVATION_DURATION_MS = 86_400_000;
+const RESERVATION_DURATION_MS = 86_400_000;
 const MEDIA_ID_BYTES = 18;
 
 /** The upload may arrive at another process. */

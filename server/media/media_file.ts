@@ -11,12 +11,32 @@ export type MediaFile = FileMetadata & {content: ByteStream};
 
 /** The types that cannot run a script (Matrix: "Serving inline content"). */
 const INLINE_CONTENT_TYPES = new Set([
-    'application/json', 'application/ld+json',
-    'audio/aac', 'audio/flac', 'audio/mp4', 'audio/mpeg', 'audio/ogg', 'audio/wav', 'audio/wave', 'audio/webm',
-    'audio/x-flac', 'audio/x-pn-wav', 'audio/x-wav',
-    'image/apng', 'image/avif', 'image/gif', 'image/jpeg', 'image/png', 'image/webp',
-    'text/css', 'text/csv', 'text/plain',
-    'video/mp4', 'video/ogg', 'video/quicktime', 'video/webm',
+    'application/json',
+    'application/ld+json',
+    'audio/aac',
+    'audio/flac',
+    'audio/mp4',
+    'audio/mpeg',
+    'audio/ogg',
+    'audio/wav',
+    'audio/wave',
+    'audio/webm',
+    'audio/x-flac',
+    'audio/x-pn-wav',
+    'audio/x-wav',
+    'image/apng',
+    'image/avif',
+    'image/gif',
+    'image/jpeg',
+    'image/png',
+    'image/webp',
+    'text/css',
+    'text/csv',
+    'text/plain',
+    'video/mp4',
+    'video/ogg',
+    'video/quicktime',
+    'video/webm',
 ]);
 
 const contentTypeSchema = z.string().max(255).regex(/^[\w.+-]+\/[\w.+-]+( *;[ -~]*)?$/).catch('application/octet-stream');

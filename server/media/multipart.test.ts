@@ -26,6 +26,10 @@ describe('decodeMultipart', () => {
         expect((await decodeText(`${preamble}${PREFIX}file\r\n--xyz--\r\n`)).text).toBe('file');
     });
 
+    it('reads a body without parts as an empty file', async () => {
+        expect(await decodeText('\r\n--xyz--\r\n')).toEqual({headers: {}, text: ''});
+    });
+
     it.each([
         ['no closing boundary', `${PREFIX}file`, 'truncated'],
         ['one part', '--xyz\r\n\r\n{}\r\n--xyz--\r\n', 'truncated'],

@@ -70,10 +70,15 @@ function parseBoundary(contentType: string): string {
 export async function decodeMultipart(contentType: string, body: AsyncIterable<Buffer>): Promise<MediaPart> {
     const delimiter = `${CRLF}--${parseBoundary(contentType)}`;
     const reader = new DelimitedReader(body);
+    const skipToBoundary = () => reader.readTextUntil(delimiter);
 
-    // The preamble, then the JSON part.
-    await reader.readTextUntil(delimiter);
-    await reader.readTextUntil(delimiter);
+    await skipToBoundary();
+    const isClosingBoundary = (await reader.readTextUntil(CRLF)).startsWith('--');
+    if (isClosingBoundary) {
+        // Synapse 1.160 sends an empty file as a body without parts.
+        return {headers: {}, content: []};
+    }
+    await skipToBoundary();
 
     const headerLines = (await reader.readTextUntil(CRLF + CRLF)).matchAll(HEADER_PATTERN);
     const headers = Object.fromEntries(headerLines.map(([, name = '', value = '']) => [name.toLowerCase(), value.trim()] as const));

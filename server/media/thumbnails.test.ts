@@ -51,7 +51,7 @@ it('applies the EXIF orientation and drops the EXIF data', async () => {
     expect({width, height, exif}).toEqual({width: 16, height: 32, exif: undefined});
 });
 
-it.each([['&animated=true', 2], ['&animated=false', 1], ['', 1]])('with %j returns %i frames of an animation', async (suffix, frameCount) => {
+it.each([['&animated=true', 2], ['&animated=false', 1], ['', 1]])('with %j returns %i frames of a GIF', async (suffix, frameCount) => {
     const frames = await Promise.all(['red', 'blue'].map((colour) => createImage(64, 64, colour).png().toBuffer()));
     const animation = await sharp(frames, {join: {animated: true}}).gif().toBuffer();
     const {pages = 1} = await readImageMetadata(await requestThumbnail(animation, {}, suffix));

@@ -85,6 +85,7 @@ export class TestPeer {
 
         const handler = this.#handlers.entries().find(([pathPrefix]) => request.url.startsWith(pathPrefix))?.[1];
         const {status = 200, headers, body = {}} = await handler?.(request) ?? {status: 404, body: {errcode: 'M_NOT_FOUND'}};
-        response.writeHead(status, {'content-type': 'application/json', ...headers}).end(Buffer.isBuffer(body) ? body : JSON.stringify(body));
+        response.writeHead(status, {'content-type': 'application/json', ...headers});
+        response.end(Buffer.isBuffer(body) ? body : JSON.stringify(body));
     }
 }

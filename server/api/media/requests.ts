@@ -8,6 +8,9 @@ import type {MediaFile} from '#media/media_file';
 import type {ByteStream} from '#utils/byte_stream';
 import type {Request} from 'express';
 
+type DownloadContext = {query: {timeout_ms: number}; createAbortSignal: () => AbortSignal};
+type UploadContext = {request: Request; query: {filename?: string}; body: ByteStream};
+
 const DEFAULT_UPLOAD_WAIT_MS = 20_000;
 const MAX_UPLOAD_WAIT_MS = 60_000;
 
@@ -25,10 +28,10 @@ export const thumbnailQuerySchema = downloadQuerySchema.extend({
     animated: z.stringbool().default(false),
 });
 
-export function readUploadWait({query, createAbortSignal}: {query: {timeout_ms: number}; createAbortSignal: () => AbortSignal}): UploadWait {
+export function readUploadWait({query, createAbortSignal}: DownloadContext): UploadWait {
     return {timeoutMs: Math.min(query.timeout_ms, MAX_UPLOAD_WAIT_MS), signal: createAbortSignal()};
 }
 
-export function readUploadedFile({request, query, body}: {request: Request; query: {filename?: string}; body: ByteStream}): MediaFile {
+export function readUploadedFile({request, query, body}: UploadContext): MediaFile {
     return {contentType: parseContentType(request.headers['content-type']), fileName: query.filename || null, content: body};
 }

@@ -2,8 +2,8 @@ import {RawResponse} from '#api/route';
 import {formatContentHeaders} from '#media/media_file';
 import {encodeMultipart} from '#media/multipart';
 
-import type {Media} from '#database/entities/media';
-import type {Blobs} from '#media/blobs';
+import type {Blobs, StoredBlob} from '#media/blobs';
+import type {FileMetadata} from '#media/media_file';
 import type {ByteRange} from '#media/stores/media_store';
 import type {ErrorBody} from '@chancery/protocol/errors';
 import type {Request} from 'express';
@@ -37,7 +37,7 @@ function buildUnsatisfiableRangeResponse(byteCount: number): RawResponse {
     return new RawResponse(416, {'Content-Type': 'application/json', 'Content-Range': `bytes */${byteCount}`}, JSON.stringify(body));
 }
 
-export function buildDownloadResponse(request: Request, blobs: Blobs, media: Media): RawResponse {
+export function buildDownloadResponse(request: Request, blobs: Blobs, media: StoredBlob & FileMetadata): RawResponse {
     const headers = {...DOWNLOAD_HEADERS, ...formatContentHeaders(media), ETag: `"${media.blobId}"`};
     const range = selectRange(request, media.byteCount, headers.ETag);
     if (range === 'unsatisfiable') {
@@ -52,7 +52,7 @@ export function buildDownloadResponse(request: Request, blobs: Blobs, media: Med
     return new RawResponse(206, {...headers, ...rangeHeaders}, blobs.readBlob(media, range));
 }
 
-export function buildMultipartResponse(blobs: Blobs, media: Media): RawResponse {
+export function buildMultipartResponse(blobs: Blobs, media: StoredBlob & FileMetadata): RawResponse {
     const body = encodeMultipart({headers: formatContentHeaders(media), content: blobs.readBlob(media)}, media.byteCount);
     return new RawResponse(200, {'Content-Type': body.contentType, 'Content-Length': body.byteCount}, body.content);
 }
