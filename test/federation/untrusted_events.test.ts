@@ -1,6 +1,8 @@
 /** A peer in a room supplies events that are forged, unauthorised or malformed, by every route that events take. */
 import {afterAll, beforeAll, beforeEach, describe, expect, test} from 'vitest';
 
+import {MEGOLM_ALGORITHM} from '@chancery/protocol/events';
+
 import {changeMembership, getState, listLabels, readHistory, sendMessage} from '../rooms/room_requests.ts';
 
 import {setAllowList, startTestNetwork, type TestNetwork} from './network.ts';
@@ -96,6 +98,14 @@ test('paging continues past a forged event at the edge of the known history', as
     room.append(draftLabel('forged'), generateSigningKey(peer.serverName));
     await joinAlice();
     expect(await readLabels(alice, room.roomId)).toEqual(['genuine']);
+});
+
+test('a redacted copy of known state does not erase its content', async () => {
+    const encryption = room.append(draftState(owner, 'm.room.encryption', {algorithm: MEGOLM_ALGORITHM}));
+    await joinAlice();
+    encryption.pdu.content = {};
+    expect(await readHistory(alice, room.roomId)).toContainEqual(expect.objectContaining({event_id: encryption.eventId}));
+    expect(await getState(alice, room.roomId, 'm.room.encryption')).toEqual({algorithm: MEGOLM_ALGORITHM});
 });
 
 test('an event that arrives during the join handshake is kept', async () => {
