@@ -3,6 +3,7 @@ import {Profiles} from '#accounts/profiles';
 import {pinServerName} from '#accounts/server_identity';
 import {openDatabase} from '#database/database';
 import {scheduleExpiredRowDeletion} from '#database/expired_rows';
+import {createEphemeralServices} from '#ephemeral/ephemeral_services';
 import {createFederatedDevices, createRemoteKeys} from '#federation/devices/device_services';
 import {loadSigningKey} from '#federation/keys/signing_key_store';
 import {fetchRemoteProfile} from '#federation/remote_queries';
@@ -12,6 +13,7 @@ import {DeviceLists} from '#keys/device_lists';
 import {createKeyServices} from '#keys/key_services';
 import {createMediaServices} from '#media/media_services';
 import {Policy} from '#organisation/policy';
+import {PushRules} from '#push/push_rules';
 import {RateLimiter} from '#rate_limits/rate_limiter';
 import {RoomGraph} from '#rooms/room_graph';
 import {createRoomServices} from '#rooms/room_services';
@@ -78,7 +80,8 @@ export async function createServices(dependencies: ServerDependencies, resources
     });
 
     const rooms = createRoomServices({...infrastructure, ...accountServices, graph, roomFederation: federatedRooms.outbound});
-    const sync = new SyncEngine({...infrastructure, ...accountServices, ...keyServices, deviceLists, graph});
+    const ephemeralServices = createEphemeralServices({...infrastructure, ...accountServices, ...federation, graph}, resources);
+    const sync = new SyncEngine({...infrastructure, ...accountServices, ...keyServices, ...ephemeralServices, deviceLists, graph});
     const roomServices = {graph, rooms, sync, syncFilters: new SyncFilters(infrastructure)};
 
     const updateMemberEvents = (userId: string) => rooms.membership.updateProfile(userId);
@@ -94,11 +97,13 @@ export async function createServices(dependencies: ServerDependencies, resources
         ...accountServices,
         ...keyServices,
         ...roomServices,
+        ...ephemeralServices,
         federation,
         federatedRooms,
         federatedDevices,
         deviceLists,
         profiles,
+        pushRules: new PushRules(accountServices),
         media,
     };
 }

@@ -5,7 +5,7 @@ export type CreateEvent = {
     content: JsonObject;
 };
 
-/** A room's `m.room.power_levels` with Matrix's defaults applied. Read `users` and `events` through the functions below. */
+/** A room's `m.room.power_levels` with Matrix's defaults applied. Read its objects through the functions below. */
 export type PowerLevels = {
     ban: number;
     invite: number;
@@ -15,6 +15,7 @@ export type PowerLevels = {
     stateDefault: number;
     usersDefault: number;
     events: JsonObject;
+    notifications: JsonObject;
     users: JsonObject;
 
     /** The users who outrank every level. Empty before room version 12. */
@@ -69,6 +70,7 @@ export function parsePowerLevels(createEvent: CreateEvent, content: JsonObject |
         stateDefault: parseLevel(levels.state_default) ?? MODERATOR_LEVEL,
         usersDefault: parseLevel(levels.users_default) ?? 0,
         events: isJsonObject(levels.events) ? levels.events : {},
+        notifications: isJsonObject(levels.notifications) ? levels.notifications : {},
         users: isJsonObject(levels.users) ? levels.users : {},
         privilegedCreators: getPrivilegedCreators(createEvent),
     };
@@ -80,6 +82,11 @@ export function getUserLevel(levels: PowerLevels, userId: string): number {
         return Infinity;
     }
     return readLevel(levels.users, userId) ?? levels.usersDefault;
+}
+
+/** `key` is a key of `notifications`, such as `room` for a mention of the whole room. */
+export function canTriggerNotification(levels: PowerLevels, userId: string, key: string): boolean {
+    return getUserLevel(levels, userId) >= (readLevel(levels.notifications, key) ?? MODERATOR_LEVEL);
 }
 
 export function getRequiredLevel(levels: PowerLevels, eventType: string, isStateEvent: boolean): number {

@@ -9,6 +9,7 @@ import {ACCOUNT_DATA_ROUTES} from './matrix/account_data.ts';
 import {CREDENTIAL_ROUTES} from './matrix/credentials.ts';
 import {DEVICE_ROUTES} from './matrix/devices.ts';
 import {DISCOVERY_ROUTES} from './matrix/discovery.ts';
+import {EPHEMERAL_ROUTES} from './matrix/ephemeral.ts';
 import {KEY_BACKUP_ROUTES} from './matrix/key_backup.ts';
 import {KEY_ROUTES} from './matrix/keys.ts';
 import {LOGIN_ROUTES} from './matrix/login.ts';
@@ -18,6 +19,7 @@ import {PUSH_RULE_ROUTES} from './matrix/push_rules.ts';
 import {ROOM_DIRECTORY_ROUTES} from './matrix/room_directory.ts';
 import {ROOM_EVENT_ROUTES} from './matrix/room_events.ts';
 import {ROOM_MEMBERSHIP_ROUTES} from './matrix/room_membership.ts';
+import {ROOM_TAG_ROUTES} from './matrix/room_tags.ts';
 import {SYNC_ROUTES} from './matrix/sync.ts';
 
 import type {Route} from './route.ts';
@@ -28,9 +30,11 @@ export const ROUTES: Route[] = [
     ...SYNC_ROUTES,
     ...ROOM_EVENT_ROUTES,
     ...APP_ROOM_ROUTES,
+    ...EPHEMERAL_ROUTES,
     ...ROOM_MEMBERSHIP_ROUTES,
     ...ROOM_DIRECTORY_ROUTES,
     ...ACCOUNT_DATA_ROUTES,
+    ...ROOM_TAG_ROUTES,
     ...DEVICE_ROUTES,
     ...DISCOVERY_ROUTES,
     ...KEY_ROUTES,

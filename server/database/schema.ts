@@ -1,4 +1,5 @@
 import {ACCOUNT_ENTITIES} from './entities/accounts.ts';
+import {EPHEMERAL_ENTITIES} from './entities/ephemeral.ts';
 import {FEDERATED_DEVICE_ENTITIES} from './entities/federated_devices.ts';
 import {FEDERATION_ENTITIES} from './entities/federation.ts';
 import {KEY_BACKUP_ENTITIES} from './entities/key_backups.ts';
@@ -13,6 +14,7 @@ import {CreateKeys1799400030000} from './migrations/1799400030000_create_keys.ts
 import {CreateKeyBackups1799400040000} from './migrations/1799400040000_create_key_backups.ts';
 import {CreateStream1799400100000} from './migrations/1799400100000_create_stream.ts';
 import {CreateRooms1799400110000} from './migrations/1799400110000_create_rooms.ts';
+import {CreateEphemeral1799400120000} from './migrations/1799400120000_create_ephemeral.ts';
 import {CreateFederation1799400200000} from './migrations/1799400200000_create_federation.ts';
 import {CreateFederatedDevices1799400210000} from './migrations/1799400210000_create_federated_devices.ts';
 import {CreateMedia1799400300000} from './migrations/1799400300000_create_media.ts';
@@ -24,6 +26,7 @@ export const ENTITIES = [
     ...KEY_BACKUP_ENTITIES,
     ...STREAM_ENTITIES,
     ...ROOM_ENTITIES,
+    ...EPHEMERAL_ENTITIES,
     ...FEDERATION_ENTITIES,
     ...FEDERATED_DEVICE_ENTITIES,
     ...MEDIA_ENTITIES,
@@ -36,6 +39,7 @@ export const MIGRATIONS = [
     CreateKeyBackups1799400040000,
     CreateStream1799400100000,
     CreateRooms1799400110000,
+    CreateEphemeral1799400120000,
     CreateFederation1799400200000,
     CreateFederatedDevices1799400210000,
     CreateMedia1799400300000,

@@ -1,12 +1,14 @@
 import {EventType} from '@chancery/protocol/events';
 
+import type {PushCondition, PushRule, PushRuleset} from '@chancery/protocol/push_rules';
+
 const NOTIFY = 'notify';
 const HIGHLIGHT = {set_tweak: 'highlight'};
 const DEFAULT_SOUND = {set_tweak: 'sound', value: 'default'};
 const RING_SOUND = {set_tweak: 'sound', value: 'ring'};
 const HAS_TWO_MEMBERS = {kind: 'room_member_count', is: '2'};
 
-function createRule(name: string, conditions: object[], actions: Array<string | object> = []) {
+function createRule(name: string, conditions: PushCondition[], actions: PushRule['actions'] = []): PushRule {
     return {rule_id: `.m.rule.${name}`, default: true, enabled: true, conditions, actions};
 }
 
@@ -50,7 +52,7 @@ const UNDERRIDE_RULES = [
     createRule('encrypted', [matchType(EventType.Encrypted)], [NOTIFY]),
 ];
 
-/** Builds the content of `m.push_rules` from the "Predefined Rules" of the Matrix Client-Server API. */
-export function buildDefaultPushRules(userId: string) {
-    return {global: {override: buildOverrideRules(userId), content: [], room: [], sender: [], underride: UNDERRIDE_RULES}};
+/** Builds the "Predefined Rules" of the Matrix Client-Server API. */
+export function buildDefaultRuleset(userId: string): PushRuleset {
+    return {override: buildOverrideRules(userId), content: [], room: [], sender: [], underride: UNDERRIDE_RULES};
 }

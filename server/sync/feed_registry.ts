@@ -77,7 +77,8 @@ export class FeedRegistry {
             // Changes of the room between the join and this subscription were not routed to the feed.
             this.#feedsByJoinedRoom.add(change.roomId, feed);
             if (headPosition > feed.createdPosition) {
-                feed.recordRoomChange({roomId: change.roomId, position: headPosition});
+                feed.recordRoomChange('room', {roomId: change.roomId, position: headPosition});
+                feed.recordChange('ephemeral', headPosition);
                 feed.recordChange('room_devices', headPosition);
             }
         }
@@ -85,9 +86,9 @@ export class FeedRegistry {
 
     #routeUpdate({changes, position}: StreamUpdate): void {
         for (const {kind, key} of changes) {
-            if (kind === 'room') {
+            if (kind === 'room' || kind === 'ephemeral') {
                 const roomChange = {roomId: key, position};
-                Iterator.from(this.#feedsByJoinedRoom.get(key)).forEach((feed) => feed.recordRoomChange(roomChange));
+                Iterator.from(this.#feedsByJoinedRoom.get(key)).forEach((feed) => feed.recordRoomChange(kind, roomChange));
             } else if (kind === 'room_devices') {
                 Iterator.from(this.#feedsByJoinedRoom.get(key)).forEach((feed) => feed.recordChange(kind, position));
             } else {

@@ -18,6 +18,7 @@ export const syncFilterSchema = z.object({
     room: roomSelectionSchema.extend({
         include_leave: z.boolean().optional(),
         account_data: eventFilterSchema.prefault({}),
+        ephemeral: eventFilterSchema.prefault({}),
         state: eventFilterSchema.prefault({}),
         timeline: eventFilterSchema.prefault({}),
     }).prefault({}),

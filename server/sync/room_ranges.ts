@@ -12,6 +12,12 @@ const SELECT_ACTIVITY = `
     WHERE room_id = ANY ($1)
 `;
 
+const SELECT_CHANGED_ROOMS = `
+    SELECT room_id FROM rooms WHERE room_id = ANY ($1) AND last_position > $2
+    UNION SELECT room_id FROM receipts WHERE room_id = ANY ($1) AND position > $2
+    UNION SELECT room_id FROM room_typing WHERE room_id = ANY ($1) AND position > $2
+`;
+
 function listChangesInRoom({feed, upTo}: SyncRange, roomId: string): MembershipChange[] {
     return feed.membershipChangesByRoom.get(roomId)?.filter(({position}) => position <= upTo) ?? [];
 }
@@ -33,11 +39,10 @@ export async function sortByRecency(database: SqlExecutor, memberships: Membersh
 
 async function queryChangedRoomIds(database: SqlExecutor, range: SyncRange, after: number): Promise<string[]> {
     const joinedIds = listMemberships(range).filter(({membership}) => membership === 'join').map(({roomId}) => roomId);
-    const statement = 'SELECT room_id FROM rooms WHERE room_id = ANY ($1) AND last_position > $2';
-    return (await database.query<{room_id: string}>(statement, [joinedIds, after])).map((row) => row.room_id);
+    return (await database.query<{room_id: string}>(SELECT_CHANGED_ROOMS, [joinedIds, after])).map((row) => row.room_id);
 }
 
-/** Returns the joined rooms that may have new events, and the rooms in which the user's membership changed. */
+/** Returns the joined rooms that may have new events, receipts or typing, and the rooms in which the user's membership changed. */
 export async function listChangedRoomIds(database: SqlExecutor, range: Required<SyncRange>): Promise<string[]> {
     const {feed, since: {position: after}} = range;
     const activeRoomIds = feed.listChangedRoomIds(after) ?? await queryChangedRoomIds(database, range, after);

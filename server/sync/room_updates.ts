@@ -19,6 +19,7 @@ export type RoomUpdateContext = {
     request: SyncRequest;
     timelineLimit: number;
     accountDataByRoom: ReadonlyMap<string | undefined, BasicEvent[]>;
+    ephemeralByRoom: ReadonlyMap<string, BasicEvent[]>;
 };
 
 type RoomUpdates = NonNullable<SyncResponse['rooms']>;
@@ -92,8 +93,10 @@ async function addRoomUpdate(updates: RoomUpdates, context: RoomUpdateContext, r
     const {room, change} = range;
     if (change.membership === 'join') {
         const update = await buildTimelineUpdate(context, range);
-        if (update) {
-            (updates.join ??= {})[room.roomId] = update;
+        const events = context.ephemeralByRoom.get(room.roomId)?.
+            filter((event) => matchesEvent(request.filter.room.ephemeral, event, room.roomId)) ?? [];
+        if (update || events.length > 0) {
+            (updates.join ??= {})[room.roomId] = {...update, ephemeral: events.length > 0 ? {events} : undefined};
         }
     } else if (change.membership === 'leave' || change.membership === 'ban') {
         const update = await buildLeftRoomUpdate(context, range);

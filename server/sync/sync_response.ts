@@ -8,7 +8,7 @@ import {buildRoomUpdates} from './room_updates.ts';
 import type {SyncToken} from '#stream/sync_token';
 import type {StreamHead} from '#stream/types';
 import type {AccountDataChange} from './sources.ts';
-import type {SyncDependencies, SyncRange, SyncRequest} from './types.ts';
+import type {RoomRange, SyncDependencies, SyncRange, SyncRequest} from './types.ts';
 import type {UserFeed} from './user_feed.ts';
 import type {BasicEvent} from '@chancery/protocol/events';
 import type {SyncResponse} from '@chancery/protocol/sync';
@@ -75,6 +75,11 @@ async function readAccountData({accountData}: SyncDependencies, {feed, since}: S
     return [...changes.filter(({roomId}) => !joinedIds.has(roomId)), ...allEntries.filter(({roomId}) => joinedIds.has(roomId))];
 }
 
+async function readEphemeralEvents({ephemeralReader}: SyncDependencies, feed: UserFeed, ranges: RoomRange[]) {
+    const changedRanges = ranges.filter(({change, after}) => change.membership === 'join' && feed.mayHaveChanged('ephemeral', after));
+    return changedRanges.length > 0 ? ephemeralReader.listEvents(feed.userId, changedRanges) : new Map<string, BasicEvent[]>();
+}
+
 /** Global entries have the key `undefined`. */
 function groupAccountData(entries: AccountDataChange[], {filter}: SyncRequest): Map<string | undefined, BasicEvent[]> {
     const groups = new Map<string | undefined, BasicEvent[]>();
@@ -111,7 +116,8 @@ export async function buildSyncResult(
 
     const requestedLimit = (range.since ? undefined : request.initialPaging?.timelineLimit) ?? filter.room.timeline.limit;
     const timelineLimit = Math.min(requestedLimit ?? DEFAULT_TIMELINE_LIMIT, MAX_TIMELINE_LIMIT);
-    const rooms = await buildRoomUpdates({dependencies, request, timelineLimit, accountDataByRoom}, roomRanges);
+    const ephemeralByRoom = await readEphemeralEvents(dependencies, feed, roomRanges);
+    const rooms = await buildRoomUpdates({dependencies, request, timelineLimit, accountDataByRoom, ephemeralByRoom}, roomRanges);
     const deviceLists = await listDeviceListChanges(dependencies, range, roomRanges);
 
     const globalAccountData = isLaterPage ? undefined : accountDataByRoom.get(undefined);

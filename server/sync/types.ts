@@ -1,5 +1,6 @@
 import type {DeviceAddress} from '#accounts/session';
 import type {Database} from '#database/database';
+import type {EphemeralReader} from '#ephemeral/ephemeral_reader';
 import type {MembershipChange} from '#rooms/membership_queries';
 import type {RoomGraph} from '#rooms/room_graph';
 import type {Room} from '#rooms/store/room';
@@ -9,7 +10,7 @@ import type {SyncFilter} from './filters.ts';
 import type {SyncSources} from './sources.ts';
 import type {UserFeed} from './user_feed.ts';
 
-export type SyncDependencies = SyncSources & {database: Database; graph: RoomGraph; stream: Stream};
+export type SyncDependencies = SyncSources & {database: Database; ephemeralReader: EphemeralReader; graph: RoomGraph; stream: Stream};
 
 export type SyncRequest = {
     requester: DeviceAddress;

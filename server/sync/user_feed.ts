@@ -99,14 +99,14 @@ export class UserFeed {
         this.#wakeWaiters();
     }
 
-    recordRoomChange(change: RoomChange): void {
+    recordRoomChange(kind: ChangeKind, change: RoomChange): void {
         if (this.#recentRooms.at(-1)?.roomId === change.roomId) {
             this.#recentRooms.pop();
         }
         if (this.#recentRooms.push(change) > MAX_RECENT_ROOMS) {
             this.#recentRoomsStart = this.#recentRooms.shift()?.position ?? change.position;
         }
-        this.recordChange('room', change.position);
+        this.recordChange(kind, change.position);
     }
 
     close(): void {

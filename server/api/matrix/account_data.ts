@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {MAX_ACCOUNT_DATA_BYTES} from '#accounts/account_data';
 import {CLIENT_V3, defineRoute} from '#api/route';
 import {MatrixError} from '@chancery/protocol/errors';
 import {identifierSchema, jsonObjectSchema, roomIdSchema, userIdSchema} from '@chancery/protocol/room_api';
@@ -7,9 +8,6 @@ import {identifierSchema, jsonObjectSchema, roomIdSchema, userIdSchema} from '@c
 import {assertOwnUser} from './own_user.ts';
 
 const ACCOUNT_DATA_PATHS = [`${CLIENT_V3}/user/:userId/account_data/:type`, `${CLIENT_V3}/user/:userId/rooms/:roomId/account_data/:type`];
-
-/** `m.direct` grows by about 100 bytes per conversation. */
-const MAX_ACCOUNT_DATA_BYTES = 1_048_576;
 
 const paramsSchema = z.object({userId: userIdSchema, roomId: roomIdSchema.optional(), type: identifierSchema});
 

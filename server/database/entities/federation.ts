@@ -16,7 +16,17 @@ export type RemoteServerKey = {
 };
 
 type Destination = {serverName: string; failureCount: number; nextAttemptTs: number; leaseExpiresTs: number; lastItemId: number};
-type OutboxItem = {destination: string; id: number; eventId: string | null; edu: string | null; createdTs: number};
+
+type OutboxItem = {
+    destination: string;
+    id: number;
+    eventId: string | null;
+    edu: string | null;
+
+    /** A later item with the same key deletes this one, unless it is in flight. */
+    replacementKey: string | null;
+    createdTs: number;
+};
 
 export type InboxItem = {
     origin: string;
@@ -85,8 +95,10 @@ const OutboxItemEntity = new EntitySchema<OutboxItem>({
         id: {type: 'bigint', primary: true, generated: 'increment'},
         eventId: {name: 'event_id', type: 'text', nullable: true},
         edu: {type: 'text', nullable: true},
+        replacementKey: {name: 'replacement_key', type: 'text', nullable: true},
         createdTs: {name: 'created_ts', type: 'bigint'},
     },
+    indices: [{name: 'federation_outbox_replacement_idx', columns: ['replacementKey'], where: 'replacement_key IS NOT NULL'}],
 });
 
 const InboxItemEntity = new EntitySchema<InboxItem>({

@@ -39,9 +39,11 @@ export class CreateFederation1799400200000 implements MigrationInterface {
                 id bigserial,
                 event_id text,
                 edu text,
+                replacement_key text,
                 created_ts bigint NOT NULL,
                 PRIMARY KEY (destination, id)
             );
+            CREATE INDEX federation_outbox_replacement_idx ON federation_outbox (replacement_key) WHERE replacement_key IS NOT NULL;
 
             CREATE TABLE federation_inbox (
                 origin text,

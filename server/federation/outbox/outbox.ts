@@ -90,13 +90,16 @@ export class Outbox {
         this.#enqueueItem(transaction, {eventId}, destinations);
     }
 
-    /** Throws `M_BAD_JSON` or `M_TOO_LARGE` for an EDU that a peer could not accept. */
-    enqueueEdu(transaction: StreamTransaction, edu: Edu, destinations: Iterable<string>): void {
+    /**
+     * Throws `M_BAD_JSON` or `M_TOO_LARGE` for an EDU that a peer could not accept. With `subject`, it replaces a waiting EDU
+     * of the same type and subject, so that such updates do not accumulate while a peer is down.
+     */
+    enqueueEdu(transaction: StreamTransaction, edu: Edu, destinations: Iterable<string>, subject?: string[]): void {
         const json = encodeCanonicalJson(edu);
         if (Buffer.byteLength(json) > MAX_EDU_BYTES) {
             throw new MatrixError(413, 'M_TOO_LARGE', `A message to another server must not exceed ${MAX_EDU_BYTES} bytes`);
         }
-        this.#enqueueItem(transaction, {edu: json}, destinations);
+        this.#enqueueItem(transaction, {edu: json, replacementKey: subject && JSON.stringify([edu.edu_type, ...subject])}, destinations);
     }
 
     /** Retries at once. Call it when `destination` has shown that it is up. */

@@ -4,7 +4,7 @@ import {prepareStatement, type SqlExecutor} from '#database/sql';
 const MAX_TRANSACTION_ITEMS = 50;
 const LEASE_DURATION_MS = 10_000;
 
-export type NewOutboxItem = {destination: string; eventId?: string; edu?: string};
+export type NewOutboxItem = {destination: string; eventId?: string; edu?: string; replacementKey?: string};
 export type OutboxItem = {id: number; createdTs: number; pdu: string | null; edu: string | null};
 
 export type OutboundTransaction = {
@@ -18,9 +18,13 @@ const INSERT_ITEMS = prepareStatement(`
     WITH destinations AS (
         INSERT INTO federation_destinations (server_name)
         SELECT unnest($1::text[]) EXCEPT SELECT server_name FROM federation_destinations WHERE server_name = ANY($1)
+    ), replaced AS (
+        DELETE FROM federation_outbox
+        WHERE replacement_key = ANY($4) AND (destination, replacement_key) IN (SELECT * FROM unnest($1::text[], $4::text[]))
+            AND id > (SELECT last_item_id FROM federation_destinations WHERE server_name = destination)
     )
-    INSERT INTO federation_outbox (destination, event_id, edu, created_ts)
-    SELECT *, $4::bigint FROM unnest($1::text[], $2::text[], $3::text[])`);
+    INSERT INTO federation_outbox (destination, event_id, edu, replacement_key, created_ts)
+    SELECT *, $5::bigint FROM unnest($1::text[], $2::text[], $3::text[], $4::text[])`);
 
 const CLAIM_TRANSACTION = prepareStatement(`
     WITH bounds AS (
@@ -52,7 +56,7 @@ const SELECT_DUE_DESTINATIONS = prepareStatement(`
 
 /** Must run under the stream's counter lock, which makes item IDs ascend in commit order. */
 export async function insertItems(connection: SqlExecutor, items: NewOutboxItem[]): Promise<void> {
-    const columns = [items.map((item) => item.destination), items.map((item) => item.eventId), items.map((item) => item.edu)];
+    const columns = (['destination', 'eventId', 'edu', 'replacementKey'] as const).map((field) => items.map((item) => item[field]));
     await connection.query(INSERT_ITEMS, [...columns, Date.now()]);
 }
 
