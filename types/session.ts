@@ -1,5 +1,7 @@
 import type {RestClient} from '@client/rest/client';
 import type {Database} from '@database/database';
+import type {RecoveryManager} from '@encryption/recovery/recovery_manager';
+import type {BackupState, RestoreProgress, TrustState} from '@encryption/recovery/types';
 import type {EncryptionManager} from '@encryption/types';
 import type {SyncManager} from '@managers/sync_manager';
 import type {Homeserver} from '@typings/accounts';
@@ -33,6 +35,13 @@ export type SessionState = {
     /** Set while a request waits for the person to authenticate again. */
     reauthentication?: ReauthenticationPrompt;
 
+    /** Unset until the device's keys are published and the first sync is stored. */
+    trust?: TrustState;
+
+    /** Unset until this run has checked the server's backup. */
+    backup?: BackupState;
+    restoreProgress?: RestoreProgress;
+
     /** The window of each open room, by room ID. */
     timelineWindows: ReadonlyMap<string, TimelineWindow>;
 };
@@ -52,6 +61,7 @@ export type SessionContext = {
 
 export type Session = SessionContext & {
     syncManager: SyncManager;
+    recovery: RecoveryManager;
 
     /** Stops all background work and closes the database and the crypto engine. Deletes nothing. */
     close: () => Promise<void>;

@@ -8,10 +8,15 @@ export type Person = {
     displayName: string;
 };
 
+/** Why a verified device lacks the key of a message. */
+export type MissingKeyReason =
+    | {kind: 'awaiting_backup' | 'awaiting_own_device' | 'before_join' | 'before_identity_reset'}
+    | {kind: 'awaiting_person'; person: Person};
+
 export type MessageContent =
     | {kind: 'text' | 'notice' | 'emote'; body: string}
     | {kind: 'decrypting'}
-    | {kind: 'undecryptable'; cause: string}
+    | {kind: 'undecryptable'; cause: string; reason?: MissingKeyReason}
     | {kind: 'redacted'}
     | {kind: 'unsupported'};
 
@@ -55,6 +60,9 @@ export type MessageItem = {
 
     /** Set once the message has been decrypted. */
     senderTrust?: SenderTrust;
+
+    /** Set if the key came in a room key bundle, so that only this person vouches for the sender. */
+    keySupplier?: Person;
 };
 
 export type StateItem = {

@@ -8,10 +8,12 @@ import type {z} from 'zod';
 
 export type HttpMethod = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
+export type HttpBody = JsonObject | Uint8Array<ArrayBuffer>;
+
 export type HttpRequest = {
     method: HttpMethod;
     url: string;
-    body?: JsonObject;
+    body?: HttpBody;
     accessToken?: string;
     signal?: AbortSignal;
     timeoutMs?: number;
@@ -38,7 +40,18 @@ function parseJsonObject(text: string): JsonObject | undefined {
     }
 }
 
-async function fetchText(fetch: Fetch, {method, url, body, accessToken, signal, timeoutMs = DEFAULT_TIMEOUT_MS}: HttpRequest) {
+function toResponseError({method, url}: HttpRequest, status: number, text: string): Error {
+    const body = parseJsonObject(text);
+    if (GATEWAY_STATUSES.has(status) && !body?.errcode) {
+        return new AppError('unreachable', `Gateway status ${status} for ${method} ${url}`);
+    }
+    return toMatrixError(status, body ?? {});
+}
+
+/** Resolves with what `readBody` makes of a successful response, or with the error that the response stands for. */
+async function fetchBody<Body>(fetch: Fetch, request: HttpRequest, readBody: (response: Response) => Promise<Body>) {
+    const {method, url, body, accessToken, signal, timeoutMs = DEFAULT_TIMEOUT_MS} = request;
+    const isBinary = body instanceof Uint8Array;
     signal?.throwIfAborted();
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
@@ -47,14 +60,14 @@ async function fetchText(fetch: Fetch, {method, url, body, accessToken, signal, 
     try {
         const response = await fetch(url, {
             method,
-            body: body && JSON.stringify(body),
+            body: isBinary ? body : body && JSON.stringify(body),
             headers: {
-                ...(body ? {'Content-Type': 'application/json'} : {}),
+                ...(body ? {'Content-Type': isBinary ? 'application/octet-stream' : 'application/json'} : {}),
                 ...(accessToken ? {Authorization: `Bearer ${accessToken}`} : {}),
             },
             signal: controller.signal,
         });
-        return {isOk: response.ok, status: response.status, text: await response.text()};
+        return response.ok ? {data: await readBody(response)} : {error: toResponseError(request, response.status, await response.text())};
     } catch (error) {
         throw new AppError('unreachable', `No response to ${method} ${url}`, error);
     } finally {
@@ -65,18 +78,23 @@ async function fetchText(fetch: Fetch, {method, url, body, accessToken, signal, 
 
 /** Rejects with `MatrixError` for an error response, and with `AppError` when there is no usable response. */
 export async function requestJson(fetch: Fetch, request: HttpRequest): Promise<JsonObject> {
-    const {isOk, status, text} = await fetchText(fetch, request);
-    const body = parseJsonObject(text);
-    if (GATEWAY_STATUSES.has(status) && !body?.errcode) {
-        throw new AppError('unreachable', `Gateway status ${status} for ${request.method} ${request.url}`);
+    const {data, error} = await fetchBody(fetch, request, (response) => response.text());
+    if (error) {
+        throw error;
     }
-    if (!isOk) {
-        throw toMatrixError(status, body ?? {});
-    }
+    const body = parseJsonObject(data);
     if (!body) {
         throw new AppError('server_error', `Expected a JSON object from ${request.method} ${request.url}`);
     }
     return body;
+}
+
+export async function requestBytes(fetch: Fetch, request: HttpRequest): Promise<Uint8Array> {
+    const {data, error} = await fetchBody(fetch, request, (response) => response.arrayBuffer());
+    if (error) {
+        throw error;
+    }
+    return new Uint8Array(data);
 }
 
 export function parseResponse<Response>(schema: z.ZodType<Response>, body: unknown): Response {

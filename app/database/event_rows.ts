@@ -62,6 +62,7 @@ export function toEventRow(roomId: string, position: number, event: TimelineEven
         session_id: needsDecryption ? parseOpaqueId(event.content.session_id) ?? null : null,
         decryption_failure: null,
         sender_trust: null,
+        key_supplier_id: null,
     };
 }
 
@@ -89,6 +90,7 @@ export function applyDecryptionResult(row: EventRow, result: DecryptionResult): 
         needs_decryption: 0,
         decryption_failure: null,
         sender_trust: result.senderTrust,
+        key_supplier_id: result.keySupplierId ?? null,
         encrypted_content: result.senderTrust === 'cross_signed' ? null : row.encrypted_content,
     };
 }

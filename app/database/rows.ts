@@ -6,6 +6,9 @@ import type {EventCategory} from '@utils/event_content';
 
 export type SqlBoolean = 0 | 1;
 
+/** The `room_id` of account data that belongs to no room. */
+export const GLOBAL_ROOM_ID = '';
+
 /** The columns of `rooms` that a sync response sets directly. */
 export type SyncedRoomRow = {
     room_id: string;
@@ -101,6 +104,7 @@ export type EventRow = {
     session_id: string | null;
     decryption_failure: DecryptionFailureCause | null;
     sender_trust: SenderTrust | null;
+    key_supplier_id: string | null;
 };
 
 export type GapRow = {

@@ -32,5 +32,11 @@ export const ERROR_MESSAGES = defineMessages<ErrorCode>({
     encryption_unavailable: {id: 'error.encryption_unavailable', defaultMessage: 'Encryption needs WebAssembly, which is turned off. If you use Lockdown Mode, exclude Chancery from it. Otherwise ask your administrator.'},
     encryption_failed: {id: 'error.encryption_failed', defaultMessage: 'Encryption failed on this device. If this continues, restart Chancery.'},
     identity_changed: {id: 'error.identity_changed', defaultMessage: 'The identity of someone in this room has changed.'},
+    malformed_recovery_key: {id: 'error.malformed_recovery_key', defaultMessage: "That isn't a recovery key. It has 48 letters and digits, and capitals matter. Check for typing mistakes."},
+    wrong_recovery_key: {id: 'error.wrong_recovery_key', defaultMessage: 'That recovery key is wrong. It belongs to another account, or a newer key has replaced it.'},
+    recovery_not_set_up: {id: 'error.recovery_not_set_up', defaultMessage: 'This account has no recovery key. Verify with another device, or reset your identity.'},
+    missing_secrets: {id: 'error.missing_secrets', defaultMessage: 'The recovery key is right, but the keys it protects are missing from the server. Verify with another device, or reset your identity.'},
+    missing_backup_key: {id: 'error.missing_backup_key', defaultMessage: "This device is verified, but the recovery key doesn't open your message backup. Change the recovery key on a device that shows your messages."},
+    missing_identity_keys: {id: 'error.missing_identity_keys', defaultMessage: "This device hasn't received your keys yet. Open Chancery on your other device and try again."},
     unknown: {id: 'error.unknown', defaultMessage: "That didn't work. Try again."},
 });

@@ -1,5 +1,6 @@
 import {loadAllMembers} from '@actions/remote/members';
 import {completeTimelineWindow} from '@actions/remote/timeline';
+import {runForEach} from '@utils/run_for_each';
 
 import {createSessionTask} from './session_task';
 
@@ -7,11 +8,7 @@ import type {SessionContext} from '@typings/session';
 
 /** Runs `operation` for every open room, so that a failure in one does not keep the others from loading. */
 function createOpenRoomTask(session: SessionContext, description: string, operation: (roomId: string) => Promise<void>) {
-    return createSessionTask(description, session.signal, async () => {
-        const operations = [...session.store.getState().timelineWindows.keys()].map(operation);
-        await Promise.allSettled(operations);
-        await Promise.all(operations);
-    });
+    return createSessionTask(description, session.signal, () => runForEach(session.store.getState().timelineWindows.keys(), operation));
 }
 
 /** Fills the gaps in the windows of open rooms, and loads their members so that equal names are told apart. */

@@ -2,6 +2,7 @@ import {createRestClient} from '@client/rest/client';
 import {openDatabase} from '@database/database';
 import {requeueEvents} from '@database/writers/send_queue';
 import {createEncryptionManager} from '@encryption/manager';
+import {RecoveryManager} from '@encryption/recovery/recovery_manager';
 import {readSyncToken} from '@queries/sync_state';
 import {createSessionStore} from '@store/session_store';
 import {toAppError} from '@utils/errors';
@@ -98,8 +99,10 @@ export async function openSession({dependencies, account, accessToken, storeKey,
     const decryptionManager = new DecryptionManager(session, keyInbox);
     const connect = (connectionSignal: AbortSignal) => connectSocket(baseUrl, accessToken, connectionSignal);
     const syncManager = new SyncManager({session, token, connect, onRequestError});
+    const recovery = new RecoveryManager(session, dependencies.secureStore, keyInbox);
 
     startEncryption(session);
+    recovery.start();
     decryptionManager.start();
     new SendQueue({session, syncManager, keyInbox, onRequestError}).start();
     startOpenRoomLoader(session);
@@ -111,5 +114,5 @@ export async function openSession({dependencies, account, accessToken, storeKey,
         controller.abort();
         await encryption.close().finally(() => database.close());
     };
-    return {...session, syncManager, close};
+    return {...session, syncManager, recovery, close};
 }

@@ -6,7 +6,7 @@ import {Mutex} from 'async-mutex';
 import {revokeAccessToken} from '@client/rest/client';
 import {getSignOutReason} from '@client/sign_out_reason';
 import {DATABASE_NAME} from '@database/database';
-import {ACCESS_TOKEN_KEY, CRYPTO_STORE_KEY, readSessionRecord, writeSessionRecord} from '@store/stored_session';
+import {ACCESS_TOKEN_KEY, CRYPTO_STORE_KEY, readSessionRecord, RECOVERY_KEY, writeSessionRecord} from '@store/stored_session';
 import {AppError, toAppError} from '@utils/errors';
 import {logError} from '@utils/log';
 
@@ -124,8 +124,9 @@ export class SessionManager {
             await this.storeAndApplyRecord({account: previous.account, status: 'wiping'});
         }
 
-        // A browser can clear the settings and keep the database.
+        // A browser can clear the settings and keep the database, and the iOS keychain outlives an uninstall.
         await sqlite.deleteDatabase(DATABASE_NAME);
+        await secureStore.removeItem(RECOVERY_KEY);
         await secureStore.setItem(CRYPTO_STORE_KEY, createStoreKey(device));
     }
 

@@ -1,6 +1,6 @@
 import {DATABASE_NAME} from '@database/database';
 import {deleteEncryptionStore} from '@encryption/manager';
-import {ACCESS_TOKEN_KEY, CRYPTO_STORE_KEY, deleteSessionRecord} from '@store/stored_session';
+import {ACCESS_TOKEN_KEY, CRYPTO_STORE_KEY, deleteSessionRecord, RECOVERY_KEY} from '@store/stored_session';
 
 import type {RuntimeDependencies} from '@typings/runtime';
 import type {Account} from '@typings/session';
@@ -10,6 +10,7 @@ export async function wipeSessionData(dependencies: RuntimeDependencies, account
     const {secureStore, settings, sqlite, cryptoHost} = dependencies;
     await secureStore.removeItem(ACCESS_TOKEN_KEY);
     await secureStore.removeItem(CRYPTO_STORE_KEY);
+    await secureStore.removeItem(RECOVERY_KEY);
     await sqlite.deleteDatabase(DATABASE_NAME);
     await deleteEncryptionStore(cryptoHost, account.deviceId);
     await deleteSessionRecord(settings);

@@ -1,12 +1,16 @@
 import {EventType} from '@chancery/protocol/events';
 import {parseContent} from '@database/rows';
+import {VALUE_LIST} from '@database/transaction';
 
-import type {EncryptedRoom} from '@chancery/crypto-engine/types';
+import type {EncryptedRoom, RoomKeyId} from '@chancery/crypto-engine/types';
 import type {HistoryVisibility} from '@chancery/protocol/events';
 import type {EncryptedRoomRow, EventRow, MemberRow} from '@database/rows';
 import type {Reader} from '@database/transaction';
 
 const HISTORY_VISIBILITIES: HistoryVisibility[] = ['shared', 'invited', 'joined', 'world_readable'];
+
+/** A Megolm session ID is 32 bytes in unpadded base64. The sender chooses the field, and it becomes part of a URL path. */
+const SESSION_ID_GLOB = '[A-Za-z0-9+/]'.repeat(43);
 
 export function readEncryptedRoomRow(reader: Reader, roomId: string): Promise<EncryptedRoomRow | undefined> {
     return reader.queryFirst('SELECT * FROM encrypted_rooms WHERE room_id = ?', roomId);
@@ -42,4 +46,19 @@ export async function readEventsToDecrypt(reader: Reader, openRoomIds: string[],
         }
     }
     return reader.query('SELECT * FROM events WHERE needs_decryption = 1 ORDER BY origin_ts DESC LIMIT ?', limit);
+}
+
+/** Returns the room keys that stored events lack: those of `openRoomIds` first, and then by their newest event. */
+export function readMissingKeyIds(reader: Reader, openRoomIds: string[]): Promise<RoomKeyId[]> {
+    return reader.query(`
+        SELECT room_id AS roomId, session_id AS sessionId FROM events INDEXED BY events_undecryptable
+        WHERE decryption_failure IS NOT NULL AND decryption_failure IN ('missing_key', 'withheld', 'withheld_unverified')
+            AND session_id GLOB ?
+        GROUP BY session_id, room_id ORDER BY room_id IN ${VALUE_LIST} DESC, max(origin_ts) DESC
+    `, SESSION_ID_GLOB, openRoomIds);
+}
+
+export async function readMembership(reader: Reader, roomId: string, userId: string): Promise<string | undefined> {
+    const sql = 'SELECT membership FROM members WHERE room_id = ? AND user_id = ?';
+    return (await reader.queryFirst<Pick<MemberRow, 'membership'>>(sql, roomId, userId))?.membership ?? undefined;
 }

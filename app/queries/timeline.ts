@@ -1,4 +1,5 @@
 import {buildMemberNameSql} from '@database/member_names';
+import {addMissingKeyReasons} from '@encryption/history_sharing/missing_key_reasons';
 
 import {DatabaseQuery, reuseEqualItems} from './live_query';
 import {toEventItem, toQueuedItems} from './timeline_items';
@@ -18,9 +19,10 @@ type BoundsRow = {
 
 const EVENTS_SQL = `
     SELECT event_id, position, txn_id, sender, origin_ts, type, content, state_key, previous_membership,
-        is_redacted, needs_decryption, decryption_failure, sender_trust,
+        is_redacted, needs_decryption, decryption_failure, sender_trust, key_supplier_id,
         NOT is_encrypted AND NOT is_redacted AND EXISTS (SELECT 1 FROM encrypted_rooms WHERE room_id = ?1) AS is_unencrypted,
         ${buildMemberNameSql('?1', 'events.sender')} AS sender_name,
+        ${buildMemberNameSql('?1', 'events.key_supplier_id')} AS key_supplier_name,
         ${buildMemberNameSql('?1', 'events.state_key')} AS target_name
     FROM events WHERE room_id = ?1 AND category != 'hidden' AND position BETWEEN ?2 AND ?3
 `;
@@ -53,7 +55,8 @@ async function readTimeline(reader: Reader, session: SessionContext, roomId: str
     const window = timelineWindows.get(roomId) ?? {};
     const hasNewer = window.newestPosition !== undefined;
 
-    const {items: historyItems, hasOlder} = await readHistory(reader, userId, roomId, await resolveWindow(reader, roomId, window));
+    const {items: storedItems, hasOlder} = await readHistory(reader, userId, roomId, await resolveWindow(reader, roomId, window));
+    const historyItems = await addMissingKeyReasons(reader, session, roomId, storedItems);
     const queueRows = hasNewer ? [] : await reader.query<NamedQueueRow>(QUEUE_SQL, roomId, userId);
     const items = reuseEqualItems(previous?.items, [...historyItems, ...toQueuedItems(userId, queueRows, connectionState === 'offline')]);
 
@@ -65,7 +68,9 @@ export function observeTimeline(session: SessionContext, roomId: string): LiveQu
     return new DatabaseQuery<Timeline>(session, {
         tables: ['events', 'gaps', 'members', 'send_queue', 'encrypted_rooms'],
         roomId,
-        selectState: (state) => [state.timelineWindows.get(roomId), state.connectionState],
+        selectState: ({timelineWindows, connectionState, trust, backup, restoreProgress}) => {
+            return [timelineWindows.get(roomId), connectionState, trust, backup, restoreProgress === undefined];
+        },
         load: (reader, previous) => readTimeline(reader, session, roomId, previous),
     });
 }

@@ -9,7 +9,8 @@ export type MessageColumns = Pick<EventRow, 'type' | 'content' | 'is_redacted' |
 export type NamedQueueRow = SendQueueRow & {sender_name: string};
 export type TimelineEventRow = MessageColumns &
     Pick<EventRow, 'event_id' | 'position' | 'txn_id' | 'sender' | 'origin_ts' | 'state_key' | 'previous_membership' | 'sender_trust'> &
-    {sender_name: string; target_name: string; is_unencrypted: number};
+    Pick<EventRow, 'key_supplier_id'> &
+    {sender_name: string; target_name: string; key_supplier_name: string; is_unencrypted: number};
 
 export function toMessageContent(row: MessageColumns): MessageContent {
     if (row.is_redacted) {
@@ -55,6 +56,7 @@ export function toEventItem(userId: string, row: TimelineEventRow): TimelineItem
         sendStatus: {state: 'sent'},
         isUnencrypted: Boolean(row.is_unencrypted),
         senderTrust: row.sender_trust ?? undefined,
+        keySupplier: row.key_supplier_id === null ? undefined : {userId: row.key_supplier_id, displayName: row.key_supplier_name},
     };
 }
 

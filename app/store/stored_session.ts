@@ -15,6 +15,7 @@ export type SessionRecord = {
 
 export const ACCESS_TOKEN_KEY = 'session.access_token';
 export const CRYPTO_STORE_KEY = 'session.crypto_store_key';
+export const RECOVERY_KEY = 'session.recovery_key';
 
 const RECORD_KEY = 'session.record';
 

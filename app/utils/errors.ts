@@ -34,6 +34,12 @@ export type ErrorCode =
     | 'encryption_unavailable'
     | 'encryption_failed'
     | 'identity_changed'
+    | 'malformed_recovery_key'
+    | 'wrong_recovery_key'
+    | 'recovery_not_set_up'
+    | 'missing_secrets'
+    | 'missing_backup_key'
+    | 'missing_identity_keys'
     | 'unknown';
 
 export class AppError extends Error {

@@ -1,3 +1,5 @@
+import type {HistoryMethods} from './history_messages.ts';
+import type {RecoveryMethods} from './recovery_messages.ts';
 import type {DecryptionResult, EncryptedEvent, EncryptedRoom, RoomKeyId, SyncChanges} from './types.ts';
 import type {BasicEvent, JsonObject} from '@chancery/protocol/events';
 
@@ -32,7 +34,7 @@ export type EncryptionResult =
  * The methods of an open engine. Each takes one JSON value and runs to completion before the next starts.
  * An exception terminates the port and rolls the call back, so expected failures are part of the result types.
  */
-export type EngineMethods = {
+export type EngineMethods = HistoryMethods & RecoveryMethods & {
     receiveSyncChanges: (changes: SyncChanges) => Promise<void>;
     getOutgoingRequests: (params: null) => Promise<OutgoingRequest[]>;
     receiveResponse: (params: {handle: RequestHandle; body: unknown}) => Promise<void>;
@@ -77,6 +79,10 @@ export type EngineRequest =
 export type EngineUpdates = {
     roomKeyIds: RoomKeyId[];
     userIds: string[];
+
+    /** The rooms that have a new grant or bundle offer. */
+    historyRoomIds: string[];
+    hasNewSecret: boolean;
 };
 
 export type EngineResponse = {

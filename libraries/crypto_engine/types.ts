@@ -68,6 +68,7 @@ export type DecryptionFailureCause =
     /** Malformed or forged. No key can decrypt it. */
     | 'invalid_event';
 
+/** `keySupplierId` is the user whose room key bundle held the key. Only they vouch for the sender. */
 export type DecryptionResult =
-    | {status: 'decrypted'; type: string; content: JsonObject; senderTrust: SenderTrust}
+    | {status: 'decrypted'; type: string; content: JsonObject; senderTrust: SenderTrust; keySupplierId?: string}
     | {status: 'failed'; cause: DecryptionFailureCause};

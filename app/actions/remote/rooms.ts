@@ -1,12 +1,14 @@
 import {runAction} from '@actions/run_action';
 import {MEGOLM_ALGORITHM} from '@chancery/protocol/events';
 import {createRoomBodySchema} from '@chancery/protocol/room_api';
-import {JOIN_TIMEOUT_MS, postJoin, postLeave, postRoom, resolveAlias} from '@client/rest/rooms';
+import {JOIN_TIMEOUT_MS, postInvite, postJoin, postLeave, postRoom, resolveAlias} from '@client/rest/rooms';
 import {addDirectRooms} from '@database/writers/account_data';
 import {rememberEncryption} from '@database/writers/encrypted_rooms';
 import {findDirectRoom} from '@queries/direct_rooms';
+import {readEncryptedRoomRow} from '@queries/encryption';
 import {observeRoom} from '@queries/rooms';
 import {AppError, toAppError} from '@utils/errors';
+import {logWarning} from '@utils/log';
 import {parseRoomAddress} from '@utils/matrix_address';
 import {waitForTimeout} from '@utils/timing';
 
@@ -36,6 +38,13 @@ async function waitForMembership(session: SessionContext, roomId: string, member
     return arrival.signal.aborted;
 }
 
+/** Records that the account owes `userIds` the keys of the room's shared history. They are sent in the background. */
+async function grantHistory({database, encryption}: SessionContext, roomId: string, userIds: string[]): Promise<void> {
+    if (userIds.length > 0 && await database.read((reader) => readEncryptedRoomRow(reader, roomId))) {
+        await encryption.services.engine.call('grantHistory', {roomId, userIds});
+    }
+}
+
 async function requestRoom(session: SessionContext, input: CreateRoomBody): Promise<CreatedRoom> {
     const {data: body, error} = createRoomBodySchema.safeParse(input);
     if (error) {
@@ -51,6 +60,10 @@ async function requestRoom(session: SessionContext, input: CreateRoomBody): Prom
             await addDirectRooms(transaction, body.invitees.map((userId) => ({room_id: roomId, user_id: userId})));
         }
     });
+
+    // The room exists and has no history yet, so a failure of the crypto engine must not make the person create another.
+    const invitedUserIds = body.invitees.filter((userId) => !failedInvites.some((invite) => invite.userId === userId));
+    await grantHistory(session, roomId, invitedUserIds).catch((cause: unknown) => logWarning('Granting room history failed', cause));
     await waitForMembership(session, roomId, 'join');
     return {roomId, failedInvites};
 }
@@ -120,6 +133,14 @@ export function joinRoomByAddress(session: SessionContext, text: string): Promis
         const target = isAlias ? await resolveAlias(session.client, roomIdOrAlias) : {roomId: roomIdOrAlias, viaServerNames};
         await joinRoom(session, target);
         return {roomId: target.roomId};
+    });
+}
+
+/** The grant comes first, so that a lost response cannot lose it. It lapses if no invite follows. */
+export function inviteToRoom(session: SessionContext, roomId: string, userId: string): Promise<ActionResult> {
+    return runAction(async () => {
+        await grantHistory(session, roomId, [userId]);
+        await postInvite(session.client, roomId, userId);
     });
 }
 

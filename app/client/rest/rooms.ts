@@ -57,6 +57,10 @@ export async function postJoin(client: RestClient, {roomId, viaServerNames = []}
     await client.request('POST', `${CLIENT_API_PATH}${getRoomPath(roomId)}/join${query && `?${query}`}`, {}, JOIN_TIMEOUT_MS);
 }
 
+export async function postInvite(client: RestClient, roomId: string, userId: string): Promise<void> {
+    await client.request('POST', `${CLIENT_API_PATH}${getRoomPath(roomId)}/invite`, {user_id: userId});
+}
+
 export async function postLeave(client: RestClient, roomId: string): Promise<void> {
     await client.request('POST', `${CLIENT_API_PATH}${getRoomPath(roomId)}/leave`, {});
 }

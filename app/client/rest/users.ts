@@ -1,11 +1,12 @@
 import {z} from 'zod';
 
-import {MatrixError} from '@chancery/protocol/errors';
 import {MAX_DISPLAY_NAME_LENGTH} from '@chancery/protocol/limits';
 import {userIdSchema} from '@chancery/protocol/room_api';
 import {CLIENT_API_PATH, parseResponse} from '@client/http';
 import {createLenientArraySchema} from '@client/schemas';
 import {sanitizeLabel} from '@utils/untrusted_text';
+
+import {getOptionalResource} from './client';
 
 import type {RestClient} from './client';
 import type {JsonObject} from '@chancery/protocol/events';
@@ -21,19 +22,9 @@ function toPerson(userId: string, displayName: unknown): Person {
     return {userId, displayName: sanitizeLabel(displayName, MAX_DISPLAY_NAME_LENGTH) ?? userId};
 }
 
-function getAccountDataPath(userId: string, type: string): string {
-    return `${CLIENT_API_PATH}/user/${encodeURIComponent(userId)}/account_data/${encodeURIComponent(type)}`;
-}
-
-async function getOptionalResource(client: RestClient, path: string, timeoutMs?: number): Promise<JsonObject | undefined> {
-    try {
-        return await client.request('GET', path, undefined, timeoutMs);
-    } catch (error) {
-        if (error instanceof MatrixError && error.errcode === 'M_NOT_FOUND') {
-            return undefined;
-        }
-        throw error;
-    }
+function getAccountDataPath(userId: string, type: string, roomId?: string): string {
+    const roomPath = roomId === undefined ? '' : `/rooms/${encodeURIComponent(roomId)}`;
+    return `${CLIENT_API_PATH}/user/${encodeURIComponent(userId)}${roomPath}/account_data/${encodeURIComponent(type)}`;
 }
 
 export async function searchDirectory(client: RestClient, term: string): Promise<Person[]> {
@@ -51,6 +42,6 @@ export function getAccountData(client: RestClient, userId: string, type: string)
     return getOptionalResource(client, getAccountDataPath(userId, type));
 }
 
-export async function putAccountData(client: RestClient, userId: string, type: string, content: JsonObject): Promise<void> {
-    await client.request('PUT', getAccountDataPath(userId, type), content);
+export async function putAccountData(client: RestClient, userId: string, type: string, content: JsonObject, roomId?: string) {
+    await client.request('PUT', getAccountDataPath(userId, type, roomId), content);
 }

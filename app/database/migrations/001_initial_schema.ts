@@ -96,6 +96,7 @@ export default `
         session_id TEXT,
         decryption_failure TEXT,
         sender_trust TEXT,
+        key_supplier_id TEXT,
         previous_membership TEXT,
         content TEXT NOT NULL,
         encrypted_content TEXT,
@@ -103,6 +104,7 @@ export default `
     );
     CREATE INDEX events_visible ON events (room_id, position) WHERE category != 'hidden';
     CREATE INDEX events_by_relation ON events (room_id, related_event_id) WHERE related_event_id IS NOT NULL;
+    CREATE INDEX events_by_state_key ON events (room_id, state_key) WHERE state_key IS NOT NULL;
     CREATE INDEX events_to_decrypt ON events (origin_ts) WHERE needs_decryption = 1;
     CREATE INDEX events_to_decrypt_by_room ON events (room_id, position) WHERE needs_decryption = 1;
     CREATE INDEX events_undecryptable ON events (session_id) WHERE decryption_failure IS NOT NULL;

@@ -1,5 +1,6 @@
 import {EventType} from '@chancery/protocol/events';
 import {isRoomId} from '@chancery/protocol/identifiers';
+import {GLOBAL_ROOM_ID} from '@database/rows';
 
 import type {BasicEvent, JsonObject} from '@chancery/protocol/events';
 import type {SyncBatch} from '@client/sync_batch';
@@ -7,9 +8,6 @@ import type {DirectRoomRow} from '@database/rows';
 import type {Transaction} from '@database/transaction';
 
 type DirectRoom = Pick<DirectRoomRow, 'room_id' | 'user_id'>;
-
-/** The `room_id` of account data that belongs to no room. */
-const GLOBAL_ROOM_ID = '';
 
 function toAccountDataRows(roomId: string, events: BasicEvent[]) {
     return events.map((event) => ({room_id: roomId, type: event.type, content: JSON.stringify(event.content)}));

@@ -28,7 +28,7 @@ export async function applyRedactions(transaction: Transaction, candidates: Even
         UPDATE events SET
             content = iif(type = ?, json_object('membership', content ->> 'membership'), '{}'),
             is_redacted = 1, needs_decryption = 0, encrypted_content = NULL, decryption_failure = NULL, sender_trust = NULL,
-            relation_type = NULL, related_event_id = iif(type = ?, related_event_id, NULL)
+            key_supplier_id = NULL, relation_type = NULL, related_event_id = iif(type = ?, related_event_id, NULL)
         WHERE (room_id, event_id) IN ${PAIR_LIST}
     `, EventType.Member, EventType.Redaction, targets);
     await transaction.mutate('members', `

@@ -5,6 +5,7 @@ import {excludeServers, listUnreachableServers} from './remote_failures';
 
 import type {RequestSender} from './request_sender';
 import type {EngineClient} from '@chancery/crypto-engine/client';
+import type {OutgoingRequest} from '@chancery/crypto-engine/messages';
 
 /**
  * Exchanges public keys with the homeserver: uploads, queries and claims. The engine supports one set of outgoing
@@ -52,6 +53,22 @@ export class KeyExchange {
         return [...failedServerNames, ...await this.claimKeys(excludeServers(userIds, failedServerNames))];
     }
 
+    /** Fetches the keys of `userIds` whether or not sync has reported a change. Resolves with the servers that did not answer. */
+    async queryKeys(userIds: string[]): Promise<string[]> {
+        await this.publishKeys();
+        return this.outgoingMutex.runExclusive(async () => this.sendQuery(await this.engine.call('createKeyQuery', userIds), userIds));
+    }
+
+    async queryOwnKeys(): Promise<void> {
+        await this.queryKeys([this.userId]);
+    }
+
+    private async sendQuery(query: OutgoingRequest, userIds: string[]): Promise<string[]> {
+        const response = await this.sender.fetchResponse(query);
+        await this.sender.applyResponse(query, response);
+        return listUnreachableServers(query, response, userIds);
+    }
+
     private async updateDeviceLists(userIds: string[]): Promise<string[]> {
         const staleUserIds = await this.engine.call('getStaleUserIds', userIds);
         if (staleUserIds.length === 0) {
@@ -60,9 +77,7 @@ export class KeyExchange {
         return this.outgoingMutex.runExclusive(async () => {
             const failedServerNames = new Set<string>();
             for (const query of await this.engine.call('trackUsers', staleUserIds)) {
-                const response = await this.sender.fetchResponse(query);
-                await this.sender.applyResponse(query, response);
-                listUnreachableServers(query, response, userIds).forEach((serverName) => failedServerNames.add(serverName));
+                (await this.sendQuery(query, userIds)).forEach((serverName) => failedServerNames.add(serverName));
             }
             return [...failedServerNames];
         });

@@ -7,31 +7,37 @@ import {RequestSender} from './request_sender';
 import {RoomEncryptor} from './room_encryptor';
 
 import type {EncryptionManager, EncryptionManagerOptions} from './types';
+import type {EngineUpdates} from '@chancery/crypto-engine/messages';
 import type {CryptoHost} from '@typings/platform/crypto_host';
+
+type UpdateListener = (updates: EngineUpdates) => void;
 
 /** The store name is also a file name on phones, and the server chooses `deviceId`. */
 function getStoreName(deviceId: string): string {
     return `crypto-${deviceId.replace(/[^A-Za-z0-9]/g, (character) => `_${character.charCodeAt(0)}_`)}`;
 }
 
-function createEngineClient(options: EncryptionManagerOptions): EngineClient {
+function createEngineClient(options: EncryptionManagerOptions, listeners: Set<UpdateListener>): EngineClient {
     const {userId, deviceId, storeKey, host} = options;
     return new EngineClient({
         account: {userId, deviceId, storeKey},
         openPort: () => host.openPort(getStoreName(deviceId)),
-        onUpdates: ({roomKeyIds, userIds}) => {
+        onUpdates: (updates) => {
+            const {roomKeyIds, userIds} = updates;
             if (roomKeyIds.length > 0) {
                 options.onRoomKeysChanged(roomKeyIds);
             }
             if (userIds.length > 0) {
                 options.onDevicesChanged(userIds);
             }
+            listeners.forEach((listener) => listener(updates));
         },
     });
 }
 
 export function createEncryptionManager(options: EncryptionManagerOptions): EncryptionManager {
-    const engine = createEngineClient(options);
+    const listeners = new Set<UpdateListener>();
+    const engine = createEngineClient(options, listeners);
     const sender = new RequestSender(engine, options.sendRequest);
     const keyExchange = new KeyExchange(engine, sender, options.userId);
     const roomEncryptor = new RoomEncryptor(engine, sender);
@@ -39,6 +45,7 @@ export function createEncryptionManager(options: EncryptionManagerOptions): Encr
     const requestTask = new BackgroundTask(abortController.signal, () => keyExchange.sendPendingRequests(), options.onBackgroundError);
 
     return {
+        services: {engine, sender, keyExchange, subscribe: (listener) => listeners.add(listener)},
         start: () => {
             requestTask.requestRun();
             return engine.open();

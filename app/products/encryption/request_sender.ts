@@ -1,3 +1,5 @@
+import {runForEach} from '@utils/run_for_each';
+
 import type {SendMatrixRequest} from './types';
 import type {EngineClient} from '@chancery/crypto-engine/client';
 import type {OutgoingRequest} from '@chancery/crypto-engine/messages';
@@ -36,10 +38,6 @@ export class RequestSender {
     /** Keeps the order within each request type, so that a type that fails does not block the others. */
     async sendByType(requests: OutgoingRequest[]): Promise<void> {
         const types = new Set(requests.map(({handle}) => handle?.type));
-        const results = [...types].map((type) => this.sendInOrder(requests.filter(({handle}) => handle?.type === type)));
-
-        // The caller's lock must outlast every request, so the first failure is thrown only after all have settled.
-        await Promise.allSettled(results);
-        await Promise.all(results);
+        await runForEach(types, (type) => this.sendInOrder(requests.filter(({handle}) => handle?.type === type)));
     }
 }

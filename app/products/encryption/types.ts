@@ -1,3 +1,7 @@
+import type {KeyExchange} from './key_exchange';
+import type {RequestSender} from './request_sender';
+import type {EngineClient} from '@chancery/crypto-engine/client';
+import type {EngineUpdates} from '@chancery/crypto-engine/messages';
 import type {DecryptionResult, EncryptedEvent, EncryptedRoom, RoomKeyId, SyncChanges} from '@chancery/crypto-engine/types';
 import type {BasicEvent, JsonObject} from '@chancery/protocol/events';
 import type {CryptoHost} from '@typings/platform/crypto_host';
@@ -33,8 +37,19 @@ export type EncryptionManagerOptions = {
     onBackgroundError: (error: unknown) => void;
 };
 
+/** What the other features of this product build on. */
+export type EncryptionServices = {
+    engine: EngineClient;
+    sender: RequestSender;
+    keyExchange: KeyExchange;
+
+    /** Calls `listener` after every engine call, until the manager closes. */
+    subscribe: (listener: (updates: EngineUpdates) => void) => void;
+};
+
 /** Every method waits for the engine to load, so callers need not wait for `start`. */
 export type EncryptionManager = {
+    services: EncryptionServices;
 
     /** Opens the store (no network needed), then publishes this device's keys in the background. Rejects with a `CryptoHostError`. */
     start: () => Promise<void>;

@@ -11,7 +11,7 @@ import {
 
 import {isJsonObject, type JsonObject} from '@chancery/protocol/events';
 
-import {createUserIds} from './identifiers.ts';
+import {consumeIdentifier, createUserIds} from './identifiers.ts';
 
 import type {DecryptionFailureCause, DecryptionResult, EncryptedEvent, SenderTrust} from '../types.ts';
 
@@ -59,7 +59,9 @@ async function decryptEvent(machine: OlmMachine, {roomId, event}: EncryptedEvent
     if (typeof type !== 'string' || !isJsonObject(content)) {
         return {status: 'failed', cause: 'invalid_event'};
     }
-    return {status: 'decrypted', type, content, senderTrust: getSenderTrust(decryptedEvent)};
+    const {forwarder} = decryptedEvent;
+    const keySupplierId = forwarder && consumeIdentifier(forwarder);
+    return {status: 'decrypted', type, content, senderTrust: getSenderTrust(decryptedEvent), keySupplierId};
 }
 
 function convertError(error: unknown): DecryptionResult {

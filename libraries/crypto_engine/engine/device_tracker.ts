@@ -3,7 +3,7 @@ import {RequestType, type OlmMachine} from '@matrix-org/matrix-sdk-crypto-wasm';
 import {isJsonObject} from '@chancery/protocol/events';
 import {getServerName} from '@chancery/protocol/identifiers';
 
-import {hasDevices} from './devices.ts';
+import {hasDevices, hasRecipientDevice} from './devices.ts';
 import {consumeIdentifier, createUserIds, isSupportedUserId} from './identifiers.ts';
 import {createKeyQuery, getOutgoingRequestsOfType} from './requests.ts';
 
@@ -21,6 +21,7 @@ function listFieldKeys(body: unknown, field: 'device_keys' | 'failures'): string
 export class DeviceTracker {
     private readonly machine: OlmMachine;
     private readonly currentUserIds = new Set<string>();
+    private readonly hasRecipientDeviceByUserId = new Map<string, boolean>();
 
     /** `OlmMachine` omits the users of these servers from its own queries for a while, although their lists are outdated. */
     private readonly failedServerNames = new Set<string>();
@@ -41,7 +42,10 @@ export class DeviceTracker {
     recordResponse(handle: RequestHandle, body: unknown): void {
         if (handle.type === RequestType.KeysQuery as number) {
             listFieldKeys(body, 'failures').forEach((serverName) => this.failedServerNames.add(serverName));
-            listFieldKeys(body, 'device_keys').forEach((userId) => this.failedServerNames.delete(getServerName(userId)));
+            for (const userId of listFieldKeys(body, 'device_keys')) {
+                this.failedServerNames.delete(getServerName(userId));
+                this.hasRecipientDeviceByUserId.delete(userId);
+            }
         }
     }
 
@@ -64,6 +68,14 @@ export class DeviceTracker {
             }
         }
         return polledUserIds.length > 0 ? [...queries, createKeyQuery(this.machine, polledUserIds)] : queries;
+    }
+
+    /** Returns those of `userIds` who have no device to which room keys are sent. */
+    async listDevicelessUserIds(userIds: string[]): Promise<string[]> {
+        for (const userId of userIds.filter((id) => !this.hasRecipientDeviceByUserId.has(id))) {
+            this.hasRecipientDeviceByUserId.set(userId, await hasRecipientDevice(this.machine, userId));
+        }
+        return userIds.filter((userId) => !this.hasRecipientDeviceByUserId.get(userId));
     }
 
     /** A local user without devices is queried before every event, because their first sign-in can be ahead of this device's sync. */

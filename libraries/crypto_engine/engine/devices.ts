@@ -16,6 +16,23 @@ export async function hasDevices(machine: OlmMachine, userId: string): Promise<b
     return devices.length > 0;
 }
 
+export async function listCrossSignedDeviceIds(machine: OlmMachine, userId: string): Promise<string[]> {
+    const deviceIds = [];
+    for (using device of await getDevices(machine, userId)) {
+        if (device.isCrossSignedByOwner()) {
+            deviceIds.push(consumeIdentifier(device.deviceId));
+        }
+    }
+    return deviceIds;
+}
+
+/** Returns whether `userId` has a device to which room keys are sent (see `encryption.ts`). */
+export async function hasRecipientDevice(machine: OlmMachine, userId: string): Promise<boolean> {
+    using user = new UserId(userId);
+    using identity = await machine.getIdentity(user);
+    return identity ? (await listCrossSignedDeviceIds(machine, userId)).length > 0 : hasDevices(machine, userId);
+}
+
 /** Blocks the devices that `userId` has not cross-signed, except the current device, and unblocks the rest. */
 export async function blockUnsignedDevices(machine: OlmMachine, userId: string): Promise<void> {
     const currentDeviceId = userId === consumeIdentifier(machine.userId) ? consumeIdentifier(machine.deviceId) : undefined;

@@ -9,8 +9,13 @@ import {DeviceId, OlmMachine, StoreHandle, UserId} from '@matrix-org/matrix-sdk-
 import {decryptEvents} from './decryption.ts';
 import {DeviceTracker} from './device_tracker.ts';
 import {discardRoomKey, encryptEvent} from './encryption.ts';
+import {GrantLedger} from './history/grant_ledger.ts';
+import {createHistoryMethods} from './history/methods.ts';
+import {recordBundleOffers} from './history/offers.ts';
+import {openHistoryStore, type HistoryStore} from './history/store.ts';
 import {createKeyUploads, pinIdentity} from './identities.ts';
 import {openPinStore, type PinStore} from './pin_store.ts';
+import {createRecoveryMethods} from './recovery/methods.ts';
 import {createKeyClaim, createKeyQuery, getOutgoingRequests, receiveResponse} from './requests.ts';
 import {receiveSyncChanges} from './sync_changes.ts';
 import {UpdateCollector} from './update_collector.ts';
@@ -36,12 +41,23 @@ async function openMachine(storeName: string, account: EngineAccount): Promise<O
     return machine;
 }
 
-function createMethods(machine: OlmMachine, pinStore: PinStore): EngineMethods {
+function createMethods(
+    machine: OlmMachine,
+    pinStore: PinStore,
+    historyStore: HistoryStore,
+    updateCollector: UpdateCollector,
+): EngineMethods {
     const deviceTracker = new DeviceTracker(machine);
+    const historyDependencies = {machine, pinStore, historyStore, deviceTracker, updateCollector};
+    const grantLedger = new GrantLedger(historyDependencies);
     return {
-        receiveSyncChanges: (changes) => {
+        ...createRecoveryMethods(machine),
+        ...createHistoryMethods(historyDependencies, grantLedger),
+        receiveSyncChanges: async (changes) => {
             deviceTracker.invalidateUsers(changes);
-            return receiveSyncChanges(machine, changes);
+            const decryptedEvents = await receiveSyncChanges(machine, changes);
+            updateCollector.observeDecryptedEvents(decryptedEvents);
+            await recordBundleOffers(historyDependencies, decryptedEvents);
         },
         getOutgoingRequests: () => getOutgoingRequests(machine),
         receiveResponse: ({handle, body}) => {
@@ -55,7 +71,7 @@ function createMethods(machine: OlmMachine, pinStore: PinStore): EngineMethods {
         hasPinnedOwnIdentity: async () => await pinStore.getMasterKey() !== undefined,
         createKeyUploads: () => createKeyUploads(machine),
         pinIdentity: (userId) => pinIdentity(machine, pinStore, userId),
-        encryptEvent: ({room, event}) => encryptEvent(machine, pinStore, room, event),
+        encryptEvent: ({room, event}) => grantLedger.encryptWithGrant(room, () => encryptEvent(machine, pinStore, room, event)),
         decryptEvents: (events) => decryptEvents(machine, events),
         discardRoomKey: (roomId) => discardRoomKey(machine, roomId),
     };
@@ -64,13 +80,14 @@ function createMethods(machine: OlmMachine, pinStore: PinStore): EngineMethods {
 /** The wasm module must be initialised. The names of the engine's databases start with `${storeName}::`. */
 export function createEngine(storeName: string): CryptoPort {
     const updateCollector = new UpdateCollector();
-    let state: {machine: OlmMachine; pinStore: PinStore; methods: EngineMethods} | undefined;
+    let state: {machine: OlmMachine; pinStore: PinStore; historyStore: HistoryStore; methods: EngineMethods} | undefined;
 
     async function openAccount(account: EngineAccount): Promise<void> {
         const machine = await openMachine(storeName, account);
         const pinStore = await openPinStore(storeName);
+        const historyStore = await openHistoryStore(storeName);
         updateCollector.observeMachine(machine);
-        state = {machine, pinStore, methods: createMethods(machine, pinStore)};
+        state = {machine, pinStore, historyStore, methods: createMethods(machine, pinStore, historyStore, updateCollector)};
     }
 
     function dispatchRequest(request: EngineRequest): Promise<unknown> {
@@ -91,6 +108,7 @@ export function createEngine(storeName: string): CryptoPort {
         close: () => {
             state?.machine.close();
             state?.pinStore.close();
+            state?.historyStore.close();
             state = undefined;
             return Promise.resolve();
         },

@@ -8,7 +8,7 @@ import type {PinStore} from './pin_store.ts';
 
 export type IdentityState = 'missing' | 'pinned' | 'verified' | 'changed';
 
-function getPublicMasterKey(identity: OwnUserIdentity): string {
+export function getPublicMasterKey(identity: OwnUserIdentity): string {
     const {keys} = JSON.parse(identity.masterKey) as {keys: Record<string, string>};
     return Object.values(keys).join();
 }

@@ -1,4 +1,5 @@
 import {
+    KeysBackupRequest,
     KeysClaimRequest,
     KeysQueryRequest,
     KeysUploadRequest,
@@ -22,6 +23,9 @@ function getEndpoint(request: MachineRequest): Pick<OutgoingRequest, 'method' | 
     if (request instanceof ToDeviceRequest) {
         const eventType = encodeURIComponent(request.event_type);
         return {method: 'PUT', path: `${API_PREFIX}/sendToDevice/${eventType}/${encodeURIComponent(request.txn_id)}`};
+    }
+    if (request instanceof KeysBackupRequest) {
+        return {method: 'PUT', path: `${API_PREFIX}/room_keys/keys?version=${encodeURIComponent(request.version)}`};
     }
     switch (request.constructor) {
         case KeysUploadRequest:

@@ -1,10 +1,14 @@
-import {DeviceLists, type OlmMachine} from '@matrix-org/matrix-sdk-crypto-wasm';
+import {DecryptedToDeviceEvent, DeviceLists, type OlmMachine} from '@matrix-org/matrix-sdk-crypto-wasm';
+
+import {isJsonObject} from '@chancery/protocol/events';
 
 import {createUserIds} from './identifiers.ts';
 
 import type {SyncChanges} from '../types.ts';
+import type {ToDeviceEvent} from '@chancery/protocol/events';
 
-export async function receiveSyncChanges(machine: OlmMachine, changes: SyncChanges): Promise<void> {
+/** Resolves with the plaintext of the to-device events that were encrypted with Olm. */
+export async function receiveSyncChanges(machine: OlmMachine, changes: SyncChanges): Promise<ToDeviceEvent[]> {
     if (changes.isReset) {
         await machine.markAllTrackedUsersAsDirty();
     }
@@ -18,12 +22,16 @@ export async function receiveSyncChanges(machine: OlmMachine, changes: SyncChang
     const processedEvents = changes.oneTimeKeyCounts ?
             await machine.receiveSyncChanges(events, deviceLists, keyCounts, fallbackKeyTypes) :
             await machine.receiveSyncChangesMsc4186(events, deviceLists, keyCounts, fallbackKeyTypes);
-    for (const event of processedEvents) {
-        event.free();
+    const decryptedEvents = [];
+    for (using event of processedEvents) {
+        if (event instanceof DecryptedToDeviceEvent) {
+            decryptedEvents.push(JSON.parse(event.rawEvent) as ToDeviceEvent);
+        }
     }
+    return decryptedEvents.filter(({content}) => isJsonObject(content));
 }
 
 /** `OlmMachine` generates its first fallback key when a sync reports that the server has none. */
-export function generateFallbackKey(machine: OlmMachine): Promise<void> {
-    return receiveSyncChanges(machine, {toDeviceEvents: [], changedUserIds: [], leftUserIds: [], unusedFallbackKeyTypes: []});
+export async function generateFallbackKey(machine: OlmMachine): Promise<void> {
+    await receiveSyncChanges(machine, {toDeviceEvents: [], changedUserIds: [], leftUserIds: [], unusedFallbackKeyTypes: []});
 }

@@ -2,12 +2,17 @@ import {consumeIdentifier} from './identifiers.ts';
 
 import type {EngineUpdates} from '../messages.ts';
 import type {RoomKeyId} from '../types.ts';
+import type {ToDeviceEvent} from '@chancery/protocol/events';
 import type {OlmMachine, RoomKeyInfo, RoomKeyWithheldInfo} from '@matrix-org/matrix-sdk-crypto-wasm';
+
+const SECRET_EVENT_TYPES = new Set(['m.secret.send', 'io.element.msc4385.secret.push']);
 
 /** Buffers the change callbacks of an `OlmMachine`, so that the caller learns of a change only with its commit. */
 export class UpdateCollector {
     private roomKeyIds: RoomKeyId[] = [];
     private userIds = new Set<string>();
+    private historyRoomIds = new Set<string>();
+    private hasNewSecret = false;
 
     observeMachine(machine: OlmMachine): void {
         machine.registerRoomKeyUpdatedCallback((roomKeys) => this.addRoomKeys(roomKeys));
@@ -16,10 +21,22 @@ export class UpdateCollector {
         machine.registerUserIdentityUpdatedCallback((userId) => this.addUsers([consumeIdentifier(userId)]));
     }
 
+    /** `OlmMachine` has no callback for the arrival of cross-signing keys. */
+    observeDecryptedEvents(events: ToDeviceEvent[]): void {
+        this.hasNewSecret ||= events.some(({type}) => SECRET_EVENT_TYPES.has(type));
+    }
+
+    addHistoryRoom(roomId: string): void {
+        this.historyRoomIds.add(roomId);
+    }
+
     takeUpdates(): EngineUpdates {
-        const updates = {roomKeyIds: this.roomKeyIds, userIds: [...this.userIds]};
+        const {roomKeyIds, hasNewSecret} = this;
+        const updates = {roomKeyIds, hasNewSecret, userIds: [...this.userIds], historyRoomIds: [...this.historyRoomIds]};
         this.roomKeyIds = [];
         this.userIds = new Set();
+        this.historyRoomIds = new Set();
+        this.hasNewSecret = false;
         return updates;
     }
 
