@@ -1,4 +1,5 @@
 import type {Membership} from '@chancery/protocol/events';
+import type {RoomPreferences} from '@typings/preferences';
 import type {MessageContent, Person, SendState} from '@typings/timeline';
 import type {AppError} from '@utils/errors';
 
@@ -33,12 +34,20 @@ export type RoomPreview = {
     sendState: SendState;
 };
 
-export type RoomListRow = Room & {
+export type RoomListRow = Room & RoomPreferences & {
     key: string;
 
     /** The time of the preview. Without a preview, the time at which the account joined or was invited. */
     lastEventTs: number;
     preview?: RoomPreview;
+    unreadCount: number;
+    mentionCount: number;
+
+    /** True if there may be more unread messages than `unreadCount`. */
+    isCountPartial: boolean;
+
+    /** True for an invite, a room marked as unread, and a room with unread messages that its notification level lets through. */
+    needsAttention: boolean;
 };
 
 export type CreatedRoom = {

@@ -5,12 +5,16 @@ import {isRoomId} from '@chancery/protocol/identifiers';
 import {jsonObjectSchema, userIdSchema} from '@chancery/protocol/room_api';
 import {logWarning} from '@utils/log';
 
+import {parseReceipts, parseTypingUserIds} from './ephemeral_events';
 import {parseResponse} from './http';
+import {parseGlobalPreferences, parseRoomPreferences} from './rest/preferences';
 import {basicEventSchema, createLenientArraySchema, stateEventSchema, timelineEventSchema, toDeviceEventSchema} from './schemas';
 
+import type {Receipt} from './ephemeral_events';
 import type {StateEvent, TimelineEvent} from './schemas';
 import type {SyncChanges} from '@chancery/crypto-engine/types';
 import type {BasicEvent, JsonObject, Membership} from '@chancery/protocol/events';
+import type {PreferenceEntry} from '@typings/preferences';
 
 export type RoomUpdate = {
     roomId: string;
@@ -28,6 +32,10 @@ export type RoomUpdate = {
     isWholeTimeline: boolean;
     historyToken?: string;
     accountData: BasicEvent[];
+    receipts: Receipt[];
+
+    /** Replaces the previous list. */
+    typingUserIds?: string[];
     heroIds?: string[];
     joinedMemberCount?: number;
     invitedMemberCount?: number;
@@ -41,6 +49,7 @@ export type SyncBatch = {
     hasMoreRooms: boolean;
     rooms: RoomUpdate[];
     accountData: BasicEvent[];
+    preferences: PreferenceEntry[];
     keyChanges: SyncChanges;
 };
 
@@ -56,6 +65,7 @@ const roomSchema = z.object({
     invite_state: createEventListSchema(stateEventSchema),
     knock_state: createEventListSchema(stateEventSchema),
     account_data: createEventListSchema(basicEventSchema),
+    ephemeral: createEventListSchema(basicEventSchema),
     timeline: z.object({
         events: createLenientArraySchema(timelineEventSchema),
         limited: z.boolean().optional(),
@@ -101,6 +111,8 @@ function parseRoomSection(membership: Membership, section: JsonObject = {}): Roo
             isWholeTimeline: firstEvent?.type === EventType.Create && firstEvent.state_key === '',
             historyToken: room.timeline?.prev_batch,
             accountData: room.account_data?.events ?? [],
+            receipts: parseReceipts(room.ephemeral?.events ?? []),
+            typingUserIds: parseTypingUserIds(room.ephemeral?.events ?? []),
             heroIds: room.summary?.['m.heroes'],
             joinedMemberCount: room.summary?.['m.joined_member_count'],
             invitedMemberCount: room.summary?.['m.invited_member_count'],
@@ -111,12 +123,18 @@ function parseRoomSection(membership: Membership, section: JsonObject = {}): Roo
 
 export function parseSyncBatch(body: unknown): SyncBatch {
     const response = parseResponse(responseSchema, body);
+    const rooms = ROOM_SECTIONS.flatMap((membership) => parseRoomSection(membership, response.rooms[membership]));
+    const accountData = response.account_data?.events ?? [];
     return {
         nextToken: response.next_batch,
         isReset: response.is_reset,
         hasMoreRooms: response.has_more_rooms,
-        rooms: ROOM_SECTIONS.flatMap((membership) => parseRoomSection(membership, response.rooms[membership])),
-        accountData: response.account_data?.events ?? [],
+        rooms,
+        accountData,
+        preferences: [
+            ...accountData.flatMap(parseGlobalPreferences),
+            ...rooms.flatMap((room) => room.accountData.flatMap((event) => parseRoomPreferences(room.roomId, event))),
+        ],
         keyChanges: {
             toDeviceEvents: response.to_device?.events ?? [],
             changedUserIds: response.device_lists?.changed ?? [],

@@ -6,10 +6,13 @@ export type TableName =
     | 'gaps'
     | 'key_inbox'
     | 'members'
+    | 'preferences'
+    | 'receipts'
     | 'room_state'
     | 'rooms'
     | 'send_queue'
-    | 'unreachable_servers';
+    | 'unreachable_servers'
+    | 'unread_counts';
 
 /** The tables that one transaction changed, and for each table the rooms. */
 export class ChangeSet {

@@ -13,6 +13,7 @@ import type {Unsubscribe} from '@typings/platform/device';
 import type {SqliteConnection, SqliteDriver} from '@typings/platform/sqlite';
 
 type ChangeListener = (changes: ChangeSet) => void;
+type CommitHook = (transaction: Transaction) => Promise<void>;
 
 export const DATABASE_NAME = 'chancery.db';
 
@@ -23,6 +24,7 @@ export class Database {
     private readonly connection: SqliteConnection;
     private readonly mutex = new Mutex();
     private readonly listeners = new Set<ChangeListener>();
+    private readonly commitHooks: CommitHook[] = [];
     private isClosed = false;
 
     constructor(connection: SqliteConnection) {
@@ -36,9 +38,14 @@ export class Database {
     /** Runs `operation` in one transaction, and notifies the listeners after the commit. */
     async write<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
         const transaction = new Transaction(this.connection);
-        const result = await this.runExclusive(() => this.runTransaction(() => operation(transaction)));
+        const result = await this.runExclusive(() => this.runTransaction(transaction, operation));
         this.listeners.forEach((listener) => listener(transaction.changes));
         return result;
+    }
+
+    /** `hook` runs last in every transaction, to update the rows that derive from its changes. */
+    addCommitHook(hook: CommitHook): void {
+        this.commitHooks.push(hook);
     }
 
     subscribe(listener: ChangeListener): Unsubscribe {
@@ -64,10 +71,13 @@ export class Database {
         });
     }
 
-    private async runTransaction<Result>(operation: () => Promise<Result>): Promise<Result> {
+    private async runTransaction<Result>(transaction: Transaction, operation: (transaction: Transaction) => Promise<Result>) {
         await this.connection.executeScript('BEGIN IMMEDIATE');
         try {
-            const result = await operation();
+            const result = await operation(transaction);
+            for (const hook of this.commitHooks) {
+                await hook(transaction);
+            }
             await this.connection.executeScript('COMMIT');
             return result;
         } catch (error) {

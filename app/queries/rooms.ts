@@ -5,19 +5,24 @@ import {parseMessageContent} from '@utils/event_content';
 import {isExternalUser} from '@utils/matrix_address';
 
 import {DatabaseQuery, reuseEqualItems, reuseIfEqual} from './live_query';
+import {buildPreferenceSql} from './preferences';
 import {toMessageContent} from './timeline_items';
+import {NEEDS_ATTENTION_SQL} from './unread_counts';
 
 import type {MessageColumns, NamedQueueRow} from './timeline_items';
 import type {TableName} from '@database/change_set';
 import type {RoomRow, SqlBoolean} from '@database/rows';
 import type {Reader} from '@database/transaction';
 import type {LiveQuery} from '@typings/live_query';
+import type {NotificationLevel} from '@typings/preferences';
 import type {Room, RoomListRow, RoomPreview} from '@typings/rooms';
 import type {SessionContext} from '@typings/session';
 
 type RoomColumns = Omit<RoomRow, 'hero_ids' | 'next_position' | 'has_all_members' | 'members_version'> &
     {inviter_name: string; is_encrypted: SqlBoolean; is_direct: SqlBoolean};
-type ListColumns = RoomColumns & MessageColumns & {sender: string | null; sender_name: string};
+type ReadStateColumns = Record<'is_partial' | 'needs_attention' | 'is_favourite' | 'is_marked_unread', SqlBoolean | null> &
+    {unread_count: number | null; mention_count: number | null; notification_level: NotificationLevel};
+type ListColumns = RoomColumns & ReadStateColumns & MessageColumns & {activity_ts: number; sender: string | null; sender_name: string};
 type LastQueueRow = NamedQueueRow & {has_failure: SqlBoolean};
 
 const ROOM_TABLES: TableName[] = ['rooms', 'encrypted_rooms', 'direct_rooms'];
@@ -30,10 +35,24 @@ const ROOM_COLUMNS = `
     EXISTS (SELECT 1 FROM direct_rooms WHERE room_id = rooms.room_id) AS is_direct
 `;
 
+const READ_STATE_COLUMNS = `
+    unread_count, mention_count, is_partial, ${NEEDS_ATTENTION_SQL} AS needs_attention,
+    ${buildPreferenceSql('isFavourite', 'rooms.room_id')} ->> '$' AS is_favourite,
+    ${buildPreferenceSql('isMarkedUnread', 'rooms.room_id')} ->> '$' AS is_marked_unread,
+    ${buildPreferenceSql('notificationLevel', 'rooms.room_id')} ->> '$' AS notification_level
+`;
+
+// On a new device, `membership_ts` is the time of the account's last profile change, so the join event is preferred.
+const ACTIVITY_TS = `coalesce(last_event_ts, (
+    SELECT max(origin_ts) FROM events WHERE room_id = rooms.room_id AND state_key = ?1 AND category = 'state' AND rooms.membership = 'join'
+), membership_ts)`;
+
 const LIST_SQL = `
-    SELECT ${ROOM_COLUMNS}, sender, type, content, is_redacted, needs_decryption, decryption_failure,
+    SELECT ${ROOM_COLUMNS}, ${READ_STATE_COLUMNS}, ${ACTIVITY_TS} AS activity_ts,
+        sender, type, content, is_redacted, needs_decryption, decryption_failure,
         ${buildMemberNameSql('rooms.room_id', 'sender')} AS sender_name
     FROM rooms LEFT JOIN events ON events.room_id = rooms.room_id AND events.event_id = preview_event_id
+        LEFT JOIN unread_counts ON unread_counts.room_id = rooms.room_id AND rooms.membership = 'join'
     WHERE rooms.membership IN ('join', 'invite')
 `;
 
@@ -79,17 +98,29 @@ function toPreview(userId: string, row: ListColumns, queued: LastQueueRow | unde
     };
 }
 
+function toReadState(row: ReadStateColumns) {
+    return {
+        unreadCount: row.unread_count ?? 0,
+        mentionCount: row.mention_count ?? 0,
+        isCountPartial: Boolean(row.is_partial),
+        needsAttention: Boolean(row.needs_attention),
+        isFavourite: Boolean(row.is_favourite),
+        isMarkedUnread: Boolean(row.is_marked_unread),
+        notificationLevel: row.notification_level,
+    };
+}
+
 async function readListRows(reader: Reader, userId: string, roomIds: Set<string> | undefined): Promise<RoomListRow[]> {
     const rows = roomIds ?
-            await reader.query<ListColumns>(`${LIST_SQL} AND rooms.room_id IN ${VALUE_LIST}`, [...roomIds]) :
-            await reader.query<ListColumns>(LIST_SQL);
+            await reader.query<ListColumns>(`${LIST_SQL} AND rooms.room_id IN ${VALUE_LIST}`, userId, [...roomIds]) :
+            await reader.query<ListColumns>(LIST_SQL, userId);
     const queueRows = await reader.query<LastQueueRow>(LAST_QUEUED_SQL, userId);
     const queuedByRoomId = new Map(queueRows.map((row) => [row.room_id, row]));
 
     return rows.map((row) => {
         const queued = queuedByRoomId.get(row.room_id);
-        const lastEventTs = Math.max(row.last_event_ts ?? row.membership_ts, queued?.created_ts ?? 0);
-        return {...toRoom(userId, row), key: row.room_id, lastEventTs, preview: toPreview(userId, row, queued)};
+        const lastEventTs = Math.max(row.activity_ts, queued?.created_ts ?? 0);
+        return {...toRoom(userId, row), ...toReadState(row), key: row.room_id, lastEventTs, preview: toPreview(userId, row, queued)};
     });
 }
 

@@ -1,7 +1,11 @@
 import {storeAccountData} from '@database/writers/account_data';
+import {storeSyncedPreferences} from '@database/writers/preferences';
+import {storeSyncedReceipts} from '@database/writers/receipts';
 import {storeRoomUpdates} from '@database/writers/rooms';
 import {deleteUnechoedEvents} from '@database/writers/send_queue';
 import {addKeyInboxEntry, clearSyncedData, storeSyncToken} from '@database/writers/sync_state';
+
+import {storeTypingUsers} from './typing';
 
 import type {SyncChanges} from '@chancery/crypto-engine/types';
 import type {SyncBatch} from '@client/sync_batch';
@@ -23,9 +27,12 @@ export async function storeSyncBatch(session: SessionContext, batch: SyncBatch, 
         }
         await storeAccountData(transaction, batch);
         await storeRoomUpdates(transaction, account.userId, batch.rooms);
+        await storeSyncedReceipts(transaction, batch.rooms);
+        await storeSyncedPreferences(transaction, batch);
         await deleteUnechoedEvents(transaction);
         await storeSyncToken(transaction, batch.nextToken);
     });
+    storeTypingUsers(session, batch);
 
     const {isInitialSyncDone, timelineWindows} = store.getState();
     if (batch.isReset || !isInitialSyncDone) {

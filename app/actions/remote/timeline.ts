@@ -16,7 +16,7 @@ import type {ActionResult} from '@utils/errors';
 /** Bounds one scroll through a stretch of history that holds only hidden events. */
 const MAX_PAGES_PER_LOAD = 10;
 
-async function fetchGapPage({account, client, database}: SessionContext, gap: GapRow): Promise<void> {
+export async function fetchGapPage({account, client, database}: SessionContext, gap: GapRow): Promise<void> {
     const page = await getHistoryPage(client, gap.room_id, gap.token, TIMELINE_PAGE_SIZE);
     await database.write((transaction) => storeHistoryPage(transaction, account.userId, gap, page));
 }

@@ -1,9 +1,10 @@
 import initialSchema from './001_initial_schema';
+import readState from './002_read_state';
 
 import type {SqliteConnection} from '@typings/platform/sqlite';
 
 /** Append only. `PRAGMA user_version` holds the number of migrations that a database has had. */
-const MIGRATIONS = [initialSchema];
+const MIGRATIONS = [initialSchema, readState];
 
 export async function applyMigrations(connection: SqliteConnection): Promise<void> {
     const [row] = await connection.executeQuery<{user_version: number}>('PRAGMA user_version', []);

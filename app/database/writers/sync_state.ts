@@ -4,7 +4,7 @@ import type {SyncChanges} from '@chancery/crypto-engine/types';
 import type {TableName} from '@database/change_set';
 import type {Transaction} from '@database/transaction';
 
-const ROOM_DATA_TABLES: TableName[] = ['events', 'gaps', 'members', 'room_state'];
+const ROOM_DATA_TABLES: TableName[] = ['events', 'gaps', 'members', 'receipts', 'room_state', 'unread_counts'];
 
 export async function storeSyncToken(transaction: Transaction, token: string): Promise<void> {
     await transaction.query(

@@ -1,0 +1,26 @@
+import {runAction} from '@actions/run_action';
+import {GLOBAL_ROOM_ID} from '@database/rows';
+import {storePendingPreference} from '@database/writers/preferences';
+import {readPreference} from '@queries/preferences';
+
+import type {PreferenceName, Preferences} from '@typings/preferences';
+import type {SessionContext} from '@typings/session';
+import type {ActionResult} from '@utils/errors';
+
+/** Applies at once, and reaches the server when it can. `roomId` is required for the names of `RoomPreferences`. */
+export function setPreference<Name extends PreferenceName>(
+    {database}: SessionContext,
+    name: Name,
+    value: Preferences[Name],
+    roomId = GLOBAL_ROOM_ID,
+): Promise<ActionResult> {
+    return runAction(() => database.write(async (transaction) => {
+        if (await readPreference(transaction, name, roomId) !== value) {
+            await storePendingPreference(transaction, roomId, name, value);
+        }
+    }));
+}
+
+export function dismissPreferenceError({store}: SessionContext): void {
+    store.setState({preferenceErrorCode: undefined});
+}
