@@ -19,6 +19,9 @@ export type MainStackParams = {
     NewDirectMessage: undefined;
     JoinRoom: undefined;
     VerifyDevice: undefined;
+    EnterRecoveryKey: undefined;
+    SetUpRecoveryKey: undefined;
+    ResetIdentity: undefined;
 };
 
 export type MainScreenProps<Name extends keyof MainStackParams> = StackScreenProps<MainStackParams, Name>;

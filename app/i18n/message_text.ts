@@ -1,5 +1,22 @@
-import type {MessageContent, Person} from '@typings/timeline';
+import type {MessageContent, MissingKeyReason, Person} from '@typings/timeline';
 import type {IntlShape} from 'react-intl';
+
+function formatUndecryptable(intl: IntlShape, reason: MissingKeyReason | undefined): string {
+    switch (reason?.kind) {
+        case 'awaiting_backup':
+            return intl.formatMessage({id: 'message.awaiting_backup', defaultMessage: 'Waiting for your message backup…'});
+        case 'awaiting_own_device':
+            return intl.formatMessage({id: 'message.awaiting_own_device', defaultMessage: 'Waiting for your other device to back up this message'});
+        case 'awaiting_person':
+            return intl.formatMessage({id: 'message.awaiting_person', defaultMessage: 'Waiting for {name} to come online and share this message'}, {name: reason.person.displayName});
+        case 'before_join':
+            return intl.formatMessage({id: 'message.before_join', defaultMessage: 'Sent before you joined, and not shared with you'});
+        case 'before_identity_reset':
+            return intl.formatMessage({id: 'message.before_identity_reset', defaultMessage: 'Sent before you reset your identity'});
+        case undefined:
+            return intl.formatMessage({id: 'message.undecryptable', defaultMessage: 'Unable to decrypt — verify this device'});
+    }
+}
 
 /** Returns a message as plain text, or the placeholder for content that cannot be shown. */
 export function formatMessageContent(intl: IntlShape, content: MessageContent, sender: Person): string {
@@ -12,7 +29,7 @@ export function formatMessageContent(intl: IntlShape, content: MessageContent, s
         case 'decrypting':
             return intl.formatMessage({id: 'message.decrypting', defaultMessage: 'Decrypting…'});
         case 'undecryptable':
-            return intl.formatMessage({id: 'message.undecryptable', defaultMessage: 'Unable to decrypt — verify this device'});
+            return formatUndecryptable(intl, content.reason);
         case 'redacted':
             return intl.formatMessage({id: 'message.redacted', defaultMessage: 'Message deleted'});
         case 'unsupported':

@@ -29,6 +29,9 @@ export const MAIN_LINKING: LinkingOptions<MainStackParams> = {
             NewDirectMessage: 'new-dm',
             JoinRoom: 'join',
             VerifyDevice: 'verify',
+            EnterRecoveryKey: 'recovery/enter',
+            SetUpRecoveryKey: 'recovery/set-up',
+            ResetIdentity: 'recovery/reset',
         },
     },
 };

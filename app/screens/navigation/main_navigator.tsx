@@ -2,6 +2,9 @@ import {createStackNavigator} from '@react-navigation/stack';
 
 import ReauthenticationDialog from '@components/reauthentication_dialog';
 import {useSession} from '@context/session';
+import EnterRecoveryKey from '@encryption/recovery/screens/enter_recovery_key';
+import ResetIdentity from '@encryption/recovery/screens/reset_identity';
+import SetUpRecoveryKey from '@encryption/recovery/screens/set_up_recovery_key';
 import VerifyDevice from '@encryption/verification/screens/verify_device';
 import {useIsWideLayout} from '@hooks/wide_layout';
 import ChangePassword from '@screens/change_password';
@@ -70,6 +73,18 @@ export default function MainNavigator() {
                 <Stack.Screen
                     name='VerifyDevice'
                     component={VerifyDevice}
+                />
+                <Stack.Screen
+                    name='EnterRecoveryKey'
+                    component={EnterRecoveryKey}
+                />
+                <Stack.Screen
+                    name='ResetIdentity'
+                    component={ResetIdentity}
+                />
+                <Stack.Screen
+                    name='SetUpRecoveryKey'
+                    component={SetUpRecoveryKey}
                 />
             </Stack.Navigator>
             <ReauthenticationDialog />

@@ -7,6 +7,7 @@ import Header from '@components/header';
 import LoadingState from '@components/loading_state';
 import StatusBanners from '@components/status_banners';
 import {useSession} from '@context/session';
+import RecoveryBanner from '@encryption/recovery/components/recovery_banner';
 import {useLiveQuery} from '@hooks/live_query';
 import {useOpenScreen} from '@hooks/open_screen';
 import {observeRoomList} from '@queries/rooms';
@@ -45,6 +46,7 @@ export default function RoomList({openRoomId}: Props) {
                 actions={<NewConversationButton />}
             />
             <StatusBanners />
+            <RecoveryBanner />
             {rooms && (rooms.length > 0 || isInitialSyncDone) ? (
                 <RoomRows
                     rooms={rooms}

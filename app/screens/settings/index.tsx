@@ -6,6 +6,7 @@ import Header from '@components/header';
 import OptionRow from '@components/option_row';
 import {useSession} from '@context/session';
 import {createStylesHook} from '@context/theme';
+import RecoveryCard from '@encryption/recovery/components/recovery_card';
 
 import ChangePasswordCard from './change_password_card';
 import ProfileBlock from './profile_block';
@@ -41,6 +42,7 @@ export default function Settings() {
                         description={account.deviceId}
                     />
                 </Card>
+                <RecoveryCard />
                 <ChangePasswordCard />
                 <Card><SignOutRow /></Card>
             </ScrollView>

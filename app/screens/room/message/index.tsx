@@ -5,6 +5,7 @@ import Avatar from '@components/avatar';
 import Icon from '@components/icon';
 import PersonName from '@components/person_name';
 import Text from '@components/text';
+import KeySupplierNote from '@encryption/history_sharing/components/key_supplier_note';
 
 import Bubble from './bubble';
 import SendNotice from './send_notice';
@@ -63,6 +64,7 @@ export default function Message({message, roomId, startsGroup, showsSenderName}:
                     message={message}
                     hasTail={startsGroup}
                 />
+                {message.keySupplier && <KeySupplierNote supplier={message.keySupplier} />}
                 {message.isUnencrypted && (
                     <View style={styles.warning}>
                         <Icon

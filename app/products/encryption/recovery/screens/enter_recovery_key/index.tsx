@@ -1,0 +1,77 @@
+import {useState} from 'react';
+import {useIntl} from 'react-intl';
+import {useStore} from 'zustand';
+
+import Button from '@components/button';
+import StepView from '@components/step_view';
+import TextField from '@components/text_field';
+import {useSession} from '@context/session';
+import {verifyWithRecoveryKey} from '@encryption/recovery/actions';
+import RecoveryFrame from '@encryption/recovery/components/recovery_frame';
+import {RECOVERY_MESSAGES} from '@encryption/recovery/messages';
+import {useAction} from '@hooks/action';
+
+import type {MainScreenProps} from '@typings/navigation';
+
+export default function EnterRecoveryKey({navigation}: MainScreenProps<'EnterRecoveryKey'>) {
+    const intl = useIntl();
+    const session = useSession();
+    const hasIdentityKeys = useStore(session.store, (state) => state.trust?.hasIdentityKeys);
+    const [recoveryKey, setRecoveryKey] = useState('');
+    const {run, isPending, errorMessage, clearError} = useAction(verifyWithRecoveryKey);
+
+    const changeKey = (value: string) => {
+        setRecoveryKey(value);
+        clearError();
+    };
+
+    const submitKey = async () => {
+        if (isPending) {
+            return;
+        }
+        const {error} = await run(session, recoveryKey);
+        if (!error && navigation.isFocused()) {
+            navigation.goBack();
+        }
+    };
+
+    return (
+        <RecoveryFrame
+            title={intl.formatMessage(RECOVERY_MESSAGES.recoveryKey)}
+            testID='enter_recovery_key.screen'
+        >
+            <StepView
+                icon='key-outline'
+                title={intl.formatMessage({id: 'enter_recovery_key.title', defaultMessage: 'Enter your recovery key'})}
+                description={intl.formatMessage({id: 'enter_recovery_key.description', defaultMessage: 'It proves that this device is yours and unlocks your earlier messages.'})}
+            >
+                <TextField
+                    label={intl.formatMessage(RECOVERY_MESSAGES.recoveryKey)}
+                    hint={intl.formatMessage({id: 'enter_recovery_key.hint', defaultMessage: "48 letters and digits. Spaces don't matter."})}
+                    error={errorMessage}
+                    value={recoveryKey}
+                    onChangeText={changeKey}
+                    onSubmitEditing={submitKey}
+                    readOnly={isPending}
+                    autoCapitalize='none'
+                    autoComplete='off'
+                    autoCorrect={false}
+                    autoFocus={true}
+                    enterKeyHint='go'
+                    spellCheck={false}
+                />
+                <Button
+                    label={intl.formatMessage({id: 'enter_recovery_key.submit', defaultMessage: 'Unlock messages'})}
+                    isLoading={isPending}
+                    onPress={submitKey}
+                />
+                <Button
+                    variant='link'
+                    label={intl.formatMessage({id: 'enter_recovery_key.lost', defaultMessage: "I've lost my recovery key"})}
+                    disabled={isPending}
+                    onPress={() => navigation.replace(hasIdentityKeys ? 'SetUpRecoveryKey' : 'ResetIdentity')}
+                />
+            </StepView>
+        </RecoveryFrame>
+    );
+}
