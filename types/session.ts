@@ -42,6 +42,12 @@ export type SessionState = {
     backup?: BackupState;
     restoreProgress?: RestoreProgress;
 
+    /** Set after the server has refused a changed preference, which has therefore reverted. */
+    preferenceErrorCode?: ErrorCode;
+
+    /** The users who are typing, by room ID. */
+    typingUserIds?: ReadonlyMap<string, string[]>;
+
     /** The window of each open room, by room ID. */
     timelineWindows: ReadonlyMap<string, TimelineWindow>;
 };

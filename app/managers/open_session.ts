@@ -11,6 +11,7 @@ import {DecryptionManager} from './decryption_manager';
 import {startDirectRoomPublisher} from './direct_room_publisher';
 import {startKeyInbox} from './key_inbox';
 import {startOpenRoomLoader} from './open_room_loader';
+import {startReadState} from './read_state';
 import {SendQueue} from './send_queue';
 import {createSessionTask, logBackgroundFailure} from './session_task';
 import {SyncManager} from './sync_manager';
@@ -101,6 +102,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
     const syncManager = new SyncManager({session, token, connect, onRequestError});
     const recovery = new RecoveryManager(session, dependencies.secureStore, keyInbox);
 
+    startReadState(session);
     startEncryption(session);
     recovery.start();
     decryptionManager.start();
