@@ -51,11 +51,13 @@ test('Tab follows the order on screen after rooms are added at the top', async (
         await createUnencryptedRoom(alice.account, name);
         await expect(alice.getRoomRow(name)).toBeVisible();
     }
-    await alice.getButton('New conversation').focus();
+    await alice.page.getByRole('checkbox', {name: 'Invites'}).focus();
 
     for (const name of ['Top', 'Middle', 'Bottom']) {
         await alice.page.keyboard.press('Tab');
-        await expect(alice.getRoomRow(name).getByRole('button')).toBeFocused();
+        await expect(alice.getRoomRow(name).getByRole('button').first()).toBeFocused();
+        await alice.page.keyboard.press('Tab');
+        await expect(alice.getButton(`Options for ${name}`)).toBeFocused();
     }
 });
 

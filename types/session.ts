@@ -42,8 +42,8 @@ export type SessionState = {
     backup?: BackupState;
     restoreProgress?: RestoreProgress;
 
-    /** Set after the server has refused a changed preference, which has therefore reverted. */
-    preferenceErrorCode?: ErrorCode;
+    /** True after a changed preference could not be saved, and has therefore reverted. */
+    hasPreferenceError?: boolean;
 
     /** The users who are typing, by room ID. */
     typingUserIds?: ReadonlyMap<string, string[]>;

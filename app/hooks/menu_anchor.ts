@@ -7,17 +7,19 @@ import type {ViewInstance} from 'react-native';
 /** The window coordinates of a dropdown's top left corner. */
 export type MenuPosition = {x: number; y: number};
 
+export function getPositionBelow(view: ViewInstance | null): MenuPosition {
+    const bounds = view?.getBoundingClientRect();
+    return {x: bounds?.left ?? 0, y: bounds?.bottom ?? 0};
+}
+
 /** Holds the open state of a `Menu` below the view that receives `anchorRef`. `position` is undefined while it is closed. */
 export function useMenuAnchor() {
     const isWide = useIsWideLayout();
     const anchorRef = useRef<ViewInstance>(null);
     const [position, setPosition] = useState<MenuPosition>();
 
-    const openMenu = () => {
-        // A narrow layout shows a bottom sheet, which has no position.
-        const bounds = isWide ? anchorRef.current?.getBoundingClientRect() : undefined;
-        setPosition({x: bounds?.left ?? 0, y: bounds?.bottom ?? 0});
-    };
+    // A narrow layout shows a bottom sheet, which has no position.
+    const openMenu = () => setPosition(getPositionBelow(isWide ? anchorRef.current : null));
 
     return {anchorRef, position, openMenu, closeMenu: () => setPosition(undefined)};
 }

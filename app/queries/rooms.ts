@@ -53,7 +53,7 @@ const LIST_SQL = `
         ${buildMemberNameSql('rooms.room_id', 'sender')} AS sender_name
     FROM rooms LEFT JOIN events ON events.room_id = rooms.room_id AND events.event_id = preview_event_id
         LEFT JOIN unread_counts ON unread_counts.room_id = rooms.room_id AND rooms.membership = 'join'
-    WHERE rooms.membership IN ('join', 'invite')
+    WHERE rooms.membership IN ('join', 'invite', 'knock')
 `;
 
 const LAST_QUEUED_SQL = `
@@ -87,7 +87,7 @@ function toPreview(userId: string, row: ListColumns, queued: LastQueueRow | unde
             sendState: queued.has_failure ? 'failed' : queued.state,
         };
     }
-    if (row.sender === null || row.membership === 'invite') {
+    if (row.sender === null || row.membership !== 'join') {
         return undefined;
     }
     return {
@@ -132,7 +132,7 @@ function compareRows(first: RoomListRow, second: RoomListRow): number {
 /** Invites first, then the latest activity first. After the first read, only the rooms that changed are read again. */
 export function observeRoomList(session: SessionContext): LiveQuery<RoomListRow[]> {
     return new DatabaseQuery<RoomListRow[]>(session, {
-        tables: [...ROOM_TABLES, 'send_queue'],
+        tables: [...ROOM_TABLES, 'send_queue', 'unread_counts', 'preferences'],
         load: async (reader, previous, changedRoomIds) => {
             const unchangedRows = previous?.filter((row) => changedRoomIds && !changedRoomIds.has(row.roomId)) ?? [];
             const changedRows = await readListRows(reader, session.account.userId, changedRoomIds);

@@ -36,7 +36,8 @@ export function observeAttentionRoomIds(session: SessionContext): LiveQuery<stri
 /** Returns the gaps that hide unread messages or a preview, those of the most recently active rooms first. */
 export function readNeededGaps(reader: Reader, excludedRoomIds: string[], limit: number): Promise<GapRow[]> {
     return reader.query(`
-        SELECT gaps.* FROM unread_counts INDEXED BY unread_counts_incomplete CROSS JOIN rooms USING (room_id) CROSS JOIN gaps USING (room_id)
+        SELECT gaps.* FROM unread_counts INDEXED BY unread_counts_incomplete
+            CROSS JOIN rooms USING (room_id) CROSS JOIN gaps USING (room_id)
         WHERE needed_gap_position IS NOT NULL AND position = needed_gap_position AND membership = 'join' AND room_id NOT IN ${VALUE_LIST}
         ORDER BY coalesce(last_event_ts, membership_ts) DESC LIMIT ?
     `, excludedRoomIds, limit);

@@ -61,6 +61,14 @@ describe('account data', () => {
         expect(await user.request('GET', `${userPath}/rooms/room/account_data/${TYPE}`)).toMatchObject(matchError(400, 'M_INVALID_PARAM'));
     });
 
+    it('adds and removes room tags one by one', async () => {
+        const path = `${userPath}/rooms/!tagged/tags`;
+        await Promise.all([user.put(`${path}/m.favourite`, {order: 0.5}), user.put(`${path}/u.work`), user.put(`${path}/u.old`)]);
+        await user.requestOk('DELETE', `${path}/u.old`);
+
+        expect(await user.get(path)).toEqual({tags: {'m.favourite': {order: 0.5}, 'u.work': {}}});
+    });
+
     it('includes the push rules in an initial sync', async () => {
         expect((await user.get(`${V3}/sync`)).account_data.events).
             toEqual([{type: 'm.push_rules', content: await user.get(`${V3}/pushrules/`)}]);

@@ -1,5 +1,6 @@
 import {afterAll, beforeAll, describe} from 'vitest';
 
+import {defineEphemeralTests} from './ephemeral_contract.ts';
 import {startTestNetwork, type TestNetwork} from './network.ts';
 import {defineCommonTests, defineRoomVersionTests} from './room_contract.ts';
 
@@ -20,3 +21,4 @@ afterAll(() => network.stop());
 
 describe.each(['10', '12'])('room version %s', (versionId) => defineRoomVersionTests(createParticipants, versionId));
 describe('any room version', () => defineCommonTests(createParticipants));
+describe('receipts and typing', () => defineEphemeralTests(createParticipants));

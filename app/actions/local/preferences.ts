@@ -8,19 +8,23 @@ import type {SessionContext} from '@typings/session';
 import type {ActionResult} from '@utils/errors';
 
 /** Applies at once, and reaches the server when it can. `roomId` is required for the names of `RoomPreferences`. */
-export function setPreference<Name extends PreferenceName>(
-    {database}: SessionContext,
+export async function setPreference<Name extends PreferenceName>(
+    {database, store}: SessionContext,
     name: Name,
     value: Preferences[Name],
     roomId = GLOBAL_ROOM_ID,
 ): Promise<ActionResult> {
-    return runAction(() => database.write(async (transaction) => {
+    const result = await runAction(() => database.write(async (transaction) => {
         if (await readPreference(transaction, name, roomId) !== value) {
             await storePendingPreference(transaction, roomId, name, value);
         }
     }));
+    if (result.error) {
+        store.setState({hasPreferenceError: true});
+    }
+    return result;
 }
 
 export function dismissPreferenceError({store}: SessionContext): void {
-    store.setState({preferenceErrorCode: undefined});
+    store.setState({hasPreferenceError: false});
 }

@@ -17,23 +17,22 @@ import type {ErrorCode} from '@utils/errors';
 const REFUSAL_CODES: ErrorCode[] = ['forbidden', 'invalid_input', 'not_found', 'too_large'];
 const MAX_CONCURRENT_PAGES = 3;
 
-/** Resolves to the code of a refusal that a retry would not change. Rejects with any other failure. */
-async function catchRefusal(request: Promise<void>): Promise<ErrorCode | undefined> {
+/** Resolves to false after a refusal that a retry would not change. Rejects with any other failure. */
+async function checkAccepted(request: Promise<void>): Promise<boolean> {
     try {
         await request;
-        return undefined;
+        return true;
     } catch (error) {
-        const {code} = toAppError(error);
-        if (!REFUSAL_CODES.includes(code)) {
+        if (!REFUSAL_CODES.includes(toAppError(error).code)) {
             throw error;
         }
-        return code;
+        return false;
     }
 }
 
 export async function publishReceipts({client, database}: SessionContext): Promise<void> {
     await runForEach(await database.read(readPendingReceipts), async (row) => {
-        await catchRefusal(postReceipt(client, row.room_id, row.type, row.event_id));
+        await checkAccepted(postReceipt(client, row.room_id, row.type, row.event_id));
         await database.write((transaction) => markReceiptAnswered(transaction, row));
     });
 }
@@ -42,10 +41,10 @@ export async function publishPreferences({account, client, database, store}: Ses
     await runForEach(await database.read(readPendingPreferences), async (row) => {
         const value: unknown = JSON.parse(row.pending_value);
         const entry = {name: row.name, roomId: row.room_id, value} as PreferenceEntry;
-        const errorCode = await catchRefusal(putPreference(client, account.userId, entry));
-        await database.write((transaction) => settlePreference(transaction, row, errorCode === undefined));
-        if (errorCode) {
-            store.setState({preferenceErrorCode: errorCode});
+        const isAccepted = await checkAccepted(putPreference(client, account.userId, entry));
+        await database.write((transaction) => settlePreference(transaction, row, isAccepted));
+        if (!isAccepted) {
+            store.setState({hasPreferenceError: true});
         }
     });
 }

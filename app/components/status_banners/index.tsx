@@ -8,6 +8,8 @@ import {useSession} from '@context/session';
 import RestoreProgress from '@encryption/recovery/components/restore_progress';
 import {ERROR_MESSAGES} from '@i18n/error_messages';
 
+import PreferenceErrorBanner from './preference_error_banner';
+
 const styles = StyleSheet.create({
     banner: {margin: 8},
 });
@@ -42,6 +44,7 @@ export default function StatusBanners() {
                 />
             )}
             <RestoreProgress />
+            <PreferenceErrorBanner style={styles.banner} />
         </>
     );
 }

@@ -1,11 +1,19 @@
+import {useMemo} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
+import Badge from '@components/badge';
 import BottomBar from '@components/bottom_bar';
 import Icon from '@components/icon';
 import Text from '@components/text';
 import Touchable from '@components/touchable';
+import {BADGE_DELAY_MS} from '@constants/read_state';
 import {MAX_BAR_FONT_SCALE} from '@constants/typography';
+import {useSession} from '@context/session';
+import {createStylesHook} from '@context/theme';
+import {useDebouncedValue} from '@hooks/debounced_value';
+import {useLiveQuery} from '@hooks/live_query';
+import {observeAttentionRoomIds} from '@queries/unread_counts';
 
 import {HOME_TABS} from './tabs';
 
@@ -16,13 +24,23 @@ type Props = {
     onSelect: (name: keyof HomeTabParams) => void;
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((theme) => ({
     tabs: {flexDirection: 'row'},
     tab: {flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2},
-});
+    badge: {position: 'absolute', top: 2, start: '50%', marginStart: 4, borderColor: theme.tabBar},
+}));
+
+function useUnreadRoomCount(): number {
+    const session = useSession();
+    const count = useLiveQuery(useMemo(() => observeAttentionRoomIds(session), [session])).data?.length ?? 0;
+    return Math.min(count, useDebouncedValue(count, BADGE_DELAY_MS));
+}
 
 export default function TabBar({activeName, onSelect}: Props) {
     const intl = useIntl();
+    const styles = useStyles();
+    const unreadRoomCount = useUnreadRoomCount();
+
     return (
         <BottomBar>
             <View
@@ -32,11 +50,15 @@ export default function TabBar({activeName, onSelect}: Props) {
                 {HOME_TABS.map(({name, label, icon, activeIcon}) => {
                     const isActive = name === activeName;
                     const color = isActive ? 'link' : 'secondaryText';
+                    const badgeCount = name === 'Chats' ? unreadRoomCount : 0;
                     return (
                         <Touchable
                             key={name}
                             role='tab'
-                            aria-label={intl.formatMessage(label)}
+                            aria-label={intl.formatMessage(
+                                {id: 'home.tab_label', defaultMessage: '{label}{badgeCount, plural, =0 {} other {, # unread}}'},
+                                {label: intl.formatMessage(label), badgeCount},
+                            )}
                             aria-selected={isActive}
                             onPress={() => onSelect(name)}
                             style={styles.tab}
@@ -52,6 +74,12 @@ export default function TabBar({activeName, onSelect}: Props) {
                             >
                                 {intl.formatMessage(label)}
                             </Text>
+                            {badgeCount > 0 && (
+                                <Badge
+                                    count={badgeCount}
+                                    style={styles.badge}
+                                />
+                            )}
                         </Touchable>
                     );
                 })}

@@ -1,4 +1,5 @@
 import {createStackNavigator} from '@react-navigation/stack';
+import {Platform} from 'react-native';
 
 import ReauthenticationDialog from '@components/reauthentication_dialog';
 import {useSession} from '@context/session';
@@ -12,6 +13,7 @@ import Home from '@screens/home';
 import JoinRoom from '@screens/join_room';
 import NewDirectMessage from '@screens/new_direct_message';
 import NewRoom from '@screens/new_room';
+import QuickSwitcher from '@screens/quick_switcher';
 import Room from '@screens/room';
 
 import {MAIN_LINKING} from './linking';
@@ -88,6 +90,7 @@ export default function MainNavigator() {
                 />
             </Stack.Navigator>
             <ReauthenticationDialog />
+            {Platform.OS === 'web' && <QuickSwitcher />}
         </NavigationRoot>
     );
 }

@@ -9,6 +9,7 @@ import {useLiveQuery} from '@hooks/live_query';
 import {observeTimeline} from '@queries/timeline';
 
 import Composer from './composer';
+import TypingIndicator from './presence/typing_indicator';
 import TimelineList, {type TimelineListHandle} from './timeline';
 
 import type {Room} from '@typings/rooms';
@@ -48,6 +49,7 @@ export default function Conversation({room}: Props) {
                     timeline={timeline}
                 />
             ) : <LoadingState />}
+            <TypingIndicator roomId={roomId} />
             <Composer
                 room={room}
                 onQueued={showLatestMessage}

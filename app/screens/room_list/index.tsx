@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
+import {setPreference} from '@actions/local/preferences';
 import Header from '@components/header';
 import LoadingState from '@components/loading_state';
 import StatusBanners from '@components/status_banners';
@@ -10,10 +11,13 @@ import {useSession} from '@context/session';
 import RecoveryBanner from '@encryption/recovery/components/recovery_banner';
 import {useLiveQuery} from '@hooks/live_query';
 import {useOpenScreen} from '@hooks/open_screen';
+import {observePreference} from '@queries/preferences';
 import {observeRoomList} from '@queries/rooms';
 
 import NewConversationButton from './new_conversation_button';
-import RoomRows from './room_rows';
+import NoConversations from './no_conversations';
+import RoomBrowser from './room_browser';
+import SortButton from './sort_button';
 
 type Props = {
     openRoomId?: string;
@@ -27,6 +31,7 @@ export default function RoomList({openRoomId}: Props) {
     const intl = useIntl();
     const session = useSession();
     const openScreen = useOpenScreen();
+    const {data: sortOrder} = useLiveQuery(useMemo(() => observePreference(session, 'sortOrder'), [session]));
     const {data: rooms} = useLiveQuery(useMemo(() => observeRoomList(session), [session]));
     const isInitialSyncDone = useStore(session.store, (state) => state.isInitialSyncDone);
 
@@ -36,6 +41,20 @@ export default function RoomList({openRoomId}: Props) {
         }
     }, [openScreen, openRoomId]);
 
+    const renderContent = () => {
+        if (!rooms?.length || !sortOrder) {
+            return rooms?.length === 0 && isInitialSyncDone ? <NoConversations /> : <LoadingState />;
+        }
+        return (
+            <RoomBrowser
+                rooms={rooms}
+                sortOrder={sortOrder}
+                openRoomId={openRoomId}
+                onOpenRoom={openRoom}
+            />
+        );
+    };
+
     return (
         <View
             style={styles.screen}
@@ -43,18 +62,21 @@ export default function RoomList({openRoomId}: Props) {
         >
             <Header
                 title={intl.formatMessage({id: 'room_list.title', defaultMessage: 'Chats'})}
-                actions={<NewConversationButton />}
+                actions={(
+                    <>
+                        {sortOrder && Boolean(rooms?.length) && (
+                            <SortButton
+                                sortOrder={sortOrder}
+                                onSelect={(order) => void setPreference(session, 'sortOrder', order)}
+                            />
+                        )}
+                        <NewConversationButton />
+                    </>
+                )}
             />
             <StatusBanners />
             <RecoveryBanner />
-            {rooms && (rooms.length > 0 || isInitialSyncDone) ? (
-                <RoomRows
-                    rooms={rooms}
-                    openRoomId={openRoomId}
-                    onOpenRoom={openRoom}
-                    onStartChat={() => openScreen('NewDirectMessage')}
-                />
-            ) : <LoadingState />}
+            {renderContent()}
         </View>
     );
 }

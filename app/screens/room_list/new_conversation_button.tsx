@@ -1,8 +1,6 @@
 import {useIntl} from 'react-intl';
 
-import IconButton from '@components/icon_button';
-import Menu from '@components/menu';
-import {useMenuAnchor} from '@hooks/menu_anchor';
+import MenuButton from '@components/menu_button';
 import {useOpenScreen} from '@hooks/open_screen';
 
 import type {MenuItem} from '@components/menu/menu_items';
@@ -10,7 +8,6 @@ import type {MenuItem} from '@components/menu/menu_items';
 export default function NewConversationButton() {
     const intl = useIntl();
     const openScreen = useOpenScreen();
-    const {anchorRef, position, openMenu, closeMenu} = useMenuAnchor();
     const label = intl.formatMessage({id: 'room_list.new_conversation', defaultMessage: 'New conversation'});
     const items: MenuItem[] = [
         {
@@ -31,22 +28,10 @@ export default function NewConversationButton() {
     ];
 
     return (
-        <>
-            <IconButton
-                ref={anchorRef}
-                icon='plus'
-                label={label}
-                aria-expanded={position !== undefined}
-                onPress={openMenu}
-            />
-            {position && (
-                <Menu
-                    label={label}
-                    items={items}
-                    position={position}
-                    onClose={closeMenu}
-                />
-            )}
-        </>
+        <MenuButton
+            icon='plus'
+            label={label}
+            items={items}
+        />
     );
 }

@@ -16,7 +16,7 @@ const MAX_PREVIEW_LENGTH = 200;
 const MAX_SENDER_LENGTH = 16;
 
 const styles = StyleSheet.create({
-    line: {flexDirection: 'row', alignItems: 'center', gap: 4},
+    line: {flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4},
     text: {flexShrink: 1},
 });
 
@@ -28,6 +28,9 @@ function shortenName(name: string): string {
 function formatPreview(intl: IntlShape, room: RoomListRow): string {
     if (room.membership === 'invite') {
         return formatInvitation(intl, room);
+    }
+    if (room.membership === 'knock') {
+        return intl.formatMessage({id: 'room_list.preview.knock', defaultMessage: 'You asked to join'});
     }
     if (!room.preview) {
         return intl.formatMessage({id: 'room_list.preview.none', defaultMessage: 'No messages yet'});

@@ -1,62 +1,75 @@
-import {FlashList, type ListRenderItem} from '@shopify/flash-list';
-import {useCallback} from 'react';
-import {useIntl} from 'react-intl';
+import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {Platform} from 'react-native';
 
-import Button from '@components/button';
-import EmptyState from '@components/empty_state';
 import ListCell from '@components/list_cell';
 import {useCurrentDayTs} from '@hooks/current_day';
 
+import RoomMenu from './room_menu';
 import RoomRow from './room_row';
 
+import type {MenuPosition} from '@hooks/menu_anchor';
 import type {RoomListRow} from '@typings/rooms';
 
 type Props = {
     rooms: RoomListRow[];
+
+    /** Identifies the sort order, filter and search. The list returns to its top when it changes. */
+    selectionKey: string;
     openRoomId?: string;
     onOpenRoom: (roomId: string) => void;
-    onStartChat: () => void;
 };
 
 // By default the list would scroll to keep its first row in view, hiding a room that has moved to the top.
 const SCROLL_ANCHORING = {disabled: true};
 
-export default function RoomRows({rooms, openRoomId, onOpenRoom, onStartChat}: Props) {
-    const intl = useIntl();
+// React Native Web would blur the search field on every scroll event, including the one that a new search causes.
+const KEYBOARD_DISMISS_MODE = Platform.select({native: 'on-drag'} as const);
+
+export default function RoomRows({rooms, selectionKey, openRoomId, onOpenRoom}: Props) {
+    const listRef = useRef<FlashListRef<RoomListRow>>(null);
     const currentDayTs = useCurrentDayTs();
+    const [menu, setMenu] = useState<{roomId: string; position: MenuPosition}>();
+    const menuRoom = menu && rooms.find((room) => room.roomId === menu.roomId);
+    const openMenu = useCallback((roomId: string, position: MenuPosition) => setMenu({roomId, position}), []);
+    if (menu && !menuRoom) {
+        setMenu(undefined);
+    }
+
+    useEffect(() => listRef.current?.scrollToTop({animated: false}), [selectionKey]);
 
     const renderRow = useCallback<ListRenderItem<RoomListRow>>(({item}) => (
         <RoomRow
             room={item}
             isOpen={item.roomId === openRoomId}
+            hasOpenMenu={item.roomId === menu?.roomId}
             currentDayTs={currentDayTs}
             onOpen={onOpenRoom}
+            onOpenMenu={openMenu}
         />
-    ), [openRoomId, currentDayTs, onOpenRoom]);
+    ), [openRoomId, menu, currentDayTs, onOpenRoom, openMenu]);
 
-    if (rooms.length === 0) {
-        return (
-            <EmptyState
-                icon='forum-outline'
-                title={intl.formatMessage({id: 'room_list.empty.title', defaultMessage: 'No conversations yet'})}
-                description={intl.formatMessage({id: 'room_list.empty.description', defaultMessage: 'Message a colleague, or create a room for your team.'})}
-            >
-                <Button
-                    label={intl.formatMessage({id: 'room_list.empty.start_chat', defaultMessage: 'Start chat'})}
-                    onPress={onStartChat}
-                />
-            </EmptyState>
-        );
-    }
     return (
-        <FlashList
-            data={rooms}
-            renderItem={renderRow}
-            CellRendererComponent={ListCell}
-            keyExtractor={(room) => room.key}
-            getItemType={(room) => room.membership}
-            maintainVisibleContentPosition={SCROLL_ANCHORING}
-            testID='room_list.rows'
-        />
+        <>
+            <FlashList
+                ref={listRef}
+                data={rooms}
+                renderItem={renderRow}
+                CellRendererComponent={ListCell}
+                keyExtractor={(room) => room.key}
+                getItemType={(room) => room.membership}
+                maintainVisibleContentPosition={SCROLL_ANCHORING}
+                keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+                keyboardShouldPersistTaps='handled'
+                testID='room_list.rows'
+            />
+            {menuRoom && (
+                <RoomMenu
+                    room={menuRoom}
+                    position={menu.position}
+                    onClose={() => setMenu(undefined)}
+                />
+            )}
+        </>
     );
 }

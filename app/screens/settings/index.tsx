@@ -9,6 +9,7 @@ import {createStylesHook} from '@context/theme';
 import RecoveryCard from '@encryption/recovery/components/recovery_card';
 
 import ChangePasswordCard from './change_password_card';
+import PrivateReceiptsCard from './private_receipts_card';
 import ProfileBlock from './profile_block';
 import SignOutRow from './sign_out_row';
 
@@ -43,6 +44,7 @@ export default function Settings() {
                     />
                 </Card>
                 <RecoveryCard />
+                <PrivateReceiptsCard />
                 <ChangePasswordCard />
                 <Card><SignOutRow /></Card>
             </ScrollView>

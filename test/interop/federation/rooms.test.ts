@@ -1,6 +1,7 @@
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 
 import {getServerName} from '@chancery/protocol/identifiers';
+import {defineEphemeralTests} from '@test/federation/ephemeral_contract';
 import {runWithoutDelivery, setAllowList, startTestNetwork, type TestNetwork} from '@test/federation/network';
 import {createSharedRoom, readLabels, requestEntry, waitForSameState} from '@test/federation/room_assertions';
 import {defineCommonTests, defineRoomVersionTests} from '@test/federation/room_contract';
@@ -27,6 +28,7 @@ describe.each([
 ])('rooms created on %s', (_hostName, createParticipants) => {
     describe.each(['10', '11', '12'])('room version %s', (versionId) => defineRoomVersionTests(createParticipants, versionId));
     describe('any room version', () => defineCommonTests(createParticipants));
+    describe('receipts and typing', () => defineEphemeralTests(createParticipants));
 
     test.each(['6', '7', '8', '9'])('a room of version %s is shared', async (versionId) => {
         const {host, guest} = await createParticipants();

@@ -11,6 +11,8 @@ import {useSession} from '@context/session';
 import {createStylesHook} from '@context/theme';
 import {useAction} from '@hooks/action';
 
+import {useTypingReporter} from '../presence/typing_reporter';
+
 import {useDraft} from './draft';
 import MessageInput from './message_input';
 
@@ -47,6 +49,7 @@ export default function Composer({room, onQueued}: Props) {
     const [text, setText] = useDraft(room.roomId);
     const [isFocused, setIsFocused] = useState(false);
     const {run, errorMessage, clearError} = useAction(sendTextMessage);
+    const reportTyping = useTypingReporter(room.roomId);
     const isBlank = text.trim() === '';
     const placeholder = room.isEncrypted ?
             intl.formatMessage({id: 'composer.placeholder.encrypted', defaultMessage: 'Encrypted message'}) :
@@ -54,6 +57,7 @@ export default function Composer({room, onQueued}: Props) {
 
     const changeText = (value: string) => {
         setText(value);
+        reportTyping(value);
         clearError();
     };
 
@@ -63,6 +67,7 @@ export default function Composer({room, onQueued}: Props) {
             return;
         }
         setText('');
+        reportTyping('');
         inputRef.current?.focus();
         const {error} = await run(session, room.roomId, text);
         if (error) {

@@ -6,6 +6,8 @@ import {Platform, StyleSheet, View} from 'react-native';
 import ListCell from '@components/list_cell';
 import {useCurrentDayTs} from '@hooks/current_day';
 
+import {useReadTracking} from '../presence/read_tracking';
+
 import HistoryHeader from './history_header';
 import {usePaging} from './paging';
 import Row from './row';
@@ -51,6 +53,7 @@ export default function TimelineList({room, timeline, ref}: Props) {
     const currentDayTs = useCurrentDayTs();
     const paging = usePaging(roomId, timeline, listRef);
     const handleViewportResize = useViewportResizeHandler(listRef);
+    const readTracking = useReadTracking(roomId, rows, ({item}) => (item.kind === 'message' ? item.eventId : undefined));
     const showsSenderNames = !room.isDirect || room.joinedMemberCount > 2;
 
     useImperativeHandle(ref, () => ({scrollToLatest: () => listRef.current?.scrollToEnd({animated: false})}), []);
@@ -70,6 +73,7 @@ export default function TimelineList({room, timeline, ref}: Props) {
             style={styles.viewport}
         >
             <FlashList
+                {...readTracking}
                 ref={listRef}
                 role='region'
                 aria-label={intl.formatMessage({id: 'timeline.label', defaultMessage: 'Conversation'})}

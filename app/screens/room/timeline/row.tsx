@@ -6,6 +6,7 @@ import Text from '@components/text';
 import {formatStateChange} from '@i18n/state_text';
 
 import Message from '../message';
+import ReadReceipts from '../presence/read_receipts';
 
 import DayDivider from './day_divider';
 
@@ -56,6 +57,12 @@ function Row({item, startsDay, startsGroup, roomId, showsSenderName, currentDayT
                     showsSenderName={showsSenderName}
                 />
             ) : <NoticeLine text={formatStateChange(intl, item)} />}
+            {item.kind === 'message' && (
+                <ReadReceipts
+                    roomId={roomId}
+                    eventId={item.eventId}
+                />
+            )}
         </>
     );
 }

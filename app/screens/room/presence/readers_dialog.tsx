@@ -1,0 +1,53 @@
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+
+import Avatar from '@components/avatar';
+import Dialog from '@components/dialog';
+import Text from '@components/text';
+import {useCurrentDayTs} from '@hooks/current_day';
+import {COMMON_MESSAGES} from '@i18n/common_messages';
+import {formatActivityTime} from '@utils/dates';
+
+import type {MessageReader} from '@queries/receipts';
+
+type Props = {
+    readers: MessageReader[];
+    onClose: () => void;
+};
+
+const styles = StyleSheet.create({
+    row: {flexDirection: 'row', alignItems: 'center', gap: 12},
+    name: {flex: 1},
+});
+
+export default function ReadersDialog({readers, onClose}: Props) {
+    const intl = useIntl();
+    const currentDayTs = useCurrentDayTs();
+
+    return (
+        <Dialog
+            title={intl.formatMessage({id: 'receipts.title', defaultMessage: 'Read up to here'})}
+            closeLabel={intl.formatMessage(COMMON_MESSAGES.close)}
+            onClose={onClose}
+        >
+            {readers.map(({userId, displayName, timestamp}) => (
+                <View
+                    key={userId}
+                    style={styles.row}
+                >
+                    <Avatar
+                        name={displayName}
+                        size={32}
+                    />
+                    <Text style={styles.name}>{displayName}</Text>
+                    <Text
+                        variant='secondary'
+                        color='secondaryText'
+                    >
+                        {formatActivityTime(intl, timestamp, currentDayTs)}
+                    </Text>
+                </View>
+            ))}
+        </Dialog>
+    );
+}

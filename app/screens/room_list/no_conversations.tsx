@@ -1,0 +1,23 @@
+import {useIntl} from 'react-intl';
+
+import Button from '@components/button';
+import EmptyState from '@components/empty_state';
+import {useOpenScreen} from '@hooks/open_screen';
+
+export default function NoConversations() {
+    const intl = useIntl();
+    const openScreen = useOpenScreen();
+
+    return (
+        <EmptyState
+            icon='forum-outline'
+            title={intl.formatMessage({id: 'room_list.empty.title', defaultMessage: 'No conversations yet'})}
+            description={intl.formatMessage({id: 'room_list.empty.description', defaultMessage: 'Message a colleague, or create a room for your team.'})}
+        >
+            <Button
+                label={intl.formatMessage({id: 'room_list.empty.start_chat', defaultMessage: 'Start chat'})}
+                onPress={() => openScreen('NewDirectMessage')}
+            />
+        </EmptyState>
+    );
+}
