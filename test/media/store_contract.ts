@@ -1,4 +1,5 @@
 import {randomBytes, randomUUID} from 'node:crypto';
+import {Readable} from 'node:stream';
 
 import {beforeAll, describe, expect, it} from 'vitest';
 
@@ -65,6 +66,14 @@ export function defineStoreContract(getFixture: () => StoreFixture): void {
         ])('reads bytes %i to %i', async (start, end) => {
             expect(await readDigest(blobId, {start, end})).toBe(computeDigest(CONTENT.subarray(start, end + 1)));
         });
+    });
+
+    it('stays readable after a consumer abandons a read', async () => {
+        const blobId = await writeBytes(CONTENT);
+        const range = {start: 0, end: CONTENT.length - 1};
+        await Readable.from(getFixture().store.readBlob(blobId, range)).take(1).toArray();
+
+        expect(await readDigest(blobId, range)).toBe(computeDigest(CONTENT));
     });
 
     it('fails to read an unknown blob', async () => {
