@@ -37,8 +37,8 @@ const ROOM_COLUMNS = `
 
 const READ_STATE_COLUMNS = `
     unread_count, mention_count, is_partial, ${NEEDS_ATTENTION_SQL} AS needs_attention,
-    ${buildPreferenceSql('isFavourite', 'rooms.room_id')} ->> '$' AS is_favourite,
-    ${buildPreferenceSql('isMarkedUnread', 'rooms.room_id')} ->> '$' AS is_marked_unread,
+    rooms.membership = 'join' AND ${buildPreferenceSql('isFavourite', 'rooms.room_id')} ->> '$' AS is_favourite,
+    rooms.membership = 'join' AND ${buildPreferenceSql('isMarkedUnread', 'rooms.room_id')} ->> '$' AS is_marked_unread,
     ${buildPreferenceSql('notificationLevel', 'rooms.room_id')} ->> '$' AS notification_level
 `;
 

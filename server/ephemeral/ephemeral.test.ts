@@ -93,12 +93,14 @@ describe('receipts', () => {
     });
 
     it('refuses a user who is not in the room', async ({carol}) => {
-        expect(await carol.request('POST', buildRoomPath(roomId, 'receipt', 'm.read', firstId))).toMatchObject(matchError(403, 'M_FORBIDDEN'));
+        const response = await carol.request('POST', buildRoomPath(roomId, 'receipt', 'm.read', firstId));
+        expect(response).toMatchObject(matchError(403, 'M_FORBIDDEN'));
     });
 
     it('refuses an event of another room', async ({bob}) => {
         const eventId = await sendMessage(bob, await createRoom(bob), 'elsewhere');
-        expect(await bob.request('POST', buildRoomPath(roomId, 'receipt', 'm.read', eventId))).toMatchObject(matchError(404, 'M_NOT_FOUND'));
+        const response = await bob.request('POST', buildRoomPath(roomId, 'receipt', 'm.read', eventId));
+        expect(response).toMatchObject(matchError(404, 'M_NOT_FOUND'));
     });
 
     it.for([['m.read', '$unknown'], ['m.fully_read', 'main']])('refuses %s in the thread %s', async ([type, threadId], {bob}) => {
