@@ -53,6 +53,10 @@ export class AppPage {
         return this.getMessage(text).getByRole('img', {name: state, exact: true});
     }
 
+    readRoomNames(): Promise<string[]> {
+        return readTextsFromTop(this.page.getByTestId('room_list.row.name'));
+    }
+
     readMessages(): Promise<string[]> {
         return readTextsFromTop(this.page.getByTestId('room.message.body'));
     }

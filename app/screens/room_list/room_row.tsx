@@ -85,6 +85,7 @@ function RoomRow({room, isOpen, hasOpenMenu, currentDayTs, onOpen, onOpenMenu}: 
                             color='headerText'
                             numberOfLines={1}
                             style={styles.name}
+                            testID='room_list.row.name'
                         >
                             {formatRoomName(intl, room)}
                         </Text>
