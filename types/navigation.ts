@@ -19,6 +19,8 @@ export type MainStackParams = {
     NewDirectMessage: undefined;
     JoinRoom: undefined;
     VerifyDevice: undefined;
+    Sessions: undefined;
+    LinkDevice: undefined;
     EnterRecoveryKey: undefined;
     SetUpRecoveryKey: undefined;
     ResetIdentity: undefined;

@@ -1,8 +1,10 @@
+import type {VerificationFlow} from '@chancery/crypto-engine/verification_messages';
 import type {RestClient} from '@client/rest/client';
 import type {Database} from '@database/database';
 import type {RecoveryManager} from '@encryption/recovery/recovery_manager';
 import type {BackupState, RestoreProgress, TrustState} from '@encryption/recovery/types';
 import type {EncryptionManager} from '@encryption/types';
+import type {VerificationManager} from '@encryption/verification/verification_manager';
 import type {SyncManager} from '@managers/sync_manager';
 import type {Homeserver} from '@typings/accounts';
 import type {Device} from '@typings/platform/device';
@@ -28,6 +30,9 @@ export type SessionState = {
 
     /** True if this run of the app created the device by signing in. */
     isNewDevice?: boolean;
+
+    /** The verification in progress, or its result until that is closed. */
+    verification?: VerificationFlow;
 
     /** Set while the crypto engine cannot start. */
     encryptionErrorCode?: ErrorCode;
@@ -68,6 +73,7 @@ export type SessionContext = {
 export type Session = SessionContext & {
     syncManager: SyncManager;
     recovery: RecoveryManager;
+    verification: VerificationManager;
 
     /** Stops all background work and closes the database and the crypto engine. Deletes nothing. */
     close: () => Promise<void>;

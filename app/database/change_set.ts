@@ -1,5 +1,6 @@
 export type TableName =
     | 'account_data'
+    | 'changed_identities'
     | 'direct_rooms'
     | 'encrypted_rooms'
     | 'events'

@@ -1,4 +1,5 @@
 import {EventType} from '@chancery/protocol/events';
+import {isRoomVerificationRequest} from '@chancery/protocol/verification';
 import {getMembershipChange, isMessageEvent, parseOpaqueId, parseRelation, parseRoomChange} from '@utils/event_content';
 
 import {parseContent, toSqlBoolean} from './rows';
@@ -16,7 +17,7 @@ export function getMessageColumns(type: string, content: JsonObject): PayloadCol
     return {
         type,
         content: type === EventType.Encrypted ? '{}' : JSON.stringify(content),
-        category: isMessageEvent(type, relation) ? 'message' : 'hidden',
+        category: isMessageEvent(type, relation) && !isRoomVerificationRequest({type, content}) ? 'message' : 'hidden',
         relation_type: relation?.type ?? null,
         related_event_id: relation?.eventId ?? null,
     };

@@ -38,5 +38,11 @@ export const ERROR_MESSAGES = defineMessages<ErrorCode>({
     missing_secrets: {id: 'error.missing_secrets', defaultMessage: 'The recovery key is right, but the keys it protects are missing from the server. Verify with another device, or reset your identity.'},
     missing_backup_key: {id: 'error.missing_backup_key', defaultMessage: "This device is verified, but the recovery key doesn't open your message backup. Change the recovery key on a device that shows your messages."},
     missing_identity_keys: {id: 'error.missing_identity_keys', defaultMessage: "This device hasn't received your keys yet. Open Chancery on your other device and try again."},
+    not_verifiable: {id: 'error.not_verifiable', defaultMessage: "Encryption isn't set up on the other side, so there is nothing to verify."},
+    invalid_qr_code: {id: 'error.invalid_qr_code', defaultMessage: "That isn't the right QR code. Scan the one that the other device shows for this step."},
+    qr_code_used: {id: 'error.qr_code_used', defaultMessage: 'Another device has used this code, so the sign-in was stopped. Make sure that nobody else can see your screen, then start again.'},
+    qr_code_other_server: {id: 'error.qr_code_other_server', defaultMessage: 'That code is for a different server. Both devices must use the same one.'},
+    qr_login_ended: {id: 'error.qr_login_ended', defaultMessage: 'The code has expired, or the sign-in was stopped on the other device. Start again on both.'},
+    check_code_mismatch: {id: 'error.check_code_mismatch', defaultMessage: "The number didn't match, so the sign-in was stopped and nothing was shared. Start again on both devices."},
     unknown: {id: 'error.unknown', defaultMessage: "That didn't work. Try again."},
 });

@@ -1,8 +1,11 @@
 import {createRestClient} from '@client/rest/client';
 import {openDatabase} from '@database/database';
 import {requeueEvents} from '@database/writers/send_queue';
+import {startIdentityMonitor} from '@encryption/identities/identity_monitor';
 import {createEncryptionManager} from '@encryption/manager';
 import {RecoveryManager} from '@encryption/recovery/recovery_manager';
+import {startRoomEventDelivery} from '@encryption/verification/room_events';
+import {VerificationManager} from '@encryption/verification/verification_manager';
 import {readSyncToken} from '@queries/sync_state';
 import {createSessionStore} from '@store/session_store';
 import {toAppError} from '@utils/errors';
@@ -92,6 +95,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
         sendRequest: client.request,
         onRoomKeysChanged: (keyIds) => decryptionManager.requestRetry({kind: 'keys', sessionIds: keyIds.map((keyId) => keyId.sessionId)}),
         onDevicesChanged: (userIds) => decryptionManager.requestRetry({kind: 'devices', userIds}),
+        onVerificationEvents: () => verification.runInBackground({type: 'refresh'}),
         onBackgroundError: (error) => logBackgroundFailure('A key request', error),
     });
     const session: SessionContext = {account, client, database, device, encryption, signal, store: createSessionStore(token !== undefined)};
@@ -101,10 +105,13 @@ export async function openSession({dependencies, account, accessToken, storeKey,
     const connect = (connectionSignal: AbortSignal) => connectSocket(baseUrl, accessToken, connectionSignal);
     const syncManager = new SyncManager({session, token, connect, onRequestError});
     const recovery = new RecoveryManager(session, dependencies.secureStore, keyInbox);
+    const verification = new VerificationManager(session, recovery);
 
     startReadState(session);
     startEncryption(session);
     recovery.start();
+    startIdentityMonitor(session);
+    startRoomEventDelivery(session, verification);
     decryptionManager.start();
     new SendQueue({session, syncManager, keyInbox, onRequestError}).start();
     startOpenRoomLoader(session);
@@ -116,5 +123,5 @@ export async function openSession({dependencies, account, accessToken, storeKey,
         controller.abort();
         await encryption.close().finally(() => database.close());
     };
-    return {...session, syncManager, recovery, close};
+    return {...session, syncManager, recovery, verification, close};
 }

@@ -21,6 +21,8 @@ import type {RuntimeDependencies, RuntimeState, SignOutReason} from '@typings/ru
 import type {Account, Session} from '@typings/session';
 import type {StoreApi} from 'zustand/vanilla';
 
+export type PrepareSession = (session: Session) => Promise<void>;
+
 /** Returns 64 hexadecimal digits. The first 8 digits of a version 4 UUID are all random. */
 function createStoreKey(device: Device): string {
     return Array.from({length: 8}, () => device.createUuid().slice(0, 8)).join('');
@@ -60,8 +62,11 @@ export class SessionManager {
         });
     }
 
-    /** `logIn` receives the ID of the suspended device, if there is one, so that the same person keeps its keys and queue. */
-    async signIn(server: Homeserver, logIn: (deviceId: string | undefined) => Promise<Credentials>): Promise<void> {
+    /**
+     * `logIn` receives the ID of the suspended device, if there is one, so that the same person keeps its keys and queue.
+     * `prepareSession` runs before the app shows the session.
+     */
+    async signIn(server: Homeserver, logIn: (deviceId?: string) => Promise<Credentials>, prepareSession?: PrepareSession): Promise<void> {
         const previous = await this.mutex.runExclusive(() => readSessionRecord(this.dependencies.settings));
         const suspendedAccount = previous?.status === 'suspended' ? previous.account : undefined;
         const {userId, deviceId, accessToken} = await logIn(suspendedAccount?.deviceId);
@@ -81,6 +86,7 @@ export class SessionManager {
             await this.startSession(account, async (session) => {
                 session.store.setState({isNewDevice});
                 await publishDeviceKeys(session);
+                await prepareSession?.(session);
             });
         });
     }
@@ -150,7 +156,7 @@ export class SessionManager {
         this.setState(getSignedOutState(record));
     }
 
-    private async startSession(account: Account, prepareSession?: (session: Session) => Promise<void>): Promise<void> {
+    private async startSession(account: Account, prepareSession?: PrepareSession): Promise<void> {
         const {dependencies} = this;
         const accessToken = await dependencies.secureStore.getItem(ACCESS_TOKEN_KEY);
         const storeKey = await dependencies.secureStore.getItem(CRYPTO_STORE_KEY);

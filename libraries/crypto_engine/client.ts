@@ -5,9 +5,11 @@ import {CryptoHostError, isCryptoHostError, type CryptoPort} from './port.ts';
 import type {EngineAccount, EngineRequest, EngineResponse, EngineUpdates, MethodName, MethodParams, MethodResult} from './messages.ts';
 
 type EngineClientOptions = {
-    account: EngineAccount;
+
+    /** Without an account, only the `SecureChannelMethods` are available. */
+    account?: EngineAccount;
     openPort: () => Promise<CryptoPort>;
-    onUpdates: (updates: EngineUpdates) => void;
+    onUpdates?: (updates: EngineUpdates) => void;
 };
 
 /**
@@ -67,7 +69,9 @@ export class EngineClient {
     private async openAccount(): Promise<CryptoPort> {
         const port = await this.options.openPort();
         try {
-            await this.sendRequest(port, {method: 'open', params: this.options.account});
+            if (this.options.account) {
+                await this.sendRequest(port, {method: 'open', params: this.options.account});
+            }
             return port;
         } catch (error) {
             await port.close();
@@ -83,7 +87,7 @@ export class EngineClient {
 
     private async sendRequest(port: CryptoPort, request: EngineRequest): Promise<unknown> {
         const response = JSON.parse(await port.call(JSON.stringify(request))) as EngineResponse;
-        this.options.onUpdates(response.updates);
+        this.options.onUpdates?.(response.updates);
         return response.result;
     }
 }

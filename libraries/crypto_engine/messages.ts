@@ -1,6 +1,8 @@
 import type {HistoryMethods} from './history_messages.ts';
+import type {QrLoginMethods, SecureChannelMethods} from './qr_login_messages.ts';
 import type {RecoveryMethods} from './recovery_messages.ts';
 import type {DecryptionResult, EncryptedEvent, EncryptedRoom, RoomKeyId, SyncChanges} from './types.ts';
+import type {VerificationMethods} from './verification_messages.ts';
 import type {BasicEvent, JsonObject} from '@chancery/protocol/events';
 
 export type EngineAccount = {
@@ -34,7 +36,7 @@ export type EncryptionResult =
  * The methods of an open engine. Each takes one JSON value and runs to completion before the next starts.
  * An exception terminates the port and rolls the call back, so expected failures are part of the result types.
  */
-export type EngineMethods = HistoryMethods & RecoveryMethods & {
+export type EngineMethods = HistoryMethods & QrLoginMethods & RecoveryMethods & SecureChannelMethods & VerificationMethods & {
     receiveSyncChanges: (changes: SyncChanges) => Promise<void>;
     getOutgoingRequests: (params: null) => Promise<OutgoingRequest[]>;
     receiveResponse: (params: {handle: RequestHandle; body: unknown}) => Promise<void>;
@@ -70,7 +72,7 @@ export type MethodName = keyof EngineMethods;
 export type MethodParams<Name extends MethodName> = Parameters<EngineMethods[Name]>[0];
 export type MethodResult<Name extends MethodName> = Awaited<ReturnType<EngineMethods[Name]>>;
 
-/** The first request on a port is `open`. */
+/** `open` precedes every method other than the `SecureChannelMethods`. */
 export type EngineRequest =
     | {method: 'open'; params: EngineAccount}
     | {method: MethodName; params: unknown};

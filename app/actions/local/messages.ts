@@ -4,6 +4,7 @@ import {getUtf8ByteLength} from '@chancery/protocol/identifiers';
 import {MAX_EVENT_BYTES} from '@chancery/protocol/limits';
 import {deleteUnsentEvent, enqueueEvent, requeueFailedEvent} from '@database/writers/send_queue';
 import {markServersSkipped} from '@database/writers/unreachable_servers';
+import {pinIdentities} from '@encryption/identities/actions';
 import {readRoomRow} from '@queries/rooms';
 import {readQueueEntry} from '@queries/send_queue';
 import {moveTimelineWindow} from '@store/session_store';
@@ -56,13 +57,10 @@ export function retryMessage({database}: SessionContext, roomId: string, txnId: 
 }
 
 /** Accepts the changed identities that made a message fail with `identity_changed`, and sends it. */
-export function acceptIdentityChange({database, encryption}: SessionContext, roomId: string, txnId: string): Promise<ActionResult> {
+export function acceptIdentityChange(session: SessionContext, roomId: string, txnId: string): Promise<ActionResult> {
     return runAction(async () => {
-        const entry = await database.read((reader) => readQueueEntry(reader, roomId, txnId));
-        for (const userId of JSON.parse(entry?.changed_user_ids ?? '[]') as string[]) {
-            await encryption.acknowledgeIdentityChange(userId);
-        }
-        await database.write((transaction) => requeueFailedEvent(transaction, roomId, txnId));
+        const entry = await session.database.read((reader) => readQueueEntry(reader, roomId, txnId));
+        await pinIdentities(session, JSON.parse(entry?.changed_user_ids ?? '[]') as string[]);
     });
 }
 

@@ -4,6 +4,7 @@ import {AppError, toAppError} from '@utils/errors';
 import {parseServerAddress} from '@utils/server_address';
 
 import type {CodeLogin} from '@chancery/protocol/sign_in_api';
+import type {PrepareSession} from '@managers/session_manager';
 import type {AccountsApi, Credentials, Homeserver, LoginDevice} from '@typings/accounts';
 import type {Runtime} from '@typings/runtime';
 import type {ActionResult, ErrorCode} from '@utils/errors';
@@ -31,7 +32,8 @@ export function refreshLoginOptions({dependencies: {accounts}, store}: Runtime):
 }
 
 /** Logs in at the selected server and starts the session. A plain 403 of the login becomes `refusalCode`. */
-export function logInDevice({dependencies, store, sessionManager}: Runtime, refusalCode: ErrorCode, logIn: LogIn): Promise<void> {
+export function logInDevice(runtime: Runtime, refusalCode: ErrorCode, logIn: LogIn, prepareSession?: PrepareSession): Promise<void> {
+    const {dependencies, store, sessionManager} = runtime;
     const server = getSelectedServer(store);
     return sessionManager.signIn(server, async (deviceId) => {
         try {
@@ -39,7 +41,7 @@ export function logInDevice({dependencies, store, sessionManager}: Runtime, refu
         } catch (error) {
             throw toAppError(error).code === 'forbidden' ? new AppError(refusalCode, 'The login was refused', error) : error;
         }
-    });
+    }, prepareSession);
 }
 
 export function signInWithPassword(runtime: Runtime, username: string, password: string): Promise<ActionResult> {

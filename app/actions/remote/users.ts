@@ -1,5 +1,5 @@
 import {runAction} from '@actions/run_action';
-import {getProfile, searchDirectory} from '@client/rest/users';
+import {getProfile, putDisplayName, searchDirectory} from '@client/rest/users';
 import {toAppError} from '@utils/errors';
 import {isExternalUser, parseUserAddress} from '@utils/matrix_address';
 
@@ -43,4 +43,8 @@ export function searchUsers({account, client}: SessionContext, term: string): Pr
 
 export function fetchProfile({client}: SessionContext, userId: string): Promise<ActionResult<Person>> {
     return runAction(async () => await getProfile(client, userId) ?? {userId, displayName: userId});
+}
+
+export function changeDisplayName({account, client}: SessionContext, displayName: string): Promise<ActionResult> {
+    return runAction(() => putDisplayName(client, account.userId, displayName));
 }

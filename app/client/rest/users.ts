@@ -38,6 +38,10 @@ export async function getProfile(client: RestClient, userId: string, timeoutMs?:
     return profile && toPerson(userId, profile.displayname);
 }
 
+export async function putDisplayName(client: RestClient, userId: string, displayName: string): Promise<void> {
+    await client.request('PUT', `${CLIENT_API_PATH}/profile/${encodeURIComponent(userId)}/displayname`, {displayname: displayName});
+}
+
 export function getAccountData(client: RestClient, userId: string, type: string): Promise<JsonObject | undefined> {
     return getOptionalResource(client, getAccountDataPath(userId, type));
 }

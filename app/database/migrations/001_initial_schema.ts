@@ -42,6 +42,10 @@ export default `
         pending_rotation_count INTEGER NOT NULL DEFAULT 0
     ) WITHOUT ROWID;
 
+    CREATE TABLE changed_identities (
+        user_id TEXT NOT NULL PRIMARY KEY
+    ) WITHOUT ROWID;
+
     CREATE TABLE unreachable_servers (
         room_id TEXT NOT NULL,
         server_name TEXT NOT NULL,
@@ -108,6 +112,8 @@ export default `
     CREATE INDEX events_to_decrypt ON events (origin_ts) WHERE needs_decryption = 1;
     CREATE INDEX events_to_decrypt_by_room ON events (room_id, position) WHERE needs_decryption = 1;
     CREATE INDEX events_undecryptable ON events (session_id) WHERE decryption_failure IS NOT NULL;
+    CREATE INDEX events_verification ON events (origin_ts)
+        WHERE type GLOB 'm.key.verification.*' OR instr(content, '"msgtype":"m.key.verification.request"');
     CREATE INDEX events_untrusted ON events (sender, origin_ts) WHERE sender_trust != 'cross_signed';
 
     CREATE TABLE gaps (

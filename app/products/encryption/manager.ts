@@ -1,5 +1,6 @@
 import {EngineClient} from '@chancery/crypto-engine/client';
 import {getRecipientIds} from '@chancery/crypto-engine/recipients';
+import {VERIFICATION_READY_TYPE, VERIFICATION_REQUEST_TYPE, VERIFICATION_TYPE_PREFIX} from '@chancery/protocol/verification';
 import {BackgroundTask} from '@utils/background_task';
 
 import {KeyExchange} from './key_exchange';
@@ -52,7 +53,16 @@ export function createEncryptionManager(options: EncryptionManagerOptions): Encr
         },
         publishKeys: () => keyExchange.publishKeys(),
         receiveSyncChanges: async (changes) => {
+            const ownEventTypes = changes.toDeviceEvents.filter((event) => event.sender === options.userId).map((event) => event.type);
+
+            // The engine ignores these events unless it knows the sending device, which the same sync may have announced.
+            if (ownEventTypes.includes(VERIFICATION_REQUEST_TYPE) || ownEventTypes.includes(VERIFICATION_READY_TYPE)) {
+                await keyExchange.queryOwnKeys().catch(options.onBackgroundError);
+            }
             await engine.call('receiveSyncChanges', changes);
+            if (ownEventTypes.some((type) => type.startsWith(VERIFICATION_TYPE_PREFIX))) {
+                options.onVerificationEvents?.();
+            }
             requestTask.requestRun();
         },
         encryptEvent: async (room, event, checkUnreachableServers) => {

@@ -33,6 +33,9 @@ export type EncryptionManagerOptions = {
     /** Called when the devices of `userIds` have been fetched: decrypt again their events whose trust is not `cross_signed`. */
     onDevicesChanged: (userIds: string[]) => void;
 
+    /** Called once the engine has received verification events from another device of the account. */
+    onVerificationEvents?: () => void;
+
     /** Called for each failure of a background request. The manager retries the request itself. */
     onBackgroundError: (error: unknown) => void;
 };

@@ -29,6 +29,8 @@ export const MAIN_LINKING: LinkingOptions<MainStackParams> = {
             NewDirectMessage: 'new-dm',
             JoinRoom: 'join',
             VerifyDevice: 'verify',
+            Sessions: 'sessions',
+            LinkDevice: 'add-device',
             EnterRecoveryKey: 'recovery/enter',
             SetUpRecoveryKey: 'recovery/set-up',
             ResetIdentity: 'recovery/reset',

@@ -6,6 +6,9 @@ import {useSession} from '@context/session';
 import EnterRecoveryKey from '@encryption/recovery/screens/enter_recovery_key';
 import ResetIdentity from '@encryption/recovery/screens/reset_identity';
 import SetUpRecoveryKey from '@encryption/recovery/screens/set_up_recovery_key';
+import LinkDevice from '@encryption/qr_login/screens/link_device';
+import Sessions from '@encryption/sessions/screens/sessions';
+import VerificationDialog from '@encryption/verification/components/verification_dialog';
 import VerifyDevice from '@encryption/verification/screens/verify_device';
 import {useIsWideLayout} from '@hooks/wide_layout';
 import ChangePassword from '@screens/change_password';
@@ -88,7 +91,16 @@ export default function MainNavigator() {
                     name='SetUpRecoveryKey'
                     component={SetUpRecoveryKey}
                 />
+                <Stack.Screen
+                    name='Sessions'
+                    component={Sessions}
+                />
+                <Stack.Screen
+                    name='LinkDevice'
+                    component={LinkDevice}
+                />
             </Stack.Navigator>
+            <VerificationDialog />
             <ReauthenticationDialog />
             {Platform.OS === 'web' && <QuickSwitcher />}
         </NavigationRoot>

@@ -5,6 +5,7 @@ import {closeRoom, openRoom, showLatestEvents} from '@actions/local/timeline';
 import KeyboardScreen from '@components/keyboard_screen';
 import LoadingState from '@components/loading_state';
 import {useSession} from '@context/session';
+import IdentityNotice from '@encryption/identities/components/identity_notice';
 import {useLiveQuery} from '@hooks/live_query';
 import {observeTimeline} from '@queries/timeline';
 
@@ -50,6 +51,7 @@ export default function Conversation({room}: Props) {
                 />
             ) : <LoadingState />}
             <TypingIndicator roomId={roomId} />
+            <IdentityNotice roomId={roomId} />
             <Composer
                 room={room}
                 onQueued={showLatestMessage}

@@ -6,6 +6,7 @@ import Header from '@components/header';
 import OptionRow from '@components/option_row';
 import {useSession} from '@context/session';
 import {createStylesHook} from '@context/theme';
+import DevicesCard from '@encryption/sessions/components/devices_card';
 import RecoveryCard from '@encryption/recovery/components/recovery_card';
 
 import ChangePasswordCard from './change_password_card';
@@ -37,12 +38,8 @@ export default function Settings() {
                         label={intl.formatMessage({id: 'settings.server', defaultMessage: 'Server'})}
                         description={account.server.name}
                     />
-                    <OptionRow
-                        icon='devices'
-                        label={intl.formatMessage({id: 'settings.device_id', defaultMessage: 'Device ID'})}
-                        description={account.deviceId}
-                    />
                 </Card>
+                <DevicesCard />
                 <RecoveryCard />
                 <PrivateReceiptsCard />
                 <ChangePasswordCard />

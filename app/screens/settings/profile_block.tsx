@@ -1,21 +1,28 @@
+import {useState} from 'react';
+import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
 import {fetchProfile} from '@actions/remote/users';
 import {parseUserId} from '@chancery/protocol/identifiers';
 import Avatar from '@components/avatar';
+import IconButton from '@components/icon_button';
 import Text from '@components/text';
 import {useSession} from '@context/session';
 import {useRemoteQuery} from '@hooks/remote_query';
 
+import ProfileNameDialog from './profile_name_dialog';
+
 const styles = StyleSheet.create({
-    block: {flexDirection: 'row', alignItems: 'center', gap: 16, padding: 16},
-    texts: {flex: 1},
+    block: {flexDirection: 'row', alignItems: 'center', padding: 16, paddingEnd: 4},
+    texts: {flex: 1, marginStart: 16},
 });
 
 export default function ProfileBlock() {
+    const intl = useIntl();
     const session = useSession();
     const {userId} = session.account;
-    const {data: profile} = useRemoteQuery(['profile', userId], () => fetchProfile(session, userId));
+    const [isEditing, setIsEditing] = useState(false);
+    const {data: profile, refetch} = useRemoteQuery(['profile', userId], () => fetchProfile(session, userId));
     const name = profile?.displayName ?? parseUserId(userId)?.localpart ?? userId;
 
     return (
@@ -40,6 +47,19 @@ export default function ProfileBlock() {
                     {userId}
                 </Text>
             </View>
+            <IconButton
+                icon='pencil-outline'
+                variant='muted'
+                label={intl.formatMessage({id: 'settings.change_name', defaultMessage: 'Change name'})}
+                onPress={() => setIsEditing(true)}
+            />
+            {isEditing && (
+                <ProfileNameDialog
+                    currentName={name}
+                    onSaved={refetch}
+                    onClose={() => setIsEditing(false)}
+                />
+            )}
         </View>
     );
 }

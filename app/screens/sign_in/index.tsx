@@ -8,7 +8,9 @@ import Button from '@components/button';
 import SignInFrame from '@components/sign_in_frame';
 import SignOutDialog from '@components/sign_out_dialog';
 import {useRuntime} from '@context/runtime';
+import QrSignIn from '@encryption/qr_login/screens/qr_sign_in';
 import {COMMON_MESSAGES} from '@i18n/common_messages';
+import {SIGN_IN_MESSAGES} from '@i18n/sign_in_messages';
 
 import CodeSignIn from './code_sign_in';
 import PasswordForm from './password_form';
@@ -22,6 +24,7 @@ export default function SignIn({server, reason, userId, sso}: SignInState) {
     const runtime = useRuntime();
     const [isSignOutOpen, setIsSignOutOpen] = useState(false);
     const [isUsingCode, setIsUsingCode] = useState(false);
+    const [isUsingQrCode, setIsUsingQrCode] = useState(false);
     const {providers, supportsPassword, supportsCode} = server;
 
     useEffect(() => {
@@ -32,6 +35,9 @@ export default function SignIn({server, reason, userId, sso}: SignInState) {
 
     if (sso) {
         return <SsoProgress sso={sso} />;
+    }
+    if (isUsingQrCode) {
+        return <QrSignIn onBack={() => setIsUsingQrCode(false)} />;
     }
     if (isUsingCode) {
         return <CodeSignIn onBack={() => setIsUsingCode(false)} />;
@@ -58,6 +64,12 @@ export default function SignIn({server, reason, userId, sso}: SignInState) {
                 <Banner message={intl.formatMessage({id: 'sign_in.no_method', defaultMessage: 'Chancery has no way to sign in to this server. Ask your administrator.'})} />
             )}
             <View>
+                <Button
+                    variant='link'
+                    size='compact'
+                    label={intl.formatMessage(SIGN_IN_MESSAGES.useQrCode)}
+                    onPress={() => setIsUsingQrCode(true)}
+                />
                 {supportsCode && (
                     <Button
                         variant='link'

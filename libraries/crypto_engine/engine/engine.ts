@@ -15,10 +15,13 @@ import {recordBundleOffers} from './history/offers.ts';
 import {openHistoryStore, type HistoryStore} from './history/store.ts';
 import {createKeyUploads, pinIdentity} from './identities.ts';
 import {openPinStore, type PinStore} from './pin_store.ts';
+import {createQrLoginMethods} from './qr_login/methods.ts';
+import {createSecureChannelMethods} from './qr_login/secure_channel.ts';
 import {createRecoveryMethods} from './recovery/methods.ts';
 import {createKeyClaim, createKeyQuery, getOutgoingRequests, receiveResponse} from './requests.ts';
 import {receiveSyncChanges} from './sync_changes.ts';
 import {UpdateCollector} from './update_collector.ts';
+import {createVerificationMethods} from './verification/methods.ts';
 
 import type {EngineAccount, EngineMethods, EngineRequest, EngineResponse} from '../messages.ts';
 import type {CryptoPort} from '../port.ts';
@@ -51,6 +54,9 @@ function createMethods(
     const historyDependencies = {machine, pinStore, historyStore, deviceTracker, updateCollector};
     const grantLedger = new GrantLedger(historyDependencies);
     return {
+        ...createSecureChannelMethods(),
+        ...createQrLoginMethods(machine),
+        ...createVerificationMethods(machine, pinStore),
         ...createRecoveryMethods(machine),
         ...createHistoryMethods(historyDependencies, grantLedger),
         receiveSyncChanges: async (changes) => {
@@ -80,6 +86,7 @@ function createMethods(
 /** The wasm module must be initialised. The names of the engine's databases start with `${storeName}::`. */
 export function createEngine(storeName: string): CryptoPort {
     const updateCollector = new UpdateCollector();
+    const methodsWithoutAccount: Partial<EngineMethods> = createSecureChannelMethods();
     let state: {machine: OlmMachine; pinStore: PinStore; historyStore: HistoryStore; methods: EngineMethods} | undefined;
 
     async function openAccount(account: EngineAccount): Promise<void> {
@@ -94,10 +101,11 @@ export function createEngine(storeName: string): CryptoPort {
         if (request.method === 'open') {
             return openAccount(request.params);
         }
-        if (!state) {
+        const method = (state?.methods ?? methodsWithoutAccount)[request.method];
+        if (!method) {
             throw new Error('The engine is not open');
         }
-        return state.methods[request.method](request.params as never);
+        return method(request.params as never);
     }
 
     return {

@@ -4,9 +4,8 @@ import {consumeRequest, getOutgoingRequestsOfType} from './requests.ts';
 import {generateFallbackKey} from './sync_changes.ts';
 
 import type {OutgoingRequest} from '../messages.ts';
+import type {IdentityState} from '../verification_messages.ts';
 import type {PinStore} from './pin_store.ts';
-
-export type IdentityState = 'missing' | 'pinned' | 'verified' | 'changed';
 
 export function getPublicMasterKey(identity: OwnUserIdentity): string {
     const {keys} = JSON.parse(identity.masterKey) as {keys: Record<string, string>};

@@ -3,6 +3,7 @@ import {
     KeysClaimRequest,
     KeysQueryRequest,
     KeysUploadRequest,
+    RoomMessageRequest,
     SignatureUploadRequest,
     ToDeviceRequest,
     UploadSigningKeysRequest,
@@ -26,6 +27,10 @@ function getEndpoint(request: MachineRequest): Pick<OutgoingRequest, 'method' | 
     }
     if (request instanceof KeysBackupRequest) {
         return {method: 'PUT', path: `${API_PREFIX}/room_keys/keys?version=${encodeURIComponent(request.version)}`};
+    }
+    if (request instanceof RoomMessageRequest) {
+        const [roomId, eventType, txnId] = [request.room_id, request.event_type, request.txn_id].map(encodeURIComponent);
+        return {method: 'PUT', path: `${API_PREFIX}/rooms/${roomId}/send/${eventType}/${txnId}`};
     }
     switch (request.constructor) {
         case KeysUploadRequest:

@@ -6,6 +6,7 @@ import Icon from '@components/icon';
 import PersonName from '@components/person_name';
 import Text from '@components/text';
 import KeySupplierNote from '@encryption/history_sharing/components/key_supplier_note';
+import SenderShield from '@encryption/identities/components/sender_shield';
 
 import Bubble from './bubble';
 import SendNotice from './send_notice';
@@ -60,10 +61,12 @@ export default function Message({message, roomId, startsGroup, showsSenderName}:
                         color='secondaryText'
                     />
                 )}
-                <Bubble
-                    message={message}
-                    hasTail={startsGroup}
-                />
+                <SenderShield message={message}>
+                    <Bubble
+                        message={message}
+                        hasTail={startsGroup}
+                    />
+                </SenderShield>
                 {message.keySupplier && <KeySupplierNote supplier={message.keySupplier} />}
                 {message.isUnencrypted && (
                     <View style={styles.warning}>

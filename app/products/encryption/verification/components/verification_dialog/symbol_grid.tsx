@@ -1,0 +1,36 @@
+import {StyleSheet, View} from 'react-native';
+
+import Text from '@components/text';
+
+import type {ComparisonSymbol} from '@chancery/crypto-engine/verification_messages';
+
+type Props = {
+    symbols: ComparisonSymbol[];
+};
+
+const styles = StyleSheet.create({
+    grid: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: 16, paddingVertical: 8},
+    cell: {alignItems: 'center', minWidth: '25%'},
+});
+
+export default function SymbolGrid({symbols}: Props) {
+    return (
+        <View
+            role='list'
+            style={styles.grid}
+        >
+            {symbols.map(({symbol, description}, index) => (
+                <View
+                    key={index}
+                    role='listitem'
+                    accessible={true}
+                    aria-label={description ?? symbol}
+                    style={styles.cell}
+                >
+                    <Text variant='display'>{symbol}</Text>
+                    <Text variant='caption'>{description}</Text>
+                </View>
+            ))}
+        </View>
+    );
+}
