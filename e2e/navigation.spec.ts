@@ -109,9 +109,7 @@ test('a bottom sheet closes when its backdrop is tapped', async ({signInNewUser}
     const alice = await signInNewUser('Alice Archer', {viewport: PHONE_VIEWPORT, hasTouch: true});
     const menu = alice.page.getByRole('menu');
     await alice.getButton('New conversation').tap();
-    await menu.tap({trial: true});
-    const {y, height} = await menu.boundingBox();
-    expect(PHONE_VIEWPORT.height - y - height).toBeLessThan(16);
+    await expect.poll(() => menu.evaluate((element) => Math.round(innerHeight - element.getBoundingClientRect().bottom))).toBe(8);
 
     await alice.page.touchscreen.tap(180, 120);
 

@@ -38,6 +38,7 @@ function SheetHandle() {
     return <View style={useStyles().handle} />;
 }
 
+/** The sheet is `detached` so that its container does not clip: a browser would scroll a clipping container to the focused item. */
 export default function Sheet({label, onClose, children}: OverlayProps) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
@@ -52,6 +53,8 @@ export default function Sheet({label, onClose, children}: OverlayProps) {
                 accessible={false}
                 accessibilityRole='none'
                 accessibilityLabel={null}
+                detached={true}
+                enableOverDrag={false}
                 enablePanDownToClose={true}
                 topInset={insets.top}
                 backdropComponent={SheetBackdrop}

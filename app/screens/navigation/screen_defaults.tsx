@@ -11,6 +11,9 @@ export const STACK_SCREEN_OPTIONS: StackNavigationOptions = {
 
     // Without `flex`, a card on the web grows to the height of its content, and lists mount every row.
     cardStyle: {flex: 1},
+
+    // On the web, the lists of a detached screen lose their scroll position.
+    ...Platform.select({web: {detachPreviousScreen: false}}),
 };
 
 const styles = StyleSheet.create({
@@ -19,7 +22,7 @@ const styles = StyleSheet.create({
 });
 
 function ScreenLayout({children}: PropsWithChildren) {
-    // On the web an inactive tab stays in the document, where its controls would still take keyboard focus.
+    // On the web a covered screen or tab stays in the document, where its controls would still take keyboard focus.
     const isCovered = !useIsFocused() && Platform.OS === 'web';
     return (
         <View style={[styles.screen, isCovered && styles.covered]}>
