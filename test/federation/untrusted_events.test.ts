@@ -63,8 +63,9 @@ describe.each([
     ['state without the needed power', false, () => room.append(draftState(member, 'm.room.topic', {}))],
     ['a message from a non-member', false, () => room.append(draftLabel('outsider', generatePeerUser(peer).userId))],
 ])('%s (visible: %s)', (_description, isVisible, appendSubject) => {
+    /** The last event is backdated, so that only the path through the subject gives the right order. */
     function appendAroundSubject() {
-        return [room.append(draftLabel('before')), appendSubject(), room.append(draftLabel('after'))];
+        return [room.append(draftLabel('before')), appendSubject(), room.append({...draftLabel('after'), origin_server_ts: 1})];
     }
 
     async function expectVisibility([, subject]: RoomEvent[]): Promise<void> {

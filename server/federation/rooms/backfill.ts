@@ -60,7 +60,7 @@ async function skipEvents(batch: RoomBatch, skippedEvents: RoomEvent[], gapPosit
 
 async function backfillFromPeer(peer: PeerContext, gaps: HistoryGap[]): Promise<void> {
     const checkedEvents = await requestHistory(peer, gaps.slice(-MAX_GAPS_PER_REQUEST).map(({eventId}) => eventId));
-    const events = sortByDependency(selectVerifiedEvents(checkedEvents));
+    const events = selectVerifiedEvents(sortByDependency(checkedEvents));
     const backfilledEvents = await attachStates(peer, events);
     await completeAuthChains(peer, events);
 

@@ -69,7 +69,7 @@ async function collectMissingEvents(peer: PeerContext, event: SerializedEvent): 
             break;
         }
     }
-    return sortByDependency(selectVerifiedEvents([...collected.values()]));
+    return selectVerifiedEvents(sortByDependency([...collected.values()]));
 }
 
 async function fetchStateAcrossGap(peer: PeerContext, event: SerializedEvent, missingIds: Set<string>): Promise<StateMap> {
