@@ -1,14 +1,15 @@
 import {randomUUID} from 'node:crypto';
 
 import {CookieBrowser, readQueryParameters} from '@test/sign_in/cookie_browser';
-import {buildLoginUrl} from '@test/sign_in/requests';
+import {buildLoginUrl, redeemLoginToken} from '@test/sign_in/requests';
 import {authenticateAtProvider} from '@test/sign_in/test_provider';
 
 import {expectNoAxeViolations} from './support/accessibility';
+import {AppPage} from './support/app_page';
 import {expect, PHONE_VIEWPORT} from './support/fixtures';
 import {openProviderPage, test} from './support/sign_in_fixtures';
 
-test('SSO from a fresh install leads to the verification prompt and an empty room list', {tag: '@check-01'}, async ({openApp, provider}) => {
+test('SSO from a fresh install shows the verification prompt and an empty room list', {tag: '@check-01'}, async ({openApp, provider}) => {
     const app = await openApp({viewport: PHONE_VIEWPORT});
 
     await openProviderPage(app);
@@ -62,6 +63,25 @@ test("a link with another person's login token does not sign in", async ({openAp
     await app.page.goto(`/app/sign-in?state=${randomUUID()}&loginToken=${readQueryParameters(appVisit).loginToken}`);
 
     await expect(app.getHeading('Not signed in')).toBeVisible();
+});
+
+test('an SSO account signs another device out by authenticating in a second window', async ({openApp, provider, server}) => {
+    const user = provider.addUser();
+    await redeemLoginToken(server, await authenticateAtProvider(new CookieBrowser(), buildLoginUrl(server, 'staff'), user));
+    const app = await openApp();
+    await openProviderPage(app);
+    await app.submitPassword(user);
+    await app.skipVerification();
+    await app.page.getByRole('tab', {name: 'Settings'}).click();
+    await app.getButton('Sessions').click();
+    await app.page.getByRole('group').getByRole('button', {name: 'Sign out'}).click();
+    await app.page.getByRole('dialog').getByRole('button', {name: 'Sign out'}).click();
+
+    const [secondPage] = await Promise.all([app.page.context().waitForEvent('page'), app.getButton('Open sign-in page').click()]);
+    await secondPage.getByRole('link', {name: 'Continue with Staff account'}).click();
+    await new AppPage(secondPage).submitPassword(user);
+
+    await expect(app.page.getByText('You are not signed in anywhere else.')).toBeVisible();
 });
 
 test('after a reset, the mailed code signs in with a new password', async ({openApp, mailbox, server}) => {

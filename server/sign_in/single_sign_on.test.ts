@@ -168,7 +168,9 @@ describe('the account', () => {
 
 describe('groups', () => {
     it('refuse a person outside the allowed ones', async () => {
-        expect(readQueryParameters(await runFlow(staff.addUser({claims: {groups: ['visitors']}})))).toEqual({errcode: SignInErrcode.Denied});
+        const user = staff.addUser({claims: {groups: ['visitors']}});
+
+        expect(readQueryParameters(await runFlow(user))).toEqual({errcode: SignInErrcode.Denied});
     });
 
     it('set the admin flag of all devices at each sign-in', async () => {

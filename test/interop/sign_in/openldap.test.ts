@@ -162,7 +162,8 @@ describe('OpenLDAP with StartTLS', () => {
 
     it('refuses a certificate for another host name', async () => {
         const variables = {...directory.variables, URL: directory.variables.URL.replace('localhost', '127.0.0.1')};
-        const otherServer = await startTestServer({environment: {CHANCERY_PROVIDERS: 'main', ...buildProviderEnvironment('main', variables)}});
+        const environment = {CHANCERY_PROVIDERS: 'main', ...buildProviderEnvironment('main', variables)};
+        const otherServer = await startTestServer({environment});
         onTestFinished(() => otherServer.stop());
 
         await expect(otherServer.logIn(await addPerson())).rejects.toThrow(SignInErrcode.ProviderUnavailable);

@@ -53,7 +53,7 @@ export async function startSimpleSamlPhp(resources: AsyncDisposableStack, attrib
     const baseUrl = `http://127.0.0.1:${port}/`;
     const password = randomUUID();
 
-    const writeSettings = (fileName: string, name: string, value: object) => writePhpVariable(path.join(dataDirectory, fileName), name, value);
+    const writeSettings = (file: string, name: string, value: object) => writePhpVariable(path.join(dataDirectory, file), name, value);
     const people = Object.entries(attributesByUsername).map(([uid, attributes]) => [`${uid}:${password}`, {uid, ...attributes}]);
     await writeSettings('config.php', 'config', buildConfiguration(baseUrl, dataDirectory));
     await writeSettings('authsources.php', 'config', {people: {0: 'exampleauth:UserPass', ...Object.fromEntries(people)}});
