@@ -1,5 +1,5 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
-import type {StackScreenProps} from '@react-navigation/stack';
+import type {StackNavigationProp, StackScreenProps} from '@react-navigation/stack';
 
 export type SignInStackParams = {
     ServerSelect: undefined;
@@ -14,6 +14,16 @@ export type HomeTabParams = {
 export type MainStackParams = {
     Home: NavigatorScreenParams<HomeTabParams> | undefined;
     Room: {roomId: string};
+    RoomDetails: {roomId: string};
+    EditRoom: {roomId: string};
+    RoomMembers: {roomId: string};
+    RoomRequests: {roomId: string};
+    RoomBans: {roomId: string};
+    RoomInvite: {roomId: string};
+    RoomNotifications: {roomId: string};
+    RoomSecurity: {roomId: string};
+    RoomMember: {roomId: string; userId: string};
+    RoomDirectory: undefined;
     ChangePassword: undefined;
     NewRoom: undefined;
     NewDirectMessage: undefined;
@@ -27,3 +37,4 @@ export type MainStackParams = {
 };
 
 export type MainScreenProps<Name extends keyof MainStackParams> = StackScreenProps<MainStackParams, Name>;
+export type MainNavigation = StackNavigationProp<MainStackParams>;

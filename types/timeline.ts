@@ -20,7 +20,18 @@ export type MessageContent =
     | {kind: 'redacted'}
     | {kind: 'unsupported'};
 
-export type MembershipChange = 'joined' | 'left' | 'invited' | 'declined' | 'uninvited' | 'removed' | 'banned' | 'unbanned' | 'knocked';
+export type MembershipChange =
+    | 'joined'
+    | 'left'
+    | 'invited'
+    | 'declined'
+    | 'uninvited'
+    | 'removed'
+    | 'banned'
+    | 'unbanned'
+    | 'knocked'
+    | 'knock_withdrawn'
+    | 'knock_refused';
 
 export type StateChange =
     | {kind: 'room_created'}

@@ -7,19 +7,20 @@ import type {ActionResult, AppError} from '@utils/errors';
 
 type Options<Data> = Omit<UseQueryOptions<Data, AppError>, 'queryFn' | 'queryKey'>;
 
+export function unwrapResult<Data>(result: ActionResult<Data>): Data {
+    if (result.error) {
+        throw result.error;
+    }
+    return result.data;
+}
+
 /** Caches the result of an action that fetches data which is not synced. */
 export function useRemoteQuery<Data>(queryKey: QueryKey, fetchData: () => Promise<ActionResult<Data>>, options?: Options<Data>) {
     const intl = useIntl();
     const {data, error, isFetching, refetch} = useQuery<Data, AppError>({
         ...options,
         queryKey,
-        async queryFn() {
-            const result = await fetchData();
-            if (result.error) {
-                throw result.error;
-            }
-            return result.data;
-        },
+        queryFn: async () => unwrapResult(await fetchData()),
     });
 
     return {data, isFetching, refetch, errorMessage: error ? intl.formatMessage(ERROR_MESSAGES[error.code]) : undefined};

@@ -22,3 +22,10 @@ export function formatInvitation(intl: IntlShape, {inviter, isDirect}: Room): st
             intl.formatMessage({id: 'room.invitation.named', defaultMessage: 'Invited by {name}'}, {name: inviter.displayName}) :
             intl.formatMessage({id: 'room.invitation.anonymous', defaultMessage: 'You are invited'});
 }
+
+export function formatMemberCount(intl: IntlShape, joinedMemberCount: number, invitedMemberCount = 0): string {
+    return intl.formatMessage(
+        {id: 'room.member_count', defaultMessage: '{joinedMemberCount, plural, one {# member} other {# members}}{invitedMemberCount, plural, =0 {} other {, # invited}}'},
+        {joinedMemberCount, invitedMemberCount},
+    );
+}

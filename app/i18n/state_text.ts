@@ -12,6 +12,8 @@ const MEMBERSHIP_MESSAGES = defineMessages<MembershipChange>({
     banned: {id: 'state.banned', defaultMessage: '{sender} banned {target}'},
     unbanned: {id: 'state.unbanned', defaultMessage: '{sender} lifted the ban on {target}'},
     knocked: {id: 'state.knocked', defaultMessage: '{target} asked to join'},
+    knock_withdrawn: {id: 'state.knock_withdrawn', defaultMessage: '{target} withdrew their request to join'},
+    knock_refused: {id: 'state.knock_refused', defaultMessage: '{sender} refused the request from {target}'},
 });
 
 export function formatStateChange(intl: IntlShape, {change, sender: {displayName: sender}}: StateItem): string {

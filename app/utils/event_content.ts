@@ -68,6 +68,9 @@ export function getMembershipChange(previous: unknown, current: unknown, isOwnCh
     if (previous === 'invite') {
         return isOwnChange ? 'declined' : 'uninvited';
     }
+    if (previous === 'knock') {
+        return isOwnChange ? 'knock_withdrawn' : 'knock_refused';
+    }
     return isOwnChange ? 'left' : 'removed';
 }
 

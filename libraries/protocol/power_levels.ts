@@ -92,3 +92,7 @@ export function canTriggerNotification(levels: PowerLevels, userId: string, key:
 export function getRequiredLevel(levels: PowerLevels, eventType: string, isStateEvent: boolean): number {
     return readLevel(levels.events, eventType) ?? (isStateEvent ? levels.stateDefault : levels.eventsDefault);
 }
+
+export function canSendState(levels: PowerLevels, userId: string, eventType: string): boolean {
+    return getUserLevel(levels, userId) >= getRequiredLevel(levels, eventType, true);
+}

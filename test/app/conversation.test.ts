@@ -2,7 +2,7 @@ import {afterAll, beforeAll, expect, test} from 'vitest';
 
 import {MAX_CONTENT_BYTES} from '@actions/local/messages';
 import {openRoom} from '@actions/local/timeline';
-import {createRoom, declineInvite, startDirectChat} from '@actions/remote/rooms';
+import {createRoom, leaveRoom, startDirectChat} from '@actions/remote/rooms';
 import {loadOlderEvents} from '@actions/remote/timeline';
 import {searchUsers} from '@actions/remote/users';
 import {TIMELINE_PAGE_SIZE} from '@constants/timeline';
@@ -88,7 +88,7 @@ test.each(['ada', 'ben'])('starting the direct chat again as %s reuses its room'
 
 test('a declined direct chat is not reused', async () => {
     const {ada, ben, roomId} = await startDirectInvite();
-    unwrapResult(await declineInvite(ben.session, roomId));
+    unwrapResult(await leaveRoom(ben.session, roomId));
     expect(await ben.readRoomList()).toEqual([]);
     await expect.poll(() => ada.readRoom(roomId)).toMatchObject({invitedMemberCount: 0});
 

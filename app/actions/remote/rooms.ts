@@ -1,7 +1,7 @@
 import {runAction} from '@actions/run_action';
 import {MEGOLM_ALGORITHM} from '@chancery/protocol/events';
 import {createRoomBodySchema} from '@chancery/protocol/room_api';
-import {JOIN_TIMEOUT_MS, postInvite, postJoin, postLeave, postRoom, resolveAlias} from '@client/rest/rooms';
+import {JOIN_TIMEOUT_MS, postJoin, postKnock, postLeave, postMemberAction, postRoom, resolveAlias} from '@client/rest/rooms';
 import {addDirectRooms} from '@database/writers/account_data';
 import {rememberEncryption} from '@database/writers/encrypted_rooms';
 import {findDirectRoom} from '@queries/direct_rooms';
@@ -10,7 +10,8 @@ import {observeRoom} from '@queries/rooms';
 import {AppError, toAppError} from '@utils/errors';
 import {logWarning} from '@utils/log';
 import {parseRoomAddress} from '@utils/matrix_address';
-import {waitForTimeout} from '@utils/timing';
+
+import {waitForSync} from './wait_for_sync';
 
 import type {Membership} from '@chancery/protocol/events';
 import type {CreateRoomBody} from '@chancery/protocol/room_api';
@@ -19,23 +20,11 @@ import type {CreatedRoom} from '@typings/rooms';
 import type {SessionContext} from '@typings/session';
 import type {ActionResult} from '@utils/errors';
 
-const MEMBERSHIP_SYNC_TIMEOUT_MS = 10_000;
-
 /** The shortest time after which reverse proxies and phones commonly end a request that has no response yet. */
 const IDLE_REQUEST_TIMEOUT_MS = 25_000;
 
-/** Resolves to false on timeout. After a successful request that is no failure: the person would create a second room. */
-async function waitForMembership(session: SessionContext, roomId: string, membership: Membership, timeoutMs = MEMBERSHIP_SYNC_TIMEOUT_MS) {
-    const arrival = new AbortController();
-    const query = observeRoom(session, roomId);
-    const unsubscribe = query.subscribe(() => {
-        if (query.getSnapshot().data?.membership === membership) {
-            arrival.abort();
-        }
-    });
-    await waitForTimeout(timeoutMs, AbortSignal.any([arrival.signal, session.signal]));
-    unsubscribe();
-    return arrival.signal.aborted;
+function waitForMembership(session: SessionContext, roomId: string, membership: Membership, timeoutMs?: number): Promise<boolean> {
+    return waitForSync(session, observeRoom(session, roomId), (room) => room?.membership === membership, timeoutMs);
 }
 
 /** Records that the account owes `userIds` the keys of the room's shared history. They are sent in the background. */
@@ -83,7 +72,7 @@ async function joinRoom(session: SessionContext, target: JoinTarget): Promise<vo
     }
 }
 
-async function leaveRoom(session: SessionContext, roomId: string): Promise<void> {
+async function requestLeave(session: SessionContext, roomId: string): Promise<void> {
     await postLeave(session.client, roomId);
     await waitForMembership(session, roomId, 'leave');
 }
@@ -91,7 +80,7 @@ async function leaveRoom(session: SessionContext, roomId: string): Promise<void>
 async function requestDirectRoom(session: SessionContext, userId: string): Promise<{roomId: string}> {
     const {roomId, failedInvites: [failedInvite]} = await requestRoom(session, {isDirect: true, invitees: [userId]});
     if (failedInvite) {
-        await leaveRoom(session, roomId);
+        await requestLeave(session, roomId);
         throw failedInvite.error;
     }
     return {roomId};
@@ -140,7 +129,7 @@ export function joinRoomByAddress(session: SessionContext, text: string): Promis
 export function inviteToRoom(session: SessionContext, roomId: string, userId: string): Promise<ActionResult> {
     return runAction(async () => {
         await grantHistory(session, roomId, [userId]);
-        await postInvite(session.client, roomId, userId);
+        await postMemberAction(session.client, roomId, 'invite', userId);
     });
 }
 
@@ -148,6 +137,14 @@ export function acceptInvite(session: SessionContext, roomId: string): Promise<A
     return runAction(() => joinRoom(session, {roomId}));
 }
 
-export function declineInvite(session: SessionContext, roomId: string): Promise<ActionResult> {
-    return runAction(() => leaveRoom(session, roomId));
+export function askToJoin(session: SessionContext, roomId: string): Promise<ActionResult> {
+    return runAction(async () => {
+        await postKnock(session.client, roomId);
+        await waitForMembership(session, roomId, 'knock');
+    });
+}
+
+/** Also declines an invite and withdraws a request to join. */
+export function leaveRoom(session: SessionContext, roomId: string): Promise<ActionResult> {
+    return runAction(() => requestLeave(session, roomId));
 }

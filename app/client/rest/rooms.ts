@@ -9,6 +9,7 @@ import {toAppError} from '@utils/errors';
 import type {RestClient} from './client';
 import type {CreateRoomBody} from '@chancery/protocol/room_api';
 import type {StateEvent} from '@client/schemas';
+import type {MemberAction} from '@typings/room_details';
 import type {CreatedRoom} from '@typings/rooms';
 
 /** A failed invitation has no status of its own: it is another server's failure. */
@@ -34,7 +35,7 @@ export type HistoryPage = z.infer<typeof historyPageSchema>;
 
 export type JoinTarget = {roomId: string; viaServerNames?: string[]};
 
-function getRoomPath(roomId: string): string {
+export function getRoomPath(roomId: string): string {
     return `/rooms/${encodeURIComponent(roomId)}`;
 }
 
@@ -57,8 +58,12 @@ export async function postJoin(client: RestClient, {roomId, viaServerNames = []}
     await client.request('POST', `${CLIENT_API_PATH}${getRoomPath(roomId)}/join${query && `?${query}`}`, {}, JOIN_TIMEOUT_MS);
 }
 
-export async function postInvite(client: RestClient, roomId: string, userId: string): Promise<void> {
-    await client.request('POST', `${CLIENT_API_PATH}${getRoomPath(roomId)}/invite`, {user_id: userId});
+export async function postKnock(client: RestClient, roomId: string): Promise<void> {
+    await client.request('POST', `${CLIENT_API_PATH}/knock/${encodeURIComponent(roomId)}`, {});
+}
+
+export async function postMemberAction(client: RestClient, roomId: string, action: MemberAction, userId: string): Promise<void> {
+    await client.request('POST', `${CLIENT_API_PATH}${getRoomPath(roomId)}/${action}`, {user_id: userId});
 }
 
 export async function postLeave(client: RestClient, roomId: string): Promise<void> {

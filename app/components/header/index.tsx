@@ -2,8 +2,11 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import Icon from '@components/icon';
 import IconButton from '@components/icon_button';
 import Text from '@components/text';
+import Touchable from '@components/touchable';
+import {RADIUS} from '@constants/layout';
 import {MAX_BAR_FONT_SCALE} from '@constants/typography';
 import {createStylesHook} from '@context/theme';
 
@@ -15,20 +18,26 @@ type Props = {
     onBack?: () => void;
     leading?: ReactNode;
     titleAccessory?: ReactNode;
+
+    /** Makes the area of the title a button. */
+    titleAction?: {label: string; onPress: () => void};
     actions?: ReactNode;
 };
 
 const useStyles = createStylesHook((theme) => ({
     container: {backgroundColor: theme.header, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: theme.divider},
     bar: {flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: 4},
-    content: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12},
+    content: {flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12},
     contentAfterBack: {paddingStart: 0},
     titles: {flex: 1},
     titleRow: {flexDirection: 'row', alignItems: 'center', gap: 4},
     title: {flexShrink: 1},
+
+    // The button overlays the title, because screen readers do not announce a heading inside a button.
+    titleButton: {position: 'absolute', top: 4, bottom: 4, left: 0, right: 0, borderRadius: RADIUS.control},
 }));
 
-export default function Header({title, subtitle, onBack, leading, titleAccessory, actions}: Props) {
+export default function Header({title, subtitle, onBack, leading, titleAccessory, titleAction, actions}: Props) {
     const intl = useIntl();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
@@ -58,6 +67,12 @@ export default function Header({title, subtitle, onBack, leading, titleAccessory
                                 {title}
                             </Text>
                             {titleAccessory}
+                            {titleAction && (
+                                <Icon
+                                    name='chevron-right'
+                                    size={18}
+                                />
+                            )}
                         </View>
                         {Boolean(subtitle) && (
                             <Text
@@ -70,6 +85,14 @@ export default function Header({title, subtitle, onBack, leading, titleAccessory
                             </Text>
                         )}
                     </View>
+                    {titleAction && (
+                        <Touchable
+                            role='button'
+                            aria-label={titleAction.label}
+                            onPress={titleAction.onPress}
+                            style={styles.titleButton}
+                        />
+                    )}
                 </View>
                 {actions}
             </View>

@@ -1,7 +1,7 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 
-import {acceptInvite, declineInvite} from '@actions/remote/rooms';
+import {acceptInvite, leaveRoom} from '@actions/remote/rooms';
 import Banner from '@components/banner';
 import Button from '@components/button';
 import JoinProgress from '@components/join_progress';
@@ -25,7 +25,7 @@ export default function InviteActions({roomId, onAccepted, onDeclined, style}: P
     const intl = useIntl();
     const session = useSession();
     const acceptAction = useAction(acceptInvite);
-    const declineAction = useAction(declineInvite);
+    const declineAction = useAction(leaveRoom);
     const errorMessage = acceptAction.errorMessage ?? declineAction.errorMessage;
 
     const handleAccept = async () => {

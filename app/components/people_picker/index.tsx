@@ -16,6 +16,7 @@ type Props = {
     title: string;
     selection: Person[];
     maxCount: number;
+    autoFocus?: boolean;
     onChange: (selection: Person[]) => void;
 };
 
@@ -26,7 +27,7 @@ const styles = StyleSheet.create({
     chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
 });
 
-export default function PeoplePicker({title, selection, maxCount, onChange}: Props) {
+export default function PeoplePicker({title, selection, maxCount, autoFocus, onChange}: Props) {
     const intl = useIntl();
     const searchRef = useRef<Pick<TextInputInstance, 'focus'>>(null);
     const [term, setTerm] = useState('');
@@ -74,6 +75,7 @@ export default function PeoplePicker({title, selection, maxCount, onChange}: Pro
                 label={intl.formatMessage({id: 'people_picker.search', defaultMessage: 'Search people'})}
                 value={term}
                 onChangeText={setTerm}
+                autoFocus={autoFocus}
             />
             {term.trim() !== '' && (
                 <DirectoryResults

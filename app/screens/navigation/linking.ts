@@ -1,4 +1,5 @@
-import type {LinkingOptions} from '@react-navigation/native';
+import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
+
 import type {MainStackParams, SignInStackParams} from '@typings/navigation';
 
 // These match `scheme` and `experiments.baseUrl` in app.json.
@@ -16,14 +17,39 @@ export const SIGN_IN_LINKING: LinkingOptions<SignInStackParams> = {
     },
 };
 
+/** Stacks the screens of a path's prefixes below the screen of the path itself, so that Back leads through them after a reload. */
+const getStackFromPath: typeof getStateFromPath = (path, config) => {
+    const state = getStateFromPath(path, config);
+    if (!state) {
+        return undefined;
+    }
+
+    const segments = path.replace(/\?.*/, '').split('/').filter(Boolean);
+    const prefixes = segments.map((_segment, index) => segments.slice(0, index).join('/'));
+    const parentRoutes = prefixes.flatMap((prefix) => getStateFromPath(`/${prefix}`, config)?.routes.slice(1) ?? []);
+    const routes = [...state.routes.slice(0, 1), ...parentRoutes, ...state.routes.slice(1)];
+    return {...state, routes, index: routes.length - 1};
+};
+
 export const MAIN_LINKING: LinkingOptions<MainStackParams> = {
     prefixes: PREFIXES,
+    getStateFromPath: getStackFromPath,
     config: {
         path: BASE_PATH,
         initialRouteName: 'Home',
         screens: {
             Home: {screens: {Chats: 'chats', Settings: 'settings'}},
             Room: 'rooms/:roomId',
+            RoomDetails: 'rooms/:roomId/details',
+            EditRoom: 'rooms/:roomId/details/edit',
+            RoomMembers: 'rooms/:roomId/details/members',
+            RoomMember: 'rooms/:roomId/details/members/:userId',
+            RoomRequests: 'rooms/:roomId/details/requests',
+            RoomBans: 'rooms/:roomId/details/banned',
+            RoomInvite: 'rooms/:roomId/details/invite',
+            RoomNotifications: 'rooms/:roomId/details/notifications',
+            RoomSecurity: 'rooms/:roomId/details/security',
+            RoomDirectory: 'directory',
             ChangePassword: 'change-password',
             NewRoom: 'new-room',
             NewDirectMessage: 'new-dm',

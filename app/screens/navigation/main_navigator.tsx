@@ -3,21 +3,29 @@ import {Platform} from 'react-native';
 
 import ReauthenticationDialog from '@components/reauthentication_dialog';
 import {useSession} from '@context/session';
+import LinkDevice from '@encryption/qr_login/screens/link_device';
 import EnterRecoveryKey from '@encryption/recovery/screens/enter_recovery_key';
 import ResetIdentity from '@encryption/recovery/screens/reset_identity';
 import SetUpRecoveryKey from '@encryption/recovery/screens/set_up_recovery_key';
-import LinkDevice from '@encryption/qr_login/screens/link_device';
 import Sessions from '@encryption/sessions/screens/sessions';
 import VerificationDialog from '@encryption/verification/components/verification_dialog';
 import VerifyDevice from '@encryption/verification/screens/verify_device';
 import {useIsWideLayout} from '@hooks/wide_layout';
 import ChangePassword from '@screens/change_password';
+import EditRoom from '@screens/edit_room';
 import Home from '@screens/home';
 import JoinRoom from '@screens/join_room';
 import NewDirectMessage from '@screens/new_direct_message';
 import NewRoom from '@screens/new_room';
 import QuickSwitcher from '@screens/quick_switcher';
 import Room from '@screens/room';
+import RoomDetails from '@screens/room_details';
+import RoomDirectory from '@screens/room_directory';
+import RoomInvite from '@screens/room_invite';
+import RoomMember from '@screens/room_member';
+import RoomMembers from '@screens/room_members';
+import RoomNotifications from '@screens/room_notifications';
+import RoomSecurity from '@screens/room_security';
 
 import {MAIN_LINKING} from './linking';
 import NavigationRoot from './navigation_root';
@@ -58,6 +66,46 @@ export default function MainNavigator() {
                 <Stack.Screen
                     name='Room'
                     component={Room}
+                />
+                <Stack.Screen
+                    name='RoomDetails'
+                    component={RoomDetails}
+                />
+                <Stack.Screen
+                    name='EditRoom'
+                    component={EditRoom}
+                />
+                <Stack.Screen
+                    name='RoomMembers'
+                    component={RoomMembers}
+                />
+                <Stack.Screen
+                    name='RoomRequests'
+                    component={RoomMembers}
+                />
+                <Stack.Screen
+                    name='RoomBans'
+                    component={RoomMembers}
+                />
+                <Stack.Screen
+                    name='RoomMember'
+                    component={RoomMember}
+                />
+                <Stack.Screen
+                    name='RoomInvite'
+                    component={RoomInvite}
+                />
+                <Stack.Screen
+                    name='RoomNotifications'
+                    component={RoomNotifications}
+                />
+                <Stack.Screen
+                    name='RoomSecurity'
+                    component={RoomSecurity}
+                />
+                <Stack.Screen
+                    name='RoomDirectory'
+                    component={RoomDirectory}
                 />
                 <Stack.Screen
                     name='NewRoom'

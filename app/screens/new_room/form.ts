@@ -2,12 +2,11 @@ import {z} from 'zod';
 
 import {MAX_INVITEES_PER_REQUEST} from '@chancery/protocol/limits';
 import {createRoomBodySchema, userIdSchema, type CreateRoomBody} from '@chancery/protocol/room_api';
+import {roomFieldsSchema} from '@components/room_fields/form';
 
 const {shape} = createRoomBodySchema;
 
-export const newRoomFormSchema = z.object({
-    name: shape.name.unwrap().min(1),
-    topic: shape.topic.unwrap(),
+export const newRoomFormSchema = roomFieldsSchema.extend({
     visibility: shape.visibility.unwrap(),
     encrypted: shape.encrypted.unwrap(),
 

@@ -1,16 +1,16 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect, useState} from 'react';
-import {useController, useForm, useWatch} from 'react-hook-form';
+import {FormProvider, useController, useForm, useWatch} from 'react-hook-form';
 import {defineMessage, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
 import {createRoom} from '@actions/remote/rooms';
-import {MAX_INVITEES_PER_REQUEST, MAX_ROOM_NAME_LENGTH, MAX_ROOM_TOPIC_LENGTH} from '@chancery/protocol/limits';
+import {MAX_INVITEES_PER_REQUEST} from '@chancery/protocol/limits';
 import DiscardGuard from '@components/discard_guard';
 import FormScrollView from '@components/form_scroll_view';
-import FormTextField from '@components/form_text_field';
 import Header from '@components/header';
 import PeoplePicker from '@components/people_picker';
+import RoomFields from '@components/room_fields';
 import SubmitBar from '@components/submit_bar';
 import {useSession} from '@context/session';
 import {useAction} from '@hooks/action';
@@ -27,14 +27,14 @@ const EXCLUDED_INVITEE_MESSAGE = defineMessage({id: 'new_room.excluded_invitee',
 
 const styles = StyleSheet.create({
     screen: {flex: 1},
-    fields: {gap: 16},
 });
 
 export default function NewRoom({navigation}: MainScreenProps<'NewRoom'>) {
     const intl = useIntl();
     const session = useSession();
     const {run, isPending, errorMessage} = useAction(createRoom);
-    const {control, formState, handleSubmit, setFocus} = useForm({resolver: zodResolver(newRoomFormSchema), defaultValues: DEFAULT_VALUES});
+    const form = useForm({resolver: zodResolver(newRoomFormSchema), defaultValues: DEFAULT_VALUES});
+    const {control, formState, handleSubmit, setFocus} = form;
     const {field: invitees} = useController({control, name: 'invitees'});
     const [createdRoom, setCreatedRoom] = useState<CreatedRoom>();
     const isFederated = useWatch({control, compute: (values) => resolveAccess(values).federate});
@@ -67,31 +67,7 @@ export default function NewRoom({navigation}: MainScreenProps<'NewRoom'>) {
                 onBack={() => navigation.goBack()}
             />
             <FormScrollView>
-                <View style={styles.fields}>
-                    <FormTextField
-                        control={control}
-                        name='name'
-                        label={intl.formatMessage({id: 'new_room.name', defaultMessage: 'Room name'})}
-                        invalidMessage={intl.formatMessage(
-                            {id: 'new_room.name.invalid', defaultMessage: 'Enter a name of up to {maxLength, number} characters.'},
-                            {maxLength: MAX_ROOM_NAME_LENGTH},
-                        )}
-                        autoComplete='off'
-                        enterKeyHint='next'
-                        submitBehavior='submit'
-                        onSubmitEditing={() => setFocus('topic')}
-                    />
-                    <FormTextField
-                        control={control}
-                        name='topic'
-                        label={intl.formatMessage({id: 'new_room.topic', defaultMessage: 'Topic (optional)'})}
-                        invalidMessage={intl.formatMessage(
-                            {id: 'new_room.topic.invalid', defaultMessage: 'Shorten the topic to {maxLength, number} characters.'},
-                            {maxLength: MAX_ROOM_TOPIC_LENGTH},
-                        )}
-                        multiline={true}
-                    />
-                </View>
+                <FormProvider {...form}><RoomFields /></FormProvider>
                 <AccessOptions control={control} />
                 <PeoplePicker
                     title={intl.formatMessage({id: 'new_room.invitees', defaultMessage: 'Invite people'})}

@@ -14,6 +14,8 @@ import {observeRoom} from '@queries/rooms';
 
 import Conversation from './conversation';
 import InvitePreview from './invite_preview';
+import PendingRequest from './pending_request';
+import RequestsBanner from './requests_banner';
 import RoomHeader from './room_header';
 import UnavailableRoom from './unavailable_room';
 
@@ -51,8 +53,20 @@ export default function Room({navigation, route}: MainScreenProps<'Room'>) {
                         onDeclined={closeScreen}
                     />
                 );
+            case 'knock':
+                return (
+                    <PendingRequest
+                        roomId={roomId}
+                        onWithdrawn={closeScreen}
+                    />
+                );
             default:
-                return isLoading ? <LoadingState /> : <UnavailableRoom onClose={closeScreen} />;
+                return isLoading ? <LoadingState /> : (
+                    <UnavailableRoom
+                        roomId={roomId}
+                        onClose={closeScreen}
+                    />
+                );
         }
     };
 
@@ -66,6 +80,7 @@ export default function Room({navigation, route}: MainScreenProps<'Room'>) {
                 <RoomHeader
                     room={room}
                     onBack={onBack}
+                    onOpenDetails={() => navigation.navigate('RoomDetails', {roomId})}
                 />
             ) : (
                 <Header
@@ -74,6 +89,7 @@ export default function Room({navigation, route}: MainScreenProps<'Room'>) {
                 />
             )}
             {!isWide && <StatusBanners />}
+            {room?.membership === 'join' && <RequestsBanner roomId={roomId} />}
             {renderContent()}
         </View>
     );

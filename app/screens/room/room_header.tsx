@@ -4,13 +4,15 @@ import Avatar from '@components/avatar';
 import EncryptionMark from '@components/encryption_mark';
 import ExternalTag from '@components/external_tag';
 import Header from '@components/header';
-import {formatRoomName} from '@i18n/room_text';
+import {ROOM_MESSAGES} from '@i18n/room_messages';
+import {formatMemberCount, formatRoomName} from '@i18n/room_text';
 
 import type {Room} from '@typings/rooms';
 
 type Props = {
     room: Room;
     onBack?: () => void;
+    onOpenDetails: () => void;
 };
 
 function formatSubtitle(intl: IntlShape, {membership, isDirect, joinedMemberCount, invitedMemberCount, topic}: Room): string {
@@ -24,15 +26,13 @@ function formatSubtitle(intl: IntlShape, {membership, isDirect, joinedMemberCoun
         return intl.formatMessage({id: 'room.header.direct', defaultMessage: 'Direct message'});
     }
 
-    const members = intl.formatMessage(
-        {id: 'room.header.members', defaultMessage: '{joinedMemberCount, plural, one {# member} other {# members}}{invitedMemberCount, plural, =0 {} other {, # invited}}'},
-        {joinedMemberCount, invitedMemberCount},
-    );
+    const members = formatMemberCount(intl, joinedMemberCount, invitedMemberCount);
     return topic ? `${members} · ${topic}` : members;
 }
 
-export default function RoomHeader({room, onBack}: Props) {
+export default function RoomHeader({room, onBack, onOpenDetails}: Props) {
     const intl = useIntl();
+    const detailsAction = {label: intl.formatMessage(ROOM_MESSAGES.details), onPress: onOpenDetails};
     return (
         <Header
             title={formatRoomName(intl, room)}
@@ -49,6 +49,7 @@ export default function RoomHeader({room, onBack}: Props) {
                     size={36}
                 />
             )}
+            titleAction={room.membership === 'join' ? detailsAction : undefined}
             onBack={onBack}
         />
     );

@@ -2,6 +2,7 @@ import {useIntl} from 'react-intl';
 
 import MenuButton from '@components/menu_button';
 import {useOpenScreen} from '@hooks/open_screen';
+import {ROOM_MESSAGES} from '@i18n/room_messages';
 
 import type {MenuItem} from '@components/menu/menu_items';
 
@@ -19,6 +20,11 @@ export default function NewConversationButton() {
             icon: 'account-group-outline',
             label: intl.formatMessage({id: 'room_list.new_room', defaultMessage: 'New room'}),
             onPress: () => openScreen('NewRoom'),
+        },
+        {
+            icon: 'compass-outline',
+            label: intl.formatMessage(ROOM_MESSAGES.directory),
+            onPress: () => openScreen('RoomDirectory'),
         },
         {
             icon: 'pound',

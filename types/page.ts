@@ -1,0 +1,6 @@
+export type Page<Item> = {
+    items: Item[];
+
+    /** Absent on the last page. */
+    nextToken?: string;
+};
