@@ -23,12 +23,12 @@ function findSegment(text: string, segment: string, fromIndex: number, isAllowed
     return undefined;
 }
 
-function matchesBetweenBoundaries(text: string, pattern: string, isBoundary: IndexPredicate): boolean {
+function matchesBetweenBoundaries(text: string, pattern: string, isStart: IndexPredicate, isEnd = isStart): boolean {
     const segments = pattern.split('*');
     let cursor = 0;
     for (const [index, segment] of segments.entries()) {
         const start = findSegment(text, segment, cursor, (candidate) => (
-            (index > 0 || isBoundary(candidate)) && (index < segments.length - 1 || isBoundary(candidate + segment.length))
+            (index > 0 || isStart(candidate)) && (index < segments.length - 1 || isEnd(candidate + segment.length))
         ));
         if (start === undefined) {
             return false;
@@ -40,7 +40,7 @@ function matchesBetweenBoundaries(text: string, pattern: string, isBoundary: Ind
 
 /** Returns whether `pattern` matches all of `text`. */
 export function matchesGlob(text: string, pattern: string): boolean {
-    return matchesBetweenBoundaries(text, pattern, (index) => index === 0 || index === text.length);
+    return matchesBetweenBoundaries(text, pattern, (index) => index === 0, (index) => index === text.length);
 }
 
 /** Returns whether `pattern` matches a substring of `text` that starts and ends at word boundaries. */

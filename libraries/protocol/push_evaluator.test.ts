@@ -93,9 +93,9 @@ describe('conditions', () => {
     });
 });
 
-it('matches a glob like the equivalent regular expression', () => {
+it('matches a glob like the equivalent regular expression', async () => {
     const generateText = (alphabet: string) => fc.string({unit: fc.constantFrom(...alphabet), maxLength: 6});
-    fc.assert(fc.property(generateText('ab'), generateText('ab*?'), (text, pattern) => {
+    await fc.assert(fc.property(generateText('ab'), generateText('ab*?'), (text, pattern) => {
         expect(matchesGlob(text, pattern)).toBe(new RegExp(`^${pattern.replaceAll('?', '.').replaceAll('*', '.*')}$`).test(text));
     }), {seed: 1, numRuns: 2_000});
 });

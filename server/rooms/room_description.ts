@@ -56,5 +56,8 @@ export async function loadStrippedState(
     const suppliedState = order?.position === position ? undefined : await findSuppliedStrippedState(database, userId, position);
     const state = suppliedState ??
         (await loadStrippedStateEvents(events, room, pdu.sender, room.getStateIdAt(position))).map((event) => event.pdu);
-    return [...state.filter((event) => event.type !== EventType.Member || event.state_key !== userId), pdu].map(stripStateEvent);
+
+    // The timestamp lets every device show when the user was invited.
+    const ownEvent = {...stripStateEvent(pdu), origin_server_ts: pdu.origin_server_ts};
+    return [...state.filter((event) => event.type !== EventType.Member || event.state_key !== userId).map(stripStateEvent), ownEvent];
 }

@@ -10,7 +10,7 @@ const REFRESH_INTERVAL_MS = 12_000;
 const IDLE_TIMEOUT_MS = 6_000;
 
 /** Returns a function to call with the composer's text after each edit. Empty text, or a pause, ends the typing notification. */
-export function createTypingReporter({account, client, store}: SessionContext, roomId: string): (text: string) => void {
+export function createTypingReporter({account, client, signal, store}: SessionContext, roomId: string): (text: string) => void {
     // Requests are serialised, so that a stop cannot overtake its start. A lost one is not retried: the notification expires.
     const mutex = new Mutex();
     let reportedTs: number | undefined;
@@ -18,7 +18,7 @@ export function createTypingReporter({account, client, store}: SessionContext, r
 
     function sendTyping(isTyping: boolean): void {
         reportedTs = isTyping ? Date.now() : undefined;
-        if (store.getState().connectionState === 'online') {
+        if (!signal.aborted && store.getState().connectionState === 'online') {
             const body = {typing: isTyping, timeout: SERVER_TIMEOUT_MS};
             void runAction(() => mutex.runExclusive(() => putTyping(client, roomId, account.userId, body)));
         }

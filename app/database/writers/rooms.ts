@@ -22,15 +22,18 @@ function buildRoomRow(userId: string, update: RoomUpdate, stored: SyncedRoomRow 
     const ownEvent = findMemberEvent(update, userId);
     const inviterId = update.membership === 'invite' ? ownEvent?.sender : undefined;
     const heroIds = inviterId === undefined ? update.heroIds : [inviterId];
+
+    // An invite or a knock describes the room afresh.
+    const previous = update.membership === 'invite' || update.membership === 'knock' ? undefined : stored;
     return {
         room_id: update.roomId,
         membership: update.membership,
-        membership_ts: stored?.membership === update.membership ? stored.membership_ts : ownEvent?.origin_server_ts ?? Date.now(),
+        membership_ts: previous?.membership === update.membership ? previous.membership_ts : ownEvent?.origin_server_ts ?? Date.now(),
         inviter_id: inviterId ?? null,
-        hero_ids: heroIds ? JSON.stringify(heroIds) : stored?.hero_ids ?? '[]',
-        joined_member_count: update.joinedMemberCount ?? stored?.joined_member_count ?? 0,
-        invited_member_count: update.invitedMemberCount ?? stored?.invited_member_count ?? 0,
-        external_member_count: update.externalMemberCount ?? stored?.external_member_count ?? 0,
+        hero_ids: heroIds ? JSON.stringify(heroIds) : previous?.hero_ids ?? '[]',
+        joined_member_count: update.joinedMemberCount ?? previous?.joined_member_count ?? 0,
+        invited_member_count: update.invitedMemberCount ?? previous?.invited_member_count ?? 0,
+        external_member_count: update.externalMemberCount ?? previous?.external_member_count ?? 0,
         next_position: nextPosition,
     };
 }
