@@ -23,6 +23,9 @@ export type MainStackParams = {
     RoomNotifications: {roomId: string};
     RoomSecurity: {roomId: string};
     RoomMember: {roomId: string; userId: string};
+    NewPoll: {roomId: string};
+    RoomSearch: {roomId: string};
+    Search: undefined;
     RoomDirectory: undefined;
     ChangePassword: undefined;
     NewRoom: undefined;

@@ -13,6 +13,7 @@ import {useAction} from '@hooks/action';
 
 import {useTypingReporter} from '../presence/typing_reporter';
 
+import AddButton from './add_button';
 import {useDraft} from './draft';
 import MessageInput from './message_input';
 
@@ -25,7 +26,7 @@ type Props = {
 
 const useStyles = createStylesHook((theme) => ({
     error: {marginHorizontal: 12, marginTop: 8},
-    row: {flexDirection: 'row', alignItems: 'flex-end', gap: 8, paddingHorizontal: 12, paddingVertical: 8},
+    row: {flexDirection: 'row', alignItems: 'flex-end', gap: 4, padding: 8},
     input: {
         flex: 1,
         minHeight: MIN_TARGET_SIZE,
@@ -87,6 +88,7 @@ export default function Composer({room, onQueued}: Props) {
                 />
             )}
             <View style={styles.row}>
+                <AddButton roomId={room.roomId} />
                 <MessageInput
                     ref={inputRef}
                     aria-label={intl.formatMessage({id: 'composer.label', defaultMessage: 'Message'})}

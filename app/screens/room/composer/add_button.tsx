@@ -1,0 +1,32 @@
+import {useNavigation} from '@react-navigation/native';
+import {useIntl} from 'react-intl';
+
+import MenuButton from '@components/menu_button';
+
+import type {MenuItem} from '@components/menu/menu_items';
+import type {MainNavigation} from '@typings/navigation';
+
+type Props = {
+    roomId: string;
+};
+
+/** The menu of what can be sent besides text. */
+export default function AddButton({roomId}: Props) {
+    const intl = useIntl();
+    const navigation = useNavigation<MainNavigation>();
+    const items: MenuItem[] = [
+        {
+            icon: 'poll',
+            label: intl.formatMessage({id: 'composer.add.poll', defaultMessage: 'Poll'}),
+            onPress: () => navigation.navigate('NewPoll', {roomId}),
+        },
+    ];
+
+    return (
+        <MenuButton
+            icon='plus-circle-outline'
+            label={intl.formatMessage({id: 'composer.add', defaultMessage: 'Attach'})}
+            items={items}
+        />
+    );
+}
