@@ -25,9 +25,9 @@ test('sorts a key outside the basic plane after U+FFFD', () => {
     expect(encodeCanonicalJson({'😀': 1, '\uFFFD': 2})).toBe('{"\uFFFD":2,"😀":1}');
 });
 
-test('orders strings as their UTF-8 bytes are ordered', () => {
+test('orders strings as their UTF-8 bytes are ordered', async () => {
     const text = fc.string({unit: fc.constantFrom('a', '\uD7FF', '\uE000', '\uFFFF', '\u{10000}', '\u{10FFFF}')});
-    fc.assert(fc.property(text, text, (left, right) => {
+    await fc.assert(fc.property(text, text, (left, right) => {
         expect(Math.sign(compareCodePoints(left, right))).toBe(Buffer.compare(Buffer.from(left), Buffer.from(right)));
     }), {seed: 1, numRuns: 1_000});
 });
