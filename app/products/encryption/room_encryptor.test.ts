@@ -144,6 +144,28 @@ describe('room key rotation', () => {
         expect(await bob.decryptEvent(secondEvent)).toEqual({status: 'failed', cause: 'missing_key'});
     });
 
+    it('excludes a device that was removed after the recipients were cached', async () => {
+        const {alice, bob, room} = await startConversation(server);
+        await alice.sendText(room, 'first');
+        expect(await bob.syncAndDecrypt(await alice.sendText(room, 'second'))).toMatchObject({content: {body: 'second'}});
+
+        await bob.user.post('/_matrix/client/v3/logout');
+        await alice.sync();
+
+        expect(await bob.decryptEvent(await alice.sendText(room, 'third'))).toEqual({status: 'failed', cause: 'missing_key'});
+    });
+
+    it('counts the messages from before a restart towards the rotation limit', async () => {
+        const {alice, room} = await startConversation(server);
+        room.encryptionContent.rotation_period_msgs = 3;
+        const first = await alice.sendText(room, 'first');
+        await alice.restart();
+
+        const events = await Promise.all(['a', 'b', 'c'].map((body) => alice.sendText(room, body)));
+
+        expect(events.filter(({event}) => event.content.session_id === first.event.content.session_id)).toHaveLength(2);
+    });
+
     it('does not reuse a discarded key after a restart', async () => {
         const {alice, room} = await startConversation(server);
         const first = await alice.sendText(room, 'first');

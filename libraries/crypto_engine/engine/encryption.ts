@@ -11,11 +11,12 @@ import {getRecipientIds} from '../recipients.ts';
 
 import {blockUnsignedDevices} from './devices.ts';
 import {consumeIdentifier, createUserIds, isSupportedUserId} from './identifiers.ts';
-import {getIdentityState, type IdentityState} from './identities.ts';
+import {getIdentityState} from './identities.ts';
 import {consumeRequest} from './requests.ts';
 
 import type {EncryptionResult} from '../messages.ts';
 import type {EncryptedRoom} from '../types.ts';
+import type {IdentityState} from '../verification_messages.ts';
 import type {PinStore} from './pin_store.ts';
 import type {BasicEvent, JsonObject} from '@chancery/protocol/events';
 
@@ -40,12 +41,19 @@ function clampRotationLimit(value: unknown, maximum: number): number {
     return typeof value === 'number' && Number.isInteger(value) && value > 0 ? Math.min(value, maximum) : maximum;
 }
 
-function createSettings({encryptionContent, historyVisibility}: EncryptedRoom, strategy: CollectStrategy): EncryptionSettings {
-    const rotationPeriodMs = clampRotationLimit(encryptionContent.rotation_period_ms, MAX_ROTATION_PERIOD_MS);
+export function getRotationLimits({encryptionContent}: EncryptedRoom): {periodMs: number; messageCount: number} {
+    return {
+        periodMs: clampRotationLimit(encryptionContent.rotation_period_ms, MAX_ROTATION_PERIOD_MS),
+        messageCount: clampRotationLimit(encryptionContent.rotation_period_msgs, MAX_ROTATION_MESSAGE_COUNT),
+    };
+}
+
+function createSettings(room: EncryptedRoom, strategy: CollectStrategy): EncryptionSettings {
+    const {periodMs, messageCount} = getRotationLimits(room);
     const settings = new EncryptionSettings();
-    settings.historyVisibility = HISTORY_VISIBILITIES[historyVisibility];
-    settings.rotationPeriod = BigInt(rotationPeriodMs * MICROSECONDS_PER_MILLISECOND);
-    settings.rotationPeriodMessages = BigInt(clampRotationLimit(encryptionContent.rotation_period_msgs, MAX_ROTATION_MESSAGE_COUNT));
+    settings.historyVisibility = HISTORY_VISIBILITIES[room.historyVisibility];
+    settings.rotationPeriod = BigInt(periodMs * MICROSECONDS_PER_MILLISECOND);
+    settings.rotationPeriodMessages = BigInt(messageCount);
     settings.sharingStrategy = strategy;
     return settings;
 }
@@ -69,6 +77,13 @@ async function prepareStrategy(machine: OlmMachine, recipients: Recipient[]): Pr
     return CollectStrategy.allDevices();
 }
 
+/** The room's current key must be shared and within its rotation limits. */
+export async function encryptWithSharedKey(machine: OlmMachine, roomId: string, event: BasicEvent): Promise<EncryptionResult> {
+    using room = new RoomId(roomId);
+    const content = await machine.encryptRoomEvent(room, event.type, JSON.stringify(event.content));
+    return {status: 'encrypted', content: JSON.parse(content) as JsonObject};
+}
+
 export async function encryptEvent(
     machine: OlmMachine,
     pinStore: PinStore,
@@ -87,9 +102,7 @@ export async function encryptEvent(
     if (requests.length > 0) {
         return {status: 'sharing_required', requests: requests.map(consumeRequest)};
     }
-
-    const content = await machine.encryptRoomEvent(roomId, event.type, JSON.stringify(event.content));
-    return {status: 'encrypted', content: JSON.parse(content) as JsonObject};
+    return encryptWithSharedKey(machine, room.roomId, event);
 }
 
 export async function discardRoomKey(machine: OlmMachine, roomId: string): Promise<void> {

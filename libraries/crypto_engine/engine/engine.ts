@@ -17,6 +17,7 @@ import {createKeyUploads, pinIdentity} from './identities.ts';
 import {openPinStore, type PinStore} from './pin_store.ts';
 import {createQrLoginMethods} from './qr_login/methods.ts';
 import {createSecureChannelMethods} from './qr_login/secure_channel.ts';
+import {RecipientCache} from './recipient_cache.ts';
 import {createRecoveryMethods} from './recovery/methods.ts';
 import {createKeyClaim, createKeyQuery, getOutgoingRequests, receiveResponse} from './requests.ts';
 import {receiveSyncChanges} from './sync_changes.ts';
@@ -25,6 +26,14 @@ import {createVerificationMethods} from './verification/methods.ts';
 
 import type {EngineAccount, EngineMethods, EngineRequest, EngineResponse} from '../messages.ts';
 import type {CryptoPort} from '../port.ts';
+
+type EngineState = {
+    machine: OlmMachine;
+    pinStore: PinStore;
+    historyStore: HistoryStore;
+    recipientCache: RecipientCache;
+    methods: EngineMethods;
+};
 
 function parseStoreKey(storeKey: string): Uint8Array {
     if (!(/^[0-9a-f]{64}$/i).test(storeKey)) {
@@ -49,6 +58,7 @@ function createMethods(
     pinStore: PinStore,
     historyStore: HistoryStore,
     updateCollector: UpdateCollector,
+    recipientCache: RecipientCache,
 ): EngineMethods {
     const deviceTracker = new DeviceTracker(machine);
     const historyDependencies = {machine, pinStore, historyStore, deviceTracker, updateCollector};
@@ -73,11 +83,13 @@ function createMethods(
         getStaleUserIds: (userIds) => Promise.resolve(deviceTracker.getStaleUserIds(userIds)),
         trackUsers: (userIds) => deviceTracker.trackUsers(userIds),
         createKeyQuery: (userIds) => Promise.resolve(createKeyQuery(machine, userIds)),
-        createKeyClaim: (userIds) => createKeyClaim(machine, userIds),
+        createKeyClaim: (userIds) => recipientCache.createKeyClaim(userIds, () => createKeyClaim(machine, userIds)),
         hasPinnedOwnIdentity: async () => await pinStore.getMasterKey() !== undefined,
         createKeyUploads: () => createKeyUploads(machine),
         pinIdentity: (userId) => pinIdentity(machine, pinStore, userId),
-        encryptEvent: ({room, event}) => grantLedger.encryptWithGrant(room, () => encryptEvent(machine, pinStore, room, event)),
+        encryptEvent: ({room, event}) => recipientCache.encryptEvent(room, event, () => {
+            return grantLedger.encryptWithGrant(room, () => encryptEvent(machine, pinStore, room, event));
+        }),
         decryptEvents: (events) => decryptEvents(machine, events),
         discardRoomKey: (roomId) => discardRoomKey(machine, roomId),
     };
@@ -87,14 +99,16 @@ function createMethods(
 export function createEngine(storeName: string): CryptoPort {
     const updateCollector = new UpdateCollector();
     const methodsWithoutAccount: Partial<EngineMethods> = createSecureChannelMethods();
-    let state: {machine: OlmMachine; pinStore: PinStore; historyStore: HistoryStore; methods: EngineMethods} | undefined;
+    let state: EngineState | undefined;
 
     async function openAccount(account: EngineAccount): Promise<void> {
         const machine = await openMachine(storeName, account);
         const pinStore = await openPinStore(storeName);
         const historyStore = await openHistoryStore(storeName);
         updateCollector.observeMachine(machine);
-        state = {machine, pinStore, historyStore, methods: createMethods(machine, pinStore, historyStore, updateCollector)};
+        const recipientCache = new RecipientCache(machine, historyStore);
+        const methods = createMethods(machine, pinStore, historyStore, updateCollector, recipientCache);
+        state = {machine, pinStore, historyStore, recipientCache, methods};
     }
 
     function dispatchRequest(request: EngineRequest): Promise<unknown> {
@@ -105,6 +119,7 @@ export function createEngine(storeName: string): CryptoPort {
         if (!method) {
             throw new Error('The engine is not open');
         }
+        state?.recipientCache.observeRequest(request);
         return method(request.params as never);
     }
 

@@ -9,6 +9,9 @@ type Schema = {
     /** The recipients who had no device when the room's current key was last used. */
     deviceless_users: string[];
     offers: BundleOffer[];
+
+    /** At most one: the room key with which this device last encrypted. `OlmMachine` does not reveal its age. */
+    outbound_sessions: Array<{sessionId: string; createdTs: number}>;
 };
 
 /** Lists by room ID. They are among the engine's databases, so they commit together with the keys that they refer to. */
@@ -49,7 +52,7 @@ export class HistoryStore {
 }
 
 export async function openHistoryStore(storeName: string): Promise<HistoryStore> {
-    const names: Array<keyof Schema> = ['grants', 'deviceless_users', 'offers'];
+    const names: Array<keyof Schema> = ['grants', 'deviceless_users', 'offers', 'outbound_sessions'];
     return new HistoryStore(await openDB(`${storeName}::history`, 1, {
         upgrade: (database) => names.forEach((name) => database.createObjectStore(name)),
     }));
