@@ -96,6 +96,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
         onRoomKeysChanged: (keyIds) => decryptionManager.requestRetry({kind: 'keys', sessionIds: keyIds.map((keyId) => keyId.sessionId)}),
         onDevicesChanged: (userIds) => decryptionManager.requestRetry({kind: 'devices', userIds}),
         onVerificationEvents: () => verification.runInBackground({type: 'refresh'}),
+        onRequestsSent: () => verification.refreshActiveFlow(),
         onBackgroundError: (error) => logBackgroundFailure('A key request', error),
     });
     const session: SessionContext = {account, client, database, device, encryption, signal, store: createSessionStore(token !== undefined)};

@@ -45,7 +45,7 @@ export type VerificationFlow = {
 export type VerificationCommand =
     | {type: 'start'; target: VerificationTarget; choice: VerificationChoice}
 
-    /** Follows a sync that had verification events from the account's own devices. */
+    /** Reports the effect of to-device events and sent requests, including a new request from one of the account's devices. */
     | {type: 'refresh'}
     | {type: 'receive_room_event'; roomId: string; event: ClientEvent}
     | {type: 'scan'; code: number[]}

@@ -47,7 +47,8 @@ export class QrLogins {
         }
 
         const rendezvousId = randomUUID();
-        await manager.insert(RendezvousEntity, {rendezvousId, messages: [], isApproved: false, expiresTs: Date.now() + QR_CODE_LIFETIME_MS});
+        const expiresTs = Date.now() + QR_CODE_LIFETIME_MS;
+        await manager.insert(RendezvousEntity, {rendezvousId, messages: [], isApproved: false, expiresTs});
         return rendezvousId;
     }
 

@@ -2,24 +2,20 @@ import {expect} from 'vitest';
 
 import {answerVerification} from '@encryption/verification/actions';
 
-import {startSignedInApp} from './app_fixture';
 import {unwrapResult} from './results';
 
 import type {HeadlessApp} from './headless_app';
 import type {VerificationStep} from '@chancery/crypto-engine/verification_messages';
 import type {VerificationAnswer} from '@encryption/verification/actions';
-import type {TestServer} from '@test/server/test_server';
 
 export const EARLIER_TEXT = 'Sent before the second device existed';
 
-/** An account whose first device has sent `EARLIER_TEXT` to an encrypted room. */
-export async function startAccountWithHistory(server: TestServer) {
-    const user = await server.createUser();
-    const oldDevice = await startSignedInApp(server, user);
-    const roomId = await oldDevice.createRoom({name: 'Notes'});
-    await oldDevice.sendText(roomId, EARLIER_TEXT);
-    await expect.poll(() => oldDevice.readMessages(roomId)).toMatchObject([{sendStatus: {state: 'sent'}}]);
-    return {user, oldDevice, roomId};
+/** Sends `EARLIER_TEXT` to a new encrypted room, and resolves with its ID. */
+export async function writeHistory(app: HeadlessApp): Promise<string> {
+    const roomId = await app.createRoom({name: 'Notes'});
+    await app.sendText(roomId, EARLIER_TEXT);
+    await expect.poll(() => app.readMessages(roomId)).toMatchObject([{sendStatus: {state: 'sent'}}]);
+    return roomId;
 }
 
 export async function waitForStep<Name extends VerificationStep['name']>(app: HeadlessApp, name: Name) {

@@ -43,7 +43,8 @@ export function createEncryptionManager(options: EncryptionManagerOptions): Encr
     const keyExchange = new KeyExchange(engine, sender, options.userId);
     const roomEncryptor = new RoomEncryptor(engine, sender);
     const abortController = new AbortController();
-    const requestTask = new BackgroundTask(abortController.signal, () => keyExchange.sendPendingRequests(), options.onBackgroundError);
+    const sendPendingRequests = () => keyExchange.sendPendingRequests().finally(options.onRequestsSent);
+    const requestTask = new BackgroundTask(abortController.signal, sendPendingRequests, options.onBackgroundError);
 
     return {
         services: {engine, sender, keyExchange, subscribe: (listener) => listeners.add(listener)},

@@ -36,6 +36,9 @@ export type EncryptionManagerOptions = {
     /** Called once the engine has received verification events from another device of the account. */
     onVerificationEvents?: () => void;
 
+    /** Called after each attempt to send the engine's pending requests. */
+    onRequestsSent?: () => void;
+
     /** Called for each failure of a background request. The manager retries the request itself. */
     onBackgroundError: (error: unknown) => void;
 };

@@ -36,8 +36,7 @@ async function receiveGrant({dependencies: {cryptoHost, device, fetch}, store}: 
             const {payload: grant} = await channel.receivePayload(grantSchema);
 
             // Otherwise anyone who sees the code could sign this device in to an account of their own.
-            await channel.promptUser<undefined>((answer) => ({name: 'confirm_account', userId: grant.userId, confirm: () => answer(undefined)}));
-            return grant;
+            return channel.promptUser<Grant>((answer) => ({name: 'confirm_account', userId: grant.userId, confirm: () => answer(grant)}));
         });
     } finally {
         engine.close().

@@ -16,7 +16,12 @@ export type OwnDevice = {
 };
 
 const deviceListSchema = z.object({
-    devices: z.array(z.object({device_id: z.string(), display_name: z.string().optional(), last_seen_ts: z.int(), last_seen_ip: z.string()})),
+    devices: z.array(z.object({
+        device_id: z.string(),
+        display_name: z.string().optional(),
+        last_seen_ts: z.int(),
+        last_seen_ip: z.string(),
+    })),
 });
 
 /** Lists the account's signed-in devices, most recently seen first. */

@@ -40,7 +40,8 @@ export function requestUserVerification(session: Session, userId: string): Promi
         if (error) {
             throw error;
         }
-        const eventId = await sendUnencryptedEvent(session.client, room.roomId, session.device.createUuid(), {type: EventType.Message, content});
+        const txnId = session.device.createUuid();
+        const eventId = await sendUnencryptedEvent(session.client, room.roomId, txnId, {type: EventType.Message, content});
         await startFlow(session, {kind: 'user', userId, roomId: room.roomId, eventId}, 'any');
     });
 }

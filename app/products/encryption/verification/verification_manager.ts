@@ -50,6 +50,13 @@ export class VerificationManager {
         });
     }
 
+    /** The engine reveals the emoji only once its own key is sent, which it can learn after the other device's key has arrived. */
+    refreshActiveFlow(): void {
+        if (this.activeFlow) {
+            this.runInBackground({type: 'refresh'});
+        }
+    }
+
     /** Removes the flow from the store at once, and cancels it unless it has ended. */
     closeFlow(): void {
         const {store} = this.session;

@@ -32,7 +32,10 @@ class SecureChannel {
     decryptMessage(message: string) {
         const plaintext = this.channel ? this.channel.decrypt(message) : this.acceptChannel(message);
         using checkCode = this.channel?.check_code();
-        return plaintext && checkCode ? {payload: JSON.parse(plaintext) as unknown, checkCode: checkCode.toDigitNoLeadingZero()} : undefined;
+        if (!plaintext || !checkCode) {
+            return undefined;
+        }
+        return {payload: JSON.parse(plaintext) as unknown, checkCode: checkCode.toDigitNoLeadingZero()};
     }
 
     encryptMessage(plaintext: string): string | undefined {
