@@ -1,8 +1,9 @@
 import {expect} from 'vitest';
 
 import {answerVerification} from '@encryption/verification/actions';
+import {observeUnsentCount} from '@queries/send_queue';
 
-import {unwrapResult} from './results';
+import {unwrapResult, waitForQuery} from './results';
 
 import type {HeadlessApp} from './headless_app';
 import type {VerificationStep} from '@chancery/crypto-engine/verification_messages';
@@ -14,7 +15,7 @@ export const EARLIER_TEXT = 'Sent before the second device existed';
 export async function writeHistory(app: HeadlessApp): Promise<string> {
     const roomId = await app.createRoom({name: 'Notes'});
     await app.sendText(roomId, EARLIER_TEXT);
-    await expect.poll(() => app.readMessages(roomId)).toMatchObject([{sendStatus: {state: 'sent'}}]);
+    await waitForQuery(observeUnsentCount(app.session), (unsentCount) => unsentCount === 0);
     return roomId;
 }
 

@@ -10,7 +10,11 @@ const BATCH_SIZE = 50;
 async function storeIdentityStates({database, encryption}: SessionContext, userIds: string[]): Promise<void> {
     // The account's own identity counts as changed until the first publication has pinned it.
     await encryption.publishKeys();
-    const states = await encryption.services.engine.call('getIdentityStates', userIds);
+
+    // The engine blocks for a second when it reads the identity of a user whose key query is pending.
+    const {engine, keyExchange} = encryption.services;
+    await keyExchange.sendPendingRequests();
+    const states = await engine.call('getIdentityStates', userIds);
     await database.write(async (transaction) => {
         await addChangedIdentities(transaction, userIds.filter((_userId, index) => states[index] === 'changed'));
         await removeChangedIdentities(transaction, userIds.filter((_userId, index) => states[index] !== 'changed'));
