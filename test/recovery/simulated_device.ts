@@ -87,7 +87,8 @@ export class SimulatedDevice {
             SELECT count(content ->> 'body') AS readableCount, count(decryption_failure) AS undecryptableCount
             FROM events WHERE room_id = ? AND is_encrypted
         `;
-        await expect.poll(() => this.queryRows(countSql, roomId), POLL_OPTIONS).toEqual([{readableCount: expectedCount, undecryptableCount: 0}]);
+        const expectedCounts = {readableCount: expectedCount, undecryptableCount: 0};
+        await expect.poll(() => this.queryRows(countSql, roomId), POLL_OPTIONS).toEqual([expectedCounts]);
         closeRoom(session, roomId);
     }
 

@@ -35,7 +35,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 function generateSteps() {
-    const name = fc.oneof(...Object.entries(STEP_WEIGHTS).map(([stepName, weight]) => ({arbitrary: fc.constant(stepName as StepName), weight})));
+    const name = fc.oneof(...Object.entries(STEP_WEIGHTS).map(([key, weight]) => ({arbitrary: fc.constant(key as StepName), weight})));
     const randomValues = fc.array(fc.nat(), {minLength: 4, maxLength: 4});
     const [steps] = fc.sample(fc.infiniteStream(fc.record({name, randomValues})), {seed: SEED, numRuns: 1, unbiased: true});
     return steps;

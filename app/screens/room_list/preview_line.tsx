@@ -1,8 +1,10 @@
 import {useIntl, type IntlShape} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
 
 import SendStateIcon from '@components/send_state_icon';
 import Text from '@components/text';
+import {useSession} from '@context/session';
 import {formatMessageContent} from '@i18n/message_text';
 import {formatInvitation} from '@i18n/room_text';
 
@@ -25,7 +27,7 @@ function shortenName(name: string): string {
     return characters.length > MAX_SENDER_LENGTH ? `${characters.slice(0, MAX_SENDER_LENGTH - 1).join('').trimEnd()}…` : name;
 }
 
-function formatPreview(intl: IntlShape, room: RoomListRow): string {
+function formatPreview(intl: IntlShape, room: RoomListRow, isDeviceVerified: boolean): string {
     if (room.membership === 'invite') {
         return formatInvitation(intl, room);
     }
@@ -37,7 +39,9 @@ function formatPreview(intl: IntlShape, room: RoomListRow): string {
     }
 
     const {content, sender, isOwn} = room.preview;
-    const text = formatMessageContent(intl, content, sender).slice(0, MAX_PREVIEW_LENGTH).replace(/\s+/g, ' ');
+    const text = content.kind === 'undecryptable' && isDeviceVerified ?
+            intl.formatMessage({id: 'room_list.preview.encrypted', defaultMessage: 'Encrypted message'}) :
+            formatMessageContent(intl, content, sender).slice(0, MAX_PREVIEW_LENGTH).replace(/\s+/g, ' ');
     if (content.kind === 'emote' || (room.isDirect && !isOwn)) {
         return text;
     }
@@ -48,6 +52,7 @@ function formatPreview(intl: IntlShape, room: RoomListRow): string {
 
 export default function PreviewLine({room}: Props) {
     const intl = useIntl();
+    const isDeviceVerified = useStore(useSession().store, ({trust}) => trust?.isVerified === true);
     const sendState = room.preview?.sendState ?? 'sent';
 
     return (
@@ -64,7 +69,7 @@ export default function PreviewLine({room}: Props) {
                 numberOfLines={1}
                 style={styles.text}
             >
-                {formatPreview(intl, room)}
+                {formatPreview(intl, room, isDeviceVerified)}
             </Text>
         </View>
     );

@@ -72,9 +72,9 @@ export class DeviceTracker {
 
     /** Returns those of `userIds` who have no device to which room keys are sent. */
     async listDevicelessUserIds(userIds: string[]): Promise<string[]> {
-        for (const userId of userIds.filter((id) => !this.hasRecipientDeviceByUserId.has(id))) {
+        await Promise.all(userIds.filter((userId) => !this.hasRecipientDeviceByUserId.has(userId)).map(async (userId) => {
             this.hasRecipientDeviceByUserId.set(userId, await hasRecipientDevice(this.machine, userId));
-        }
+        }));
         return userIds.filter((userId) => !this.hasRecipientDeviceByUserId.get(userId));
     }
 

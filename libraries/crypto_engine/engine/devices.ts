@@ -28,9 +28,17 @@ export async function listCrossSignedDeviceIds(machine: OlmMachine, userId: stri
 
 /** Returns whether `userId` has a device to which room keys are sent (see `encryption.ts`). */
 export async function hasRecipientDevice(machine: OlmMachine, userId: string): Promise<boolean> {
+    if ((await listCrossSignedDeviceIds(machine, userId)).length > 0) {
+        return true;
+    }
+    if (!await hasDevices(machine, userId)) {
+        return false;
+    }
+
+    // Comes last, because `getIdentity` waits for one second if a key query for the user is outstanding.
     using user = new UserId(userId);
     using identity = await machine.getIdentity(user);
-    return identity ? (await listCrossSignedDeviceIds(machine, userId)).length > 0 : hasDevices(machine, userId);
+    return !identity;
 }
 
 /** Blocks the devices that `userId` has not cross-signed, except the current device, and unblocks the rest. */

@@ -7,7 +7,7 @@ import type {OutgoingRequest} from '../messages.ts';
 import type {IdentityState} from '../verification_messages.ts';
 import type {PinStore} from './pin_store.ts';
 
-export function getPublicMasterKey(identity: OwnUserIdentity): string {
+function getPublicMasterKey(identity: OwnUserIdentity): string {
     const {keys} = JSON.parse(identity.masterKey) as {keys: Record<string, string>};
     return Object.values(keys).join();
 }

@@ -110,7 +110,8 @@ describe('restoring', () => {
             },
         });
         await openRoom(newApp.session, roomId);
-        await expect.poll(() => Promise.all([roomId, newerRoomId].map((id) => newApp.readTexts(id)))).toEqual(Array(2).fill(['[undecryptable]']));
+        await expect.poll(() => newApp.readTexts(roomId)).toEqual(['[undecryptable]']);
+        await expect.poll(() => newApp.readTexts(newerRoomId)).toEqual(['[undecryptable]']);
         const progressValues = new Set();
         newApp.session.store.subscribe((state) => progressValues.add(state.restoreProgress));
 

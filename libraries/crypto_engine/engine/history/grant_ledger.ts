@@ -81,24 +81,20 @@ export class GrantLedger {
         const pendingMemberIds = listPendingUserIds(grants).filter((userId) => memberIds.has(userId));
         await machine.updateTrackedUsers(createUserIds(pendingMemberIds));
 
-        const deliveries = [];
-        for (const userId of pendingMemberIds) {
-            const delivery = planDelivery(grants, {roomId, userId, isJoined: joinedUserIds.includes(userId)});
-            if (delivery && await this.canSendTo(userId)) {
-                deliveries.push(delivery);
-            }
-        }
-        return deliveries;
+        const deliveries = pendingMemberIds.flatMap((userId) => {
+            return planDelivery(grants, {roomId, userId, isJoined: joinedUserIds.includes(userId)}) ?? [];
+        });
+        const areSendable = await Promise.all(deliveries.map(({userId}) => this.canSendTo(userId)));
+        return deliveries.filter((_delivery, index) => areSendable[index]);
     }
 
     /** A bundle goes only from a verified device to the cross-signed devices of an accepted identity. */
     async canSendTo(userId: string): Promise<boolean> {
         const {machine, pinStore} = this.dependencies;
-        const identityState = await getIdentityState(machine, pinStore, userId);
-        if (identityState === 'missing' || identityState === 'changed') {
+        if ((await listCrossSignedDeviceIds(machine, userId)).length === 0) {
             return false;
         }
-        return (await listCrossSignedDeviceIds(machine, userId)).length > 0 && (await getOwnKeyStatus(machine)).isVerified;
+        return await getIdentityState(machine, pinStore, userId) !== 'changed' && (await getOwnKeyStatus(machine)).isVerified;
     }
 
     async completeDelivery(delivery: BundleDelivery): Promise<void> {

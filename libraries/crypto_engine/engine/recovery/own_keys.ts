@@ -6,7 +6,6 @@ import {
     type SecretStorageAccess,
 } from '../../recovery_messages.ts';
 import {listCrossSignedDeviceIds} from '../devices.ts';
-import {consumeIdentifier} from '../identifiers.ts';
 import {consumeRequest} from '../requests.ts';
 import {tryUntrustedInput} from '../untrusted_input.ts';
 
@@ -18,13 +17,13 @@ import type {OlmMachine} from '@matrix-org/matrix-sdk-crypto-wasm';
 
 export async function getOwnKeyStatus(machine: OlmMachine): Promise<OwnKeyStatus> {
     using user = machine.userId;
-    using identity = await machine.getIdentity(user);
+    using ownDeviceId = machine.deviceId;
+    using device = await machine.getDevice(user, ownDeviceId);
     using privateKeys = await machine.crossSigningStatus();
-    const ownDeviceId = consumeIdentifier(machine.deviceId);
     const signedDeviceIds = await listCrossSignedDeviceIds(machine, user.toString());
     return {
-        isVerified: identity?.isVerified() === true && signedDeviceIds.includes(ownDeviceId),
-        hasOtherVerifiedDevices: signedDeviceIds.some((deviceId) => deviceId !== ownDeviceId),
+        isVerified: device?.isCrossSigningTrusted() === true,
+        hasOtherVerifiedDevices: signedDeviceIds.some((deviceId) => deviceId !== ownDeviceId.toString()),
         hasIdentityKeys: privateKeys.hasMaster && privateKeys.hasSelfSigning && privateKeys.hasUserSigning,
         deviceCreatedTs: machine.deviceCreationTimeMs,
     };
