@@ -1,13 +1,13 @@
 import {EventType} from '@chancery/protocol/events';
+import {parseHistoryVisibility} from '@chancery/protocol/room_settings';
 import {parseContent} from '@database/rows';
 import {VALUE_LIST} from '@database/transaction';
 
+import {readStateContent} from './room_state';
+
 import type {EncryptedRoom, RoomKeyId} from '@chancery/crypto-engine/types';
-import type {HistoryVisibility} from '@chancery/protocol/events';
 import type {EncryptedRoomRow, EventRow, MemberRow} from '@database/rows';
 import type {Reader} from '@database/transaction';
-
-const HISTORY_VISIBILITIES: HistoryVisibility[] = ['shared', 'invited', 'joined', 'world_readable'];
 
 /** A Megolm session ID is 32 bytes in unpadded base64. The sender chooses the field, and it becomes part of a URL path. */
 const SESSION_ID_GLOB = '[A-Za-z0-9+/]'.repeat(43);
@@ -21,17 +21,12 @@ export async function readKeyRecipients(reader: Reader, {room_id: roomId, conten
         "SELECT user_id, membership FROM members WHERE room_id = ? AND membership IN ('join', 'invite')",
         roomId,
     );
-    const state = await reader.queryFirst<{content: string}>(
-        "SELECT content FROM room_state WHERE room_id = ? AND type = ? AND state_key = ''",
-        roomId,
-        EventType.HistoryVisibility,
-    );
-    const visibility = parseContent(state?.content).history_visibility;
+    const {history_visibility: visibility} = await readStateContent(reader, roomId, EventType.HistoryVisibility);
     return {
         roomId,
         joinedUserIds: members.filter((member) => member.membership === 'join').map((member) => member.user_id),
         invitedUserIds: members.filter((member) => member.membership === 'invite').map((member) => member.user_id),
-        historyVisibility: HISTORY_VISIBILITIES.find((value) => value === visibility) ?? 'shared',
+        historyVisibility: parseHistoryVisibility(visibility),
         encryptionContent: parseContent(content),
     };
 }

@@ -4,6 +4,7 @@ import {EventType, MEGOLM_ALGORITHM} from '@chancery/protocol/events';
 import {MAX_INVITEES_PER_REQUEST, MAX_ROOM_NAME_LENGTH, MAX_ROOM_TOPIC_LENGTH} from '@chancery/protocol/limits';
 import {ADMIN_LEVEL, MODERATOR_LEVEL} from '@chancery/protocol/power_levels';
 import {identifierSchema, jsonObjectSchema, userIdSchema} from '@chancery/protocol/room_api';
+import {buildTopicContent} from '@chancery/protocol/room_settings';
 
 import {JOIN_RULES_TUPLE, toStateTuple} from './protocol/pdu.ts';
 import {ENCRYPTION_TUPLE} from './room_state.ts';
@@ -112,7 +113,7 @@ export function buildInitialState(plan: RoomPlan): InitialStateEvent[] {
         setState(EventType.Name, {name: options.name});
     }
     if (options.topic) {
-        setState(EventType.Topic, {topic: options.topic, 'm.topic': {'m.text': [{body: options.topic, mimetype: 'text/plain'}]}});
+        setState(EventType.Topic, buildTopicContent(options.topic));
     }
     return [...events.values()];
 }

@@ -10,6 +10,7 @@ import {buildCreateContent, buildInitialState} from './initial_state.ts';
 import {buildEvent} from './protocol/event_signing.ts';
 import {DEFAULT_ROOM_VERSION, getRoomVersion} from './protocol/room_versions.ts';
 import {assertLocalAlias, insertAlias} from './room_aliases.ts';
+import {isRoomListable} from './room_listing.ts';
 import {toMemberDraft} from './room_membership.ts';
 
 import type {Profile} from '#accounts/users';
@@ -76,7 +77,7 @@ async function writeRoom(batch: RoomBatch, plan: RoomPlan, profiles: Map<string,
     for (const draft of drafts) {
         await appendLocalEvent(batch, room, draft);
     }
-    room.updateHead({isPublished: options.visibility === 'public'});
+    room.updateHead({isPublished: options.visibility === 'public' && await isRoomListable(batch, room)});
     return room.roomId;
 }
 

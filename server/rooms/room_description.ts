@@ -1,4 +1,5 @@
 import {EventType} from '@chancery/protocol/events';
+import {parseJoinRule} from '@chancery/protocol/room_settings';
 
 import {findSuppliedStrippedState} from './membership_queries.ts';
 import {loadStrippedStateEvents, stripStateEvent} from './room_state.ts';
@@ -8,8 +9,6 @@ import type {MembershipChange} from './membership_queries.ts';
 import type {EventStore} from './store/event_store.ts';
 import type {Room} from './store/room.ts';
 import type {JoinRule, JsonObject, StrippedStateEvent} from '@chancery/protocol/events';
-
-const JOIN_RULES: JoinRule[] = ['invite', 'public', 'knock', 'restricted', 'knock_restricted', 'private'];
 
 export type RoomDescription = {
     name?: string;
@@ -34,7 +33,7 @@ export function describeRoom(state: Array<{type: string; state_key?: string; con
         avatarUrl: getText(EventType.Avatar, 'url'),
         canonicalAlias: getText(EventType.CanonicalAlias, 'alias'),
         roomType: getText(EventType.Create, 'type'),
-        joinRule: JOIN_RULES.find((joinRule) => joinRule === getText(EventType.JoinRules, 'join_rule')) ?? 'invite',
+        joinRule: parseJoinRule(getText(EventType.JoinRules, 'join_rule')),
         isEncrypted: contents.has(EventType.Encryption),
         createContent: contents.get(EventType.Create) ?? {},
     };

@@ -78,10 +78,40 @@ describe('the public directory', () => {
     });
 
     it('can be changed by a moderator and not by a member', async ({alice, bob}) => {
-        const path = `${V3}/directory/list/room/${await createRoom(alice, [bob])}`;
+        const path = `${V3}/directory/list/room/${await createRoom(alice, [bob], {preset: 'public_chat'})}`;
         expect((await bob.request('PUT', path, {body: {visibility: 'public'}})).status).toBe(403);
 
         await alice.put(path, {visibility: 'public'});
         expect(await bob.get(path)).toEqual({visibility: 'public'});
+    });
+
+    it.for([
+        ['invite', 'public', true],
+        ['invite', 'knock', true],
+        ['public', 'knock', true],
+        ['public', 'invite', false],
+        ['knock', 'invite', false],
+        ['public', 'restricted', false],
+    ])('follows a change of the join rule from %s to %s', async ([previousRule, joinRule, isListed], {alice, bob}) => {
+        const initialState = [{type: 'm.room.join_rules', content: {join_rule: previousRule}}];
+        const roomId = await createRoom(alice, [], {visibility: 'public', name: alice.username, initial_state: initialState});
+        await setState(alice, roomId, 'm.room.join_rules', {join_rule: joinRule});
+        expect((await searchDirectory(bob, alice.username)).roomIds).toEqual(isListed ? [roomId] : []);
+    });
+
+    it('keeps an unlisted public room unlisted when it changes to knock', async ({alice, bob}) => {
+        const roomId = await createRoom(alice, [], {preset: 'public_chat', name: alice.username});
+        await setState(alice, roomId, 'm.room.join_rules', {join_rule: 'knock'});
+        expect((await searchDirectory(bob, alice.username)).roomIds).toEqual([]);
+    });
+
+    it('does not list a room that is created as invite-only', async ({alice, bob}) => {
+        await createRoom(alice, [], {visibility: 'public', preset: 'private_chat', name: alice.username});
+        expect((await searchDirectory(bob, alice.username)).roomIds).toEqual([]);
+    });
+
+    it('refuses a request to list an invite-only room', async ({alice}) => {
+        const path = `${V3}/directory/list/room/${await createRoom(alice)}`;
+        expect((await alice.request('PUT', path, {body: {visibility: 'public'}})).status).toBe(403);
     });
 });

@@ -3,6 +3,7 @@ import {MatrixError} from '@chancery/protocol/errors';
 
 import {assertCanManageListing} from './room_aliases.ts';
 import {describeRoom} from './room_description.ts';
+import {isRoomListable} from './room_listing.ts';
 import {loadStateEvents, STRIPPED_STATE_TUPLES} from './room_state.ts';
 import {EMPTY_STATE_ID} from './store/state_history.ts';
 import {getHistoryVisibility} from './visibility.ts';
@@ -59,7 +60,13 @@ export class RoomDirectory {
         const {graph} = this.#dependencies;
         assertRoomExists(await graph.getLatestRoom(roomId));
         await assertCanManageListing(graph, session, roomId);
-        await graph.write(async (batch) => (await batch.getRoom(roomId)).updateHead({isPublished}));
+        await graph.write(async (batch) => {
+            const room = await batch.getRoom(roomId);
+            if (isPublished && !await isRoomListable(batch, room)) {
+                throw new MatrixError(403, 'M_FORBIDDEN', 'Listing a room requires the join rule public, knock or knock_restricted');
+            }
+            room.updateHead({isPublished});
+        });
     }
 
     /** Lists the directory of `serverName`, by default this server's, for a local user. */

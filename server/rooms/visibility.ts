@@ -6,6 +6,7 @@
  */
 import {EventType} from '@chancery/protocol/events';
 import {getServerName} from '@chancery/protocol/identifiers';
+import {parseHistoryVisibility} from '@chancery/protocol/room_settings';
 
 import {toMemberTuple} from './protocol/pdu.ts';
 import {createNotInRoomError, HISTORY_VISIBILITY_TUPLE} from './room_state.ts';
@@ -26,11 +27,8 @@ export type Viewer = {
     getMembership: (stateId: number) => string | undefined;
 };
 
-const HISTORY_VISIBILITIES: HistoryVisibility[] = ['world_readable', 'shared', 'invited', 'joined'];
-
 export function getHistoryVisibility({states}: Room, stateId: number): HistoryVisibility {
-    const value = states.getEntry(stateId, HISTORY_VISIBILITY_TUPLE)?.value;
-    return HISTORY_VISIBILITIES.find((visibility) => visibility === value) ?? 'shared';
+    return parseHistoryVisibility(states.getEntry(stateId, HISTORY_VISIBILITY_TUPLE)?.value);
 }
 
 /** Computes `Viewer.joinedUntil` from a user's transitions in one room, oldest first. */

@@ -10,6 +10,7 @@
 import {encodeCanonicalJson} from '#rooms/protocol/canonical_json';
 import {CREATE_TUPLE, getStateTuple} from '#rooms/protocol/pdu';
 import {getRedactedEventId} from '#rooms/protocol/redaction';
+import {updateListing} from '#rooms/room_listing';
 import {EMPTY_STATE_ID, toStateEntry} from '#rooms/store/state_history';
 import {MatrixError} from '@chancery/protocol/errors';
 import {EventType} from '@chancery/protocol/events';
@@ -108,6 +109,7 @@ async function appendLiveEvent(context: AdmissionContext, admission: Admission, 
     await advanceRoom(context, admission, after, position);
     if (room.currentStateId !== previousStateId) {
         recordMembershipChanges(batch, room, previousStateId, position);
+        await updateListing(batch, room, previousStateId);
         await batch.notifyStateObservers(room, previousStateId);
     }
     updateHistoryGaps(room, event.eventId, before.missingEventIds, position);
