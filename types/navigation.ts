@@ -30,7 +30,7 @@ export type MainStackParams = {
     ChangePassword: undefined;
     NewRoom: undefined;
     NewDirectMessage: undefined;
-    JoinRoom: undefined;
+    JoinRoom: {address: string} | undefined;
     VerifyDevice: undefined;
     Sessions: undefined;
     LinkDevice: undefined;

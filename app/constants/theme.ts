@@ -67,6 +67,7 @@ function buildTheme(palette: typeof LIGHT_PALETTE, isDark: boolean) {
         errorTint: tinycolor.mix(palette.surface, palette.errorText, 8).toHexString(),
         successTint: tinycolor.mix(palette.surface, palette.successText, 8).toHexString(),
         unsentBubble: tinycolor.mix(palette.timeline, palette.ownBubble, 45).toHexString(),
+        bubbleInset: applyAlpha('#000000', isDark ? 0.24 : 0.07),
         hoverFill: applyAlpha(palette.text, 0.04),
         fill: applyAlpha(palette.text, 0.08),
         border: applyAlpha(palette.text, 0.16),

@@ -1,8 +1,8 @@
 import {getUserLevel} from '@chancery/protocol/power_levels';
 import {buildMemberNameSql} from '@database/member_names';
 import {VALUE_LIST} from '@database/transaction';
-import {toSearchKey} from '@utils/member_search';
 import {getRole, ROLE_LEVELS} from '@utils/room_permissions';
+import {toSearchKey} from '@utils/search_key';
 
 import {DatabaseQuery, reuseIfEqual} from './live_query';
 import {readPowerLevels} from './room_state';

@@ -110,16 +110,19 @@ export function startDirectChat(session: SessionContext, userId: string): Promis
 }
 
 /** `text` is an alias, a room ID or a link to either. */
+export async function resolveRoomAddress({client}: SessionContext, text: string): Promise<JoinTarget> {
+    const address = parseRoomAddress(text);
+    if (!address) {
+        throw new AppError('invalid_input', 'Expected text to be a room alias, a room ID or a link to either');
+    }
+
+    const {roomIdOrAlias, viaServerNames} = address;
+    return roomIdOrAlias.startsWith('#') ? resolveAlias(client, roomIdOrAlias) : {roomId: roomIdOrAlias, viaServerNames};
+}
+
 export function joinRoomByAddress(session: SessionContext, text: string): Promise<ActionResult<{roomId: string}>> {
     return runAction(async () => {
-        const address = parseRoomAddress(text);
-        if (!address) {
-            throw new AppError('invalid_input', 'Expected text to be a room alias, a room ID or a link to either');
-        }
-
-        const {roomIdOrAlias, viaServerNames} = address;
-        const isAlias = roomIdOrAlias.startsWith('#');
-        const target = isAlias ? await resolveAlias(session.client, roomIdOrAlias) : {roomId: roomIdOrAlias, viaServerNames};
+        const target = await resolveRoomAddress(session, text);
         await joinRoom(session, target);
         return {roomId: target.roomId};
     });

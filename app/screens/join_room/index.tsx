@@ -27,10 +27,10 @@ const styles = StyleSheet.create({
     content: {gap: 16},
 });
 
-export default function JoinRoom({navigation}: MainScreenProps<'JoinRoom'>) {
+export default function JoinRoom({navigation, route}: MainScreenProps<'JoinRoom'>) {
     const intl = useIntl();
     const session = useSession();
-    const [address, setAddress] = useState('');
+    const [address, setAddress] = useState(route.params?.address ?? '');
     const {run, isPending, errorCode, clearError} = useAction(joinRoomByAddress);
 
     const changeAddress = (value: string) => {

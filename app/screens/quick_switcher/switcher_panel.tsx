@@ -1,11 +1,12 @@
 import {useId, useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View, type Role, type TextInputProps} from 'react-native';
+import {StyleSheet, View, type TextInputProps} from 'react-native';
 
 import BareInput from '@components/bare_input';
 import FloatingPanel from '@components/overlay/floating_panel';
 import Text from '@components/text';
 import {RADIUS} from '@constants/layout';
+import {ARROW_KEY_OFFSETS, LISTBOX_ROLE} from '@constants/listbox';
 import {useSession} from '@context/session';
 import {createStylesHook} from '@context/theme';
 import {useLiveQuery} from '@hooks/live_query';
@@ -22,10 +23,6 @@ type Props = {
 };
 
 const MAX_OPTIONS = 8;
-const SELECTION_OFFSETS = new Map([['ArrowDown', 1], ['ArrowUp', -1]]);
-
-// React Native's types lack this role, which React Native Web passes to the DOM.
-const LISTBOX_ROLE = 'listbox' as Role;
 
 const useStyles = createStylesHook((theme) => ({
     panel: {position: 'absolute', top: '10%', width: 520, maxWidth: '90%', borderRadius: RADIUS.card},
@@ -54,7 +51,7 @@ export default function SwitcherPanel({onClose}: Props) {
     };
 
     const moveSelection: TextInputProps['onKeyPress'] = (event) => {
-        const offset = SELECTION_OFFSETS.get(event.nativeEvent.key);
+        const offset = ARROW_KEY_OFFSETS.get(event.nativeEvent.key);
         if (offset) {
             event.preventDefault();
             setSelection({query, selectedRoomId: options.at((selectedIndex + offset) % options.length)?.roomId});
