@@ -9,7 +9,7 @@ import type {SyncManager} from '@managers/sync_manager';
 import type {Homeserver} from '@typings/accounts';
 import type {Device} from '@typings/platform/device';
 import type {ReauthenticationPrompt} from '@typings/reauthentication';
-import type {TimelineWindow} from '@typings/timeline';
+import type {ComposerTarget, JumpRequest, TimelineWindow} from '@typings/timeline';
 import type {ErrorCode} from '@utils/errors';
 import type {StoreApi} from 'zustand/vanilla';
 
@@ -50,8 +50,17 @@ export type SessionState = {
     /** True after a changed preference could not be saved, and has therefore reverted. */
     hasPreferenceError?: boolean;
 
+    /** The text of the message search field. */
+    searchText?: string;
+
     /** The users who are typing, by room ID. */
     typingUserIds?: ReadonlyMap<string, string[]>;
+
+    /** By room ID. */
+    composerTargets?: ReadonlyMap<string, ComposerTarget | undefined>;
+
+    /** Set until the room's timeline has scrolled to the message. */
+    jumpRequest?: JumpRequest;
 
     /** The window of each open room, by room ID. */
     timelineWindows: ReadonlyMap<string, TimelineWindow>;
