@@ -58,7 +58,7 @@ test('an invitee can decline from the preview', async ({signInNewUser}) => {
     await preview.getByRole('button', {name: 'Decline'}).click();
 
     await expect(bob.getHeading('No conversations yet')).toBeVisible();
-    await expect(alice.page.getByText('declined the invitation')).toBeVisible();
+    await expect(alice.page.getByText('Bob Baker declined the invitation')).toBeVisible();
 });
 
 test('a message that is too large stays in the composer', async ({signInNewUser}) => {

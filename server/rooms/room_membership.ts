@@ -9,6 +9,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {MatrixError} from '@chancery/protocol/errors';
 import {EventType} from '@chancery/protocol/events';
 import {getServerName, isUserId, parseServerName} from '@chancery/protocol/identifiers';
+import {MAX_DISPLAY_NAME_LENGTH} from '@chancery/protocol/limits';
 
 import {admitEvent} from './admission/admit_event.ts';
 import {appendLocalEvent, buildAuthorisedTemplate} from './admission/local_events.ts';
@@ -63,10 +64,19 @@ function canBuildEvents(room: Room): boolean {
     return room.isResident || (room.head.extremities.length > 0 && room.states.getMemberCounts(room.currentStateId).joined === 0);
 }
 
+/** Apps label earlier messages with the name in the current member event, so a leave keeps it. A ban drops it. */
+function retainDisplayName(content: JsonObject, current: StoredEvent | undefined): JsonObject {
+    const displayname = current?.pdu.content.displayname;
+    return content.membership === 'leave' && typeof displayname === 'string' && displayname.length <= MAX_DISPLAY_NAME_LENGTH ?
+            {displayname, ...content} :
+        content;
+}
+
 /** Repeating a request adds no event, so that a client can retry one whose response was lost. */
-async function appendMemberEvent(batch: RoomBatch, room: RoomView, request: MembershipRequest, content: JsonObject): Promise<string> {
+async function appendMemberEvent(batch: RoomBatch, room: RoomView, request: MembershipRequest, requested: JsonObject): Promise<string> {
     const {sender, target} = request;
     const current = await loadStateEvent(batch, room, toMemberTuple(target));
+    const content = retainDisplayName(requested, current);
     const hasLeftAlready = sender === target && content.membership === 'leave' && current?.pdu.content.membership === 'leave';
     if (hasLeftAlready || (current?.pdu.sender === sender && isDeepStrictEqual(current.pdu.content, content))) {
         return current.eventId;

@@ -1,7 +1,9 @@
 import {Portal} from '@gorhom/portal';
 import {use, useEffect} from 'react';
-import {BackHandler, Keyboard, StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import Animated, {FadeOut} from 'react-native-reanimated';
+
+import {useHardwareBack} from '@hooks/hardware_back';
 
 import {OverlayCountContext} from './overlay_host';
 
@@ -19,13 +21,7 @@ export default function ModalLayer({label, onClose, children}: OverlayProps) {
         return () => setOverlayCount?.((count) => count - 1);
     }, [setOverlayCount]);
 
-    useEffect(() => {
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            onClose();
-            return true;
-        });
-        return () => subscription.remove();
-    }, [onClose]);
+    useHardwareBack(onClose);
 
     return (
         <Portal>

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 
 import {MatrixError} from '@chancery/protocol/errors';
 import {OWN_USER_ID} from '@test/app/sync_fixtures';
@@ -20,6 +21,17 @@ it('signs in with a password and shows the empty room list', async () => {
     await pressControl('Skip');
 
     expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+});
+
+it('returns to Server select on the hardware back button', async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderApp();
+    await selectServer('example.test');
+    await screen.findByLabelText('Username');
+
+    await act(() => addEventListener.mock.lastCall[1]());
+
+    expect(await screen.findByLabelText('Server name or user ID')).toBeOnTheScreen();
 });
 
 it('explains a malformed server address', async () => {

@@ -9,6 +9,7 @@ import SignInFrame from '@components/sign_in_frame';
 import SignOutDialog from '@components/sign_out_dialog';
 import {useRuntime} from '@context/runtime';
 import QrSignIn from '@encryption/qr_login/screens/qr_sign_in';
+import {useHardwareBack} from '@hooks/hardware_back';
 import {COMMON_MESSAGES} from '@i18n/common_messages';
 import {SIGN_IN_MESSAGES} from '@i18n/sign_in_messages';
 
@@ -23,8 +24,7 @@ export default function SignIn({server, reason, userId, sso}: SignInState) {
     const intl = useIntl();
     const runtime = useRuntime();
     const [isSignOutOpen, setIsSignOutOpen] = useState(false);
-    const [isUsingCode, setIsUsingCode] = useState(false);
-    const [isUsingQrCode, setIsUsingQrCode] = useState(false);
+    const [selectedMethod, setSelectedMethod] = useState<'mailed_code' | 'qr_code'>();
     const {providers, supportsPassword, supportsCode} = server;
 
     useEffect(() => {
@@ -33,14 +33,19 @@ export default function SignIn({server, reason, userId, sso}: SignInState) {
         }
     }, [runtime, reason]);
 
+    // While a device's data is kept for `userId`, leaving this screen would delete it, which needs a confirmation.
+    const returnToServerSelect = userId || sso ? undefined : () => signOut(runtime);
+    const clearSelectedMethod = () => setSelectedMethod(undefined);
+    useHardwareBack(selectedMethod ? clearSelectedMethod : returnToServerSelect);
+
     if (sso) {
         return <SsoProgress sso={sso} />;
     }
-    if (isUsingQrCode) {
-        return <QrSignIn onBack={() => setIsUsingQrCode(false)} />;
+    if (selectedMethod === 'qr_code') {
+        return <QrSignIn onBack={clearSelectedMethod} />;
     }
-    if (isUsingCode) {
-        return <CodeSignIn onBack={() => setIsUsingCode(false)} />;
+    if (selectedMethod === 'mailed_code') {
+        return <CodeSignIn onBack={clearSelectedMethod} />;
     }
     return (
         <SignInFrame
@@ -68,14 +73,14 @@ export default function SignIn({server, reason, userId, sso}: SignInState) {
                     variant='link'
                     size='compact'
                     label={intl.formatMessage(SIGN_IN_MESSAGES.useQrCode)}
-                    onPress={() => setIsUsingQrCode(true)}
+                    onPress={() => setSelectedMethod('qr_code')}
                 />
                 {supportsCode && (
                     <Button
                         variant='link'
                         size='compact'
                         label={intl.formatMessage({id: 'sign_in.use_code', defaultMessage: 'Sign in with an e-mailed code'})}
-                        onPress={() => setIsUsingCode(true)}
+                        onPress={() => setSelectedMethod('mailed_code')}
                     />
                 )}
                 {userId ? (
