@@ -1,3 +1,4 @@
+import type {FileExporter, PickFiles, VideoPlayerProps} from '@typings/platform/files';
 import type {Permissions} from '@typings/platform/permissions';
 import type {QrCameraProps} from '@typings/platform/qr_camera';
 import type {RuntimeDependencies} from '@typings/runtime';
@@ -13,4 +14,7 @@ export type AppDependencies = RuntimeDependencies & {
     defaultServerAddress: string;
     permissions: Permissions;
     QrCamera: ComponentType<QrCameraProps>;
+    pickFiles: PickFiles;
+    fileExporter: FileExporter;
+    VideoPlayer: ComponentType<VideoPlayerProps>;
 };

@@ -3,6 +3,7 @@ import type {AccountsApi, Homeserver, IdentityProvider} from '@typings/accounts'
 import type {AuthBrowser} from '@typings/platform/auth_browser';
 import type {CryptoHost} from '@typings/platform/crypto_host';
 import type {Connectivity, Device, ForegroundState} from '@typings/platform/device';
+import type {FilePlatform, PostFile} from '@typings/platform/files';
 import type {KeyValueStore} from '@typings/platform/key_value_store';
 import type {SqliteDriver} from '@typings/platform/sqlite';
 import type {Session} from '@typings/session';
@@ -18,6 +19,8 @@ export type RuntimeDependencies = {
     authBrowser: AuthBrowser;
     connectSocket: ConnectSocket;
     fetch: Fetch;
+    postFile: PostFile;
+    files: FilePlatform;
     sqlite: SqliteDriver;
     secureStore: KeyValueStore;
     settings: KeyValueStore;

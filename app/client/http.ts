@@ -40,7 +40,7 @@ function parseJsonObject(text: string): JsonObject | undefined {
     }
 }
 
-function toResponseError({method, url}: HttpRequest, status: number, text: string): Error {
+export function toResponseError({method, url}: HttpRequest, status: number, text: string): Error {
     const body = parseJsonObject(text);
     if (GATEWAY_STATUSES.has(status) && !body?.errcode) {
         return new AppError('unreachable', `Gateway status ${status} for ${method} ${url}`);
@@ -48,26 +48,29 @@ function toResponseError({method, url}: HttpRequest, status: number, text: strin
     return toMatrixError(status, body ?? {});
 }
 
-/** Resolves with what `readBody` makes of a successful response, or with the error that the response stands for. */
-async function fetchBody<Body>(fetch: Fetch, request: HttpRequest, readBody: (response: Response) => Promise<Body>) {
-    const {method, url, body, accessToken, signal, timeoutMs = DEFAULT_TIMEOUT_MS} = request;
-    const isBinary = body instanceof Uint8Array;
+export function buildHeaders({accessToken}: HttpRequest, contentType?: string): Record<string, string> {
+    return {
+        ...(contentType ? {'Content-Type': contentType} : {}),
+        ...(accessToken ? {Authorization: `Bearer ${accessToken}`} : {}),
+    };
+}
+
+/** Runs `exchange` under the signal and the timeout of the request. Any failure of it means that there was no response. */
+export async function runRequest<Result>(
+    {method, url, signal, timeoutMs = DEFAULT_TIMEOUT_MS}: HttpRequest,
+    exchange: (signal: AbortSignal, restartTimeout: () => void) => Promise<Result>,
+): Promise<Result> {
     signal?.throwIfAborted();
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
-    const timer = setTimeout(abortRequest, timeoutMs);
+    let timer = setTimeout(abortRequest, timeoutMs);
+    const restartTimeout = () => {
+        clearTimeout(timer);
+        timer = setTimeout(abortRequest, timeoutMs);
+    };
     signal?.addEventListener('abort', abortRequest);
     try {
-        const response = await fetch(url, {
-            method,
-            body: isBinary ? body : body && JSON.stringify(body),
-            headers: {
-                ...(body ? {'Content-Type': isBinary ? 'application/octet-stream' : 'application/json'} : {}),
-                ...(accessToken ? {Authorization: `Bearer ${accessToken}`} : {}),
-            },
-            signal: controller.signal,
-        });
-        return response.ok ? {data: await readBody(response)} : {error: toResponseError(request, response.status, await response.text())};
+        return await exchange(controller.signal, restartTimeout);
     } catch (error) {
         throw new AppError('unreachable', `No response to ${method} ${url}`, error);
     } finally {
@@ -76,17 +79,32 @@ async function fetchBody<Body>(fetch: Fetch, request: HttpRequest, readBody: (re
     }
 }
 
+/** Resolves with what `readBody` makes of a successful response, or with the error that the response stands for. */
+function fetchBody<Body>(fetch: Fetch, request: HttpRequest, readBody: (response: Response) => Promise<Body>) {
+    const {method, url, body} = request;
+    const isBinary = body instanceof Uint8Array;
+    const headers = buildHeaders(request, body && (isBinary ? 'application/octet-stream' : 'application/json'));
+    return runRequest(request, async (signal) => {
+        const response = await fetch(url, {method, body: isBinary ? body : body && JSON.stringify(body), headers, signal});
+        return response.ok ? {data: await readBody(response)} : {error: toResponseError(request, response.status, await response.text())};
+    });
+}
+
+export function parseJsonResponse({method, url}: HttpRequest, text: string): JsonObject {
+    const body = parseJsonObject(text);
+    if (!body) {
+        throw new AppError('server_error', `Expected a JSON object from ${method} ${url}`);
+    }
+    return body;
+}
+
 /** Rejects with `MatrixError` for an error response, and with `AppError` when there is no usable response. */
 export async function requestJson(fetch: Fetch, request: HttpRequest): Promise<JsonObject> {
     const {data, error} = await fetchBody(fetch, request, (response) => response.text());
     if (error) {
         throw error;
     }
-    const body = parseJsonObject(data);
-    if (!body) {
-        throw new AppError('server_error', `Expected a JSON object from ${request.method} ${request.url}`);
-    }
-    return body;
+    return parseJsonResponse(request, data);
 }
 
 export async function requestBytes(fetch: Fetch, request: HttpRequest): Promise<Uint8Array> {

@@ -47,5 +47,13 @@ export const ERROR_MESSAGES = defineMessages<ErrorCode>({
     qr_code_other_server: {id: 'error.qr_code_other_server', defaultMessage: 'That code is for a different server. Both devices must use the same one.'},
     qr_login_ended: {id: 'error.qr_login_ended', defaultMessage: 'The code has expired, or the sign-in was stopped on the other device. Start again on both.'},
     check_code_mismatch: {id: 'error.check_code_mismatch', defaultMessage: "The number didn't match, so the sign-in was stopped and nothing was shared. Start again on both devices."},
+    file_too_large: {id: 'error.file_too_large', defaultMessage: 'The file is larger than your organisation allows.'},
+    file_corrupted: {id: 'error.file_corrupted', defaultMessage: "This file was damaged or changed after it was sent, so it can't be opened. Ask the sender to send it again."},
+    file_unreadable: {id: 'error.file_unreadable', defaultMessage: "That file can't be read. Choose it again."},
+    image_unreadable: {id: 'error.image_unreadable', defaultMessage: "This device can't process that picture."},
+    upload_interrupted: {id: 'error.upload_interrupted', defaultMessage: 'The upload was interrupted.'},
+    storage_full: {id: 'error.storage_full', defaultMessage: 'There is not enough space on this device.'},
+    no_camera: {id: 'error.no_camera', defaultMessage: 'This device has no camera.'},
+    share_refused: {id: 'error.share_refused', defaultMessage: "This browser can't share this file. Save it instead."},
     unknown: {id: 'error.unknown', defaultMessage: "That didn't work. Try again."},
 });

@@ -7,6 +7,13 @@ import {connectivity} from '@platform/connectivity';
 import {createCryptoHost} from '@platform/crypto_host';
 import {getDefaultServerAddress} from '@platform/default_server';
 import {device} from '@platform/device';
+import {fileCrypto} from '@platform/files/crypto';
+import {mediaEncoder} from '@platform/files/encoder';
+import {fileExporter} from '@platform/files/exporter';
+import {pickFiles} from '@platform/files/picker';
+import {postFile} from '@platform/files/post_file';
+import {fileStorage} from '@platform/files/storage';
+import VideoPlayer from '@platform/files/video_player';
 import {foregroundState} from '@platform/foreground_state';
 import {permissions} from '@platform/permissions';
 import QrCamera from '@platform/qr_camera';
@@ -26,6 +33,8 @@ export function createAppDependencies(): AppDependencies {
         authBrowser,
         connectSocket,
         fetch: fetchResource,
+        postFile,
+        files: {storage: fileStorage, crypto: fileCrypto, encoder: mediaEncoder},
         sqlite,
         secureStore,
         settings: AsyncStorage,
@@ -37,5 +46,8 @@ export function createAppDependencies(): AppDependencies {
         defaultServerAddress: getDefaultServerAddress(),
         permissions,
         QrCamera,
+        pickFiles,
+        fileExporter,
+        VideoPlayer,
     };
 }

@@ -79,14 +79,14 @@ function watchDevice({connectivity, foregroundState}: RuntimeDependencies, syncM
 
 /** Opens the stored data of `account` and starts its managers. Waits for neither the network nor the crypto engine. */
 export async function openSession({dependencies, account, accessToken, storeKey, onRequestError}: SessionOptions): Promise<Session> {
-    const {fetch, connectSocket, sqlite, cryptoHost, device} = dependencies;
+    const {fetch, postFile, connectSocket, sqlite, cryptoHost, device} = dependencies;
     const {userId, deviceId, server: {baseUrl}} = account;
     const database = await openDatabase(sqlite);
     const token = await recoverDatabase(database);
 
     const controller = new AbortController();
     const {signal} = controller;
-    const client = createRestClient({fetch, baseUrl, accessToken, signal, onRequestError});
+    const client = createRestClient({fetch, postFile, baseUrl, accessToken, signal, onRequestError});
     const encryption = createEncryptionManager({
         userId,
         deviceId,

@@ -7,11 +7,12 @@ import type {Account} from '@typings/session';
 
 /** Deletes everything that a closed session stored. The record goes last, and each step can be repeated. */
 export async function wipeSessionData(dependencies: RuntimeDependencies, account: Account): Promise<void> {
-    const {secureStore, settings, sqlite, cryptoHost} = dependencies;
+    const {secureStore, settings, sqlite, cryptoHost, files} = dependencies;
     await secureStore.removeItem(ACCESS_TOKEN_KEY);
     await secureStore.removeItem(CRYPTO_STORE_KEY);
     await secureStore.removeItem(RECOVERY_KEY);
     await sqlite.deleteDatabase(DATABASE_NAME);
+    await files.storage.deleteAllFiles();
     await deleteEncryptionStore(cryptoHost, account.deviceId);
     await deleteSessionRecord(settings);
 }

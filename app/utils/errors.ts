@@ -49,6 +49,14 @@ export type ErrorCode =
     | 'missing_secrets'
     | 'missing_backup_key'
     | 'missing_identity_keys'
+    | 'file_too_large'
+    | 'file_corrupted'
+    | 'file_unreadable'
+    | 'image_unreadable'
+    | 'upload_interrupted'
+    | 'storage_full'
+    | 'no_camera'
+    | 'share_refused'
     | 'unknown';
 
 export class AppError extends Error {

@@ -7,6 +7,10 @@ export function replaceLoneSurrogates(text: string): string {
     return text.replace(LONE_SURROGATE, '\ufffd');
 }
 
+export function removeDirectionOverrides(text: string): string {
+    return text.replace(DIRECTION_OVERRIDE, '');
+}
+
 /** Returns the same key for names that differ only in case, spacing, Unicode form or invisible characters. */
 export function getNameKey(name: string): string {
     return name.normalize('NFKC').replace(INVISIBLE_OR_SPACE, '').toLowerCase();
@@ -18,7 +22,7 @@ export function sanitizeLabel(value: unknown, maxLength: number): string | undef
         return undefined;
     }
 
-    const line = value.replace(DIRECTION_OVERRIDE, '').replace(CONTROL_OR_SPACE, ' ').trim();
+    const line = removeDirectionOverrides(value).replace(CONTROL_OR_SPACE, ' ').trim();
     const label = replaceLoneSurrogates(line.slice(0, maxLength));
     return getNameKey(label) === '' ? undefined : label;
 }

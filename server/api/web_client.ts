@@ -31,6 +31,7 @@ function createSecurityHeaders(publicUrl: string): RequestHandler {
                 workerSrc: ["'self'"],
                 fontSrc: ["'self'"],
                 imgSrc: ["'self'", 'blob:', 'data:'],
+                mediaSrc: ["'self'", 'blob:'],
 
                 // react-native-web inserts style elements at run time.
                 styleSrc: ["'self'", "'unsafe-inline'"],

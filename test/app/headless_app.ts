@@ -11,6 +11,7 @@ import {startRuntime} from '@init/runtime';
 import {observeRoom, observeRoomList} from '@queries/rooms';
 import {observeTimeline} from '@queries/timeline';
 import {createInProcessCryptoHost} from '@test/crypto/in_process_host';
+import {createNodeFilePlatform, createPostFile} from '@test/files/node_file_platform';
 
 import {FakeAuthBrowser} from './fake_auth_browser';
 import {createMemoryStore} from './key_value_store';
@@ -83,7 +84,8 @@ export class HeadlessApp {
     async open(): Promise<void> {
         const {secureStore, settings, cryptoHost, network, foregroundState} = this;
         const sqlite = createNodeSqliteDriver(this.directory);
-        const storage = new KillableStorage({sqlite, secureStore, settings, cryptoHost}, (...call) => this.#observeStorage?.(...call));
+        const deviceStorage = {sqlite, secureStore, settings, cryptoHost, files: createNodeFilePlatform(this.directory)};
+        const storage = new KillableStorage(deviceStorage, (...call) => this.#observeStorage?.(...call));
         const controller = new AbortController();
         const transport = network.wrapTransport(this.#transport, controller.signal);
 
@@ -92,6 +94,7 @@ export class HeadlessApp {
             ...storage.storage,
             ...transport,
             accounts: createAccountsApi(transport.fetch),
+            postFile: createPostFile(transport.fetch),
             authBrowser: this.authBrowser,
             connectivity: network.connectivity,
             foregroundState,

@@ -1,6 +1,6 @@
 import type {RuntimeDependencies} from '@typings/runtime';
 
-export type DeviceStorage = Pick<RuntimeDependencies, 'sqlite' | 'secureStore' | 'settings' | 'cryptoHost'>;
+export type DeviceStorage = Pick<RuntimeDependencies, 'sqlite' | 'secureStore' | 'settings' | 'cryptoHost' | 'files'>;
 
 /** Receives the name and arguments of each storage call before it runs, for example `sqlite.executeQuery`. */
 export type StorageObserver = (callName: string, callArguments: unknown[]) => void;
@@ -22,6 +22,7 @@ export class KillableStorage {
             secureStore: this.#wrapMethods('secureStore', storage.secureStore),
             settings: this.#wrapMethods('settings', storage.settings),
             cryptoHost: this.#wrapMethods('cryptoHost', storage.cryptoHost),
+            files: {...storage.files, storage: this.#wrapMethods('fileStorage', storage.files.storage)},
         };
     }
 

@@ -1,0 +1,70 @@
+// A file is a sequence of blobs in IndexedDB. The browser keeps them on disk, each append is durable by itself, and
+// joining them into one blob copies no bytes. In OPFS, a page's writes last only once the file is closed.
+
+import {openDB, type DBSchema, type IDBPDatabase} from 'idb';
+
+import {AppError} from '@utils/errors';
+
+import {createLocalFile, getBlob} from './blob_uris';
+
+import type {FileStorage, StorageDirectory, StoragePath} from '@typings/platform/file_storage';
+
+type PathKey = [StorageDirectory, string];
+
+type Schema = DBSchema & {
+    chunks: {key: number; value: StoragePath & {blob: Blob}; indexes: {path: PathKey}};
+};
+
+let connection: Promise<IDBPDatabase<Schema>> | undefined;
+
+function getDatabase(): Promise<IDBPDatabase<Schema>> {
+    connection ??= openDB<Schema>('chancery-files', 1, {
+        upgrade: (database) => database.createObjectStore('chunks', {autoIncrement: true}).createIndex('path', ['directory', 'name']),
+        terminated: () => {
+            connection = undefined;
+        },
+    });
+    return connection;
+}
+
+async function appendBlob({directory, name}: StoragePath, blob: Blob): Promise<void> {
+    try {
+        await (await getDatabase()).add('chunks', {directory, name, blob});
+    } catch (error) {
+        const isFull = error instanceof DOMException && error.name === 'QuotaExceededError';
+        throw isFull ? new AppError('storage_full', `No quota for ${blob.size} more bytes`, error) : error;
+    }
+}
+
+export const fileStorage: FileStorage = {
+    appendBytes: (path, bytes) => appendBlob(path, new Blob([bytes])),
+    importFile: (uri, path) => appendBlob(path, getBlob(uri)),
+    openFile: async ({directory, name}, mimeType) => {
+        const chunks = await (await getDatabase()).getAllFromIndex('chunks', 'path', [directory, name]);
+        if (chunks.length === 0) {
+            return undefined;
+        }
+
+        const blob = new Blob(chunks.map((chunk) => chunk.blob), {type: mimeType});
+        return {
+            ...createLocalFile(blob),
+            readBytes: async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+        };
+    },
+    listFileNames: async (directory) => {
+        // An array sorts after every string.
+        const range = IDBKeyRange.bound([directory], [directory, []]);
+        const index = (await getDatabase()).transaction('chunks').store.index('path');
+        const names: string[] = [];
+        for (let cursor = await index.openKeyCursor(range, 'nextunique'); cursor; cursor = await cursor.continue()) {
+            names.push(cursor.key[1]);
+        }
+        return names;
+    },
+    deleteFile: async ({directory, name}) => {
+        const {store, done} = (await getDatabase()).transaction('chunks', 'readwrite');
+        const keys = await store.index('path').getAllKeys([directory, name]);
+        await Promise.all([...keys.map((key) => store.delete(key)), done]);
+    },
+    deleteAllFiles: async () => (await getDatabase()).clear('chunks'),
+};
