@@ -18,7 +18,7 @@ const useStyles = createStylesHook((theme) => ({
     scroller: {flexGrow: 0, flexShrink: 0},
     chips: {flexGrow: 1, gap: 4, paddingHorizontal: 16},
     target: {flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS.menu},
-    activeTarget: {backgroundColor: 'transparent', opacity: 0.8},
+    activeTarget: {backgroundColor: 'transparent'},
     chip: {alignItems: 'center', padding: 5, borderWidth: 1, borderColor: theme.border, borderRadius: RADIUS.menu},
     selectedChip: {borderColor: theme.link, backgroundColor: theme.accentTint},
 }));
