@@ -1,4 +1,5 @@
 import type {SenderTrust} from '@chancery/crypto-engine/types';
+import type {BasicEvent} from '@chancery/protocol/events';
 import type {ErrorCode} from '@utils/errors';
 
 export type Person = {
@@ -13,8 +14,15 @@ export type MissingKeyReason =
     | {kind: 'awaiting_backup' | 'awaiting_own_device' | 'before_join' | 'before_identity_reset'}
     | {kind: 'awaiting_person'; person: Person};
 
+export type TextContent = {kind: 'text' | 'notice' | 'emote'; body: string};
+export type StickerContent = {kind: 'sticker'; description: string};
+export type LocationContent = {kind: 'location'; description?: string; latitude: number; longitude: number};
+
+/** Each kind has an entry in `CONTENT_PARSERS`, `BODY_RENDERERS` and `formatMessageContent`. */
 export type MessageContent =
-    | {kind: 'text' | 'notice' | 'emote'; body: string}
+    | TextContent
+    | StickerContent
+    | LocationContent
     | {kind: 'decrypting'}
     | {kind: 'undecryptable'; cause: string; reason?: MissingKeyReason}
     | {kind: 'redacted'}
@@ -51,10 +59,37 @@ export type SendStatus =
     | {state: 'sent'}
     | {state: 'failed'; errorCode: ErrorCode};
 
+/** An event that changes a message, such as an edit, a reaction or a vote. Its type is `m.room.encrypted` until it is decrypted. */
+export type RelatedEvent = BasicEvent & {
+
+    /** The event ID, or the transaction ID until the server has assigned one. */
+    id: string;
+    relationType?: string;
+    sender: Person;
+    timestamp: number;
+    isEncrypted: boolean;
+    isQueued: boolean;
+    senderTrust?: SenderTrust;
+    keySupplier?: Person;
+};
+
+export type Reaction = {
+    emoji: string;
+    senders: Person[];
+    isOwn: boolean;
+};
+
+export type Quote = {
+    messageId: string;
+
+    /** Unset while the device does not have the message. */
+    message?: Pick<MessageItem, 'sender' | 'content' | 'hasAllRelations' | 'isUnencrypted'>;
+};
+
 export type MessageItem = {
     kind: 'message';
 
-    /** Stays the same from the moment an event is queued until after its echo. */
+    /** Stays the same from the moment an event is queued until after its echo. Actions accept it as a `messageId`. */
     key: string;
     eventId?: string;
 
@@ -63,8 +98,22 @@ export type MessageItem = {
     sender: Person;
     isOwn: boolean;
     timestamp: number;
+
+    /** The content after the latest valid edit. */
     content: MessageContent;
+    isEdited: boolean;
+    quote?: Quote;
+    reactions: Reaction[];
+
+    /** The `m.reference` events of this message in timestamp order, with the send queue last. */
+    references: RelatedEvent[];
+
+    /** False while related events may lie in history that the device lacks. `completeMessage` fetches them. */
+    hasAllRelations: boolean;
     sendStatus: SendStatus;
+
+    /** True while the edit or redaction that `content` shows is in the send queue. */
+    hasQueuedChange: boolean;
 
     /** True for a plaintext message in an encrypted room. */
     isUnencrypted: boolean;
@@ -90,7 +139,17 @@ export type GapItem = {
     key: string;
 };
 
-export type TimelineItem = MessageItem | StateItem | GapItem;
+/** A queued event that is not a message and needs a decision, because it has failed or waits for another server. */
+export type UnsentChangeItem = {
+    kind: 'unsent_change';
+
+    /** The transaction ID. */
+    key: string;
+    change: 'edit' | 'reaction' | 'redaction' | 'pin' | 'response';
+    sendStatus: SendStatus;
+};
+
+export type TimelineItem = MessageItem | StateItem | GapItem | UnsentChangeItem;
 
 export type Timeline = {
 
@@ -100,6 +159,19 @@ export type Timeline = {
 
     /** True after paging back so far that the newest events have left the window. */
     hasNewer: boolean;
+
+    /** The read position at the time the room was opened, if it had unread messages. */
+    readPosition?: number;
+
+    /** The key of the first message after `readPosition`, if `items` reach back that far. */
+    firstUnreadKey?: string;
+};
+
+/** Consecutive events, oldest first, with the history tokens on either side. */
+export type ContextPage = {
+    eventIds: string[];
+    olderToken?: string;
+    newerToken?: string;
 };
 
 /** The inclusive range of event positions that a timeline shows. */
@@ -110,4 +182,20 @@ export type TimelineWindow = {
 
     /** Unset: the window follows new events. */
     newestPosition?: number;
+
+    /** Replaces the range after a jump to a message outside the cached history. Oldest first. */
+    contextPages?: ContextPage[];
+};
+
+export type JumpRequest = {
+    roomId: string;
+
+    /** Unset: the latest message. */
+    messageId?: string;
+};
+
+/** The message that the composer replies to or edits. */
+export type ComposerTarget = {
+    mode: 'reply' | 'edit';
+    messageId: string;
 };

@@ -33,6 +33,7 @@ export const timelineEventSchema = toDeviceEventSchema.extend({
     state_key: optionalStringSchema,
     redacts: optionalStringSchema,
     unsigned: z.object({
+        'app.chancery.redacted_rel_type': optionalStringSchema,
         prev_content: optionalObjectSchema,
         redacted_because: optionalObjectSchema,
         transaction_id: optionalStringSchema,

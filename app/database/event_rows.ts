@@ -1,6 +1,9 @@
 import {EventType} from '@chancery/protocol/events';
+import {parseOpaqueId} from '@chancery/protocol/identifiers';
+import {parseRelation} from '@chancery/protocol/relations';
 import {isRoomVerificationRequest} from '@chancery/protocol/verification';
-import {getMembershipChange, isMessageEvent, parseOpaqueId, parseRelation, parseRoomChange} from '@utils/event_content';
+import {getMembershipChange, parseRoomChange} from '@utils/event_content';
+import {AGGREGATED_RELATION_TYPES, isMessageEvent} from '@utils/message_content';
 
 import {parseContent, toSqlBoolean} from './rows';
 
@@ -39,10 +42,12 @@ function getPayloadColumns(event: TimelineEvent): PayloadColumns {
         // Before room version 11, the server authorises only the top-level `redacts`.
         return {...columns, relation_type: null, related_event_id: parseOpaqueId(event.redacts ?? event.content.redacts) ?? null};
     }
-    return columns;
+
+    const redactedRelationType = event.unsigned?.redacted_because && event.unsigned['app.chancery.redacted_rel_type'];
+    return redactedRelationType && AGGREGATED_RELATION_TYPES.includes(redactedRelationType) ? {...columns, category: 'hidden'} : columns;
 }
 
-export function toEventRow(roomId: string, position: number, event: TimelineEvent): EventRow {
+export function toEventRow(roomId: string, position: number | null, event: TimelineEvent): EventRow {
     const isRedacted = event.unsigned?.redacted_because !== undefined;
     const isEncrypted = event.type === EventType.Encrypted && event.state_key === undefined;
     const needsDecryption = isEncrypted && !isRedacted;
@@ -51,6 +56,7 @@ export function toEventRow(roomId: string, position: number, event: TimelineEven
         room_id: roomId,
         event_id: event.event_id,
         position,
+        relations_position: null,
         txn_id: event.unsigned?.transaction_id ?? null,
         sender: event.sender,
         origin_ts: event.origin_server_ts,

@@ -79,8 +79,11 @@ export type EventRow = {
     room_id: string;
     event_id: string;
 
-    /** The order within the room. See `writers/timeline.ts`. */
-    position: number;
+    /** The order within the room, or null for a detached event. See `writers/timeline.ts`. */
+    position: number | null;
+
+    /** The room's `next_position` when all of this event's relations were last fetched. */
+    relations_position: number | null;
     category: EventCategory;
     txn_id: string | null;
     sender: string;
@@ -107,6 +110,8 @@ export type EventRow = {
     key_supplier_id: string | null;
 };
 
+export type EventKey = [roomId: string, eventId: string | null];
+
 export type GapRow = {
     room_id: string;
 
@@ -121,6 +126,11 @@ export type SendQueueRow = {
     txn_id: string;
     type: string;
     content: string;
+    category: EventCategory;
+    relation_type: string | null;
+
+    /** The target of a relation, reply, redaction or pin. Here and in `content`, a transaction ID until the target has been sent. */
+    related_event_id: string | null;
     created_ts: number;
     state: SendState;
     error_count: number;

@@ -26,6 +26,10 @@ export function formatMessageContent(intl: IntlShape, content: MessageContent, s
             return content.body;
         case 'emote':
             return `* ${sender.displayName} ${content.body}`;
+        case 'sticker':
+            return intl.formatMessage({id: 'message.sticker', defaultMessage: 'Sticker: {description}'}, {description: content.description});
+        case 'location':
+            return intl.formatMessage({id: 'message.location', defaultMessage: 'Location: {coordinates}'}, {coordinates: `${content.latitude.toFixed(5)}, ${content.longitude.toFixed(5)}`});
         case 'decrypting':
             return intl.formatMessage({id: 'message.decrypting', defaultMessage: 'Decrypting…'});
         case 'undecryptable':

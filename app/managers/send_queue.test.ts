@@ -1,6 +1,7 @@
 import {beforeAll, expect, test, vi} from 'vitest';
 
-import {deleteUnsentMessage, MAX_CONTENT_BYTES, sendTextMessage} from '@actions/local/messages';
+import {deleteUnsentMessage, sendTextMessage} from '@actions/local/messages';
+import {MAX_CONTENT_BYTES} from '@actions/local/send_event';
 import {MatrixError} from '@chancery/protocol/errors';
 import {readSendStatuses} from '@test/app/app_fixture';
 import {startScriptedApp} from '@test/app/scripted_app';

@@ -3,9 +3,12 @@
 // ID, so a lost acknowledgement or a kill in mid-send duplicates nothing.
 
 import {encryptForRoom} from '@actions/remote/encryption';
+import {transmitPinChange} from '@actions/remote/pins';
 import {recordSendError, transmitEvent} from '@actions/remote/send';
+import {EventType} from '@chancery/protocol/events';
 import {parseContent} from '@database/rows';
 import {readQueuedRoomIds, readQueueHead} from '@queries/send_queue';
+import {PIN_CHANGE_TYPE} from '@utils/pins';
 import {waitForTimeout} from '@utils/timing';
 
 import {createSessionTask, logBackgroundFailure} from './session_task';
@@ -23,6 +26,9 @@ type SendQueueOptions = {
     keyInbox: KeyInbox;
     onRequestError: (error: unknown) => void;
 };
+
+/** The server must read a redaction. A reaction consists of its relation alone, which Matrix sends outside the ciphertext. */
+const UNENCRYPTED_TYPES = new Set<string>([EventType.Redaction, EventType.Reaction]);
 
 export class SendQueue {
     private readonly options: SendQueueOptions;
@@ -83,12 +89,22 @@ export class SendQueue {
         }
     }
 
+    private async sendEntry(connection: SocketConnection, entry: SendQueueRow): Promise<void> {
+        const {session, keyInbox} = this.options;
+        if (entry.type === PIN_CHANGE_TYPE) {
+            return transmitPinChange(session, entry);
+        }
+
+        const plaintext = {type: entry.type, content: parseContent(entry.content)};
+        const event = UNENCRYPTED_TYPES.has(entry.type) ? plaintext : await encryptForRoom(session, keyInbox, entry.room_id, plaintext);
+        return transmitEvent(session, connection, entry, event);
+    }
+
     private async attemptSend(connection: SocketConnection, entry: SendQueueRow): Promise<void> {
-        const {session, keyInbox, onRequestError} = this.options;
+        const {session, onRequestError} = this.options;
         const delaySignal = this.delayController.signal;
         try {
-            const plaintext = {type: entry.type, content: parseContent(entry.content)};
-            await transmitEvent(session, connection, entry, await encryptForRoom(session, keyInbox, entry.room_id, plaintext));
+            await this.sendEntry(connection, entry);
         } catch (error) {
             onRequestError(error);
             session.signal.throwIfAborted();

@@ -1,15 +1,16 @@
 import {buildMemberNameSql} from '@database/member_names';
-import {parseContent} from '@database/rows';
 import {VALUE_LIST} from '@database/transaction';
-import {parseMessageContent} from '@utils/event_content';
 import {isExternalUser} from '@utils/matrix_address';
 
+import {getEffectiveContent} from './effective_content';
 import {DatabaseQuery, reuseEqualItems, reuseIfEqual} from './live_query';
+import {QUEUED_COLUMNS} from './message_rows';
 import {buildPreferenceSql} from './preferences';
-import {toMessageContent} from './timeline_items';
+import {readRelatedEvents} from './related_events';
 import {NEEDS_ATTENTION_SQL} from './unread_counts';
 
-import type {MessageColumns, NamedQueueRow} from './timeline_items';
+import type {ContentColumns} from './effective_content';
+import type {QueuedRow} from './message_rows';
 import type {TableName} from '@database/change_set';
 import type {RoomRow, SqlBoolean} from '@database/rows';
 import type {Reader} from '@database/transaction';
@@ -17,13 +18,14 @@ import type {LiveQuery} from '@typings/live_query';
 import type {NotificationLevel} from '@typings/preferences';
 import type {Room, RoomListRow, RoomPreview} from '@typings/rooms';
 import type {SessionContext} from '@typings/session';
+import type {RelatedEvent} from '@typings/timeline';
 
 type RoomColumns = Omit<RoomRow, 'hero_ids' | 'next_position' | 'has_all_members' | 'members_version'> &
-    {inviter_name: string; is_encrypted: SqlBoolean; is_direct: SqlBoolean};
+    {inviter_name: string; is_room_encrypted: SqlBoolean; is_direct: SqlBoolean};
 type ReadStateColumns = Record<'is_partial' | 'needs_attention' | 'is_favourite' | 'is_marked_unread', SqlBoolean | null> &
     {unread_count: number | null; mention_count: number | null; notification_level: NotificationLevel};
-type ListColumns = RoomColumns & ReadStateColumns & MessageColumns & {activity_ts: number; sender: string | null; sender_name: string};
-type LastQueueRow = NamedQueueRow & {has_failure: SqlBoolean};
+type ListColumns = RoomColumns & ReadStateColumns & ContentColumns &
+    {activity_ts: number; id: string | null; sender_name: string; has_failure: SqlBoolean};
 
 const ROOM_TABLES: TableName[] = ['rooms', 'encrypted_rooms', 'direct_rooms'];
 
@@ -31,7 +33,7 @@ const ROOM_COLUMNS = `
     rooms.room_id, rooms.membership, membership_ts, inviter_id, joined_member_count, invited_member_count, external_member_count,
     name, unnamed_member_count, topic, preview_event_id, last_event_ts,
     ${buildMemberNameSql('rooms.room_id', 'inviter_id')} AS inviter_name,
-    EXISTS (SELECT 1 FROM encrypted_rooms WHERE room_id = rooms.room_id) AS is_encrypted,
+    EXISTS (SELECT 1 FROM encrypted_rooms WHERE room_id = rooms.room_id) AS is_room_encrypted,
     EXISTS (SELECT 1 FROM direct_rooms WHERE room_id = rooms.room_id) AS is_direct
 `;
 
@@ -49,7 +51,8 @@ const ACTIVITY_TS = `coalesce(last_event_ts, (
 
 const LIST_SQL = `
     SELECT ${ROOM_COLUMNS}, ${READ_STATE_COLUMNS}, ${ACTIVITY_TS} AS activity_ts,
-        sender, type, content, is_redacted, needs_decryption, decryption_failure,
+        event_id AS id, sender, type, content, is_encrypted, is_redacted, needs_decryption, decryption_failure,
+        EXISTS (SELECT 1 FROM send_queue WHERE room_id = rooms.room_id AND state = 'failed') AS has_failure,
         ${buildMemberNameSql('rooms.room_id', 'sender')} AS sender_name
     FROM rooms LEFT JOIN events ON events.room_id = rooms.room_id AND events.event_id = preview_event_id
         LEFT JOIN unread_counts ON unread_counts.room_id = rooms.room_id AND rooms.membership = 'join'
@@ -57,9 +60,8 @@ const LIST_SQL = `
 `;
 
 const LAST_QUEUED_SQL = `
-    SELECT *, ${buildMemberNameSql('entry.room_id', '?1')} AS sender_name,
-        EXISTS (SELECT 1 FROM send_queue WHERE room_id = entry.room_id AND state = 'failed') AS has_failure
-    FROM send_queue entry WHERE sequence IN (SELECT max(sequence) FROM send_queue GROUP BY room_id)
+    SELECT ${QUEUED_COLUMNS} FROM send_queue
+    WHERE sequence IN (SELECT max(sequence) FROM send_queue WHERE category = 'message' GROUP BY room_id)
 `;
 
 function toRoom(userId: string, row: RoomColumns): Room {
@@ -70,7 +72,7 @@ function toRoom(userId: string, row: RoomColumns): Room {
         topic: row.topic ?? undefined,
         membership: row.membership,
         inviter: row.inviter_id === null ? undefined : {userId: row.inviter_id, displayName: row.inviter_name},
-        isEncrypted: Boolean(row.is_encrypted),
+        isEncrypted: Boolean(row.is_room_encrypted),
         isDirect: Boolean(row.is_direct),
         joinedMemberCount: row.joined_member_count,
         invitedMemberCount: row.invited_member_count,
@@ -78,23 +80,21 @@ function toRoom(userId: string, row: RoomColumns): Room {
     };
 }
 
-function toPreview(userId: string, row: ListColumns, queued: LastQueueRow | undefined): RoomPreview | undefined {
-    if (queued) {
-        return {
-            sender: {userId, displayName: queued.sender_name},
-            isOwn: true,
-            content: parseMessageContent(queued.type, parseContent(queued.content)),
-            sendState: queued.has_failure ? 'failed' : queued.state,
-        };
-    }
-    if (row.sender === null || row.membership !== 'join') {
+function toPreview(
+    userId: string,
+    row: ListColumns,
+    queued: QueuedRow | undefined,
+    relatedEvents: Map<string, RelatedEvent[]>,
+): RoomPreview | undefined {
+    const message = queued ?? row;
+    if (message.id === null || row.membership !== 'join') {
         return undefined;
     }
     return {
-        sender: {userId: row.sender, displayName: row.sender_name},
-        isOwn: row.sender === userId,
-        content: toMessageContent(row),
-        sendState: 'sent',
+        sender: {userId: message.sender, displayName: message.sender_name},
+        isOwn: message.sender === userId,
+        content: getEffectiveContent(message, relatedEvents.get(message.id)).content,
+        sendState: row.has_failure ? 'failed' : queued?.state ?? 'sent',
     };
 }
 
@@ -114,13 +114,15 @@ async function readListRows(reader: Reader, userId: string, roomIds: Set<string>
     const rows = roomIds ?
             await reader.query<ListColumns>(`${LIST_SQL} AND rooms.room_id IN ${VALUE_LIST}`, userId, [...roomIds]) :
             await reader.query<ListColumns>(LIST_SQL, userId);
-    const queueRows = await reader.query<LastQueueRow>(LAST_QUEUED_SQL, userId);
+    const queueRows = await reader.query<QueuedRow>(LAST_QUEUED_SQL, userId);
     const queuedByRoomId = new Map(queueRows.map((row) => [row.room_id, row]));
+    const relatedEvents = await readRelatedEvents(reader, userId, [...rows, ...queueRows].map((row) => [row.room_id, row.id]));
 
     return rows.map((row) => {
         const queued = queuedByRoomId.get(row.room_id);
         const lastEventTs = Math.max(row.activity_ts, queued?.created_ts ?? 0);
-        return {...toRoom(userId, row), ...toReadState(row), key: row.room_id, lastEventTs, preview: toPreview(userId, row, queued)};
+        const preview = toPreview(userId, row, queued, relatedEvents);
+        return {...toRoom(userId, row), ...toReadState(row), key: row.room_id, lastEventTs, preview};
     });
 }
 

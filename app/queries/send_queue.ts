@@ -20,11 +20,15 @@ export async function readQueuedRoomIds(reader: Reader): Promise<string[]> {
     return rows.map((row) => row.room_id);
 }
 
-/** Returns the oldest event that is neither sent nor refused. After an epoch reset, there is none until sync delivers the room again. */
+/**
+ * Returns the oldest event that is neither sent nor refused, and whose target has an event ID. After an epoch reset, there is
+ * none until sync delivers the room again.
+ */
 export function readQueueHead(reader: Reader, roomId: string): Promise<SendQueueRow | undefined> {
     return reader.queryFirst(`
         SELECT send_queue.* FROM send_queue JOIN rooms USING (room_id)
-        WHERE room_id = ? AND state != 'sent' AND is_refused = 0 ORDER BY sequence LIMIT 1
+        WHERE room_id = ? AND state != 'sent' AND is_refused = 0 AND coalesce(related_event_id, '$') GLOB '$*'
+        ORDER BY sequence LIMIT 1
     `, roomId);
 }
 

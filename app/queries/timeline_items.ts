@@ -1,31 +1,20 @@
 import {EventType} from '@chancery/protocol/events';
+import {RelationType} from '@chancery/protocol/relations';
 import {parseContent} from '@database/rows';
-import {getMembershipChange, parseMessageContent, parseRoomChange} from '@utils/event_content';
+import {getMembershipChange, parseRoomChange} from '@utils/event_content';
+import {PIN_CHANGE_TYPE} from '@utils/pins';
 
-import type {EventRow, SendQueueRow} from '@database/rows';
-import type {MessageContent, MessageItem, SendStatus, StateChange, TimelineItem, WaitReason} from '@typings/timeline';
+import type {QueuedRow, StoredRow} from './message_rows';
+import type {SendStatus, StateChange, StateItem, UnsentChangeItem} from '@typings/timeline';
 
-export type MessageColumns = Pick<EventRow, 'type' | 'content' | 'is_redacted' | 'needs_decryption' | 'decryption_failure'>;
-export type NamedQueueRow = SendQueueRow & {sender_name: string};
-export type TimelineEventRow = MessageColumns &
-    Pick<EventRow, 'event_id' | 'position' | 'txn_id' | 'sender' | 'origin_ts' | 'state_key' | 'previous_membership' | 'sender_trust'> &
-    Pick<EventRow, 'key_supplier_id'> &
-    {sender_name: string; target_name: string; key_supplier_name: string; is_unencrypted: number};
+const CHANGES_BY_TYPE = new Map<string, UnsentChangeItem['change']>([
+    [RelationType.Replace, 'edit'],
+    [RelationType.Annotation, 'reaction'],
+    [EventType.Redaction, 'redaction'],
+    [PIN_CHANGE_TYPE, 'pin'],
+]);
 
-export function toMessageContent(row: MessageColumns): MessageContent {
-    if (row.is_redacted) {
-        return {kind: 'redacted'};
-    }
-    if (row.decryption_failure) {
-        return {kind: 'undecryptable', cause: row.decryption_failure};
-    }
-    if (row.type === EventType.Encrypted && row.needs_decryption) {
-        return {kind: 'decrypting'};
-    }
-    return parseMessageContent(row.type, parseContent(row.content));
-}
-
-function toStateChange(row: TimelineEventRow, stateKey: string): StateChange | undefined {
+function toStateChange(row: StoredRow, stateKey: string): StateChange | undefined {
     const content = parseContent(row.content);
     if (row.type !== EventType.Member) {
         return parseRoomChange(row.type, content);
@@ -35,67 +24,15 @@ function toStateChange(row: TimelineEventRow, stateKey: string): StateChange | u
     return change && {kind: 'membership', change, target: {userId: stateKey, displayName: row.target_name}};
 }
 
-export function toEventItem(userId: string, row: TimelineEventRow): TimelineItem | undefined {
+export function toStateItem(row: StoredRow): StateItem | undefined {
     const sender = {userId: row.sender, displayName: row.sender_name};
-    if (row.state_key !== null) {
-        const change = toStateChange(row, row.state_key);
-        return change && {kind: 'state', key: row.event_id, sender, timestamp: row.origin_ts, change};
-    }
-
-    const isOwn = row.sender === userId;
-    const txnId = isOwn ? row.txn_id ?? undefined : undefined;
-    return {
-        kind: 'message',
-        key: txnId ?? row.event_id,
-        eventId: row.event_id,
-        txnId,
-        sender,
-        isOwn,
-        timestamp: row.origin_ts,
-        content: toMessageContent(row),
-        sendStatus: {state: 'sent'},
-        isUnencrypted: Boolean(row.is_unencrypted),
-        senderTrust: row.sender_trust ?? undefined,
-        keySupplier: row.key_supplier_id === null ? undefined : {userId: row.key_supplier_id, displayName: row.key_supplier_name},
-    };
+    const change = row.state_key === null ? undefined : toStateChange(row, row.state_key);
+    return change && {kind: 'state', key: row.id, sender, timestamp: row.origin_ts, change};
 }
 
-function toSendStatus(row: SendQueueRow, waitReason: WaitReason): SendStatus {
-    switch (row.state) {
-        case 'queued':
-            return {state: 'queued', waitReason};
-        case 'failed':
-            return {state: 'failed', errorCode: row.error_code ?? 'unknown'};
-        default:
-            return {state: row.state};
-    }
-}
-
-function getUnblockedReason(row: SendQueueRow, waitingSequence: number, isOffline: boolean): WaitReason {
-    if (isOffline) {
-        return 'offline';
-    }
-    if (row.sequence < waitingSequence) {
-        return 'turn';
-    }
-    return row.sequence === waitingSequence ? 'remote_server' : 'earlier_remote_server';
-}
-
-/** `rows` are the whole queue of one room, in order. */
-export function toQueuedItems(userId: string, rows: NamedQueueRow[], isOffline: boolean): MessageItem[] {
-    const blockingSequence = rows.find((row) => row.state === 'failed' && !row.is_refused)?.sequence ?? Infinity;
-    const waitingRow = rows.find((row) => row.state === 'queued' && row.error_code === 'remote_unreachable');
-    const waitingSequence = waitingRow?.sequence ?? Infinity;
-    return rows.map((row) => ({
-        kind: 'message',
-        key: row.txn_id,
-        eventId: row.event_id ?? undefined,
-        txnId: row.txn_id,
-        sender: {userId, displayName: row.sender_name},
-        isOwn: true,
-        timestamp: row.created_ts,
-        content: parseMessageContent(row.type, parseContent(row.content)),
-        sendStatus: toSendStatus(row, row.sequence > blockingSequence ? 'earlier_failure' : getUnblockedReason(row, waitingSequence, isOffline)),
-        isUnencrypted: false,
-    }));
+/** Returns undefined for a change that needs no decision, because its target already shows it. */
+export function toUnsentChangeItem(row: QueuedRow, sendStatus: SendStatus): UnsentChangeItem | undefined {
+    const needsDecision = sendStatus.state === 'failed' || (sendStatus.state === 'queued' && sendStatus.waitReason === 'remote_server');
+    const change = CHANGES_BY_TYPE.get(row.relation_type ?? row.type) ?? 'response';
+    return needsDecision ? {kind: 'unsent_change', key: row.txn_id, change, sendStatus} : undefined;
 }

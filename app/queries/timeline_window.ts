@@ -4,9 +4,14 @@ import type {GapRow} from '@database/rows';
 import type {Reader} from '@database/transaction';
 import type {TimelineWindow} from '@typings/timeline';
 
-export type PositionRange = Required<TimelineWindow>;
+export type PositionRange = Required<Omit<TimelineWindow, 'contextPages'>>;
 
 const VISIBLE_POSITIONS = "SELECT position FROM events WHERE room_id = ? AND category != 'hidden'";
+
+/** True if the window follows new events. */
+export function isLiveWindow({newestPosition, contextPages}: TimelineWindow): boolean {
+    return newestPosition === undefined && contextPages === undefined;
+}
 
 /** Returns the position of the `count`th visible event at or before `start`, or `MIN_POSITION` if there are fewer. */
 export async function findOlderPosition(reader: Reader, roomId: string, start: number, count: number): Promise<number> {

@@ -18,9 +18,11 @@ export const EventType = {
     PinnedEvents: 'm.room.pinned_events',
     PowerLevels: 'm.room.power_levels',
     PushRules: 'm.push_rules',
+    Reaction: 'm.reaction',
     Receipt: 'm.receipt',
     Redaction: 'm.room.redaction',
     ServerAcl: 'm.room.server_acl',
+    Sticker: 'm.sticker',
     Tag: 'm.tag',
     ThirdPartyInvite: 'm.room.third_party_invite',
     Tombstone: 'm.room.tombstone',
@@ -50,6 +52,9 @@ export type StrippedStateEvent = BasicEvent & {
 };
 
 export type UnsignedData = {
+
+    /** The `rel_type` that a redacted event had. Without it, a redacted encrypted edit looks like a deleted message. */
+    'app.chancery.redacted_rel_type'?: string;
     age?: number;
     membership?: Membership;
     prev_content?: JsonObject;

@@ -84,3 +84,10 @@ export function buildUserId(localpart: string, serverName: string): string {
 export function getServerName(identifier: string): string {
     return identifier.slice(identifier.indexOf(':') + 1);
 }
+
+const OPAQUE_ID_PATTERN = /^[!-~]{1,255}$/;
+
+/** Returns `value` if it is a string of 1 to 255 printable ASCII characters. */
+export function parseOpaqueId(value: unknown): string | undefined {
+    return typeof value === 'string' && OPAQUE_ID_PATTERN.test(value) ? value : undefined;
+}

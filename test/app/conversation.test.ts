@@ -1,6 +1,6 @@
 import {afterAll, beforeAll, expect, test} from 'vitest';
 
-import {MAX_CONTENT_BYTES} from '@actions/local/messages';
+import {MAX_CONTENT_BYTES} from '@actions/local/send_event';
 import {openRoom} from '@actions/local/timeline';
 import {createRoom, leaveRoom, startDirectChat} from '@actions/remote/rooms';
 import {loadOlderEvents} from '@actions/remote/timeline';

@@ -1,45 +1,16 @@
 import {runAction} from '@actions/run_action';
 import {EventType} from '@chancery/protocol/events';
-import {getUtf8ByteLength} from '@chancery/protocol/identifiers';
-import {MAX_EVENT_BYTES} from '@chancery/protocol/limits';
-import {deleteUnsentEvent, enqueueEvent, requeueFailedEvent} from '@database/writers/send_queue';
+import {deleteUnsentEvent, requeueFailedEvent} from '@database/writers/send_queue';
 import {markServersSkipped} from '@database/writers/unreachable_servers';
 import {pinIdentities} from '@encryption/identities/actions';
-import {readRoomRow} from '@queries/rooms';
 import {readQueueEntry} from '@queries/send_queue';
-import {moveTimelineWindow} from '@store/session_store';
 import {AppError} from '@utils/errors';
 import {replaceLoneSurrogates} from '@utils/untrusted_text';
 
-import type {BasicEvent} from '@chancery/protocol/events';
+import {queueEvent} from './send_event';
+
 import type {SessionContext} from '@typings/session';
 import type {ActionResult} from '@utils/errors';
-
-/** Covers what Megolm and the server add: IDs, keys, references to earlier events, hashes and signatures. */
-const ENVELOPE_BYTES = 5_536;
-
-/** The ciphertext is Base64, which takes 4 bytes for every 3. */
-export const MAX_CONTENT_BYTES = ((MAX_EVENT_BYTES - ENVELOPE_BYTES) * 3) / 4;
-
-async function queueEvent({database, device, store}: SessionContext, roomId: string, event: BasicEvent): Promise<{txnId: string}> {
-    const byteCount = getUtf8ByteLength(JSON.stringify(event.content));
-    if (byteCount > MAX_CONTENT_BYTES) {
-        throw new AppError('too_large', `Event content has ${byteCount} bytes, more than ${MAX_CONTENT_BYTES}`);
-    }
-
-    const txnId = device.createUuid();
-    await database.write(async (transaction) => {
-        if ((await readRoomRow(transaction, roomId))?.membership !== 'join') {
-            throw new AppError('forbidden', `The account is not joined to ${roomId}`);
-        }
-        await enqueueEvent(transaction, roomId, txnId, event);
-    });
-
-    if (store.getState().timelineWindows.get(roomId)?.newestPosition !== undefined) {
-        moveTimelineWindow(store, roomId, {});
-    }
-    return {txnId};
-}
 
 /** Resolves once the message is stored in the send queue. */
 export function sendTextMessage(session: SessionContext, roomId: string, text: string): Promise<ActionResult<{txnId: string}>> {

@@ -1,9 +1,10 @@
 import {runAction} from '@actions/run_action';
 import {TIMELINE_PAGE_SIZE} from '@constants/timeline';
-import {findNewerPosition} from '@queries/timeline_window';
+import {findNewerPosition, isLiveWindow} from '@queries/timeline_window';
 import {moveTimelineWindow, setTimelineWindow} from '@store/session_store';
 
 import type {SessionContext} from '@typings/session';
+import type {JumpRequest} from '@typings/timeline';
 import type {ActionResult} from '@utils/errors';
 
 /** While a room is open, its events are decrypted first and the gaps in its window are filled. */
@@ -13,6 +14,29 @@ export function openRoom({store}: SessionContext, roomId: string): Promise<Actio
 
 export function closeRoom({store}: SessionContext, roomId: string): void {
     setTimelineWindow(store, roomId, undefined);
+}
+
+/** Asks the room's timeline to load, show and highlight a message, now or as soon as the room opens. */
+export function jumpToMessage({store}: SessionContext, roomId: string, messageId: string): void {
+    store.setState({jumpRequest: {roomId, messageId}});
+}
+
+/** Does nothing unless the room is open. */
+export function jumpToLatest({store}: SessionContext, roomId: string): void {
+    const window = store.getState().timelineWindows.get(roomId);
+    if (!window) {
+        return;
+    }
+    if (!isLiveWindow(window)) {
+        setTimelineWindow(store, roomId, {});
+    }
+    store.setState({jumpRequest: {roomId}});
+}
+
+export function finishJump({store}: SessionContext, request: JumpRequest): void {
+    if (store.getState().jumpRequest === request) {
+        store.setState({jumpRequest: undefined});
+    }
 }
 
 export function showLatestEvents({store}: SessionContext, roomId: string): Promise<ActionResult> {

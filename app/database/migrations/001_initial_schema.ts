@@ -85,7 +85,8 @@ export default `
     CREATE TABLE events (
         room_id TEXT NOT NULL,
         event_id TEXT NOT NULL,
-        position INTEGER NOT NULL,
+        position INTEGER,
+        relations_position INTEGER,
         category TEXT NOT NULL,
         txn_id TEXT,
         sender TEXT NOT NULL,
@@ -108,6 +109,7 @@ export default `
     );
     CREATE INDEX events_visible ON events (room_id, position) WHERE category != 'hidden';
     CREATE INDEX events_by_relation ON events (room_id, related_event_id) WHERE related_event_id IS NOT NULL;
+    CREATE INDEX events_by_txn_id ON events (room_id, txn_id) WHERE txn_id IS NOT NULL;
     CREATE INDEX events_by_state_key ON events (room_id, state_key) WHERE state_key IS NOT NULL;
     CREATE INDEX events_to_decrypt ON events (origin_ts) WHERE needs_decryption = 1;
     CREATE INDEX events_to_decrypt_by_room ON events (room_id, position) WHERE needs_decryption = 1;
@@ -129,6 +131,9 @@ export default `
         txn_id TEXT NOT NULL UNIQUE,
         type TEXT NOT NULL,
         content TEXT NOT NULL,
+        category TEXT NOT NULL,
+        relation_type TEXT,
+        related_event_id TEXT,
         created_ts INTEGER NOT NULL,
         state TEXT NOT NULL DEFAULT 'queued',
         error_count INTEGER NOT NULL DEFAULT 0,
@@ -138,5 +143,6 @@ export default `
         event_id TEXT,
         sent_at_token TEXT
     );
+    CREATE INDEX send_queue_by_relation ON send_queue (related_event_id);
     CREATE INDEX send_queue_by_room ON send_queue (room_id, sequence)
 `;

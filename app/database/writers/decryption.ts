@@ -1,6 +1,7 @@
 import {applyDecryptionResult} from '@database/event_rows';
 import {PAIR_LIST, VALUE_LIST} from '@database/transaction';
 
+import {eraseOrphanedEdits} from './redactions';
 import {updateRoomSummaries} from './room_summaries';
 
 import type {DecryptionResult} from '@chancery/crypto-engine/types';
@@ -16,10 +17,12 @@ export async function storeDecryptionResults(transaction: Transaction, rows: Eve
         `SELECT * FROM events WHERE (room_id, event_id) IN ${PAIR_LIST} AND is_redacted = 0`,
         rows.map((row) => [row.room_id, row.event_id]),
     );
-    await transaction.upsertRows('events', currentRows.flatMap((current) => {
+    const decryptedRows = currentRows.flatMap((current) => {
         const result = results[rows.findIndex((row) => row.room_id === current.room_id && row.event_id === current.event_id)];
         return result ? applyDecryptionResult(current, result) : [];
-    }));
+    });
+    await transaction.upsertRows('events', decryptedRows);
+    await eraseOrphanedEdits(transaction, decryptedRows);
     await updateRoomSummaries(transaction);
 }
 

@@ -2,10 +2,9 @@
 // current by sync, and marked incomplete whenever sync may have omitted a change.
 
 import {EventType} from '@chancery/protocol/events';
-import {isUserId} from '@chancery/protocol/identifiers';
+import {isUserId, parseOpaqueId} from '@chancery/protocol/identifiers';
 import {MAX_DISPLAY_NAME_LENGTH} from '@chancery/protocol/limits';
 import {VALUE_LIST} from '@database/transaction';
-import {parseOpaqueId} from '@utils/event_content';
 import {getNameKey, sanitizeLabel} from '@utils/untrusted_text';
 
 import {requestKeyRotation} from './encrypted_rooms';

@@ -1,40 +1,65 @@
 import {EventType} from '@chancery/protocol/events';
+import {RelationType} from '@chancery/protocol/relations';
 import {PAIR_LIST, VALUE_LIST} from '@database/transaction';
 
-import type {EventRow} from '@database/rows';
+import type {EventKey, EventRow} from '@database/rows';
 import type {Transaction} from '@database/transaction';
-
-type EventKey = [roomId: string, eventId: string | null];
 
 /** Redaction preserves the content of these state events that the app reads. */
 const PRESERVED_STATE_TYPES = [EventType.Create, EventType.HistoryVisibility, EventType.JoinRules, EventType.PowerLevels];
 
-/** Erases the content of each of `candidates` for which a redaction is stored. The server cannot authorise an encrypted redaction. */
-export async function applyRedactions(transaction: Transaction, candidates: EventKey[]): Promise<void> {
-    if (candidates.length === 0) {
+// The server cannot authorise an encrypted redaction.
+const REDACTION_TARGETS_SQL = `
+    SELECT room_id, related_event_id AS event_id FROM events
+    WHERE (room_id, related_event_id) IN ${PAIR_LIST} AND related_event_id IS NOT NULL
+        AND type = '${EventType.Redaction}' AND is_encrypted = 0
+`;
+
+const EDITS_OF_REDACTED_EVENTS_SQL = `
+    SELECT edit.room_id, edit.event_id
+    FROM events original CROSS JOIN events edit ON edit.room_id = original.room_id AND edit.related_event_id = original.event_id
+    WHERE (original.room_id, original.event_id) IN ${PAIR_LIST} AND original.is_redacted AND edit.relation_type = '${RelationType.Replace}'
+`;
+
+async function queryEventKeys(transaction: Transaction, sql: string, keys: EventKey[]): Promise<EventKey[]> {
+    const rows = keys.length === 0 ? [] : await transaction.query<Pick<EventRow, 'room_id' | 'event_id'>>(sql, keys);
+    return rows.map((row) => [row.room_id, row.event_id]);
+}
+
+async function eraseEvents(transaction: Transaction, keys: EventKey[]): Promise<void> {
+    if (keys.length === 0) {
         return;
     }
 
-    const redactions = await transaction.query<Pick<EventRow, 'room_id' | 'related_event_id'>>(`
-        SELECT room_id, related_event_id FROM events
-        WHERE (room_id, related_event_id) IN ${PAIR_LIST} AND related_event_id IS NOT NULL AND type = ? AND is_encrypted = 0
-    `, candidates, EventType.Redaction);
-    if (redactions.length === 0) {
-        return;
-    }
-
-    const targets = redactions.map((row) => [row.room_id, row.related_event_id]);
     await transaction.mutate('events', `
         UPDATE events SET
             content = iif(type = ?, json_object('membership', content ->> 'membership'), '{}'),
             is_redacted = 1, needs_decryption = 0, encrypted_content = NULL, decryption_failure = NULL, sender_trust = NULL,
-            key_supplier_id = NULL, relation_type = NULL, related_event_id = iif(type = ?, related_event_id, NULL)
+            key_supplier_id = NULL, relation_type = NULL, related_event_id = iif(type = ? AND NOT is_encrypted, related_event_id, NULL)
         WHERE (room_id, event_id) IN ${PAIR_LIST}
-    `, EventType.Member, EventType.Redaction, targets);
+    `, EventType.Member, EventType.Redaction, keys);
     await transaction.mutate('members', `
         UPDATE members SET display_name = NULL, name_key = NULL WHERE (room_id, event_id) IN ${PAIR_LIST}
-    `, targets);
+    `, keys);
     await transaction.mutate('room_state', `
         UPDATE room_state SET content = '{}' WHERE (room_id, event_id) IN ${PAIR_LIST} AND type NOT IN ${VALUE_LIST}
-    `, targets, PRESERVED_STATE_TYPES);
+    `, keys, PRESERVED_STATE_TYPES);
+}
+
+/** Erases the edits of the redacted events among `originalKeys`, and the edits among `rows` whose original is redacted. */
+export async function eraseOrphanedEdits(transaction: Transaction, rows: EventRow[], originalKeys: EventKey[] = []): Promise<void> {
+    const edits = rows.filter((row) => row.relation_type === RelationType.Replace);
+    const keys = [...originalKeys, ...edits.map((row): EventKey => [row.room_id, row.related_event_id])];
+    await eraseEvents(transaction, await queryEventKeys(transaction, EDITS_OF_REDACTED_EVENTS_SQL, keys));
+}
+
+/** Erases redacted events and their edits after `rows` were stored. An event, its edits and its redaction may arrive in any order. */
+export async function applyRedactions(transaction: Transaction, rows: EventRow[]): Promise<void> {
+    const candidates = rows.map((row): EventKey => [row.room_id, row.type === EventType.Redaction ? row.related_event_id : row.event_id]);
+    const redactedKeys = [
+        ...await queryEventKeys(transaction, REDACTION_TARGETS_SQL, candidates),
+        ...rows.filter((row) => row.is_redacted).map((row): EventKey => [row.room_id, row.event_id]),
+    ];
+    await eraseEvents(transaction, redactedKeys);
+    await eraseOrphanedEdits(transaction, rows, redactedKeys);
 }

@@ -56,7 +56,8 @@ async function updatePreviews(transaction: Transaction, roomIds: string[]): Prom
     await transaction.mutate('rooms', `
         UPDATE rooms SET (preview_event_id, last_event_ts) = (
             SELECT event_id, origin_ts FROM events
-            WHERE room_id = rooms.room_id AND category != 'hidden' AND category != 'state' ORDER BY position DESC LIMIT 1
+            WHERE room_id = rooms.room_id AND category != 'hidden' AND category != 'state' AND position IS NOT NULL
+            ORDER BY position DESC LIMIT 1
         )
         WHERE room_id IN ${VALUE_LIST}
     `, roomIds);

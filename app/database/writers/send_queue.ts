@@ -1,6 +1,12 @@
+import {EventType} from '@chancery/protocol/events';
+import {parseOpaqueId} from '@chancery/protocol/identifiers';
+import {parseRelation, parseReplyTargetId} from '@chancery/protocol/relations';
 import {getMessageColumns} from '@database/event_rows';
 import {parseContent} from '@database/rows';
 import {VALUE_LIST} from '@database/transaction';
+import {AppError} from '@utils/errors';
+import {isEventId} from '@utils/message_id';
+import {PIN_CHANGE_TYPE} from '@utils/pins';
 
 import type {BasicEvent} from '@chancery/protocol/events';
 import type {EventRow, SendQueueRow} from '@database/rows';
@@ -8,9 +14,43 @@ import type {Transaction} from '@database/transaction';
 
 export type SendFailure = Pick<SendQueueRow, 'state' | 'error_count' | 'error_code' | 'is_refused' | 'changed_user_ids'>;
 
-export async function enqueueEvent(transaction: Transaction, roomId: string, txnId: string, {type, content}: BasicEvent): Promise<void> {
-    const row = {room_id: roomId, txn_id: txnId, type, content: JSON.stringify(content), created_ts: Date.now()};
-    await transaction.insertRows('send_queue', [row]);
+function getTargetId({type, content}: BasicEvent): string | undefined {
+    switch (type) {
+        case EventType.Redaction:
+            return parseOpaqueId(content.redacts);
+        case PIN_CHANGE_TYPE:
+            return parseOpaqueId(content.messageId);
+        default:
+            return parseRelation(content)?.eventId ?? parseReplyTargetId(content);
+    }
+}
+
+/** Points the queued events whose target is `txnId` at the event ID that the server assigned to it. */
+async function resolveTarget(transaction: Transaction, txnId: string, eventId: string): Promise<void> {
+    await transaction.mutate('send_queue', `
+        UPDATE send_queue SET related_event_id = ?2, content = replace(content, json_quote(?1), json_quote(?2)) WHERE related_event_id = ?1
+    `, txnId, eventId);
+}
+
+/** The target of `event` may be given by its transaction ID. */
+export async function enqueueEvent(transaction: Transaction, roomId: string, txnId: string, event: BasicEvent): Promise<void> {
+    const targetId = getTargetId(event);
+    const columns = {...getMessageColumns(event.type, event.content), related_event_id: targetId ?? null};
+    await transaction.insertRows('send_queue', [{...columns, room_id: roomId, txn_id: txnId, created_ts: Date.now()}]);
+    if (targetId === undefined || isEventId(targetId)) {
+        return;
+    }
+
+    const target = await transaction.queryFirst<Pick<SendQueueRow, 'event_id'>>(`
+        SELECT event_id FROM send_queue WHERE room_id = ?1 AND txn_id = ?2
+        UNION ALL SELECT event_id FROM events WHERE room_id = ?1 AND txn_id = ?2
+    `, roomId, targetId);
+    if (!target) {
+        throw new AppError('not_found', `The target of the ${event.type} event is neither queued nor stored`);
+    }
+    if (target.event_id !== null) {
+        await resolveTarget(transaction, targetId, target.event_id);
+    }
 }
 
 /** Returns false if the event has been deleted or echoed. */
@@ -23,6 +63,7 @@ export async function markSent(transaction: Transaction, txnId: string, eventId:
     await transaction.mutate('send_queue', `
         UPDATE send_queue SET state = 'sent', event_id = ?, sent_at_token = (SELECT token FROM sync_state) WHERE txn_id = ?
     `, eventId, txnId);
+    await resolveTarget(transaction, txnId, eventId);
 }
 
 export async function storeSendFailure(transaction: Transaction, txnId: string, failure: SendFailure): Promise<void> {
@@ -42,10 +83,24 @@ export async function requeueEvents(transaction: Transaction, state: 'sending' |
     await transaction.mutate('send_queue', "UPDATE send_queue SET state = 'queued' WHERE state = ?", state);
 }
 
+/** Also deletes the queued changes to the event. A queued reply to it becomes a plain message. */
+export async function deleteQueueEntry(transaction: Transaction, txnId: string): Promise<void> {
+    await transaction.mutate('send_queue', `
+        DELETE FROM send_queue WHERE txn_id = ?1 OR (related_event_id = ?1 AND category = 'hidden')
+    `, txnId);
+    await transaction.mutate('send_queue', `
+        UPDATE send_queue SET related_event_id = NULL, content = json_remove(content, '$."m.relates_to"') WHERE related_event_id = ?
+    `, txnId);
+}
+
 /** Returns false if the event is in flight or has been sent. */
 export async function deleteUnsentEvent(transaction: Transaction, roomId: string, txnId: string): Promise<boolean> {
-    const sql = "DELETE FROM send_queue WHERE room_id = ? AND txn_id = ? AND state IN ('queued', 'failed')";
-    return (await transaction.mutate('send_queue', sql, roomId, txnId)).length > 0;
+    const sql = "SELECT 1 FROM send_queue WHERE room_id = ? AND txn_id = ? AND state IN ('queued', 'failed')";
+    const isUnsent = await transaction.queryFirst(sql, roomId, txnId) !== undefined;
+    if (isUnsent) {
+        await deleteQueueEntry(transaction, txnId);
+    }
+    return isUnsent;
 }
 
 /** Deletes the events that were acknowledged before the current sync request was made. Their echoes lie in a gap. */
@@ -69,11 +124,14 @@ export async function mergeEchoes(transaction: Transaction, userId: string, rows
     );
     echoedEntries.forEach((entry) => transaction.changes.add('send_queue', entry.room_id));
 
-    return rows.map((row) => {
-        const entry = echoedEntries.find((candidate) => candidate.txn_id === row.txn_id || candidate.event_id === row.event_id);
-        if (!entry || row.sender !== userId || row.room_id !== entry.room_id || row.is_redacted) {
-            return row;
+    const echoes = new Map<EventRow, EventRow>();
+    for (const entry of echoedEntries) {
+        const row = ownRows.find((candidate) => candidate.txn_id === entry.txn_id || candidate.event_id === entry.event_id);
+        if (row?.room_id === entry.room_id) {
+            const plaintext = row.needs_decryption ? getMessageColumns(entry.type, parseContent(entry.content)) : {};
+            echoes.set(row, {...row, ...plaintext, txn_id: entry.txn_id});
+            await resolveTarget(transaction, entry.txn_id, row.event_id);
         }
-        return {...row, ...getMessageColumns(entry.type, parseContent(entry.content)), txn_id: entry.txn_id};
-    });
+    }
+    return rows.map((row) => echoes.get(row) ?? row);
 }

@@ -1,8 +1,9 @@
 // Events are ordered by an integer position within their room. Sync appends at increasing positions. Where it omits
 // events, it leaves a range of positions free and records a gap with the server's history token. Paging fills that
 // range downwards until it meets a stored event or the start of the room, so it never moves an event.
+//
+// An event that is fetched by its ID, such as a quoted or pinned message, is detached: it has no position until paging reaches it.
 
-import {EventType} from '@chancery/protocol/events';
 import {toEventRow} from '@database/event_rows';
 import {VALUE_LIST} from '@database/transaction';
 
@@ -43,11 +44,9 @@ export async function appendChunks(transaction: Transaction, userId: string, chu
     // An event that is repeated after a gap moves there, because the gap's token precedes it.
     await transaction.insertRows('events', rows, `
         ON CONFLICT DO UPDATE SET position = excluded.position
-        WHERE EXISTS (SELECT 1 FROM gaps WHERE room_id = events.room_id AND position > events.position)
+        WHERE events.position IS NULL OR EXISTS (SELECT 1 FROM gaps WHERE room_id = events.room_id AND position > events.position)
     `);
-
-    const redactions = rows.filter((row) => row.type === EventType.Redaction);
-    await applyRedactions(transaction, redactions.map((row) => [row.room_id, row.related_event_id]));
+    await applyRedactions(transaction, rows);
 }
 
 export async function deleteTimelines(transaction: Transaction, roomIds: string[]): Promise<void> {
@@ -57,7 +56,7 @@ export async function deleteTimelines(transaction: Transaction, roomIds: string[
 
 async function selectMissingEvents(transaction: Transaction, gap: GapRow, page: HistoryPage) {
     const storedRows = await transaction.query<Pick<EventRow, 'event_id' | 'position'>>(
-        `SELECT event_id, position FROM events WHERE room_id = ? AND event_id IN ${VALUE_LIST}`,
+        `SELECT event_id, position FROM events WHERE room_id = ? AND event_id IN ${VALUE_LIST} AND position IS NOT NULL`,
         gap.room_id,
         page.events.map((event) => event.event_id),
     );
@@ -81,10 +80,32 @@ export async function storeHistoryPage(transaction: Transaction, userId: string,
     }
 
     const rows = await mergeEchoes(transaction, userId, events.map((event, index) => toEventRow(roomId, position - index, event)));
+    await transaction.insertRows('events', rows, 'ON CONFLICT DO UPDATE SET position = excluded.position WHERE events.position IS NULL');
+    await storeHistoricalMembers(transaction, roomId, page.members);
+    await applyRedactions(transaction, rows);
+    await updateRoomSummaries(transaction);
+}
+
+/** Stores the events of `page` that the device lacks, without positions. Resolves to a row for each event of `page`. */
+export async function storeDetachedEvents(transaction: Transaction, roomId: string, page: HistoryPage): Promise<EventRow[]> {
+    const rows = page.events.map((event) => toEventRow(roomId, null, event));
     await transaction.insertRows('events', rows, 'ON CONFLICT DO NOTHING');
     await storeHistoricalMembers(transaction, roomId, page.members);
-
-    // Sync may have delivered the redaction of an event of this page while the page was in flight.
-    await applyRedactions(transaction, rows.map((row) => [roomId, row.type === EventType.Redaction ? row.related_event_id : row.event_id]));
+    await applyRedactions(transaction, rows);
     await updateRoomSummaries(transaction);
+    return rows;
+}
+
+/** `page` holds every event that was related to `eventId` when the room's `next_position` was `position`. */
+export async function storeAllRelations(transaction: Transaction, roomId: string, eventId: string, page: HistoryPage, position: number) {
+    await storeDetachedEvents(transaction, roomId, page);
+
+    // The server omits a related event once it is redacted, and the redaction may lie in a gap.
+    await transaction.mutate('events', `
+        DELETE FROM events WHERE room_id = ? AND related_event_id = ? AND category = 'hidden' AND relation_type IS NOT NULL
+            AND position IS NULL AND event_id NOT IN ${VALUE_LIST}
+    `, roomId, eventId, page.events.map((event) => event.event_id));
+    await transaction.mutate('events', `
+        UPDATE events SET relations_position = ? WHERE room_id = ? AND event_id = ?
+    `, position, roomId, eventId);
 }

@@ -5,12 +5,14 @@ import SendStateIcon from '@components/send_state_icon';
 import Text from '@components/text';
 import {RADIUS} from '@constants/layout';
 import {useTheme} from '@context/theme';
-import {formatMessageContent} from '@i18n/message_text';
+
+import MessageBody from './body';
 
 import type {ThemeColor} from '@constants/theme';
 import type {MessageItem} from '@typings/timeline';
 
 type Props = {
+    roomId: string;
     message: MessageItem;
     hasTail: boolean;
 };
@@ -30,7 +32,6 @@ const styles = StyleSheet.create({
     ownTail: {end: -4},
     otherTail: {start: -4},
     body: {maxWidth: '100%'},
-    placeholder: {fontStyle: 'italic'},
     metadata: {flexDirection: 'row', alignItems: 'center', gap: 4, marginStart: 'auto', paddingBottom: 1},
 });
 
@@ -41,24 +42,26 @@ function getBubbleColor({isOwn, sendStatus}: MessageItem): ThemeColor {
     return sendStatus.state === 'sent' ? 'ownBubble' : 'unsentBubble';
 }
 
-export default function Bubble({message, hasTail}: Props) {
+export default function Bubble({roomId, message, hasTail}: Props) {
     const intl = useIntl();
     const backgroundColor = useTheme()[getBubbleColor(message)];
     const {content, isOwn} = message;
-    const isPlaceholder = !('body' in content);
     const textColor = isOwn ? 'ownBubbleText' : 'headerText';
     const mutedColor = isOwn ? 'ownBubbleText' : 'secondaryText';
 
     return (
         <View style={[styles.bubble, {backgroundColor}]}>
             {hasTail && <View style={[styles.tail, isOwn ? styles.ownTail : styles.otherTail, {backgroundColor}]} />}
-            <Text
-                color={isPlaceholder ? mutedColor : textColor}
-                style={[styles.body, isPlaceholder && styles.placeholder]}
-                testID='room.message.body'
-            >
-                {formatMessageContent(intl, content, message.sender)}
-            </Text>
+            <View style={styles.body}>
+                <MessageBody
+                    kind={content.kind}
+                    roomId={roomId}
+                    message={message}
+                    content={content}
+                    textColor={textColor}
+                    mutedColor={mutedColor}
+                />
+            </View>
             <View style={styles.metadata}>
                 <Text
                     variant='caption'

@@ -63,6 +63,7 @@ export default function Message({message, roomId, startsGroup, showsSenderName}:
                 )}
                 <SenderShield message={message}>
                     <Bubble
+                        roomId={roomId}
                         message={message}
                         hasTail={startsGroup}
                     />

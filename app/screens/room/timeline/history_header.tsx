@@ -30,7 +30,7 @@ export default function HistoryHeader({timeline, currentDayTs, hasFailed, onRetr
         return <View style={styles.header} />;
     }
 
-    const oldestItem = timeline.items.find((item) => item.kind !== 'gap');
+    const oldestItem = timeline.items.find((item) => 'timestamp' in item);
     return (
         <View style={styles.header}>
             {hasFailed ? (

@@ -9,6 +9,7 @@ import Message from '../message';
 import ReadReceipts from '../presence/read_receipts';
 
 import DayDivider from './day_divider';
+import UnsentChange from './unsent_change';
 
 import type {TimelineRow} from './rows';
 
@@ -39,6 +40,14 @@ function Row({item, startsDay, startsGroup, roomId, showsSenderName, currentDayT
     const intl = useIntl();
     if (item.kind === 'gap') {
         return <NoticeLine text={intl.formatMessage({id: 'timeline.gap', defaultMessage: 'Some messages here have not loaded yet'})} />;
+    }
+    if (item.kind === 'unsent_change') {
+        return (
+            <UnsentChange
+                roomId={roomId}
+                item={item}
+            />
+        );
     }
 
     return (

@@ -29,7 +29,7 @@ export function buildTimelineRows({items, hasOlder}: Timeline, pageStartKeys: Re
     let previousTs: number | undefined;
 
     return items.filter((item, index) => !isCreatorJoin(item, items[index - 1])).map((item, index, shownItems) => {
-        if (item.kind === 'gap') {
+        if (!('timestamp' in item)) {
             return {item, startsDay: false, startsGroup: true};
         }
 

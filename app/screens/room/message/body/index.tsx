@@ -1,0 +1,28 @@
+import LocationBody from './location_body';
+import PlaceholderBody from './placeholder_body';
+import PlainBody from './plain_body';
+
+import type {BodyProps} from './types';
+import type {MessageContent} from '@typings/timeline';
+import type {ComponentType} from 'react';
+
+type ContentKind = MessageContent['kind'];
+type ContentByKind = {[Kind in ContentKind]: MessageContent & {kind: Kind}};
+type BodyRenderers = {[Kind in ContentKind]: ComponentType<BodyProps<ContentByKind[Kind]>>};
+
+const BODY_RENDERERS: BodyRenderers = {
+    text: PlainBody,
+    emote: PlainBody,
+    notice: PlainBody,
+    sticker: PlainBody,
+    location: LocationBody,
+    decrypting: PlaceholderBody,
+    undecryptable: PlaceholderBody,
+    redacted: PlaceholderBody,
+    unsupported: PlaceholderBody,
+};
+
+export default function MessageBody<Kind extends ContentKind>({kind, ...props}: BodyProps<ContentByKind[Kind]> & {kind: Kind}) {
+    const Body: ComponentType<BodyProps<ContentByKind[Kind]>> = BODY_RENDERERS[kind];
+    return <Body {...props} />;
+}
