@@ -69,6 +69,6 @@ test('a message that is too large stays in the composer', async ({signInNewUser}
     await alice.composer.fill(text);
     await alice.getButton('Send').click();
 
-    await expect(alice.page.getByRole('alert')).toContainText('This is too large to send.');
+    await expect(alice.page.getByRole('alert')).toContainText('This message is too long.');
     await expect(alice.composer).toHaveValue(text);
 });

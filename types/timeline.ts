@@ -1,5 +1,6 @@
 import type {SenderTrust} from '@chancery/crypto-engine/types';
 import type {BasicEvent} from '@chancery/protocol/events';
+import type {PollContent} from '@polls/types';
 import type {ErrorCode} from '@utils/errors';
 
 export type Person = {
@@ -14,7 +15,7 @@ export type MissingKeyReason =
     | {kind: 'awaiting_backup' | 'awaiting_own_device' | 'before_join' | 'before_identity_reset'}
     | {kind: 'awaiting_person'; person: Person};
 
-export type TextContent = {kind: 'text' | 'notice' | 'emote'; body: string};
+export type TextContent = {kind: 'text' | 'notice' | 'emote'; body: string; html?: string};
 export type StickerContent = {kind: 'sticker'; description: string};
 export type LocationContent = {kind: 'location'; description?: string; latitude: number; longitude: number};
 
@@ -23,6 +24,7 @@ export type MessageContent =
     | TextContent
     | StickerContent
     | LocationContent
+    | PollContent
     | {kind: 'decrypting'}
     | {kind: 'undecryptable'; cause: string; reason?: MissingKeyReason}
     | {kind: 'redacted'}

@@ -2,6 +2,7 @@ export type TableName =
     | 'account_data'
     | 'changed_identities'
     | 'direct_rooms'
+    | 'drafts'
     | 'encrypted_rooms'
     | 'events'
     | 'gaps'
@@ -11,6 +12,7 @@ export type TableName =
     | 'receipts'
     | 'room_state'
     | 'rooms'
+    | 'search_texts'
     | 'send_queue'
     | 'unreachable_servers'
     | 'unread_counts';

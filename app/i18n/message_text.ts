@@ -1,3 +1,5 @@
+import {getPlainText} from '@utils/markup/plain_text';
+
 import type {MessageContent, MissingKeyReason, Person} from '@typings/timeline';
 import type {IntlShape} from 'react-intl';
 
@@ -23,9 +25,11 @@ export function formatMessageContent(intl: IntlShape, content: MessageContent, s
     switch (content.kind) {
         case 'text':
         case 'notice':
-            return content.body;
+            return getPlainText(content.body, content.html);
         case 'emote':
-            return `* ${sender.displayName} ${content.body}`;
+            return `* ${sender.displayName} ${getPlainText(content.body, content.html)}`;
+        case 'poll':
+            return intl.formatMessage({id: 'message.poll', defaultMessage: 'Poll: {question}'}, {question: content.poll.question});
         case 'sticker':
             return intl.formatMessage({id: 'message.sticker', defaultMessage: 'Sticker: {description}'}, {description: content.description});
         case 'location':

@@ -7,6 +7,7 @@ import {RecoveryManager} from '@encryption/recovery/recovery_manager';
 import {startRoomEventDelivery} from '@encryption/verification/room_events';
 import {VerificationManager} from '@encryption/verification/verification_manager';
 import {readSyncToken} from '@queries/sync_state';
+import {startSearchIndexer} from '@search/indexer';
 import {createSessionStore} from '@store/session_store';
 import {toAppError} from '@utils/errors';
 
@@ -109,6 +110,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
     const verification = new VerificationManager(session, recovery);
 
     startReadState(session);
+    startSearchIndexer(session);
     startEncryption(session);
     recovery.start();
     startIdentityMonitor(session);

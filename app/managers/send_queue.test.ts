@@ -1,7 +1,8 @@
 import {beforeAll, expect, test, vi} from 'vitest';
 
-import {deleteUnsentMessage, sendTextMessage} from '@actions/local/messages';
+import {deleteUnsentMessage} from '@actions/local/messages';
 import {MAX_CONTENT_BYTES} from '@actions/local/send_event';
+import {sendTextMessage} from '@actions/local/text_messages';
 import {MatrixError} from '@chancery/protocol/errors';
 import {readSendStatuses} from '@test/app/app_fixture';
 import {startScriptedApp} from '@test/app/scripted_app';

@@ -11,6 +11,7 @@ type MatrixLink = {identifier: string; viaServerNames: string[]};
 
 const MATRIX_TO_PATTERN = /^(?:https?:\/\/)?matrix\.to\/#\/([^/?]+)[^?]*(?:\?(.*))?$/i;
 const MATRIX_URI_PATTERN = /^matrix:(u|r|roomid)\/([^/?#]+)[^?#]*(?:\?([^#]*))?/;
+const EVENT_LINK_PATTERN = /(?:matrix\.to\/#\/[^/?]+\/(?:\$|%24)|^matrix:[^?#]+?\/e\/)([^?#]+)/i;
 const SIGILS_BY_URI_TYPE = new Map([['u', '@'], ['r', '#'], ['roomid', '!']]);
 
 /** What copying from a sentence or an e-mail adds around an address. */
@@ -60,6 +61,12 @@ export function parseRoomAddress(input: string): RoomAddress | undefined {
     const {identifier, viaServerNames} = parseLink(text) ?? {identifier: text.startsWith('!') ? text : typedAlias, viaServerNames: []};
     const isValid = (parseRoomAlias(identifier)?.localpart || isRoomId(identifier)) && !(/\s/).test(identifier);
     return isValid ? {roomIdOrAlias: identifier, viaServerNames} : undefined;
+}
+
+/** Returns the event ID in a link to a message. */
+export function parseLinkedEventId(url: string): string | undefined {
+    const [, encodedId] = EVENT_LINK_PATTERN.exec(url) ?? [];
+    return encodedId && `$${decodeLeniently(encodedId)}`;
 }
 
 export function isExternalUser(userId: string, ownUserId: string): boolean {

@@ -2,7 +2,9 @@
 
 import {EventType} from '@chancery/protocol/events';
 import {parseReplyTargetId, RelationType} from '@chancery/protocol/relations';
+import {parsePollStart, PollEventType} from '@polls/events';
 
+import {HTML_FORMAT} from './markup/types';
 import {replaceLoneSurrogates, sanitizeLabel} from './untrusted_text';
 
 import type {JsonObject} from '@chancery/protocol/events';
@@ -31,7 +33,8 @@ function parseText(kind: TextContent['kind'], content: JsonObject): MessageConte
     }
 
     const body = parseReplyTargetId(content) === undefined ? content.body : content.body.replace(REPLY_FALLBACK_PATTERN, '');
-    return {kind, body: replaceLoneSurrogates(body)};
+    const html = content.format === HTML_FORMAT ? content.formatted_body : undefined;
+    return {kind, body: replaceLoneSurrogates(body), ...typeof html === 'string' && {html: replaceLoneSurrogates(html)}};
 }
 
 function parseSticker(content: JsonObject): MessageContent | undefined {
@@ -55,6 +58,7 @@ const CONTENT_PARSERS: ContentParser[] = [
     {type: EventType.Message, msgtype: 'm.notice', parse: (content) => parseText('notice', content)},
     {type: EventType.Message, msgtype: 'm.location', parse: parseLocation},
     {type: EventType.Sticker, parse: parseSticker},
+    {type: PollEventType.Start, parse: parsePollStart},
 ];
 
 const MESSAGE_TYPES = new Set([EventType.Encrypted, ...CONTENT_PARSERS.map((parser) => parser.type)]);

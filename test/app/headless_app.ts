@@ -2,7 +2,7 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
-import {sendTextMessage} from '@actions/local/messages';
+import {sendTextMessage} from '@actions/local/text_messages';
 import {acceptInvite, createRoom} from '@actions/remote/rooms';
 import {selectServer, signInWithPassword} from '@actions/remote/session';
 import {createAccountsApi} from '@client/accounts';

@@ -1,27 +1,12 @@
 import {runAction} from '@actions/run_action';
-import {EventType} from '@chancery/protocol/events';
 import {deleteUnsentEvent, requeueFailedEvent} from '@database/writers/send_queue';
 import {markServersSkipped} from '@database/writers/unreachable_servers';
 import {pinIdentities} from '@encryption/identities/actions';
 import {readQueueEntry} from '@queries/send_queue';
 import {AppError} from '@utils/errors';
-import {replaceLoneSurrogates} from '@utils/untrusted_text';
-
-import {queueEvent} from './send_event';
 
 import type {SessionContext} from '@typings/session';
 import type {ActionResult} from '@utils/errors';
-
-/** Resolves once the message is stored in the send queue. */
-export function sendTextMessage(session: SessionContext, roomId: string, text: string): Promise<ActionResult<{txnId: string}>> {
-    return runAction(() => {
-        const body = replaceLoneSurrogates(text.trim());
-        if (body === '') {
-            throw new AppError('invalid_input', 'Expected text to be non-blank');
-        }
-        return queueEvent(session, roomId, {type: EventType.Message, content: {msgtype: 'm.text', body, 'm.mentions': {}}});
-    });
-}
 
 export function retryMessage({database}: SessionContext, roomId: string, txnId: string): Promise<ActionResult> {
     return runAction(() => database.write((transaction) => requeueFailedEvent(transaction, roomId, txnId)));

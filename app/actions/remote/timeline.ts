@@ -16,9 +16,11 @@ import type {ActionResult} from '@utils/errors';
 /** Bounds one scroll through a stretch of history that holds only hidden events. */
 const MAX_PAGES_PER_LOAD = 10;
 
-export async function fetchGapPage({account, client, database}: SessionContext, gap: GapRow): Promise<void> {
-    const page = await getHistoryPage(client, gap.room_id, gap.token, TIMELINE_PAGE_SIZE);
+/** Resolves to the number of events fetched. */
+export async function fetchGapPage({account, client, database}: SessionContext, gap: GapRow, limit = TIMELINE_PAGE_SIZE): Promise<number> {
+    const page = await getHistoryPage(client, gap.room_id, gap.token, limit);
     await database.write((transaction) => storeHistoryPage(transaction, account.userId, gap, page));
+    return page.events.length;
 }
 
 /**

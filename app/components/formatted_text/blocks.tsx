@@ -3,8 +3,9 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import Text from '@components/text';
 import {RADIUS} from '@constants/layout';
 import {createStylesHook, useTheme} from '@context/theme';
+import {getListMarker} from '@utils/markup/blocks';
 
-import {useTextColor} from './context';
+import {useTextOptions} from './context';
 import Spans, {MONOSPACE_FONT} from './spans';
 
 import type {Block} from '@utils/markup/types';
@@ -29,7 +30,7 @@ const useStyles = createStylesHook((theme) => ({
 
 function List({block: {items, firstNumber}}: BlockProps<'list'>) {
     const styles = useStyles();
-    const color = useTextColor();
+    const {color} = useTextOptions();
     return (
         <View role='list'>
             {items.map((blocks, index) => (
@@ -42,7 +43,7 @@ function List({block: {items, firstNumber}}: BlockProps<'list'>) {
                         color={color}
                         style={styles.marker}
                     >
-                        {firstNumber === undefined ? '•' : `${firstNumber + index}.`}
+                        {getListMarker(firstNumber, index)}
                     </Text>
                     <Blocks blocks={blocks} />
                 </View>
@@ -87,7 +88,7 @@ function Table({block: {rows}}: BlockProps<'table'>) {
 
 function BlockView({block}: {block: Block}) {
     const styles = useStyles();
-    const color = useTextColor();
+    const {color} = useTextOptions();
     const lineStyle = {backgroundColor: useTheme()[color]};
 
     switch (block.kind) {

@@ -12,16 +12,14 @@ import {useOpenRoomLink} from './room_link';
 
 import type {MainNavigation} from '@typings/navigation';
 
-type Props = {
+type Props = Pick<TextOptions, 'color' | 'isOwn' | 'roomId'> & {
     body: string;
     html?: string;
-    roomId: string;
-    isOwn: boolean;
     testID?: string;
 };
 
 /** The text of a message in a bubble, with its formatting, links and mentions. */
-export default function FormattedText({body, html, roomId, isOwn, testID}: Props) {
+export default function FormattedText({body, html, roomId, isOwn, color, testID}: Props) {
     const navigation = useNavigation<MainNavigation>();
     const openRoomLink = useOpenRoomLink(roomId);
     const blocks = useMemo(() => parseMessageText(body, html), [body, html]);
@@ -39,7 +37,8 @@ export default function FormattedText({body, html, roomId, isOwn, testID}: Props
         }
     };
 
-    const options: TextOptions = {roomId, isOwn, showsSpoilers: revealedHtml === html, revealSpoilers: () => setRevealedHtml(html), openLink};
+    const revealSpoilers = () => setRevealedHtml(html);
+    const options: TextOptions = {roomId, isOwn, color, showsSpoilers: revealedHtml === html, revealSpoilers, openLink};
     return (
         <View testID={testID}>
             <TextContext value={options}><Blocks blocks={blocks} /></TextContext>

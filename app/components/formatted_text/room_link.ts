@@ -1,8 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 
+import {jumpToMessage} from '@actions/local/timeline';
 import {findJoinedRoomId} from '@actions/remote/room_links';
 import {useSession} from '@context/session';
 import {useOpenScreen} from '@hooks/open_screen';
+import {parseLinkedEventId} from '@utils/matrix_address';
 
 import type {MainNavigation} from '@typings/navigation';
 
@@ -16,7 +18,16 @@ export function useOpenRoomLink(currentRoomId: string) {
         const {data: roomId} = await findJoinedRoomId(session, url);
         if (roomId === undefined) {
             navigation.navigate('JoinRoom', {address: url});
-        } else if (roomId !== currentRoomId) {
+            return;
+        }
+
+        const eventId = parseLinkedEventId(url);
+        if (eventId !== undefined) {
+            jumpToMessage(session, roomId, eventId);
+        }
+        if (roomId === currentRoomId) {
+            navigation.popTo('Room', {roomId});
+        } else {
             openScreen('Room', {roomId});
         }
     };

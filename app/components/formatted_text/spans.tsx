@@ -5,7 +5,7 @@ import Text from '@components/text';
 import {createStylesHook} from '@context/theme';
 import {getLinkedUserId} from '@utils/markup/links';
 
-import {useTextColor, useTextOptions} from './context';
+import {useTextOptions} from './context';
 import InlineControl from './inline_control';
 import MentionPill from './mention_pill';
 
@@ -70,7 +70,7 @@ function SpanText({span}: {span: Span}) {
 }
 
 export default function Spans({spans, variant}: Props) {
-    const color = useTextColor();
+    const {color} = useTextOptions();
     return (
         <Text
             variant={variant}

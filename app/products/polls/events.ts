@@ -2,11 +2,12 @@
 
 import {z} from 'zod';
 
+import {RelationType} from '@chancery/protocol/relations';
 import {sanitizeLabel} from '@utils/untrusted_text';
 
 import {MAX_ANSWER_COUNT, MAX_QUESTION_LENGTH, type NewPoll} from './schema';
 
-import type {Poll} from './types';
+import type {Poll, PollContent} from './types';
 import type {BasicEvent, JsonObject} from '@chancery/protocol/events';
 
 export const PollEventType = {
@@ -32,14 +33,15 @@ const startSchema = z.object({
 const responseSchema = z.object({answers: z.array(z.string())});
 
 /** Returns undefined if `content` is malformed. */
-export function parsePollStart(content: JsonObject): Poll | undefined {
+export function parsePollStart(content: JsonObject): PollContent | undefined {
     const {data: start} = startSchema.safeParse(content[PollEventType.Start]);
-    return start && {
+    const poll: Poll | undefined = start && {
         question: start.question[TEXT_KEY],
         answers: start.answers.slice(0, MAX_ANSWER_COUNT).map((answer) => ({id: answer.id, text: answer[TEXT_KEY]})),
         kind: start.kind === WIRE_KINDS.disclosed ? 'disclosed' : 'undisclosed',
         maxSelections: start.max_selections,
     };
+    return poll && {kind: 'poll', poll};
 }
 
 /** Returns the selected answer IDs. A malformed vote, or one for an unknown answer, is spoiled and selects none. */
@@ -65,7 +67,7 @@ export function buildPollStart({question, answers, kind}: NewPoll): BasicEvent {
 }
 
 function buildReference(type: string, pollId: string, content: JsonObject): BasicEvent {
-    return {type, content: {...content, 'm.relates_to': {rel_type: 'm.reference', event_id: pollId}}};
+    return {type, content: {...content, 'm.relates_to': {rel_type: RelationType.Reference, event_id: pollId}}};
 }
 
 export function buildPollResponse(pollId: string, answerIds: string[]): BasicEvent {

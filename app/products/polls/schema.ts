@@ -1,19 +1,19 @@
 import {z} from 'zod';
 
-import {getNameKey} from '@utils/untrusted_text';
+import {getNameKey, replaceLoneSurrogates} from '@utils/untrusted_text';
 
 export const MIN_ANSWER_COUNT = 2;
 export const MAX_ANSWER_COUNT = 20;
 export const MAX_ANSWER_LENGTH = 200;
 export const MAX_QUESTION_LENGTH = 500;
 
-export function isBlank(text: string): boolean {
+function isBlank(text: string): boolean {
     return getNameKey(text) === '';
 }
 
 /** `maxLength` counts code points, so that an emoji or a rare Chinese character counts once. */
 function createTextSchema(maxLength: number) {
-    return z.string().trim().refine((text) => [...text].length <= maxLength);
+    return z.string().trim().overwrite(replaceLoneSurrogates).refine((text) => [...text].length <= maxLength);
 }
 
 /** Blank answers are dropped before the others are counted. */

@@ -1,46 +1,50 @@
+import {EventType} from '@chancery/protocol/events';
 import {getUserLevel, type PowerLevels} from '@chancery/protocol/power_levels';
 
 import {parsePollResponse, PollEventType} from './events';
 
-import type {Poll, PollReference, PollTally, SentPollReference} from './types';
+import type {Poll, PollTally, PollTotals} from './types';
+import type {MessageItem, RelatedEvent} from '@typings/timeline';
 
-export type PollContext = {
-    poll: Poll;
-    creatorId: string;
+export type PollRoom = {
     ownUserId: string;
     powerLevels: PowerLevels;
+    isEncrypted: boolean;
 };
 
-export function canEndPoll({creatorId, powerLevels}: PollContext, userId: string): boolean {
-    return userId === creatorId || getUserLevel(powerLevels, userId) >= powerLevels.redact;
+type PollMessage = Pick<MessageItem, 'hasAllRelations' | 'isUnencrypted' | 'references' | 'sender'>;
+
+/** A vote with the same timestamp as the end counts. Queued events go by their order, since their timestamps are the device's. */
+function selectEventsBefore(references: RelatedEvent[], end: RelatedEvent): RelatedEvent[] {
+    const endIndex = references.indexOf(end);
+    return references.filter(({isQueued, timestamp}, index) => index < endIndex || (!isQueued && timestamp === end.timestamp));
 }
 
-/** A vote with the same timestamp as the end precedes it, and so counts. */
-function compareReferences(first: SentPollReference, second: SentPollReference): number {
-    const endOrder = Number(first.type === PollEventType.End) - Number(second.type === PollEventType.End);
-    return first.timestamp - second.timestamp || endOrder || (first.eventId < second.eventId ? -1 : 1);
-}
-
-function countVotes(poll: Poll, selections: string[][]): PollTally['totals'] {
+function countVotes(poll: Poll, selections: string[][]): PollTotals {
     return {
         voteCounts: poll.answers.map(({id}) => selections.filter((answerIds) => answerIds.includes(id)).length),
         voterCount: selections.filter((answerIds) => answerIds.length > 0).length,
     };
 }
 
-/** `sentReferences` may be in any order. `queuedReferences` are in queue order and come last, whatever the device's clock says. */
-export function tallyPoll(context: PollContext, sentReferences: SentPollReference[], queuedReferences: PollReference[]): PollTally {
-    const {poll, ownUserId} = context;
-    const references = [...[...sentReferences].sort(compareReferences), ...queuedReferences];
-    const endIndex = references.findIndex(({type, sender}) => type === PollEventType.End && canEndPoll(context, sender));
-    const isEnded = endIndex !== -1;
-    const votes = (isEnded ? references.slice(0, endIndex) : references).filter(({type}) => type === PollEventType.Response);
-    const selectionsByVoter = new Map(votes.map(({sender, content}) => [sender, parsePollResponse(poll, content)]));
+export function tallyPoll(poll: Poll, message: PollMessage, {ownUserId, powerLevels, isEncrypted}: PollRoom): PollTally {
+    const canEndPoll = (userId: string) => userId === message.sender.userId || getUserLevel(powerLevels, userId) >= powerLevels.redact;
+
+    // A server can forge a plaintext event.
+    const references = message.references.filter((event) => event.isEncrypted || message.isUnencrypted || !isEncrypted);
+    const end = references.find(({type, sender}) => type === PollEventType.End && canEndPoll(sender.userId));
+    const validEvents = end ? selectEventsBefore(references, end) : references;
+    const votes = validEvents.filter(({type}) => type === PollEventType.Response);
+    const selectionsByVoter = new Map(votes.map(({sender, content}) => [sender.userId, parsePollResponse(poll, content)]));
+    const showsTotals = message.hasAllRelations && (end !== undefined || poll.kind === 'disclosed');
 
     return {
-        isEnded,
+        isEnded: end !== undefined,
+        canEnd: !end && canEndPoll(ownUserId),
         ownAnswerIds: selectionsByVoter.get(ownUserId) ?? [],
-        totals: isEnded || poll.kind === 'disclosed' ? countVotes(poll, [...selectionsByVoter.values()]) : undefined,
+        hasQueuedVote: votes.some(({isQueued}) => isQueued),
+        encryptedCount: validEvents.filter(({type}) => type === EventType.Encrypted).length,
+        totals: showsTotals ? countVotes(poll, [...selectionsByVoter.values()]) : undefined,
     };
 }
 

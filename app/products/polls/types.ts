@@ -1,5 +1,3 @@
-import type {BasicEvent} from '@chancery/protocol/events';
-
 export type PollKind = 'disclosed' | 'undisclosed';
 
 export type PollAnswer = {
@@ -16,28 +14,24 @@ export type Poll = {
     maxSelections: number;
 };
 
-/** An event that references a poll: a vote, an end, or anything else. */
-export type PollReference = BasicEvent & {
-    sender: string;
-};
+export type PollContent = {kind: 'poll'; poll: Poll};
 
-export type SentPollReference = PollReference & {
-    eventId: string;
-    timestamp: number;
+export type PollTotals = {
+
+    /** In the order of the answers. */
+    voteCounts: number[];
+    voterCount: number;
 };
 
 export type PollTally = {
     isEnded: boolean;
-    ownAnswerIds: string[];
-
-    /** Unset while an undisclosed poll is open. `voteCounts` follows the order of the answers. */
-    totals?: {voteCounts: number[]; voterCount: number};
-};
-
-export type PollState = PollTally & {
     canEnd: boolean;
+    ownAnswerIds: string[];
+    hasQueuedVote: boolean;
 
-    /** False while votes remain to be fetched or decrypted. */
-    isComplete: boolean;
-    undecryptableCount: number;
+    /** The number of events that may be votes, and that the device has not decrypted. */
+    encryptedCount: number;
+
+    /** Unset while an undisclosed poll is open, and while votes remain to be fetched. */
+    totals?: PollTotals;
 };

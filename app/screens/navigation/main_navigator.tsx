@@ -11,6 +11,7 @@ import Sessions from '@encryption/sessions/screens/sessions';
 import VerificationDialog from '@encryption/verification/components/verification_dialog';
 import VerifyDevice from '@encryption/verification/screens/verify_device';
 import {useIsWideLayout} from '@hooks/wide_layout';
+import NewPoll from '@polls/screens/new_poll';
 import ChangePassword from '@screens/change_password';
 import EditRoom from '@screens/edit_room';
 import Home from '@screens/home';
@@ -26,6 +27,8 @@ import RoomMember from '@screens/room_member';
 import RoomMembers from '@screens/room_members';
 import RoomNotifications from '@screens/room_notifications';
 import RoomSecurity from '@screens/room_security';
+import MessageSearch from '@search/screens/message_search';
+import RoomSearch from '@search/screens/message_search/room_search';
 
 import {MAIN_LINKING} from './linking';
 import NavigationRoot from './navigation_root';
@@ -102,6 +105,18 @@ export default function MainNavigator() {
                 <Stack.Screen
                     name='RoomSecurity'
                     component={RoomSecurity}
+                />
+                <Stack.Screen
+                    name='NewPoll'
+                    component={NewPoll}
+                />
+                <Stack.Screen
+                    name='RoomSearch'
+                    component={RoomSearch}
+                />
+                <Stack.Screen
+                    name='Search'
+                    component={MessageSearch}
                 />
                 <Stack.Screen
                     name='RoomDirectory'

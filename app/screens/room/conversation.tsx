@@ -1,7 +1,7 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {useStore} from 'zustand';
 
-import {closeRoom, openRoom, showLatestEvents} from '@actions/local/timeline';
+import {closeRoom, openRoom} from '@actions/local/timeline';
 import KeyboardScreen from '@components/keyboard_screen';
 import LoadingState from '@components/loading_state';
 import {useSession} from '@context/session';
@@ -34,13 +34,6 @@ export default function Conversation({room}: Props) {
     }, [session, roomId, isRoomOpen]);
     useEffect(() => () => closeRoom(session, roomId), [session, roomId]);
 
-    const showLatestMessage = async () => {
-        if (timeline?.hasNewer) {
-            await showLatestEvents(session, roomId);
-        }
-        listRef.current?.scrollToLatest();
-    };
-
     return (
         <KeyboardScreen>
             {timeline ? (
@@ -52,10 +45,7 @@ export default function Conversation({room}: Props) {
             ) : <LoadingState />}
             <TypingIndicator roomId={roomId} />
             <IdentityNotice roomId={roomId} />
-            <Composer
-                room={room}
-                onQueued={showLatestMessage}
-            />
+            <Composer room={room} />
         </KeyboardScreen>
     );
 }

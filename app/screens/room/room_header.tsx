@@ -6,6 +6,7 @@ import ExternalTag from '@components/external_tag';
 import Header from '@components/header';
 import {ROOM_MESSAGES} from '@i18n/room_messages';
 import {formatMemberCount, formatRoomName} from '@i18n/room_text';
+import SearchButton from '@search/components/search_button';
 
 import type {Room} from '@typings/rooms';
 
@@ -50,6 +51,7 @@ export default function RoomHeader({room, onBack, onOpenDetails}: Props) {
                 />
             )}
             titleAction={room.membership === 'join' ? detailsAction : undefined}
+            actions={room.membership === 'join' && <SearchButton roomId={room.roomId} />}
             onBack={onBack}
         />
     );

@@ -9,6 +9,7 @@ import {useLiveQuery} from '@hooks/live_query';
 import {NOTIFICATION_LEVEL_MESSAGES, ROOM_MESSAGES} from '@i18n/room_messages';
 import {observePreference} from '@queries/preferences';
 import {observeMemberSummary} from '@queries/room_members';
+import {SEARCH_TITLE_MESSAGE} from '@search/messages';
 
 import RoomDetailsFrame from './frame';
 import LeaveRow from './leave_row';
@@ -45,6 +46,11 @@ export default function RoomDetails({navigation, route}: MainScreenProps<'RoomDe
                                 onPress={() => navigation.navigate('EditRoom', {roomId})}
                             />
                         )}
+                        <LinkRow
+                            icon='magnify'
+                            label={intl.formatMessage(SEARCH_TITLE_MESSAGE)}
+                            onPress={() => navigation.navigate('RoomSearch', {roomId})}
+                        />
                         <LinkRow
                             icon={level === 'muted' ? 'bell-off-outline' : 'bell-outline'}
                             label={intl.formatMessage(ROOM_MESSAGES.notifications)}

@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
 import SearchField from '@components/search_field';
+import SearchMessagesRow from '@search/components/search_messages_row';
 import {searchItems} from '@utils/fuzzy_search';
 
 import FilterChips from './filter_chips';
@@ -65,6 +66,7 @@ export default function RoomBrowser(props: Props) {
                 selectedFilter={filter}
                 onSelect={setFilter}
             />
+            {query !== '' && <SearchMessagesRow query={query} />}
             {matchingRooms.length > 0 ? (
                 <RoomRows
                     rooms={matchingRooms}

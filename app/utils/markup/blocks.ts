@@ -86,6 +86,10 @@ function parseHtml(html: string): Block[] {
     return exceedsDepth(children, MAX_TAG_DEPTH) ? [] : convertNodes(children, 0);
 }
 
+export function getListMarker(firstNumber: number | undefined, index: number): string {
+    return firstNumber === undefined ? '•' : `${firstNumber + index}.`;
+}
+
 /** Returns the blocks of `html`, or those of the plain `body` if `html` is missing, empty or beyond the limits. */
 export function parseMessageText(body: string, html?: string): Block[] {
     const blocks = html === undefined ? [] : parseHtml(html);

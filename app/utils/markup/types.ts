@@ -1,3 +1,5 @@
+export const HTML_FORMAT = 'org.matrix.custom.html';
+
 export type SpanStyle = 'bold' | 'code' | 'italic' | 'spoiler' | 'strikethrough' | 'underline';
 
 /** A run of text with one appearance. */

@@ -1,20 +1,63 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 
+import {restoreDraft, saveDraft} from '@actions/local/drafts';
 import {useSession} from '@context/session';
+import {useIsForeground} from '@hooks/foreground';
 
-import type {Session} from '@typings/session';
+import type {Draft} from '@typings/drafts';
+import type {ComposerTarget} from '@typings/timeline';
+import type {ComposedText} from '@utils/markup/types';
 
-const draftsBySession = new WeakMap<Session, Map<string, string>>();
+/** Every commit waits for the disk, so keystrokes are saved together. */
+const SAVE_DELAY_MS = 250;
 
-/** Holds the composer's text, which is kept in memory while other rooms are open. */
-export function useDraft(roomId: string) {
+export const EMPTY_TEXT: ComposedText = {text: '', mentions: []};
+
+export function concatenateTexts(first: ComposedText, second: ComposedText): ComposedText {
+    return {text: first.text + second.text, mentions: [...first.mentions, ...second.mentions]};
+}
+
+/** Holds the room's draft. It is saved shortly after each change, and at once when the room or the app is left. */
+export function useDraft(roomId: string, target: ComposerTarget | undefined) {
     const session = useSession();
-    const [text, setText] = useState(() => draftsBySession.get(session)?.get(roomId) ?? '');
+    const isForeground = useIsForeground();
+    const [draft, setDraft] = useState<Draft>({message: EMPTY_TEXT});
+    const [isRestored, setIsRestored] = useState(false);
+    const unsavedDraftRef = useRef<Draft>(undefined);
+
+    const flushDraft = useCallback(() => {
+        if (unsavedDraftRef.current) {
+            void saveDraft(session, roomId, unsavedDraftRef.current);
+            unsavedDraftRef.current = undefined;
+        }
+    }, [session, roomId]);
 
     useEffect(() => {
-        const drafts = draftsBySession.get(session) ?? new Map<string, string>();
-        draftsBySession.set(session, drafts.set(roomId, text));
-    }, [session, roomId, text]);
+        let isCurrent = !isRestored;
+        if (isCurrent) {
+            void restoreDraft(session, roomId).then(({data: stored}) => {
+                if (isCurrent) {
+                    setDraft((typed) => (stored ? {edit: stored.edit, message: concatenateTexts(stored.message, typed.message)} : typed));
+                    setIsRestored(true);
+                }
+            });
+        }
+        return () => {
+            isCurrent = false;
+        };
+    }, [session, roomId, isRestored]);
 
-    return [text, setText] as const;
+    useEffect(() => {
+        if (!isRestored) {
+            return;
+        }
+        if (!unsavedDraftRef.current) {
+            setTimeout(flushDraft, SAVE_DELAY_MS);
+        }
+        unsavedDraftRef.current = {message: draft.message, target, edit: target?.mode === 'edit' ? draft.edit : undefined};
+    }, [draft, target, isRestored, flushDraft]);
+
+    useEffect(() => flushDraft, [flushDraft, isForeground]);
+
+    return {draft, setDraft, flushDraft};
 }

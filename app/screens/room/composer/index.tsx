@@ -1,28 +1,38 @@
-import {useRef, useState} from 'react';
-import {useIntl} from 'react-intl';
+import {useEffect, useRef, useState} from 'react';
+import {defineMessage, defineMessages, useIntl} from 'react-intl';
 import {View, type TextInputInstance} from 'react-native';
 
-import {sendTextMessage} from '@actions/local/messages';
 import Banner from '@components/banner';
 import BottomBar from '@components/bottom_bar';
 import IconButton from '@components/icon_button';
 import {MIN_TARGET_SIZE, RADIUS} from '@constants/layout';
-import {useSession} from '@context/session';
 import {createStylesHook} from '@context/theme';
-import {useAction} from '@hooks/action';
+import {ERROR_MESSAGES} from '@i18n/error_messages';
 
 import {useTypingReporter} from '../presence/typing_reporter';
 
 import AddButton from './add_button';
-import {useDraft} from './draft';
+import {useComposition} from './composition';
+import {useMentionAutocomplete} from './mention_autocomplete';
 import MessageInput from './message_input';
+import SuggestionList from './suggestion_list';
+import TargetBar from './target_bar';
 
 import type {Room} from '@typings/rooms';
 
 type Props = {
     room: Room;
-    onQueued: () => void;
 };
+
+const SEND_ERROR_MESSAGES: typeof ERROR_MESSAGES = {
+    ...ERROR_MESSAGES,
+    too_large: defineMessage({id: 'composer.error.too_large', defaultMessage: 'This message is too long. Shorten it, or send it in parts.'}),
+};
+
+const SUBMIT_MESSAGES = defineMessages({
+    send: {id: 'composer.send', defaultMessage: 'Send'},
+    save: {id: 'composer.save', defaultMessage: 'Save'},
+});
 
 const useStyles = createStylesHook((theme) => ({
     error: {marginHorizontal: 12, marginTop: 8},
@@ -42,68 +52,87 @@ const useStyles = createStylesHook((theme) => ({
     focusedInput: {borderColor: theme.link},
 }));
 
-export default function Composer({room, onQueued}: Props) {
+export default function Composer({room}: Props) {
     const intl = useIntl();
     const styles = useStyles();
-    const session = useSession();
     const inputRef = useRef<TextInputInstance>(null);
-    const [text, setText] = useDraft(room.roomId);
+    const {composed, target, isEditing, errorCode, setComposed, clearTarget, sendComposed} = useComposition(room.roomId);
+    const autocomplete = useMentionAutocomplete(room.roomId, composed, (completed) => {
+        setComposed(completed);
+        inputRef.current?.focus();
+    });
     const [isFocused, setIsFocused] = useState(false);
-    const {run, errorMessage, clearError} = useAction(sendTextMessage);
     const reportTyping = useTypingReporter(room.roomId);
-    const isBlank = text.trim() === '';
+    const isBlank = composed.text.trim() === '';
     const placeholder = room.isEncrypted ?
             intl.formatMessage({id: 'composer.placeholder.encrypted', defaultMessage: 'Encrypted message'}) :
             intl.formatMessage({id: 'composer.placeholder.unencrypted', defaultMessage: 'Message (not encrypted)'});
 
-    const changeText = (value: string) => {
-        setText(value);
-        reportTyping(value);
-        clearError();
+    const targetKey = target?.message.key;
+    useEffect(() => {
+        if (targetKey !== undefined) {
+            inputRef.current?.focus();
+        }
+    }, [targetKey, isEditing]);
+
+    const changeText = (text: string) => {
+        setComposed({text, mentions: text === '' ? [] : composed.mentions});
+        reportTyping(text);
     };
 
-    // The input clears before the message is stored, so that typing can continue. Refused text is restored.
-    const sendMessage = async () => {
-        if (isBlank) {
-            return;
+    const handleCommandKey = (key: string) => {
+        if (autocomplete.handleKey(key)) {
+            return true;
         }
-        setText('');
-        reportTyping('');
-        inputRef.current?.focus();
-        const {error} = await run(session, room.roomId, text);
-        if (error) {
-            setText((laterText) => text + laterText);
-        } else {
-            onQueued();
+        if (key === 'Escape') {
+            clearTarget();
+        }
+        return false;
+    };
+
+    const sendMessage = async () => {
+        if (!isBlank) {
+            reportTyping('');
+            inputRef.current?.focus();
+            await sendComposed();
         }
     };
 
     return (
         <BottomBar>
-            {errorMessage !== undefined && (
+            <SuggestionList {...autocomplete.listProps} />
+            {errorCode !== undefined && (
                 <Banner
                     tone='error'
-                    message={errorMessage}
+                    message={intl.formatMessage(SEND_ERROR_MESSAGES[errorCode])}
                     style={styles.error}
+                />
+            )}
+            {target && (
+                <TargetBar
+                    target={target}
+                    onCancel={clearTarget}
                 />
             )}
             <View style={styles.row}>
                 <AddButton roomId={room.roomId} />
                 <MessageInput
+                    {...autocomplete.inputProps}
                     ref={inputRef}
                     aria-label={intl.formatMessage({id: 'composer.label', defaultMessage: 'Message'})}
                     placeholder={placeholder}
-                    value={text}
+                    value={composed.text}
                     onChangeText={changeText}
                     onSubmitEditing={sendMessage}
+                    onCommandKey={handleCommandKey}
                     onFocus={() => setIsFocused(true)}
                     onBlur={() => setIsFocused(false)}
                     style={[styles.input, isFocused && styles.focusedInput]}
                 />
                 <IconButton
-                    icon='send'
+                    icon={isEditing ? 'check' : 'send'}
                     variant='primary'
-                    label={intl.formatMessage({id: 'composer.send', defaultMessage: 'Send'})}
+                    label={intl.formatMessage(isEditing ? SUBMIT_MESSAGES.save : SUBMIT_MESSAGES.send)}
                     disabled={isBlank}
                     onPress={sendMessage}
                 />

@@ -8,9 +8,8 @@ import type {TextInputKeyPressEvent} from 'react-native';
 // Safari ends a composition before the keydown that confirms it, and identifies that event only by this code.
 const IME_KEY_CODE = 229;
 
-function isSendKey(event: unknown): boolean {
-    return event instanceof KeyboardEvent &&
-        event.key === 'Enter' && !event.shiftKey && !event.isComposing && event.keyCode !== IME_KEY_CODE;
+function isCommandKey(event: unknown): boolean {
+    return event instanceof KeyboardEvent && !event.shiftKey && !event.isComposing && event.keyCode !== IME_KEY_CODE;
 }
 
 function fitHeightToContent(textArea: HTMLElement): void {
@@ -19,7 +18,7 @@ function fitHeightToContent(textArea: HTMLElement): void {
     textArea.style.height = `${textArea.scrollHeight + borderHeight}px`;
 }
 
-export default function MessageInput({ref, onSubmitEditing, ...props}: MessageInputProps) {
+export default function MessageInput({ref, onSubmitEditing, onCommandKey, ...props}: MessageInputProps) {
     useLayoutEffect(() => {
         if (ref.current instanceof HTMLElement) {
             fitHeightToContent(ref.current);
@@ -34,7 +33,13 @@ export default function MessageInput({ref, onSubmitEditing, ...props}: MessageIn
     }, [ref]);
 
     const handleKeyPress = (event: TextInputKeyPressEvent) => {
-        if (isSendKey(event.nativeEvent)) {
+        const {key} = event.nativeEvent;
+        if (!isCommandKey(event.nativeEvent)) {
+            return;
+        }
+        if (onCommandKey(key)) {
+            event.preventDefault();
+        } else if (key === 'Enter') {
             event.preventDefault();
             onSubmitEditing();
         }

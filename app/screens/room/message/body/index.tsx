@@ -1,6 +1,9 @@
+import PollCard from '@polls/components/poll_card';
+
 import LocationBody from './location_body';
 import PlaceholderBody from './placeholder_body';
 import PlainBody from './plain_body';
+import TextBody from './text_body';
 
 import type {BodyProps} from './types';
 import type {MessageContent} from '@typings/timeline';
@@ -11,11 +14,12 @@ type ContentByKind = {[Kind in ContentKind]: MessageContent & {kind: Kind}};
 type BodyRenderers = {[Kind in ContentKind]: ComponentType<BodyProps<ContentByKind[Kind]>>};
 
 const BODY_RENDERERS: BodyRenderers = {
-    text: PlainBody,
-    emote: PlainBody,
-    notice: PlainBody,
+    text: TextBody,
+    emote: TextBody,
+    notice: TextBody,
     sticker: PlainBody,
     location: LocationBody,
+    poll: PollCard,
     decrypting: PlaceholderBody,
     undecryptable: PlaceholderBody,
     redacted: PlaceholderBody,

@@ -1,0 +1,7 @@
+// `content` is a `Draft` as JSON.
+export default `
+    CREATE TABLE drafts (
+        room_id TEXT NOT NULL PRIMARY KEY,
+        content TEXT NOT NULL
+    )
+`;
