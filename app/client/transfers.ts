@@ -7,7 +7,7 @@ import type {HttpRequest} from '@client/http';
 import type {FileUploadOptions, PostFile} from '@typings/platform/files';
 import type {Fetch} from '@typings/runtime';
 
-export type Upload = Omit<FileUploadOptions, 'headers'> & {mimeType: string};
+export type Upload = Partial<Pick<FileUploadOptions, 'onProgress' | 'signal'>> & {uri: string; mimeType: string};
 
 export type Download = {
     signal?: AbortSignal;
@@ -24,7 +24,7 @@ export async function requestUpload(postFile: PostFile, request: HttpRequest, {u
         headers: buildHeaders(request, mimeType),
         onProgress: (sentByteCount) => {
             restartTimeout();
-            onProgress(sentByteCount);
+            onProgress?.(sentByteCount);
         },
     }));
     if (status !== 200) {

@@ -10,6 +10,11 @@ export function ThemeProvider({children}: PropsWithChildren) {
     return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
+/** For a screen that is dark in either theme. */
+export function DarkThemeProvider({children}: PropsWithChildren) {
+    return <ThemeContext value={DARK_THEME}>{children}</ThemeContext>;
+}
+
 export function useTheme(): Theme {
     return use(ThemeContext);
 }

@@ -53,8 +53,8 @@ export type FilePlatform = {
 
 export type PickedFile = LocalFile & {name: string; mimeType: string};
 
-/** `picture` is one image from the library. `library` and `documents` allow several files. */
-export type PickerSource = 'camera' | 'documents' | 'library' | 'picture';
+/** `camera` and `library_photo` give one image. `library` and `documents` give any number of files. */
+export type PickerSource = 'camera' | 'documents' | 'library' | 'library_photo';
 
 /** Resolves with no files if the person cancels. */
 export type PickFiles = (source: PickerSource) => Promise<PickedFile[]>;
@@ -64,7 +64,7 @@ export type ExportedFile = Pick<PickedFile, 'mimeType' | 'name' | 'uri'>;
 /** `saveFile` and `shareFile` reject with the code `cancelled` if the person cancels. */
 export type FileExporter = {
     saveFile: (file: ExportedFile) => Promise<void>;
-    canShareFile: (file: ExportedFile) => boolean;
+    canShareFile: (file: Omit<ExportedFile, 'uri'>) => boolean;
     shareFile: (file: ExportedFile) => Promise<void>;
 };
 

@@ -1,6 +1,12 @@
 import {z} from 'zod';
 
-import {buildDownloadPath, buildThumbnailPath, CLIENT_MEDIA_PATH, DEFAULT_MAX_UPLOAD_BYTES, parseMxcUri} from '@chancery/protocol/media_api';
+import {
+    buildDownloadPath,
+    buildThumbnailPath,
+    CLIENT_MEDIA_PATH,
+    DEFAULT_MAX_UPLOAD_BYTES,
+    parseMxcUri,
+} from '@chancery/protocol/media_api';
 import {parseResponse} from '@client/http';
 
 import type {RestClient} from './client';

@@ -5,12 +5,11 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import Banner from '@components/banner';
 import ModalLayer from '@components/overlay/modal_layer';
+import OverlayButton from '@components/overlay_button';
 import Text from '@components/text';
 import {CAMERA_COLORS} from '@constants/theme';
 import {useDependencies} from '@context/dependencies';
 import {COMMON_MESSAGES} from '@i18n/common_messages';
-
-import OverlayButton from './overlay_button';
 
 type Props = {
     instruction: string;

@@ -25,10 +25,10 @@ function toPickedFiles({assets = [], errorCode, errorMessage}: ImagePickerRespon
 export const pickFiles: PickFiles = async (source) => {
     switch (source) {
         case 'camera':
-            return toPickedFiles(await launchCamera({mediaType: 'mixed'}));
+            return toPickedFiles(await launchCamera({mediaType: 'photo'}));
         case 'library':
             return toPickedFiles(await launchImageLibrary({mediaType: 'mixed', selectionLimit: 0, assetRepresentationMode: 'compatible'}));
-        case 'picture':
+        case 'library_photo':
             return toPickedFiles(await launchImageLibrary({mediaType: 'photo'}));
         case 'documents': {
             const {assets} = await getDocumentAsync({multiple: true, copyToCacheDirectory: true});

@@ -6,7 +6,7 @@ const ATTRIBUTES_BY_SOURCE: Record<PickerSource, Record<string, string>> = {
     camera: {accept: 'image/*', capture: 'environment'},
     documents: {multiple: ''},
     library: {accept: 'image/*,video/*', multiple: ''},
-    picture: {accept: 'image/*'},
+    library_photo: {accept: 'image/*'},
 };
 
 export const pickFiles: PickFiles = (source) => new Promise((resolve) => {

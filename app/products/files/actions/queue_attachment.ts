@@ -1,4 +1,4 @@
-import {queueEvent} from '@actions/local/messages';
+import {queueEvent} from '@actions/local/send_event';
 import {EventType} from '@chancery/protocol/events';
 import {getMediaExtension} from '@files/utils/media_types';
 import {formatUploadUri} from '@files/utils/upload_uri';

@@ -110,6 +110,7 @@ export async function uploadAttachment(session: FileSession, entry: SendQueueRow
     await trackProgress(files, attachment.source.url, async (reportProgress) => {
         const thumbnail = attachment.thumbnail && await uploadSource({session, isEncrypted, signal}, attachment.thumbnail);
         const source = await uploadSource({session, isEncrypted, signal, reportProgress}, attachment.source);
-        await database.write((transaction) => storeUploadedContent(transaction, entry.txn_id, replaceUploadUris(content, source, thumbnail)));
+        const uploadedContent = replaceUploadUris(content, source, thumbnail);
+        await database.write((transaction) => storeUploadedContent(transaction, entry.txn_id, uploadedContent));
     });
 }

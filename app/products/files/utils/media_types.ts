@@ -41,3 +41,8 @@ export function getMediaExtension(declaredType: string): string {
 export function isMediaType(declaredType: string, topLevelType: 'audio' | 'image' | 'video'): boolean {
     return toSafeMimeType(declaredType).startsWith(`${topLevelType}/`);
 }
+
+/** A GIF is sent unchanged, since encoding would lose its animation. */
+export function isCompressible({mimeType, size}: {mimeType: string; size: number}): boolean {
+    return size > 0 && isMediaType(mimeType, 'image') && toSafeMimeType(mimeType) !== 'image/gif';
+}

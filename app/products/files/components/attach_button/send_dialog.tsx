@@ -1,0 +1,122 @@
+import {useMemo, useState} from 'react';
+import {useIntl} from 'react-intl';
+import {Platform, StyleSheet, View} from 'react-native';
+
+import {setComposerTarget} from '@actions/local/composer_target';
+import {runAction} from '@actions/run_action';
+import Dialog from '@components/dialog';
+import SwitchRow from '@components/switch_row';
+import TextField from '@components/text_field';
+import {useSession} from '@context/session';
+import {sendFile} from '@files/actions/send_file';
+import {loadUploadLimit} from '@files/actions/upload_limit';
+import {FileTooLargeError} from '@files/errors';
+import {isCompressible, isMediaType} from '@files/utils/media_types';
+import {useLiveQuery} from '@hooks/live_query';
+import {useRemoteQuery} from '@hooks/remote_query';
+import {observeComposerTarget} from '@queries/messages';
+
+import SelectedFileRow from './selected_file_row';
+
+import type {FileSelection} from './selection';
+import type {PickedFile} from '@typings/platform/files';
+import type {AppError} from '@utils/errors';
+
+type Props = {
+    roomId: string;
+    selection: FileSelection;
+    caption: string;
+    onChangeCaption: (caption: string) => void;
+};
+
+const styles = StyleSheet.create({
+    option: {marginHorizontal: -16},
+});
+
+export default function SendDialog({roomId, selection, caption, onChangeCaption}: Props) {
+    const {files, hasFile, removeFile} = selection;
+    const intl = useIntl();
+    const session = useSession();
+    const [asFile, setAsFile] = useState(false);
+    const [isQueueing, setIsQueueing] = useState(false);
+    const [failure, setFailure] = useState<{file: PickedFile; error: AppError}>();
+    const {data: limit = Infinity} = useRemoteQuery(['upload_limit'], () => runAction(() => loadUploadLimit(session)));
+    const {data: target} = useLiveQuery(useMemo(() => observeComposerTarget(session, roomId), [session, roomId]));
+    const quotedMessage = target?.mode === 'reply' ? target.message : undefined;
+
+    // The size of a picture is known only once it has been compressed.
+    const getSizeError = (file: PickedFile) => {
+        return file.size > limit && (asFile || !isCompressible(file)) ? new FileTooLargeError(file.size, limit) : undefined;
+    };
+    const canSend = !files.some(getSizeError);
+
+    /** The first file carries the caption and the reply. Stops at a file that fails, or that was removed meanwhile. */
+    const queueFiles = async () => {
+        for (const [index, file] of files.entries()) {
+            if (!hasFile(file)) {
+                return;
+            }
+            const {error} = await sendFile(session, roomId, file, index === 0 ? {asFile, caption, quotedMessage} : {asFile});
+            if (error) {
+                setFailure({file, error});
+                return;
+            }
+            onChangeCaption('');
+            removeFile(file);
+            if (quotedMessage) {
+                setComposerTarget(session, roomId, undefined);
+            }
+        }
+    };
+
+    const sendFiles = () => {
+        if (canSend && !isQueueing) {
+            setFailure(undefined);
+            setIsQueueing(true);
+            void queueFiles().finally(() => setIsQueueing(false));
+        }
+    };
+
+    return (
+        <Dialog
+            title={intl.formatMessage({id: 'files.send.title', defaultMessage: '{count, plural, one {Send attachment} other {Send # attachments}}'}, {count: files.length})}
+            action={{
+                label: intl.formatMessage({id: 'files.send.confirm', defaultMessage: 'Send'}),
+                disabled: !canSend,
+                isLoading: isQueueing,
+                onPress: sendFiles,
+            }}
+            onClose={() => files.forEach(removeFile)}
+        >
+            {files.map((file) => (
+                <SelectedFileRow
+                    key={file.uri}
+                    file={file}
+                    error={getSizeError(file) ?? (failure?.file === file ? failure.error : undefined)}
+                    disabled={isQueueing}
+                    onRemove={() => removeFile(file)}
+                />
+            ))}
+            <TextField
+                label={intl.formatMessage({id: 'files.send.caption', defaultMessage: 'Caption (optional)'})}
+                value={caption}
+                autoFocus={Platform.OS === 'web'}
+                readOnly={isQueueing}
+                enterKeyHint='send'
+                onChangeText={onChangeCaption}
+                onSubmitEditing={sendFiles}
+            />
+            {files.some((file) => isMediaType(file.mimeType, 'image')) && (
+                <View style={styles.option}>
+                    <SwitchRow
+                        label={intl.formatMessage({id: 'files.send.as_file', defaultMessage: 'Send as a file'})}
+                        description={intl.formatMessage({id: 'files.send.as_file.description', defaultMessage: 'Keeps the full quality, and details such as where a photo was taken'})}
+                        value={asFile}
+                        disabled={isQueueing}
+                        onValueChange={setAsFile}
+                    />
+                </View>
+            )}
+        </Dialog>
+    );
+}

@@ -1,0 +1,3 @@
+import type {AttachmentContent, MessageItem} from '@typings/timeline';
+
+export type AttachmentMessage = MessageItem & {content: AttachmentContent};
