@@ -1,7 +1,11 @@
 import {ClientEvent, createClient, SyncState} from 'matrix-js-sdk';
 import {logger} from 'matrix-js-sdk/lib/logger.js';
-import {onTestFinished} from 'vitest';
+import {expect, onTestFinished} from 'vitest';
 
+import {EventType, MEGOLM_ALGORITHM} from '@chancery/protocol/events';
+import {startSignedInApp} from '@test/app/app_fixture';
+
+import type {TestServer} from '@test/server/test_server';
 import type {TestCredentials} from '@test/server/test_user';
 import type {MatrixClient} from 'matrix-js-sdk';
 import type {CryptoCallbacks} from 'matrix-js-sdk/lib/crypto-api/index.js';
@@ -32,6 +36,19 @@ export async function startSdkClient(baseUrl: string, credentials: SdkCredential
     const client = await startUnverifiedSdkClient(baseUrl, credentials, cryptoCallbacks);
     await client.getCrypto().bootstrapCrossSigning({authUploadDeviceSigningKeys: (sendRequest) => sendRequest(null)});
     return client;
+}
+
+/** Two new accounts, one in the app and one in matrix-js-sdk, joined to one encrypted room. */
+export async function startSdkConversation(server: TestServer, creator: 'app' | 'sdk' = 'app') {
+    const app = await startSignedInApp(server, await server.createUser());
+    const sdk = await startSdkClient(server.url, await server.logIn(await server.createUser()));
+    const encryptionEvent = {type: EventType.Encryption, state_key: '', content: {algorithm: MEGOLM_ALGORITHM}};
+    const roomId = creator === 'app' ?
+            await app.createRoom({invitees: [sdk.getSafeUserId()]}) :
+            (await sdk.createRoom({invite: [app.userId], initial_state: [encryptionEvent]})).room_id;
+    await (creator === 'app' ? sdk : app).joinRoom(roomId);
+    await expect.poll(() => sdk.getRoom(roomId)?.getJoinedMemberCount()).toBe(2);
+    return {app, sdk, roomId};
 }
 
 /** Returns the bodies of the encrypted messages in the live timeline that `client` can decrypt. */
