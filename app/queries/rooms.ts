@@ -45,9 +45,8 @@ const READ_STATE_COLUMNS = `
 `;
 
 // On a new device, `membership_ts` is the time of the account's last profile change, so the join event is preferred.
-const ACTIVITY_TS = `coalesce(last_event_ts, (
-    SELECT max(origin_ts) FROM events WHERE room_id = rooms.room_id AND state_key = ?1 AND category = 'state' AND rooms.membership = 'join'
-), membership_ts)`;
+const JOIN_TS = "(SELECT max(origin_ts) FROM events WHERE room_id = rooms.room_id AND state_key = ?1 AND category = 'state')";
+const ACTIVITY_TS = `iif(rooms.membership = 'join', coalesce(last_event_ts, ${JOIN_TS}, membership_ts), membership_ts)`;
 
 const LIST_SQL = `
     SELECT ${ROOM_COLUMNS}, ${READ_STATE_COLUMNS}, ${ACTIVITY_TS} AS activity_ts,

@@ -21,8 +21,8 @@ it('skips candidates that leave nothing', () => {
     expect(deriveUsername([undefined, '!?', 'Ada'])).toBe('ada');
 });
 
-it('returns a valid localpart for any text', () => {
-    fc.assert(fc.property(fc.string({unit: 'grapheme'}), (name) => {
+it('returns a valid localpart for any text', async () => {
+    await fc.assert(fc.property(fc.string({unit: 'grapheme'}), (name) => {
         expect(isValidLocalUsername(deriveUsername([name]))).toBe(true);
     }), {seed: 1});
 });

@@ -65,7 +65,10 @@ test('a message whose acknowledgement is lost and whose echo falls into a gap is
             return sentTxnIds.length === 1 ? Promise.withResolvers<never>().promise : response;
         },
     }));
-    const {ada, ben, benUser, roomId} = await startAppConversation(server, {ada: {connectSocket}});
+
+    // Otherwise the app may find the echo in the history before it sends again.
+    const fetchWithoutHistory = async (url, options) => (url.includes('/history') ? new Response('', {status: 503}) : fetch(url, options));
+    const {ada, ben, benUser, roomId} = await startAppConversation(server, {ada: {connectSocket, fetch: fetchWithoutHistory}});
     const firstTxnId = await ada.sendText(roomId, 'A');
     await expect.poll(() => ben.readTexts(roomId)).toEqual(['A']);
     await ada.kill();

@@ -38,8 +38,8 @@ function applyChanges(state, changes) {
     return new Map([...merged].filter(([, {eventId}]) => eventId));
 }
 
-function assertForEveryState(check: (history: StateHistory, model, stateId: number) => void): void {
-    fc.assert(fc.property(stepsArbitrary, (steps) => {
+function assertForEveryState(check: (history: StateHistory, model, stateId: number) => void): Promise<void> {
+    return fc.assert(fc.property(stepsArbitrary, (steps) => {
         const {history, model} = buildHistory(steps);
         model.keys().forEach((stateId) => check(history, model, stateId));
     }), {seed: 1, numRuns: 200});
