@@ -5,6 +5,7 @@ import type {RecoveryManager} from '@encryption/recovery/recovery_manager';
 import type {BackupState, RestoreProgress, TrustState} from '@encryption/recovery/types';
 import type {EncryptionManager} from '@encryption/types';
 import type {VerificationManager} from '@encryption/verification/verification_manager';
+import type {FileServices} from '@files/types';
 import type {SyncManager} from '@managers/sync_manager';
 import type {Homeserver} from '@typings/accounts';
 import type {Device} from '@typings/platform/device';
@@ -81,6 +82,7 @@ export type SessionContext = {
 
 export type Session = SessionContext & {
     syncManager: SyncManager;
+    files: FileServices;
     recovery: RecoveryManager;
     verification: VerificationManager;
 

@@ -145,6 +145,9 @@ export type SendQueueRow = {
 
     /** The sync token at the time of the acknowledgement. */
     sent_at_token: string | null;
+
+    /** 1 while the content refers to a file on this device. Such an event is not sent, and does not block later events. */
+    needs_upload: SqlBoolean;
 };
 
 export function toSqlBoolean(value: boolean): SqlBoolean {

@@ -6,6 +6,8 @@ import {createEncryptionManager} from '@encryption/manager';
 import {RecoveryManager} from '@encryption/recovery/recovery_manager';
 import {startRoomEventDelivery} from '@encryption/verification/room_events';
 import {VerificationManager} from '@encryption/verification/verification_manager';
+import {createFileServices} from '@files/managers/file_services';
+import {UploadManager} from '@files/managers/upload_manager';
 import {readSyncToken} from '@queries/sync_state';
 import {startSearchIndexer} from '@search/indexer';
 import {createSessionStore} from '@store/session_store';
@@ -108,6 +110,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
     const syncManager = new SyncManager({session, token, connect, onRequestError});
     const recovery = new RecoveryManager(session, dependencies.secureStore, keyInbox);
     const verification = new VerificationManager(session, recovery);
+    const files = createFileServices(session, dependencies.files);
 
     startReadState(session);
     startSearchIndexer(session);
@@ -117,6 +120,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
     startRoomEventDelivery(session, verification);
     decryptionManager.start();
     new SendQueue({session, syncManager, keyInbox, onRequestError}).start();
+    new UploadManager({...session, files}).start();
     startOpenRoomLoader(session);
     startDirectRoomPublisher(session);
     void syncManager.run();
@@ -126,5 +130,5 @@ export async function openSession({dependencies, account, accessToken, storeKey,
         controller.abort();
         await encryption.close().finally(() => database.close());
     };
-    return {...session, syncManager, recovery, verification, close};
+    return {...session, syncManager, files, recovery, verification, close};
 }

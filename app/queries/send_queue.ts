@@ -21,13 +21,13 @@ export async function readQueuedRoomIds(reader: Reader): Promise<string[]> {
 }
 
 /**
- * Returns the oldest event that is neither sent nor refused, and whose target has an event ID. After an epoch reset, there is
- * none until sync delivers the room again.
+ * Returns the oldest event that is not sent, refused or waiting for its upload, and whose target has an event ID. After an epoch
+ * reset, there is none until sync delivers the room again.
  */
 export function readQueueHead(reader: Reader, roomId: string): Promise<SendQueueRow | undefined> {
     return reader.queryFirst(`
         SELECT send_queue.* FROM send_queue JOIN rooms USING (room_id)
-        WHERE room_id = ? AND state != 'sent' AND is_refused = 0 AND coalesce(related_event_id, '$') GLOB '$*'
+        WHERE room_id = ? AND state != 'sent' AND is_refused = 0 AND NOT needs_upload AND coalesce(related_event_id, '$') GLOB '$*'
         ORDER BY sequence LIMIT 1
     `, roomId);
 }

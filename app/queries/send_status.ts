@@ -24,7 +24,7 @@ function getUnblockedReason(row: SendQueueRow, waitingSequence: number, isOfflin
 
 /** `rows` are the whole queue of one room, in order. */
 export function addSendStatuses<Row extends SendQueueRow>(rows: Row[], isOffline: boolean): Array<{row: Row; sendStatus: SendStatus}> {
-    const blockingSequence = rows.find((row) => row.state === 'failed' && !row.is_refused)?.sequence ?? Infinity;
+    const blockingSequence = rows.find((row) => row.state === 'failed' && !row.is_refused && !row.needs_upload)?.sequence ?? Infinity;
     const failedTxnIds = new Set<string | null>(rows.filter((row) => row.state === 'failed').map((row) => row.txn_id));
     const waitingRow = rows.find((row) => row.state === 'queued' && row.error_code === 'remote_unreachable');
     const waitingSequence = waitingRow?.sequence ?? Infinity;

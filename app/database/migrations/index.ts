@@ -2,11 +2,12 @@ import initialSchema from './001_initial_schema';
 import readState from './002_read_state';
 import drafts from './003_drafts';
 import search from './004_search';
+import files from './005_files';
 
 import type {SqliteConnection} from '@typings/platform/sqlite';
 
 /** Append only. `PRAGMA user_version` holds the number of migrations that a database has had. */
-const MIGRATIONS = [initialSchema, readState, drafts, search];
+const MIGRATIONS = [initialSchema, readState, drafts, search, files];
 
 export async function applyMigrations(connection: SqliteConnection): Promise<void> {
     const [row] = await connection.executeQuery<{user_version: number}>('PRAGMA user_version', []);

@@ -1,7 +1,7 @@
 import {uploadFile} from '@client/rest/media';
 import {parseContent} from '@database/rows';
-import {isRoomEncrypted, storeUploadedContent} from '@files/database/uploads';
-import {parseAttachment, replaceUploadUris} from '@files/utils/attachment_content';
+import {completeUpload, isRoomEncrypted} from '@files/database/uploads';
+import {buildUploadPatch, parseAttachment} from '@files/utils/attachment_content';
 import {CHUNK_BYTES, createFileEncryptor} from '@files/utils/file_cipher';
 import {BINARY_MIME_TYPE, toSafeMimeType} from '@files/utils/media_types';
 import {parseUploadUri} from '@files/utils/upload_uri';
@@ -98,8 +98,7 @@ function uploadSource(transfer: Transfer, {url, mimeType}: MediaSource): Promise
 /** Uploads the files of `entry`, encrypted if its room is, and stores the content that refers to them. */
 export async function uploadAttachment(session: FileSession, entry: SendQueueRow, signal: AbortSignal): Promise<void> {
     const {database, files} = session;
-    const content = parseContent(entry.content);
-    const attachment = parseAttachment(content);
+    const attachment = parseAttachment(parseContent(entry.content));
     if (!attachment) {
         throw new AppError('invalid_input', `The content of queued event ${entry.txn_id} is not an attachment`);
     }
@@ -110,7 +109,6 @@ export async function uploadAttachment(session: FileSession, entry: SendQueueRow
     await trackProgress(files, attachment.source.url, async (reportProgress) => {
         const thumbnail = attachment.thumbnail && await uploadSource({session, isEncrypted, signal}, attachment.thumbnail);
         const source = await uploadSource({session, isEncrypted, signal, reportProgress}, attachment.source);
-        const uploadedContent = replaceUploadUris(content, source, thumbnail);
-        await database.write((transaction) => storeUploadedContent(transaction, entry.txn_id, uploadedContent));
+        await database.write((transaction) => completeUpload(transaction, entry.txn_id, buildUploadPatch(source, thumbnail)));
     });
 }

@@ -6,10 +6,10 @@ export function readPendingUploads(reader: Reader): Promise<SendQueueRow[]> {
     return reader.query('SELECT * FROM send_queue WHERE needs_upload ORDER BY sequence');
 }
 
-/** Hands an event over to the send queue, with all of its attempts. */
-export async function storeUploadedContent(transaction: Transaction, txnId: string, content: JsonObject): Promise<void> {
-    const sql = 'UPDATE send_queue SET content = ?, error_count = 0, error_code = NULL WHERE txn_id = ?';
-    await transaction.mutate('send_queue', sql, JSON.stringify(content), txnId);
+/** Hands an event over to the send queue, with all of its attempts. Patches it, since its reply target may have changed meanwhile. */
+export async function completeUpload(transaction: Transaction, txnId: string, contentPatch: JsonObject): Promise<void> {
+    const sql = 'UPDATE send_queue SET content = json_patch(content, ?), error_count = 0, error_code = NULL WHERE txn_id = ?';
+    await transaction.mutate('send_queue', sql, JSON.stringify(contentPatch), txnId);
 }
 
 export async function readUploadLimit(reader: Reader): Promise<number | undefined> {

@@ -1,4 +1,3 @@
-import {useCallback} from 'react';
 import {Platform} from 'react-native';
 
 import {runAction} from '@actions/run_action';
@@ -14,7 +13,7 @@ export type FilePicker = ReturnType<typeof useFilePicker>;
 export function useFilePicker() {
     const {pickFiles} = useDependencies();
     const {request: requestCamera, refusal} = usePermission('camera');
-    const {run, errorMessage, clearError} = useAction(useCallback((source: PickerSource) => runAction(() => pickFiles(source)), [pickFiles]));
+    const {run, errorMessage, clearError} = useAction((source: PickerSource) => runAction(() => pickFiles(source)));
 
     // A browser hands over to the system's camera app, which needs no permission.
     const openPicker = async (source: PickerSource): Promise<PickedFile[]> => {

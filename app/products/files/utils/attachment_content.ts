@@ -2,7 +2,6 @@
 
 import {z} from 'zod';
 
-import {isJsonObject} from '@chancery/protocol/events';
 import {parseMxcUri} from '@chancery/protocol/media_api';
 import {replaceLoneSurrogates} from '@utils/untrusted_text';
 
@@ -91,12 +90,10 @@ function formatSource({url, fileKey}: MediaSource, fieldPrefix: '' | 'thumbnail_
     }
 
     const key = {kty: 'oct', alg: 'A256CTR', key_ops: ['encrypt', 'decrypt'], ext: true, k: fileKey.key};
-    return {[`${fieldPrefix}file`]: {v: 'v2', url, key, iv: fileKey.iv, hashes: {sha256: fileKey.sha256}}};
+    return {[`${fieldPrefix}url`]: null, [`${fieldPrefix}file`]: {v: 'v2', url, key, iv: fileKey.iv, hashes: {sha256: fileKey.sha256}}};
 }
 
-/** Returns queued `content` with its `upload://` URIs replaced by the uploaded sources. */
-export function replaceUploadUris(content: JsonObject, source: MediaSource, thumbnail: MediaSource | undefined): JsonObject {
-    const {url, info, ...fields} = content;
-    const {thumbnail_url: thumbnailUrl, ...infoFields} = isJsonObject(info) ? info : {};
-    return {...fields, ...formatSource(source, ''), info: {...infoFields, ...thumbnail && formatSource(thumbnail, 'thumbnail_')}};
+/** Returns the JSON merge patch that replaces the `upload://` URIs of queued content with the uploaded sources. */
+export function buildUploadPatch(source: MediaSource, thumbnail: MediaSource | undefined): JsonObject {
+    return {...formatSource(source, ''), ...thumbnail && {info: formatSource(thumbnail, 'thumbnail_')}};
 }
