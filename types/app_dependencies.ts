@@ -1,6 +1,7 @@
 import type {FileExporter, PickFiles, VideoPlayerProps} from '@typings/platform/files';
 import type {Permissions} from '@typings/platform/permissions';
 import type {QrCameraProps} from '@typings/platform/qr_camera';
+import type {StreamViewProps} from '@typings/platform/webrtc';
 import type {RuntimeDependencies} from '@typings/runtime';
 import type {ComponentType} from 'react';
 
@@ -14,6 +15,7 @@ export type AppDependencies = RuntimeDependencies & {
     defaultServerAddress: string;
     permissions: Permissions;
     QrCamera: ComponentType<QrCameraProps>;
+    StreamView: ComponentType<StreamViewProps>;
     pickFiles: PickFiles;
     fileExporter: FileExporter;
     VideoPlayer: ComponentType<VideoPlayerProps>;

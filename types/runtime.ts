@@ -1,3 +1,4 @@
+import type {CallDependencies} from '@calls/types';
 import type {SessionManager} from '@managers/session_manager';
 import type {AccountsApi, Homeserver, IdentityProvider} from '@typings/accounts';
 import type {AuthBrowser} from '@typings/platform/auth_browser';
@@ -28,6 +29,7 @@ export type RuntimeDependencies = {
     connectivity: Connectivity;
     foregroundState: ForegroundState;
     device: Device;
+    calls: CallDependencies;
 };
 
 /** `expired` and `locked` keep the device's data for the same person. `revoked` and `deactivated` wipe it. */

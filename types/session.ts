@@ -1,3 +1,4 @@
+import type {CallManager} from '@calls/call_manager';
 import type {VerificationFlow} from '@chancery/crypto-engine/verification_messages';
 import type {RestClient} from '@client/rest/client';
 import type {Database} from '@database/database';
@@ -54,6 +55,9 @@ export type SessionState = {
     /** The text of the message search field. */
     searchText?: string;
 
+    /** The homeserver's time minus the device's. Unset while the two agree. */
+    serverClockOffsetMs?: number;
+
     /** The users who are typing, by room ID. */
     typingUserIds?: ReadonlyMap<string, string[]>;
 
@@ -85,6 +89,7 @@ export type Session = SessionContext & {
     files: FileServices;
     recovery: RecoveryManager;
     verification: VerificationManager;
+    calls: CallManager;
 
     /** Stops all background work and closes the database and the crypto engine. Deletes nothing. */
     close: () => Promise<void>;

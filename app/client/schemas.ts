@@ -34,6 +34,7 @@ export const timelineEventSchema = toDeviceEventSchema.extend({
     redacts: optionalStringSchema,
     unsigned: z.object({
         'app.chancery.redacted_rel_type': optionalStringSchema,
+        age: z.int().optional().catch(undefined),
         prev_content: optionalObjectSchema,
         redacted_because: optionalObjectSchema,
         transaction_id: optionalStringSchema,

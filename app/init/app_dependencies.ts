@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import {CALL_TIMEOUTS} from '@calls/timeouts';
 import {createAccountsApi} from '@client/accounts';
 import {connectSocket} from '@client/socket';
 import {authBrowser} from '@platform/auth_browser';
+import {callAudio} from '@platform/call_audio';
 import {connectivity} from '@platform/connectivity';
 import {createCryptoHost} from '@platform/crypto_host';
 import {getDefaultServerAddress} from '@platform/default_server';
@@ -19,6 +21,8 @@ import {permissions} from '@platform/permissions';
 import QrCamera from '@platform/qr_camera';
 import {secureStore} from '@platform/secure_store';
 import {sqlite} from '@platform/sqlite';
+import StreamView from '@platform/stream_view';
+import {webRtc} from '@platform/webrtc';
 
 import type {AppDependencies} from '@typings/app_dependencies';
 import type {Fetch} from '@typings/runtime';
@@ -43,9 +47,11 @@ export function createAppDependencies(): AppDependencies {
         connectivity,
         foregroundState,
         device,
+        calls: {webRtc, audio: callAudio, timeouts: CALL_TIMEOUTS},
         defaultServerAddress: getDefaultServerAddress(),
         permissions,
         QrCamera,
+        StreamView,
         pickFiles,
         fileExporter,
         VideoPlayer,

@@ -1,3 +1,4 @@
+import {CallManager} from '@calls/call_manager';
 import {createRestClient} from '@client/rest/client';
 import {openDatabase} from '@database/database';
 import {requeueEvents} from '@database/writers/send_queue';
@@ -110,6 +111,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
     const syncManager = new SyncManager({session, token, connect, onRequestError});
     const recovery = new RecoveryManager(session, dependencies.secureStore, keyInbox);
     const verification = new VerificationManager(session, recovery);
+    const calls = new CallManager({session, syncManager, keyInbox}, dependencies.calls);
     const files = createFileServices(session, dependencies.files);
 
     startReadState(session);
@@ -123,6 +125,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
     new UploadManager({...session, files}).start();
     startOpenRoomLoader(session);
     startDirectRoomPublisher(session);
+    calls.start();
     void syncManager.run();
     watchDevice(dependencies, syncManager, signal);
 
@@ -130,5 +133,5 @@ export async function openSession({dependencies, account, accessToken, storeKey,
         controller.abort();
         await encryption.close().finally(() => database.close());
     };
-    return {...session, syncManager, files, recovery, verification, close};
+    return {...session, syncManager, files, recovery, verification, calls, close};
 }

@@ -1,5 +1,9 @@
 import type {Permissions, PermissionStatus} from '@typings/platform/permissions';
 
+export function toCaptureRefusal(error: unknown): Exclude<PermissionStatus, 'granted'> {
+    return error instanceof DOMException && error.name === 'NotAllowedError' ? 'denied' : 'unavailable';
+}
+
 /** Browsers ask for a capture permission only when a capture starts. */
 async function requestCapture(constraints: MediaStreamConstraints): Promise<PermissionStatus> {
     try {
@@ -7,7 +11,7 @@ async function requestCapture(constraints: MediaStreamConstraints): Promise<Perm
         stream.getTracks().forEach((track) => track.stop());
         return 'granted';
     } catch (error) {
-        return error instanceof DOMException && error.name === 'NotAllowedError' ? 'denied' : 'unavailable';
+        return toCaptureRefusal(error);
     }
 }
 

@@ -8,6 +8,11 @@ export function createSessionStore(isInitialSyncDone: boolean): StoreApi<Session
     return createStore<SessionState>(() => ({connectionState: 'connecting', isInitialSyncDone, timelineWindows: new Map()}));
 }
 
+/** Returns the current time in the homeserver's clock. */
+export function getServerTs(store: StoreApi<SessionState>): number {
+    return Date.now() + (store.getState().serverClockOffsetMs ?? 0);
+}
+
 /** A `window` of undefined closes the room. */
 export function setTimelineWindow(store: StoreApi<SessionState>, roomId: string, window: TimelineWindow | undefined): void {
     const timelineWindows = new Map(store.getState().timelineWindows);

@@ -1,3 +1,4 @@
+import type {DecryptedDeviceEvent, DeviceMessageMethods} from './device_messages.ts';
 import type {HistoryMethods} from './history_messages.ts';
 import type {QrLoginMethods, SecureChannelMethods} from './qr_login_messages.ts';
 import type {RecoveryMethods} from './recovery_messages.ts';
@@ -32,11 +33,13 @@ export type EncryptionResult =
     | {status: 'sharing_required'; requests: OutgoingRequest[]}
     | {status: 'identity_changed'; userIds: string[]};
 
+type FeatureMethods = DeviceMessageMethods & HistoryMethods & QrLoginMethods & RecoveryMethods & SecureChannelMethods & VerificationMethods;
+
 /**
  * The methods of an open engine. Each takes one JSON value and runs to completion before the next starts.
  * An exception terminates the port and rolls the call back, so expected failures are part of the result types.
  */
-export type EngineMethods = HistoryMethods & QrLoginMethods & RecoveryMethods & SecureChannelMethods & VerificationMethods & {
+export type EngineMethods = FeatureMethods & {
     receiveSyncChanges: (changes: SyncChanges) => Promise<void>;
     getOutgoingRequests: (params: null) => Promise<OutgoingRequest[]>;
     receiveResponse: (params: {handle: RequestHandle; body: unknown}) => Promise<void>;
@@ -85,6 +88,9 @@ export type EngineUpdates = {
     /** The rooms that have a new grant or bundle offer. */
     historyRoomIds: string[];
     hasNewSecret: boolean;
+
+    /** The group call signalling that has been decrypted. The engine does not store it. */
+    callEvents: DecryptedDeviceEvent[];
 };
 
 export type EngineResponse = {

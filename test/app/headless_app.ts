@@ -5,11 +5,13 @@ import path from 'node:path';
 import {sendTextMessage} from '@actions/local/text_messages';
 import {acceptInvite, createRoom} from '@actions/remote/rooms';
 import {selectServer, signInWithPassword} from '@actions/remote/session';
+import {CALL_TIMEOUTS} from '@calls/timeouts';
 import {createAccountsApi} from '@client/accounts';
 import {connectSocket} from '@client/socket';
 import {startRuntime} from '@init/runtime';
 import {observeRoom, observeRoomList} from '@queries/rooms';
 import {observeTimeline} from '@queries/timeline';
+import {FakeCallAudio, FakeWebRtc} from '@test/calls/fake_webrtc';
 import {createInProcessCryptoHost} from '@test/crypto/in_process_host';
 import {createNodeFilePlatform, createPostFile} from '@test/files/node_file_platform';
 
@@ -53,6 +55,7 @@ export class HeadlessApp {
     readonly authBrowser = new FakeAuthBrowser();
     readonly network = new SwitchableNetwork();
     readonly foregroundState = new BooleanSource();
+    readonly calls = {webRtc: new FakeWebRtc(), audio: new FakeCallAudio(), timeouts: {...CALL_TIMEOUTS}};
     runtime: Runtime;
 
     readonly #transport: Transport;
@@ -98,6 +101,7 @@ export class HeadlessApp {
             authBrowser: this.authBrowser,
             connectivity: network.connectivity,
             foregroundState,
+            calls: this.calls,
             device: {createUuid: () => crypto.randomUUID(), getDisplayName: () => 'Headless app'},
         });
         await waitForState(this.runtime.store, (state) => state.status !== 'starting');

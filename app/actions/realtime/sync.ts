@@ -5,6 +5,7 @@ import {storeRoomUpdates} from '@database/writers/rooms';
 import {deleteUnechoedEvents} from '@database/writers/send_queue';
 import {addKeyInboxEntry, clearSyncedData, storeSyncToken} from '@database/writers/sync_state';
 
+import {storeServerClockOffset} from './server_clock';
 import {storeTypingUsers} from './typing';
 
 import type {SyncChanges} from '@chancery/crypto-engine/types';
@@ -18,6 +19,7 @@ function hasKeyChanges({toDeviceEvents, changedUserIds, leftUserIds}: SyncChange
 /** Stores a sync response and its token in one transaction. */
 export async function storeSyncBatch(session: SessionContext, batch: SyncBatch, haveKeyCountsChanged: boolean): Promise<void> {
     const {account, database, store} = session;
+    storeServerClockOffset(session, batch);
     await database.write(async (transaction) => {
         if (batch.isReset) {
             await clearSyncedData(transaction);

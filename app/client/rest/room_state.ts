@@ -10,8 +10,8 @@ import type {JsonObject} from '@chancery/protocol/events';
 
 const sentEventSchema = z.object({event_id: z.string()});
 
-function getStatePath(roomId: string, type: string): string {
-    return `${CLIENT_API_PATH}${getRoomPath(roomId)}/state/${encodeURIComponent(type)}`;
+function getStatePath(roomId: string, type: string, stateKey = ''): string {
+    return `${CLIENT_API_PATH}${getRoomPath(roomId)}/state/${encodeURIComponent(type)}${stateKey && `/${encodeURIComponent(stateKey)}`}`;
 }
 
 export function getStateContent(client: RestClient, roomId: string, type: string): Promise<JsonObject | undefined> {
@@ -19,6 +19,6 @@ export function getStateContent(client: RestClient, roomId: string, type: string
 }
 
 /** Resolves to the event ID. */
-export async function putStateEvent(client: RestClient, roomId: string, type: string, content: JsonObject): Promise<string> {
-    return parseResponse(sentEventSchema, await client.request('PUT', getStatePath(roomId, type), content)).event_id;
+export async function putStateEvent(client: RestClient, roomId: string, type: string, content: JsonObject, stateKey = ''): Promise<string> {
+    return parseResponse(sentEventSchema, await client.request('PUT', getStatePath(roomId, type, stateKey), content)).event_id;
 }

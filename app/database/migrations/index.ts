@@ -3,11 +3,12 @@ import readState from './002_read_state';
 import drafts from './003_drafts';
 import search from './004_search';
 import files from './005_files';
+import calls from './006_calls';
 
 import type {SqliteConnection} from '@typings/platform/sqlite';
 
 /** Append only. `PRAGMA user_version` holds the number of migrations that a database has had. */
-const MIGRATIONS = [initialSchema, readState, drafts, search, files];
+const MIGRATIONS = [initialSchema, readState, drafts, search, files, calls];
 
 export async function applyMigrations(connection: SqliteConnection): Promise<void> {
     const [row] = await connection.executeQuery<{user_version: number}>('PRAGMA user_version', []);

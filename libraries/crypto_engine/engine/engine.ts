@@ -7,6 +7,7 @@
 import {DeviceId, OlmMachine, StoreHandle, UserId} from '@matrix-org/matrix-sdk-crypto-wasm';
 
 import {decryptEvents} from './decryption.ts';
+import {createDeviceMessageMethods} from './device_messages.ts';
 import {DeviceTracker} from './device_tracker.ts';
 import {discardRoomKey, encryptEvent} from './encryption.ts';
 import {GrantLedger} from './history/grant_ledger.ts';
@@ -67,6 +68,7 @@ function createMethods(
         ...createSecureChannelMethods(),
         ...createQrLoginMethods(machine),
         ...createVerificationMethods(machine, pinStore),
+        ...createDeviceMessageMethods(machine, pinStore),
         ...createRecoveryMethods(machine),
         ...createHistoryMethods(historyDependencies, grantLedger),
         receiveSyncChanges: async (changes) => {

@@ -4,11 +4,12 @@ import {isJsonObject} from '@chancery/protocol/events';
 
 import {createUserIds} from './identifiers.ts';
 
+import type {DecryptedDeviceEvent} from '../device_messages.ts';
 import type {SyncChanges} from '../types.ts';
 import type {ToDeviceEvent} from '@chancery/protocol/events';
 
 /** Resolves with the plaintext of the to-device events that were encrypted with Olm. */
-export async function receiveSyncChanges(machine: OlmMachine, changes: SyncChanges): Promise<ToDeviceEvent[]> {
+export async function receiveSyncChanges(machine: OlmMachine, changes: SyncChanges): Promise<DecryptedDeviceEvent[]> {
     if (changes.isReset) {
         await machine.markAllTrackedUsersAsDirty();
     }
@@ -25,7 +26,8 @@ export async function receiveSyncChanges(machine: OlmMachine, changes: SyncChang
     const decryptedEvents = [];
     for (using event of processedEvents) {
         if (event instanceof DecryptedToDeviceEvent) {
-            decryptedEvents.push(JSON.parse(event.rawEvent) as ToDeviceEvent);
+            using encryptionInfo = event.encryptionInfo;
+            decryptedEvents.push({...JSON.parse(event.rawEvent) as ToDeviceEvent, senderKey: encryptionInfo.senderCurve25519Key});
         }
     }
     return decryptedEvents.filter(({content}) => isJsonObject(content));

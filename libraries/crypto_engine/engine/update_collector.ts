@@ -1,8 +1,10 @@
+import {CallEventType} from '@chancery/protocol/calls';
+
 import {consumeIdentifier} from './identifiers.ts';
 
+import type {DecryptedDeviceEvent} from '../device_messages.ts';
 import type {EngineUpdates} from '../messages.ts';
 import type {RoomKeyId} from '../types.ts';
-import type {ToDeviceEvent} from '@chancery/protocol/events';
 import type {OlmMachine, RoomKeyInfo, RoomKeyWithheldInfo} from '@matrix-org/matrix-sdk-crypto-wasm';
 
 const SECRET_EVENT_TYPES = new Set(['m.secret.send', 'io.element.msc4385.secret.push']);
@@ -13,6 +15,7 @@ export class UpdateCollector {
     private userIds = new Set<string>();
     private historyRoomIds = new Set<string>();
     private hasNewSecret = false;
+    private callEvents: DecryptedDeviceEvent[] = [];
 
     observeMachine(machine: OlmMachine): void {
         machine.registerRoomKeyUpdatedCallback((roomKeys) => this.addRoomKeys(roomKeys));
@@ -21,9 +24,10 @@ export class UpdateCollector {
         machine.registerUserIdentityUpdatedCallback((userId) => this.addUsers([consumeIdentifier(userId)]));
     }
 
-    /** `OlmMachine` has no callback for the arrival of cross-signing keys. */
-    observeDecryptedEvents(events: ToDeviceEvent[]): void {
+    /** `OlmMachine` has no callback for the arrival of cross-signing keys or custom events. */
+    observeDecryptedEvents(events: DecryptedDeviceEvent[]): void {
         this.hasNewSecret ||= events.some(({type}) => SECRET_EVENT_TYPES.has(type));
+        this.callEvents.push(...events.filter(({type}) => type === CallEventType.GroupSignal));
     }
 
     addHistoryRoom(roomId: string): void {
@@ -31,12 +35,13 @@ export class UpdateCollector {
     }
 
     takeUpdates(): EngineUpdates {
-        const {roomKeyIds, hasNewSecret} = this;
-        const updates = {roomKeyIds, hasNewSecret, userIds: [...this.userIds], historyRoomIds: [...this.historyRoomIds]};
+        const {roomKeyIds, hasNewSecret, callEvents} = this;
+        const updates = {roomKeyIds, hasNewSecret, callEvents, userIds: [...this.userIds], historyRoomIds: [...this.historyRoomIds]};
         this.roomKeyIds = [];
         this.userIds = new Set();
         this.historyRoomIds = new Set();
         this.hasNewSecret = false;
+        this.callEvents = [];
         return updates;
     }
 

@@ -1,0 +1,91 @@
+import {CallEventType} from '@chancery/protocol/calls';
+import {buildMemberNameSql} from '@database/member_names';
+import {parseContent} from '@database/rows';
+import {DatabaseQuery, reuseIfEqual} from '@queries/live_query';
+
+import {parseCallMessage} from './signalling/call_messages';
+import {parseCallMember} from './signalling/group_members';
+
+import type {CallEvent} from './signalling/call_progress';
+import type {CallMember} from './signalling/group_members';
+import type {CallAddress} from './types';
+import type {EventRow} from '@database/rows';
+import type {Reader} from '@database/transaction';
+import type {LiveQuery} from '@typings/live_query';
+import type {SessionContext} from '@typings/session';
+import type {Person} from '@typings/timeline';
+
+export type CallEventRow = EventRow & {sender_name: string};
+
+type MemberStateRow = {room_id: string; user_id: string; name: string; content: string};
+
+const EVENT_COLUMNS = `events.*, ${buildMemberNameSql('events.room_id', 'events.sender')} AS sender_name`;
+
+/** Selects the call memberships in joined rooms, except those of users who are known not to be in the room. */
+const MEMBER_STATE_SQL = `
+    SELECT state.room_id, state.state_key AS user_id, state.content, ${buildMemberNameSql('state.room_id', 'state.state_key')} AS name
+    FROM rooms CROSS JOIN room_state state ON state.room_id = rooms.room_id AND state.type = '${CallEventType.GroupMember}'
+    WHERE rooms.membership = 'join' AND state.sender = state.state_key AND NOT EXISTS (
+        SELECT 1 FROM members WHERE members.room_id = state.room_id AND user_id = state.state_key AND members.membership != 'join'
+    )`;
+
+/** Reads the call events after `sinceTs` in rooms of two, encrypted ones included. The first condition is that of the index. */
+export function readRecentCallRows(reader: Reader, sinceTs: number): Promise<CallEventRow[]> {
+    return reader.query(`
+        SELECT ${EVENT_COLUMNS} FROM events INDEXED BY events_ringing
+        WHERE (type GLOB 'm.call.*' OR instr(encrypted_content, '"app.chancery.ring"')) AND origin_ts > ?
+            AND state_key IS NULL AND position IS NOT NULL
+            AND (SELECT membership = 'join' AND joined_member_count = 2 FROM rooms WHERE rooms.room_id = events.room_id)
+        ORDER BY origin_ts
+    `, sinceTs);
+}
+
+/** Reads the plaintext and decrypted events of one call, in room order. The first two conditions are those of the index. */
+export function readCallRows(reader: Reader, {roomId, callId}: CallAddress): Promise<CallEventRow[]> {
+    return reader.query(`
+        SELECT ${EVENT_COLUMNS} FROM events INDEXED BY events_by_call
+        WHERE type GLOB '*.call.*' AND json_valid(content) AND room_id = ? AND content ->> 'call_id' = ?
+        ORDER BY position
+    `, roomId, callId);
+}
+
+export function toCallEvent(row: CallEventRow): CallEvent | undefined {
+    const message = parseCallMessage({type: row.type, content: parseContent(row.content)});
+    const sender = {userId: row.sender, displayName: row.sender_name};
+    return message && {...message, eventId: row.event_id, sender, originTs: row.origin_ts, senderTrust: row.sender_trust};
+}
+
+export async function readCallEvents(reader: Reader, address: CallAddress): Promise<CallEvent[]> {
+    return (await readCallRows(reader, address)).flatMap((row) => toCallEvent(row) ?? []);
+}
+
+export function readOtherMember(reader: Reader, roomId: string, ownUserId: string): Promise<Person | undefined> {
+    return reader.queryFirst(`
+        SELECT user_id AS userId, ${buildMemberNameSql('members.room_id', 'members.user_id')} AS displayName
+        FROM members WHERE room_id = ? AND user_id != ? AND membership = 'join'
+    `, roomId, ownUserId);
+}
+
+function toCallMembers(rows: MemberStateRow[]): Array<CallMember & CallAddress> {
+    return rows.flatMap((row) => {
+        const member = parseCallMember({userId: row.user_id, displayName: row.name}, parseContent(row.content));
+        return member ? {...member, roomId: row.room_id} : [];
+    });
+}
+
+/** Includes expired members. See `listActiveMembers`. */
+export async function readCallMembers(reader: Reader, roomId: string): Promise<CallMember[]> {
+    return toCallMembers(await reader.query(`${MEMBER_STATE_SQL} AND rooms.room_id = ?`, roomId));
+}
+
+export async function readOwnCallMemberships(reader: Reader, userId: string): Promise<Array<CallMember & CallAddress>> {
+    return toCallMembers(await reader.query(`${MEMBER_STATE_SQL} AND state.state_key = ?`, userId));
+}
+
+export function observeCallMembers(session: SessionContext, roomId: string): LiveQuery<CallMember[]> {
+    return new DatabaseQuery<CallMember[]>(session, {
+        tables: ['room_state', 'members'],
+        roomId,
+        load: async (reader, previous) => reuseIfEqual(previous, await readCallMembers(reader, roomId)),
+    });
+}

@@ -1,0 +1,21 @@
+import {readCallEvents} from '@calls/queries';
+
+import type {CallEvent} from './call_progress';
+import type {CallAddress} from '@calls/types';
+import type {IdentityState} from '@chancery/crypto-engine/verification_messages';
+import type {SessionContext} from '@typings/session';
+
+function isTrusted({senderTrust}: CallEvent, identityState: IdentityState | undefined): boolean {
+    return identityState === 'missing' ? senderTrust === 'unsigned_device' : identityState !== 'changed' && senderTrust === 'cross_signed';
+}
+
+/**
+ * Returns the call's events from the devices to which room keys would be sent. A DTLS fingerprint from any other
+ * device could be the homeserver's own.
+ */
+export async function loadTrustedEvents({database, encryption}: SessionContext, address: CallAddress): Promise<CallEvent[]> {
+    const events = await database.read((reader) => readCallEvents(reader, address));
+    const senderIds = [...new Set(events.filter((event) => event.senderTrust).map((event) => event.sender.userId))];
+    const identityStates = await encryption.services.engine.call('getIdentityStates', senderIds);
+    return events.filter((event) => isTrusted(event, identityStates[senderIds.indexOf(event.sender.userId)]));
+}
