@@ -1,5 +1,6 @@
 import type {SenderTrust} from '@chancery/crypto-engine/types';
 import type {BasicEvent} from '@chancery/protocol/events';
+import type {Attachment} from '@files/types';
 import type {PollContent} from '@polls/types';
 import type {ErrorCode} from '@utils/errors';
 
@@ -16,12 +17,14 @@ export type MissingKeyReason =
     | {kind: 'awaiting_person'; person: Person};
 
 export type TextContent = {kind: 'text' | 'notice' | 'emote'; body: string; html?: string};
-export type StickerContent = {kind: 'sticker'; description: string};
+export type StickerContent = {kind: 'sticker'; description: string; image?: Attachment};
+export type AttachmentContent = {kind: 'attachment'; attachment: Attachment};
 export type LocationContent = {kind: 'location'; description?: string; latitude: number; longitude: number};
 
 /** Each kind has an entry in `CONTENT_PARSERS`, `BODY_RENDERERS` and `formatMessageContent`. */
 export type MessageContent =
     | TextContent
+    | AttachmentContent
     | StickerContent
     | LocationContent
     | PollContent

@@ -1,3 +1,4 @@
+import {formatAttachmentSummary} from '@files/messages';
 import {getPlainText} from '@utils/markup/plain_text';
 
 import type {MessageContent, MissingKeyReason, Person} from '@typings/timeline';
@@ -30,6 +31,8 @@ export function formatMessageContent(intl: IntlShape, content: MessageContent, s
             return `* ${sender.displayName} ${getPlainText(content.body, content.html)}`;
         case 'poll':
             return intl.formatMessage({id: 'message.poll', defaultMessage: 'Poll: {question}'}, {question: content.poll.question});
+        case 'attachment':
+            return formatAttachmentSummary(intl, content.attachment);
         case 'sticker':
             return intl.formatMessage({id: 'message.sticker', defaultMessage: 'Sticker: {description}'}, {description: content.description});
         case 'location':

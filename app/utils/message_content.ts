@@ -2,6 +2,7 @@
 
 import {EventType} from '@chancery/protocol/events';
 import {parseReplyTargetId, RelationType} from '@chancery/protocol/relations';
+import {parseAttachment} from '@files/utils/attachment_content';
 import {parsePollStart, PollEventType} from '@polls/events';
 
 import {HTML_FORMAT} from './markup/types';
@@ -37,9 +38,14 @@ function parseText(kind: TextContent['kind'], content: JsonObject): MessageConte
     return {kind, body: replaceLoneSurrogates(body), ...typeof html === 'string' && {html: replaceLoneSurrogates(html)}};
 }
 
+function parseAttachmentMessage(content: JsonObject): MessageContent | undefined {
+    const attachment = parseAttachment(content);
+    return attachment && {kind: 'attachment', attachment};
+}
+
 function parseSticker(content: JsonObject): MessageContent | undefined {
     const description = sanitizeLabel(content.body, MAX_DESCRIPTION_LENGTH);
-    return description === undefined ? undefined : {kind: 'sticker', description};
+    return description === undefined ? undefined : {kind: 'sticker', description, image: parseAttachment({...content, msgtype: 'm.image'})};
 }
 
 function parseLocation(content: JsonObject): MessageContent | undefined {
@@ -57,6 +63,7 @@ const CONTENT_PARSERS: ContentParser[] = [
     {type: EventType.Message, msgtype: 'm.emote', parse: (content) => parseText('emote', content)},
     {type: EventType.Message, msgtype: 'm.notice', parse: (content) => parseText('notice', content)},
     {type: EventType.Message, msgtype: 'm.location', parse: parseLocation},
+    ...['m.audio', 'm.file', 'm.image', 'm.video'].map((msgtype) => ({type: EventType.Message, msgtype, parse: parseAttachmentMessage})),
     {type: EventType.Sticker, parse: parseSticker},
     {type: PollEventType.Start, parse: parsePollStart},
 ];

@@ -6,6 +6,7 @@ import KeyboardScreen from '@components/keyboard_screen';
 import LoadingState from '@components/loading_state';
 import {useSession} from '@context/session';
 import IdentityNotice from '@encryption/identities/components/identity_notice';
+import FilePreviewHost from '@files/screens/file_preview/host';
 import {useLiveQuery} from '@hooks/live_query';
 import {observeTimeline} from '@queries/timeline';
 
@@ -37,11 +38,13 @@ export default function Conversation({room}: Props) {
     return (
         <KeyboardScreen>
             {timeline ? (
-                <TimelineList
-                    ref={listRef}
-                    room={room}
-                    timeline={timeline}
-                />
+                <FilePreviewHost items={timeline.items}>
+                    <TimelineList
+                        ref={listRef}
+                        room={room}
+                        timeline={timeline}
+                    />
+                </FilePreviewHost>
             ) : <LoadingState />}
             <TypingIndicator roomId={roomId} />
             <IdentityNotice roomId={roomId} />

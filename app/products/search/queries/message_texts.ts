@@ -15,6 +15,8 @@ function getSearchableText(content: MessageContent): string {
             return getPlainText(content.body, content.html);
         case 'poll':
             return [content.poll.question, ...content.poll.answers.map(({text}) => text)].join(' · ');
+        case 'attachment':
+            return [content.attachment.name, content.attachment.caption].filter(Boolean).join(' · ');
         case 'sticker':
         case 'location':
             return content.description ?? '';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useIntl} from 'react-intl';
 
-import MenuButton from '@components/menu_button';
+import AttachButton from '@files/components/attach_button';
 
 import type {MenuItem} from '@components/menu/menu_items';
 import type {MainNavigation} from '@typings/navigation';
@@ -23,10 +23,9 @@ export default function AddButton({roomId}: Props) {
     ];
 
     return (
-        <MenuButton
-            icon='plus-circle-outline'
-            label={intl.formatMessage({id: 'composer.add', defaultMessage: 'Attach'})}
-            items={items}
+        <AttachButton
+            roomId={roomId}
+            furtherItems={items}
         />
     );
 }

@@ -1,8 +1,9 @@
+import AttachmentBody from '@files/components/attachment_body';
+import StickerBody from '@files/components/attachment_body/sticker_body';
 import PollCard from '@polls/components/poll_card';
 
 import LocationBody from './location_body';
 import PlaceholderBody from './placeholder_body';
-import PlainBody from './plain_body';
 import TextBody from './text_body';
 
 import type {BodyProps} from './types';
@@ -17,7 +18,8 @@ const BODY_RENDERERS: BodyRenderers = {
     text: TextBody,
     emote: TextBody,
     notice: TextBody,
-    sticker: PlainBody,
+    attachment: AttachmentBody,
+    sticker: StickerBody,
     location: LocationBody,
     poll: PollCard,
     decrypting: PlaceholderBody,
