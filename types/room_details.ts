@@ -21,6 +21,7 @@ export type RoomSettings = {
 export type RoomPermissions = {
     canChangeName: boolean;
     canChangeTopic: boolean;
+    canChangeAvatar: boolean;
     canChangeJoinRule: boolean;
     canChangeHistoryVisibility: boolean;
     canEnableEncryption: boolean;
@@ -70,6 +71,7 @@ export type DirectoryRoom = {
     roomId: string;
     name?: string;
     topic?: string;
+    avatarUrl?: string;
     joinRule: JoinRule;
     memberCount: number;
 };

@@ -12,6 +12,7 @@ export type Room = {
     /** The number of other members that a name computed from members omits ("and 4 others"). */
     unnamedMemberCount: number;
     topic?: string;
+    avatarUrl?: string;
     membership: Membership;
 
     /** Set while `membership` is `invite`. */

@@ -9,6 +9,7 @@ export type Person = {
 
     /** Never empty. Ends with the user ID in brackets where another member has the same display name. */
     displayName: string;
+    avatarUrl?: string;
 };
 
 /** Why a verified device lacks the key of a message. */

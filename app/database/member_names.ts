@@ -16,3 +16,7 @@ export function buildMemberNameSql(roomIdSql: string, userIdSql: string): string
         WHERE member.room_id = ${roomIdSql} AND member.user_id = ${userIdSql} AND member.display_name != member.user_id
     ), ${userIdSql})`;
 }
+
+export function buildMemberAvatarSql(roomIdSql: string, userIdSql: string): string {
+    return `(SELECT member.avatar_url FROM members member WHERE member.room_id = ${roomIdSql} AND member.user_id = ${userIdSql})`;
+}

@@ -34,6 +34,7 @@ export type RoomRow = SyncedRoomRow & {
     name: string;
     unnamed_member_count: number;
     topic: string | null;
+    avatar_url: string | null;
     preview_event_id: string | null;
     last_event_ts: number | null;
 };
@@ -73,6 +74,7 @@ export type MemberRow = {
     membership: string | null;
     display_name: string | null;
     name_key: string | null;
+    avatar_url: string | null;
 };
 
 export type EventRow = {

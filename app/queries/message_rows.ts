@@ -1,6 +1,6 @@
 // Stored and queued events are selected with the same columns, so that one function builds a message from either.
 
-import {buildMemberNameSql} from '@database/member_names';
+import {buildMemberAvatarSql, buildMemberNameSql} from '@database/member_names';
 
 import type {ContentColumns} from './effective_content';
 import type {SenderColumns} from './related_events';
@@ -32,6 +32,7 @@ export const STORED_COLUMNS = `
     NOT is_encrypted AND NOT is_redacted AND EXISTS (SELECT 1 FROM encrypted_rooms WHERE room_id = events.room_id) AS is_unencrypted,
     ${HAS_ALL_RELATIONS_SQL} AS has_all_relations,
     ${buildMemberNameSql('events.room_id', 'events.sender')} AS sender_name,
+    ${buildMemberAvatarSql('events.room_id', 'events.sender')} AS sender_avatar_url,
     ${buildMemberNameSql('events.room_id', 'events.key_supplier_id')} AS key_supplier_name,
     ${buildMemberNameSql('events.room_id', 'events.state_key')} AS target_name
 `;
@@ -41,5 +42,6 @@ export const QUEUED_COLUMNS = `
     *, coalesce(event_id, txn_id) AS id, ?1 AS sender, created_ts AS origin_ts,
     1 AS is_encrypted, 0 AS is_redacted, 0 AS needs_decryption, NULL AS decryption_failure, NULL AS sender_trust,
     NULL AS key_supplier_id, '' AS key_supplier_name, 0 AS is_unencrypted, 1 AS has_all_relations,
-    ${buildMemberNameSql('send_queue.room_id', '?1')} AS sender_name
+    ${buildMemberNameSql('send_queue.room_id', '?1')} AS sender_name,
+    ${buildMemberAvatarSql('send_queue.room_id', '?1')} AS sender_avatar_url
 `;

@@ -1,6 +1,6 @@
 import {NO_THREAD_ID, ReceiptType} from '@chancery/protocol/read_state';
 import {MAX_POSITION} from '@constants/timeline';
-import {buildMemberNameSql} from '@database/member_names';
+import {buildMemberAvatarSql, buildMemberNameSql} from '@database/member_names';
 
 import {DatabaseQuery, reuseIfEqual} from './live_query';
 
@@ -15,6 +15,8 @@ export type MessageReader = Person & {timestamp: number};
 
 /** By event ID, the other members whose newest read message it is, the most recent reader first. */
 export type ReadersByEventId = ReadonlyMap<string, MessageReader[]>;
+
+type ReaderRow = Omit<MessageReader, 'avatarUrl'> & {eventId: string; avatarUrl: string | null};
 
 type ReceiptRequest = {
     roomId: string;
@@ -32,7 +34,7 @@ const READERS_SQL = `
     SELECT user_id AS userId, ts AS timestamp, ${buildMemberNameSql('?1', 'newest.user_id')} AS displayName, (
         SELECT event_id FROM events WHERE room_id = ?1 AND category != 'hidden' AND category != 'state' AND position <= newest.position
         ORDER BY position DESC LIMIT 1
-    ) AS eventId
+    ) AS eventId, ${buildMemberAvatarSql('?1', 'newest.user_id')} AS avatarUrl
     FROM (
         SELECT user_id, ts, max(position) AS position
         FROM receipts CROSS JOIN events USING (room_id, event_id) LEFT JOIN members USING (room_id, user_id)
@@ -70,10 +72,10 @@ export function observeMessageReaders(session: SessionContext, roomId: string): 
         tables: ['receipts', 'events', 'members'],
         roomId,
         load: async (reader, previous) => {
-            const rows = await reader.query<MessageReader & {eventId: string}>(READERS_SQL, roomId, session.account.userId);
+            const rows = await reader.query<ReaderRow>(READERS_SQL, roomId, session.account.userId);
             const groups = new Map<string, MessageReader[]>();
-            for (const {eventId, ...messageReader} of rows) {
-                groups.set(eventId, [...groups.get(eventId) ?? [], messageReader]);
+            for (const {eventId, avatarUrl, ...messageReader} of rows) {
+                groups.set(eventId, [...groups.get(eventId) ?? [], {...messageReader, avatarUrl: avatarUrl ?? undefined}]);
             }
             return new Map([...groups].map(([eventId, readers]) => [eventId, reuseIfEqual(previous?.get(eventId), readers)]));
         },

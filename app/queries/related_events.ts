@@ -8,7 +8,7 @@ import type {Reader} from '@database/transaction';
 import type {RelatedEvent} from '@typings/timeline';
 
 export type SenderColumns = Pick<EventRow, 'sender' | 'sender_trust' | 'key_supplier_id'> &
-    {sender_name: string; key_supplier_name: string};
+    {sender_name: string; sender_avatar_url?: string | null; key_supplier_name: string};
 
 type RelatedRow = SenderColumns & Pick<EventRow, 'relation_type' | 'type' | 'content' | 'origin_ts' | 'is_encrypted'> &
     {id: string; related_event_id: string; sequence: number | null};
@@ -33,7 +33,7 @@ const RELATED_EVENTS_SQL = `
 
 export function toSenderFields(row: SenderColumns): Pick<RelatedEvent, 'sender' | 'senderTrust' | 'keySupplier'> {
     return {
-        sender: {userId: row.sender, displayName: row.sender_name},
+        sender: {userId: row.sender, displayName: row.sender_name, avatarUrl: row.sender_avatar_url ?? undefined},
         senderTrust: row.sender_trust ?? undefined,
         keySupplier: row.key_supplier_id === null ? undefined : {userId: row.key_supplier_id, displayName: row.key_supplier_name},
     };

@@ -15,14 +15,14 @@ import type {LiveQuery} from '@typings/live_query';
 import type {MemberSummary, RoomMember} from '@typings/room_details';
 import type {SessionContext} from '@typings/session';
 
-type MemberColumns = Pick<RoomMember, 'userId' | 'displayName' | 'membership'>;
+type MemberColumns = Pick<RoomMember, 'userId' | 'displayName' | 'membership'> & {avatarUrl: string | null};
 type MemberCounts = Pick<MemberSummary, 'requestCount' | 'bannedCount'>;
 
 const PREVIEW_MEMBER_COUNT = 7;
 const MEMBER_TABLES: TableName[] = ['members', 'room_state'];
 
 const MEMBERS_SQL = `
-    SELECT user_id AS userId, ${buildMemberNameSql('members.room_id', 'members.user_id')} AS displayName,
+    SELECT user_id AS userId, ${buildMemberNameSql('members.room_id', 'members.user_id')} AS displayName, avatar_url AS avatarUrl,
         iif(membership IN ('join', 'invite', 'knock', 'ban'), membership, 'leave') AS membership
     FROM members WHERE room_id = ?
 `;
@@ -45,9 +45,14 @@ function compareMembers(first: RoomMember, second: RoomMember): number {
 export async function readMembers(reader: Reader, roomId: string, conditionSql: string, ...parameters: SqlParameter[]): Promise<RoomMember[]> {
     const levels = await readPowerLevels(reader, roomId);
     const rows = await reader.query<MemberColumns>(`${MEMBERS_SQL} AND ${conditionSql}`, roomId, ...parameters);
-    return rows.map(({userId, displayName, membership}) => (
-        {userId, displayName, membership, role: getRole(levels, userId), searchKey: toSearchKey(`${displayName} ${userId}`)}
-    )).sort(compareMembers);
+    return rows.map(({userId, displayName, avatarUrl, membership}) => ({
+        userId,
+        displayName,
+        avatarUrl: avatarUrl ?? undefined,
+        membership,
+        role: getRole(levels, userId),
+        searchKey: toSearchKey(`${displayName} ${userId}`),
+    })).sort(compareMembers);
 }
 
 function listUserIdsWithRole(levels: PowerLevels, role: RoomMember['role']): string[] {

@@ -31,7 +31,7 @@ const ROOM_TABLES: TableName[] = ['rooms', 'encrypted_rooms', 'direct_rooms'];
 
 const ROOM_COLUMNS = `
     rooms.room_id, rooms.membership, membership_ts, inviter_id, joined_member_count, invited_member_count, external_member_count,
-    name, unnamed_member_count, topic, preview_event_id, last_event_ts,
+    name, unnamed_member_count, topic, avatar_url, preview_event_id, last_event_ts,
     ${buildMemberNameSql('rooms.room_id', 'inviter_id')} AS inviter_name,
     EXISTS (SELECT 1 FROM encrypted_rooms WHERE room_id = rooms.room_id) AS is_room_encrypted,
     EXISTS (SELECT 1 FROM direct_rooms WHERE room_id = rooms.room_id) AS is_direct
@@ -69,6 +69,7 @@ function toRoom(userId: string, row: RoomColumns): Room {
         name: row.name,
         unnamedMemberCount: row.unnamed_member_count,
         topic: row.topic ?? undefined,
+        avatarUrl: row.avatar_url ?? undefined,
         membership: row.membership,
         inviter: row.inviter_id === null ? undefined : {userId: row.inviter_id, displayName: row.inviter_name},
         isEncrypted: Boolean(row.is_room_encrypted),

@@ -21,6 +21,7 @@ export function getRoomPermissions(levels: PowerLevels, userId: string): RoomPer
     return {
         canChangeName: canSendState(levels, userId, EventType.Name),
         canChangeTopic: canSendState(levels, userId, EventType.Topic),
+        canChangeAvatar: canSendState(levels, userId, EventType.Avatar),
         canChangeJoinRule: canSendState(levels, userId, EventType.JoinRules),
         canChangeHistoryVisibility: canSendState(levels, userId, EventType.HistoryVisibility),
         canEnableEncryption: canSendState(levels, userId, EventType.Encryption),

@@ -43,6 +43,11 @@ export function parseMxcUri(mxcUri: string): MediaAddress | undefined {
     return mediaAddressSchema.safeParse({serverName, mediaId}).data;
 }
 
+/** Returns `value` if it is a valid `mxc://` URI. */
+export function toMxcUri(value: unknown): string | undefined {
+    return typeof value === 'string' && parseMxcUri(value) ? value : undefined;
+}
+
 export function formatMxcUri({serverName, mediaId}: MediaAddress): string {
     return `mxc://${serverName}/${mediaId}`;
 }

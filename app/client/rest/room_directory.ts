@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {MAX_ROOM_NAME_LENGTH, MAX_ROOM_TOPIC_LENGTH} from '@chancery/protocol/limits';
+import {toMxcUri} from '@chancery/protocol/media_api';
 import {roomIdSchema} from '@chancery/protocol/room_api';
 import {parseJoinRule} from '@chancery/protocol/room_settings';
 import {CLIENT_API_PATH, parseResponse} from '@client/http';
@@ -18,12 +19,14 @@ const directoryRoomSchema = z.object({
     name: z.string().optional(),
     canonical_alias: z.string().optional(),
     topic: z.string().optional(),
+    avatar_url: z.unknown().optional(),
     join_rule: z.string().default('public'),
     num_joined_members: z.int(),
 }).transform((room): DirectoryRoom => ({
     roomId: room.room_id,
     name: sanitizeLabel(room.name ?? room.canonical_alias, MAX_ROOM_NAME_LENGTH),
     topic: sanitizeLabel(room.topic, MAX_ROOM_TOPIC_LENGTH),
+    avatarUrl: toMxcUri(room.avatar_url),
     joinRule: parseJoinRule(room.join_rule),
     memberCount: room.num_joined_members,
 }));

@@ -32,6 +32,7 @@ export default `
         name TEXT NOT NULL DEFAULT '',
         unnamed_member_count INTEGER NOT NULL DEFAULT 0,
         topic TEXT,
+        avatar_url TEXT,
         preview_event_id TEXT,
         last_event_ts INTEGER
     ) WITHOUT ROWID;
@@ -78,6 +79,7 @@ export default `
         membership TEXT,
         display_name TEXT,
         name_key TEXT,
+        avatar_url TEXT,
         PRIMARY KEY (room_id, user_id)
     ) WITHOUT ROWID;
     CREATE INDEX members_by_name ON members (room_id, name_key);

@@ -4,6 +4,7 @@
 import {EventType} from '@chancery/protocol/events';
 import {isUserId, parseOpaqueId} from '@chancery/protocol/identifiers';
 import {MAX_DISPLAY_NAME_LENGTH} from '@chancery/protocol/limits';
+import {toMxcUri} from '@chancery/protocol/media_api';
 import {VALUE_LIST} from '@database/transaction';
 import {getNameKey, sanitizeLabel} from '@utils/untrusted_text';
 
@@ -25,6 +26,7 @@ function toMemberRows(roomId: string, events: StateEvent[]): MemberRow[] {
             membership: parseOpaqueId(event.content.membership) ?? null,
             display_name: displayName ?? null,
             name_key: displayName === undefined ? null : getNameKey(displayName),
+            avatar_url: toMxcUri(event.content.avatar_url) ?? null,
         };
     });
 }
