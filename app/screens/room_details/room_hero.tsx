@@ -4,6 +4,9 @@ import Avatar from '@components/avatar';
 import ExternalTag from '@components/external_tag';
 import Hero, {HERO_AVATAR_SIZE} from '@components/hero';
 import Tag from '@components/tag';
+import {useSession} from '@context/session';
+import {changeRoomAvatar} from '@files/actions/avatars';
+import AvatarEditor from '@files/components/avatar_editor';
 import {JOIN_RULE_MESSAGES} from '@i18n/room_messages';
 import {formatRoomName} from '@i18n/room_text';
 
@@ -18,16 +21,19 @@ const MESSAGES = defineMessages({
     unencrypted: {id: 'room_details.unencrypted', defaultMessage: 'Not encrypted'},
 });
 
-export default function RoomHero({details: {room, settings}}: Props) {
+export default function RoomHero({details: {room, settings, permissions}}: Props) {
     const intl = useIntl();
+    const session = useSession();
+    const avatarProps = {name: room.name, avatarUrl: room.avatarUrl, size: HERO_AVATAR_SIZE};
     return (
         <Hero
-            avatar={(
-                <Avatar
-                    name={room.name}
-                    size={HERO_AVATAR_SIZE}
+            avatar={permissions.canChangeAvatar ? (
+                <AvatarEditor
+                    {...avatarProps}
+                    label={intl.formatMessage({id: 'room_details.change_avatar', defaultMessage: 'Change room picture'})}
+                    changeAvatar={(picture) => changeRoomAvatar(session, room.roomId, picture)}
                 />
-            )}
+            ) : <Avatar {...avatarProps} />}
             title={formatRoomName(intl, room)}
             description={settings.topic}
         >
