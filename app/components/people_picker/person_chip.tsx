@@ -38,6 +38,7 @@ export default function PersonChip({person, onRemove}: Props) {
         >
             <Avatar
                 name={person.displayName}
+                avatarUrl={person.avatarUrl}
                 size={28}
             />
             <PersonName

@@ -26,6 +26,7 @@ export default function PersonRow({person, trailing, ...props}: Props) {
         >
             <Avatar
                 name={person.displayName}
+                avatarUrl={person.avatarUrl}
                 size={40}
             />
             <View style={styles.texts}>

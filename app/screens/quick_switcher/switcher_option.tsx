@@ -41,6 +41,7 @@ export default function SwitcherOption({id, room, isSelected, onPress}: Props) {
         >
             <Avatar
                 name={room.name}
+                avatarUrl={room.avatarUrl}
                 size={32}
             />
             <Text

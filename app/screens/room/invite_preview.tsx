@@ -32,6 +32,7 @@ export default function InvitePreview({room, onDeclined}: Props) {
                 <View style={styles.avatar}>
                     <Avatar
                         name={room.name}
+                        avatarUrl={room.avatarUrl}
                         size={80}
                     />
                 </View>

@@ -47,6 +47,7 @@ export default function RoomHeader({room, onBack, onOpenDetails}: Props) {
             leading={(
                 <Avatar
                     name={room.name}
+                    avatarUrl={room.avatarUrl}
                     size={36}
                 />
             )}

@@ -45,7 +45,7 @@ export default function MemberGrid({members, onOpenMember, onInvite}: Props) {
 
     return (
         <View style={styles.grid}>
-            {members.map(({userId, displayName}) => (
+            {members.map(({userId, displayName, avatarUrl}) => (
                 <Touchable
                     key={userId}
                     role='button'
@@ -54,6 +54,7 @@ export default function MemberGrid({members, onOpenMember, onInvite}: Props) {
                 >
                     <Avatar
                         name={displayName}
+                        avatarUrl={avatarUrl}
                         size={AVATAR_SIZE}
                     />
                     <Text

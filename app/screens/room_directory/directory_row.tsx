@@ -91,6 +91,7 @@ export default function DirectoryRow({room, membership, onOpen}: Props) {
             <View style={styles.content}>
                 <Avatar
                     name={name}
+                    avatarUrl={room.avatarUrl}
                     size={48}
                 />
                 <View style={styles.texts}>

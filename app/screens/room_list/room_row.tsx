@@ -76,6 +76,7 @@ function RoomRow({room, isOpen, hasOpenMenu, currentDayTs, onOpen, onOpenMenu}: 
             >
                 <Avatar
                     name={room.name}
+                    avatarUrl={room.avatarUrl}
                     size={48}
                 />
                 <View style={styles.texts}>

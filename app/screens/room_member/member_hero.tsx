@@ -14,7 +14,7 @@ type Props = {
     member: RoomMember;
 };
 
-export default function MemberHero({member: {userId, displayName, membership, role}}: Props) {
+export default function MemberHero({member: {userId, displayName, avatarUrl, membership, role}}: Props) {
     const intl = useIntl();
     const {account} = useSession();
     return (
@@ -22,6 +22,7 @@ export default function MemberHero({member: {userId, displayName, membership, ro
             avatar={(
                 <Avatar
                     name={displayName}
+                    avatarUrl={avatarUrl}
                     size={HERO_AVATAR_SIZE}
                 />
             )}

@@ -61,6 +61,7 @@ export default function SuggestionList({id, suggestions, selectedIndex, onSelect
                         <>
                             <Avatar
                                 name={candidate.person.displayName}
+                                avatarUrl={candidate.person.avatarUrl}
                                 size={AVATAR_SIZE}
                             />
                             <PersonName

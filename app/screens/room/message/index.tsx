@@ -48,6 +48,7 @@ export default function Message({message, roomId, startsGroup, showsSenderName}:
                     {startsGroup && (
                         <Avatar
                             name={sender.displayName}
+                            avatarUrl={sender.avatarUrl}
                             size={AVATAR_SIZE}
                         />
                     )}

@@ -56,10 +56,11 @@ export default function ReadReceipts({roomId, eventId}: Props) {
                     onPress={() => setListedReaders(readers)}
                     style={styles.row}
                 >
-                    {shownReaders.map(({userId, displayName}) => (
+                    {shownReaders.map(({userId, displayName, avatarUrl}) => (
                         <Avatar
                             key={userId}
                             name={displayName}
+                            avatarUrl={avatarUrl}
                             size={20}
                         />
                     ))}

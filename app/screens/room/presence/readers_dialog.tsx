@@ -30,13 +30,14 @@ export default function ReadersDialog({readers, onClose}: Props) {
             closeLabel={intl.formatMessage(COMMON_MESSAGES.close)}
             onClose={onClose}
         >
-            {readers.map(({userId, displayName, timestamp}) => (
+            {readers.map(({userId, displayName, avatarUrl, timestamp}) => (
                 <View
                     key={userId}
                     style={styles.row}
                 >
                     <Avatar
                         name={displayName}
+                        avatarUrl={avatarUrl}
                         size={32}
                     />
                     <Text style={styles.name}>{displayName}</Text>

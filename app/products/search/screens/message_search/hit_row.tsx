@@ -37,6 +37,7 @@ export default function HitRow({hit, showsRoomName, currentDayTs, onPress}: Prop
         >
             <Avatar
                 name={hit.sender.displayName}
+                avatarUrl={hit.sender.avatarUrl}
                 size={40}
             />
             <View style={styles.texts}>
