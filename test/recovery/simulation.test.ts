@@ -1,5 +1,5 @@
-import fc from 'fast-check';
-import {afterAll, beforeAll, test} from 'vitest';
+import * as fc from 'fast-check';
+import {afterAll, beforeAll, expect, test} from 'vitest';
 import {z} from 'zod';
 
 import {startTestServer, type TestServer} from '@test/server/test_server';
@@ -13,6 +13,7 @@ const {SIMULATION_MESSAGE_COUNT: MESSAGE_COUNT, SIMULATION_SEED: SEED} = z.objec
 
 const PERSON_COUNT = 5;
 const ROOM_COUNT = 2;
+const MAX_STEP_COUNT = 2_000 + (MESSAGE_COUNT * 10);
 const TIMEOUT_MS = 240_000 + (MESSAGE_COUNT * 500);
 
 const STEP_WEIGHTS: Record<StepName, number> = {
@@ -37,8 +38,7 @@ afterAll(() => server.stop());
 function generateSteps() {
     const name = fc.oneof(...Object.entries(STEP_WEIGHTS).map(([key, weight]) => ({arbitrary: fc.constant(key as StepName), weight})));
     const randomValues = fc.array(fc.nat(), {minLength: 4, maxLength: 4});
-    const [steps] = fc.sample(fc.infiniteStream(fc.record({name, randomValues})), {seed: SEED, numRuns: 1, unbiased: true});
-    return steps;
+    return fc.sample(fc.record({name, randomValues}), {seed: SEED, numRuns: MAX_STEP_COUNT, unbiased: true});
 }
 
 test('every entitled verified device reads every message, and no other device reads any', {timeout: TIMEOUT_MS}, async ({annotate}) => {
@@ -55,6 +55,7 @@ test('every entitled verified device reads every message, and no other device re
     await simulation.settleDevices();
     await annotate(JSON.stringify(Object.fromEntries(stepCounts)));
 
+    expect(stepCounts.get('sendMessage')).toBeGreaterThanOrEqual(MESSAGE_COUNT);
     await simulation.expectEntitledDevicesToRead();
     await simulation.expectOtherDevicesNotToRead();
 });
