@@ -21,7 +21,7 @@ type Props = {
 };
 
 const useStyles = createStylesHook((theme) => ({
-    keyPanel: {alignItems: 'center', gap: 4, paddingHorizontal: 16, paddingTop: 16, borderRadius: RADIUS.card, backgroundColor: theme.fill},
+    keyPanel: {alignItems: 'center', gap: 4, padding: 16, paddingBottom: 8, borderRadius: RADIUS.card, backgroundColor: theme.fill},
     key: {maxWidth: 240, fontFamily: Platform.select({ios: 'Menlo', default: 'monospace'}), textAlign: 'center'},
 }));
 
