@@ -16,7 +16,11 @@ import type {Person} from '@typings/timeline';
 const DIRECTORY_RESULT_LIMIT = 50;
 
 const directorySchema = z.object({
-    results: createLenientArraySchema(z.object({user_id: userIdSchema, display_name: z.unknown().optional()})),
+    results: createLenientArraySchema(z.object({
+        user_id: userIdSchema,
+        display_name: z.unknown().optional(),
+        avatar_url: z.unknown().optional(),
+    })),
 });
 
 function toPerson(userId: string, displayName: unknown, avatarUrl: unknown): Person {

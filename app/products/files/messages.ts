@@ -1,25 +1,19 @@
-import {defineMessages} from 'react-intl';
-
 import {getFileExtension} from './utils/file_name';
 
 import type {Attachment} from './types';
 import type {IntlShape} from 'react-intl';
 
 const UNIT_RATIO = 1024;
-
-const SIZE_MESSAGES = defineMessages({
-    bytes: {id: 'files.size.bytes', defaultMessage: '{amount, plural, one {# byte} other {# bytes}}'},
-    kilobytes: {id: 'files.size.kilobytes', defaultMessage: '{amount, number} KB'},
-    megabytes: {id: 'files.size.megabytes', defaultMessage: '{amount, number} MB'},
-    gigabytes: {id: 'files.size.gigabytes', defaultMessage: '{amount, number} GB'},
-});
-const ASCENDING_UNITS = Object.values(SIZE_MESSAGES);
+const ASCENDING_UNITS = ['byte', 'kilobyte', 'megabyte', 'gigabyte'];
 
 /** Rounds up to a tenth, so that a file just over a round limit does not read as equal to it. */
 export function formatFileSize(intl: IntlShape, byteCount: number): string {
     const exponent = Math.max(ASCENDING_UNITS.findLastIndex((_unit, index) => byteCount >= UNIT_RATIO ** index), 0);
     const amount = Math.ceil((byteCount / (UNIT_RATIO ** exponent)) * 10) / 10;
-    return intl.formatMessage(ASCENDING_UNITS[exponent] ?? SIZE_MESSAGES.bytes, {amount});
+    return intl.formatMessage(
+        {id: 'files.size', defaultMessage: '{unit, select, byte {{amount, plural, one {# byte} other {# bytes}}} kilobyte {{amount, number} KB} megabyte {{amount, number} MB} other {{amount, number} GB}}'},
+        {unit: ASCENDING_UNITS[exponent], amount},
+    );
 }
 
 /** For example "PDF · 1.2 MB". */
