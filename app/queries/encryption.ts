@@ -34,7 +34,7 @@ export async function readKeyRecipients(reader: Reader, {room_id: roomId, conten
 /** Returns up to `limit` events, newest first: from one of `openRoomIds` if any has some, and otherwise from all rooms. */
 export async function readEventsToDecrypt(reader: Reader, openRoomIds: string[], limit: number): Promise<EventRow[]> {
     for (const roomId of openRoomIds) {
-        const sql = 'SELECT * FROM events WHERE needs_decryption = 1 AND room_id = ? ORDER BY position DESC LIMIT ?';
+        const sql = 'SELECT * FROM events WHERE needs_decryption = 1 AND room_id = ? ORDER BY position DESC NULLS FIRST LIMIT ?';
         const rows = await reader.query<EventRow>(sql, roomId, limit);
         if (rows.length > 0) {
             return rows;

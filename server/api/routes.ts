@@ -19,6 +19,7 @@ import {PUSH_RULE_ROUTES} from './matrix/push_rules.ts';
 import {ROOM_DIRECTORY_ROUTES} from './matrix/room_directory.ts';
 import {ROOM_EVENT_ROUTES} from './matrix/room_events.ts';
 import {ROOM_MEMBERSHIP_ROUTES} from './matrix/room_membership.ts';
+import {ROOM_RELATION_ROUTES} from './matrix/room_relations.ts';
 import {ROOM_TAG_ROUTES} from './matrix/room_tags.ts';
 import {SYNC_ROUTES} from './matrix/sync.ts';
 
@@ -29,6 +30,7 @@ export const ROUTES: Route[] = [
     ...HEALTH_ROUTES,
     ...SYNC_ROUTES,
     ...ROOM_EVENT_ROUTES,
+    ...ROOM_RELATION_ROUTES,
     ...APP_ROOM_ROUTES,
     ...EPHEMERAL_ROUTES,
     ...ROOM_MEMBERSHIP_ROUTES,

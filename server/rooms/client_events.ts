@@ -47,6 +47,7 @@ function toTimelineEvent(audience: EventAudience, event: StoredEvent, relatedEve
     const {viewer, deviceId} = audience;
     const {pdu, state, transaction} = event;
     const unsigned = buildUnsignedData(audience, event, relatedEvents);
+    unsigned['app.chancery.redacted_rel_type'] = event.redactedRelType;
     unsigned.membership = ((state && viewer.getMembership(state.after)) ?? 'leave') as Membership;
     unsigned.transaction_id = transaction?.deviceId === deviceId && pdu.sender === viewer.userId ? transaction.txnId : undefined;
 

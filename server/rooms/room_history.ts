@@ -28,8 +28,8 @@ import type {ClientEvent} from '@chancery/protocol/events';
 
 const MAX_READS_PER_PAGE = 8;
 const MIN_REPEATED_READ_SIZE = 200;
-const HISTORY_START: HistoryOrder = {position: 0, offset: 0};
-const HISTORY_END: HistoryOrder = {position: Number.MAX_SAFE_INTEGER, offset: 0};
+export const HISTORY_START: HistoryOrder = {position: 0, offset: 0};
+export const HISTORY_END: HistoryOrder = {position: Number.MAX_SAFE_INTEGER, offset: 0};
 
 export type HistoryQuery = {
     direction: 'b' | 'f';
@@ -76,7 +76,7 @@ function findNextGaps(room: Room, after: number, upTo: number): HistoryGap[] {
     return gaps.filter(({position}) => position === nextPosition);
 }
 
-function listSenderMemberIds(room: Room, oldestFirst: StoredEvent[]): string[] {
+export function listSenderMemberIds(room: Room, oldestFirst: StoredEvent[]): string[] {
     const stateIdsBySender = new Map(oldestFirst.map(({pdu, state}) => [pdu.sender, state?.after]));
     return [...stateIdsBySender].
         map(([sender, stateId]) => (stateId === undefined ? undefined : room.states.getEntry(stateId, toMemberTuple(sender))?.eventId)).
@@ -114,6 +114,21 @@ export class RoomHistory {
             start: query.from ?? formatHistoryToken(start),
             end: hasMore ? formatHistoryToken(cursor) : undefined,
         };
+    }
+
+    /** Asks other servers for a bounded amount of history, until it includes `eventId`. A repeated call continues from there. */
+    async backfillToEvent(roomId: string, eventId: string): Promise<void> {
+        const {graph, roomFederation} = this.#dependencies;
+        const requestedIds = new Set<string>();
+        for (let backfillCount = 0; backfillCount < MAX_READS_PER_PAGE; backfillCount++) {
+            const room = await graph.getLatestRoom(roomId);
+            const gaps = findNextGaps(room, 0, Infinity).filter((gap) => !requestedIds.has(gap.eventId));
+            if (gaps.length === 0 || (await graph.events.findEvent(eventId))?.state) {
+                return;
+            }
+            gaps.forEach((gap) => requestedIds.add(gap.eventId));
+            await roomFederation.backfill(room, gaps);
+        }
     }
 
     async #loadView(requester: DeviceAddress, roomId: string): Promise<Pick<PageScan, 'audience' | 'upTo'>> {

@@ -14,6 +14,7 @@ import type {EventAudience} from './client_events.ts';
 import type {RoomGraph} from './room_graph.ts';
 import type {Room} from './store/room.ts';
 import type {StateEntry} from './store/state_history.ts';
+import type {StoredEvent} from './store/stored_event.ts';
 import type {ClientEvent, Membership} from '@chancery/protocol/events';
 
 export type MemberQuery = {
@@ -56,13 +57,16 @@ export class RoomReader {
     }
 
     async getEvent(requester: DeviceAddress, roomId: string, eventId: string): Promise<ClientEvent> {
-        const audience = await this.#loadAudience(requester, roomId);
-        const events = (await this.#graph.events.listEvents([eventId])).filter((event) => canSeeEvent(audience.viewer, event));
-        const [event] = await formatTimelineEvents(this.#graph.events, audience, events);
-        if (!event) {
+        return (await this.getVisibleEvent(await this.#loadAudience(requester, roomId), eventId)).event;
+    }
+
+    async getVisibleEvent(audience: EventAudience, eventId: string): Promise<{event: ClientEvent; stored: StoredEvent}> {
+        const [stored] = (await this.#graph.events.listEvents([eventId])).filter((event) => canSeeEvent(audience.viewer, event));
+        const [event] = stored ? await formatTimelineEvents(this.#graph.events, audience, [stored]) : [];
+        if (!stored || !event) {
             throw new MatrixError(404, 'M_NOT_FOUND', 'The event does not exist or is not visible to the user');
         }
-        return event;
+        return {event, stored};
     }
 
     async listState(requester: DeviceAddress, roomId: string): Promise<ClientEvent[]> {

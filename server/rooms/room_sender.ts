@@ -8,6 +8,7 @@ import {getUserLevel} from '@chancery/protocol/power_levels';
 import {appendLocalEvent} from './admission/local_events.ts';
 import {isEventId, toStateTuple} from './protocol/pdu.ts';
 import {assertJoined, loadPowerLevels, loadStateEvent} from './room_state.ts';
+import {getRelationColumns} from './store/relation_queries.ts';
 
 import type {DeviceAddress} from '#accounts/session';
 import type {EventDraft} from './protocol/pdu.ts';
@@ -15,6 +16,7 @@ import type {RoomAliases} from './room_aliases.ts';
 import type {RoomGraph} from './room_graph.ts';
 import type {RoomMembership} from './room_membership.ts';
 import type {EventReader} from './store/event_store.ts';
+import type {RoomBatch} from './store/room_batch.ts';
 import type {RoomView} from './store/room_draft.ts';
 import type {JsonObject} from '@chancery/protocol/events';
 import type {SocketSendRequest} from '@chancery/protocol/socket_api';
@@ -46,6 +48,14 @@ async function prepareRedaction(reader: EventReader, room: RoomView, draft: Even
     return room.head.version.hasRedactsInContent ? draft : {...draft, content, redacts: target.eventId};
 }
 
+async function assertNoDuplicateAnnotation(batch: RoomBatch, roomId: string, draft: EventDraft): Promise<void> {
+    const relation = getRelationColumns(draft);
+    const duplicates = relation?.annotation_hash === undefined ? [] : await batch.listRelatedEvents(roomId, relation);
+    if (duplicates.length > 0) {
+        throw new MatrixError(400, 'M_DUPLICATE_ANNOTATION', 'The user has already annotated the event with this key');
+    }
+}
+
 /** Sends the events that local users compose, from every transport. */
 export class RoomSender {
     readonly #dependencies: RoomSenderDependencies;
@@ -63,6 +73,7 @@ export class RoomSender {
             assertJoined(room, userId);
 
             const draft = {type, sender: userId, content};
+            await assertNoDuplicateAnnotation(batch, roomId, draft);
             return appendLocalEvent(batch, room, isRedaction ? await prepareRedaction(batch, room, draft) : draft, {key, deviceId, txnId});
         });
     }

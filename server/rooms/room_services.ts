@@ -1,10 +1,12 @@
 import {RoomAliases} from './room_aliases.ts';
+import {RoomContext} from './room_context.ts';
 import {RoomCreator} from './room_creator.ts';
 import {RoomDirectory} from './room_directory.ts';
 import {RoomHistory} from './room_history.ts';
 import {RoomList} from './room_list.ts';
 import {RoomMembership} from './room_membership.ts';
 import {RoomReader} from './room_reader.ts';
+import {RoomRelations} from './room_relations.ts';
 import {RoomSender} from './room_sender.ts';
 
 import type {Users} from '#accounts/users';
@@ -17,14 +19,17 @@ export function createRoomServices(dependencies: Infrastructure & RoomListDepend
     const aliases = new RoomAliases(dependencies);
     const membership = new RoomMembership(dependencies);
     const reader = new RoomReader(dependencies);
+    const history = new RoomHistory({...dependencies, reader});
     return {
         aliases,
+        history,
         membership,
         reader,
+        context: new RoomContext({...dependencies, history, reader}),
         creator: new RoomCreator({...dependencies, membership}),
         directory: new RoomDirectory(dependencies),
-        history: new RoomHistory({...dependencies, reader}),
         list: new RoomList(dependencies),
+        relations: new RoomRelations({...dependencies, reader}),
         sender: new RoomSender({...dependencies, aliases, membership}),
     };
 }

@@ -77,6 +77,16 @@ const MESSAGE_READERS = {
         const events = await Promise.all(eventIds.map((eventId) => getUnlessRefused(user, buildRoomPath(roomId, 'event', eventId))));
         return listLabels(events.filter(Boolean));
     },
+    context: async ({user, roomId, eventIds}) => {
+        const contexts = await Promise.all(eventIds.map((eventId) => getUnlessRefused(user, buildRoomPath(roomId, 'context', eventId))));
+        const events = contexts.filter(Boolean).flatMap((body) => [...body.events_before.reverse(), body.event, ...body.events_after]);
+        return [...new Set(listLabels(events))];
+    },
+    relations: async ({user, roomId, eventIds}) => {
+        const paths = eventIds.map((eventId) => buildRoomPath(roomId, 'relations', eventId).replace('/v3/', '/v1/'));
+        const pages = await Promise.all(paths.map((path) => getUnlessRefused(user, path)));
+        return STAGES.filter((_stage, index) => pages[index]);
+    },
 };
 
 const SYNC_FILTER = {room: {include_leave: true, timeline: {limit: 50}}};

@@ -35,6 +35,10 @@ const EventEntity = new EntitySchema({
         authEventIds: {name: 'auth_event_ids', type: 'text', array: true},
         redacts: {type: 'text', nullable: true},
         redactedBy: {name: 'redacted_by', type: 'text', nullable: true},
+        relatesTo: {name: 'relates_to', type: 'text', nullable: true},
+        relType: {name: 'rel_type', type: 'text', nullable: true},
+        relEventType: {name: 'rel_event_type', type: 'text', nullable: true},
+        annotationHash: {name: 'annotation_hash', type: 'text', nullable: true},
         transactionKey: {name: 'transaction_key', type: 'text', nullable: true},
         deviceId: {name: 'device_id', type: 'text', nullable: true},
         txnId: {name: 'txn_id', type: 'text', nullable: true},
@@ -44,6 +48,8 @@ const EventEntity = new EntitySchema({
         {name: 'events_history_idx', columns: ['roomId', 'historyPosition', 'historyOffset'], unique: true},
         {name: 'events_transaction_idx', columns: ['transactionKey'], unique: true, where: 'transaction_key IS NOT NULL'},
         {name: 'events_redacts_idx', columns: ['redacts'], where: 'redacts IS NOT NULL'},
+        {name: 'events_relations_idx', columns: ['relatesTo', 'historyPosition', 'historyOffset'], where: 'relates_to IS NOT NULL'},
+        {name: 'events_threads_idx', columns: ['roomId', 'historyPosition', 'historyOffset'], where: "rel_type = 'm.thread'"},
     ],
 });
 

@@ -30,6 +30,10 @@ export class CreateRooms1799400110000 implements MigrationInterface {
                 auth_event_ids text[] NOT NULL,
                 redacts text,
                 redacted_by text,
+                relates_to text,
+                rel_type text,
+                rel_event_type text,
+                annotation_hash text,
                 transaction_key text,
                 device_id text,
                 txn_id text,
@@ -38,6 +42,8 @@ export class CreateRooms1799400110000 implements MigrationInterface {
             CREATE UNIQUE INDEX events_history_idx ON events (room_id, history_position, history_offset);
             CREATE UNIQUE INDEX events_transaction_idx ON events (transaction_key) WHERE transaction_key IS NOT NULL;
             CREATE INDEX events_redacts_idx ON events (redacts) WHERE redacts IS NOT NULL;
+            CREATE INDEX events_relations_idx ON events (relates_to, history_position, history_offset) WHERE relates_to IS NOT NULL;
+            CREATE INDEX events_threads_idx ON events (room_id, history_position, history_offset) WHERE rel_type = 'm.thread';
 
             CREATE TABLE room_states (
                 room_id text,

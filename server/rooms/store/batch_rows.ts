@@ -1,5 +1,7 @@
 import {prepareStatement} from '#database/sql';
 
+import {getRelationColumns} from './relation_queries.ts';
+
 import type {SqlExecutor} from '#database/sql';
 import type {MembershipChange} from '#rooms/membership_queries';
 import type {RoomDraft} from './room_draft.ts';
@@ -25,7 +27,8 @@ const WRITE_EVENTS_AND_ROOMS = prepareStatement(`
             status = excluded.status, json = excluded.json, redacted_by = excluded.redacted_by,
             history_position = excluded.history_position, history_offset = excluded.history_offset,
             state_before = excluded.state_before, state_after = excluded.state_after, follows_gap = excluded.follows_gap,
-            is_activity = events.is_activity OR excluded.is_activity
+            relates_to = excluded.relates_to, rel_type = excluded.rel_type, rel_event_type = excluded.rel_event_type,
+            annotation_hash = excluded.annotation_hash, is_activity = events.is_activity OR excluded.is_activity
     )
     INSERT INTO rooms SELECT * FROM json_populate_recordset(NULL::rooms, $2)
     ON CONFLICT (room_id) DO UPDATE SET
@@ -60,6 +63,8 @@ function toEventRow({event, json, redacts, isActivity = false}: PendingEvent) {
         auth_event_ids: event.pdu.auth_events,
         redacts,
         redacted_by: event.redactedBy,
+        rel_type: event.redactedRelType,
+        ...getRelationColumns(event.pdu),
         transaction_key: event.transaction?.key,
         device_id: event.transaction?.deviceId,
         txn_id: event.transaction?.txnId,

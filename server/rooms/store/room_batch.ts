@@ -3,6 +3,7 @@ import {MAX_BATCH_SIZE, WriteConflictError} from '#stream/writer';
 import {SetMultimap} from '#utils/set_multimap';
 
 import {writeEventsAndRooms, writeState} from './batch_rows.ts';
+import {getRelationColumns, isSameRelation, listRelatedIds} from './relation_queries.ts';
 import {RoomDraft} from './room_draft.ts';
 
 import type {SqlExecutor} from '#database/sql';
@@ -10,8 +11,10 @@ import type {SigningKey} from '#rooms/protocol/json_signing';
 import type {BatchParticipant, StreamTransaction} from '#stream/types';
 import type {PendingEvent, PendingMember, PendingMembershipChange} from './batch_rows.ts';
 import type {EventReader, EventsById, EventStore} from './event_store.ts';
+import type {RelationColumns} from './relation_queries.ts';
 import type {RoomView} from './room_draft.ts';
 import type {RoomStore} from './room_store.ts';
+import type {StoredEvent} from './stored_event.ts';
 
 const SELECT_TRANSACTIONS = prepareStatement(`
     SELECT key, (SELECT event_id FROM events WHERE transaction_key = key) FROM json_array_elements_text($1) AS requested (key)
@@ -108,6 +111,13 @@ export class RoomBatch implements BatchParticipant, EventReader {
     /** `targetId` must have been prefetched. */
     listRedactionIds(targetId: string): string[] {
         return [...this.#redactionIdsByTarget.get(targetId)];
+    }
+
+    /** Returns the events of a room that have `relation`, whatever their status. */
+    async listRelatedEvents(roomId: string, relation: RelationColumns): Promise<StoredEvent[]> {
+        const storedIds = await listRelatedIds(this.#dependencies.database, relation);
+        const events = await this.getEvents([...storedIds, ...this.#pendingEvents.keys()]);
+        return [...events.values()].filter((event) => event.roomId === roomId && isSameRelation(getRelationColumns(event.pdu), relation));
     }
 
     async findEventIdByTransaction(transactionKey: string): Promise<string | undefined> {

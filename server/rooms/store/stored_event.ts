@@ -43,6 +43,9 @@ export type StoredEvent = RoomEvent & {
 
     /** The ID of the redaction that pruned `pdu`. */
     redactedBy?: string;
+
+    /** The `rel_type` that `pdu` had before it was pruned. */
+    redactedRelType?: string;
     transaction?: ClientTransaction;
 };
 
@@ -56,6 +59,7 @@ export type EventRow = {
     state_after: number;
     follows_gap: boolean;
     redacted_by: string | null;
+    rel_type: string | null;
     transaction_key: string | null;
     device_id: string;
     txn_id: string;
@@ -64,7 +68,7 @@ export type EventRow = {
 
 export const EVENT_COLUMNS = `
     event_id, room_id, status, history_position, history_offset, state_before, state_after, follows_gap, redacted_by,
-    transaction_key, device_id, txn_id, json
+    rel_type, transaction_key, device_id, txn_id, json
 `;
 
 export function parseEventRow(row: EventRow): StoredEvent {
@@ -78,6 +82,7 @@ export function parseEventRow(row: EventRow): StoredEvent {
         order: row.history_position === null ? undefined : {position: row.history_position, offset: row.history_offset},
         followsGap: row.follows_gap,
         redactedBy: row.redacted_by ?? undefined,
+        redactedRelType: row.redacted_by === null ? undefined : row.rel_type ?? undefined,
         transaction: row.transaction_key === null ? undefined : {key: row.transaction_key, deviceId: row.device_id, txnId: row.txn_id},
     };
 }

@@ -1,0 +1,48 @@
+import {z} from 'zod';
+
+import {countParameterSchema, jsonParameterSchema, roomParamsSchema, tokenParameterSchema} from '#api/query_schemas';
+import {CLIENT_V3, defineRoute} from '#api/route';
+import {eventFilterSchema} from '#rooms/event_filter';
+import {parseOpaqueId} from '@chancery/protocol/identifiers';
+
+const DEFAULT_CONTEXT_SIZE = 10;
+const DEFAULT_RELATIONS_PAGE_SIZE = 50;
+const RECURSION_DEPTH = 3;
+
+const opaqueIdSchema = z.string().refine((value) => parseOpaqueId(value) !== undefined, 'Expected 1 to 255 printable ASCII characters');
+const eventParamsSchema = roomParamsSchema.extend({eventId: opaqueIdSchema});
+
+export const ROOM_RELATION_ROUTES = [
+    defineRoute({
+        method: 'GET',
+        path: '/_matrix/client/v1/rooms/:roomId/relations/:eventId{/:relType{/:eventType}}',
+        auth: 'user',
+        rateLimit: 'read',
+        params: eventParamsSchema.extend({relType: opaqueIdSchema.optional(), eventType: opaqueIdSchema.optional()}),
+        query: z.object({
+            dir: z.enum(['b', 'f']).default('b'),
+            from: tokenParameterSchema,
+            to: tokenParameterSchema,
+            limit: countParameterSchema.pipe(z.number().min(1)).default(DEFAULT_RELATIONS_PAGE_SIZE),
+            recurse: z.stringbool().optional(),
+        }),
+        async handler({services, session, params, query: {dir, from, to, limit, recurse}}) {
+            const maxDepth = recurse ? RECURSION_DEPTH : 1;
+            const page = await services.rooms.relations.getPage(session, params, {direction: dir, from, to, limit, maxDepth});
+            const recursionDepth = recurse === undefined ? undefined : maxDepth;
+            return {chunk: page.events, next_batch: page.nextToken, prev_batch: from, recursion_depth: recursionDepth};
+        },
+    }),
+    defineRoute({
+        method: 'GET',
+        path: `${CLIENT_V3}/rooms/:roomId/context/:eventId`,
+        auth: 'user',
+        rateLimit: 'read',
+        params: eventParamsSchema,
+        query: z.object({
+            limit: countParameterSchema.default(DEFAULT_CONTEXT_SIZE),
+            filter: jsonParameterSchema.pipe(eventFilterSchema).default({}),
+        }),
+        handler: ({services, session, params, query}) => services.rooms.context.getContext(session, {...params, ...query}),
+    }),
+];

@@ -1,0 +1,78 @@
+import {MatrixError} from '@chancery/protocol/errors';
+import {MAX_HISTORY_PAGE_SIZE} from '@chancery/protocol/limits';
+
+import {formatStateEvents} from './client_events.ts';
+import {matchesEvent} from './event_filter.ts';
+import {formatHistoryToken, getOrderAfter} from './history_token.ts';
+import {listSenderMemberIds} from './room_history.ts';
+import {EMPTY_STATE_ID} from './store/state_history.ts';
+import {getReadablePosition} from './visibility.ts';
+
+import type {DeviceAddress} from '#accounts/session';
+import type {EventAudience} from './client_events.ts';
+import type {EventFilter} from './event_filter.ts';
+import type {RoomGraph} from './room_graph.ts';
+import type {RoomHistory} from './room_history.ts';
+import type {RoomReader} from './room_reader.ts';
+import type {StoredEvent} from './store/stored_event.ts';
+
+type ContextQuery = {roomId: string; eventId: string; limit: number; filter: EventFilter};
+type RoomContextDependencies = {graph: RoomGraph; history: RoomHistory; reader: RoomReader};
+
+/** Reads an event together with the history on either side of it. */
+export class RoomContext {
+    readonly #dependencies: RoomContextDependencies;
+
+    constructor(dependencies: RoomContextDependencies) {
+        this.#dependencies = dependencies;
+    }
+
+    async getContext(requester: DeviceAddress, {roomId, eventId, limit, filter}: ContextQuery) {
+        const {graph, history} = this.#dependencies;
+        const {audience, event, order} = await this.#loadEvent(requester, roomId, eventId);
+        const halfLimit = Math.min(limit, MAX_HISTORY_PAGE_SIZE) / 2;
+        const [tokenBefore, tokenAfter] = [order, getOrderAfter(order)].map(formatHistoryToken);
+        const [before, after] = await Promise.all([
+            history.getPage(requester, roomId, {direction: 'b', from: tokenBefore, limit: Math.floor(halfLimit), filter}),
+            history.getPage(requester, roomId, {direction: 'f', from: tokenAfter, limit: Math.ceil(halfLimit), filter}),
+        ]);
+
+        const eventIds = [...before.events.toReversed(), event, ...after.events].map((clientEvent) => clientEvent.event_id);
+        const oldestFirst = await graph.events.listEvents(eventIds);
+        return {
+            event,
+            events_before: before.events,
+            events_after: after.events,
+            start: before.end ?? formatHistoryToken(oldestFirst[0]?.order ?? order),
+            end: after.end ?? formatHistoryToken(getOrderAfter(oldestFirst.at(-1)?.order ?? order)),
+            state: await this.#listState(audience, oldestFirst, filter),
+        };
+    }
+
+    async #loadEvent(requester: DeviceAddress, roomId: string, eventId: string) {
+        const {graph, history, reader} = this.#dependencies;
+        const loadAudience = async () => reader.createAudience(requester, await graph.getLatestRoom(roomId));
+
+        // This refuses a user who may not read the room, before any other server is asked.
+        getReadablePosition((await loadAudience()).viewer);
+        await history.backfillToEvent(roomId, eventId);
+
+        const audience = await loadAudience();
+        const {event, stored: {order}} = await reader.getVisibleEvent(audience, eventId);
+        if (!order) {
+            throw new MatrixError(404, 'M_NOT_FOUND', 'The event is not part of the history of the room');
+        }
+        return {audience, event, order};
+    }
+
+    /** Returns the state after the last of `oldestFirst`. */
+    async #listState(audience: EventAudience, oldestFirst: StoredEvent[], filter: EventFilter) {
+        const {events} = this.#dependencies.graph;
+        const {room} = audience.viewer;
+        const stateId = oldestFirst.at(-1)?.state?.after ?? EMPTY_STATE_ID;
+        const entries = filter.lazy_load_members ? room.states.listNonMemberEntries(stateId) : room.states.listEntries(stateId);
+        const memberIds = filter.lazy_load_members ? listSenderMemberIds(room, oldestFirst) : [];
+        const stateEvents = await events.listEvents([...entries.map((entry) => entry.eventId), ...memberIds]);
+        return formatStateEvents(events, audience, stateEvents.filter(({pdu}) => matchesEvent(filter, pdu, room.roomId)));
+    }
+}

@@ -1,0 +1,71 @@
+import {hash} from 'node:crypto';
+
+import {parseOpaqueId} from '@chancery/protocol/identifiers';
+import {parseRelation, RelationType} from '@chancery/protocol/relations';
+
+import type {SqlExecutor} from '#database/sql';
+import type {EventDraft} from '#rooms/protocol/pdu';
+import type {HistoryEntry, HistoryRange} from './history_queries.ts';
+
+/** The columns of `events` that index an event's relation. Redaction clears all of them except `rel_type`. */
+export type RelationColumns = {
+    relates_to: string;
+    rel_type: string;
+
+    /** The event's own type. */
+    rel_event_type?: string;
+
+    /** The same for annotations that have the same sender, type and key. */
+    annotation_hash?: string;
+};
+
+export type RelationSelector = {
+    roomId: string;
+    eventId: string;
+    relType?: string;
+    eventType?: string;
+};
+
+export function getRelationColumns({type, sender, content}: EventDraft): RelationColumns | undefined {
+    const relation = parseRelation(content);
+    const isAnnotation = relation?.type === RelationType.Annotation && relation.key !== undefined;
+    return relation && {
+        relates_to: relation.eventId,
+        rel_type: relation.type,
+        rel_event_type: parseOpaqueId(type),
+        annotation_hash: isAnnotation ? hash('sha256', JSON.stringify([sender, type, relation.key]), 'base64url') : undefined,
+    };
+}
+
+export function isSameRelation(left: RelationColumns | undefined, right: RelationColumns): boolean {
+    return left?.relates_to === right.relates_to && left.rel_type === right.rel_type && left.annotation_hash === right.annotation_hash;
+}
+
+export async function listRelatedIds(database: SqlExecutor, relation: RelationColumns): Promise<string[]> {
+    const rows = await database.query<{event_id: string}>(
+        'SELECT event_id FROM events WHERE relates_to = $1 AND rel_type = $2 AND annotation_hash IS NOT DISTINCT FROM $3',
+        [relation.relates_to, relation.rel_type, relation.annotation_hash ?? null],
+    );
+    return rows.map((row) => row.event_id);
+}
+
+/** Returns the events in `range` that reach the selected event through at most `maxDepth` relations, each of which matches `selector`. */
+export function listRelationEntries(database: SqlExecutor, selector: RelationSelector, maxDepth: number, range: HistoryRange) {
+    const {roomId, eventId, relType = null, eventType = null} = selector;
+    const {start, end, upTo, limit} = range;
+    const order = range.direction === 'b' ? 'DESC' : 'ASC';
+    return database.query<HistoryEntry>(`
+        WITH RECURSIVE related (event_id, history_position, history_offset, depth) AS (
+            SELECT $2::text, NULL::bigint, NULL::bigint, 0
+            UNION ALL
+            SELECT child.event_id, child.history_position, child.history_offset, related.depth + 1
+            FROM related JOIN events child ON child.relates_to = related.event_id
+            WHERE related.depth < $5 AND child.room_id = $1
+                AND ($3::text IS NULL OR child.rel_type = $3) AND ($4::text IS NULL OR child.rel_event_type = $4)
+        )
+        SELECT event_id AS "eventId", history_position AS position, history_offset AS offset FROM related
+        WHERE (history_position, history_offset) >= ($6, $7) AND (history_position, history_offset) < ($8, $9)
+            AND history_position <= $10
+        ORDER BY history_position ${order}, history_offset ${order} LIMIT $11
+    `, [roomId, eventId, relType, eventType, maxDepth, start.position, start.offset, end.position, end.offset, upTo, limit]);
+}
