@@ -21,6 +21,7 @@ export type MainStackParams = {
     RoomBans: {roomId: string};
     RoomInvite: {roomId: string};
     RoomNotifications: {roomId: string};
+    RoomPins: {roomId: string};
     RoomSecurity: {roomId: string};
     RoomMember: {roomId: string; userId: string};
     NewPoll: {roomId: string};

@@ -5,3 +5,5 @@ export const MAX_TIMELINE_WINDOW_SIZE = 400;
 
 export const MIN_POSITION = -(2 ** 52);
 export const MAX_POSITION = 2 ** 52;
+
+export const MAX_SHOWN_PINS = 50;

@@ -47,3 +47,15 @@ export function formatMessageContent(intl: IntlShape, content: MessageContent, s
             return intl.formatMessage({id: 'message.unsupported', defaultMessage: 'Unsupported message'});
     }
 }
+
+const MAX_EXCERPT_LENGTH = 300;
+
+/** Returns the start of a quoted or pinned message as one line, or says why there is none. */
+export function formatExcerpt(intl: IntlShape, message: {content: MessageContent; sender: Person} | undefined, isLoading = false): string {
+    if (message) {
+        return formatMessageContent(intl, message.content, message.sender).slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, ' ');
+    }
+    return isLoading ?
+            intl.formatMessage({id: 'message.loading', defaultMessage: 'Loading message…'}) :
+            intl.formatMessage({id: 'message.unavailable', defaultMessage: 'Message not available'});
+}

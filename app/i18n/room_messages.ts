@@ -13,6 +13,7 @@ export const ROOM_MESSAGES = defineMessages({
     invite: {id: 'room_details.invite', defaultMessage: 'Invite'},
     invitePeople: {id: 'room_details.invite_people', defaultMessage: 'Invite people'},
     notifications: {id: 'room_details.notifications', defaultMessage: 'Notifications'},
+    pins: {id: 'pins.title', defaultMessage: 'Pinned messages'},
     security: {id: 'room_details.security', defaultMessage: 'Security and privacy'},
     directory: {id: 'room_directory.title', defaultMessage: 'Browse rooms'},
     roleTooLow: {id: 'room.role_too_low', defaultMessage: "Your role doesn't allow changing this. Ask an admin of the room."},

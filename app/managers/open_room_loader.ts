@@ -25,7 +25,11 @@ export function startOpenRoomLoader(session: SessionContext): void {
         membersTask.requestImmediateRun();
     };
 
-    store.subscribe(requestLoad);
+    store.subscribe((state, previousState) => {
+        if (state.timelineWindows !== previousState.timelineWindows || state.connectionState !== previousState.connectionState) {
+            requestLoad();
+        }
+    });
     database.subscribe((changes) => {
         if (changes.hasTable('gaps') || changes.hasTable('members')) {
             requestLoad();

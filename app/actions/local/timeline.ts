@@ -39,10 +39,6 @@ export function finishJump({store}: SessionContext, request: JumpRequest): void 
     }
 }
 
-export function showLatestEvents({store}: SessionContext, roomId: string): Promise<ActionResult> {
-    return runAction(() => moveTimelineWindow(store, roomId, {}));
-}
-
 export function loadNewerEvents({database, store}: SessionContext, roomId: string): Promise<ActionResult> {
     return runAction(() => database.read(async (reader) => {
         const window = store.getState().timelineWindows.get(roomId);

@@ -19,7 +19,7 @@ async function fetchAllRelations({client, database}: SessionContext, roomId: str
 }
 
 /** Fetches a message if the device lacks it, and then its related events unless the device has them all. */
-export function completeMessage(session: SessionContext, roomId: string, eventId: string): Promise<ActionResult> {
+export function completeMessage(session: SessionContext, roomId: string, eventId: string): Promise<ActionResult<{eventId: string}>> {
     const {account, client, database} = session;
     return runAction(async () => {
         const [row] = await database.read((reader) => readStoredRows(reader, account.userId, roomId, [eventId]));
@@ -30,5 +30,6 @@ export function completeMessage(session: SessionContext, roomId: string, eventId
         if (!row?.has_all_relations) {
             await fetchAllRelations(session, roomId, eventId);
         }
+        return {eventId};
     });
 }

@@ -1,6 +1,6 @@
 import {MatrixError} from '@chancery/protocol/errors';
 import {toSqlBoolean} from '@database/rows';
-import {markSending, markSent, storeSendFailure} from '@database/writers/send_queue';
+import {deleteQueueEntry, markSending, markSent, storeSendFailure} from '@database/writers/send_queue';
 import {IdentityChangedError} from '@encryption/errors';
 import {toAppError} from '@utils/errors';
 
@@ -58,6 +58,12 @@ function getRetryDelayMs(entry: SendQueueRow, failure: SendFailure, error: unkno
 
 /** Stores the outcome of a failed attempt, and returns the delay in milliseconds before the room's next attempt. */
 export async function recordSendError({database}: SessionContext, entry: SendQueueRow, error: unknown): Promise<number> {
+    // Another device of the account has sent the same reaction.
+    if (error instanceof MatrixError && error.errcode === 'M_DUPLICATE_ANNOTATION') {
+        await database.write((transaction) => deleteQueueEntry(transaction, entry.txn_id));
+        return 0;
+    }
+
     const failure = toSendFailure(entry, error);
     await database.write((transaction) => storeSendFailure(transaction, entry.txn_id, failure));
     if (failure.state === 'failed') {

@@ -36,7 +36,7 @@ export async function completeTimelineWindow(session: SessionContext, roomId: st
     });
 
     const {connectionState, timelineWindows} = store.getState();
-    if (room?.membership !== 'join' || timelineWindows.get(roomId) !== window) {
+    if (room?.membership !== 'join' || window.contextPages || timelineWindows.get(roomId) !== window) {
         return;
     }
     if (gap && connectionState === 'online') {
@@ -79,8 +79,8 @@ export function loadOlderEvents(session: SessionContext, roomId: string): Promis
         } finally {
             const extendedWindow = await database.read((reader) => findExtendedWindow(reader, roomId, range));
 
-            // The window may have jumped to the newest events while the page was in flight.
-            if (getWindow().newestPosition === window.newestPosition) {
+            // The window may have jumped while the page was in flight.
+            if (getWindow().newestPosition === window.newestPosition && !getWindow().contextPages) {
                 moveTimelineWindow(store, roomId, extendedWindow);
             }
         }

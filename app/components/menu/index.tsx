@@ -5,16 +5,18 @@ import Dropdown from './dropdown';
 import MenuItems, {type MenuItem} from './menu_items';
 
 import type {MenuPosition} from '@hooks/menu_anchor';
+import type {ReactNode} from 'react';
 
 type Props = {
     label: string;
+    header?: ReactNode;
     items: MenuItem[];
     position: MenuPosition;
     onClose: () => void;
 };
 
 /** A bottom sheet on narrow layouts and a dropdown at `position` on wide ones. It is open while it is mounted. */
-export default function Menu({label, items, position, onClose}: Props) {
+export default function Menu({label, header, items, position, onClose}: Props) {
     const Container = useIsWideLayout() ? Dropdown : Sheet;
 
     const selectItem = (item: MenuItem) => {
@@ -28,6 +30,7 @@ export default function Menu({label, items, position, onClose}: Props) {
             position={position}
             onClose={onClose}
         >
+            {header}
             <MenuItems
                 label={label}
                 items={items}

@@ -48,6 +48,7 @@ export const MAIN_LINKING: LinkingOptions<MainStackParams> = {
             RoomBans: 'rooms/:roomId/details/banned',
             RoomInvite: 'rooms/:roomId/details/invite',
             RoomNotifications: 'rooms/:roomId/details/notifications',
+            RoomPins: 'rooms/:roomId/pins',
             RoomSecurity: 'rooms/:roomId/details/security',
             NewPoll: 'rooms/:roomId/new-poll',
             RoomSearch: 'rooms/:roomId/search',

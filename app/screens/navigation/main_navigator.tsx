@@ -26,6 +26,7 @@ import RoomInvite from '@screens/room_invite';
 import RoomMember from '@screens/room_member';
 import RoomMembers from '@screens/room_members';
 import RoomNotifications from '@screens/room_notifications';
+import RoomPins from '@screens/room_pins';
 import RoomSecurity from '@screens/room_security';
 import MessageSearch from '@search/screens/message_search';
 import RoomSearch from '@search/screens/message_search/room_search';
@@ -77,6 +78,10 @@ export default function MainNavigator() {
                 <Stack.Screen
                     name='EditRoom'
                     component={EditRoom}
+                />
+                <Stack.Screen
+                    name='RoomPins'
+                    component={RoomPins}
                 />
                 <Stack.Screen
                     name='RoomMembers'

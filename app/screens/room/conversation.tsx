@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useRef} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useStore} from 'zustand';
 
 import {closeRoom, openRoom} from '@actions/local/timeline';
@@ -11,8 +11,10 @@ import {useLiveQuery} from '@hooks/live_query';
 import {observeTimeline} from '@queries/timeline';
 
 import Composer from './composer';
+import MessageActionsProvider from './message_actions/provider';
+import PinnedBanner from './pinned_banner';
 import TypingIndicator from './presence/typing_indicator';
-import TimelineList, {type TimelineListHandle} from './timeline';
+import TimelineList from './timeline';
 
 import type {Room} from '@typings/rooms';
 
@@ -23,7 +25,6 @@ type Props = {
 export default function Conversation({room}: Props) {
     const {roomId} = room;
     const session = useSession();
-    const listRef = useRef<TimelineListHandle>(null);
     const {data: timeline} = useLiveQuery(useMemo(() => observeTimeline(session, roomId), [session, roomId]));
     const isRoomOpen = useStore(session.store, (state) => state.timelineWindows.has(roomId));
 
@@ -37,13 +38,17 @@ export default function Conversation({room}: Props) {
 
     return (
         <KeyboardScreen>
+            <PinnedBanner roomId={roomId} />
             {timeline ? (
-                <FilePreviewHost items={timeline.items}>
+                <MessageActionsProvider
+                    roomId={roomId}
+                    items={timeline.items}
+                >
                     <TimelineList
-                        ref={listRef}
                         room={room}
                         timeline={timeline}
                     />
+                </MessageActionsProvider>
                 </FilePreviewHost>
             ) : <LoadingState />}
             <TypingIndicator roomId={roomId} />

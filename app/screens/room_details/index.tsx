@@ -52,6 +52,11 @@ export default function RoomDetails({navigation, route}: MainScreenProps<'RoomDe
                             onPress={() => navigation.navigate('RoomSearch', {roomId})}
                         />
                         <LinkRow
+                            icon='pin-outline'
+                            label={intl.formatMessage(ROOM_MESSAGES.pins)}
+                            onPress={() => navigation.navigate('RoomPins', {roomId})}
+                        />
+                        <LinkRow
                             icon={level === 'muted' ? 'bell-off-outline' : 'bell-outline'}
                             label={intl.formatMessage(ROOM_MESSAGES.notifications)}
                             description={level && intl.formatMessage(NOTIFICATION_LEVEL_MESSAGES[level])}

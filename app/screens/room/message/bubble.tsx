@@ -1,12 +1,15 @@
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 
 import SendStateIcon from '@components/send_state_icon';
 import Text from '@components/text';
 import {RADIUS} from '@constants/layout';
 import {useTheme} from '@context/theme';
 
+import {useMessageMenuTrigger} from '../message_actions/context';
+
 import MessageBody from './body';
+import MessageQuote from './quote';
 
 import type {ThemeColor} from '@constants/theme';
 import type {MessageItem} from '@typings/timeline';
@@ -19,10 +22,7 @@ type Props = {
 
 const styles = StyleSheet.create({
     bubble: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'flex-end',
-        columnGap: 8,
+        cursor: 'auto',
         maxWidth: '100%',
         paddingHorizontal: 12,
         paddingVertical: 8,
@@ -31,52 +31,74 @@ const styles = StyleSheet.create({
     tail: {position: 'absolute', top: 11, width: 10, height: 10, borderRadius: 1, transform: [{rotate: '45deg'}]},
     ownTail: {end: -4},
     otherTail: {start: -4},
+    content: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: 8},
     body: {maxWidth: '100%'},
     metadata: {flexDirection: 'row', alignItems: 'center', gap: 4, marginStart: 'auto', paddingBottom: 1},
 });
 
-function getBubbleColor({isOwn, sendStatus}: MessageItem): ThemeColor {
+function getBubbleColor({isOwn, sendStatus, hasQueuedChange}: MessageItem): ThemeColor {
     if (!isOwn) {
         return 'otherBubble';
     }
-    return sendStatus.state === 'sent' ? 'ownBubble' : 'unsentBubble';
+    return sendStatus.state === 'sent' && !hasQueuedChange ? 'ownBubble' : 'unsentBubble';
 }
 
 export default function Bubble({roomId, message, hasTail}: Props) {
     const intl = useIntl();
     const backgroundColor = useTheme()[getBubbleColor(message)];
-    const {content, isOwn} = message;
+    const {content, isOwn, quote} = message;
+    const {accessibilityActions, onAccessibilityAction, ...pointerProps} = useMessageMenuTrigger(message.key);
+    const time = intl.formatTime(message.timestamp, {format: 'clock'});
     const textColor = isOwn ? 'ownBubbleText' : 'headerText';
     const mutedColor = isOwn ? 'ownBubbleText' : 'secondaryText';
 
+    // An accessible bubble would hide its links and buttons from a phone's screen reader, so the timestamp offers the menu.
     return (
-        <View style={[styles.bubble, {backgroundColor}]}>
+        <Pressable
+            {...pointerProps}
+            accessible={false}
+            tabIndex={-1}
+            style={[styles.bubble, {backgroundColor}]}
+            testID='room.message.bubble'
+        >
             {hasTail && <View style={[styles.tail, isOwn ? styles.ownTail : styles.otherTail, {backgroundColor}]} />}
-            <View style={styles.body}>
-                <MessageBody
-                    kind={content.kind}
+            {quote && (
+                <MessageQuote
                     roomId={roomId}
-                    message={message}
-                    content={content}
+                    quote={quote}
                     textColor={textColor}
-                    mutedColor={mutedColor}
+                    onLongPress={pointerProps.onLongPress}
                 />
-            </View>
-            <View style={styles.metadata}>
-                <Text
-                    variant='caption'
-                    color={mutedColor}
-                    selectable={false}
-                >
-                    {intl.formatTime(message.timestamp, {format: 'clock'})}
-                </Text>
-                {isOwn && (
-                    <SendStateIcon
-                        state={message.sendStatus.state}
-                        color={mutedColor}
+            )}
+            <View style={styles.content}>
+                <View style={styles.body}>
+                    <MessageBody
+                        kind={content.kind}
+                        roomId={roomId}
+                        message={message}
+                        content={content}
+                        textColor={textColor}
+                        mutedColor={mutedColor}
                     />
-                )}
+                </View>
+                <View style={styles.metadata}>
+                    <Text
+                        variant='caption'
+                        color={mutedColor}
+                        selectable={false}
+                        accessibilityActions={accessibilityActions}
+                        onAccessibilityAction={onAccessibilityAction}
+                    >
+                        {message.isEdited ? intl.formatMessage({id: 'message.edited', defaultMessage: 'Edited · {time}'}, {time}) : time}
+                    </Text>
+                    {isOwn && (
+                        <SendStateIcon
+                            state={message.hasQueuedChange && message.sendStatus.state === 'sent' ? 'queued' : message.sendStatus.state}
+                            color={mutedColor}
+                        />
+                    )}
+                </View>
             </View>
-        </View>
+        </Pressable>
     );
 }

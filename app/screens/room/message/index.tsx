@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
@@ -7,8 +8,12 @@ import PersonName from '@components/person_name';
 import Text from '@components/text';
 import KeySupplierNote from '@encryption/history_sharing/components/key_supplier_note';
 import SenderShield from '@encryption/identities/components/sender_shield';
+import {useMessageCompletion} from '@hooks/message_completion';
+
+import MessageToolbar from '../message_actions/toolbar';
 
 import Bubble from './bubble';
+import Reactions from './reactions';
 import SendNotice from './send_notice';
 
 import type {MessageItem} from '@typings/timeline';
@@ -29,17 +34,22 @@ const styles = StyleSheet.create({
     avatar: {width: AVATAR_SIZE},
     column: {flexShrink: 1, alignItems: 'flex-start', width: '80%', maxWidth: 640, gap: 4},
     ownColumn: {alignItems: 'flex-end'},
+    bubbleFrame: {maxWidth: '100%'},
     warning: {flexDirection: 'row', alignItems: 'center', gap: 4},
 });
 
 export default function Message({message, roomId, startsGroup, showsSenderName}: Props) {
     const intl = useIntl();
     const {isOwn, sender, txnId} = message;
+    const [isHovered, setIsHovered] = useState(false);
+    useMessageCompletion(roomId, message.eventId ?? message.key, message);
 
     return (
         <View
             role='article'
             aria-label={sender.displayName}
+            onPointerEnter={({nativeEvent}) => setIsHovered(nativeEvent.pointerType === 'mouse')}
+            onPointerLeave={() => setIsHovered(false)}
             style={[styles.row, startsGroup && styles.groupStart, isOwn && styles.ownRow]}
             testID='room.message'
         >
@@ -62,13 +72,22 @@ export default function Message({message, roomId, startsGroup, showsSenderName}:
                         color='secondaryText'
                     />
                 )}
-                <SenderShield message={message}>
-                    <Bubble
-                        roomId={roomId}
-                        message={message}
-                        hasTail={startsGroup}
-                    />
-                </SenderShield>
+                <View style={styles.bubbleFrame}>
+                    <SenderShield message={message}>
+                        <Bubble
+                            roomId={roomId}
+                            message={message}
+                            hasTail={startsGroup}
+                        />
+                    </SenderShield>
+                    {message.content.kind !== 'redacted' && (
+                        <MessageToolbar
+                            message={message}
+                            isHovered={isHovered}
+                        />
+                    )}
+                </View>
+                {message.reactions.length > 0 && <Reactions message={message} />}
                 {message.keySupplier && <KeySupplierNote supplier={message.keySupplier} />}
                 {message.isUnencrypted && (
                     <View style={styles.warning}>

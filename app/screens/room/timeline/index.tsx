@@ -1,30 +1,31 @@
 import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
-import {useCallback, useImperativeHandle, useMemo, useRef, useState, type Ref} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {useIntl} from 'react-intl';
-import {Platform, StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent} from 'react-native';
 
 import ListCell from '@components/list_cell';
 import {useCurrentDayTs} from '@hooks/current_day';
+import {hasMessageId} from '@utils/message_id';
 
 import {useReadTracking} from '../presence/read_tracking';
 
+import HistoryFooter from './history_footer';
 import HistoryHeader from './history_header';
+import {TARGET_VIEW_OFFSET, useJump} from './jump';
+import JumpControls from './jump_controls';
+import MessageAnnouncer from './message_announcer';
 import {usePaging} from './paging';
 import Row from './row';
-import {buildTimelineRows, type TimelineRow} from './rows';
+import {useTimelineRows} from './timeline_rows';
 import {AUTOSCROLL_THRESHOLD, END_PADDING, useViewportResizeHandler} from './viewport_resize';
 
+import type {TimelineRow} from './rows';
 import type {Room} from '@typings/rooms';
 import type {Timeline} from '@typings/timeline';
-
-export type TimelineListHandle = {
-    scrollToLatest: () => void;
-};
 
 type Props = {
     room: Room;
     timeline: Timeline;
-    ref?: Ref<TimelineListHandle>;
 };
 
 // React Native Web would blur the composer on every scroll event, including those that a new message causes.
@@ -35,37 +36,38 @@ const styles = StyleSheet.create({
     content: {paddingBottom: END_PADDING},
 });
 
-function useTimelineRows(timeline: Timeline): TimelineRow[] {
-    const {timeZone} = useIntl();
-    const [pageStartKeys, setPageStartKeys] = useState<ReadonlySet<string>>(new Set());
-    const firstKey = timeline.items[0]?.key;
-    if (firstKey && !pageStartKeys.has(firstKey)) {
-        setPageStartKeys(new Set(pageStartKeys).add(firstKey));
-    }
-    return useMemo(() => buildTimelineRows(timeline, pageStartKeys, timeZone), [timeline, pageStartKeys, timeZone]);
-}
-
-export default function TimelineList({room, timeline, ref}: Props) {
+export default function TimelineList({room, timeline}: Props) {
     const {roomId} = room;
+    const {hasNewer, firstUnreadKey} = timeline;
     const intl = useIntl();
     const listRef = useRef<FlashListRef<TimelineRow>>(null);
-    const rows = useTimelineRows(timeline);
+    const {rows, toggleFold} = useTimelineRows(timeline);
     const currentDayTs = useCurrentDayTs();
-    const paging = usePaging(roomId, timeline, listRef);
+    const {listKey, initialScrollIndex, isListLoaded, handleListLoad, highlightedId, loader} = useJump(roomId, rows, hasNewer, listRef);
+    const olderPaging = usePaging('older', {roomId, timeline, listRef, isListLoaded});
+    const newerPaging = usePaging('newer', {roomId, timeline, listRef, isListLoaded});
     const handleViewportResize = useViewportResizeHandler(listRef);
     const readTracking = useReadTracking(roomId, rows, ({item}) => (item.kind === 'message' ? item.eventId : undefined));
+    const [isFarFromEnd, setIsFarFromEnd] = useState(false);
     const showsSenderNames = !room.isDirect || room.joinedMemberCount > 2;
 
-    useImperativeHandle(ref, () => ({scrollToLatest: () => listRef.current?.scrollToEnd({animated: false})}), []);
+    const handleScroll = ({nativeEvent: {contentOffset, contentSize, layoutMeasurement}}: NativeSyntheticEvent<NativeScrollEvent>) => {
+        setIsFarFromEnd(contentSize.height - contentOffset.y - layoutMeasurement.height > layoutMeasurement.height / 2);
+        olderPaging.loadNearEdge();
+        newerPaging.loadNearEdge();
+    };
 
     const renderRow = useCallback<ListRenderItem<TimelineRow>>(({item: row}) => (
         <Row
             {...row}
             roomId={roomId}
             showsSenderName={showsSenderNames}
+            startsUnread={row.item.key === firstUnreadKey}
+            isHighlighted={highlightedId !== undefined && row.item.kind === 'message' && hasMessageId(row.item, highlightedId)}
             currentDayTs={currentDayTs}
+            onToggleFold={toggleFold}
         />
-    ), [roomId, showsSenderNames, currentDayTs]);
+    ), [roomId, showsSenderNames, firstUnreadKey, highlightedId, currentDayTs, toggleFold]);
 
     return (
         <View
@@ -73,6 +75,7 @@ export default function TimelineList({room, timeline, ref}: Props) {
             style={styles.viewport}
         >
             <FlashList
+                key={listKey}
                 {...readTracking}
                 ref={listRef}
                 role='region'
@@ -83,28 +86,40 @@ export default function TimelineList({room, timeline, ref}: Props) {
                 CellRendererComponent={ListCell}
                 keyExtractor={(row) => row.item.key}
                 getItemType={(row) => row.item.kind}
+                initialScrollIndex={initialScrollIndex}
+                initialScrollIndexParams={initialScrollIndex === undefined ? undefined : {viewOffset: TARGET_VIEW_OFFSET}}
                 maintainVisibleContentPosition={{
                     startRenderingFromBottom: true,
-                    autoscrollToBottomThreshold: timeline.hasNewer ? undefined : AUTOSCROLL_THRESHOLD,
+                    autoscrollToBottomThreshold: hasNewer ? undefined : AUTOSCROLL_THRESHOLD,
                     animateAutoScrollToBottom: false,
                 }}
-                onLoad={paging.handleListLoad}
-                onScroll={paging.loadOlderNearStart}
-                onEndReached={paging.loadNewer}
-                onEndReachedThreshold={1}
+                onLoad={handleListLoad}
+                onScroll={handleScroll}
                 ListHeaderComponent={(
                     <HistoryHeader
                         timeline={timeline}
                         currentDayTs={currentDayTs}
-                        hasFailed={paging.hasFailed}
-                        onRetry={paging.retryOlder}
+                        hasFailed={olderPaging.hasFailed}
+                        onRetry={olderPaging.retryLoad}
                     />
                 )}
+                ListFooterComponent={hasNewer ? (
+                    <HistoryFooter
+                        hasFailed={newerPaging.hasFailed}
+                        onRetry={newerPaging.retryLoad}
+                    />
+                ) : undefined}
                 keyboardDismissMode={KEYBOARD_DISMISS_MODE}
                 keyboardShouldPersistTaps='handled'
                 contentContainerStyle={styles.content}
                 testID='room.timeline'
             />
+            <JumpControls
+                roomId={roomId}
+                loader={loader}
+                showsLatestButton={hasNewer || isFarFromEnd}
+            />
+            <MessageAnnouncer timeline={timeline} />
         </View>
     );
 }

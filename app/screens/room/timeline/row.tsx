@@ -5,10 +5,10 @@ import {StyleSheet} from 'react-native';
 import Text from '@components/text';
 import {formatStateChange} from '@i18n/state_text';
 
-import Message from '../message';
-import ReadReceipts from '../presence/read_receipts';
-
 import DayDivider from './day_divider';
+import Divider from './divider';
+import FoldToggle from './fold_toggle';
+import MessageRow from './message_row';
 import UnsentChange from './unsent_change';
 
 import type {TimelineRow} from './rows';
@@ -16,7 +16,10 @@ import type {TimelineRow} from './rows';
 type Props = TimelineRow & {
     roomId: string;
     showsSenderName: boolean;
+    startsUnread: boolean;
+    isHighlighted: boolean;
     currentDayTs: number;
+    onToggleFold: (key: string) => void;
 };
 
 const styles = StyleSheet.create({
@@ -36,7 +39,7 @@ function NoticeLine({text}: {text: string}) {
     );
 }
 
-function Row({item, startsDay, startsGroup, roomId, showsSenderName, currentDayTs}: Props) {
+function Row({item, startsDay, startsUnread, fold, roomId, currentDayTs, onToggleFold, ...messageProps}: Props) {
     const intl = useIntl();
     if (item.kind === 'gap') {
         return <NoticeLine text={intl.formatMessage({id: 'timeline.gap', defaultMessage: 'Some messages here have not loaded yet'})} />;
@@ -58,18 +61,24 @@ function Row({item, startsDay, startsGroup, roomId, showsSenderName, currentDayT
                     currentDayTs={currentDayTs}
                 />
             )}
-            {item.kind === 'message' ? (
-                <Message
+            {startsUnread && (
+                <Divider
+                    label={intl.formatMessage({id: 'timeline.new_messages', defaultMessage: 'New messages'})}
+                    isEmphasised={true}
+                />
+            )}
+            {fold && (
+                <FoldToggle
+                    fold={fold}
+                    onPress={() => onToggleFold(item.key)}
+                />
+            )}
+            {item.kind === 'state' && (!fold || fold.isExpanded) && <NoticeLine text={formatStateChange(intl, item)} />}
+            {item.kind === 'message' && (
+                <MessageRow
+                    {...messageProps}
                     message={item}
                     roomId={roomId}
-                    startsGroup={startsGroup}
-                    showsSenderName={showsSenderName}
-                />
-            ) : <NoticeLine text={formatStateChange(intl, item)} />}
-            {item.kind === 'message' && (
-                <ReadReceipts
-                    roomId={roomId}
-                    eventId={item.eventId}
                 />
             )}
         </>

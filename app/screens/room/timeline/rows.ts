@@ -1,11 +1,19 @@
 import {countCalendarDays} from '@utils/dates';
 
-import type {MessageItem, Timeline, TimelineItem} from '@typings/timeline';
+import type {MembershipChange, MessageItem, Timeline, TimelineItem} from '@typings/timeline';
+
+export type MembershipFold = {
+    changes: MembershipChange[];
+    isExpanded: boolean;
+};
 
 export type TimelineRow = {
     item: TimelineItem;
     startsDay: boolean;
     startsGroup: boolean;
+
+    /** Set on the first row of a long run of membership changes. */
+    fold?: MembershipFold;
 };
 
 const MAX_GROUP_INTERVAL_MS = 5 * 60_000;

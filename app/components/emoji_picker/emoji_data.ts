@@ -1,0 +1,28 @@
+import {runAction} from '@actions/run_action';
+
+import type {ActionResult} from '@utils/errors';
+
+export type EmojiEntry = {
+    emoji: string;
+    label: string;
+
+    /** The Emojibase group. */
+    group: number;
+    searchText: string;
+};
+
+/** Many devices in use have no glyphs for later versions of Unicode Emoji. */
+const MAX_EMOJI_VERSION = 14;
+
+/** The data is large, so it loads when the picker first opens. */
+export function loadEmojiEntries(): Promise<ActionResult<EmojiEntry[]>> {
+    return runAction(async () => {
+        const {default: emojis} = await import('emojibase-data/en/data.json');
+        return emojis.
+            filter(({version}) => version <= MAX_EMOJI_VERSION).
+            sort((first, second) => (first.order ?? 0) - (second.order ?? 0)).
+            flatMap(({emoji, label, group, tags = []}) => (
+                group === undefined ? [] : {emoji, label, group, searchText: [label, ...tags].join(' ')}
+            ));
+    });
+}
