@@ -40,15 +40,16 @@ export default function Conversation({room}: Props) {
         <KeyboardScreen>
             <PinnedBanner roomId={roomId} />
             {timeline ? (
-                <MessageActionsProvider
-                    roomId={roomId}
-                    items={timeline.items}
-                >
-                    <TimelineList
-                        room={room}
-                        timeline={timeline}
-                    />
-                </MessageActionsProvider>
+                <FilePreviewHost items={timeline.items}>
+                    <MessageActionsProvider
+                        roomId={roomId}
+                        items={timeline.items}
+                    >
+                        <TimelineList
+                            room={room}
+                            timeline={timeline}
+                        />
+                    </MessageActionsProvider>
                 </FilePreviewHost>
             ) : <LoadingState />}
             <TypingIndicator roomId={roomId} />
