@@ -28,6 +28,7 @@ export type MainStackParams = {
     RoomSearch: {roomId: string};
     Search: undefined;
     RoomDirectory: undefined;
+    Call: undefined;
     ChangePassword: undefined;
     NewRoom: undefined;
     NewDirectMessage: undefined;

@@ -1,3 +1,4 @@
+import type {CallContent} from '@calls/call_content';
 import type {SenderTrust} from '@chancery/crypto-engine/types';
 import type {BasicEvent} from '@chancery/protocol/events';
 import type {Attachment} from '@files/types';
@@ -29,6 +30,7 @@ export type MessageContent =
     | StickerContent
     | LocationContent
     | PollContent
+    | CallContent
     | {kind: 'decrypting'}
     | {kind: 'undecryptable'; cause: string; reason?: MissingKeyReason}
     | {kind: 'redacted'}

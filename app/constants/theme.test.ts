@@ -13,6 +13,7 @@ const COLOR_PAIRS: ThemeColor[][] = [
     ['onAccent', 'accent'],
     ['onAccent', 'activeAccent'],
     ['onAccent', 'danger'],
+    ['onAccent', 'success'],
     ['onAccent', 'activeDanger'],
     ['ownBubbleText', 'ownBubble'],
     ['ownBubbleText', 'unsentBubble'],

@@ -12,6 +12,7 @@ const LIGHT_PALETTE = {
     divider: '#dedede',
     accent: '#1c58d9',
     danger: '#b92f33',
+    success: '#17704b',
     link: '#1c58d9',
     errorText: '#b92f33',
     successText: '#17704b',
@@ -34,6 +35,7 @@ const DARK_PALETTE: typeof LIGHT_PALETTE = {
     divider: '#2b2a2a',
     accent: '#386bd9',
     danger: '#c23b3f',
+    success: '#1b8458',
     link: '#7ba1f2',
     errorText: '#ff7b7b',
     successText: '#3db887',
@@ -61,7 +63,7 @@ function buildTheme(palette: typeof LIGHT_PALETTE, isDark: boolean) {
         ...palette,
         isDark,
 
-        /** Text and icons on `accent`, `danger` and `AVATAR_COLORS`. */
+        /** Text and icons on `accent`, `danger`, `success` and `AVATAR_COLORS`. */
         onAccent: '#ffffff',
         activeAccent: tinycolor(palette.accent).darken(7).toHexString(),
         activeDanger: tinycolor(palette.danger).darken(7).toHexString(),

@@ -1,6 +1,7 @@
 import {EventType} from '@chancery/protocol/events';
 import {parseOpaqueId} from '@chancery/protocol/identifiers';
 import {parseRelation} from '@chancery/protocol/relations';
+import {parseRingHint} from '@chancery/protocol/ring_hint';
 import {isRoomVerificationRequest} from '@chancery/protocol/verification';
 import {getMembershipChange, parseRoomChange} from '@utils/event_content';
 import {AGGREGATED_RELATION_TYPES, isMessageEvent} from '@utils/message_content';
@@ -14,13 +15,19 @@ import type {TimelineEvent} from '@client/schemas';
 
 type PayloadColumns = Pick<EventRow, 'type' | 'content' | 'category' | 'relation_type' | 'related_event_id'>;
 
+/** True for an encrypted call event other than an invite, which must not appear even while it is undecryptable. */
+function isCallSignalling(type: string, content: JsonObject): boolean {
+    return type === EventType.Encrypted && (parseRingHint(content)?.action ?? 'start') !== 'start';
+}
+
 /** Returns the columns that follow from the type and content of an event that is not a state event. */
 export function getMessageColumns(type: string, content: JsonObject): PayloadColumns {
     const relation = parseRelation(content);
+    const isProtocolEvent = isRoomVerificationRequest({type, content}) || isCallSignalling(type, content);
     return {
         type,
         content: type === EventType.Encrypted ? '{}' : JSON.stringify(content),
-        category: isMessageEvent(type, relation) && !isRoomVerificationRequest({type, content}) ? 'message' : 'hidden',
+        category: isMessageEvent(type, relation) && !isProtocolEvent ? 'message' : 'hidden',
         relation_type: relation?.type ?? null,
         related_event_id: relation?.eventId ?? null,
     };

@@ -1,3 +1,4 @@
+import {CALL_KINDS} from '@calls/messages';
 import {formatAttachmentSummary} from '@files/messages';
 import {getPlainText} from '@utils/markup/plain_text';
 
@@ -31,6 +32,8 @@ export function formatMessageContent(intl: IntlShape, content: MessageContent, s
             return `* ${sender.displayName} ${getPlainText(content.body, content.html)}`;
         case 'poll':
             return intl.formatMessage({id: 'message.poll', defaultMessage: 'Poll: {question}'}, {question: content.poll.question});
+        case 'call':
+            return intl.formatMessage(CALL_KINDS[content.callKind]);
         case 'attachment':
             return formatAttachmentSummary(intl, content.attachment);
         case 'sticker':

@@ -1,5 +1,7 @@
 // Turns event content into `MessageContent`. Other people choose the content, so every parser accepts any JSON object.
 
+import {parseCallInvite, parseGroupCallStart} from '@calls/call_content';
+import {CallEventType} from '@chancery/protocol/calls';
 import {EventType} from '@chancery/protocol/events';
 import {parseReplyTargetId, RelationType} from '@chancery/protocol/relations';
 import {parseAttachment} from '@files/utils/attachment_content';
@@ -66,6 +68,8 @@ const CONTENT_PARSERS: ContentParser[] = [
     ...['m.audio', 'm.file', 'm.image', 'm.video'].map((msgtype) => ({type: EventType.Message, msgtype, parse: parseAttachmentMessage})),
     {type: EventType.Sticker, parse: parseSticker},
     {type: PollEventType.Start, parse: parsePollStart},
+    {type: CallEventType.Invite, parse: parseCallInvite},
+    {type: CallEventType.GroupStart, parse: parseGroupCallStart},
 ];
 
 const MESSAGE_TYPES = new Set([EventType.Encrypted, ...CONTENT_PARSERS.map((parser) => parser.type)]);

@@ -5,6 +5,7 @@ import App from '@init/app';
 import {startHeadlessApp, type HeadlessApp, type HeadlessAppOptions} from '@test/app/headless_app';
 import {ScriptedSocketServer, type ScriptedUpdate} from '@test/app/scripted_socket_server';
 import {OWN_USER_ID} from '@test/app/sync_fixtures';
+import FakeStreamView from '@test/calls/fake_stream_view';
 
 import {FakePermissions} from './fake_permissions';
 import FakeQrCamera from './fake_qr_camera';
@@ -16,6 +17,8 @@ import type {Fetch} from '@typings/runtime';
 type StubRoutes = Map<string, (body: unknown) => unknown>;
 
 type Options = Pick<HeadlessAppOptions, 'cryptoHost'> & {width?: number};
+
+const FAKE_VIEWS = {QrCamera: FakeQrCamera, StreamView: FakeStreamView};
 
 const runningApps: HeadlessApp[] = [];
 
@@ -49,7 +52,7 @@ export async function renderApp({width = PHONE_WIDTH, cryptoHost}: Options = {})
     await setWindowWidth(width);
     await render(
         <App
-            dependencies={{...app.runtime.dependencies, defaultServerAddress: '', permissions, QrCamera: FakeQrCamera}}
+            dependencies={{...app.runtime.dependencies, defaultServerAddress: '', permissions, ...FAKE_VIEWS}}
             launchStore={createStore(() => ({status: 'running', runtime: app.runtime}))}
         />,
     );

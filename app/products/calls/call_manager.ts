@@ -8,7 +8,6 @@ import {readEncryptedRoomRow} from '@queries/encryption';
 import {reuseIfEqual} from '@queries/live_query';
 import {readRoomRow} from '@queries/rooms';
 import {getServerTs} from '@store/session_store';
-import {AppError} from '@utils/errors';
 
 import {startAudioController} from './audio_controller';
 import {DirectCall} from './connection/direct_call';
@@ -62,11 +61,7 @@ export class CallManager {
 
     /** Answers the room's ring or joins its group call, if it has one. Does nothing during another call. */
     async startCall(roomId: string, isVideo: boolean): Promise<void> {
-        const {store, device} = this.context.session;
-        if (store.getState().connectionState === 'offline') {
-            throw new AppError('unreachable', 'A call cannot start while offline');
-        }
-
+        const {device} = this.context.session;
         const isDirect = await this.readIsDirectCall(roomId);
         if (this.ongoingCall) {
             return;

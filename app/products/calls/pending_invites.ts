@@ -44,7 +44,8 @@ function toPendingInvite(row: CallEventRow, callId: string, ownUserId: string): 
         callId,
         eventId: row.event_id,
         callerId: row.sender,
-        callerName: row.sender_name,
+        callerName: row.user_name,
+        callerAvatarUrl: row.user_avatar_url ?? undefined,
         expiresTs: row.origin_ts + Math.min(content?.lifetime ?? Infinity, RING_LIFETIME_MS),
         isVideo: content !== undefined && hasVideoSection(content.offer.sdp),
     };

@@ -1,5 +1,5 @@
 import {CallEventType} from '@chancery/protocol/calls';
-import {buildMemberNameSql} from '@database/member_names';
+import {buildMemberAvatarSql, buildMemberNameSql} from '@database/member_names';
 import {parseContent} from '@database/rows';
 import {DatabaseQuery, reuseIfEqual} from '@queries/live_query';
 
@@ -15,18 +15,28 @@ import type {LiveQuery} from '@typings/live_query';
 import type {SessionContext} from '@typings/session';
 import type {Person} from '@typings/timeline';
 
-export type CallEventRow = EventRow & {sender_name: string};
+type PersonColumns = {user_id: string; user_name: string; user_avatar_url: string | null};
+type MemberStateRow = PersonColumns & {room_id: string; content: string};
 
-type MemberStateRow = {room_id: string; user_id: string; name: string; content: string};
+export type CallEventRow = EventRow & PersonColumns;
 
-const EVENT_COLUMNS = `events.*, ${buildMemberNameSql('events.room_id', 'events.sender')} AS sender_name`;
+function buildPersonColumns(roomIdSql: string, userIdSql: string): string {
+    return `${userIdSql} AS user_id, ${buildMemberNameSql(roomIdSql, userIdSql)} AS user_name,
+        ${buildMemberAvatarSql(roomIdSql, userIdSql)} AS user_avatar_url`;
+}
+
+function toPerson(row: PersonColumns): Person {
+    return {userId: row.user_id, displayName: row.user_name, avatarUrl: row.user_avatar_url ?? undefined};
+}
+
+const EVENT_COLUMNS = `events.*, ${buildPersonColumns('events.room_id', 'events.sender')}`;
 
 /** Selects the call memberships in joined rooms, except those of users who are known not to be in the room. */
 const MEMBER_STATE_SQL = `
-    SELECT state.room_id, state.state_key AS user_id, state.content, ${buildMemberNameSql('state.room_id', 'state.state_key')} AS name
+    SELECT state.room_id, state.content, ${buildPersonColumns('state.room_id', 'state.state_key')}
     FROM rooms CROSS JOIN room_state state ON state.room_id = rooms.room_id AND state.type = '${CallEventType.GroupMember}'
     WHERE rooms.membership = 'join' AND state.sender = state.state_key AND NOT EXISTS (
-        SELECT 1 FROM members WHERE members.room_id = state.room_id AND user_id = state.state_key AND members.membership != 'join'
+        SELECT 1 FROM members WHERE members.room_id = state.room_id AND members.user_id = state.state_key AND members.membership != 'join'
     )`;
 
 /** Reads the call events after `sinceTs` in rooms of two, encrypted ones included. The first condition is that of the index. */
@@ -51,24 +61,35 @@ export function readCallRows(reader: Reader, {roomId, callId}: CallAddress): Pro
 
 export function toCallEvent(row: CallEventRow): CallEvent | undefined {
     const message = parseCallMessage({type: row.type, content: parseContent(row.content)});
-    const sender = {userId: row.sender, displayName: row.sender_name};
-    return message && {...message, eventId: row.event_id, sender, originTs: row.origin_ts, senderTrust: row.sender_trust};
+    return message && {...message, eventId: row.event_id, sender: toPerson(row), originTs: row.origin_ts, senderTrust: row.sender_trust};
 }
 
 export async function readCallEvents(reader: Reader, address: CallAddress): Promise<CallEvent[]> {
     return (await readCallRows(reader, address)).flatMap((row) => toCallEvent(row) ?? []);
 }
 
-export function readOtherMember(reader: Reader, roomId: string, ownUserId: string): Promise<Person | undefined> {
-    return reader.queryFirst(`
-        SELECT user_id AS userId, ${buildMemberNameSql('members.room_id', 'members.user_id')} AS displayName
-        FROM members WHERE room_id = ? AND user_id != ? AND membership = 'join'
+export async function readOtherMember(reader: Reader, roomId: string, ownUserId: string): Promise<Person | undefined> {
+    const row = await reader.queryFirst<PersonColumns>(`
+        SELECT ${buildPersonColumns('members.room_id', 'members.user_id')}
+        FROM members WHERE room_id = ? AND members.user_id != ? AND membership = 'join'
     `, roomId, ownUserId);
+    return row && toPerson(row);
+}
+
+export function observeOwnMember(session: SessionContext, roomId: string): LiveQuery<Person | undefined> {
+    return new DatabaseQuery<Person | undefined>(session, {
+        tables: ['members'],
+        roomId,
+        load: async (reader, previous) => {
+            const row = await reader.queryFirst<PersonColumns>(`SELECT ${buildPersonColumns('?1', '?2')}`, roomId, session.account.userId);
+            return row && reuseIfEqual(previous, toPerson(row));
+        },
+    });
 }
 
 function toCallMembers(rows: MemberStateRow[]): Array<CallMember & CallAddress> {
     return rows.flatMap((row) => {
-        const member = parseCallMember({userId: row.user_id, displayName: row.name}, parseContent(row.content));
+        const member = parseCallMember(toPerson(row), parseContent(row.content));
         return member ? {...member, roomId: row.room_id} : [];
     });
 }

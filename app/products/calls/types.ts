@@ -46,6 +46,7 @@ export type IncomingRing = CallAddress & {
     eventId: string;
     callerId: string;
     callerName: string;
+    callerAvatarUrl?: string;
 
     /** In the server's clock. */
     expiresTs: number;

@@ -54,6 +54,7 @@ export const MAIN_LINKING: LinkingOptions<MainStackParams> = {
             RoomSearch: 'rooms/:roomId/search',
             Search: 'search',
             RoomDirectory: 'directory',
+            Call: 'call',
             ChangePassword: 'change-password',
             NewRoom: 'new-room',
             NewDirectMessage: 'new-dm',

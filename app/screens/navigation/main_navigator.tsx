@@ -1,6 +1,8 @@
 import {createStackNavigator} from '@react-navigation/stack';
 import {Platform} from 'react-native';
 
+import CallLayout from '@calls/components/call_layout';
+import Call from '@calls/screens/call';
 import ReauthenticationDialog from '@components/reauthentication_dialog';
 import {useSession} from '@context/session';
 import LinkDevice from '@encryption/qr_login/screens/link_device';
@@ -55,12 +57,17 @@ export default function MainNavigator() {
                 screenOptions={{...STACK_SCREEN_OPTIONS, ...isWide && {animation: 'none'}}}
                 screenLayout={renderScreenLayout}
                 layout={({state, navigation, children}) => (
-                    <SplitLayout
-                        state={state}
-                        onSelectTab={(screen) => navigation.navigate('Home', {screen}, {pop: true})}
+                    <CallLayout
+                        focusedRouteName={state.routes[state.index]?.name}
+                        onOpenScreen={(name) => navigation.navigate(name, undefined, {pop: true})}
                     >
-                        {children}
-                    </SplitLayout>
+                        <SplitLayout
+                            state={state}
+                            onSelectTab={(screen) => navigation.navigate('Home', {screen}, {pop: true})}
+                        >
+                            {children}
+                        </SplitLayout>
+                    </CallLayout>
                 )}
             >
                 <Stack.Screen
@@ -70,6 +77,10 @@ export default function MainNavigator() {
                 <Stack.Screen
                     name='Room'
                     component={Room}
+                />
+                <Stack.Screen
+                    name='Call'
+                    component={Call}
                 />
                 <Stack.Screen
                     name='RoomDetails'

@@ -1,6 +1,6 @@
 import {createSessionTask, logBackgroundFailure} from '@managers/session_task';
 import {readRoomRow} from '@queries/rooms';
-import {toAppError} from '@utils/errors';
+import {AppError, toAppError} from '@utils/errors';
 
 import {watchActiveSpeaker} from './active_speaker';
 import {LocalMedia} from './local_media';
@@ -96,6 +96,12 @@ export abstract class Call {
 
     protected failOnError(operation: Promise<void>): void {
         operation.catch((error: unknown) => this.failWithError(error));
+    }
+
+    protected assertNotOffline(): void {
+        if (this.context.session.store.getState().connectionState === 'offline') {
+            throw new AppError('unreachable', 'A call cannot start while offline');
+        }
     }
 
     protected publishState(): void {

@@ -94,6 +94,7 @@ export class DirectCall extends Call {
         if (!await session.database.read((reader) => readEncryptedRoomRow(reader, this.roomId))) {
             this.fail({reason: 'unauthenticated_invite'});
         } else if (this.isCaller) {
+            this.assertNotOffline();
             await loadAllMembers(session, this.roomId);
             this.remotePerson = await session.database.read((reader) => readOtherMember(reader, this.roomId, session.account.userId));
             this.publishState();

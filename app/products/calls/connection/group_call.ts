@@ -47,6 +47,7 @@ export class GroupCall extends Call {
 
     protected async prepare(): Promise<void> {
         const {session} = this.context;
+        this.assertNotOffline();
         await loadAllMembers(session, this.roomId);
         const members = await this.loadActiveMembers();
         this.isInitiator = members.length === 0;

@@ -1,3 +1,4 @@
+import CallBody from '@calls/components/call_body';
 import AttachmentBody from '@files/components/attachment_body';
 import StickerBody from '@files/components/attachment_body/sticker_body';
 import PollCard from '@polls/components/poll_card';
@@ -22,6 +23,7 @@ const BODY_RENDERERS: BodyRenderers = {
     sticker: StickerBody,
     location: LocationBody,
     poll: PollCard,
+    call: CallBody,
     decrypting: PlaceholderBody,
     undecryptable: PlaceholderBody,
     redacted: PlaceholderBody,

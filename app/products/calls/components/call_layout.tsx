@@ -1,0 +1,87 @@
+// The current call's bar overlays the top of the app and adds its height to the top safe area inset. Screens thereby
+// make room for it while keeping their frames, on which keyboard avoidance depends.
+
+import {useEffect, useEffectEvent, useMemo, useState, type ReactNode} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {dismissCallOutcome} from '@calls/actions';
+import {useCallsState} from '@calls/hooks';
+import {useSession} from '@context/session';
+import {ThemeProvider} from '@context/theme';
+import {useIsWideLayout} from '@hooks/wide_layout';
+
+import CurrentCallBar from './current_call_bar';
+import IncomingCallCard from './incoming_call_card';
+
+import type {CallOutcome} from '@calls/types';
+
+type Props = {
+    focusedRouteName: string | undefined;
+    onOpenScreen: (name: 'Call' | 'VerifyDevice') => void;
+    children: ReactNode;
+};
+
+const MARGIN = 8;
+
+/** Other outcomes stay until the person closes them. */
+const DISMISSAL_DELAYS_MS: Partial<Record<CallOutcome['reason'], number>> = {left: 0, remote_hangup: 2_000};
+
+const styles = StyleSheet.create({
+    layout: {flex: 1},
+    rings: {position: 'absolute', zIndex: 2, end: MARGIN, gap: MARGIN},
+    narrowRings: {start: MARGIN},
+    wideRings: {width: 380},
+});
+
+export default function CallLayout({focusedRouteName, onOpenScreen, children}: Props) {
+    const session = useSession();
+    const isWide = useIsWideLayout();
+    const insets = useSafeAreaInsets();
+    const rings = useCallsState((state) => state.rings);
+    const call = useCallsState((state) => state.call);
+    const [barHeight, setBarHeight] = useState(0);
+    const hasBar = call !== undefined && focusedRouteName !== 'Call';
+    const contentInsets = useMemo(() => (hasBar ? {...insets, top: Math.max(barHeight, insets.top)} : insets), [hasBar, barHeight, insets]);
+    const partyId = call?.partyId;
+    const dismissalDelayMs = call?.outcome && DISMISSAL_DELAYS_MS[call.outcome.reason];
+
+    const showNewCall = useEffectEvent(() => {
+        Keyboard.dismiss();
+        onOpenScreen('Call');
+    });
+    useEffect(() => {
+        if (partyId !== undefined) {
+            showNewCall();
+        }
+    }, [partyId]);
+
+    useEffect(() => {
+        const timer = dismissalDelayMs === undefined ? undefined : setTimeout(() => dismissCallOutcome(session), dismissalDelayMs);
+        return () => clearTimeout(timer);
+    }, [session, dismissalDelayMs]);
+
+    return (
+        <View style={styles.layout}>
+            <ThemeProvider isDark={true}>
+                <View style={[styles.rings, isWide ? styles.wideRings : styles.narrowRings, {top: contentInsets.top + MARGIN}]}>
+                    {rings.map((ring) => (
+                        <IncomingCallCard
+                            key={ring.eventId}
+                            ring={ring}
+                            onVerify={focusedRouteName === 'VerifyDevice' ? undefined : () => onOpenScreen('VerifyDevice')}
+                        />
+                    ))}
+                </View>
+                {hasBar && (
+                    <CurrentCallBar
+                        call={call}
+                        onOpen={() => onOpenScreen('Call')}
+                        onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}
+                    />
+                )}
+            </ThemeProvider>
+            <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+        </View>
+    );
+}
