@@ -1,5 +1,6 @@
 import {useIntl, type IntlShape} from 'react-intl';
 
+import CallButtons from '@calls/components/call_buttons';
 import Avatar from '@components/avatar';
 import EncryptionMark from '@components/encryption_mark';
 import ExternalTag from '@components/external_tag';
@@ -52,7 +53,12 @@ export default function RoomHeader({room, onBack, onOpenDetails}: Props) {
                 />
             )}
             titleAction={room.membership === 'join' ? detailsAction : undefined}
-            actions={room.membership === 'join' && <SearchButton roomId={room.roomId} />}
+            actions={room.membership === 'join' && (
+                <>
+                    <SearchButton roomId={room.roomId} />
+                    <CallButtons roomId={room.roomId} />
+                </>
+            )}
             onBack={onBack}
         />
     );
