@@ -22,6 +22,7 @@ import {ROOM_MEMBERSHIP_ROUTES} from './matrix/room_membership.ts';
 import {ROOM_RELATION_ROUTES} from './matrix/room_relations.ts';
 import {ROOM_TAG_ROUTES} from './matrix/room_tags.ts';
 import {SYNC_ROUTES} from './matrix/sync.ts';
+import {VOIP_ROUTES} from './matrix/voip.ts';
 
 import type {Route} from './route.ts';
 
@@ -48,6 +49,7 @@ export const ROUTES: Route[] = [
     ...APP_MEDIA_ROUTES,
     ...PROFILE_ROUTES,
     ...PUSH_RULE_ROUTES,
+    ...VOIP_ROUTES,
     ...ADMIN_USER_ROUTES,
     ...POLICY_ROUTES,
     ...FEDERATION_ROUTES,

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {CallEventType} from '@chancery/protocol/calls';
 import {EventType, MEGOLM_ALGORITHM} from '@chancery/protocol/events';
 import {MAX_INVITEES_PER_REQUEST, MAX_ROOM_NAME_LENGTH, MAX_ROOM_TOPIC_LENGTH} from '@chancery/protocol/limits';
 import {ADMIN_LEVEL, MODERATOR_LEVEL} from '@chancery/protocol/power_levels';
@@ -74,6 +75,7 @@ function buildPowerLevels(plan: RoomPlan): JsonObject {
         users: Object.fromEntries(administrators.map((userId) => [userId, ADMIN_LEVEL])),
         users_default: 0,
         events: {
+            [CallEventType.GroupMember]: 0,
             [EventType.PowerLevels]: ADMIN_LEVEL,
             [EventType.ServerAcl]: ADMIN_LEVEL,
             [EventType.Tombstone]: hasPrivilegedCreators ? CREATOR_ONLY_LEVEL : ADMIN_LEVEL,

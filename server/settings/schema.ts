@@ -28,6 +28,8 @@ function createListSchema(entrySchema: z.ZodType<string, string>) {
 
 const cidrListSchema = createListSchema(z.union([z.cidrv4(), z.cidrv6()], 'expected comma-separated CIDRs such as 10.0.0.0/8'));
 const providerIdSchema = z.string().toLowerCase().regex(/^[a-z0-9]+$/, 'expected comma-separated IDs of letters and digits');
+const turnUriSchema = z.string().
+    regex(/^turns?:[^\s/?]+(\?transport=(udp|tcp))?$/, 'expected comma-separated URIs such as turn:turn.example.org:3478?transport=udp');
 const booleanSchema = z.stringbool('expected true or false');
 const positiveNumberSchema = z.coerce.number('expected a number above 0').positive('expected a number above 0');
 
@@ -84,13 +86,27 @@ export const environmentSchema = z.object({
         describe('Whether mail is withheld from an smtp:// server that does not offer STARTTLS.'),
     CHANCERY_MAIL_FROM: z.string().includes('@', 'expected an e-mail address').optional().
         describe('The sender of mail. The default is "Chancery <noreply@HOST>", with the host of CHANCERY_SERVER_NAME.'),
+    CHANCERY_TURN_URIS: createListSchema(turnUriSchema).optional().
+        describe("Comma-separated URIs of the organisation's TURN server, such as turn:turn.example.org:3478?transport=udp."),
+    CHANCERY_TURN_SECRET: z.string().optional().
+        describe("The TURN server's static-auth-secret, from which short-lived credentials are derived."),
+    CHANCERY_TURN_RELAY_ONLY: booleanSchema.default(false).
+        describe("Whether the app sends all call media through the TURN server, which hides people's IP addresses from each other."),
     CHANCERY_RATE_LIMIT_FACTOR: positiveNumberSchema.default(1).
         describe('Multiplies every rate limit.'),
     CHANCERY_LOG_LEVEL: z.enum(LOG_LEVELS, `expected one of ${LOG_LEVELS.join(', ')}`).default('info').
         describe('The lowest level that is logged. "debug" logs every request.'),
 });
 
-export const settingsSchema = environmentSchema.transform((environment) => ({
+function checkTurnVariables(environment: z.output<typeof environmentSchema>, context: z.RefinementCtx): void {
+    const names = ['CHANCERY_TURN_URIS', 'CHANCERY_TURN_SECRET'] as const;
+    const missingNames = names.filter((name) => environment[name] === undefined);
+    if (environment.CHANCERY_TURN_RELAY_ONLY || missingNames.length < names.length) {
+        missingNames.forEach((name) => context.addIssue({code: 'custom', path: [name], message: 'expected a value'}));
+    }
+}
+
+export const settingsSchema = environmentSchema.superRefine(checkTurnVariables).transform((environment) => ({
     databaseUrl: environment.DATABASE_URL,
     host: environment.HOST,
     port: environment.PORT,
@@ -118,6 +134,11 @@ export const settingsSchema = environmentSchema.transform((environment) => ({
     smtpUrl: environment.CHANCERY_SMTP_URL,
     isSmtpTlsRequired: environment.CHANCERY_SMTP_REQUIRE_TLS,
     mailFrom: environment.CHANCERY_MAIL_FROM ?? `Chancery <noreply@${parseServerName(environment.CHANCERY_SERVER_NAME)?.host}>`,
+    turn: {
+        uris: environment.CHANCERY_TURN_URIS,
+        secret: environment.CHANCERY_TURN_SECRET,
+        isRelayOnly: environment.CHANCERY_TURN_RELAY_ONLY,
+    },
     rateLimitFactor: environment.CHANCERY_RATE_LIMIT_FACTOR,
     logLevel: environment.CHANCERY_LOG_LEVEL,
 }));
