@@ -88,6 +88,7 @@ export default function Bubble({roomId, message, hasTail}: Props) {
                         selectable={false}
                         accessibilityActions={accessibilityActions}
                         onAccessibilityAction={onAccessibilityAction}
+                        testID='room.message.time'
                     >
                         {message.isEdited ? intl.formatMessage({id: 'message.edited', defaultMessage: 'Edited · {time}'}, {time}) : time}
                     </Text>
