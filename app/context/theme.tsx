@@ -5,9 +5,8 @@ import {DARK_THEME, LIGHT_THEME, type Theme} from '@constants/theme';
 
 const ThemeContext = createContext(LIGHT_THEME);
 
-/** Follows the system's setting, unless `isDark` is true. */
-export function ThemeProvider({isDark = false, children}: PropsWithChildren<{isDark?: boolean}>) {
-    const theme = useColorScheme() === 'dark' || isDark ? DARK_THEME : LIGHT_THEME;
+export function ThemeProvider({children}: PropsWithChildren) {
+    const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
     return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

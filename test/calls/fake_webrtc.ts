@@ -113,7 +113,7 @@ export class FakePeerConnection extends Emitter {
     }
 
     async getStats() {
-        return [{type: 'inbound-rtp', audioLevel: this.#counterpart?.#device.voiceLevel}];
+        return this.#counterpart ? [{type: 'inbound-rtp', audioLevel: this.#counterpart.#device.voiceLevel}] : [];
     }
 
     close(): void {
@@ -235,7 +235,8 @@ export class FakeWebRtc implements WebRtc {
             return this.refusals.get(device) ?? 'unavailable';
         }
         const track = new FakeTrack(device === 'microphone' ? 'audio' : 'video');
-        const capture = {stream: createStream(crypto.randomUUID(), [track]), track, camera, release: () => this.openCaptures.delete(device)};
+        const stream = createStream(crypto.randomUUID(), [track]);
+        const capture = {stream, track, camera, release: () => this.openCaptures.delete(device)};
         this.openCaptures.set(device, capture);
         return capture;
     }

@@ -8,7 +8,7 @@ import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-c
 import {dismissCallOutcome} from '@calls/actions';
 import {useCallsState} from '@calls/hooks';
 import {useSession} from '@context/session';
-import {ThemeProvider} from '@context/theme';
+import {DarkThemeProvider} from '@context/theme';
 import {useIsWideLayout} from '@hooks/wide_layout';
 
 import CurrentCallBar from './current_call_bar';
@@ -63,7 +63,7 @@ export default function CallLayout({focusedRouteName, onOpenScreen, children}: P
 
     return (
         <View style={styles.layout}>
-            <ThemeProvider isDark={true}>
+            <DarkThemeProvider>
                 <View style={[styles.rings, isWide ? styles.wideRings : styles.narrowRings, {top: contentInsets.top + MARGIN}]}>
                     {rings.map((ring) => (
                         <IncomingCallCard
@@ -80,7 +80,7 @@ export default function CallLayout({focusedRouteName, onOpenScreen, children}: P
                         onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}
                     />
                 )}
-            </ThemeProvider>
+            </DarkThemeProvider>
             <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
         </View>
     );

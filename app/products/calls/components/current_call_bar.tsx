@@ -60,6 +60,7 @@ export default function CurrentCallBar({call, onOpen, onLayout}: Props) {
             style={[styles.bar, {paddingTop: insets.top + 6}]}
             testID='calls.current_call_bar'
         >
+            <StatusBar style='light' />
             <Touchable
                 role='button'
                 aria-label={intl.formatMessage({id: 'calls.bar.open', defaultMessage: 'Return to call: {title}, {status}'}, {title, status})}

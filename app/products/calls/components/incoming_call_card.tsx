@@ -24,7 +24,14 @@ type Props = {
 };
 
 const useStyles = createStylesHook((theme) => ({
-    card: {gap: 12, padding: 12, borderRadius: RADIUS.card, borderWidth: 1, borderColor: theme.border, backgroundColor: theme.raisedSurface},
+    card: {
+        gap: 12,
+        padding: 12,
+        borderRadius: RADIUS.card,
+        borderWidth: 1,
+        borderColor: theme.border,
+        backgroundColor: theme.raisedSurface,
+    },
     row: {flexDirection: 'row', alignItems: 'center', gap: 12},
     texts: {flex: 1},
 }));

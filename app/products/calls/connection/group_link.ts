@@ -67,7 +67,8 @@ export class GroupLink {
 
     private async openPeer(): Promise<void> {
         const {session, iceConfiguration} = this.setup.context;
-        const [deviceKey, configuration] = await Promise.all([openDeviceChannel(session, this.address), iceConfiguration.getConfiguration()]);
+        const configuration = await iceConfiguration.getConfiguration();
+        const deviceKey = await openDeviceChannel(session, this.address);
         if (this.controller.signal.aborted || this.peer) {
             return;
         }

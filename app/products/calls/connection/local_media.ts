@@ -37,10 +37,11 @@ export class LocalMedia {
 
     getState(): LocalMediaState {
         const {isMuted, cameraRefusal, video} = this;
+        const isMirrored = video?.camera?.isFrontFacing ?? false;
         return {
             isMuted,
             cameraRefusal,
-            video: video && {stream: video.stream, source: video.camera ? 'camera' : 'screen', isMirrored: Boolean(video.camera?.isFrontFacing)},
+            video: video && {stream: video.stream, source: video.camera ? 'camera' : 'screen', isMirrored},
             canSwitchCamera: video?.camera !== undefined && this.cameraIds.length > 1,
         };
     }

@@ -11,7 +11,7 @@ import EncryptionMark from '@components/encryption_mark';
 import Header from '@components/header';
 import {DARK_THEME} from '@constants/theme';
 import {useSession} from '@context/session';
-import {ThemeProvider} from '@context/theme';
+import {DarkThemeProvider} from '@context/theme';
 
 import Controls from './controls';
 import Notices from './notices';
@@ -54,7 +54,7 @@ export default function Call({navigation}: MainScreenProps<'Call'>) {
     }, [isObsolete, navigation]);
 
     return (
-        <ThemeProvider isDark={true}>
+        <DarkThemeProvider>
             <View
                 style={styles.screen}
                 testID='calls.screen'
@@ -81,6 +81,6 @@ export default function Call({navigation}: MainScreenProps<'Call'>) {
                     </>
                 )}
             </View>
-        </ThemeProvider>
+        </DarkThemeProvider>
     );
 }

@@ -54,7 +54,11 @@ function OutputMenuButton({routing}: {routing: OutputRouting}) {
         icon: output.isSelected ? 'check' : 'speaker',
         onPress: () => void runAction(() => routing.selectOutput(output.id)),
     }));
-    const systemItem = {label: intl.formatMessage(MESSAGES.system), description: intl.formatMessage(MESSAGES.systemOnly), onPress: closeMenu};
+    const systemItem = {
+        label: intl.formatMessage(MESSAGES.system),
+        description: intl.formatMessage(MESSAGES.systemOnly),
+        onPress: closeMenu,
+    };
 
     return (
         <>

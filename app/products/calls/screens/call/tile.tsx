@@ -1,5 +1,5 @@
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import Avatar from '@components/avatar';
 import Icon from '@components/icon';
@@ -40,7 +40,7 @@ const useStyles = createStylesHook((theme) => ({
         borderRadius: RADIUS.card,
         backgroundColor: theme.raisedSurface,
     },
-    outline: {borderRadius: RADIUS.card},
+    outline: {position: 'absolute', inset: 0, borderRadius: RADIUS.card},
     overlayOutline: {borderWidth: 1, borderColor: theme.header},
     speakingOutline: {borderWidth: 3, borderColor: theme.successText},
     status: {paddingHorizontal: 8, textAlign: 'center'},
@@ -95,7 +95,7 @@ export default function Tile({person, label, video, isMuted, isSpeaking = false,
                     {status}
                 </Text>
             )}
-            <View style={[StyleSheet.absoluteFill, styles.outline, isOverlay && styles.overlayOutline, isSpeaking && styles.speakingOutline]} />
+            <View style={[styles.outline, isOverlay && styles.overlayOutline, isSpeaking && styles.speakingOutline]} />
             <View style={styles.footer}>
                 <View style={styles.label}>
                     {isMuted && (

@@ -39,7 +39,8 @@ export function layOutPresentation(tileCount: number, stage: Size): Frame[] {
     const stripCount = tileCount - 1;
     const stripTop = Math.max(stage.height - STRIP_HEIGHT, GAP);
     const tile = {width: Math.min(divideLength(stage.width, stripCount), MAX_STRIP_TILE_WIDTH), height: STRIP_HEIGHT};
-    return [{left: 0, top: 0, width: stage.width, height: stripTop - GAP}, ...arrangeRows(stripCount, stripCount, tile, stage.width, stripTop)];
+    const stripFrames = arrangeRows(stripCount, stripCount, tile, stage.width, stripTop);
+    return [{left: 0, top: 0, width: stage.width, height: stripTop - GAP}, ...stripFrames];
 }
 
 /** The first tile fills the stage, and the second lies on its top right corner. */
