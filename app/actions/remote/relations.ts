@@ -18,16 +18,14 @@ async function fetchAllRelations({client, database}: SessionContext, roomId: str
     await database.write((transaction) => storeAllRelations(transaction, roomId, eventId, {events, members: []}, room?.next_position ?? 0));
 }
 
-/** Fetches a message if the device lacks it, and then its related events unless the device has them all. */
+/** Fetches a message and its related events, unless the device has them all. A stored message may have been redacted in a gap. */
 export function completeMessage(session: SessionContext, roomId: string, eventId: string): Promise<ActionResult<{eventId: string}>> {
     const {account, client, database} = session;
     return runAction(async () => {
         const [row] = await database.read((reader) => readStoredRows(reader, account.userId, roomId, [eventId]));
-        if (!row) {
+        if (!row?.has_all_relations) {
             const context = await getEventContext(client, roomId, eventId, 0);
             await database.write((transaction) => storeDetachedEvents(transaction, roomId, context));
-        }
-        if (!row?.has_all_relations) {
             await fetchAllRelations(session, roomId, eventId);
         }
         return {eventId};

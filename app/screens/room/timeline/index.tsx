@@ -48,11 +48,12 @@ export default function TimelineList({room, timeline}: Props) {
     const newerPaging = usePaging('newer', {roomId, timeline, listRef, isListLoaded});
     const handleViewportResize = useViewportResizeHandler(listRef);
     const readTracking = useReadTracking(roomId, rows, ({item}) => (item.kind === 'message' ? item.eventId : undefined));
-    const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+    const [scrolledListKey, setScrolledListKey] = useState<number>();
     const showsSenderNames = !room.isDirect || room.joinedMemberCount > 2;
 
     const handleScroll = ({nativeEvent: {contentOffset, contentSize, layoutMeasurement}}: NativeSyntheticEvent<NativeScrollEvent>) => {
-        setIsFarFromEnd(contentSize.height - contentOffset.y - layoutMeasurement.height > layoutMeasurement.height / 2);
+        const isFarFromEnd = contentSize.height - contentOffset.y - layoutMeasurement.height > layoutMeasurement.height / 2;
+        setScrolledListKey(isFarFromEnd ? listKey : undefined);
         olderPaging.loadNearEdge();
         newerPaging.loadNearEdge();
     };
@@ -117,7 +118,7 @@ export default function TimelineList({room, timeline}: Props) {
             <JumpControls
                 roomId={roomId}
                 loader={loader}
-                showsLatestButton={hasNewer || isFarFromEnd}
+                showsLatestButton={hasNewer || scrolledListKey === listKey}
             />
             <MessageAnnouncer timeline={timeline} />
         </View>
