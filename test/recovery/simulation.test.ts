@@ -46,7 +46,7 @@ test('every entitled verified device reads every message, and no other device re
     const {stepCounts} = simulation;
     await simulation.setUp(ROOM_COUNT);
 
-    for (const {name, randomValues} of generateSteps()) {
+    for (const {name, randomValues} of await generateSteps()) {
         await simulation.runStep(name, randomValues);
         if (stepCounts.get('sendMessage') >= MESSAGE_COUNT && stepCounts.size === Object.keys(STEP_WEIGHTS).length) {
             break;

@@ -81,6 +81,6 @@ export class DeviceTracker {
     /** A local user without devices is queried before every event, because their first sign-in can be ahead of this device's sync. */
     private async requiresPolling(userId: string): Promise<boolean> {
         const isLocalUser = getServerName(userId) === getServerName(consumeIdentifier(this.machine.userId));
-        return isLocalUser && !await hasDevices(this.machine, userId);
+        return isLocalUser && !this.hasRecipientDeviceByUserId.get(userId) && !await hasDevices(this.machine, userId);
     }
 }
