@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     ownTail: {end: -4},
     otherTail: {start: -4},
     content: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: 8},
+    stackedContent: {flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch'},
     body: {maxWidth: '100%'},
     metadata: {flexDirection: 'row', alignItems: 'center', gap: 4, marginStart: 'auto', paddingBottom: 1},
 });
@@ -70,7 +71,7 @@ export default function Bubble({roomId, message, hasTail}: Props) {
                     onLongPress={pointerProps.onLongPress}
                 />
             )}
-            <View style={styles.content}>
+            <View style={[styles.content, content.kind === 'poll' && styles.stackedContent]}>
                 <View style={styles.body}>
                     <MessageBody
                         kind={content.kind}
