@@ -41,6 +41,7 @@ const useStyles = createStylesHook((theme) => ({
         flex: 1,
         minHeight: MIN_TARGET_SIZE,
         maxHeight: 154,
+        marginEnd: 4,
         paddingHorizontal: 12,
         paddingVertical: 10,
         lineHeight: 22,
