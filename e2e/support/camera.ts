@@ -38,7 +38,8 @@ export const test = base.extend<{phone: CameraApp}>({
             executablePath,
             args: [...args, '--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${videoPath}`],
         });
-        const page = await browser.newPage({baseURL: server.url, viewport: PHONE_VIEWPORT, permissions: ['camera']});
+        const context = await browser.newContext({baseURL: server.url, viewport: PHONE_VIEWPORT, permissions: ['camera']});
+        const page = await context.newPage();
         await page.goto('/');
 
         // Chromium keeps the file open and reads it for every frame, so it is overwritten in place.
