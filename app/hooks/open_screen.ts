@@ -3,14 +3,16 @@ import {use, useCallback} from 'react';
 
 import type {MainStackParams} from '@typings/navigation';
 
-/** Returns a function that opens a screen directly above Home, in place of any open screens. */
+/** Returns a function that opens a screen directly above Home, in place of any other screens. If it is there already, it stays. */
 export function useOpenScreen() {
     const container = use(NavigationContainerRefContext);
 
     return useCallback(<Name extends keyof MainStackParams>(name: Name, params?: MainStackParams[Name]) => {
         const state = container?.getRootState();
         if (container && state) {
-            const routes = [...state.routes.slice(0, 1), {name, params}];
+            const [, openRoute] = state.routes;
+            const isOpen = openRoute?.name === name && JSON.stringify(openRoute.params) === JSON.stringify(params);
+            const routes = [...state.routes.slice(0, 1), isOpen ? openRoute : {name, params}];
             container.dispatch({...CommonActions.reset({...state, index: 1, routes}), target: state.key});
         }
     }, [container]);

@@ -91,10 +91,10 @@ export class RoomMembership {
         this.#dependencies = dependencies;
     }
 
-    /** Like `sendMemberEvent`, and adds the target's profile to a join, knock or invite. */
+    /** Like `sendMemberEvent`, and adds the target's profile. A leave or ban keeps the name that the target had in the room. */
     async changeMembership(request: MembershipRequest, membership: Membership, reason?: string): Promise<void> {
-        const hasProfile = membership !== 'leave' && membership !== 'ban';
-        const profile = hasProfile ? await this.#findProfile(request.target) : undefined;
+        const isDeparture = membership === 'leave' || membership === 'ban';
+        const profile = isDeparture ? await this.#findMemberName(request) : await this.#findProfile(request.target);
         await this.sendMemberEvent(request, {membership, ...profile, ...reason ? {reason} : {}});
     }
 
@@ -168,6 +168,14 @@ export class RoomMembership {
 
     async #findProfile(userId: string): Promise<Profile | undefined> {
         return (await this.#dependencies.users.getProfiles([userId])).get(userId);
+    }
+
+    /** An overlong name from another server is dropped, since it could make a ban exceed the event size limit. */
+    async #findMemberName({roomId, target}: MembershipRequest): Promise<JsonObject> {
+        const {graph} = this.#dependencies;
+        const event = await loadStateEvent(graph.events, await graph.getLatestRoom(roomId), toMemberTuple(target));
+        const displayname = event?.pdu.content.displayname;
+        return typeof displayname === 'string' && displayname.length <= MAX_DISPLAY_NAME_LENGTH ? {displayname} : {};
     }
 
     /** Rethrows anything but a `MatrixError`. */

@@ -4,13 +4,12 @@
 // The read position is that of the account's newest receipt or own visible event, which includes its join. The messages
 // after it are unread. Edits, reactions and votes are not messages.
 
-import {EventType} from '@chancery/protocol/events';
-import {canTriggerNotification, parsePowerLevels} from '@chancery/protocol/power_levels';
+import {canTriggerNotification} from '@chancery/protocol/power_levels';
 import {MAIN_THREAD_ID, NO_THREAD_ID} from '@chancery/protocol/read_state';
 import {MAX_COUNTED_EVENTS} from '@constants/read_state';
 import {MIN_POSITION} from '@constants/timeline';
-import {parseContent, toSqlBoolean} from '@database/rows';
-import {VALUE_LIST} from '@database/transaction';
+import {toSqlBoolean} from '@database/rows';
+import {readPowerLevels} from '@queries/room_state';
 
 import type {UnreadCountRow} from '@database/read_state_rows';
 import type {SqlBoolean} from '@database/rows';
@@ -29,8 +28,6 @@ type CountSourceRow = {
 
 /** A message that mentions the account by name, or else the whole room. */
 type Mention = [sender: string, isPersonal: SqlBoolean];
-
-type StateRow = {type: string; sender: string; content: string};
 
 const OWN_RECEIPTS = `
     receipts LEFT JOIN events USING (room_id, event_id)
@@ -94,12 +91,7 @@ async function countMentions(transaction: Transaction, roomId: string, mentions:
         return mentions.length;
     }
 
-    const sql = `SELECT type, sender, content FROM room_state WHERE room_id = ? AND type IN ${VALUE_LIST} AND state_key = ''`;
-    const rows = await transaction.query<StateRow>(sql, roomId, [EventType.Create, EventType.PowerLevels]);
-    const createRow = rows.find(({type}) => type === EventType.Create);
-    const levelsRow = rows.find(({type}) => type === EventType.PowerLevels);
-    const createEvent = {sender: createRow?.sender ?? '', content: parseContent(createRow?.content)};
-    const levels = parsePowerLevels(createEvent, levelsRow && parseContent(levelsRow.content));
+    const levels = await readPowerLevels(transaction, roomId);
     return mentions.filter(([sender, isPersonal]) => isPersonal || canTriggerNotification(levels, sender, 'room')).length;
 }
 

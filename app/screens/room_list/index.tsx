@@ -35,11 +35,7 @@ export default function RoomList({openRoomId}: Props) {
     const {data: rooms} = useLiveQuery(useMemo(() => observeRoomList(session), [session]));
     const isInitialSyncDone = useStore(session.store, (state) => state.isInitialSyncDone);
 
-    const openRoom = useCallback((roomId: string) => {
-        if (roomId !== openRoomId) {
-            openScreen('Room', {roomId});
-        }
-    }, [openScreen, openRoomId]);
+    const openRoom = useCallback((roomId: string) => openScreen('Room', {roomId}), [openScreen]);
 
     const renderContent = () => {
         if (!rooms?.length || !sortOrder) {
