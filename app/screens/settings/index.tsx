@@ -6,8 +6,8 @@ import Header from '@components/header';
 import OptionRow from '@components/option_row';
 import {useSession} from '@context/session';
 import {createStylesHook} from '@context/theme';
-import DevicesCard from '@encryption/sessions/components/devices_card';
 import RecoveryCard from '@encryption/recovery/components/recovery_card';
+import DevicesCard from '@encryption/sessions/components/devices_card';
 
 import ChangePasswordCard from './change_password_card';
 import PrivateReceiptsCard from './private_receipts_card';
