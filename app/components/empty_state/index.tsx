@@ -1,8 +1,8 @@
 import {ScrollView, View} from 'react-native';
 
+import CenteredHeading from '@components/centered_heading';
 import Icon, {type IconName} from '@components/icon';
 import Seal from '@components/seal';
-import Text from '@components/text';
 import {RADIUS} from '@constants/layout';
 import {createStylesHook} from '@context/theme';
 
@@ -31,8 +31,6 @@ const useStyles = createStylesHook((theme) => ({
         borderRadius: RADIUS.card,
         backgroundColor: theme.accentTint,
     },
-    texts: {maxWidth: 480, gap: 8},
-    centered: {textAlign: 'center'},
 }));
 
 export default function EmptyState({title, description, icon, children}: Props) {
@@ -51,23 +49,10 @@ export default function EmptyState({title, description, icon, children}: Props) 
                     />
                 </View>
             ) : <Seal size={ILLUSTRATION_SIZE} />}
-            <View style={styles.texts}>
-                <Text
-                    role='heading'
-                    aria-level={2}
-                    variant='title'
-                    color='headerText'
-                    style={styles.centered}
-                >
-                    {title}
-                </Text>
-                <Text
-                    color='secondaryText'
-                    style={styles.centered}
-                >
-                    {description}
-                </Text>
-            </View>
+            <CenteredHeading
+                title={title}
+                description={description}
+            />
             {children}
         </ScrollView>
     );

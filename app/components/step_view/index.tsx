@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import CenteredHeading from '@components/centered_heading';
 import FormScrollView from '@components/form_scroll_view';
 import Icon, {type IconName} from '@components/icon';
-import Text from '@components/text';
 import {RADIUS} from '@constants/layout';
 import {useTheme} from '@context/theme';
 import {useAnnouncement} from '@hooks/announcement';
@@ -29,8 +29,6 @@ const PADDING = 24;
 const styles = StyleSheet.create({
     column: {justifyContent: 'center', maxWidth: 448, gap: 20, padding: PADDING},
     illustration: {alignSelf: 'center', padding: 20, borderRadius: RADIUS.card},
-    texts: {gap: 8},
-    centered: {textAlign: 'center'},
 });
 
 /** One step of a guided flow: an instruction or a result, above full-width controls. */
@@ -51,26 +49,11 @@ export default function StepView({title, description, icon, tone = 'info', child
                     />
                 </View>
             )}
-            <View
+            <CenteredHeading
                 role={tone === 'error' ? 'alert' : 'status'}
-                style={styles.texts}
-            >
-                <Text
-                    role='heading'
-                    aria-level={2}
-                    variant='title'
-                    color='headerText'
-                    style={styles.centered}
-                >
-                    {title}
-                </Text>
-                <Text
-                    color='secondaryText'
-                    style={styles.centered}
-                >
-                    {description}
-                </Text>
-            </View>
+                title={title}
+                description={description}
+            />
             {children}
         </FormScrollView>
     );

@@ -27,8 +27,8 @@ export default function ApprovalForm({deviceName, onApprove, children}: Props) {
 
     return (
         <StepView
-            title={intl.formatMessage({id: 'qr_login.approval.title', defaultMessage: 'Sign in on {name}?'}, {name: formatDeviceName(intl, deviceName)})}
-            description={intl.formatMessage({id: 'qr_login.approval.description', defaultMessage: 'It will be able to read all your messages and write in your name.'})}
+            title={intl.formatMessage({id: 'qr_login.approval.title', defaultMessage: 'Approve this device?'})}
+            description={intl.formatMessage({id: 'qr_login.approval.description', defaultMessage: '"{name}" will be able to read all your messages and write in your name.'}, {name: formatDeviceName(intl, deviceName)})}
         >
             <Banner
                 icon='shield-alert-outline'

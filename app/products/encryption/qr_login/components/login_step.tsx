@@ -69,7 +69,7 @@ export default function LoginStep({step, scannerDirections, onCancel}: Props) {
             return (
                 <StepView
                     title={intl.formatMessage({id: 'qr_login.check_code.title', defaultMessage: 'Enter this number on your other device'})}
-                    description={intl.formatMessage({id: 'qr_login.check_code.description', defaultMessage: 'It proves that the two devices are connected to each other and to nobody else.'})}
+                    description={intl.formatMessage({id: 'qr_login.check_code.description', defaultMessage: 'It proves that nobody else is between your two devices.'})}
                 >
                     <Text
                         variant='display'

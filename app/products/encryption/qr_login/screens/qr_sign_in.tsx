@@ -22,7 +22,7 @@ export default function QrSignIn({onBack}: Props) {
                 onBack={onBack}
             />
             <QrLoginFlow
-                title={intl.formatMessage({id: 'qr_sign_in.title', defaultMessage: 'Use a device where you are signed in'})}
+                title={intl.formatMessage({id: 'qr_sign_in.title', defaultMessage: 'Use your other device'})}
                 directions={intl.formatMessage({id: 'qr_sign_in.directions', defaultMessage: 'On your signed-in device, open Settings and choose "Add a device".'})}
                 runLogin={(options) => signInWithQrCode(runtime, options)}
             >

@@ -1,0 +1,39 @@
+import {StyleSheet, View, type Role} from 'react-native';
+
+import Text from '@components/text';
+
+type Props = {
+    title: string;
+    description: string;
+    role?: Role;
+};
+
+const styles = StyleSheet.create({
+    texts: {maxWidth: 480, gap: 8},
+    centered: {textAlign: 'center'},
+});
+
+export default function CenteredHeading({title, description, role}: Props) {
+    return (
+        <View
+            role={role}
+            style={styles.texts}
+        >
+            <Text
+                role='heading'
+                aria-level={2}
+                variant='title'
+                color='headerText'
+                style={styles.centered}
+            >
+                {title}
+            </Text>
+            <Text
+                color='secondaryText'
+                style={styles.centered}
+            >
+                {description}
+            </Text>
+        </View>
+    );
+}
