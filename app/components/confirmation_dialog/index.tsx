@@ -33,7 +33,12 @@ export default function ConfirmationDialog({title, message, confirmLabel, isDest
         <Dialog
             title={title}
             message={message}
-            action={{label: confirmLabel, variant: isDestructive ? 'danger' : 'primary', isLoading: isPending, onPress: confirmAction}}
+            action={{
+                label: confirmLabel,
+                variant: isDestructive ? 'danger' : 'primary',
+                isLoading: isPending,
+                onPress: () => void confirmAction(),
+            }}
             onClose={onClose}
         >
             {children}
