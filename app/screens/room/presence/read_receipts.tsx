@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import Avatar from '@components/avatar';
 import Text from '@components/text';
@@ -19,11 +19,10 @@ const MAX_AVATARS = 5;
 const ROW_HEIGHT = 24;
 
 const styles = StyleSheet.create({
+    avatars: {flexDirection: 'row', alignItems: 'center', gap: 2},
     row: {
         alignSelf: 'flex-end',
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 2,
+        justifyContent: 'center',
         minWidth: ROW_HEIGHT,
         minHeight: ROW_HEIGHT,
         marginTop: 2,
@@ -48,30 +47,35 @@ export default function ReadReceipts({roomId, eventId}: Props) {
             {readers && (
                 <Touchable
                     role='button'
-                    aria-label={intl.formatMessage(
-                        {id: 'receipts.label', defaultMessage: 'Read by {names}{otherCount, plural, =0 {} one { and # other} other { and # others}}'},
-                        {names: shownReaders.map((reader) => reader.displayName).join(', '), otherCount},
-                    )}
                     hitSlop={(MIN_TARGET_SIZE - ROW_HEIGHT) / 2}
                     onPress={() => setListedReaders(readers)}
                     style={styles.row}
                 >
-                    {shownReaders.map(({userId, displayName, avatarUrl}) => (
-                        <Avatar
-                            key={userId}
-                            name={displayName}
-                            avatarUrl={avatarUrl}
-                            size={20}
-                        />
-                    ))}
-                    {otherCount > 0 && (
-                        <Text
-                            variant='caption'
-                            color='secondaryText'
-                        >
-                            {`+${intl.formatNumber(otherCount)}`}
-                        </Text>
-                    )}
+                    <View
+                        role='img'
+                        aria-label={intl.formatMessage(
+                            {id: 'receipts.label', defaultMessage: 'Read by {names}{otherCount, plural, =0 {} one { and # other} other { and # others}}'},
+                            {names: shownReaders.map((reader) => reader.displayName).join(', '), otherCount},
+                        )}
+                        style={styles.avatars}
+                    >
+                        {shownReaders.map(({userId, displayName, avatarUrl}) => (
+                            <Avatar
+                                key={userId}
+                                name={displayName}
+                                avatarUrl={avatarUrl}
+                                size={20}
+                            />
+                        ))}
+                        {otherCount > 0 && (
+                            <Text
+                                variant='caption'
+                                color='secondaryText'
+                            >
+                                {`+${intl.formatNumber(otherCount)}`}
+                            </Text>
+                        )}
+                    </View>
                 </Touchable>
             )}
             {listedReaders && (
