@@ -30,7 +30,11 @@ export function observeOwnMembershipChange(session: SessionContext, roomId: stri
         load: async (reader) => {
             const sql = 'SELECT * FROM events WHERE room_id = ? AND state_key = ? AND type = ? ORDER BY position DESC LIMIT 1';
             const row = await reader.queryFirst<EventRow>(sql, roomId, userId, EventType.Member);
-            return row && getMembershipChange(row.previous_membership, parseContent(row.content).membership, row.sender === userId);
+            const {membership} = parseContent(row?.content);
+
+            // A leave from a room that this server is not in has no previous membership, so its cause is unknown.
+            const isKnown = row && (row.previous_membership !== null || membership !== 'leave');
+            return isKnown ? getMembershipChange(row.previous_membership, membership, row.sender === userId) : undefined;
         },
     });
 }

@@ -42,7 +42,12 @@ function compareMembers(first: RoomMember, second: RoomMember): number {
     return inviteOrder || ROLE_LEVELS[second.role] - ROLE_LEVELS[first.role] || (first.searchKey < second.searchKey ? -1 : 1);
 }
 
-export async function readMembers(reader: Reader, roomId: string, conditionSql: string, ...parameters: SqlParameter[]): Promise<RoomMember[]> {
+export async function readMembers(
+    reader: Reader,
+    roomId: string,
+    conditionSql: string,
+    ...parameters: SqlParameter[]
+): Promise<RoomMember[]> {
     const levels = await readPowerLevels(reader, roomId);
     const rows = await reader.query<MemberColumns>(`${MEMBERS_SQL} AND ${conditionSql}`, roomId, ...parameters);
     return rows.map(({userId, displayName, avatarUrl, membership}) => ({

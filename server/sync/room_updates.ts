@@ -4,7 +4,7 @@ import {formatHistoryToken, getOrderAfter} from '#rooms/history_token';
 import {parseStateTuple} from '#rooms/protocol/pdu';
 import {loadStrippedState} from '#rooms/room_description';
 import {isStateEntry} from '#rooms/store/state_history';
-import {createUserViewer} from '#rooms/visibility';
+import {canSeeEvent, createUserViewer} from '#rooms/visibility';
 
 import {buildRoomSummary, selectStateUpdate} from './state_update.ts';
 import {dropOverruledState, loadTimeline} from './timeline.ts';
@@ -75,7 +75,11 @@ async function buildLeftRoomUpdate(context: RoomUpdateContext, range: RoomRange)
     const {eventId, position} = range.change;
     const {summary, ...update} = (range.hasTimeline ? await buildTimelineUpdate(context, range) : undefined) ?? {};
     const ownEvents = await store.listEvents(eventId !== null && position > range.joinedUntil ? [eventId] : []);
-    const clientEvents = await formatStateEvents(store, createAudience(request, range), ownEvents);
+    const audience = createAudience(request, range);
+
+    // `prev_content` tells a refused knock or a withdrawn invite from a removal.
+    const formatEvents = ownEvents.every((event) => canSeeEvent(audience.viewer, event)) ? formatTimelineEvents : formatStateEvents;
+    const clientEvents = await formatEvents(store, audience, ownEvents);
 
     const isSuperseded = ({type, state_key: stateKey}: {type: string; state_key?: string}) => (
         clientEvents.some((event) => event.type === type && event.state_key === stateKey)
