@@ -5,6 +5,7 @@ import {getLaunchOptions} from './e2e/support/chromium';
 export default defineConfig({
     testDir: 'e2e',
     testMatch: '**/*.spec.ts',
+    testIgnore: 'interop/**',
     timeout: 120_000,
     expect: {timeout: 30_000},
     forbidOnly: Boolean(process.env.CI),

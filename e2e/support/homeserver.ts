@@ -23,6 +23,10 @@ export class Homeserver {
     #environment: Environment;
     #process?: ServerProcess;
 
+    get databaseUrl(): string {
+        return this.#environment.DATABASE_URL;
+    }
+
     async setUp(overrides: Environment = {}): Promise<void> {
         const port = overrides.PORT ?? String(await findFreePort());
         this.url = `http://127.0.0.1:${port}`;

@@ -1,6 +1,7 @@
 import {afterAll, beforeAll, expect, test} from 'vitest';
 
 import {readSendStatuses, startSignedInApp} from '@test/app/app_fixture';
+import {findTablesContaining} from '@test/server/database_search';
 import {generateName, startTestServer} from '@test/server/test_server';
 
 import {readSdkTexts, startSdkConversation} from './sdk_client';
@@ -24,17 +25,6 @@ async function exchangeMessages(creator: 'app' | 'sdk') {
     return {app, sdk, roomId, texts};
 }
 
-/** Returns the tables of which any row contains `text`, in a text column or a binary one. */
-async function findTablesContaining(text: string): Promise<string[]> {
-    const {database} = server.services;
-    const tables = await database.query<{tablename: string}>("SELECT tablename FROM pg_tables WHERE schemaname = 'public'", []);
-    const matches = await Promise.all(tables.map(async ({tablename}) => {
-        const dump = JSON.stringify(await database.query(`SELECT table_row::text FROM "${tablename}" table_row`, []));
-        return dump.includes(text) || dump.includes(Buffer.from(text).toString('hex')) ? [tablename] : [];
-    }));
-    return matches.flat();
-}
-
 test.each(['app', 'sdk'] as const)("the app and matrix-js-sdk read each other's messages in a room of the %s", async (creator) => {
     const {app, sdk, roomId, texts} = await exchangeMessages(creator);
 
@@ -56,5 +46,5 @@ test('the same search finds the text of an unencrypted room', async () => {
     await app.sendText(roomId, text);
     await expect.poll(() => readSendStatuses(app, roomId)).toEqual([{state: 'sent'}]);
 
-    expect(await findTablesContaining(text)).toHaveLength(1);
+    expect(await findTablesContaining(server.databaseUrl, text)).toHaveLength(1);
 });

@@ -9,7 +9,7 @@ import {findFreePort} from '@test/server/ports';
 
 import {createLocalhostCertificate, trustCertificateAuthority} from '../../../dev/server/local_federation.ts';
 
-import {startDaemon} from './daemon';
+import {startDaemon} from '../daemon';
 
 import type {CertificatePaths} from '../../../dev/server/local_federation.ts';
 

@@ -8,7 +8,7 @@ import {readAttribute} from '@test/sign_in/cookie_browser';
 
 import {createLocalhostCertificate} from '../../../dev/server/local_federation.ts';
 
-import {startDaemon} from './daemon';
+import {startDaemon} from '../daemon';
 
 import type {CookieBrowser, Visit} from '@test/sign_in/cookie_browser';
 

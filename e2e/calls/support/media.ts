@@ -1,0 +1,66 @@
+import {expect, type LaunchOptions, type Page} from '@playwright/test';
+
+import {getLaunchOptions} from '../../support/chromium';
+
+type MediaExpectation = {
+    peerCount?: number;
+    hasVideo?: boolean;
+    candidateType?: string;
+};
+
+export const MEDIA_PERMISSIONS = ['camera', 'microphone'];
+
+/** Gives Chromium a microphone that beeps, two cameras and a screen, and lets peers connect over loopback. */
+export function getMediaLaunchOptions(framesPerSecond: number): LaunchOptions {
+    const {executablePath, args} = getLaunchOptions();
+    const mediaArgs = [
+        `--use-fake-device-for-media-stream=fps=${framesPerSecond},device-count=2`,
+        '--auto-select-desktop-capture-source=Entire screen',
+        '--allow-loopback-in-peer-connection',
+    ];
+    return {executablePath, args: [...args, ...mediaArgs]};
+}
+
+/** Collects the page's future peer connections in `window.peerConnections`. */
+export function recordPeerConnections(page: Page): Promise<void> {
+    return page.evaluate(() => {
+        window.peerConnections = [];
+        window.RTCPeerConnection = new Proxy(RTCPeerConnection, {
+            construct(Connection, constructorArguments) {
+                window.peerConnections.push(new Connection(...constructorArguments));
+                return window.peerConnections.at(-1);
+            },
+        });
+    });
+}
+
+function readConnectionStats(page: Page) {
+    return page.evaluate(() => Promise.all(window.peerConnections.filter(({connectionState}) => connectionState !== 'closed').map(
+        async (connection: RTCPeerConnection) => {
+            const report = await connection.getStats();
+            const entries = [...report.values()];
+            const transport = entries.find(({type}) => type === 'transport');
+            const inboundStreams = entries.filter(({type}) => type === 'inbound-rtp');
+            return {
+                dtlsState: transport?.dtlsState,
+                srtpCipher: transport?.srtpCipher,
+                candidateType: report.get(report.get(transport?.selectedCandidatePairId)?.localCandidateId)?.candidateType,
+                audioEnergy: inboundStreams.find(({kind}) => kind === 'audio')?.totalAudioEnergy ?? 0,
+                decodedFrameCount: inboundStreams.find(({kind}) => kind === 'video')?.framesDecoded ?? 0,
+            };
+        },
+    )));
+}
+
+/** Waits until each open connection plays more sound, and decodes more frames, than it had when this was called. */
+export async function expectIncomingMedia(page: Page, {peerCount = 1, hasVideo = false, ...fields}: MediaExpectation = {}): Promise<void> {
+    const initialStats = await readConnectionStats(page);
+    const readProgress = async () => (await readConnectionStats(page)).map((stats, index) => ({
+        ...stats,
+        hasAudio: stats.audioEnergy > (initialStats[index]?.audioEnergy ?? 0),
+        hasVideo: stats.decodedFrameCount > (initialStats[index]?.decodedFrameCount ?? 0),
+    }));
+
+    const expectedStats = {dtlsState: 'connected', srtpCipher: expect.stringContaining('AES'), hasAudio: true, hasVideo, ...fields};
+    await expect.poll(readProgress, {intervals: [200]}).toMatchObject(Array(peerCount).fill(expectedStats));
+}
