@@ -14,11 +14,11 @@ export function useContextMenuTrigger(onOpen: (position: MenuPosition) => void) 
     return {
         accessibilityActions: [{name: 'longpress', label: intl.formatMessage({id: 'context_menu.open', defaultMessage: 'Show options'})}],
         onAccessibilityAction: () => onOpen({x: 0, y: 0}),
-        onLongPress(event: PointEvent) {
+        onLongPress: (event: PointEvent) => {
             trigger('impactLight');
             openAtPoint(event);
         },
-        onContextMenu(event: PointEvent) {
+        onContextMenu: (event: PointEvent) => {
             event.preventDefault();
             openAtPoint(event);
         },

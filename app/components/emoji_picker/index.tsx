@@ -76,7 +76,7 @@ export default function EmojiPicker({title, onSelect, onClose}: Props) {
                     <Banner
                         tone='error'
                         message={intl.formatMessage({id: 'emoji_picker.failed', defaultMessage: "Can't load the emoji. Check your connection."})}
-                        action={{label: intl.formatMessage(COMMON_MESSAGES.retry), onPress: refetch}}
+                        action={{label: intl.formatMessage(COMMON_MESSAGES.retry), onPress: () => void refetch()}}
                     />
                 ))}
             </View>

@@ -21,9 +21,17 @@ const EDITS_OF_REDACTED_EVENTS_SQL = `
     WHERE (original.room_id, original.event_id) IN ${PAIR_LIST} AND original.is_redacted AND edit.relation_type = '${RelationType.Replace}'
 `;
 
+function getEventKey(row: Pick<EventRow, 'room_id' | 'event_id'>): EventKey {
+    return [row.room_id, row.event_id];
+}
+
+function getTargetKey(row: EventRow): EventKey {
+    return [row.room_id, row.related_event_id];
+}
+
 async function queryEventKeys(transaction: Transaction, sql: string, keys: EventKey[]): Promise<EventKey[]> {
     const rows = keys.length === 0 ? [] : await transaction.query<Pick<EventRow, 'room_id' | 'event_id'>>(sql, keys);
-    return rows.map((row) => [row.room_id, row.event_id]);
+    return rows.map(getEventKey);
 }
 
 async function eraseEvents(transaction: Transaction, keys: EventKey[]): Promise<void> {
@@ -49,16 +57,20 @@ async function eraseEvents(transaction: Transaction, keys: EventKey[]): Promise<
 /** Erases the edits of the redacted events among `originalKeys`, and the edits among `rows` whose original is redacted. */
 export async function eraseOrphanedEdits(transaction: Transaction, rows: EventRow[], originalKeys: EventKey[] = []): Promise<void> {
     const edits = rows.filter((row) => row.relation_type === RelationType.Replace);
-    const keys = [...originalKeys, ...edits.map((row): EventKey => [row.room_id, row.related_event_id])];
-    await eraseEvents(transaction, await queryEventKeys(transaction, EDITS_OF_REDACTED_EVENTS_SQL, keys));
+    const keys = [...originalKeys, ...edits.map(getTargetKey)];
+    const editKeys = await queryEventKeys(transaction, EDITS_OF_REDACTED_EVENTS_SQL, keys);
+    if (editKeys.length > 0) {
+        await eraseEvents(transaction, editKeys);
+        await eraseOrphanedEdits(transaction, [], editKeys);
+    }
 }
 
 /** Erases redacted events and their edits after `rows` were stored. An event, its edits and its redaction may arrive in any order. */
 export async function applyRedactions(transaction: Transaction, rows: EventRow[]): Promise<void> {
-    const candidates = rows.map((row): EventKey => [row.room_id, row.type === EventType.Redaction ? row.related_event_id : row.event_id]);
+    const candidates = [...rows.map(getEventKey), ...rows.filter((row) => row.type === EventType.Redaction).map(getTargetKey)];
     const redactedKeys = [
         ...await queryEventKeys(transaction, REDACTION_TARGETS_SQL, candidates),
-        ...rows.filter((row) => row.is_redacted).map((row): EventKey => [row.room_id, row.event_id]),
+        ...rows.filter((row) => row.is_redacted).map(getEventKey),
     ];
     await eraseEvents(transaction, redactedKeys);
     await eraseOrphanedEdits(transaction, rows, redactedKeys);
