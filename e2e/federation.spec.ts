@@ -1,6 +1,7 @@
 import {expectNoAxeViolations} from './support/accessibility';
 import {test} from './support/federation';
 import {expect, PHONE_VIEWPORT} from './support/fixtures';
+import {getMemberRow, getVisibleText, openDetailsRow, submitInvite} from './support/room_details';
 
 import type {Locator} from '@playwright/test';
 
@@ -46,4 +47,14 @@ test('a supplier is invited and tagged, and an unlisted server is refused', asyn
     await expect(getExternalTag(ada.getHeading('Tender').locator('..'))).toBeVisible();
     await expect(getExternalTag(ada.getMessage('Is the quote ready?'))).toBeHidden();
     await expectNoAxeViolations(ada.page);
+
+    await test.step('Room details invites by user ID and shows refusals', async () => {
+        const colleague = await partner.createAccount('Cleo Marsh');
+        await openDetailsRow(ada, 'Invite people');
+        await ada.getField('Search people').fill('@eve:unlisted.test');
+        await expect(getVisibleText(ada, REFUSAL)).toBeVisible();
+        await submitInvite(ada, colleague.userId);
+        await ada.page.getByRole('button', {name: 'Members, 2 members, 1 invited'}).click();
+        await expect(getExternalTag(getMemberRow(ada, colleague.userId))).toBeVisible();
+    });
 });
