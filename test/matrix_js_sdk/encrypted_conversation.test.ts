@@ -35,7 +35,7 @@ test.each(['app', 'sdk'] as const)("the app and matrix-js-sdk read each other's 
 test('no table of the server holds the text of an encrypted conversation', async () => {
     const {texts} = await exchangeMessages('app');
 
-    expect(await Promise.all(texts.map(findTablesContaining))).toEqual([[], []]);
+    expect(await Promise.all(texts.map((text) => findTablesContaining(server.databaseUrl, text)))).toEqual([[], []]);
 });
 
 test('the same search finds the text of an unencrypted room', async () => {

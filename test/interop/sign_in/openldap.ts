@@ -8,7 +8,6 @@ import {Client} from 'ldapts';
 import {findFreePort} from '@test/server/ports';
 
 import {createLocalhostCertificate, trustCertificateAuthority} from '../../../dev/server/local_federation.ts';
-
 import {startDaemon} from '../daemon';
 
 import type {CertificatePaths} from '../../../dev/server/local_federation.ts';

@@ -7,7 +7,6 @@ import {findFreePort} from '@test/server/ports';
 import {readAttribute} from '@test/sign_in/cookie_browser';
 
 import {createLocalhostCertificate} from '../../../dev/server/local_federation.ts';
-
 import {startDaemon} from '../daemon';
 
 import type {CookieBrowser, Visit} from '@test/sign_in/cookie_browser';
