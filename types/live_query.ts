@@ -3,7 +3,7 @@ import type {AppError} from '@utils/errors';
 
 export type QuerySnapshot<Data> = {
 
-    /** True until the first read has finished. */
+    /** True until the first read has finished. `data` may hold a part of the result meanwhile. */
     isLoading: boolean;
 
     /** The latest successful result. Parts that did not change keep their identity, so memoised rows do not render again. */

@@ -18,6 +18,9 @@ type QueryDefinition<Data> = {
 
     /** `changedRoomIds` lists the rooms that changed since `previous` was read. It is undefined when anything may have. */
     load: (reader: Reader, previous: Data | undefined, changedRoomIds: Set<string> | undefined) => Promise<Data>;
+
+    /** Reads a part of a large result, to show while the first `load` runs. */
+    loadFirstPart?: (reader: Reader) => Promise<Data | undefined>;
 };
 
 /** Returns `previous` if it equals `next`. Both must be JSON values built by the same code. */
@@ -99,6 +102,10 @@ export class DatabaseQuery<Data> implements LiveQuery<Data> {
         const {changedRoomIds} = this;
         this.changedRoomIds = new Set();
         this.isReadQueued = false;
+
+        if (this.snapshot.isLoading && this.definition.loadFirstPart) {
+            this.publishSnapshot({isLoading: true, data: await this.definition.loadFirstPart(reader)});
+        }
 
         const {data: previous, error, isLoading} = this.snapshot;
         const data = await this.definition.load(reader, previous, changedRoomIds);

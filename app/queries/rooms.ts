@@ -5,7 +5,7 @@ import {isExternalUser} from '@utils/matrix_address';
 import {getEffectiveContent} from './effective_content';
 import {DatabaseQuery, reuseEqualItems, reuseIfEqual} from './live_query';
 import {QUEUED_COLUMNS} from './message_rows';
-import {buildPreferenceSql} from './preferences';
+import {buildPreferenceSql, readPreference} from './preferences';
 import {readRelatedEvents} from './related_events';
 import {NEEDS_ATTENTION_SQL} from './unread_counts';
 
@@ -13,7 +13,7 @@ import type {ContentColumns} from './effective_content';
 import type {QueuedRow} from './message_rows';
 import type {TableName} from '@database/change_set';
 import type {RoomRow, SqlBoolean} from '@database/rows';
-import type {Reader} from '@database/transaction';
+import type {Reader, RoomKey} from '@database/transaction';
 import type {LiveQuery} from '@typings/live_query';
 import type {NotificationLevel} from '@typings/preferences';
 import type {Room, RoomListRow, RoomPreview} from '@typings/rooms';
@@ -56,6 +56,11 @@ const LIST_SQL = `
     FROM rooms LEFT JOIN events ON events.room_id = rooms.room_id AND events.event_id = preview_event_id
         LEFT JOIN unread_counts ON unread_counts.room_id = rooms.room_id AND rooms.membership = 'join'
     WHERE rooms.membership IN ('join', 'invite', 'knock')
+`;
+
+const FIRST_SCREEN_SQL = `
+    SELECT room_id FROM rooms WHERE membership IN ('join', 'invite', 'knock')
+    ORDER BY membership = 'invite' DESC, ${ACTIVITY_TS} DESC LIMIT 20
 `;
 
 const LAST_QUEUED_SQL = `
@@ -131,10 +136,21 @@ function compareRows(first: RoomListRow, second: RoomListRow): number {
     return inviteOrder || second.lastEventTs - first.lastEventTs || (first.roomId < second.roomId ? -1 : 1);
 }
 
+/** Returns undefined unless the list is sorted by activity, because the other orders depend on all rooms. */
+async function readFirstScreen(reader: Reader, userId: string): Promise<RoomListRow[] | undefined> {
+    if (await readPreference(reader, 'sortOrder') !== 'activity') {
+        return undefined;
+    }
+
+    const rows = await reader.query<RoomKey>(FIRST_SCREEN_SQL, userId);
+    return (await readListRows(reader, userId, new Set(rows.map((row) => row.room_id)))).sort(compareRows);
+}
+
 /** Invites first, then the latest activity first. After the first read, only the rooms that changed are read again. */
 export function observeRoomList(session: SessionContext): LiveQuery<RoomListRow[]> {
     return new DatabaseQuery<RoomListRow[]>(session, {
         tables: [...ROOM_TABLES, 'send_queue', 'unread_counts', 'preferences'],
+        loadFirstPart: (reader) => readFirstScreen(reader, session.account.userId),
         load: async (reader, previous, changedRoomIds) => {
             const unchangedRows = previous?.filter((row) => changedRoomIds && !changedRoomIds.has(row.roomId)) ?? [];
             const changedRows = await readListRows(reader, session.account.userId, changedRoomIds);

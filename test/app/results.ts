@@ -20,10 +20,10 @@ export async function waitForState<State>(store: StoreApi<State>, predicate: (st
 export function waitForQuery<Data>(query: LiveQuery<Data>, predicate: (data: Data) => boolean): Promise<Data> {
     const {promise, resolve, reject} = Promise.withResolvers<Data>();
     return promise.finally(query.subscribe(() => {
-        const {data, error} = query.getSnapshot();
+        const {data, error, isLoading} = query.getSnapshot();
         if (error) {
             reject(error);
-        } else if (predicate(data)) {
+        } else if (!isLoading && predicate(data)) {
             resolve(data);
         }
     }));

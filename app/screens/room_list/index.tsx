@@ -3,7 +3,6 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
-import {setPreference} from '@actions/local/preferences';
 import Header from '@components/header';
 import LoadingState from '@components/loading_state';
 import StatusBanners from '@components/status_banners';
@@ -11,13 +10,13 @@ import {useSession} from '@context/session';
 import RecoveryBanner from '@encryption/recovery/components/recovery_banner';
 import {useLiveQuery} from '@hooks/live_query';
 import {useOpenScreen} from '@hooks/open_screen';
-import {observePreference} from '@queries/preferences';
 import {observeRoomList} from '@queries/rooms';
 
 import NewConversationButton from './new_conversation_button';
 import NoConversations from './no_conversations';
 import RoomBrowser from './room_browser';
 import SortButton from './sort_button';
+import {useSortOrder} from './sort_order';
 
 type Props = {
     openRoomId?: string;
@@ -31,7 +30,7 @@ export default function RoomList({openRoomId}: Props) {
     const intl = useIntl();
     const session = useSession();
     const openScreen = useOpenScreen();
-    const {data: sortOrder} = useLiveQuery(useMemo(() => observePreference(session, 'sortOrder'), [session]));
+    const {sortOrder, selectSortOrder} = useSortOrder();
     const {data: rooms} = useLiveQuery(useMemo(() => observeRoomList(session), [session]));
     const isInitialSyncDone = useStore(session.store, (state) => state.isInitialSyncDone);
 
@@ -63,7 +62,7 @@ export default function RoomList({openRoomId}: Props) {
                         {sortOrder && Boolean(rooms?.length) && (
                             <SortButton
                                 sortOrder={sortOrder}
-                                onSelect={(order) => void setPreference(session, 'sortOrder', order)}
+                                onSelect={selectSortOrder}
                             />
                         )}
                         <NewConversationButton />
