@@ -11,12 +11,13 @@ import {FakePermissions} from './fake_permissions';
 import FakeQrCamera from './fake_qr_camera';
 import {PHONE_WIDTH, setWindowWidth} from './render';
 
+import type {AppDependencies} from '@typings/app_dependencies';
 import type {Fetch} from '@typings/runtime';
 
 /** Maps the end of a URL path to a function of the request body. It returns a `Response`, or the body of a successful one. */
 type StubRoutes = Map<string, (body: unknown) => unknown>;
 
-type Options = Pick<HeadlessAppOptions, 'cryptoHost'> & {width?: number};
+type Options = Pick<HeadlessAppOptions, 'cryptoHost'> & {width?: number; dependencies?: Partial<AppDependencies>};
 
 const FAKE_VIEWS = {QrCamera: FakeQrCamera, StreamView: FakeStreamView};
 
@@ -33,13 +34,13 @@ function createStubFetch(routes: StubRoutes): Fetch {
         if (!handleRequest || signal.aborted) {
             throw new TypeError('Network request failed');
         }
-        const result = await handleRequest(body && JSON.parse(body as string));
+        const result = await handleRequest(typeof body === 'string' ? JSON.parse(body) : body);
         return result instanceof Response ? result : Response.json(result);
     };
 }
 
 /** Renders the whole app on the real core and SQLite, with a scripted socket server and stub HTTP routes. */
-export async function renderApp({width = PHONE_WIDTH, cryptoHost}: Options = {}) {
+export async function renderApp({width = PHONE_WIDTH, cryptoHost, dependencies}: Options = {}) {
     const routes: StubRoutes = new Map([
         ['/versions', () => ({versions: ['v1.19']})],
         ['/login', () => ({flows: [{type: 'm.login.password'}], user_id: OWN_USER_ID, device_id: 'DEVICE', access_token: 'token'})],
@@ -52,7 +53,7 @@ export async function renderApp({width = PHONE_WIDTH, cryptoHost}: Options = {})
     await setWindowWidth(width);
     await render(
         <App
-            dependencies={{...app.runtime.dependencies, defaultServerAddress: '', permissions, ...FAKE_VIEWS}}
+            dependencies={{...app.runtime.dependencies, defaultServerAddress: '', permissions, ...FAKE_VIEWS, ...dependencies}}
             launchStore={createStore(() => ({status: 'running', runtime: app.runtime}))}
         />,
     );

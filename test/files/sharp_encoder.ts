@@ -1,4 +1,4 @@
-import {rmSync} from 'node:fs';
+import {readFileSync, rmSync} from 'node:fs';
 import path from 'node:path';
 
 import type {MediaEncoder} from '@typings/platform/files';
@@ -10,7 +10,7 @@ export function createSharpEncoder(outputDirectory: string): MediaEncoder {
             // Loaded on demand, because most tests encode nothing.
             const {default: sharp} = await import('sharp');
             const uri = path.join(outputDirectory, `encoded-${crypto.randomUUID()}`);
-            const {width, height, size} = await sharp(inputUri, {autoOrient: true}).
+            const {width, height, size} = await sharp(readFileSync(inputUri), {autoOrient: true}).
                 resize(maxSide, maxSide, {fit: 'inside', withoutEnlargement: true}).
                 toFormat(mimeType.split('/')[1], {quality: quality * 100}).
                 toFile(uri);

@@ -10,6 +10,7 @@ import UploadStatus from '@files/components/upload_status';
 import {formatFileDetails} from '@files/messages';
 import {useOpenFilePreview} from '@files/screens/file_preview/host';
 import {getThumbnailFrame, isVisualAttachment} from '@files/utils/thumbnail';
+import {useMessageMenuTrigger} from '@screens/room/message_actions/context';
 
 import Thumbnail from './thumbnail';
 
@@ -26,6 +27,7 @@ const styles = StyleSheet.create({
 export default function AttachmentBody({roomId, message, content: {attachment}, textColor, mutedColor}: BodyProps<AttachmentContent>) {
     const intl = useIntl();
     const openFilePreview = useOpenFilePreview();
+    const {onLongPress} = useMessageMenuTrigger(message.key);
     const {kind, name, caption, source} = attachment;
     const isVisual = isVisualAttachment(attachment);
     const label = intl.formatMessage(
@@ -39,6 +41,7 @@ export default function AttachmentBody({roomId, message, content: {attachment}, 
                 role='button'
                 aria-label={label}
                 onPress={() => openFilePreview(message.key)}
+                onLongPress={onLongPress}
                 style={styles.button}
             >
                 {isVisual && (

@@ -9,7 +9,7 @@ export type Zoom = Point & {scale: number};
 export type ZoomLayout = {viewport: Dimensions; content: Dimensions};
 
 export const INITIAL_ZOOM: Zoom = {scale: 1, x: 0, y: 0};
-export const MAX_SCALE = 8;
+const MAX_SCALE = 8;
 
 function clampOffset(offset: number, contentLength: number, viewportLength: number): number {
     'worklet';
