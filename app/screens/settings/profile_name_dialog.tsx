@@ -39,7 +39,7 @@ export default function ProfileNameDialog({currentName, onSaved, onClose}: Props
             action={{
                 label: intl.formatMessage({id: 'profile_name.save', defaultMessage: 'Save'}),
                 isLoading: formState.isSubmitting,
-                onPress: submitForm,
+                onPress: () => void submitForm(),
             }}
             onClose={onClose}
         >

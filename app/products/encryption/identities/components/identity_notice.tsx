@@ -38,7 +38,7 @@ export default function IdentityNotice({roomId}: Props) {
             message={errorMessage ?? message}
             action={{
                 label: intl.formatMessage({id: 'identity_notice.accept', defaultMessage: 'Accept'}),
-                onPress: () => run(session, person.userId),
+                onPress: () => void run(session, person.userId),
             }}
             style={styles.notice}
             testID='room.identity_notice'

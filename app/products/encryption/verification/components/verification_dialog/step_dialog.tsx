@@ -65,7 +65,11 @@ export default function StepDialog({step, title, message, onClose}: Props) {
         <Dialog
             title={title}
             message={message}
-            action={action && {label: intl.formatMessage(action.label), isLoading: isPending, onPress: () => run(session, action.answer)}}
+            action={action && {
+                label: intl.formatMessage(action.label),
+                isLoading: isPending,
+                onPress: () => void run(session, action.answer),
+            }}
             closeLabel={closeLabel && intl.formatMessage(closeLabel)}
             onClose={action?.answer === 'confirm' && !errorMessage ? () => run(session, 'reject') : onClose}
         >
