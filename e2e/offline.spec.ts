@@ -27,6 +27,7 @@ test('queued messages survive closing the app and arrive in order', async ({sign
     await alice.setOffline(true);
     for (const text of ['first', 'second', 'third']) {
         await alice.queueMessage(text);
+        await expect(alice.getSendState(text, 'Queued')).toBeVisible();
     }
 
     await alice.page.goto('about:blank');

@@ -11,7 +11,7 @@ import type {SyncManager} from '@managers/sync_manager';
 import type {Homeserver} from '@typings/accounts';
 import type {Device} from '@typings/platform/device';
 import type {ReauthenticationPrompt} from '@typings/reauthentication';
-import type {ComposerTarget, JumpRequest, TimelineWindow} from '@typings/timeline';
+import type {ComposerTarget, JumpRequest, TimelineWindow, UnsavedMessage} from '@typings/timeline';
 import type {ErrorCode} from '@utils/errors';
 import type {StoreApi} from 'zustand/vanilla';
 
@@ -66,6 +66,7 @@ export type SessionState = {
 
     /** Set until the room's timeline has scrolled to the message. */
     jumpRequest?: JumpRequest;
+    unsavedMessages?: UnsavedMessage[];
 
     /** The window of each open room, by room ID. */
     timelineWindows: ReadonlyMap<string, TimelineWindow>;

@@ -195,6 +195,9 @@ export type TimelineWindow = {
     contextPages?: ContextPage[];
 };
 
+/** A text message whose write to the send queue is in progress. */
+export type UnsavedMessage = Pick<MessageItem, 'key' | 'timestamp' | 'content'> & {roomId: string};
+
 export type JumpRequest = {
     roomId: string;
 

@@ -53,6 +53,11 @@ export class Database {
         return () => this.listeners.delete(listener);
     }
 
+    /** After a commit, these include the reads of the live queries that it invalidated. */
+    waitForQueuedOperations(): Promise<void> {
+        return this.mutex.runExclusive(() => undefined);
+    }
+
     /** Waits for the operations that are already queued. Later ones reject. */
     close(): Promise<void> {
         this.listeners.clear();

@@ -1,4 +1,4 @@
-import {useEffect, useMemo} from 'react';
+import {useEffect} from 'react';
 import {useStore} from 'zustand';
 
 import {closeRoom, openRoom} from '@actions/local/timeline';
@@ -7,14 +7,13 @@ import LoadingState from '@components/loading_state';
 import {useSession} from '@context/session';
 import IdentityNotice from '@encryption/identities/components/identity_notice';
 import FilePreviewHost from '@files/screens/file_preview/host';
-import {useLiveQuery} from '@hooks/live_query';
-import {observeTimeline} from '@queries/timeline';
 
 import Composer from './composer';
 import MessageActionsProvider from './message_actions/provider';
 import PinnedBanner from './pinned_banner';
 import TypingIndicator from './presence/typing_indicator';
 import TimelineList from './timeline';
+import {useLiveTimeline} from './timeline/live_timeline';
 
 import type {Room} from '@typings/rooms';
 
@@ -25,7 +24,7 @@ type Props = {
 export default function Conversation({room}: Props) {
     const {roomId} = room;
     const session = useSession();
-    const {data: timeline} = useLiveQuery(useMemo(() => observeTimeline(session, roomId), [session, roomId]));
+    const timeline = useLiveTimeline(roomId);
     const isRoomOpen = useStore(session.store, (state) => state.timelineWindows.has(roomId));
 
     // A previous screen for this room unmounts only after its exit animation, and can close the room after this one opened it.
