@@ -25,7 +25,7 @@ const useStyles = createStylesHook((theme) => ({
     table: {flexGrow: 0},
     tableRow: {flexDirection: 'row'},
     separatedRow: {borderTopWidth: StyleSheet.hairlineWidth, borderColor: theme.border},
-    tableCell: {width: 128, paddingHorizontal: 8, paddingVertical: 4},
+    tableCell: {width: 108, paddingHorizontal: 8, paddingVertical: 4},
 }));
 
 function List({block: {items, firstNumber}}: BlockProps<'list'>) {

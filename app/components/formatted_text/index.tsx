@@ -12,14 +12,14 @@ import {useOpenRoomLink} from './room_link';
 
 import type {MainNavigation} from '@typings/navigation';
 
-type Props = Pick<TextOptions, 'color' | 'isOwn' | 'roomId'> & {
+type Props = Pick<TextOptions, 'color' | 'isOwn' | 'onLongPress' | 'roomId'> & {
     body: string;
     html?: string;
     testID?: string;
 };
 
 /** The text of a message in a bubble, with its formatting, links and mentions. */
-export default function FormattedText({body, html, roomId, isOwn, color, testID}: Props) {
+export default function FormattedText({body, html, roomId, testID, ...props}: Props) {
     const navigation = useNavigation<MainNavigation>();
     const openRoomLink = useOpenRoomLink(roomId);
     const blocks = useMemo(() => parseMessageText(body, html), [body, html]);
@@ -38,7 +38,7 @@ export default function FormattedText({body, html, roomId, isOwn, color, testID}
     };
 
     const revealSpoilers = () => setRevealedHtml(html);
-    const options: TextOptions = {roomId, isOwn, color, showsSpoilers: revealedHtml === html, revealSpoilers, openLink};
+    const options: TextOptions = {...props, roomId, showsSpoilers: revealedHtml === html, revealSpoilers, openLink};
     return (
         <View testID={testID}>
             <TextContext value={options}><Blocks blocks={blocks} /></TextContext>

@@ -1,12 +1,15 @@
-import {Text, type Role, type TextProps, type ViewProps} from 'react-native';
+import {Text, type TextProps, type ViewProps} from 'react-native';
 
-type Props = Omit<TextProps, 'onPress'> & {
-    role: Role;
+import {useTextOptions} from './context';
+
+type Props = Pick<TextProps, 'children' | 'style'> & {
     onPress: () => void;
 };
 
 /** Text within a line that can be pressed, or focused and activated with Enter. */
 export default function InlineControl({onPress, ...props}: Props) {
+    const {onLongPress} = useTextOptions();
+
     // React Native declares these props only for views. React Native Web also applies them to text.
     const keyboardProps: Pick<ViewProps, 'onKeyDown' | 'tabIndex'> = {
         tabIndex: 0,
@@ -23,7 +26,9 @@ export default function InlineControl({onPress, ...props}: Props) {
         <Text
             {...props}
             {...keyboardProps}
+            role='link'
             onPress={() => onPress()}
+            onLongPress={onLongPress}
         />
     );
 }

@@ -32,7 +32,6 @@ export default function MentionPill({userId, label, onPress}: Props) {
 
     return (
         <InlineControl
-            role='link'
             onPress={onPress}
             style={[styles.pill, userId === session.account.userId && styles.ownUser]}
         >

@@ -39,7 +39,6 @@ function SpanText({span}: {span: Span}) {
     if (span.styles.includes('spoiler') && !showsSpoilers) {
         return (
             <InlineControl
-                role='link'
                 onPress={revealSpoilers}
                 style={[styles.spoiler, styles.italic]}
             >
@@ -54,7 +53,6 @@ function SpanText({span}: {span: Span}) {
     const userId = getLinkedUserId(url);
     return userId === undefined ? (
         <InlineControl
-            role='link'
             onPress={() => openLink(url, text)}
             style={[textStyles, styles.underline, !isOwn && styles.link]}
         >

@@ -10,6 +10,9 @@ const MATRIX_LINK_PATTERN = /^(?:matrix:|https?:\/\/matrix\.to\/#\/)/i;
 /** Excludes bare domains, because file names such as `report.zip` look the same. */
 const BARE_URL_PATTERN = /^(?:[a-z]+:|www\.)/i;
 
+/** Ends a URL in text that has no spaces. */
+const CJK_PUNCTUATION = /[、。，；：！？]/g;
+
 registerCustomProtocol('matrix', true);
 
 export function isAllowedUrl(url: string): boolean {
@@ -35,7 +38,7 @@ export function isUrlVisible(url: string, text: string): boolean {
 
 /** Splits `span` so that each URL and e-mail address in its text is a link. */
 export function linkifySpan(span: Span): Span[] {
-    const links = find(span.text, {defaultProtocol: 'https'}).
+    const links = find(span.text.replace(CJK_PUNCTUATION, ' '), {defaultProtocol: 'https'}).
         filter(({type, value, href}) => (type === 'email' || BARE_URL_PATTERN.test(value)) && isAllowedUrl(href));
     const spans = links.flatMap(({start, value, href}, index) => [
         {...span, text: span.text.slice(links[index - 1]?.end ?? 0, start)},

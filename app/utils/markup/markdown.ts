@@ -98,6 +98,7 @@ function restrictNode(node: Node, {unmask}: MaskedText): void {
         replaceNode(node, isLink ? [createLink(url, children)] : [createText('['), ...children, createText(`](${url})`)]);
     } else if (node.type === 'code' || node.type === 'code_block') {
         node.literal = unmask(node.literal ?? '').join('');
+        node.info &&= unmask(node.info).join('');
     }
 }
 

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import Icon, {type IconName} from '@components/icon';
 import Text from '@components/text';
-import Touchable from '@components/touchable';
+import Touchable, {type TouchableProps} from '@components/touchable';
 import {RADIUS} from '@constants/layout';
 import {createStylesHook} from '@context/theme';
 
@@ -15,13 +15,12 @@ export type AnswerResult = {
     isWinner: boolean;
 };
 
-type Props = {
+type Props = Pick<TouchableProps, 'onLongPress' | 'onPress'> & {
     role: 'checkbox' | 'radio';
     text: string;
     isSelected: boolean;
     isEnded: boolean;
     result: AnswerResult | undefined;
-    onPress: () => void;
 };
 
 const ICONS: Record<Props['role'], {selected: IconName; unselected: IconName}> = {
@@ -44,18 +43,18 @@ export function formatVoteCount(intl: IntlShape, count: number): string {
     return intl.formatMessage({id: 'poll.vote_count', defaultMessage: '{count, plural, one {# vote} other {# votes}}'}, {count});
 }
 
-export default function AnswerRow({role, text, isSelected, isEnded, result, onPress}: Props) {
+export default function AnswerRow({role, text, isSelected, isEnded, result, ...props}: Props) {
     const intl = useIntl();
     const styles = useStyles();
     const countLabel = result && formatVoteCount(intl, result.voteCount);
 
     return (
         <Touchable
+            {...props}
             role={role}
             aria-label={countLabel ? `${text}, ${countLabel}` : text}
             aria-checked={isSelected}
             disabled={isEnded}
-            onPress={onPress}
             style={styles.row}
         >
             <View style={isEnded && !isSelected && styles.endedIcon}>

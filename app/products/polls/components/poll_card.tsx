@@ -13,6 +13,7 @@ import {useLiveQuery} from '@hooks/live_query';
 import {voteInPoll} from '@polls/actions';
 import {observePollRoom} from '@polls/queries';
 import {tallyPoll, toggleAnswer} from '@polls/tally';
+import {useMessageMenuTrigger} from '@screens/room/message_actions/context';
 
 import AnswerRow, {type AnswerResult} from './answer_row';
 import PollFooter from './poll_footer';
@@ -47,6 +48,7 @@ export default function PollCard({roomId, message, content: {poll}}: BodyProps<P
     const intl = useIntl();
     const styles = useStyles();
     const session = useSession();
+    const {onLongPress} = useMessageMenuTrigger(message.key);
     const {run, errorMessage} = useAction(voteInPoll);
     const {data: room} = useLiveQuery(useMemo(() => observePollRoom(session, roomId), [session, roomId]));
     const tally = useMemo(() => room && tallyPoll(poll, message, room), [poll, message, room]);
@@ -96,6 +98,7 @@ export default function PollCard({roomId, message, content: {poll}}: BodyProps<P
                         isEnded={isEnded}
                         result={results[index]}
                         onPress={() => pressAnswer(id)}
+                        onLongPress={onLongPress}
                     />
                 ))}
             </View>

@@ -28,7 +28,7 @@ const MAX_WINDOW_FRACTION = 0.32;
 const useStyles = createStylesHook((theme) => ({
     list: {borderBottomWidth: StyleSheet.hairlineWidth, borderColor: theme.divider, backgroundColor: theme.surface},
     option: {flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 14, paddingVertical: 6},
-    selected: {backgroundColor: theme.accentTint},
+    selected: {backgroundColor: theme.selectedRow},
     icon: {alignItems: 'center', width: AVATAR_SIZE},
     detail: {flex: 1},
 }));
@@ -56,6 +56,7 @@ export default function SuggestionList({id, suggestions, selectedIndex, onSelect
                     tabIndex={-1}
                     onPress={() => onSelect(candidate)}
                     style={[styles.option, index === selectedIndex && styles.selected]}
+                    activeStyle={index === selectedIndex && styles.selected}
                 >
                     {candidate.person ? (
                         <>

@@ -70,6 +70,7 @@ export default function AttachmentBody({roomId, message, content: {attachment}, 
                     roomId={roomId}
                     isOwn={message.isOwn}
                     color={textColor}
+                    onLongPress={onLongPress}
                     testID='room.message.body'
                 />
             )}

@@ -53,6 +53,7 @@ export default function CoverageBar({roomId}: Props) {
         return <View style={styles.bar} />;
     }
 
+    const {undecryptableCount} = coverage;
     return (
         <>
             <View style={styles.bar}>
@@ -68,12 +69,12 @@ export default function CoverageBar({roomId}: Props) {
                     >
                         {formatCoverage(intl, coverage)}
                     </Text>
-                    {(isFetching || coverage.undecryptableCount > 0) && (
+                    {(isFetching || undecryptableCount > 0) && (
                         <Text
                             variant='caption'
                             color='secondaryText'
                         >
-                            {isFetching ? formatFetchedCount(intl, fetchedCount) : formatUndecryptableCount(intl, coverage.undecryptableCount)}
+                            {isFetching ? formatFetchedCount(intl, fetchedCount) : formatUndecryptableCount(intl, undecryptableCount)}
                         </Text>
                     )}
                 </View>
