@@ -20,6 +20,9 @@ export const DATABASE_NAME = 'chancery.db';
 // A commit must be durable, because the server deletes to-device messages once the sync token advances.
 const CONNECTION_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY';
 
+// 32 MiB holds the table that a search over 100,000 messages scans.
+const CACHE_PRAGMA = 'PRAGMA cache_size = -32768';
+
 export class Database {
     private readonly connection: SqliteConnection;
     private readonly mutex = new Mutex();
@@ -96,7 +99,7 @@ export class Database {
 export async function openDatabase(driver: SqliteDriver): Promise<Database> {
     const connection = await driver.openDatabase(DATABASE_NAME);
     try {
-        await connection.executeScript(CONNECTION_PRAGMAS);
+        await connection.executeScript(`${CONNECTION_PRAGMAS}; ${CACHE_PRAGMA}`);
         await applyMigrations(connection);
     } catch (error) {
         await connection.close();
