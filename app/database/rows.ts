@@ -44,7 +44,7 @@ export type EncryptedRoomRow = {
     room_id: string;
     content: string;
 
-    /** The number of departures and gaps since the room key was last discarded. */
+    /** The number of departures, gaps and device changes since the room key was last discarded. */
     pending_rotation_count: number;
 };
 

@@ -67,6 +67,11 @@ export class SimulatedDevice {
         await expect.poll(() => this.queryRows('SELECT state, error_code FROM send_queue'), POLL_OPTIONS).toEqual([]);
     }
 
+    async waitUntilGrantsFulfilled(roomId: string): Promise<void> {
+        const {engine} = this.app.session.encryption.services;
+        await expect.poll(() => engine.call('listGrantRoomIds', null), POLL_OPTIONS).not.toContain(roomId);
+    }
+
     /** Resolves once the device has processed everything that the server had when `marker` was stored. */
     async waitForSyncMarker(marker: number): Promise<void> {
         await expect.poll(() => this.app.session.database.read(async (reader) => {

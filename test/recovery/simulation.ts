@@ -81,11 +81,8 @@ export class Simulation {
     /** Gives everybody a device, brings every device online and accepts the open invites. */
     async settleDevices(): Promise<void> {
         for (const person of this.people) {
-            if (person.devices.length === 0) {
-                await this.addDevice({person});
-            }
             for (const room of this.rooms) {
-                await this.joinRoom({person, room, device: person.devices[0]});
+                await this.signInAndJoin(person, room);
             }
         }
         for (const device of this.listDevices()) {
@@ -200,19 +197,25 @@ export class Simulation {
             return false;
         }
 
+        for (const member of room.memberships.keys()) {
+            await this.signInAndJoin(member, room);
+        }
         await Promise.all(person.devices.map((device) => device.setOnline(true)));
         await this.synchronizeDevices();
-        const engines = person.devices.map(({app}) => app.session.encryption.services.engine);
-        const owingRoomIds = await Promise.all(engines.map((engine) => engine.call('listGrantRoomIds', null)));
-        if (owingRoomIds.flat().includes(room.roomId)) {
-            return false;
-        }
+        await Promise.all(person.devices.map((device) => device.waitUntilGrantsFulfilled(room.roomId)));
 
         await person.user.post(buildRoomPath(room.roomId, 'leave'));
         room.memberships.delete(person);
         room.entitledCounts.set(person, (await this.fetchHistory(room)).length);
         await this.synchronizeDevices();
         return true;
+    }
+
+    private async signInAndJoin(person: Person, room: Room): Promise<void> {
+        if (person.devices.length === 0) {
+            await this.addDevice({person});
+        }
+        await this.joinRoom({person, room, device: person.devices[0]});
     }
 
     private async expectNoLaterMessageReadable(person: Person, room: Room): Promise<void> {

@@ -1,4 +1,5 @@
 import {storeAccountData} from '@database/writers/account_data';
+import {requestKeyRotationForUsers} from '@database/writers/encrypted_rooms';
 import {storeSyncedPreferences} from '@database/writers/preferences';
 import {storeSyncedReceipts} from '@database/writers/receipts';
 import {storeRoomUpdates} from '@database/writers/rooms';
@@ -27,6 +28,7 @@ export async function storeSyncBatch(session: SessionContext, batch: SyncBatch, 
         if (batch.isReset || haveKeyCountsChanged || hasKeyChanges(batch.keyChanges)) {
             await addKeyInboxEntry(transaction, batch.keyChanges);
         }
+        await requestKeyRotationForUsers(transaction, batch.keyChanges.changedUserIds);
         await storeAccountData(transaction, batch);
         await storeRoomUpdates(transaction, account.userId, batch.rooms);
         await storeSyncedReceipts(transaction, batch.rooms);

@@ -5,7 +5,14 @@ import {openRoom} from '@actions/local/timeline';
 import {finishBackup, verifyWithRecoveryKey} from '@encryption/recovery/actions';
 import {startSignedInApp} from '@test/app/app_fixture';
 import {unwrapResult} from '@test/app/results';
-import {deliverText, setUpRecoveryKey, startAccountWithHistory, startRecoveredApp} from '@test/recovery/fixture';
+import {
+    decryptTexts,
+    deliverText,
+    fetchCiphertexts,
+    setUpRecoveryKey,
+    startAccountWithHistory,
+    startRecoveredApp,
+} from '@test/recovery/fixture';
 import {sendOlmEvent} from '@test/recovery/olm_sender';
 import {V3} from '@test/server/http_client';
 import {startTestServer, type TestServer} from '@test/server/test_server';
@@ -95,6 +102,20 @@ it('recreates a deleted backup for the same recovery key', async () => {
 
     const newApp = await startRecoveredApp(server, user, recoveryKey);
     await expect.poll(() => newApp.readTexts(roomId)).toEqual(['Minutes', 'Agenda']);
+});
+
+it('replaces a room key that a removed device got only from the backup', async () => {
+    const {user, app, roomId, recoveryKey} = await startAccountWithHistory(server);
+    await app.goOffline();
+    const stolenApp = await startRecoveredApp(server, user, recoveryKey);
+    await expect.poll(() => stolenApp.readTexts(roomId)).toEqual(['Minutes']);
+    await stolenApp.goOffline();
+    await user.post(`${V3}/delete_devices`, {devices: [stolenApp.session.account.deviceId], auth: user.buildPasswordAuth()});
+
+    await app.goOnline();
+    await deliverText(app, roomId, 'Agenda');
+
+    expect(await decryptTexts(stolenApp, await fetchCiphertexts(user, roomId))).toEqual(['Minutes']);
 });
 
 describe('restoring', () => {
