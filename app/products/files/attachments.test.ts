@@ -12,7 +12,7 @@ import {unwrapResult} from '@test/app/results';
 import {createPickedFile, queueFile, readMedia, waitForAttachments} from '@test/files/attachments';
 import {createRotatedPhoto, inspectPhoto} from '@test/files/photo';
 import {createImage} from '@test/media/images';
-import {computeDigest, downloadFile} from '@test/media/media_requests';
+import {computeDigest, downloadFile, uploadFile} from '@test/media/media_requests';
 import {startTestServer, type TestServer} from '@test/server/test_server';
 
 import type {CreateRoomBody} from '@chancery/protocol/room_api';
@@ -109,6 +109,16 @@ test('a file one byte over the limit is refused without being stored', async () 
 
     expect(error).toMatchObject({code: 'file_too_large', size: UPLOAD_LIMIT + 1, limit: UPLOAD_LIMIT});
     expect(await listQueuedFiles()).toEqual([]);
+});
+
+test('a download stops at the size limit of its source', async () => {
+    const {app, user} = await startSender();
+    const source = {url: await uploadFile(user, REPORT.bytes), mimeType: 'image/png'};
+
+    const {error} = await openMedia(app.session, {...source, maxBytes: REPORT.bytes.length - 1});
+
+    expect(error.code).toBe('file_too_large');
+    expect(await readMedia(app, {...source, maxBytes: REPORT.bytes.length})).toEqual(REPORT.bytes);
 });
 
 test('a picture that cannot be decoded is refused, so that its metadata does not leave unasked', async () => {

@@ -19,6 +19,9 @@ export type MediaSource = {
 
     /** Asks the server for a thumbnail in place of the file. */
     thumbnailSize?: ThumbnailSize;
+
+    /** The download fails as soon as it exceeds this size. */
+    maxBytes?: number;
 };
 
 export type AttachmentKind = 'audio' | 'file' | 'image' | 'video';

@@ -20,7 +20,12 @@ async function downloadSource({client, files}: FileSession, source: MediaSource,
     }
 
     const decryptor = source.fileKey && createFileDecryptor(files.crypto, source.fileKey);
+    let byteCount = 0;
     const {writeBytes, flushBytes} = createChunkBuffer(CHUNK_BYTES, async (chunk) => {
+        byteCount += chunk.length;
+        if (byteCount > (source.maxBytes ?? Infinity)) {
+            throw new AppError('file_too_large', `${source.url} has more than ${source.maxBytes} bytes`);
+        }
         await files.storage.appendBytes(path, decryptor ? await decryptor.decryptChunk(chunk) : chunk);
     });
 

@@ -1,6 +1,6 @@
 import {createCipheriv, hash} from 'node:crypto';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {decryptAttachment} from 'matrix-encrypt-attachment';
 import {expect, test} from 'vitest';
 

@@ -3,7 +3,7 @@ import {fitDimensions} from './dimensions';
 import type {Attachment, MediaSource} from '@files/types';
 import type {Dimensions} from '@typings/platform/files';
 
-/** A picture without a thumbnail is downloaded unasked only up to this size. */
+/** Nothing larger is downloaded unasked, whatever size its event declares. */
 const MAX_INLINE_IMAGE_BYTES = 5 * 1024 * 1024;
 
 const MAX_FRAME: Dimensions = {width: 320, height: 280};
@@ -14,8 +14,7 @@ export function isVisualAttachment({kind}: Attachment): boolean {
     return kind === 'image' || kind === 'video';
 }
 
-/** Returns what the timeline shows of a picture or video. */
-export function getThumbnailSource({kind, size, source, thumbnail}: Attachment): MediaSource | undefined {
+function selectThumbnailSource({kind, size, source, thumbnail}: Attachment): MediaSource | undefined {
     if (thumbnail || kind !== 'image') {
         return thumbnail;
     }
@@ -23,6 +22,12 @@ export function getThumbnailSource({kind, size, source, thumbnail}: Attachment):
         return source;
     }
     return source.fileKey ? undefined : {url: source.url, mimeType: 'image/png', thumbnailSize: {width: 640, height: 480, method: 'scale'}};
+}
+
+/** Returns what the timeline shows of a picture or video. */
+export function getThumbnailSource(attachment: Attachment): MediaSource | undefined {
+    const source = selectThumbnailSource(attachment);
+    return source && {...source, maxBytes: MAX_INLINE_IMAGE_BYTES};
 }
 
 /** Depends only on the event, so the row has its final height before anything is downloaded. */
