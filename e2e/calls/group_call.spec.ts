@@ -10,7 +10,8 @@ const test = mergeTests(callTest, federationTest);
 
 test('four people on two servers hear each other, and one leaves and rejoins', async ({openApp, partner, signInParticipant}) => {
     const signInSupplier = async () => {
-        const [account, app] = await Promise.all([partner.createAccount('Dev'), openApp({baseURL: partner.url, permissions: MEDIA_PERMISSIONS})]);
+        const account = await partner.createAccount('Dev');
+        const app = await openApp({baseURL: partner.url, permissions: MEDIA_PERMISSIONS});
         await app.signIn(account);
         await recordPeerConnections(app.page);
         return Object.assign(app, {account});

@@ -22,10 +22,15 @@ const test = callTest.extend({
         const secret = randomUUID();
         await using directory = await mkdtempDisposable(path.join(tmpdir(), `chancery-coturn-${browserName}-`));
         const fileArguments = [`--pidfile=${path.join(directory.path, 'pid')}`, `--db=${path.join(directory.path, 'db')}`];
+        const command = [...COTURN_COMMAND, ...fileArguments, '-p', String(port), `--static-auth-secret=${secret}`];
         await using resources = new AsyncDisposableStack();
-        resources.use(await startDaemon([...COTURN_COMMAND, ...fileArguments, '-p', String(port), `--static-auth-secret=${secret}`], {port}));
+        resources.use(await startDaemon(command, {port}));
 
-        await use({CHANCERY_TURN_URIS: `turn:127.0.0.1:${port}?transport=udp`, CHANCERY_TURN_SECRET: secret, CHANCERY_TURN_RELAY_ONLY: 'true'});
+        await use({
+            CHANCERY_TURN_URIS: `turn:127.0.0.1:${port}?transport=udp`,
+            CHANCERY_TURN_SECRET: secret,
+            CHANCERY_TURN_RELAY_ONLY: 'true',
+        });
     }, {scope: 'worker'}],
 });
 

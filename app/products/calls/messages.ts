@@ -24,6 +24,7 @@ export const PARTICIPANT_STATUSES = defineMessages<Exclude<Participant['status']
 
 export const OUTCOME_TITLES = defineMessages<CallOutcome['reason']>({
     left: {id: 'calls.outcome.left', defaultMessage: 'You left the call'},
+    not_in_room: {id: 'calls.outcome.not_in_room', defaultMessage: 'Call ended'},
     remote_hangup: {id: 'calls.outcome.remote_hangup', defaultMessage: 'Call ended'},
     declined: {id: 'calls.outcome.declined', defaultMessage: 'Call declined'},
     busy: {id: 'calls.outcome.busy', defaultMessage: 'On another call'},
@@ -41,6 +42,7 @@ export const OUTCOME_TITLES = defineMessages<CallOutcome['reason']>({
 });
 
 export const OUTCOME_DESCRIPTIONS = defineMessages<Exclude<CallOutcome['reason'], 'error' | 'full' | 'microphone' | 'left'>>({
+    not_in_room: {id: 'calls.outcome.not_in_room.description', defaultMessage: 'You are no longer in this conversation.'},
     remote_hangup: {id: 'calls.outcome.remote_hangup.description', defaultMessage: 'The other person hung up.'},
     declined: {id: 'calls.outcome.declined.description', defaultMessage: "They can't talk right now. You can send a message instead."},
     busy: {id: 'calls.outcome.busy.description', defaultMessage: 'They will see that you called.'},

@@ -83,7 +83,7 @@ export type Participant = Person & RemoteMediaState & {
     status: PeerStatus | 'untrusted';
 };
 
-export type CallEndReason = 'left' | 'remote_hangup' | 'declined' | 'busy' | 'no_answer' | 'missed' | 'other_device';
+export type CallEndReason = 'left' | 'not_in_room' | 'remote_hangup' | 'declined' | 'busy' | 'no_answer' | 'missed' | 'other_device';
 
 export type CallFailure =
     | {reason: 'microphone'; refusal: CaptureRefusal}

@@ -34,6 +34,16 @@ export function recordPeerConnections(page: Page): Promise<void> {
     });
 }
 
+/** Shrinks the page's cameras, so that encoding takes little CPU. */
+export function limitCameraSize(page: Page): Promise<void> {
+    return page.evaluate(() => {
+        const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+        navigator.mediaDevices.getUserMedia = ({audio, video}) => {
+            return getUserMedia({audio, video: video && {...video, width: 320, height: 240}});
+        };
+    });
+}
+
 function readConnectionStats(page: Page) {
     return page.evaluate(() => Promise.all(window.peerConnections.filter(({connectionState}) => connectionState !== 'closed').map(
         async (connection: RTCPeerConnection) => {

@@ -160,7 +160,7 @@ export abstract class Call {
         if (room?.membership === 'join') {
             await this.synchronize();
         } else {
-            this.end('left');
+            this.end('not_in_room');
         }
     }
 

@@ -8,6 +8,7 @@ import {getCallProgress, isSameParty} from '@calls/signalling/call_progress';
 import {loadTrustedEvents} from '@calls/signalling/trusted_events';
 import {Timer} from '@calls/timer';
 import {CallEventType} from '@chancery/protocol/calls';
+import {logBackgroundFailure} from '@managers/session_task';
 import {readEncryptedRoomRow, readMembership} from '@queries/encryption';
 import {getServerTs} from '@store/session_store';
 
@@ -154,7 +155,7 @@ export class DirectCall extends Call {
         const remoteState = {...peer?.getRemoteMedia() ?? NO_REMOTE_MEDIA, status: peer?.status ?? 'connecting'} as const;
         return {
             isGroup: false,
-            isRinging: this.isCaller && !this.remoteParty,
+            isRinging: this.isCaller && this.hasSentDescription && !this.remoteParty,
             participants: remotePerson ? [{...remotePerson, ...remoteState}] : [],
         };
     }
@@ -180,7 +181,7 @@ export class DirectCall extends Call {
                 ...peerSetup,
                 configuration,
                 isPolite: !this.isCaller,
-                sendMessage: (message) => this.failOnError(this.sendMessage(this.toCallMessage(message))),
+                sendMessage: (message) => this.sendPeerMessage(message),
                 onError: (error) => this.failWithError(error),
             });
         }
@@ -251,6 +252,18 @@ export class DirectCall extends Call {
                 peer?.receiveMessage(message);
             }
         }
+    }
+
+    /** Media does not need the homeserver, so an active call survives a message that cannot be sent. */
+    private sendPeerMessage(message: PeerMessage): void {
+        this.sendMessage(this.toCallMessage(message)).catch((error: unknown) => {
+            if (this.startedTs === undefined) {
+                this.failWithError(error);
+            } else {
+                logBackgroundFailure('Signalling a call', error);
+            }
+        });
+        this.publishState();
     }
 
     private toCallMessage(message: PeerMessage): CallMessage {

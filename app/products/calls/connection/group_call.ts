@@ -99,7 +99,7 @@ export class GroupCall extends Call {
     /** A device that has taken over owns the user's membership. */
     protected async disconnect({reason}: CallOutcome): Promise<void> {
         this.updateLinks([]);
-        if (this.joinedTs !== undefined && reason !== 'other_device') {
+        if (this.joinedTs !== undefined && reason !== 'other_device' && reason !== 'not_in_room') {
             await this.context.roomChannel.sendMembership(this.roomId, {call_id: this.callId});
         }
     }
