@@ -1,11 +1,13 @@
 import type {CallDependencies} from '@calls/types';
 import type {SessionManager} from '@managers/session_manager';
+import type {PushGateway} from '@notifications/push_gateway';
 import type {AccountsApi, Homeserver, IdentityProvider} from '@typings/accounts';
 import type {AuthBrowser} from '@typings/platform/auth_browser';
 import type {CryptoHost} from '@typings/platform/crypto_host';
 import type {Connectivity, Device, ForegroundState} from '@typings/platform/device';
 import type {FilePlatform, PostFile} from '@typings/platform/files';
 import type {KeyValueStore} from '@typings/platform/key_value_store';
+import type {NotificationPresenter} from '@typings/platform/notifications';
 import type {SqliteDriver} from '@typings/platform/sqlite';
 import type {Session} from '@typings/session';
 import type {ConnectSocket} from '@typings/socket';
@@ -30,6 +32,10 @@ export type RuntimeDependencies = {
     foregroundState: ForegroundState;
     device: Device;
     calls: CallDependencies;
+    notificationPresenter: NotificationPresenter;
+
+    /** Without it, notifications appear only while the app runs. */
+    pushGateway?: PushGateway;
 };
 
 /** `expired` and `locked` keep the device's data for the same person. `revoked` and `deactivated` wipe it. */

@@ -8,6 +8,7 @@ import type {EncryptionManager} from '@encryption/types';
 import type {VerificationManager} from '@encryption/verification/verification_manager';
 import type {FileServices} from '@files/types';
 import type {SyncManager} from '@managers/sync_manager';
+import type {NotificationManager} from '@notifications/managers/notification_manager';
 import type {Homeserver} from '@typings/accounts';
 import type {Device} from '@typings/platform/device';
 import type {ReauthenticationPrompt} from '@typings/reauthentication';
@@ -91,6 +92,7 @@ export type Session = SessionContext & {
     recovery: RecoveryManager;
     verification: VerificationManager;
     calls: CallManager;
+    notifications: NotificationManager;
 
     /** Stops all background work and closes the database and the crypto engine. Deletes nothing. */
     close: () => Promise<void>;

@@ -8,6 +8,7 @@ export type TableName =
     | 'gaps'
     | 'key_inbox'
     | 'members'
+    | 'notification_candidates'
     | 'preferences'
     | 'receipts'
     | 'room_state'

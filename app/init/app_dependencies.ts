@@ -17,6 +17,7 @@ import {postFile} from '@platform/files/post_file';
 import {fileStorage} from '@platform/files/storage';
 import VideoPlayer from '@platform/files/video_player';
 import {foregroundState} from '@platform/foreground_state';
+import {notificationPresenter} from '@platform/notifications';
 import {permissions} from '@platform/permissions';
 import QrCamera from '@platform/qr_camera';
 import {secureStore} from '@platform/secure_store';
@@ -48,6 +49,7 @@ export function createAppDependencies(): AppDependencies {
         foregroundState,
         device,
         calls: {webRtc, audio: callAudio, timeouts: CALL_TIMEOUTS},
+        notificationPresenter,
         defaultServerAddress: getDefaultServerAddress(),
         permissions,
         QrCamera,

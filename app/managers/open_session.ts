@@ -9,6 +9,7 @@ import {startRoomEventDelivery} from '@encryption/verification/room_events';
 import {VerificationManager} from '@encryption/verification/verification_manager';
 import {createFileServices} from '@files/managers/file_services';
 import {UploadManager} from '@files/managers/upload_manager';
+import {NotificationManager} from '@notifications/managers/notification_manager';
 import {readSyncToken} from '@queries/sync_state';
 import {startSearchIndexer} from '@search/indexer';
 import {createSessionStore} from '@store/session_store';
@@ -112,6 +113,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
     const recovery = new RecoveryManager(session, dependencies.secureStore, keyInbox);
     const verification = new VerificationManager(session, recovery);
     const calls = new CallManager({session, syncManager, keyInbox}, dependencies.calls);
+    const notifications = new NotificationManager({...session, calls, syncManager}, dependencies);
     const files = createFileServices(session, dependencies.files);
 
     startReadState(session);
@@ -126,6 +128,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
     startOpenRoomLoader(session);
     startDirectRoomPublisher(session);
     calls.start();
+    notifications.start();
     void syncManager.run();
     watchDevice(dependencies, syncManager, signal);
 
@@ -133,5 +136,5 @@ export async function openSession({dependencies, account, accessToken, storeKey,
         controller.abort();
         await encryption.close().finally(() => database.close());
     };
-    return {...session, syncManager, files, recovery, verification, calls, close};
+    return {...session, syncManager, files, recovery, verification, calls, notifications, close};
 }

@@ -6,6 +6,7 @@ import {Mutex} from 'async-mutex';
 import {revokeAccessToken} from '@client/rest/client';
 import {getSignOutReason} from '@client/sign_out_reason';
 import {DATABASE_NAME} from '@database/database';
+import {clearNotifications} from '@notifications/managers/notification_manager';
 import {ACCESS_TOKEN_KEY, CRYPTO_STORE_KEY, readSessionRecord, RECOVERY_KEY, writeSessionRecord} from '@store/stored_session';
 import {AppError, toAppError} from '@utils/errors';
 import {logError} from '@utils/log';
@@ -148,6 +149,7 @@ export class SessionManager {
             return;
         }
 
+        clearNotifications(this.dependencies.notificationPresenter);
         if (record.status === 'wiping') {
             await wipeSessionData(this.dependencies, record.account);
         } else {

@@ -1,5 +1,6 @@
 import {DATABASE_NAME} from '@database/database';
 import {deleteEncryptionStore} from '@encryption/manager';
+import {NOTIFICATION_SETTINGS_KEY} from '@notifications/settings';
 import {ACCESS_TOKEN_KEY, CRYPTO_STORE_KEY, deleteSessionRecord, RECOVERY_KEY} from '@store/stored_session';
 
 import type {RuntimeDependencies} from '@typings/runtime';
@@ -14,5 +15,6 @@ export async function wipeSessionData(dependencies: RuntimeDependencies, account
     await sqlite.deleteDatabase(DATABASE_NAME);
     await files.storage.deleteAllFiles();
     await deleteEncryptionStore(cryptoHost, account.deviceId);
+    await settings.removeItem(NOTIFICATION_SETTINGS_KEY);
     await deleteSessionRecord(settings);
 }

@@ -1,7 +1,8 @@
 import {Platform} from 'react-native';
-import {openSettings, PERMISSIONS, request, requestNotifications, type PermissionStatus as SystemStatus} from 'react-native-permissions';
+import {checkNotifications, openSettings, PERMISSIONS, request, requestNotifications} from 'react-native-permissions';
 
 import type {Permissions, PermissionStatus} from '@typings/platform/permissions';
+import type {PermissionStatus as SystemStatus} from 'react-native-permissions';
 
 const SYSTEM_PERMISSIONS = Platform.OS === 'ios' ?
         {camera: PERMISSIONS.IOS.CAMERA, microphone: PERMISSIONS.IOS.MICROPHONE} :
@@ -21,6 +22,10 @@ export const permissions: Permissions = {
             return STATUSES[(await requestNotifications(['alert', 'badge', 'sound'])).status];
         }
         return STATUSES[await request(SYSTEM_PERMISSIONS[name])];
+    },
+    async checkNotifications() {
+        const {status} = await checkNotifications();
+        return status === 'denied' ? 'requestable' : STATUSES[status];
     },
     openSettings: () => openSettings(),
 };

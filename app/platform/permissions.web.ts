@@ -1,4 +1,4 @@
-import type {Permissions, PermissionStatus} from '@typings/platform/permissions';
+import type {NotificationPermissionStatus, Permissions, PermissionStatus} from '@typings/platform/permissions';
 
 export function toCaptureRefusal(error: unknown): Exclude<PermissionStatus, 'granted'> {
     return error instanceof DOMException && error.name === 'NotAllowedError' ? 'denied' : 'unavailable';
@@ -15,10 +15,18 @@ async function requestCapture(constraints: MediaStreamConstraints): Promise<Perm
     }
 }
 
-async function requestNotifications(): Promise<PermissionStatus> {
+function getNotificationStatus(): NotificationPermissionStatus {
     // Safari on iOS has the API only in web apps that were added to the home screen.
     if (!('Notification' in window)) {
         return 'unavailable';
+    }
+    return Notification.permission === 'default' ? 'requestable' : Notification.permission;
+}
+
+async function requestNotifications(): Promise<PermissionStatus> {
+    const status = getNotificationStatus();
+    if (status !== 'requestable') {
+        return status;
     }
     return await Notification.requestPermission() === 'granted' ? 'granted' : 'denied';
 }
@@ -27,4 +35,5 @@ export const permissions: Permissions = {
     request(name) {
         return name === 'notifications' ? requestNotifications() : requestCapture({video: name === 'camera', audio: name === 'microphone'});
     },
+    checkNotifications: () => Promise.resolve(getNotificationStatus()),
 };

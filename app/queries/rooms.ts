@@ -159,14 +159,16 @@ export function observeRoomList(session: SessionContext): LiveQuery<RoomListRow[
     });
 }
 
+export async function readRoom(reader: Reader, userId: string, roomId: string): Promise<Room | undefined> {
+    const row = await reader.queryFirst<RoomColumns>(`SELECT ${ROOM_COLUMNS} FROM rooms WHERE room_id = ?`, roomId);
+    return row && toRoom(userId, row);
+}
+
 export function observeRoom(session: SessionContext, roomId: string): LiveQuery<Room | undefined> {
     return new DatabaseQuery<Room | undefined>(session, {
         tables: ROOM_TABLES,
         roomId,
-        load: async (reader, previous) => {
-            const row = await reader.queryFirst<RoomColumns>(`SELECT ${ROOM_COLUMNS} FROM rooms WHERE room_id = ?`, roomId);
-            return row && reuseIfEqual(previous, toRoom(session.account.userId, row));
-        },
+        load: async (reader, previous) => reuseIfEqual(previous, await readRoom(reader, session.account.userId, roomId)),
     });
 }
 

@@ -14,6 +14,7 @@ import {observeTimeline} from '@queries/timeline';
 import {FakeCallAudio, FakeWebRtc} from '@test/calls/fake_webrtc';
 import {createInProcessCryptoHost} from '@test/crypto/in_process_host';
 import {createNodeFilePlatform, createPostFile} from '@test/files/node_file_platform';
+import {FakeNotificationPresenter} from '@test/notifications/fake_presenter';
 
 import {FakeAuthBrowser} from './fake_auth_browser';
 import {createMemoryStore} from './key_value_store';
@@ -25,12 +26,13 @@ import {BooleanSource, SwitchableNetwork} from './switchable_network';
 import type {StorageObserver} from './killable_storage';
 import type {Transport} from './switchable_network';
 import type {CreateRoomBody} from '@chancery/protocol/room_api';
+import type {PushGateway} from '@notifications/push_gateway';
 import type {CryptoHost} from '@typings/platform/crypto_host';
 import type {Runtime, RuntimeState} from '@typings/runtime';
 import type {Session} from '@typings/session';
 import type {MessageItem} from '@typings/timeline';
 
-export type HeadlessAppOptions = Partial<Transport> & {cryptoHost?: CryptoHost};
+export type HeadlessAppOptions = Partial<Transport> & {cryptoHost?: CryptoHost; pushGateway?: PushGateway};
 
 function trackStoreNames(host: CryptoHost, storeNames: Set<string>): CryptoHost {
     return {
@@ -56,15 +58,18 @@ export class HeadlessApp {
     readonly network = new SwitchableNetwork();
     readonly foregroundState = new BooleanSource();
     readonly calls = {webRtc: new FakeWebRtc(), audio: new FakeCallAudio(), timeouts: {...CALL_TIMEOUTS}};
+    readonly notifications = new FakeNotificationPresenter();
     runtime: Runtime;
 
     readonly #transport: Transport;
+    readonly #pushGateway?: PushGateway;
     #process?: {controller: AbortController; storage: KillableStorage};
     #observeStorage?: StorageObserver;
 
     constructor(directory: string, options: HeadlessAppOptions) {
         this.directory = directory;
         this.cryptoHost = trackStoreNames(options.cryptoHost ?? createInProcessCryptoHost(), this.cryptoStoreNames);
+        this.#pushGateway = options.pushGateway;
         this.#transport = {fetch: options.fetch ?? fetch, connectSocket: options.connectSocket ?? connectSocket};
     }
 
@@ -102,6 +107,8 @@ export class HeadlessApp {
             connectivity: network.connectivity,
             foregroundState,
             calls: this.calls,
+            notificationPresenter: this.notifications,
+            pushGateway: this.#pushGateway,
             device: {createUuid: () => crypto.randomUUID(), getDisplayName: () => 'Headless app'},
         });
         await waitForState(this.runtime.store, (state) => state.status !== 'starting');

@@ -8,4 +8,8 @@ export class FakePermissions implements Permissions {
     request(name: PermissionName): Promise<PermissionStatus> {
         return Promise.resolve(this.statuses.get(name) ?? 'granted');
     }
+
+    checkNotifications(): Promise<PermissionStatus> {
+        return Promise.resolve(this.statuses.get('notifications') ?? 'granted');
+    }
 }

@@ -5,6 +5,7 @@ import {storeSyncedReceipts} from '@database/writers/receipts';
 import {storeRoomUpdates} from '@database/writers/rooms';
 import {deleteUnechoedEvents} from '@database/writers/send_queue';
 import {addKeyInboxEntry, clearSyncedData, storeSyncToken} from '@database/writers/sync_state';
+import {addNotificationCandidates} from '@notifications/database/candidates';
 
 import {storeServerClockOffset} from './server_clock';
 import {storeTypingUsers} from './typing';
@@ -30,6 +31,7 @@ export async function storeSyncBatch(session: SessionContext, batch: SyncBatch, 
         }
         await requestKeyRotationForUsers(transaction, batch.keyChanges.changedUserIds);
         await storeAccountData(transaction, batch);
+        await addNotificationCandidates(transaction, session, batch);
         await storeRoomUpdates(transaction, account.userId, batch.rooms);
         await storeSyncedReceipts(transaction, batch.rooms);
         await storeSyncedPreferences(transaction, batch);

@@ -11,11 +11,18 @@ import {toAppError} from '@utils/errors';
 
 import type {RestClient} from './client';
 import type {JsonObject} from '@chancery/protocol/events';
-import type {PushRule, PushRuleBody} from '@chancery/protocol/push_rules';
+import type {PushRule, PushRuleBody, PushRuleset} from '@chancery/protocol/push_rules';
 import type {NotificationLevel} from '@typings/preferences';
 
 const rulesSchema = createLenientArraySchema(pushRuleSchema);
-const rulesetSchema = z.object({override: rulesSchema, room: rulesSchema}).catch({override: [], room: []});
+const rulesetSchema = z.
+    object({override: rulesSchema, content: rulesSchema, room: rulesSchema, sender: rulesSchema, underride: rulesSchema}).
+    catch({override: [], content: [], room: [], sender: [], underride: []});
+
+/** Omits malformed rules. `content` is that of `m.push_rules`. */
+export function parsePushRuleset(content: JsonObject): PushRuleset {
+    return rulesetSchema.parse(content.global);
+}
 
 function isSilentRule({enabled, actions}: PushRule): boolean {
     return enabled && !actions.includes('notify');
@@ -28,7 +35,7 @@ function getMatchedRoomId({conditions = []}: PushRule): unknown {
 
 /** Returns the level of each room whose level is not `all`. `content` is that of `m.push_rules`. */
 export function parseNotificationLevels(content: JsonObject): Map<string, NotificationLevel> {
-    const {override, room} = rulesetSchema.parse(content.global);
+    const {override, room} = parsePushRuleset(content);
     return new Map<string, NotificationLevel>([
         ...room.filter(isSilentRule).map((rule) => [rule.rule_id, 'mentions'] as const),
         ...override.filter(isSilentRule).map(getMatchedRoomId).filter(isRoomId).map((roomId) => [roomId, 'muted'] as const),

@@ -4,11 +4,12 @@ import drafts from './003_drafts';
 import search from './004_search';
 import files from './005_files';
 import calls from './006_calls';
+import notifications from './007_notifications';
 
 import type {SqliteConnection} from '@typings/platform/sqlite';
 
 /** Append only. `PRAGMA user_version` holds the number of migrations that a database has had. */
-const MIGRATIONS = [initialSchema, readState, drafts, search, files, calls];
+const MIGRATIONS = [initialSchema, readState, drafts, search, files, calls, notifications];
 
 export async function applyMigrations(connection: SqliteConnection): Promise<void> {
     const [row] = await connection.executeQuery<{user_version: number}>('PRAGMA user_version', []);

@@ -9,6 +9,7 @@ import {getCallProgress} from './signalling/call_progress';
 import type {CallEventRow} from './queries';
 import type {CallProgress} from './signalling/call_progress';
 import type {CallAddress} from './types';
+import type {Reader} from '@database/transaction';
 import type {LiveQuery} from '@typings/live_query';
 import type {SessionContext} from '@typings/session';
 
@@ -51,10 +52,14 @@ function summarizeCall(rows: CallEventRow[]): CallSummary {
     return {status: 'completed', durationMs: (rows.at(-1)?.origin_ts ?? 0) - (rows[0]?.origin_ts ?? 0)};
 }
 
+export async function readCallSummary(reader: Reader, address: CallAddress): Promise<CallSummary> {
+    return summarizeCall(await readCallRows(reader, address));
+}
+
 export function observeCallSummary(session: SessionContext, address: CallAddress): LiveQuery<CallSummary> {
     return new DatabaseQuery<CallSummary>(session, {
         tables: ['events'],
         roomId: address.roomId,
-        load: async (reader, previous) => reuseIfEqual(previous, summarizeCall(await readCallRows(reader, address))),
+        load: async (reader, previous) => reuseIfEqual(previous, await readCallSummary(reader, address)),
     });
 }

@@ -1,4 +1,3 @@
-import {useMemo} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 
@@ -7,13 +6,9 @@ import BottomBar from '@components/bottom_bar';
 import Icon from '@components/icon';
 import Text from '@components/text';
 import Touchable from '@components/touchable';
-import {BADGE_DELAY_MS} from '@constants/read_state';
 import {MAX_BAR_FONT_SCALE} from '@constants/typography';
-import {useSession} from '@context/session';
 import {createStylesHook} from '@context/theme';
-import {useDebouncedValue} from '@hooks/debounced_value';
-import {useLiveQuery} from '@hooks/live_query';
-import {observeAttentionRoomIds} from '@queries/unread_counts';
+import {useBadgeCount} from '@notifications/hooks';
 
 import {HOME_TABS} from './tabs';
 
@@ -30,16 +25,10 @@ const useStyles = createStylesHook((theme) => ({
     badge: {position: 'absolute', top: 2, start: '50%', marginStart: 4, borderColor: theme.tabBar},
 }));
 
-function useUnreadRoomCount(): number {
-    const session = useSession();
-    const count = useLiveQuery(useMemo(() => observeAttentionRoomIds(session), [session])).data?.length ?? 0;
-    return Math.min(count, useDebouncedValue(count, BADGE_DELAY_MS));
-}
-
 export default function TabBar({activeName, onSelect}: Props) {
     const intl = useIntl();
     const styles = useStyles();
-    const unreadRoomCount = useUnreadRoomCount();
+    const unreadRoomCount = useBadgeCount();
 
     return (
         <BottomBar>

@@ -4,7 +4,6 @@ import {Platform} from 'react-native';
 import CallLayout from '@calls/components/call_layout';
 import Call from '@calls/screens/call';
 import ReauthenticationDialog from '@components/reauthentication_dialog';
-import {useSession} from '@context/session';
 import LinkDevice from '@encryption/qr_login/screens/link_device';
 import EnterRecoveryKey from '@encryption/recovery/screens/enter_recovery_key';
 import ResetIdentity from '@encryption/recovery/screens/reset_identity';
@@ -13,6 +12,7 @@ import Sessions from '@encryption/sessions/screens/sessions';
 import VerificationDialog from '@encryption/verification/components/verification_dialog';
 import VerifyDevice from '@encryption/verification/screens/verify_device';
 import {useIsWideLayout} from '@hooks/wide_layout';
+import NotificationEffects from '@notifications/components/notification_effects';
 import NewPoll from '@polls/screens/new_poll';
 import ChangePassword from '@screens/change_password';
 import EditRoom from '@screens/edit_room';
@@ -33,8 +33,7 @@ import RoomSecurity from '@screens/room_security';
 import MessageSearch from '@search/screens/message_search';
 import RoomSearch from '@search/screens/message_search/room_search';
 
-import {MAIN_LINKING} from './linking';
-import NavigationRoot from './navigation_root';
+import MainNavigationRoot from './main_navigation_root';
 import {renderScreenLayout, STACK_SCREEN_OPTIONS} from './screen_defaults';
 import SplitLayout from './split_layout';
 
@@ -42,17 +41,11 @@ import type {MainStackParams} from '@typings/navigation';
 
 const Stack = createStackNavigator<MainStackParams>();
 
-const NEW_DEVICE_STATE = {routes: [{name: 'Home'}, {name: 'VerifyDevice'}]};
-
 export default function MainNavigator() {
     const isWide = useIsWideLayout();
-    const {isNewDevice} = useSession().store.getState();
 
     return (
-        <NavigationRoot
-            linking={MAIN_LINKING}
-            initialState={isNewDevice ? NEW_DEVICE_STATE : undefined}
-        >
+        <MainNavigationRoot>
             <Stack.Navigator
                 screenOptions={{...STACK_SCREEN_OPTIONS, ...isWide && {animation: 'none'}}}
                 screenLayout={renderScreenLayout}
@@ -181,7 +174,8 @@ export default function MainNavigator() {
             </Stack.Navigator>
             <VerificationDialog />
             <ReauthenticationDialog />
+            <NotificationEffects />
             {Platform.OS === 'web' && <QuickSwitcher />}
-        </NavigationRoot>
+        </MainNavigationRoot>
     );
 }

@@ -11,14 +11,18 @@ type Props<Params extends object> = {
 
     /** Takes precedence over the URL that opened the app. */
     initialState?: InitialState;
+
+    /** Precedes the browser tab's title, unless it is 0. */
+    badgeCount?: number;
     children: ReactNode;
 };
 
-const DOCUMENT_TITLE: DocumentTitleOptions = {
-    formatter: (options) => (options?.title ? `${options.title} – Chancery` : 'Chancery'),
-};
+function buildDocumentTitle(badgeCount: number): DocumentTitleOptions {
+    const prefix = badgeCount > 0 ? `(${badgeCount}) ` : '';
+    return {formatter: (options) => prefix + (options?.title ? `${options.title} – Chancery` : 'Chancery')};
+}
 
-export default function NavigationRoot<Params extends object>({linking, initialState, children}: Props<Params>) {
+export default function NavigationRoot<Params extends object>({linking, initialState, badgeCount = 0, children}: Props<Params>) {
     const theme = useTheme();
     const navigationTheme = useMemo(() => ({
         ...DefaultTheme,
@@ -31,7 +35,7 @@ export default function NavigationRoot<Params extends object>({linking, initialS
             linking={linking}
             initialState={initialState}
             theme={navigationTheme}
-            documentTitle={DOCUMENT_TITLE}
+            documentTitle={buildDocumentTitle(badgeCount)}
         >
             <OverlayHost>{children}</OverlayHost>
         </NavigationContainer>

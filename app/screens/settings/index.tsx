@@ -8,6 +8,8 @@ import {useSession} from '@context/session';
 import {createStylesHook} from '@context/theme';
 import RecoveryCard from '@encryption/recovery/components/recovery_card';
 import DevicesCard from '@encryption/sessions/components/devices_card';
+import NotificationsCard from '@notifications/components/notifications_card';
+import PermissionBanner from '@notifications/components/permission_banner';
 
 import ChangePasswordCard from './change_password_card';
 import PrivateReceiptsCard from './private_receipts_card';
@@ -31,6 +33,7 @@ export default function Settings() {
         >
             <Header title={intl.formatMessage({id: 'settings.title', defaultMessage: 'Settings'})} />
             <ScrollView contentContainerStyle={styles.content}>
+                <PermissionBanner />
                 <Card><ProfileBlock /></Card>
                 <Card>
                     <OptionRow
@@ -41,6 +44,7 @@ export default function Settings() {
                 </Card>
                 <DevicesCard />
                 <RecoveryCard />
+                <NotificationsCard />
                 <PrivateReceiptsCard />
                 <ChangePasswordCard />
                 <Card><SignOutRow /></Card>
