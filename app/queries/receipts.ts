@@ -1,5 +1,5 @@
 import {NO_THREAD_ID, ReceiptType} from '@chancery/protocol/read_state';
-import {MAX_POSITION} from '@constants/timeline';
+import {MAX_POSITION, MAX_TIMELINE_WINDOW_SIZE} from '@constants/timeline';
 import {buildMemberAvatarSql, buildMemberNameSql} from '@database/member_names';
 
 import {DatabaseQuery, reuseIfEqual} from './live_query';
@@ -44,13 +44,15 @@ const READERS_SQL = `
     WHERE eventId IS NOT NULL ORDER BY ts DESC
 `;
 
+// The limit bounds the scan of a room in which only the account writes.
 const RECEIPT_TARGET_SQL = `
-    SELECT event_id FROM (
-        SELECT event_id, position FROM events
-        WHERE room_id = ?1 AND category != 'hidden' AND sender != ?2
+    WITH read_events AS (
+        SELECT event_id, position, sender FROM events
+        WHERE room_id = ?1 AND category != 'hidden'
             AND position <= iif(?3 IS NULL, ${MAX_POSITION}, (SELECT position FROM events WHERE room_id = ?1 AND event_id = ?3))
-        ORDER BY position DESC LIMIT 1
-    ) target
+        ORDER BY position DESC LIMIT ${MAX_TIMELINE_WINDOW_SIZE}
+    )
+    SELECT event_id FROM (SELECT * FROM read_events WHERE sender != ?2 ORDER BY position DESC LIMIT 1) target
     WHERE NOT EXISTS (
         SELECT 1 FROM receipts CROSS JOIN events USING (room_id, event_id)
         WHERE room_id = ?1 AND user_id = ?2 AND thread_id = '${NO_THREAD_ID}' AND receipts.type IN (?4, '${ReceiptType.Public}')

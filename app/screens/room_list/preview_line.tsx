@@ -5,7 +5,7 @@ import {useStore} from 'zustand';
 import SendStateIcon from '@components/send_state_icon';
 import Text from '@components/text';
 import {useSession} from '@context/session';
-import {formatMessageContent} from '@i18n/message_text';
+import {formatExcerpt} from '@i18n/message_text';
 import {formatInvitation} from '@i18n/room_text';
 
 import type {RoomListRow} from '@typings/rooms';
@@ -14,7 +14,6 @@ type Props = {
     room: RoomListRow;
 };
 
-const MAX_PREVIEW_LENGTH = 200;
 const MAX_SENDER_LENGTH = 16;
 
 const styles = StyleSheet.create({
@@ -41,7 +40,7 @@ function formatPreview(intl: IntlShape, room: RoomListRow, isDeviceVerified: boo
     const {content, sender, isOwn} = room.preview;
     const text = content.kind === 'undecryptable' && isDeviceVerified ?
             intl.formatMessage({id: 'room_list.preview.encrypted', defaultMessage: 'Encrypted message'}) :
-            formatMessageContent(intl, content, sender).slice(0, MAX_PREVIEW_LENGTH).replace(/\s+/g, ' ');
+            formatExcerpt(intl, room.preview);
     if (content.kind === 'emote' || (room.isDirect && !isOwn)) {
         return text;
     }

@@ -29,6 +29,7 @@ const useStyles = createStylesHook((theme) => ({
         borderRadius: RADIUS.control,
         backgroundColor: theme.bubbleInset,
     },
+    activeQuote: {backgroundColor: theme.bubbleInset},
 }));
 
 export default function MessageQuote({roomId, quote: {messageId, message}, textColor, onLongPress}: Props) {
@@ -48,6 +49,7 @@ export default function MessageQuote({roomId, quote: {messageId, message}, textC
             onPress={() => jumpToMessage(session, roomId, messageId)}
             onLongPress={onLongPress}
             style={styles.quote}
+            activeStyle={styles.activeQuote}
             testID='room.message.quote'
         >
             {author !== undefined && (
