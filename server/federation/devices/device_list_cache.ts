@@ -6,9 +6,9 @@
  * repetition and loss of earlier announcements do not matter. A worker fetches the lists that are invalid or old, and tells
  * clients to query again if they were given a failure or an outdated list.
  */
-import {KeyedWorker} from '#federation/keyed_worker';
 import {DEFAULT_REMOTE_TIMEOUT_MS} from '#keys/key_directory';
 import {ServerDeniedError} from '#organisation/policy';
+import {KeyedWorker} from '#utils/keyed_worker';
 import {MatrixError} from '@chancery/protocol/errors';
 
 import {

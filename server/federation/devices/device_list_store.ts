@@ -3,7 +3,7 @@ import {Any, LessThanOrEqual} from 'typeorm';
 
 import {RemoteDeviceListEntity} from '#database/entities/federated_devices';
 import {prepareStatement} from '#database/sql';
-import {getRetryDelayMs} from '#federation/backoff';
+import {getRetryDelayMs} from '#utils/backoff';
 
 import type {RemoteDeviceList} from '#database/entities/federated_devices';
 import type {SqlExecutor} from '#database/sql';

@@ -5,9 +5,9 @@
  */
 
 import {prepareStatement} from '#database/sql';
-import {getRetryDelayMs} from '#federation/backoff';
-import {KeyedWorker} from '#federation/keyed_worker';
 import {FederationError, isInvalidInputError} from '#federation/transport/errors';
+import {getRetryDelayMs} from '#utils/backoff';
+import {KeyedWorker} from '#utils/keyed_worker';
 import {MatrixError} from '@chancery/protocol/errors';
 
 import {processDeferredEvent} from './deferred_events.ts';

@@ -8,12 +8,12 @@
  */
 import {z} from 'zod';
 
-import {getRetryDelayMs} from '#federation/backoff';
-import {KeyedWorker} from '#federation/keyed_worker';
 import {buildPath, FEDERATION_V1, type FederationClient} from '#federation/transport/client';
 import {RemoteRefusalError} from '#federation/transport/errors';
 import {ServerDeniedError} from '#organisation/policy';
 import {encodeCanonicalJson, encodeMembers, joinMembers, setMember} from '#rooms/protocol/canonical_json';
+import {getRetryDelayMs} from '#utils/backoff';
+import {KeyedWorker} from '#utils/keyed_worker';
 import {MatrixError} from '@chancery/protocol/errors';
 
 import {

@@ -53,7 +53,7 @@ export class KeyedWorker {
                 }
             }
         } catch (error) {
-            this.#options.logger.error({err: error, key}, 'A federation queue failed; the next poll retries');
+            this.#options.logger.error({err: error, key}, 'A queue failed; the next poll retries');
         }
         this.#activeRuns.delete(key);
     }
@@ -62,7 +62,7 @@ export class KeyedWorker {
         try {
             (await this.#options.listDueKeys()).forEach((key) => this.wake(key));
         } catch (error) {
-            this.#options.logger.warn({err: error}, 'Polling a federation queue failed');
+            this.#options.logger.warn({err: error}, 'Polling a queue failed');
         }
         this.#pollTimer = setTimeout(() => {
             this.#activePoll = this.#poll();
