@@ -19,7 +19,7 @@ export default function AvatarPicture({avatarUrl}: Props) {
     return uri !== undefined && uri !== failedUri && (
         <Image
             source={{uri}}
-            alt=''
+            accessibilityLabel=''
             cachePolicy='memory'
             recyclingKey={uri}
             draggable={false}

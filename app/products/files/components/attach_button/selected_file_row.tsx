@@ -53,7 +53,7 @@ export default function SelectedFileRow({file, error, disabled, onRemove}: Props
                     {isMediaType(file.mimeType, 'image') && (
                         <Image
                             source={{uri: file.uri}}
-                            alt=''
+                            accessibilityLabel=''
                             cachePolicy='none'
                             style={[StyleSheet.absoluteFill, styles.picture]}
                         />

@@ -61,7 +61,7 @@ export default function Thumbnail({attachment}: Props) {
             {shownUri !== undefined && (
                 <Image
                     source={{uri: shownUri}}
-                    alt=''
+                    accessibilityLabel=''
                     cachePolicy='memory'
                     draggable={false}
                     onLoad={() => setLoadedUri(shownUri)}

@@ -54,7 +54,7 @@ export default function ZoomableImage({uri, label, onSwipe, onError}: Props) {
                     <Animated.View style={[content, animatedStyle]}>
                         <Image
                             source={{uri}}
-                            alt={label}
+                            accessibilityLabel={label}
                             accessible={true}
                             contentFit='contain'
                             cachePolicy='none'
