@@ -14,6 +14,8 @@ import {createKeyServices} from '#keys/key_services';
 import {createMediaServices} from '#media/media_services';
 import {Policy} from '#organisation/policy';
 import {PushRules} from '#push/push_rules';
+import {PushSender} from '#push/push_sender';
+import {Pushers} from '#push/pushers';
 import {RateLimiter} from '#rate_limits/rate_limiter';
 import {RoomGraph} from '#rooms/room_graph';
 import {createRoomServices} from '#rooms/room_services';
@@ -74,9 +76,11 @@ export async function createServices(dependencies: ServerDependencies, resources
         deviceLists,
         graph,
     });
+    const pushServices = {pushRules: new PushRules(accountServices), pushers: new Pushers(infrastructure)};
+    const pushSender = new PushSender({...infrastructure, ...federation, ...pushServices, graph});
     resources.defer(async () => {
         // Stopping the transport aborts the requests for which the workers may be waiting.
-        await Promise.all([federatedRooms.inbox.stop(), deviceListCache.stop(), federation.stop()]);
+        await Promise.all([federatedRooms.inbox.stop(), deviceListCache.stop(), pushSender.stop(), federation.stop()]);
     });
 
     const rooms = createRoomServices({...infrastructure, ...accountServices, graph, roomFederation: federatedRooms.outbound});
@@ -98,12 +102,13 @@ export async function createServices(dependencies: ServerDependencies, resources
         ...keyServices,
         ...roomServices,
         ...ephemeralServices,
+        ...pushServices,
         federation,
         federatedRooms,
         federatedDevices,
         deviceLists,
         profiles,
-        pushRules: new PushRules(accountServices),
+        pushSender,
         media,
     };
 }

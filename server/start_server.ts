@@ -44,6 +44,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await services.federation.outbox.start();
     services.federatedRooms.inbox.start();
     services.federatedDevices.deviceListCache.start();
+    services.pushSender.start();
 
     const runningResources = resources.move();
     return {url: `http://${address}`, services, stop: () => runningResources.disposeAsync()};

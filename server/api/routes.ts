@@ -16,6 +16,7 @@ import {LOGIN_ROUTES} from './matrix/login.ts';
 import {MEDIA_ROUTES} from './matrix/media.ts';
 import {PROFILE_ROUTES} from './matrix/profiles.ts';
 import {PUSH_RULE_ROUTES} from './matrix/push_rules.ts';
+import {PUSHER_ROUTES} from './matrix/pushers.ts';
 import {ROOM_DIRECTORY_ROUTES} from './matrix/room_directory.ts';
 import {ROOM_EVENT_ROUTES} from './matrix/room_events.ts';
 import {ROOM_MEMBERSHIP_ROUTES} from './matrix/room_membership.ts';
@@ -49,6 +50,7 @@ export const ROUTES: Route[] = [
     ...APP_MEDIA_ROUTES,
     ...PROFILE_ROUTES,
     ...PUSH_RULE_ROUTES,
+    ...PUSHER_ROUTES,
     ...VOIP_ROUTES,
     ...ADMIN_USER_ROUTES,
     ...POLICY_ROUTES,

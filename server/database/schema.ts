@@ -5,6 +5,7 @@ import {FEDERATION_ENTITIES} from './entities/federation.ts';
 import {KEY_BACKUP_ENTITIES} from './entities/key_backups.ts';
 import {KEY_ENTITIES} from './entities/keys.ts';
 import {MEDIA_ENTITIES} from './entities/media.ts';
+import {PUSHER_ENTITIES} from './entities/pushers.ts';
 import {ROOM_ENTITIES} from './entities/rooms.ts';
 import {SIGN_IN_ENTITIES} from './entities/sign_in.ts';
 import {STREAM_ENTITIES} from './entities/stream.ts';
@@ -18,6 +19,7 @@ import {CreateEphemeral1799400120000} from './migrations/1799400120000_create_ep
 import {CreateFederation1799400200000} from './migrations/1799400200000_create_federation.ts';
 import {CreateFederatedDevices1799400210000} from './migrations/1799400210000_create_federated_devices.ts';
 import {CreateMedia1799400300000} from './migrations/1799400300000_create_media.ts';
+import {CreatePushers1799400400000} from './migrations/1799400400000_create_pushers.ts';
 
 export const ENTITIES = [
     ...ACCOUNT_ENTITIES,
@@ -30,6 +32,7 @@ export const ENTITIES = [
     ...FEDERATION_ENTITIES,
     ...FEDERATED_DEVICE_ENTITIES,
     ...MEDIA_ENTITIES,
+    ...PUSHER_ENTITIES,
 ];
 
 export const MIGRATIONS = [
@@ -43,4 +46,5 @@ export const MIGRATIONS = [
     CreateFederation1799400200000,
     CreateFederatedDevices1799400210000,
     CreateMedia1799400300000,
+    CreatePushers1799400400000,
 ];

@@ -75,6 +75,7 @@ export class Receipts {
                     outbox.enqueueEdu(transaction, buildReceiptEdu(receipt), destinations, [roomId, userId, threadId]);
                 }
             }
+            transaction.notify('receipt', userId);
             if (fullyReadId !== undefined) {
                 await accountData.storeContent(transaction, {userId, roomId, type: EventType.FullyRead}, {event_id: fullyReadId});
             }

@@ -1,0 +1,49 @@
+import {prepareStatement, type SqlExecutor} from '#database/sql';
+
+import type {TimelineEntry} from '#rooms/store/room';
+
+export const EVENT_PAGE_SIZE = 50;
+
+const MAX_UNREAD_ROOMS = 100;
+
+/** The rooms that user $1 has joined or is invited to, each with the event and position at which that membership began. */
+const WITH_MEMBERSHIPS = `
+    WITH memberships AS (
+        SELECT room_id, membership, latest.event_id, latest.position
+        FROM room_members, LATERAL (
+            SELECT event_id, position FROM membership_changes
+            WHERE user_id = $1 AND room_id = room_members.room_id ORDER BY position DESC LIMIT 1
+        ) latest
+        WHERE user_id = $1 AND membership IN ('join', 'invite')
+    )`;
+
+const SELECT_NEW_EVENTS = prepareStatement(`${WITH_MEMBERSHIPS}
+    SELECT event_id AS "eventId", position FROM memberships WHERE membership = 'invite' AND position > $2 AND position <= $3
+    UNION ALL
+    SELECT timeline.event_id, history_position FROM memberships, LATERAL (
+        SELECT event_id, history_position FROM events
+        WHERE room_id = memberships.room_id AND history_position > greatest($2, position) AND history_position <= $3 AND history_offset = 0
+        ORDER BY history_position LIMIT ${EVENT_PAGE_SIZE}
+    ) timeline WHERE membership = 'join'
+    ORDER BY position LIMIT ${EVENT_PAGE_SIZE}`);
+
+const SELECT_UNREAD_EVENTS = prepareStatement(`${WITH_MEMBERSHIPS}
+    SELECT event_id FROM memberships WHERE membership = 'invite'
+    UNION ALL
+    SELECT events.event_id FROM memberships JOIN rooms USING (room_id) JOIN events USING (room_id)
+    WHERE membership = 'join' AND activity_position > position AND history_position = activity_position AND history_offset = 0
+        AND NOT EXISTS (
+            SELECT FROM receipts JOIN events target USING (room_id, event_id)
+            WHERE room_id = rooms.room_id AND user_id = $1 AND target.history_position >= activity_position
+        )
+    LIMIT ${MAX_UNREAD_ROOMS}`);
+
+/** Lists one page of the user's open invites and the events of their joined rooms, oldest first. */
+export function listNewEvents(database: SqlExecutor, userId: string, after: number, upTo: number): Promise<TimelineEntry[]> {
+    return database.query(SELECT_NEW_EVENTS, [userId, after, upTo]);
+}
+
+/** Lists the user's open invites, and the last message of each joined room unless a receipt covers it. */
+export async function listUnreadEventIds(database: SqlExecutor, userId: string): Promise<string[]> {
+    return (await database.query<{event_id: string}>(SELECT_UNREAD_EVENTS, [userId])).map((row) => row.event_id);
+}
