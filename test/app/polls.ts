@@ -12,6 +12,7 @@ export const LUNCH_POLL: NewPollValues = {question: 'Lunch?', answers: [{text: '
 /** Resolves to undefined until the device has the poll and has decrypted it. */
 export async function readPollTally({session}: HeadlessApp, roomId: string, pollId: string) {
     const [message] = await session.database.read((reader) => readMessages(reader, session.account.userId, roomId, [pollId]));
-    const room = await readQuery(observePollRoom(session, roomId));
+    const roomQuery = observePollRoom(session, roomId);
+    const room = roomQuery.getSnapshot().data ?? await readQuery(roomQuery);
     return message?.content.kind === 'poll' ? tallyPoll(message.content.poll, message, room) : undefined;
 }

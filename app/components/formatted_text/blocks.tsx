@@ -22,7 +22,7 @@ const useStyles = createStylesHook((theme) => ({
     rule: {height: 1, minWidth: 64, opacity: 0.35},
     inset: {borderRadius: RADIUS.control, backgroundColor: theme.bubbleInset},
     code: {padding: 8, fontFamily: MONOSPACE_FONT},
-    table: {flexGrow: 0},
+    table: {flexGrow: 0, alignSelf: 'flex-start', maxWidth: '100%'},
     tableRow: {flexDirection: 'row'},
     separatedRow: {borderTopWidth: StyleSheet.hairlineWidth, borderColor: theme.border},
     tableCell: {width: 108, paddingHorizontal: 8, paddingVertical: 4},

@@ -6,7 +6,9 @@ import type {PollRoom} from './tally';
 import type {LiveQuery} from '@typings/live_query';
 import type {SessionContext} from '@typings/session';
 
-export function observePollRoom(session: SessionContext, roomId: string): LiveQuery<PollRoom> {
+const queriesBySession = new WeakMap<SessionContext, Map<string, LiveQuery<PollRoom>>>();
+
+function createPollRoomQuery(session: SessionContext, roomId: string): LiveQuery<PollRoom> {
     return new DatabaseQuery<PollRoom>(session, {
         tables: ['encrypted_rooms', 'room_state'],
         roomId,
@@ -16,4 +18,12 @@ export function observePollRoom(session: SessionContext, roomId: string): LiveQu
             isEncrypted: await readEncryptedRoomRow(reader, roomId) !== undefined,
         }),
     });
+}
+
+/** The polls of a room share one query, so that a card that scrolls into view has its final height from its first render. */
+export function observePollRoom(session: SessionContext, roomId: string): LiveQuery<PollRoom> {
+    const queries = queriesBySession.get(session) ?? new Map<string, LiveQuery<PollRoom>>();
+    const query = queries.get(roomId) ?? createPollRoomQuery(session, roomId);
+    queriesBySession.set(session, queries.set(roomId, query));
+    return query;
 }
