@@ -31,6 +31,9 @@ export type SessionState = {
     /** True once a sync response has been stored, in this run or an earlier one. */
     isInitialSyncDone: boolean;
 
+    /** True while the app, or its browser tab, is not visible. */
+    isInBackground?: boolean;
+
     /** True if this run of the app created the device by signing in. */
     isNewDevice?: boolean;
 

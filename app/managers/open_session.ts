@@ -67,7 +67,7 @@ function startEncryption({encryption, store, signal}: SessionContext): void {
     });
 }
 
-function watchDevice({connectivity, foregroundState}: RuntimeDependencies, syncManager: SyncManager, signal: AbortSignal): void {
+function watchDevice({connectivity, foregroundState}: RuntimeDependencies, syncManager: SyncManager, {signal, store}: SessionContext) {
     signal.addEventListener('abort', connectivity.subscribe((hasNetwork) => {
         if (hasNetwork) {
             syncManager.ensureConnected();
@@ -76,6 +76,7 @@ function watchDevice({connectivity, foregroundState}: RuntimeDependencies, syncM
         }
     }));
     signal.addEventListener('abort', foregroundState.subscribe((isForeground) => {
+        store.setState({isInBackground: !isForeground});
         if (isForeground) {
             syncManager.ensureConnected();
         }
@@ -130,7 +131,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
     calls.start();
     notifications.start();
     void syncManager.run();
-    watchDevice(dependencies, syncManager, signal);
+    watchDevice(dependencies, syncManager, session);
 
     const close = async () => {
         controller.abort();

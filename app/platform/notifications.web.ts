@@ -14,7 +14,8 @@ function closeAllNotifications(): void {
 }
 
 function createNotification({id, kind, title, body, target}: SystemNotification): Notification {
-    const notification = new Notification(title, {body, requireInteraction: kind === 'ring'});
+    const icon = document.querySelector<HTMLLinkElement>('link[rel~="icon"]')?.href;
+    const notification = new Notification(title, {body, icon, requireInteraction: kind === 'ring'});
     notification.addEventListener('click', () => {
         window.focus();
         closeNotification(id);

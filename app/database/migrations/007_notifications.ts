@@ -4,7 +4,6 @@ export default `
         room_id TEXT NOT NULL,
         event_id TEXT NOT NULL,
         received_ts INTEGER NOT NULL,
-        is_backlog INTEGER NOT NULL,
         shown_kind TEXT,
         PRIMARY KEY (room_id, event_id),
         UNIQUE (room_id, shown_kind)

@@ -5,7 +5,6 @@ import type {StoreApi} from 'zustand/vanilla';
 
 export type NotificationsState = {
     settings: NotificationSettings;
-    isForeground: boolean;
 
     /** The number of rooms that need attention. Unset until the first read. */
     badgeCount?: number;

@@ -1,11 +1,9 @@
-import {toSqlBoolean} from '@database/rows';
 import {PAIR_LIST} from '@database/transaction';
 
 import type {RoomUpdate, SyncBatch} from '@client/sync_batch';
-import type {SqlBoolean} from '@database/rows';
 import type {Transaction} from '@database/transaction';
 import type {NotificationKind} from '@typings/platform/notifications';
-import type {SessionContext} from '@typings/session';
+import type {SessionContext, SessionState} from '@typings/session';
 
 /** A new event or invite that awaits a decision, or whose notification is showing. */
 export type CandidateRow = {
@@ -14,14 +12,19 @@ export type CandidateRow = {
 
     /** In the device's clock. */
     received_ts: number;
-
-    /** True if it happened while the device was not connected. */
-    is_backlog: SqlBoolean;
     shown_kind: NotificationKind | null;
 };
 
 /** The `event_id` of an invite, which sync delivers without one. */
 export const INVITE_EVENT_ID = '';
+
+/** In the foreground, the open room shows its own messages, and the room list shows what arrived while the device was offline. */
+function selectRooms(batch: SyncBatch, {isInitialSyncDone, isInBackground, connectionState, timelineWindows}: SessionState): RoomUpdate[] {
+    if (!isInitialSyncDone || batch.isReset) {
+        return [];
+    }
+    return isInBackground ? batch.rooms : batch.rooms.filter(({roomId}) => connectionState === 'online' && !timelineWindows.has(roomId));
+}
 
 function listEventIds({membership, timelineEvents}: RoomUpdate, userId: string): string[] {
     if (membership === 'invite') {
@@ -32,22 +35,21 @@ function listEventIds({membership, timelineEvents}: RoomUpdate, userId: string):
 
 /** Must run before the rooms of `batch` are stored: the history of a room that the device sees for the first time is not new. */
 export async function addNotificationCandidates(transaction: Transaction, session: SessionContext, batch: SyncBatch): Promise<void> {
-    const {isInitialSyncDone, connectionState} = session.store.getState();
-    const rooms = isInitialSyncDone && !batch.isReset ? batch.rooms : [];
+    const rooms = selectRooms(batch, session.store.getState());
     const keys = rooms.flatMap((room) => listEventIds(room, session.account.userId).map((eventId) => [room.roomId, eventId]));
     if (keys.length === 0) {
         return;
     }
 
     await transaction.mutate('notification_candidates', `
-        INSERT OR IGNORE INTO notification_candidates (room_id, event_id, received_ts, is_backlog)
-        SELECT value ->> 0, value ->> 1, ?, ? FROM json_each(?) LEFT JOIN rooms ON rooms.room_id = value ->> 0
+        INSERT OR IGNORE INTO notification_candidates (room_id, event_id, received_ts)
+        SELECT value ->> 0, value ->> 1, ? FROM json_each(?) LEFT JOIN rooms ON rooms.room_id = value ->> 0
         WHERE iif(
             value ->> 1 = '${INVITE_EVENT_ID}',
             membership IS NOT 'invite',
             membership = 'join' AND NOT EXISTS (SELECT 1 FROM events WHERE events.room_id = rooms.room_id AND event_id = value ->> 1)
         )
-    `, Date.now(), toSqlBoolean(connectionState !== 'online'), keys);
+    `, Date.now(), keys);
 }
 
 export async function deleteCandidates(transaction: Transaction, rows: CandidateRow[]): Promise<void> {

@@ -34,7 +34,7 @@ export function clearNotifications(presenter: NotificationPresenter): void {
 
 /** Connects a session to the system's notifications and badge, and to the push gateway. It needs no mounted view. */
 export class NotificationManager {
-    readonly store = createStore<NotificationsState>(() => ({settings: DEFAULT_NOTIFICATION_SETTINGS, isForeground: true}));
+    readonly store = createStore<NotificationsState>(() => ({settings: DEFAULT_NOTIFICATION_SETTINGS}));
 
     private readonly session: ManagedSession;
     private readonly dependencies: RuntimeDependencies;
@@ -49,12 +49,8 @@ export class NotificationManager {
     }
 
     start(): void {
-        const {signal} = this.session;
-        signal.addEventListener('abort', this.dependencies.foregroundState.subscribe((isForeground) => {
-            this.store.setState({isForeground});
-        }));
         this.watchBadgeCount();
-        createSessionTask('Starting notifications', signal, () => this.startNotifiers()).requestRun();
+        createSessionTask('Starting notifications', this.session.signal, () => this.startNotifiers()).requestRun();
     }
 
     /** Applies the value at once, and reverts it if it cannot be stored. */
@@ -117,7 +113,7 @@ export class NotificationManager {
 
     /** A ring starts from the push alone. Everything else appears, or clears, through the sync that the push triggers. */
     private handlePush(payload: PushPayload): void {
-        if (!this.store.getState().isForeground) {
+        if (this.session.store.getState().isInBackground) {
             this.session.syncManager.ensureConnected();
         }
 

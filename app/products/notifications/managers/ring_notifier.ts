@@ -41,7 +41,11 @@ export class RingNotifier {
                 this.adoptSyncedRings();
             }
         });
-        this.context.store.subscribe(() => this.task.requestRun());
+        this.context.session.store.subscribe((state, previousState) => {
+            if (state.isInBackground !== previousState.isInBackground) {
+                this.task.requestImmediateRun();
+            }
+        });
         this.adoptSyncedRings();
     }
 
@@ -67,8 +71,8 @@ export class RingNotifier {
     }
 
     private getRingsById(): Map<string, CallAddress> {
-        const {isForeground, settings} = this.context.store.getState();
-        const rings = settings.ring && !isForeground ? [...this.pushedRings.values(), ...this.callsStore.getState().rings] : [];
+        const shouldNotify = this.context.store.getState().settings.ring && this.context.session.store.getState().isInBackground;
+        const rings = shouldNotify ? [...this.pushedRings.values(), ...this.callsStore.getState().rings] : [];
         return new Map(rings.map((ring) => [buildRingId(ring), ring]));
     }
 

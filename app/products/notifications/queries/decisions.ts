@@ -38,13 +38,6 @@ const MAX_CANDIDATE_AGE_MS = 600_000;
 const DISCARD: Outcome = {action: 'discard'};
 const WAIT: Outcome = {action: 'wait'};
 
-/** In the foreground, the open room shows its own messages and the room list shows the backlog. */
-function isRelevant({session, store}: NotifierContext, candidate: OpenCandidateRow): boolean {
-    const isOnScreen = Boolean(candidate.is_backlog) || session.store.getState().timelineWindows.has(candidate.room_id);
-    const isRecent = Date.now() - candidate.received_ts < MAX_CANDIDATE_AGE_MS;
-    return Boolean(candidate.is_unread) && isRecent && !(isOnScreen && store.getState().isForeground);
-}
-
 function applyToggles(settings: NotificationSettings, notification: SystemNotification): Outcome {
     return settings[notification.kind] ? {action: 'show', notification} : DISCARD;
 }
@@ -105,7 +98,7 @@ export async function readDecisions(reader: Reader, context: NotifierContext): P
     const decisions: Decision[] = [];
     for (const candidate of await readOpenCandidates(reader)) {
         let outcome = DISCARD;
-        if (isRelevant(context, candidate)) {
+        if (candidate.is_unread && Date.now() - candidate.received_ts < MAX_CANDIDATE_AGE_MS) {
             const roomContext = roomContexts.get(candidate.room_id) ?? await readRoomContext(reader, context, candidate.room_id);
             roomContexts.set(candidate.room_id, roomContext);
             outcome = roomContext ? await decideCandidate(roomContext, candidate) : DISCARD;
