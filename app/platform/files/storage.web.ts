@@ -7,13 +7,15 @@ import {AppError} from '@utils/errors';
 
 import {createLocalFile, getBlob} from './blob_uris';
 
-import type {FileStorage, StorageDirectory, StoragePath} from '@typings/platform/file_storage';
+import type {Bytes, FileStorage, StorageDirectory, StoragePath} from '@typings/platform/file_storage';
 
 type PathKey = [StorageDirectory, string];
 
 type Schema = DBSchema & {
     chunks: {key: number; value: StoragePath & {blob: Blob}; indexes: {path: PathKey}};
 };
+
+const COPY_CHUNK_BYTES = 4 * 1024 * 1024;
 
 let connection: Promise<IDBPDatabase<Schema>> | undefined;
 
@@ -27,7 +29,8 @@ function getDatabase(): Promise<IDBPDatabase<Schema>> {
     return connection;
 }
 
-async function appendBlob({directory, name}: StoragePath, blob: Blob): Promise<void> {
+async function appendBytes({directory, name}: StoragePath, bytes: Bytes): Promise<void> {
+    const blob = new Blob([bytes]);
     try {
         await (await getDatabase()).add('chunks', {directory, name, blob});
     } catch (error) {
@@ -36,9 +39,27 @@ async function appendBlob({directory, name}: StoragePath, blob: Blob): Promise<v
     }
 }
 
+async function readBytes(blob: Blob, offset: number, length: number): Promise<Bytes> {
+    try {
+        return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+    } catch (error) {
+        throw new AppError('file_unreadable', `Cannot read ${length} bytes at offset ${offset}`, error);
+    }
+}
+
+/** Copies the bytes, because IndexedDB may store a picked file as a mere reference to the original. */
+async function importFile(uri: string, path: StoragePath): Promise<void> {
+    const blob = getBlob(uri);
+    let offset = 0;
+    do {
+        await appendBytes(path, await readBytes(blob, offset, COPY_CHUNK_BYTES));
+        offset += COPY_CHUNK_BYTES;
+    } while (offset < blob.size);
+}
+
 export const fileStorage: FileStorage = {
-    appendBytes: (path, bytes) => appendBlob(path, new Blob([bytes])),
-    importFile: (uri, path) => appendBlob(path, getBlob(uri)),
+    appendBytes,
+    importFile,
     openFile: async ({directory, name}, mimeType) => {
         const chunks = await (await getDatabase()).getAllFromIndex('chunks', 'path', [directory, name]);
         if (chunks.length === 0) {
@@ -46,10 +67,7 @@ export const fileStorage: FileStorage = {
         }
 
         const blob = new Blob(chunks.map((chunk) => chunk.blob), {type: mimeType});
-        return {
-            ...createLocalFile(blob),
-            readBytes: async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
-        };
+        return {...createLocalFile(blob), readBytes: (offset, length) => readBytes(blob, offset, length)};
     },
     listFileNames: async (directory) => {
         // An array sorts after every string.

@@ -111,6 +111,14 @@ test('a file one byte over the limit is refused without being stored', async () 
     expect(await listQueuedFiles()).toEqual([]);
 });
 
+test('a file that is cancelled while it is being copied is not queued', async () => {
+    const {app, roomId, listQueuedFiles} = await startSender();
+
+    const {error} = await sendFile(app.session, roomId, await createPickedFile(app, REPORT), {signal: AbortSignal.abort()});
+
+    expect([error.code, await app.readMessages(roomId), await listQueuedFiles()]).toEqual(['cancelled', [], []]);
+});
+
 test('a download stops at the size limit of its source', async () => {
     const {app, user} = await startSender();
     const source = {url: await uploadFile(user, REPORT.bytes), mimeType: 'image/png'};

@@ -43,6 +43,9 @@ export type OutgoingAttachment = {
 
     /** `msgtype` and any further fields of the event. `body` defaults to the file name, and `info` gains the type and size. */
     content: JsonObject & {msgtype: string; info?: JsonObject};
+
+    /** Aborting it while the files are being copied leaves nothing queued. */
+    signal?: AbortSignal;
 };
 
 /** The completed fraction of each running transfer, by the `url` of its source. */

@@ -14,6 +14,7 @@ import type {MessageItem} from '@typings/timeline';
 import type {ActionResult} from '@utils/errors';
 
 export type SendOptions = {
+    signal?: AbortSignal;
     caption?: string;
     quotedMessage?: Pick<MessageItem, 'isOwn' | 'key' | 'sender'>;
 
@@ -74,7 +75,8 @@ export function sendFile(
     options: SendOptions = {},
 ): Promise<ActionResult<{txnId: string}>> {
     const queue: QueueAttachment = (attachment) => {
-        return queueAttachment(session, roomId, {...attachment, content: {...attachment.content, ...buildMessageFields(options)}});
+        const content = {...attachment.content, ...buildMessageFields(options)};
+        return queueAttachment(session, roomId, {...attachment, content, signal: options.signal});
     };
 
     return runAction(() => {

@@ -20,7 +20,7 @@ export function useFileSelection() {
 
     useEffect(() => () => selectedFiles.forEach(removeFile), [selectedFiles, removeFile]);
 
-    return {files, addFiles, removeFile, hasFile: (file: PickedFile) => selectedFiles.has(file)};
+    return {files, addFiles, removeFile};
 }
 
 export type FileSelection = ReturnType<typeof useFileSelection>;

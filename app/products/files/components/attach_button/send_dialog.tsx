@@ -34,9 +34,10 @@ const styles = StyleSheet.create({
 });
 
 export default function SendDialog({roomId, selection, caption, onChangeCaption}: Props) {
-    const {files, hasFile, removeFile} = selection;
+    const {files, removeFile} = selection;
     const intl = useIntl();
     const session = useSession();
+    const [controller] = useState(() => new AbortController());
     const [asFile, setAsFile] = useState(false);
     const [isQueueing, setIsQueueing] = useState(false);
     const [failure, setFailure] = useState<{file: PickedFile; error: AppError}>();
@@ -50,13 +51,11 @@ export default function SendDialog({roomId, selection, caption, onChangeCaption}
     };
     const canSend = !files.some(getSizeError);
 
-    /** The first file carries the caption and the reply. Stops at a file that fails, or that was removed meanwhile. */
+    /** The first file carries the caption and the reply. Stops at a file that fails. */
     const queueFiles = async () => {
+        const options = {asFile, signal: controller.signal};
         for (const [index, file] of files.entries()) {
-            if (!hasFile(file)) {
-                return;
-            }
-            const {error} = await sendFile(session, roomId, file, index === 0 ? {asFile, caption, quotedMessage} : {asFile});
+            const {error} = await sendFile(session, roomId, file, index === 0 ? {...options, caption, quotedMessage} : options);
             if (error) {
                 setFailure({file, error});
                 return;
@@ -77,6 +76,11 @@ export default function SendDialog({roomId, selection, caption, onChangeCaption}
         }
     };
 
+    const cancelSending = () => {
+        controller.abort();
+        files.forEach(removeFile);
+    };
+
     return (
         <Dialog
             title={intl.formatMessage({id: 'files.send.title', defaultMessage: '{count, plural, one {Send attachment} other {Send # attachments}}'}, {count: files.length})}
@@ -86,7 +90,7 @@ export default function SendDialog({roomId, selection, caption, onChangeCaption}
                 isLoading: isQueueing,
                 onPress: sendFiles,
             }}
-            onClose={() => files.forEach(removeFile)}
+            onClose={cancelSending}
         >
             {files.map((file) => (
                 <SelectedFileRow
