@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
         paddingVertical: 8,
         borderRadius: RADIUS.bubble,
     },
+    stacked: {flexDirection: 'column', flexWrap: 'nowrap'},
     tail: {position: 'absolute', top: 11, width: 10, height: 10, borderRadius: 1, transform: [{rotate: '45deg'}]},
     ownTail: {end: -4},
     otherTail: {start: -4},
@@ -59,7 +60,7 @@ export default function Bubble({roomId, message, hasTail}: Props) {
             {...pointerProps}
             accessible={false}
             tabIndex={-1}
-            style={[styles.bubble, {backgroundColor}]}
+            style={[styles.bubble, content.kind === 'attachment' && styles.stacked, {backgroundColor}]}
             testID='room.message.bubble'
         >
             {hasTail && <View style={[styles.tail, isOwn ? styles.ownTail : styles.otherTail, {backgroundColor}]} />}

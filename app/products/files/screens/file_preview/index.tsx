@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
 
 export default function FilePreview({message, gallery, onSelect, onClose}: Props) {
     const intl = useIntl();
-    const {attachment} = message.content;
+    const {sender, timestamp, content: {attachment}} = message;
 
     // Paging wraps around, because a button that became disabled would lose the keyboard focus.
     const runCommand = (command: SwipeCommand) => {
@@ -74,8 +74,8 @@ export default function FilePreview({message, gallery, onSelect, onClose}: Props
                         <Header
                             title={attachment.name}
                             subtitle={intl.formatMessage(
-                                {id: 'file_preview.sender', defaultMessage: '{name} · {timestamp, date, medium}, {timestamp, time, clock}'},
-                                {name: message.sender.displayName, timestamp: message.timestamp},
+                                {id: 'file_preview.sender', defaultMessage: '{name} · {timestamp, date, medium}, {time}'},
+                                {name: sender.displayName, timestamp, time: intl.formatTime(timestamp, {format: 'clock'})},
                             )}
                             onBack={onClose}
                             actions={gallery.length > 1 && pagingButtons}
