@@ -5,6 +5,34 @@ import type {LaunchOptions} from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// Chromium reads only the last --disable-features argument, so this list replaces Playwright's.
+const DISABLED_FEATURES = [
+
+    // These contact other hosts or change the requested URL.
+    'AimEnabled',
+    'HttpsFirstBalancedModeAutoEnable',
+    'HttpsUpgrades',
+    'LensOverlay',
+    'MediaRouter',
+    'NetworkTimeServiceQuerying',
+    'OptimizationHints',
+    'PreconnectToSearch',
+
+    // These interfere with automation.
+    'AvoidCorsURLLoaderRestartOnRedirect',
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose',
+    'PaintHolding',
+
+    // These start a renderer for the browser's own interface, which costs a second of CPU for each context.
+    'InitialWebUI',
+    'PreloadTopChromeWebUI',
+    'WebUIOmniboxAimPopup',
+    'WebUIOmniboxFullPopup',
+    'WebUIOmniboxPopup',
+    'WebUIReloadButton',
+];
+
 function findExecutablePath(): string {
     const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
     const candidates = EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => path.join(directory, name)));
@@ -18,6 +46,13 @@ function findExecutablePath(): string {
 export function getLaunchOptions(): LaunchOptions {
     return {
         executablePath: findExecutablePath(),
-        args: ['--disable-background-networking', '--disable-component-update', '--disable-domain-reliability', '--no-pings'],
+        args: [
+            '--disable-background-networking',
+            '--disable-component-update',
+            '--disable-domain-reliability',
+            `--disable-features=${DISABLED_FEATURES.join(',')}`,
+            '--disable-gpu',
+            '--no-pings',
+        ],
     };
 }
