@@ -28,7 +28,6 @@ const styles = StyleSheet.create({
         paddingVertical: 8,
         borderRadius: RADIUS.bubble,
     },
-    stacked: {flexDirection: 'column', flexWrap: 'nowrap'},
     tail: {position: 'absolute', top: 11, width: 10, height: 10, borderRadius: 1, transform: [{rotate: '45deg'}]},
     ownTail: {end: -4},
     otherTail: {start: -4},
@@ -60,7 +59,7 @@ export default function Bubble({roomId, message, hasTail}: Props) {
             {...pointerProps}
             accessible={false}
             tabIndex={-1}
-            style={[styles.bubble, content.kind === 'attachment' && styles.stacked, {backgroundColor}]}
+            style={[styles.bubble, {backgroundColor}]}
             testID='room.message.bubble'
         >
             {hasTail && <View style={[styles.tail, isOwn ? styles.ownTail : styles.otherTail, {backgroundColor}]} />}
@@ -72,7 +71,7 @@ export default function Bubble({roomId, message, hasTail}: Props) {
                     onLongPress={pointerProps.onLongPress}
                 />
             )}
-            <View style={[styles.content, content.kind === 'poll' && styles.stackedContent]}>
+            <View style={[styles.content, (content.kind === 'poll' || content.kind === 'attachment') && styles.stackedContent]}>
                 <View style={styles.body}>
                     <MessageBody
                         kind={content.kind}
