@@ -50,6 +50,10 @@ export default defineConfig([
         },
     },
     {
+        files: ['public/*_worklet.js'],
+        languageOptions: {globals: globals.audioWorklet},
+    },
+    {
         files: ['app/utils/log.ts'],
         rules: {'no-console': 'off'},
     },

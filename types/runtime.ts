@@ -9,6 +9,7 @@ import type {FilePlatform, PostFile} from '@typings/platform/files';
 import type {KeyValueStore} from '@typings/platform/key_value_store';
 import type {NotificationPresenter} from '@typings/platform/notifications';
 import type {SqliteDriver} from '@typings/platform/sqlite';
+import type {VoicePlatform} from '@typings/platform/voice';
 import type {Session} from '@typings/session';
 import type {ConnectSocket} from '@typings/socket';
 import type {AppError, ErrorCode} from '@utils/errors';
@@ -32,6 +33,7 @@ export type RuntimeDependencies = {
     foregroundState: ForegroundState;
     device: Device;
     calls: CallDependencies;
+    voice: VoicePlatform;
     notificationPresenter: NotificationPresenter;
 
     /** Without it, notifications appear only while the app runs. */

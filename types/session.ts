@@ -14,6 +14,7 @@ import type {Device} from '@typings/platform/device';
 import type {ReauthenticationPrompt} from '@typings/reauthentication';
 import type {ComposerTarget, JumpRequest, TimelineWindow, UnsavedMessage} from '@typings/timeline';
 import type {ErrorCode} from '@utils/errors';
+import type {VoiceServices} from '@voice/types';
 import type {StoreApi} from 'zustand/vanilla';
 
 export type Account = {
@@ -95,6 +96,7 @@ export type Session = SessionContext & {
     recovery: RecoveryManager;
     verification: VerificationManager;
     calls: CallManager;
+    voice: VoiceServices;
     notifications: NotificationManager;
 
     /** Stops all background work and closes the database and the crypto engine. Deletes nothing. */

@@ -4,6 +4,7 @@ import type {BasicEvent} from '@chancery/protocol/events';
 import type {Attachment} from '@files/types';
 import type {PollContent} from '@polls/types';
 import type {ErrorCode} from '@utils/errors';
+import type {VoiceContent} from '@voice/types';
 
 export type Person = {
     userId: string;
@@ -27,6 +28,7 @@ export type LocationContent = {kind: 'location'; description?: string; latitude:
 export type MessageContent =
     | TextContent
     | AttachmentContent
+    | VoiceContent
     | StickerContent
     | LocationContent
     | PollContent

@@ -36,6 +36,8 @@ export function formatMessageContent(intl: IntlShape, content: MessageContent, s
             return intl.formatMessage(CALL_KINDS[content.callKind]);
         case 'attachment':
             return formatAttachmentSummary(intl, content.attachment);
+        case 'voice':
+            return intl.formatMessage({id: 'message.voice', defaultMessage: 'Voice message'});
         case 'sticker':
             return intl.formatMessage({id: 'message.sticker', defaultMessage: 'Sticker: {description}'}, {description: content.description});
         case 'location':

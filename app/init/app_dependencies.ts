@@ -23,6 +23,9 @@ import QrCamera from '@platform/qr_camera';
 import {secureStore} from '@platform/secure_store';
 import {sqlite} from '@platform/sqlite';
 import StreamView from '@platform/stream_view';
+import {decodeOgg} from '@platform/voice/ogg_decoder';
+import {startPlayer} from '@platform/voice/player';
+import {recorder} from '@platform/voice/recorder';
 import {webRtc} from '@platform/webrtc';
 
 import type {AppDependencies} from '@typings/app_dependencies';
@@ -49,6 +52,7 @@ export function createAppDependencies(): AppDependencies {
         foregroundState,
         device,
         calls: {webRtc, audio: callAudio, timeouts: CALL_TIMEOUTS},
+        voice: {recorder, startPlayer, decodeOgg},
         notificationPresenter,
         defaultServerAddress: getDefaultServerAddress(),
         permissions,

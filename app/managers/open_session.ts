@@ -14,6 +14,7 @@ import {readSyncToken} from '@queries/sync_state';
 import {startSearchIndexer} from '@search/indexer';
 import {createSessionStore} from '@store/session_store';
 import {toAppError} from '@utils/errors';
+import {createVoiceServices} from '@voice/managers/voice_services';
 
 import {DecryptionManager} from './decryption_manager';
 import {startDirectRoomPublisher} from './direct_room_publisher';
@@ -116,6 +117,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
     const calls = new CallManager({session, syncManager, keyInbox}, dependencies.calls);
     const notifications = new NotificationManager({...session, calls, syncManager}, dependencies);
     const files = createFileServices(session, dependencies.files);
+    const voice = createVoiceServices({...session, files}, calls, dependencies.voice);
 
     startReadState(session);
     startSearchIndexer(session);
@@ -135,7 +137,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
 
     const close = async () => {
         controller.abort();
-        await encryption.close().finally(() => database.close());
+        await Promise.all([voice.stopAudio(), encryption.close()]).finally(() => database.close());
     };
-    return {...session, syncManager, files, recovery, verification, calls, notifications, close};
+    return {...session, syncManager, files, recovery, verification, calls, voice, notifications, close};
 }

@@ -57,6 +57,9 @@ export type ErrorCode =
     | 'storage_full'
     | 'no_camera'
     | 'share_refused'
+    | 'recording_failed'
+    | 'audio_in_use'
+    | 'audio_unplayable'
     | 'unknown';
 
 export class AppError extends Error {

@@ -6,6 +6,7 @@ import {EventType} from '@chancery/protocol/events';
 import {parseReplyTargetId, RelationType} from '@chancery/protocol/relations';
 import {parseAttachment} from '@files/utils/attachment_content';
 import {parsePollStart, PollEventType} from '@polls/events';
+import {parseVoiceMessage} from '@voice/utils/voice_content';
 
 import {HTML_FORMAT} from './markup/types';
 import {replaceLoneSurrogates, sanitizeLabel} from './untrusted_text';
@@ -65,7 +66,8 @@ const CONTENT_PARSERS: ContentParser[] = [
     {type: EventType.Message, msgtype: 'm.emote', parse: (content) => parseText('emote', content)},
     {type: EventType.Message, msgtype: 'm.notice', parse: (content) => parseText('notice', content)},
     {type: EventType.Message, msgtype: 'm.location', parse: parseLocation},
-    ...['m.audio', 'm.file', 'm.image', 'm.video'].map((msgtype) => ({type: EventType.Message, msgtype, parse: parseAttachmentMessage})),
+    {type: EventType.Message, msgtype: 'm.audio', parse: (content) => parseVoiceMessage(content) ?? parseAttachmentMessage(content)},
+    ...['m.file', 'm.image', 'm.video'].map((msgtype) => ({type: EventType.Message, msgtype, parse: parseAttachmentMessage})),
     {type: EventType.Sticker, parse: parseSticker},
     {type: PollEventType.Start, parse: parsePollStart},
     {type: CallEventType.Invite, parse: parseCallInvite},

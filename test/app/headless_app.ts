@@ -15,6 +15,7 @@ import {FakeCallAudio, FakeWebRtc} from '@test/calls/fake_webrtc';
 import {createInProcessCryptoHost} from '@test/crypto/in_process_host';
 import {createNodeFilePlatform, createPostFile} from '@test/files/node_file_platform';
 import {FakeNotificationPresenter} from '@test/notifications/fake_presenter';
+import {FakeVoicePlatform} from '@test/voice/fake_voice_platform';
 
 import {FakeAuthBrowser} from './fake_auth_browser';
 import {createMemoryStore} from './key_value_store';
@@ -59,6 +60,7 @@ export class HeadlessApp {
     readonly foregroundState = new BooleanSource();
     readonly calls = {webRtc: new FakeWebRtc(), audio: new FakeCallAudio(), timeouts: {...CALL_TIMEOUTS}};
     readonly notifications = new FakeNotificationPresenter();
+    readonly voice = new FakeVoicePlatform();
     runtime: Runtime;
 
     readonly #transport: Transport;
@@ -107,6 +109,7 @@ export class HeadlessApp {
             connectivity: network.connectivity,
             foregroundState,
             calls: this.calls,
+            voice: this.voice.createPlatform(storage.storage.files.storage),
             notificationPresenter: this.notifications,
             pushGateway: this.#pushGateway,
             device: {createUuid: () => crypto.randomUUID(), getDisplayName: () => 'Headless app'},

@@ -5,7 +5,9 @@ import {createStylesHook} from '@context/theme';
 
 const ICON_COLORS = {plain: 'headerText', muted: 'secondaryText', primary: 'onAccent'} as const;
 
-type Props = Pick<TouchableProps, 'aria-expanded' | 'disabled' | 'onPress' | 'ref' | 'testID'> & {
+type HoldProps = Pick<TouchableProps, 'delayLongPress' | 'onLongPress' | 'onPressOut' | 'pressRetentionOffset'>;
+
+type Props = HoldProps & Pick<TouchableProps, 'aria-expanded' | 'disabled' | 'onPress' | 'ref' | 'testID'> & {
     icon: IconName;
     label: string;
     variant?: keyof typeof ICON_COLORS;

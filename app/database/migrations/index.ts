@@ -5,11 +5,12 @@ import search from './004_search';
 import files from './005_files';
 import calls from './006_calls';
 import notifications from './007_notifications';
+import voiceDrafts from './008_voice_drafts';
 
 import type {SqliteConnection} from '@typings/platform/sqlite';
 
 /** Append only. `PRAGMA user_version` holds the number of migrations that a database has had. */
-const MIGRATIONS = [initialSchema, readState, drafts, search, files, calls, notifications];
+const MIGRATIONS = [initialSchema, readState, drafts, search, files, calls, notifications, voiceDrafts];
 
 export async function applyMigrations(connection: SqliteConnection): Promise<void> {
     const [row] = await connection.executeQuery<{user_version: number}>('PRAGMA user_version', []);

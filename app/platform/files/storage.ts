@@ -1,4 +1,5 @@
 import {Directory, File, FileMode, Paths} from 'expo-file-system';
+import {Platform} from 'react-native';
 
 import {deleteIfPresent} from './temporary_file';
 
@@ -6,7 +7,13 @@ import type {Bytes, FileStorage, StorageDirectory, StoragePath} from '@typings/p
 
 const ROOT_NAME = 'files';
 
+/** expo-audio records only into this directory. */
+const RECORDINGS_NAME = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
+
 function getDirectory(directory: StorageDirectory): Directory {
+    if (directory === 'recordings') {
+        return new Directory(Paths.document, RECORDINGS_NAME);
+    }
     return new Directory(directory === 'cache' ? Paths.cache : Paths.document, ROOT_NAME, directory);
 }
 
@@ -66,6 +73,7 @@ export const fileStorage: FileStorage = {
     },
     deleteAllFiles: () => {
         [Paths.cache, Paths.document].forEach((parent) => deleteIfPresent(new Directory(parent, ROOT_NAME)));
+        deleteIfPresent(getDirectory('recordings'));
         return Promise.resolve();
     },
 };

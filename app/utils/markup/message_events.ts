@@ -41,8 +41,12 @@ export function toComposedText({body, html}: TextContent): ComposedText {
     return {text: body, mentions: extractMentions(body, html)};
 }
 
+export function buildReplyRelation(quoted: Pick<MessageItem, 'key'> | undefined): JsonObject {
+    return quoted ? {'m.relates_to': {'m.in_reply_to': {event_id: quoted.key}}} : {};
+}
+
 export function buildTextEvent(composed: ComposedText, ownUserId: string, quoted?: Pick<MessageItem, 'key' | 'sender'>): BasicEvent {
-    const relation: JsonObject = quoted ? {'m.relates_to': {'m.in_reply_to': {event_id: quoted.key}}} : {};
+    const relation = buildReplyRelation(quoted);
     return {type: EventType.Message, content: {msgtype: 'm.text', ...buildTextFields(composed, ownUserId, quoted?.sender), ...relation}};
 }
 

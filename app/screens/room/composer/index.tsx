@@ -1,6 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
 import {defineMessage, defineMessages, useIntl} from 'react-intl';
-import {View, type TextInputInstance} from 'react-native';
 
 import Banner from '@components/banner';
 import BottomBar from '@components/bottom_bar';
@@ -8,6 +7,7 @@ import IconButton from '@components/icon_button';
 import {MIN_TARGET_SIZE, RADIUS} from '@constants/layout';
 import {createStylesHook} from '@context/theme';
 import {ERROR_MESSAGES} from '@i18n/error_messages';
+import VoiceComposer from '@voice/components/voice_composer';
 
 import {useTypingReporter} from '../presence/typing_reporter';
 
@@ -19,6 +19,7 @@ import SuggestionList from './suggestion_list';
 import TargetBar from './target_bar';
 
 import type {Room} from '@typings/rooms';
+import type {TextInputInstance} from 'react-native';
 
 type Props = {
     room: Room;
@@ -36,7 +37,6 @@ const SUBMIT_MESSAGES = defineMessages({
 
 const useStyles = createStylesHook((theme) => ({
     error: {marginHorizontal: 12, marginTop: 8},
-    row: {flexDirection: 'row', alignItems: 'flex-end', gap: 4, padding: 8},
     input: {
         flex: 1,
         minHeight: MIN_TARGET_SIZE,
@@ -99,6 +99,16 @@ export default function Composer({room}: Props) {
         }
     };
 
+    const submitButton = (
+        <IconButton
+            icon={isEditing ? 'check' : 'send'}
+            variant='primary'
+            label={intl.formatMessage(isEditing ? SUBMIT_MESSAGES.save : SUBMIT_MESSAGES.send)}
+            disabled={isBlank}
+            onPress={sendMessage}
+        />
+    );
+
     return (
         <BottomBar>
             <SuggestionList {...autocomplete.listProps} />
@@ -115,7 +125,13 @@ export default function Composer({room}: Props) {
                     onCancel={clearTarget}
                 />
             )}
-            <View style={styles.row}>
+            <VoiceComposer
+                roomId={room.roomId}
+                quotedMessage={target?.message}
+                isEditing={isEditing}
+                textSubmitButton={isEditing || composed.text !== '' ? submitButton : undefined}
+                onSent={clearTarget}
+            >
                 <AddButton roomId={room.roomId} />
                 <MessageInput
                     {...autocomplete.inputProps}
@@ -130,14 +146,7 @@ export default function Composer({room}: Props) {
                     onBlur={() => setIsFocused(false)}
                     style={[styles.input, isFocused && styles.focusedInput]}
                 />
-                <IconButton
-                    icon={isEditing ? 'check' : 'send'}
-                    variant='primary'
-                    label={intl.formatMessage(isEditing ? SUBMIT_MESSAGES.save : SUBMIT_MESSAGES.send)}
-                    disabled={isBlank}
-                    onPress={sendMessage}
-                />
-            </View>
+            </VoiceComposer>
         </BottomBar>
     );
 }

@@ -2,6 +2,7 @@ import CallBody from '@calls/components/call_body';
 import AttachmentBody from '@files/components/attachment_body';
 import StickerBody from '@files/components/attachment_body/sticker_body';
 import PollCard from '@polls/components/poll_card';
+import VoiceBody from '@voice/components/voice_body';
 
 import LocationBody from './location_body';
 import PlaceholderBody from './placeholder_body';
@@ -20,6 +21,7 @@ const BODY_RENDERERS: BodyRenderers = {
     emote: TextBody,
     notice: TextBody,
     attachment: AttachmentBody,
+    voice: VoiceBody,
     sticker: StickerBody,
     location: LocationBody,
     poll: PollCard,

@@ -1,0 +1,78 @@
+import {useRef} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {trigger} from 'react-native-haptic-feedback';
+
+import IconButton from '@components/icon_button';
+import PermissionDialog from '@components/permission_dialog';
+import {useSession} from '@context/session';
+import {usePermission} from '@hooks/permission';
+import {MIN_RECORDING_MS} from '@voice/constants';
+
+type Props = {
+    isRecording: boolean;
+    onRecord: () => void;
+};
+
+const HOLD_DELAY_MS = 250;
+
+/** A finger that drifts during a long recording still holds the button. */
+const HOLD_RETENTION_OFFSET = 1_000;
+
+const LABELS = defineMessages({
+    record: {id: 'voice.record', defaultMessage: 'Record voice message'},
+    stop: {id: 'voice.stop', defaultMessage: 'Stop recording'},
+});
+
+/** A tap starts or stops the recording. A hold records until it is released. */
+export default function RecordButton({isRecording, onRecord}: Props) {
+    const intl = useIntl();
+    const {recording} = useSession().voice;
+    const microphone = usePermission('microphone');
+    const isHeldRef = useRef(false);
+    const isRequestingRef = useRef(false);
+
+    const startRecording = async () => {
+        if (isRequestingRef.current) {
+            return;
+        }
+        isRequestingRef.current = true;
+        const isGranted = await microphone.request().finally(() => {
+            isRequestingRef.current = false;
+        });
+        if (isGranted) {
+            trigger('impactLight');
+            onRecord();
+        }
+    };
+
+    const startHold = () => {
+        isHeldRef.current = true;
+        if (!isRecording) {
+            void startRecording();
+        }
+    };
+
+    // A hold that ends before anything has been recorded was a slow tap, so the recording continues.
+    const endHold = () => {
+        if (isHeldRef.current && (recording.store.getState().active?.durationMs ?? 0) >= MIN_RECORDING_MS) {
+            void recording.stopRecording();
+        }
+        isHeldRef.current = false;
+    };
+
+    return (
+        <>
+            <IconButton
+                icon={isRecording ? 'stop' : 'microphone-outline'}
+                variant={isRecording ? 'primary' : 'plain'}
+                label={intl.formatMessage(isRecording ? LABELS.stop : LABELS.record)}
+                delayLongPress={HOLD_DELAY_MS}
+                pressRetentionOffset={HOLD_RETENTION_OFFSET}
+                onPress={() => void (isRecording ? recording.stopRecording() : startRecording())}
+                onLongPress={startHold}
+                onPressOut={endHold}
+            />
+            {microphone.refusal && <PermissionDialog {...microphone.refusal} />}
+        </>
+    );
+}

@@ -1,0 +1,1 @@
+../../public/microphone_worklet.js
