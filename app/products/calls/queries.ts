@@ -87,11 +87,8 @@ export function observeOwnMember(session: SessionContext, roomId: string): LiveQ
     });
 }
 
-function toCallMembers(rows: MemberStateRow[]): Array<CallMember & CallAddress> {
-    return rows.flatMap((row) => {
-        const member = parseCallMember(toPerson(row), parseContent(row.content));
-        return member ? {...member, roomId: row.room_id} : [];
-    });
+function toCallMembers(rows: MemberStateRow[]): CallMember[] {
+    return rows.flatMap((row) => parseCallMember(row.room_id, toPerson(row), parseContent(row.content)) ?? []);
 }
 
 /** Includes expired members. See `listActiveMembers`. */
@@ -99,7 +96,7 @@ export async function readCallMembers(reader: Reader, roomId: string): Promise<C
     return toCallMembers(await reader.query(`${MEMBER_STATE_SQL} AND rooms.room_id = ?`, roomId));
 }
 
-export async function readOwnCallMemberships(reader: Reader, userId: string): Promise<Array<CallMember & CallAddress>> {
+export async function readOwnCallMemberships(reader: Reader, userId: string): Promise<CallMember[]> {
     return toCallMembers(await reader.query(`${MEMBER_STATE_SQL} AND state.state_key = ?`, userId));
 }
 

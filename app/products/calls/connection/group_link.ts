@@ -68,7 +68,7 @@ export class GroupLink {
     private async openPeer(): Promise<void> {
         const {session, iceConfiguration} = this.setup.context;
         const configuration = await iceConfiguration.getConfiguration();
-        const deviceKey = await openDeviceChannel(session, this.address);
+        const deviceKey = await openDeviceChannel(session, this.member.roomId, this.address);
         if (this.controller.signal.aborted || this.peer) {
             return;
         }

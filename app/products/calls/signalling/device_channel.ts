@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {CallEventType} from '@chancery/protocol/calls';
 import {EventType} from '@chancery/protocol/events';
 import {CLIENT_API_PATH} from '@client/http';
+import {readEncryptedRoomRow} from '@queries/encryption';
 import {AppError} from '@utils/errors';
 
 import {peerMessageSchema} from './call_messages';
@@ -21,11 +22,12 @@ export function parseGroupSignal({content, sender, senderKey}: DecryptedDeviceEv
 }
 
 /** Establishes an Olm session with a device. Resolves with its Curve25519 key, or with null if it is not trusted. */
-export async function openDeviceChannel({encryption}: SessionContext, address: DeviceAddress): Promise<string | null> {
-    const {engine, keyExchange} = encryption.services;
+export async function openDeviceChannel(session: SessionContext, roomId: string, address: DeviceAddress): Promise<string | null> {
+    const {engine, keyExchange} = session.encryption.services;
 
     // Sync reports device changes only for users who share an encrypted room, and a call can be in any room.
-    const unreachableServerNames = await keyExchange.queryKeys([address.userId]);
+    const encryptedRoom = await session.database.read((reader) => readEncryptedRoomRow(reader, roomId));
+    const unreachableServerNames = encryptedRoom ? [] : await keyExchange.queryKeys([address.userId]);
     unreachableServerNames.push(...await keyExchange.prepareRecipients([address.userId]));
     if (unreachableServerNames.length > 0) {
         throw new AppError('remote_unreachable', `Cannot fetch the device keys of ${address.userId}`);

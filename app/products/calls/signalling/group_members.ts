@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {CALL_TIMEOUTS} from '@calls/timeouts';
 import {callIdSchema} from '@chancery/protocol/ring_hint';
 
+import type {CallAddress} from '@calls/types';
 import type {JsonObject} from '@chancery/protocol/events';
 import type {Person} from '@typings/timeline';
 
@@ -17,22 +18,21 @@ const memberContentSchema = z.object({
 
 export type MemberContent = z.infer<typeof memberContentSchema>;
 
-export type CallMember = {
+export type CallMember = CallAddress & {
     person: Person;
-    callId: string;
     deviceId: string;
     partyId: string;
     joinedTs: number;
     expiresTs: number;
 };
 
-export function parseCallMember(person: Person, content: JsonObject): CallMember | undefined {
+export function parseCallMember(roomId: string, person: Person, content: JsonObject): CallMember | undefined {
     const {data} = memberContentSchema.safeParse(content);
     if (!data?.device) {
         return undefined;
     }
     const {device_id: deviceId, party_id: partyId, joined_ts: joinedTs, expires_ts: expiresTs} = data.device;
-    return {person, callId: data.call_id, deviceId, partyId, joinedTs, expiresTs};
+    return {roomId, person, callId: data.call_id, deviceId, partyId, joinedTs, expiresTs};
 }
 
 /** Returns the unexpired members in joining order, which is the same on every device. */
