@@ -18,6 +18,10 @@ it('folds four changes into their first row', () => {
     expect(foldMembershipRows(buildJoinRows('abcd'), new Set(), [])).toMatchObject([{fold: {changes: {length: 4}, isExpanded: false}}]);
 });
 
+it('starts another fold after eight changes', () => {
+    expect(listKeys(foldMembershipRows(buildJoinRows('abcdefghijkl'), new Set(), []))).toBe('ai');
+});
+
 it('shows every row of an expanded fold', () => {
     expect(listKeys(foldMembershipRows(buildJoinRows('abcd'), new Set(), ['a']))).toBe('abcd');
 });

@@ -3,6 +3,9 @@ import type {MembershipChange} from '@typings/timeline';
 
 const MIN_FOLD_SIZE = 4;
 
+/** A full window must have more rows than the viewport and both paging margins, or both ends would page without end. */
+const MAX_FOLD_SIZE = 8;
+
 function getChange({item}: TimelineRow): MembershipChange | undefined {
     return item.kind === 'state' && item.change.kind === 'membership' ? item.change.change : undefined;
 }
@@ -15,7 +18,8 @@ export function foldMembershipRows(rows: TimelineRow[], pageStartKeys: ReadonlyS
     const runs: Array<[TimelineRow, ...TimelineRow[]]> = [];
     for (const row of rows) {
         const run = runs.at(-1);
-        if (run && getChange(run[0]) && getChange(row) && !row.startsDay && !pageStartKeys.has(row.item.key)) {
+        const canContinueRun = getChange(row) && !row.startsDay && !pageStartKeys.has(row.item.key);
+        if (run && getChange(run[0]) && run.length < MAX_FOLD_SIZE && canContinueRun) {
             run.push(row);
         } else {
             runs.push([row]);

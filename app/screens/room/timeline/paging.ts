@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useState, type RefObject} from 'react';
 import {useStore} from 'zustand';
 
@@ -31,6 +32,7 @@ function countRowsBeyondViewport(list: FlashListRef<TimelineRow>, direction: Pag
 /** Loads pages at one end of the list as the viewport nears it. */
 export function usePaging(direction: PagingDirection, {roomId, timeline, listRef, isListLoaded}: PagingOptions) {
     const session = useSession();
+    const isFocused = useIsFocused();
     const isOnline = useStore(session.store, (state) => state.connectionState === 'online');
     const {run, isPending, errorCode, clearError} = useAction(loadAdjacentEvents);
     const [lastRequest, setLastRequest] = useState<{edgeKey?: string}>();
@@ -38,7 +40,7 @@ export function usePaging(direction: PagingDirection, {roomId, timeline, listRef
     const edgeKey = timeline.items.at(direction === 'older' ? 0 : -1)?.key;
     const isCacheExhausted = !isOnline && !isPending && lastRequest !== undefined && lastRequest.edgeKey === edgeKey;
     const hasFailed = hasMore && (errorCode !== undefined || isCacheExhausted);
-    const canLoad = isListLoaded && hasMore && !isPending && !hasFailed;
+    const canLoad = isFocused && isListLoaded && hasMore && !isPending && !hasFailed;
 
     const loadNearEdge = useCallback(() => {
         if (canLoad && listRef.current && countRowsBeyondViewport(listRef.current, direction) < MIN_ROWS_BEYOND_VIEWPORT) {
