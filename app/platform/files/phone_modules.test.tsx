@@ -68,6 +68,15 @@ it('deletes the shared copy with all other files', async () => {
     expect(getExportDirectory().exists).toBe(false);
 });
 
+it('deletes the recordings that expo-audio has written', async () => {
+    const recording = new File(Paths.document, Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio', 'draft.aac');
+    recording.create({intermediates: true});
+
+    await fileStorage.deleteAllFiles();
+
+    expect(recording.exists).toBe(false);
+});
+
 it('saves through Files on iOS, and into a picked directory on Android', async () => {
     const directory = new Directory(Paths.document);
     jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(directory);

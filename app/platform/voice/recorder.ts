@@ -26,6 +26,7 @@ const OPTIONS: RecordingOptions = {
 };
 
 function recordUntilEnd(audioRecorder: AudioRecorder, {maxDurationMs, signal, onProgress}: RecordOptions): Promise<void> {
+    let hasEnded = false;
     const timer = setInterval(() => {
         const {isRecording, durationMillis, metering = -Infinity} = audioRecorder.getStatus();
         if (isRecording) {
@@ -34,8 +35,11 @@ function recordUntilEnd(audioRecorder: AudioRecorder, {maxDurationMs, signal, on
     }, METERING_INTERVAL_MS);
 
     return new Promise<void>((resolve, reject) => {
-        const stopRecording = () => void audioRecorder.stop().then(() => resolve(), reject);
-        signal.addEventListener('abort', stopRecording);
+        signal.addEventListener('abort', () => {
+            if (!hasEnded) {
+                audioRecorder.stop().then(() => resolve(), reject);
+            }
+        });
         audioRecorder.addListener('recordingStatusUpdate', ({isFinished, error}) => {
             if (error) {
                 reject(new Error(error));
@@ -44,7 +48,10 @@ function recordUntilEnd(audioRecorder: AudioRecorder, {maxDurationMs, signal, on
             }
         });
         audioRecorder.record({forDuration: maxDurationMs / 1_000});
-    }).finally(() => clearInterval(timer));
+    }).finally(() => {
+        hasEnded = true;
+        clearInterval(timer);
+    });
 }
 
 export const recorder: Recorder = {

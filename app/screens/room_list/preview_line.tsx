@@ -51,7 +51,12 @@ function formatPreview(intl: IntlShape, room: RoomListRow, isDeviceVerified: boo
 
 export default function PreviewLine({room}: Props) {
     const intl = useIntl();
-    const isDeviceVerified = useStore(useSession().store, ({trust}) => trust?.isVerified === true);
+    const {store, voice} = useSession();
+    const isDeviceVerified = useStore(store, ({trust}) => trust?.isVerified === true);
+    const hasVoiceDraft = useStore(voice.recording.store, ({drafts}) => drafts.get(room.roomId) !== undefined);
+    const text = hasVoiceDraft ?
+            intl.formatMessage({id: 'room_list.preview.voice_draft', defaultMessage: 'Voice message not sent yet'}) :
+            formatPreview(intl, room, isDeviceVerified);
     const sendState = room.preview?.sendState ?? 'sent';
 
     return (
@@ -64,11 +69,11 @@ export default function PreviewLine({room}: Props) {
             )}
             <Text
                 variant='secondary'
-                color='secondaryText'
+                color={hasVoiceDraft ? 'errorText' : 'secondaryText'}
                 numberOfLines={1}
                 style={styles.text}
             >
-                {formatPreview(intl, room, isDeviceVerified)}
+                {text}
             </Text>
         </View>
     );

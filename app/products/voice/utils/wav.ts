@@ -20,9 +20,9 @@ export function getPcmDurationMs(byteCount: number): number {
 /** Clips `samples` to the range from -1 to 1. */
 export function encodePcm(samples: Float32Array): Bytes {
     const view = new DataView(new ArrayBuffer(samples.length * BYTES_PER_SAMPLE));
-    samples.forEach((sample, index) => {
-        view.setInt16(index * BYTES_PER_SAMPLE, Math.round(Math.max(-1, Math.min(sample, 1)) * MAX_SAMPLE), true);
-    });
+    for (let index = 0; index < samples.length; index += 1) {
+        view.setInt16(index * BYTES_PER_SAMPLE, Math.round(Math.max(-1, Math.min(samples[index] ?? 0, 1)) * MAX_SAMPLE), true);
+    }
     return new Uint8Array(view.buffer);
 }
 

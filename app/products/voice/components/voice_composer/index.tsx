@@ -5,7 +5,6 @@ import {View} from 'react-native';
 import {useStore} from 'zustand';
 
 import Banner from '@components/banner';
-import IconButton from '@components/icon_button';
 import {RADIUS} from '@constants/layout';
 import {useSession} from '@context/session';
 import {createStylesHook} from '@context/theme';
@@ -17,11 +16,11 @@ import VoicePlayer from '@voice/components/voice_player';
 import {MAX_RECORDING_MS} from '@voice/constants';
 
 import DiscardButton from './discard_button';
-import RecordButton from './record_button';
 import RecordingMeter from './recording_meter';
+import VoiceButton from './voice_button';
 
 import type {MessageItem} from '@typings/timeline';
-import type {StopReason, VoiceDraft} from '@voice/types';
+import type {StopReason} from '@voice/types';
 
 type Props = {
     roomId: string;
@@ -62,6 +61,8 @@ export default function VoiceComposer({roomId, quotedMessage, isEditing, textSub
     const recordAction = useAction(recordVoiceDraft);
     const sendAction = useAction(sendVoiceDraft);
     const {errorMessage, clearError} = draft ? sendAction : recordAction;
+    const hasAudio = isRecording || draft !== undefined;
+    const idleMode = draft ? 'send' : 'record';
 
     // Another screen has no controls for this room's audio.
     useFocusEffect(useCallback(() => () => void stopAudio(), [stopAudio]));
@@ -74,22 +75,15 @@ export default function VoiceComposer({roomId, quotedMessage, isEditing, textSub
         }
     };
 
-    const sendDraft = async (voiceDraft: VoiceDraft) => {
-        const {error} = await sendAction.run(session, voiceDraft, quotedMessage);
+    const sendDraft = async () => {
+        if (!draft || sendAction.isPending) {
+            return;
+        }
+        const {error} = await sendAction.run(session, draft, quotedMessage);
         if (!error) {
             onSent();
         }
     };
-
-    const submitButton = draft ? (
-        <IconButton
-            icon='send'
-            variant='primary'
-            label={intl.formatMessage({id: 'voice.send', defaultMessage: 'Send voice message'})}
-            disabled={sendAction.isPending}
-            onPress={() => void sendDraft(draft)}
-        />
-    ) : textSubmitButton;
 
     return (
         <>
@@ -108,16 +102,13 @@ export default function VoiceComposer({roomId, quotedMessage, isEditing, textSub
                 />
             )}
             <View style={styles.row}>
-                {isRecording || draft ? (
+                {hasAudio ? (
                     <>
                         <DiscardButton
                             roomId={roomId}
                             disabled={sendAction.isPending}
                         />
-                        <View
-                            style={styles.audio}
-                            testID='voice.draft'
-                        >
+                        <View style={styles.audio}>
                             {draft ? (
                                 <VoicePlayer
                                     track={createDraftTrack(session, draft)}
@@ -128,10 +119,11 @@ export default function VoiceComposer({roomId, quotedMessage, isEditing, textSub
                         </View>
                     </>
                 ) : children}
-                {submitButton && !isRecording ? submitButton : (
-                    <RecordButton
-                        isRecording={isRecording}
+                {textSubmitButton && !hasAudio ? textSubmitButton : (
+                    <VoiceButton
+                        mode={isRecording ? 'stop' : idleMode}
                         onRecord={startRecording}
+                        onSend={() => void sendDraft()}
                     />
                 )}
             </View>

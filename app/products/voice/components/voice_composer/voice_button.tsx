@@ -8,9 +8,12 @@ import {useSession} from '@context/session';
 import {usePermission} from '@hooks/permission';
 import {MIN_RECORDING_MS} from '@voice/constants';
 
+const ICONS = {record: 'microphone-outline', stop: 'stop', send: 'send'} as const;
+
 type Props = {
-    isRecording: boolean;
+    mode: keyof typeof ICONS;
     onRecord: () => void;
+    onSend: () => void;
 };
 
 const HOLD_DELAY_MS = 250;
@@ -21,10 +24,11 @@ const HOLD_RETENTION_OFFSET = 1_000;
 const LABELS = defineMessages({
     record: {id: 'voice.record', defaultMessage: 'Record voice message'},
     stop: {id: 'voice.stop', defaultMessage: 'Stop recording'},
+    send: {id: 'voice.send', defaultMessage: 'Send voice message'},
 });
 
-/** A tap starts or stops the recording. A hold records until it is released. */
-export default function RecordButton({isRecording, onRecord}: Props) {
+/** One button for every mode, so that it keeps the touch and the keyboard focus. Holding it records until it is released. */
+export default function VoiceButton({mode, onRecord, onSend}: Props) {
     const intl = useIntl();
     const {recording} = useSession().voice;
     const microphone = usePermission('microphone');
@@ -45,11 +49,12 @@ export default function RecordButton({isRecording, onRecord}: Props) {
         }
     };
 
+    const handlers = {record: startRecording, stop: () => recording.stopRecording(), send: onSend};
+    const handlePress = () => void handlers[mode]();
+
     const startHold = () => {
         isHeldRef.current = true;
-        if (!isRecording) {
-            void startRecording();
-        }
+        handlePress();
     };
 
     // A hold that ends before anything has been recorded was a slow tap, so the recording continues.
@@ -63,12 +68,12 @@ export default function RecordButton({isRecording, onRecord}: Props) {
     return (
         <>
             <IconButton
-                icon={isRecording ? 'stop' : 'microphone-outline'}
-                variant={isRecording ? 'primary' : 'plain'}
-                label={intl.formatMessage(isRecording ? LABELS.stop : LABELS.record)}
+                icon={ICONS[mode]}
+                variant={mode === 'record' ? 'plain' : 'primary'}
+                label={intl.formatMessage(LABELS[mode])}
                 delayLongPress={HOLD_DELAY_MS}
                 pressRetentionOffset={HOLD_RETENTION_OFFSET}
-                onPress={() => void (isRecording ? recording.stopRecording() : startRecording())}
+                onPress={handlePress}
                 onLongPress={startHold}
                 onPressOut={endHold}
             />
