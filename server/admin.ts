@@ -4,6 +4,8 @@ import {pinServerName} from '#accounts/server_identity';
 import {Users} from '#accounts/users';
 import {parseInput} from '#api/validation';
 import {openDatabase} from '#database/database';
+import {createAccount} from '#organisation/account_creation';
+import {COMMAND_LINE_ACTOR} from '#organisation/audit_log';
 import {parseSettings} from '#settings/parse_settings';
 import {createLogger} from '#utils/logger';
 import {readPassword} from '#utils/read_password';
@@ -29,7 +31,7 @@ await runCommand(async () => {
     try {
         await pinServerName(database, settings.serverName);
         const account = parseInput(createUserBodySchema, {...commandArguments, password: await readPassword()}, 'M_INVALID_PARAM');
-        const userId = await new Users({database, settings}).createUser(account);
+        const userId = await createAccount(new Users({database, settings}), COMMAND_LINE_ACTOR, account);
         process.stdout.write(`Created the ${account.admin ? 'administrator' : 'user'} ${userId}\n`);
     } finally {
         await database.close();

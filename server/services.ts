@@ -12,6 +12,7 @@ import {createFederationTransport} from '#federation/transport_services';
 import {DeviceLists} from '#keys/device_lists';
 import {createKeyServices} from '#keys/key_services';
 import {createMediaServices} from '#media/media_services';
+import {createAdministrationServices} from '#organisation/administration_services';
 import {Policy} from '#organisation/policy';
 import {PushRules} from '#push/push_rules';
 import {PushSender} from '#push/push_sender';
@@ -78,12 +79,14 @@ export async function createServices(dependencies: ServerDependencies, resources
     });
     const pushServices = {pushRules: new PushRules(accountServices), pushers: new Pushers(infrastructure)};
     const pushSender = new PushSender({...infrastructure, ...federation, ...pushServices, graph});
+    const rooms = createRoomServices({...infrastructure, ...accountServices, graph, roomFederation: federatedRooms.outbound});
+    const administration = createAdministrationServices({...infrastructure, ...accountServices, graph, membership: rooms.membership});
+    const workers = [federatedRooms.inbox, deviceListCache, pushSender, administration.departures];
     resources.defer(async () => {
         // Stopping the transport aborts the requests for which the workers may be waiting.
-        await Promise.all([federatedRooms.inbox.stop(), deviceListCache.stop(), pushSender.stop(), federation.stop()]);
+        await Promise.all([...workers.map((worker) => worker.stop()), federation.stop()]);
     });
 
-    const rooms = createRoomServices({...infrastructure, ...accountServices, graph, roomFederation: federatedRooms.outbound});
     const ephemeralServices = createEphemeralServices({...infrastructure, ...accountServices, ...federation, graph}, resources);
     const sync = new SyncEngine({...infrastructure, ...accountServices, ...keyServices, ...ephemeralServices, deviceLists, graph});
     const roomServices = {graph, rooms, sync, syncFilters: new SyncFilters(infrastructure)};
@@ -103,6 +106,7 @@ export async function createServices(dependencies: ServerDependencies, resources
         ...roomServices,
         ...ephemeralServices,
         ...pushServices,
+        ...administration,
         federation,
         federatedRooms,
         federatedDevices,

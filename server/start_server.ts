@@ -45,6 +45,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     services.federatedRooms.inbox.start();
     services.federatedDevices.deviceListCache.start();
     services.pushSender.start();
+    services.departures.start();
 
     const runningResources = resources.move();
     return {url: `http://${address}`, services, stop: () => runningResources.disposeAsync()};

@@ -21,3 +21,11 @@ export type PolicyUpdate = z.output<typeof policyUpdateSchema>;
 
 /** The response of `GET` and `PUT /admin/policy`. */
 export type OrganisationPolicy = Required<PolicyUpdate>;
+
+/** An item of `GET /admin/policy/partners`. A contact is a request, in either direction, that reached its destination. */
+export type PartnerStatus = {
+    serverName: string;
+    lastContactTs: number | null;
+    lastErrorTs: number | null;
+    lastError: string | null;
+};

@@ -27,13 +27,9 @@ type SearchResponse = {
     results: Array<{user_id: string; display_name?: string; avatar_url?: string}>;
 };
 
-export async function removeFromDirectory(transaction: SqlExecutor, userId: string): Promise<void> {
-    await transaction.manager.delete(UserSearchTermEntity, {userId});
-}
-
 export async function indexInDirectory(transaction: SqlExecutor, userId: string, displayName: string | null): Promise<void> {
     const terms = buildSearchTerms(userId.slice(1, userId.indexOf(':')), displayName ?? '');
-    await removeFromDirectory(transaction, userId);
+    await transaction.manager.delete(UserSearchTermEntity, {userId});
     await transaction.query('INSERT INTO user_search_terms (user_id, term) SELECT $1, unnest($2::text[])', [userId, terms]);
 }
 
@@ -49,6 +45,7 @@ function buildSearchStatement(wordCount: number): string {
             WHERE term LIKE $2
                 AND NOT EXISTS (SELECT FROM user_search_terms WHERE user_id = candidate.user_id AND term LIKE $2 AND term < candidate.term)
                 ${otherWordConditions.join(' ')}
+                AND (SELECT deactivated_ts IS NULL FROM users WHERE user_id = candidate.user_id)
             ORDER BY term, user_id
             LIMIT $1
         ) AS matches JOIN users USING (user_id)

@@ -1,6 +1,7 @@
 import {afterAll, beforeAll, describe, expect, it, onTestFinished} from 'vitest';
 
 import {DEACTIVATED_FIELD, IS_ADMIN_FIELD} from '@chancery/protocol/account_api';
+import {AdminErrcode} from '@chancery/protocol/admin_api';
 import {matchError, V3} from '@test/server/http_client';
 import {publishDeviceKeys, queryKeys} from '@test/server/test_keys';
 import {generateName, startTestServer} from '@test/server/test_server';
@@ -118,6 +119,7 @@ describe('deactivation', () => {
     });
 
     it('refuses the last administrator', async () => {
-        expect(await admin.request('POST', `/admin/users/${admin.userId}/deactivate`)).toMatchObject(matchError(400, 'M_INVALID_PARAM'));
+        expect(await admin.request('POST', `/admin/users/${admin.userId}/deactivate`)).
+            toMatchObject(matchError(400, AdminErrcode.LastAdministrator));
     });
 });

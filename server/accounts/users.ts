@@ -31,6 +31,7 @@ export type Profile = {
 };
 
 type NewUser = Omit<CreateUserBody, 'password'> & {passwordHash?: string};
+type InsertListener = (transaction: SqlExecutor, userId: string) => Promise<void>;
 
 export class Users {
     readonly #database: Database;
@@ -41,10 +42,14 @@ export class Users {
         this.#serverName = settings.serverName;
     }
 
-    /** Takes the output of `createUserBodySchema` and resolves to the new user ID. */
-    async createUser({password, ...account}: CreateUserBody): Promise<string> {
+    /** Takes the output of `createUserBodySchema` and resolves to the new user ID. `onInsert` runs in the same transaction. */
+    async createUser({password, ...account}: CreateUserBody, onInsert?: InsertListener): Promise<string> {
         const passwordHash = password === undefined ? undefined : await hashPassword(password);
-        return this.#database.runTransaction((transaction) => this.insertUser(transaction, {...account, passwordHash}));
+        return this.#database.runTransaction(async (transaction) => {
+            const userId = await this.insertUser(transaction, {...account, passwordHash});
+            await onInsert?.(transaction, userId);
+            return userId;
+        });
     }
 
     async insertUser(transaction: SqlExecutor, {username, displayName, email, passwordHash, admin = false}: NewUser): Promise<string> {

@@ -1,4 +1,5 @@
 import {ACCOUNT_ENTITIES} from './entities/accounts.ts';
+import {ADMINISTRATION_ENTITIES} from './entities/administration.ts';
 import {EPHEMERAL_ENTITIES} from './entities/ephemeral.ts';
 import {FEDERATED_DEVICE_ENTITIES} from './entities/federated_devices.ts';
 import {FEDERATION_ENTITIES} from './entities/federation.ts';
@@ -20,6 +21,7 @@ import {CreateFederation1799400200000} from './migrations/1799400200000_create_f
 import {CreateFederatedDevices1799400210000} from './migrations/1799400210000_create_federated_devices.ts';
 import {CreateMedia1799400300000} from './migrations/1799400300000_create_media.ts';
 import {CreatePushers1799400400000} from './migrations/1799400400000_create_pushers.ts';
+import {CreateAdministration1799400500000} from './migrations/1799400500000_create_administration.ts';
 
 export const ENTITIES = [
     ...ACCOUNT_ENTITIES,
@@ -33,6 +35,7 @@ export const ENTITIES = [
     ...FEDERATED_DEVICE_ENTITIES,
     ...MEDIA_ENTITIES,
     ...PUSHER_ENTITIES,
+    ...ADMINISTRATION_ENTITIES,
 ];
 
 export const MIGRATIONS = [
@@ -47,4 +50,5 @@ export const MIGRATIONS = [
     CreateFederatedDevices1799400210000,
     CreateMedia1799400300000,
     CreatePushers1799400400000,
+    CreateAdministration1799400500000,
 ];

@@ -4,7 +4,7 @@ import type {Translator} from '#i18n/translator';
 import type {Settings} from '#settings/schema';
 import type {MailContent} from './mail_content.ts';
 
-export type CodeMailKind = 'login' | 'reset' | 'confirmation';
+export type CodeMailKind = 'login' | 'reset' | 'welcome' | 'confirmation';
 
 type CodeMail = {
     kind: CodeMailKind;
@@ -23,7 +23,7 @@ export function buildCodeMail(mail: CodeMail, {serverName, webClientUrl}: Settin
             formatMessage(`mail.code.${kind}.introduction`, {serverName}),
         ],
         code: `${code.slice(0, CODE_LENGTH / 2)} ${code.slice(CODE_LENGTH / 2)}`,
-        link: kind === 'reset' ? {label: formatMessage('mail.open_app'), url: webClientUrl} : undefined,
+        link: kind === 'reset' || kind === 'welcome' ? {label: formatMessage('mail.open_app'), url: webClientUrl} : undefined,
         notes: [formatMessage('mail.code.validity', {minutes: mail.lifetimeMinutes}), formatMessage(`mail.code.${kind}.advice`)],
         footer: formatMessage('mail.footer', {serverName}),
     };

@@ -3,6 +3,7 @@ import {DENIED_SERVER_FIELD, MatrixError} from '@chancery/protocol/errors';
 import {ALLOW_ALL_SERVERS, type OrganisationPolicy, type PolicyUpdate} from '@chancery/protocol/policy_api';
 
 import type {Database} from '#database/database';
+import type {SqlExecutor} from '#database/sql';
 import type {Settings} from '#settings/schema';
 
 const POLICY_COLUMNS = 'federation_allow AS "federationAllow", guest_access AS "guestAccess"';
@@ -27,13 +28,13 @@ export class Policy {
         this.#serverName = settings.serverName;
     }
 
-    async getPolicy(): Promise<OrganisationPolicy> {
-        const [policy] = await this.#database.query<OrganisationPolicy>(SELECT_POLICY);
+    async getPolicy(executor: SqlExecutor = this.#database): Promise<OrganisationPolicy> {
+        const [policy] = await executor.query<OrganisationPolicy>(SELECT_POLICY);
         return policy as OrganisationPolicy;
     }
 
-    async updatePolicy({federationAllow, guestAccess}: PolicyUpdate): Promise<OrganisationPolicy> {
-        const [policy] = await this.#database.query<OrganisationPolicy>(UPDATE_POLICY, [federationAllow, guestAccess]);
+    async updatePolicy({federationAllow, guestAccess}: PolicyUpdate, executor: SqlExecutor = this.#database): Promise<OrganisationPolicy> {
+        const [policy] = await executor.query<OrganisationPolicy>(UPDATE_POLICY, [federationAllow, guestAccess]);
         return policy as OrganisationPolicy;
     }
 

@@ -17,6 +17,7 @@ import {listJoinedRoomIds, listMembershipChangesInRoom} from './membership_queri
 import {buildEvent} from './protocol/event_signing.ts';
 import {CREATE_TUPLE, getNextDepth, toMemberTuple} from './protocol/pdu.ts';
 import {findJoinAuthoriser} from './restricted_joins.ts';
+import {assertCanEnterRoom} from './room_entry.ts';
 import {assertJoined, createNotInRoomError, loadStateEvent} from './room_state.ts';
 
 import type {Profile, Users} from '#accounts/users';
@@ -73,10 +74,10 @@ function retainDisplayName(content: JsonObject, current: StoredEvent | undefined
 }
 
 /** Repeating a request adds no event, so that a client can retry one whose response was lost. */
-async function appendMemberEvent(batch: RoomBatch, room: RoomView, request: MembershipRequest, requested: JsonObject): Promise<string> {
+export async function appendMemberEvent(batch: RoomBatch, room: RoomView, request: MembershipRequest, fields: JsonObject): Promise<string> {
     const {sender, target} = request;
     const current = await loadStateEvent(batch, room, toMemberTuple(target));
-    const content = retainDisplayName(requested, current);
+    const content = retainDisplayName(fields, current);
     const hasLeftAlready = sender === target && content.membership === 'leave' && current?.pdu.content.membership === 'leave';
     if (hasLeftAlready || (current?.pdu.sender === sender && isDeepStrictEqual(current.pdu.content, content))) {
         return current.eventId;
@@ -258,6 +259,7 @@ export class RoomMembership {
             if (remoteRequest.serverNames.length === 0) {
                 throw new MatrixError(404, 'M_NOT_FOUND', 'The room is unknown, and the request names no other server that is in it');
             }
+            await assertCanEnterRoom(this.#dependencies.database, roomId, sender);
             await (content.membership === 'join' ? roomFederation.joinRoom(remoteRequest) : roomFederation.knockOnRoom(remoteRequest));
         } else if (content.membership !== 'leave' || previousMembership === 'ban') {
             throw createNotInRoomError(sender);

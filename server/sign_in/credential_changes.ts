@@ -3,6 +3,7 @@ import {IsNull, Not} from 'typeorm';
 import {hashPassword} from '#accounts/passwords';
 import {AuthChallengeEntity, DeviceEntity, UserEntity} from '#database/entities/accounts';
 import {LoginTokenEntity, MailedCodeEntity} from '#database/entities/sign_in';
+import {recordAudit} from '#organisation/audit_log';
 import {MatrixError} from '@chancery/protocol/errors';
 import {SignInErrcode} from '@chancery/protocol/sign_in_api';
 
@@ -11,6 +12,7 @@ import type {AuthRequest, InteractiveAuth} from '#accounts/interactive_auth';
 import type {Database} from '#database/database';
 import type {Translator} from '#i18n/translator';
 import type {Mailer} from '#mail/mailer';
+import type {Actor} from '#organisation/audit_log';
 import type {Stream} from '#stream/stream';
 import type {CodeAuthenticator} from './code_authenticator.ts';
 import type {ExternalAccounts} from './external_accounts.ts';
@@ -30,7 +32,7 @@ type Dependencies = {
 };
 
 /** Deletes whatever the previous credentials have authorised and that has not been used yet. */
-async function deletePendingGrants(manager: EntityManager, userId: string): Promise<void> {
+export async function deletePendingGrants(manager: EntityManager, userId: string): Promise<void> {
     for (const entity of [LoginTokenEntity, MailedCodeEntity, AuthChallengeEntity]) {
         await manager.delete(entity, {userId});
     }
@@ -68,7 +70,7 @@ export class CredentialChanges {
     }
 
     /** Ends all sessions of the account. Unless a provider owns it, also voids its password and mails a sign-in code. */
-    async resetLogin(userId: string, translator: Translator): Promise<ResetLoginResponse> {
+    async resetLogin(actor: Actor, userId: string, translator: Translator): Promise<ResetLoginResponse> {
         const {database, stream, mailer, devices, externalAccounts} = this.#dependencies;
         const user = await database.manager.findOneBy(UserEntity, {userId, deactivatedTs: IsNull()});
         if (!user) {
@@ -86,14 +88,15 @@ export class CredentialChanges {
             await transaction.manager.update(UserEntity, {userId, passwordHash: Not(IsNull())}, voidedPassword);
             await deletePendingGrants(transaction.manager, userId);
             await devices.revokeDevices(transaction, userId);
+            await recordAudit(transaction, actor, {action: 'login_reset', userId});
         });
-        return {codeDelivery: needsCode ? await this.#sendResetCode(userId, translator) : 'not_applicable'};
+        return {codeDelivery: needsCode ? await this.deliverCode(userId, 'reset', translator) : 'not_applicable'};
     }
 
-    /** The reset stands without the mail, since the person can request another code. */
-    async #sendResetCode(userId: string, translator: Translator): Promise<'sent' | 'failed'> {
+    /** A reset or a new account stands without the mail, since the person can request another code. */
+    async deliverCode(userId: string, kind: 'reset' | 'welcome', translator: Translator): Promise<'sent' | 'failed'> {
         try {
-            await this.#dependencies.codeAuthenticator.sendCode(userId, 'reset', translator);
+            await this.#dependencies.codeAuthenticator.sendCode(userId, kind, translator);
             return 'sent';
         } catch (error) {
             if (error instanceof MatrixError) {

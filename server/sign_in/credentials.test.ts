@@ -1,7 +1,5 @@
 import {afterAll, beforeAll, describe, expect, it, onTestFinished} from 'vitest';
 
-import {deactivateUser} from '#accounts/deactivation';
-import {setUserLocked} from '#accounts/locking';
 import {CONFIRMATION_CODE_PATH, LoginType, SIGN_IN_CODE_PATH, SignInErrcode} from '@chancery/protocol/sign_in_api';
 import {matchError, V3} from '@test/server/http_client';
 import {findFreePort} from '@test/server/ports';
@@ -100,7 +98,7 @@ describe('a sign-in code', () => {
 
     it('does not sign a deactivated account in', async () => {
         const account = await createCodeAccount();
-        await deactivateUser(server.services, account.userId);
+        await server.services.accountLifecycle.deactivateUser({source: 'scim'}, account.userId);
 
         expect(await submitCode(account)).toMatchObject(matchError(403, 'M_USER_DEACTIVATED'));
     });
@@ -238,7 +236,7 @@ describe('a locked account', () => {
     async function lockNewUser(): Promise<TestUser> {
         const user = await server.createUser();
         await requestWhoami(user);
-        await setUserLocked(server.services, user.userId, true);
+        await server.services.accountLifecycle.setUserLocked({source: 'scim'}, user.userId, true);
         return user;
     }
 
@@ -256,7 +254,7 @@ describe('a locked account', () => {
 
     it('has its token back once unlocked', async () => {
         const user = await lockNewUser();
-        await setUserLocked(server.services, user.userId, false);
+        await server.services.accountLifecycle.setUserLocked({source: 'scim'}, user.userId, false);
 
         expect((await requestWhoami(user)).status).toBe(200);
     });

@@ -1,5 +1,8 @@
+import {IsNull} from 'typeorm';
+
 import {UserEntity} from '#database/entities/accounts';
 import {ExternalIdentityEntity} from '#database/entities/sign_in';
+import {isLastAdministrator, updateAdminFlag} from '#organisation/administrators';
 import {MatrixError} from '@chancery/protocol/errors';
 import {buildUserId} from '@chancery/protocol/identifiers';
 import {SignInErrcode} from '@chancery/protocol/sign_in_api';
@@ -11,6 +14,7 @@ import type {Database} from '#database/database';
 import type {SqlExecutor} from '#database/sql';
 import type {Settings} from '#settings/schema';
 import type {Stream} from '#stream/stream';
+import type {StreamTransaction} from '#stream/types';
 import type {ExternalProfile, IdentityProvider} from './providers/types.ts';
 
 type Dependencies = {
@@ -23,6 +27,14 @@ type Dependencies = {
 export function assertProfileIsAllowed(profile: ExternalProfile): void {
     if (!profile.isAllowed) {
         throw new MatrixError(403, SignInErrcode.Denied, 'The user is in none of the groups that may sign in');
+    }
+}
+
+/** The last administrator keeps the flag, and a deactivated account never gains it. */
+async function applyAdminGroups(transaction: StreamTransaction, userId: string, {isAdmin}: ExternalProfile): Promise<void> {
+    const isActive = await transaction.manager.existsBy(UserEntity, {userId, deactivatedTs: IsNull()});
+    if (isAdmin !== undefined && isActive && !await isLastAdministrator(transaction, userId)) {
+        await updateAdminFlag(transaction, {source: 'provider'}, userId, isAdmin);
     }
 }
 
@@ -47,16 +59,17 @@ export class ExternalAccounts {
             const identity = await manager.findOneBy(ExternalIdentityEntity, identityKey);
             if (!identity) {
                 const username = await this.#findFreeUsername(transaction, profile);
-                const account = {username, displayName: profile.displayName, email, admin: profile.isAdmin};
+                const account = {username, displayName: profile.displayName, email};
                 const userId = await this.#dependencies.users.insertUser(transaction, account);
                 await manager.insert(ExternalIdentityEntity, {...identityKey, userId});
+                await applyAdminGroups(transaction, userId, profile);
                 return userId;
             }
 
-            if (email !== undefined || profile.isAdmin !== undefined) {
-                await manager.update(UserEntity, {userId: identity.userId}, {email, isAdmin: profile.isAdmin});
-                transaction.notify('session', identity.userId);
+            if (email !== undefined) {
+                await manager.update(UserEntity, {userId: identity.userId}, {email});
             }
+            await applyAdminGroups(transaction, identity.userId, profile);
             return identity.userId;
         });
     }

@@ -1,6 +1,5 @@
 import {afterAll, beforeAll, describe, expect, it, onTestFinished} from 'vitest';
 
-import {setUserLocked} from '#accounts/locking';
 import {signJson} from '#rooms/protocol/json_signing';
 import {buildApprovalStatement, MAX_RENDEZVOUS_MESSAGE_LENGTH, QR_CODE_LIFETIME_MS, QR_LOGIN_PATH} from '@chancery/protocol/qr_login_api';
 import {HttpClient, matchError, V3} from '@test/server/http_client';
@@ -140,7 +139,7 @@ describe('approval', () => {
 
     it('does not bypass a lock', async () => {
         const {user, logIn} = await issueLoginToken();
-        await setUserLocked(server.services, user.userId, true);
+        await server.services.accountLifecycle.setUserLocked({source: 'scim'}, user.userId, true);
 
         expect(await logIn()).toMatchObject(matchError(401, 'M_USER_LOCKED'));
     });

@@ -1,7 +1,5 @@
 import {afterAll, beforeAll, describe, expect, it, onTestFinished} from 'vitest';
 
-import {deactivateUser} from '#accounts/deactivation';
-import {setUserLocked} from '#accounts/locking';
 import {UserEntity} from '#database/entities/accounts';
 import {IS_ADMIN_FIELD} from '@chancery/protocol/account_api';
 import {LoginType, REDIRECT_ERRORS_PARAMETER, SIGN_IN_CODE_PATH, SignInErrcode} from '@chancery/protocol/sign_in_api';
@@ -135,14 +133,14 @@ describe('the account', () => {
 
     it('cannot sign in once deactivated', async () => {
         const user = staff.addUser();
-        await deactivateUser(server.services, (await signIn(user)).userId);
+        await server.services.accountLifecycle.deactivateUser({source: 'scim'}, (await signIn(user)).userId);
 
         await expect(signIn(user)).rejects.toThrow('M_USER_DEACTIVATED');
     });
 
     it('cannot sign in while locked', async () => {
         const user = staff.addUser();
-        await setUserLocked(server.services, (await signIn(user)).userId, true);
+        await server.services.accountLifecycle.setUserLocked({source: 'scim'}, (await signIn(user)).userId, true);
 
         await expect(signIn(user)).rejects.toThrow('M_USER_LOCKED');
     });

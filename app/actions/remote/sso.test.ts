@@ -1,6 +1,5 @@
 import {afterAll, beforeAll, describe, expect, it, onTestFinished} from 'vitest';
 
-import {setUserLocked} from '@chancery/server/accounts/locking';
 import {startSignedInApp} from '@test/app/app_fixture';
 import {startHeadlessApp} from '@test/app/headless_app';
 import {unwrapResult, waitForState} from '@test/app/results';
@@ -109,9 +108,9 @@ describe('signing in again', () => {
     it('after a lock is lifted keeps the device', async () => {
         const app = await signIn(await openSignIn());
         const {userId, deviceId} = app.session.account;
-        await setUserLocked(server.services, userId, true);
+        await server.services.accountLifecycle.setUserLocked({source: 'scim'}, userId, true);
         await expect.poll(() => app.state).toMatchObject({status: 'sign_in', reason: 'locked'});
-        await setUserLocked(server.services, userId, false);
+        await server.services.accountLifecycle.setUserLocked({source: 'scim'}, userId, false);
 
         expect((await signIn(app)).session.account.deviceId).toBe(deviceId);
     });

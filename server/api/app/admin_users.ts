@@ -1,8 +1,9 @@
 import {z} from 'zod';
 
-import {deactivateUser} from '#accounts/deactivation';
 import {defineRoute} from '#api/route';
 import {createTranslator} from '#i18n/translator';
+import {createAccount} from '#organisation/account_creation';
+import {toConsoleActor} from '#organisation/audit_log';
 import {createUserBodySchema} from '@chancery/protocol/account_api';
 import {userIdSchema} from '@chancery/protocol/room_api';
 
@@ -15,7 +16,14 @@ export const ADMIN_USER_ROUTES = [
         auth: 'admin',
         rateLimit: 'admin',
         body: createUserBodySchema,
-        handler: async ({services, body}) => ({userId: await services.users.createUser(body)}),
+        async handler({services, session, body, request}) {
+            const userId = await createAccount(services.users, toConsoleActor(session), body);
+            if (body.password !== undefined || body.email === undefined) {
+                return {userId};
+            }
+            const translator = createTranslator(request.acceptsLanguages());
+            return {userId, codeDelivery: await services.credentialChanges.deliverCode(userId, 'welcome', translator)};
+        },
     }),
     defineRoute({
         method: 'POST',
@@ -23,8 +31,8 @@ export const ADMIN_USER_ROUTES = [
         auth: 'admin',
         rateLimit: 'admin',
         params: userParamsSchema,
-        async handler({services, params}) {
-            await deactivateUser(services, params.userId);
+        async handler({services, session, params}) {
+            await services.accountLifecycle.deactivateUser(toConsoleActor(session), params.userId);
             return {};
         },
     }),
@@ -34,8 +42,9 @@ export const ADMIN_USER_ROUTES = [
         auth: 'admin',
         rateLimit: 'admin',
         params: userParamsSchema,
-        handler({services, params, request}) {
-            return services.credentialChanges.resetLogin(params.userId, createTranslator(request.acceptsLanguages()));
+        handler({services, session, params, request}) {
+            const translator = createTranslator(request.acceptsLanguages());
+            return services.credentialChanges.resetLogin(toConsoleActor(session), params.userId, translator);
         },
     }),
 ];

@@ -1,4 +1,6 @@
 import {defineRoute} from '#api/route';
+import {toConsoleActor} from '#organisation/audit_log';
+import {changePolicy} from '#organisation/policy_changes';
 import {policyUpdateSchema} from '@chancery/protocol/policy_api';
 
 export const POLICY_ROUTES = [
@@ -15,6 +17,6 @@ export const POLICY_ROUTES = [
         auth: 'admin',
         rateLimit: 'admin',
         body: policyUpdateSchema,
-        handler: ({services, body}) => services.policy.updatePolicy(body),
+        handler: ({services, session, body}) => changePolicy(services, toConsoleActor(session), body),
     }),
 ];

@@ -76,7 +76,7 @@ export const UserEntity = new EntitySchema<User>({
         userId: {name: 'user_id', type: 'text', primary: true},
         displayName: {name: 'display_name', type: 'text', nullable: true},
         avatarUrl: {name: 'avatar_url', type: 'text', nullable: true},
-        email: {type: 'text', nullable: true},
+        email: {type: 'text', collation: 'C', nullable: true},
         passwordHash: {name: 'password_hash', type: 'text', nullable: true},
         requiresNewPassword: {name: 'requires_new_password', type: 'boolean', default: false},
         isAdmin: {name: 'is_admin', type: 'boolean'},

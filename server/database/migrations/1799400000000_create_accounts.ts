@@ -12,7 +12,7 @@ export class CreateAccounts1799400000000 implements MigrationInterface {
                 user_id text PRIMARY KEY,
                 display_name text,
                 avatar_url text,
-                email text UNIQUE,
+                email text COLLATE "C" UNIQUE,
                 password_hash text,
                 requires_new_password boolean NOT NULL DEFAULT false,
                 is_admin boolean NOT NULL,

@@ -10,6 +10,7 @@
 import {encodeCanonicalJson} from '#rooms/protocol/canonical_json';
 import {CREATE_TUPLE, getStateTuple} from '#rooms/protocol/pdu';
 import {getRedactedEventId} from '#rooms/protocol/redaction';
+import {ACTIVE_MEMBERSHIPS, assertCanEnterRoom} from '#rooms/room_entry';
 import {updateListing} from '#rooms/room_listing';
 import {EMPTY_STATE_ID, toStateEntry} from '#rooms/store/state_history';
 import {MatrixError} from '@chancery/protocol/errors';
@@ -55,6 +56,14 @@ function isAlreadyAdmitted(existing: StoredEvent, {origin}: Admission): boolean 
 function assertAcceptedIfVouchedFor({origin}: Admission, {status, reason}: AdmissionResult): void {
     if (status !== 'accepted' && (origin === 'local' || origin === 'submitted' || origin === 'remote_join')) {
         throw new MatrixError(403, 'M_FORBIDDEN', reason ?? 'The event was refused earlier');
+    }
+}
+
+/** An event that another server has already added to the graph is judged by the auth rules alone. */
+async function assertEntryIsAllowed(batch: RoomBatch, {event: {roomId, pdu}, origin}: Admission): Promise<void> {
+    const isEntry = pdu.type === EventType.Member && ACTIVE_MEMBERSHIPS.has(pdu.content.membership);
+    if (isEntry && ['local', 'out_of_band', 'remote_join', 'submitted'].includes(origin)) {
+        await assertCanEnterRoom(batch.transaction, roomId, pdu.state_key ?? '');
     }
 }
 
@@ -198,6 +207,7 @@ export async function admitEvent(batch: RoomBatch, request: Admission): Promise<
     const {eventId, roomId, pdu, json} = admission.event;
     const room = await batch.getRoom(roomId);
     adoptRoomVersion(room, admission);
+    await assertEntryIsAllowed(batch, admission);
     if (getStateTuple(pdu) === CREATE_TUPLE) {
         assertSameCreateEvent(room, eventId);
     }

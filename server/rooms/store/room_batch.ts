@@ -26,7 +26,12 @@ export type PduOutbox = {
 };
 
 /** Runs in the write that changed the current state of `room`, before the batch has stored its rows. */
-export type StateObserver = (transaction: StreamTransaction, room: RoomView, previousStateId: number) => Promise<void>;
+export type StateObserver = (
+    transaction: StreamTransaction,
+    room: RoomView,
+    previousStateId: number,
+    reader: EventReader,
+) => Promise<void> | void;
 
 export type RoomBatchDependencies = {
     database: SqlExecutor;
@@ -159,7 +164,7 @@ export class RoomBatch implements BatchParticipant, EventReader {
 
     async notifyStateObservers(room: RoomView, previousStateId: number): Promise<void> {
         for (const observer of this.#dependencies.stateObservers) {
-            await observer(this.transaction, room, previousStateId);
+            await observer(this.transaction, room, previousStateId, this);
         }
     }
 

@@ -1,0 +1,60 @@
+/** Keeps one row per room in step with its current state, so that the console lists and searches rooms without loading any. */
+import {splitSearchWords} from '#accounts/search_terms';
+import {prepareStatement} from '#database/sql';
+import {JOIN_RULES_TUPLE, toStateTuple} from '#rooms/protocol/pdu';
+import {describeRoom} from '#rooms/room_description';
+import {ENCRYPTION_TUPLE, loadStateEvents} from '#rooms/room_state';
+import {EventType} from '@chancery/protocol/events';
+import {MAX_ROOM_NAME_LENGTH} from '@chancery/protocol/limits';
+
+import type {SqlExecutor} from '#database/sql';
+import type {EventReader} from '#rooms/store/event_store';
+import type {StateObserver} from '#rooms/store/room_batch';
+import type {RoomView} from '#rooms/store/room_draft';
+
+const SUMMARY_TUPLES = [toStateTuple(EventType.Name, ''), JOIN_RULES_TUPLE, ENCRYPTION_TUPLE];
+
+const UPSERT_SUMMARIES = prepareStatement(`
+    INSERT INTO room_summaries SELECT * FROM json_populate_recordset(NULL::room_summaries, $1)
+    ON CONFLICT (room_id) DO UPDATE SET
+        name = excluded.name, name_words = excluded.name_words, join_rule = excluded.join_rule, is_encrypted = excluded.is_encrypted,
+        joined_count = excluded.joined_count, external_count = excluded.external_count
+`);
+
+/** An event may hold text that PostgreSQL refuses: NUL, a lone surrogate, or more than an index entry can take. */
+function toStorableText(text: string): string {
+    return text.replaceAll('\0', '').slice(0, MAX_ROOM_NAME_LENGTH).toWellFormed();
+}
+
+async function buildSummaryRow(room: RoomView, reader: EventReader) {
+    const events = await loadStateEvents(reader, room, SUMMARY_TUPLES);
+    const description = describeRoom([...events.values()].map(({pdu}) => pdu));
+    const name = description.name && toStorableText(description.name);
+    const {joined, external} = room.states.getMemberCounts(room.currentStateId);
+    return {
+        room_id: room.roomId,
+        name,
+        name_words: name && toStorableText(splitSearchWords(name).join(' ')),
+        join_rule: description.joinRule,
+        is_encrypted: description.isEncrypted,
+        joined_count: joined,
+        external_count: external,
+    };
+}
+
+function createSummaryBatch() {
+    const readersByRoom = new Map<RoomView, EventReader>();
+    return {
+        readersByRoom,
+        async flush(connection: SqlExecutor): Promise<void> {
+            const rows = await Promise.all([...readersByRoom].map(([room, reader]) => buildSummaryRow(room, reader)));
+            await connection.query(UPSERT_SUMMARIES, [JSON.stringify(rows)]);
+        },
+        onCommit: () => readersByRoom.clear(),
+        onRollback: () => readersByRoom.clear(),
+    };
+}
+
+export const updateRoomSummary: StateObserver = (transaction, room, _previousStateId, reader) => {
+    transaction.getParticipant(createSummaryBatch).readersByRoom.set(room, reader);
+};
