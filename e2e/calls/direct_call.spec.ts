@@ -40,10 +40,13 @@ test('the controls of a call work, and the call goes on while a room is open', a
         const readIceUsername = () => ben.page.evaluate(() => window.peerConnections[0].currentLocalDescription.sdp.match(/ufrag:.+/)[0]);
         const [firstCameraId, firstIceUsername] = await Promise.all([readCameraId(), readIceUsername()]);
 
+        // Chromium's second fake camera is a depth camera, whose frames WebRTC does not send.
+        await ada.getButton('Switch camera').click();
+        await expect.poll(async () => await readCameraId() ?? firstCameraId).not.toBe(firstCameraId);
         await ada.getButton('Switch camera').click();
         await ada.page.evaluate(() => window.peerConnections[0].restartIce());
 
-        await expect.poll(async () => await readCameraId() ?? firstCameraId).not.toBe(firstCameraId);
+        await expect.poll(readCameraId).toBe(firstCameraId);
         await expect.poll(readIceUsername).not.toBe(firstIceUsername);
         await expectIncomingMedia(ben.page, {hasVideo: true});
         await ada.getButton('Turn camera off').click();
