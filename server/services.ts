@@ -13,6 +13,8 @@ import {DeviceLists} from '#keys/device_lists';
 import {createKeyServices} from '#keys/key_services';
 import {createMediaServices} from '#media/media_services';
 import {createAdministrationServices} from '#organisation/administration_services';
+import {createDirectoryServices} from '#organisation/directory_sync/directory_services';
+import {GuestInvitations} from '#organisation/guests/guest_invitations';
 import {Policy} from '#organisation/policy';
 import {PushRules} from '#push/push_rules';
 import {PushSender} from '#push/push_sender';
@@ -107,6 +109,8 @@ export async function createServices(dependencies: ServerDependencies, resources
         ...ephemeralServices,
         ...pushServices,
         ...administration,
+        ...createDirectoryServices({...infrastructure, ...accountServices, ...administration, graph, profiles}, resources),
+        guestInvitations: new GuestInvitations({...infrastructure, ...accountServices, graph, rooms}),
         federation,
         federatedRooms,
         federatedDevices,

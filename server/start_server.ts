@@ -4,6 +4,7 @@ import {startTlsListener} from '#api/federation/tls_listener';
 import {createApp} from '#api/http/create_app';
 import {startListening, stopListening} from '#api/http/listener';
 import {ROUTES} from '#api/routes';
+import {createScimRouter} from '#api/scim/router';
 import {attachSocketServer} from '#api/socket/socket_server';
 import {createSsoRouter} from '#api/sso/router';
 import {createWebClientRouter} from '#api/web_client';
@@ -33,7 +34,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await using resources = new AsyncDisposableStack();
     const services = await createServices(options, resources);
     const webClientHandlers = options.webClientDirectory ? [createWebClientRouter(services, options.webClientDirectory)] : [];
-    const httpServer = createServer(createApp(services, ROUTES, [createSsoRouter(services), ...webClientHandlers]));
+    const httpServer = createServer(createApp(services, ROUTES, [createSsoRouter(services), createScimRouter(services), ...webClientHandlers]));
     attachSocketServer(httpServer, services);
 
     const {host, port} = options.settings;

@@ -20,6 +20,9 @@ export type SyncRoomSummary = {
 
     /** The joined and invited users of other servers, whom lazy loading may omit from the state. */
     'app.chancery.external_member_count'?: number;
+
+    /** The joined and invited guests of this server. */
+    'app.chancery.guest_member_count'?: number;
 };
 
 export type LeftRoomUpdate = {

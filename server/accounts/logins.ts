@@ -5,9 +5,10 @@ import {prepareStatement} from '#database/sql';
 import {generateToken, hashToken} from '#utils/tokens';
 import {MatrixError} from '@chancery/protocol/errors';
 
-import {createLockedError} from './locking.ts';
+import {createLockedError, isUserLocked} from './locking.ts';
 
 import type {User} from '#database/entities/accounts';
+import type {SqlExecutor} from '#database/sql';
 import type {Stream} from '#stream/stream';
 import type {DeviceAddress} from './session.ts';
 import type {EntityManager} from 'typeorm';
@@ -58,11 +59,11 @@ async function selectDeviceId(manager: EntityManager, {userId, deviceId, resumes
     return deviceId;
 }
 
-function assertCanLogIn(user: User): void {
+async function assertCanLogIn(transaction: SqlExecutor, user: User): Promise<void> {
     if (user.deactivatedTs !== null) {
         throw new MatrixError(403, 'M_USER_DEACTIVATED', 'The account is deactivated');
     }
-    if (user.lockedTs !== null) {
+    if (await isUserLocked(transaction, user.userId)) {
         throw createLockedError();
     }
 }
@@ -82,7 +83,7 @@ export class Logins {
 
         return this.#stream.write(async (transaction) => {
             const user = await transaction.manager.findOneByOrFail(UserEntity, {userId});
-            assertCanLogIn(user);
+            await assertCanLogIn(transaction, user);
 
             const deviceId = await selectDeviceId(transaction.manager, request);
             const parameters = [userId, deviceId, deviceName, Date.now(), clientAddress, hashToken(accessToken), authenticatedTs];

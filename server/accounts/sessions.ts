@@ -13,7 +13,7 @@ import {hashToken} from '#utils/tokens';
 import {DEACTIVATED_FIELD} from '@chancery/protocol/account_api';
 import {MatrixError} from '@chancery/protocol/errors';
 
-import {createLockedError} from './locking.ts';
+import {createLockedError, IS_LOCKED_SQL} from './locking.ts';
 
 import type {Database} from '#database/database';
 import type {SqlExecutor} from '#database/sql';
@@ -27,7 +27,7 @@ const CACHE_TTL_MS = 60_000;
 
 const SELECT_SESSION = prepareStatement(`
     SELECT user_id AS "userId", device_id AS "deviceId", is_admin AS "isAdmin", issued_ts AS "issuedTs",
-        locked_ts IS NOT NULL AS "isLocked", deactivated_ts IS NOT NULL AS "isDeactivated"
+        ${IS_LOCKED_SQL} AS "isLocked", deactivated_ts IS NOT NULL AS "isDeactivated"
     FROM access_tokens JOIN users USING (user_id)
     WHERE token_hash = $1
 `);

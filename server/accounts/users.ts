@@ -1,6 +1,7 @@
 import {UserEntity} from '#database/entities/accounts';
 import {prepareStatement} from '#database/sql';
 import {MatrixError} from '@chancery/protocol/errors';
+import {GUEST_USERNAME_PREFIX} from '@chancery/protocol/guest_api';
 import {buildUserId, isWithinIdentifierLimit} from '@chancery/protocol/identifiers';
 import {MAX_IDENTIFIER_BYTES} from '@chancery/protocol/limits';
 
@@ -44,6 +45,10 @@ export class Users {
 
     /** Takes the output of `createUserBodySchema` and resolves to the new user ID. `onInsert` runs in the same transaction. */
     async createUser({password, ...account}: CreateUserBody, onInsert?: InsertListener): Promise<string> {
+        if (account.username.startsWith(GUEST_USERNAME_PREFIX)) {
+            throw new MatrixError(400, 'M_INVALID_USERNAME', `Usernames that start with ${GUEST_USERNAME_PREFIX} are reserved for guests`);
+        }
+
         const passwordHash = password === undefined ? undefined : await hashPassword(password);
         return this.#database.runTransaction(async (transaction) => {
             const userId = await this.insertUser(transaction, {...account, passwordHash});
@@ -68,6 +73,15 @@ export class Users {
             throw new MatrixError(400, 'M_THREEPID_IN_USE', `The e-mail address ${email} belongs to another account`);
         }
         return userId;
+    }
+
+    /** Appends a number to `baseName` if it is taken. */
+    async findFreeUsername({manager}: SqlExecutor, baseName: string): Promise<string> {
+        let candidate = baseName;
+        for (let suffix = 2; await manager.existsBy(UserEntity, {userId: buildUserId(candidate, this.#serverName)}); suffix++) {
+            candidate = `${baseName}${suffix}`;
+        }
+        return candidate;
     }
 
     /** The result has an entry for each of `userIds` that is an active local account. */

@@ -1,4 +1,5 @@
 import type {Session} from '#accounts/session';
+import type {GuestScope} from '#organisation/guests/guest_scope';
 import type {RateLimitClass} from '#rate_limits/rate_limiter';
 import type {Services} from '#services';
 import type {ByteStream} from '#utils/byte_stream';
@@ -52,6 +53,9 @@ export type Route<Auth extends AuthLevel = AuthLevel, Params = unknown, Query = 
     /** An Express path. A trailing slash is always accepted. */
     path: string;
     auth: Auth;
+
+    /** Opens a route with `auth: 'user'` to guests. Without it they are refused. */
+    guests?: GuestScope;
 
     /** A logout is possible with an expired token and for a locked account too. */
     isLogout?: boolean;

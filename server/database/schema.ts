@@ -1,5 +1,6 @@
 import {ACCOUNT_ENTITIES} from './entities/accounts.ts';
 import {ADMINISTRATION_ENTITIES} from './entities/administration.ts';
+import {DIRECTORY_SYNC_ENTITIES} from './entities/directory_sync.ts';
 import {EPHEMERAL_ENTITIES} from './entities/ephemeral.ts';
 import {FEDERATED_DEVICE_ENTITIES} from './entities/federated_devices.ts';
 import {FEDERATION_ENTITIES} from './entities/federation.ts';
@@ -22,6 +23,7 @@ import {CreateFederatedDevices1799400210000} from './migrations/1799400210000_cr
 import {CreateMedia1799400300000} from './migrations/1799400300000_create_media.ts';
 import {CreatePushers1799400400000} from './migrations/1799400400000_create_pushers.ts';
 import {CreateAdministration1799400500000} from './migrations/1799400500000_create_administration.ts';
+import {CreateDirectorySync1799400600000} from './migrations/1799400600000_create_directory_sync.ts';
 
 export const ENTITIES = [
     ...ACCOUNT_ENTITIES,
@@ -35,6 +37,7 @@ export const ENTITIES = [
     ...FEDERATED_DEVICE_ENTITIES,
     ...MEDIA_ENTITIES,
     ...PUSHER_ENTITIES,
+    ...DIRECTORY_SYNC_ENTITIES,
     ...ADMINISTRATION_ENTITIES,
 ];
 
@@ -51,4 +54,5 @@ export const MIGRATIONS = [
     CreateMedia1799400300000,
     CreatePushers1799400400000,
     CreateAdministration1799400500000,
+    CreateDirectorySync1799400600000,
 ];

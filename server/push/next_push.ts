@@ -1,3 +1,4 @@
+import {isUserLocked} from '#accounts/locking';
 import {toMemberTuple} from '#rooms/protocol/pdu';
 import {loadPowerLevels, loadStateEvent} from '#rooms/room_state';
 import {EventType} from '@chancery/protocol/events';
@@ -102,6 +103,10 @@ async function findNextEvent(recipient: Recipient, {position, ringingCallIds}: P
 
 /** Without an event to push, the gateway still learns of a lower unread count, so that the device can clear what was read. */
 export async function buildNextPush(sources: PushSources, lease: LeasedPusher): Promise<NextPush> {
+    if (await isUserLocked(sources.database, lease.userId)) {
+        return {progress: {...lease, position: Math.max(sources.stream.head.position, lease.position)}, hasMore: false};
+    }
+
     const recipient = {...sources, userId: lease.userId, ruleset: await sources.pushRules.getRuleset(lease.userId)};
     const {payload, position, hasMore} = await findNextEvent(recipient, lease);
     const ringingCallIds = updateRingingCallIds(lease.ringingCallIds, payload?.[RING_HINT_KEY]);

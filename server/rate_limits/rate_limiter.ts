@@ -22,6 +22,7 @@ export const RATE_LIMITS = {
     write: {points: 1_000, duration: 10},
     search: {points: 200, duration: 10},
     createRoom: {points: 300, duration: 60},
+    guestInvite: {points: 100, duration: 3_600},
     profile: {points: 60, duration: 60},
     crossSigning: {points: 120, duration: 60},
     upload: {points: 600, duration: 60},
@@ -32,8 +33,9 @@ export const RATE_LIMITS = {
     passwordFailure: {points: 10, duration: 300},
     accountPasswordFailure: {points: 100, duration: 300},
 
-    // Mailed codes: per recipient.
+    // Mail: per recipient.
     codeRequest: {points: 10, duration: 3_600},
+    invitationMail: {points: 20, duration: 3_600},
 } as const;
 
 export type RateLimitClass = keyof typeof RATE_LIMITS;

@@ -6,8 +6,10 @@
  */
 import {isDeepStrictEqual} from 'node:util';
 
+import {createGuestForbiddenError} from '#organisation/guests/guest_scope';
 import {MatrixError} from '@chancery/protocol/errors';
 import {EventType} from '@chancery/protocol/events';
+import {isGuestUser} from '@chancery/protocol/guest_api';
 import {getServerName, isUserId, parseServerName} from '@chancery/protocol/identifiers';
 import {MAX_DISPLAY_NAME_LENGTH} from '@chancery/protocol/limits';
 
@@ -115,6 +117,9 @@ export class RoomMembership {
 
         assertJoined(room, sender);
         if (content.membership === 'invite') {
+            if (isGuestUser(sender)) {
+                throw createGuestForbiddenError();
+            }
             const createEvent = await loadStateEvent(this.#dependencies.graph.events, room, CREATE_TUPLE);
             await this.loadInviteeProfiles([target], createEvent?.pdu.content ?? {});
             if (!this.isLocalUser(target)) {

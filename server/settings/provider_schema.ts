@@ -37,6 +37,13 @@ function createMappingShape(defaults: Record<'username' | 'name' | 'email' | 'gr
     };
 }
 
+const scimShape = {
+    SCIM_TOKEN: z.string().regex(/^\S{32,}$/, 'expected at least 32 characters without spaces').optional().
+        describe('The bearer token with which the provider provisions people and groups at /scim/v2. Unset, it cannot.'),
+    SCIM_SUBJECT: z.enum(['externalId', 'userName'], 'expected externalId or userName').default('externalId').
+        describe('The SCIM attribute whose value equals the subject with which the person signs in: externalId or userName.'),
+};
+
 const buttonNameSchema = z.string().describe('The name on the sign-in button, such as "Staff account".');
 
 export const providerTypeSchema = z.object({
@@ -59,6 +66,7 @@ export const oidcSchema = z.object({
     SUBJECT_ATTRIBUTE: z.string().default('sub').
         describe('The claim that identifies a person for good.'),
     ...createMappingShape({username: 'preferred_username', name: 'name', email: 'email', groups: 'groups'}),
+    ...scimShape,
 });
 
 export const samlSchema = z.object({
@@ -72,6 +80,7 @@ export const samlSchema = z.object({
     SUBJECT_ATTRIBUTE: z.string().optional().
         describe('The attribute that identifies a person for good. Unset, the NameID does, and must not be transient.'),
     ...createMappingShape({username: 'uid', name: 'displayName', email: 'mail', groups: 'groups'}),
+    ...scimShape,
 });
 
 export const ldapSchema = z.object({
@@ -91,6 +100,8 @@ export const ldapSchema = z.object({
         describe('A filter that finds the groups of a person, such as (member={dn}). It replaces GROUPS_ATTRIBUTE.'),
     GROUP_BASE_DN: z.string().optional().
         describe('The subtree that GROUP_FILTER searches. The default is BASE_DN.'),
+    CHECK_INTERVAL_SECONDS: z.coerce.number('expected a number above 0').positive('expected a number above 0').default(60).
+        describe('The seconds between checks for people who were disabled or whose groups changed.'),
     SUBJECT_ATTRIBUTE: z.string().default('entryUUID').
         describe('The attribute that identifies a person for good. Active Directory needs objectGUID.'),
     ...createMappingShape({username: 'uid', name: 'cn', email: 'mail', groups: 'memberOf'}),

@@ -26,5 +26,5 @@ export function createAuthenticators(dependencies: Infrastructure & {users: User
         isAvailable: async (userId) => await externalAccounts.findIdentity(userId, ssoProviders) !== undefined,
     };
     const authStages = [passwordAuthenticator, codeAuthenticator, ssoStage];
-    return {ssoProviders, mailer, externalAccounts, loginTokens, passwordAuthenticator, codeAuthenticator, authStages};
+    return {ssoProviders, ldapDirectories, mailer, externalAccounts, loginTokens, passwordAuthenticator, codeAuthenticator, authStages};
 }

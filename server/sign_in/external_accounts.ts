@@ -4,15 +4,12 @@ import {UserEntity} from '#database/entities/accounts';
 import {ExternalIdentityEntity} from '#database/entities/sign_in';
 import {isLastAdministrator, updateAdminFlag} from '#organisation/administrators';
 import {MatrixError} from '@chancery/protocol/errors';
-import {buildUserId} from '@chancery/protocol/identifiers';
 import {SignInErrcode} from '@chancery/protocol/sign_in_api';
 
 import {deriveUsername} from './usernames.ts';
 
 import type {Users} from '#accounts/users';
 import type {Database} from '#database/database';
-import type {SqlExecutor} from '#database/sql';
-import type {Settings} from '#settings/schema';
 import type {Stream} from '#stream/stream';
 import type {StreamTransaction} from '#stream/types';
 import type {ExternalProfile, IdentityProvider} from './providers/types.ts';
@@ -20,7 +17,6 @@ import type {ExternalProfile, IdentityProvider} from './providers/types.ts';
 type Dependencies = {
     database: Database;
     stream: Stream;
-    settings: Settings;
     users: Users;
 };
 
@@ -47,7 +43,7 @@ export class ExternalAccounts {
     }
 
     /** Resolves to the user ID of `profile`. The first call creates the account; later ones update its address and admin flag. */
-    async resolveAccount({issuer}: IdentityProvider, profile: ExternalProfile): Promise<string> {
+    async resolveAccount({issuer}: Pick<IdentityProvider, 'issuer'>, profile: ExternalProfile): Promise<string> {
         assertProfileIsAllowed(profile);
         const identityKey = {issuer, subject: profile.subject};
 
@@ -58,7 +54,8 @@ export class ExternalAccounts {
             const email = isEmailFree ? profile.email : undefined;
             const identity = await manager.findOneBy(ExternalIdentityEntity, identityKey);
             if (!identity) {
-                const username = await this.#findFreeUsername(transaction, profile);
+                const baseName = deriveUsername([profile.username, profile.email, profile.displayName]);
+                const username = await this.#dependencies.users.findFreeUsername(transaction, baseName);
                 const account = {username, displayName: profile.displayName, email};
                 const userId = await this.#dependencies.users.insertUser(transaction, account);
                 await manager.insert(ExternalIdentityEntity, {...identityKey, userId});
@@ -83,15 +80,5 @@ export class ExternalAccounts {
         const identity = await this.#dependencies.database.manager.findOneBy(ExternalIdentityEntity, {userId});
         const provider = providers.find(({issuer}) => issuer === identity?.issuer);
         return identity && provider ? {provider, subject: identity.subject} : undefined;
-    }
-
-    async #findFreeUsername({manager}: SqlExecutor, {username, email, displayName}: ExternalProfile): Promise<string> {
-        const baseName = deriveUsername([username, email, displayName]);
-        const {serverName} = this.#dependencies.settings;
-        let candidate = baseName;
-        for (let suffix = 2; await manager.existsBy(UserEntity, {userId: buildUserId(candidate, serverName)}); suffix++) {
-            candidate = `${baseName}${suffix}`;
-        }
-        return candidate;
     }
 }

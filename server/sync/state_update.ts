@@ -18,12 +18,13 @@ function listHeroes(room: Room, stateId: number, ownUserId: string, memberships:
 }
 
 export function buildRoomSummary(room: Room, stateId: number, userId: string): SyncRoomSummary {
-    const {joined, invited, external} = room.states.getMemberCounts(stateId);
+    const {joined, invited, external, guests} = room.states.getMemberCounts(stateId);
     return {
         'm.heroes': listHeroes(room, stateId, userId, joined + invited > 1 ? ['join', 'invite'] : ['leave', 'ban']),
         'm.joined_member_count': joined,
         'm.invited_member_count': invited,
         'app.chancery.external_member_count': external,
+        'app.chancery.guest_member_count': guests,
     };
 }
 

@@ -114,6 +114,7 @@ describe('state', () => {
             'm.joined_member_count': 8,
             'm.invited_member_count': 0,
             'app.chancery.external_member_count': 0,
+            'app.chancery.guest_member_count': 0,
         });
     });
 

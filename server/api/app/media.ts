@@ -9,6 +9,7 @@ export const APP_MEDIA_ROUTES = [
         method: 'POST',
         path: '/media',
         auth: 'user',
+        guests: 'open',
         rateLimit: 'upload',
         query: uploadQuerySchema,
         async handler(context): Promise<UploadResponse> {

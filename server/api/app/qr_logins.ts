@@ -51,6 +51,7 @@ export const QR_LOGIN_ROUTES = [
         method: 'POST',
         path: `${RENDEZVOUS_PATH}/approval`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'crossSigning',
         params: paramsSchema,
         body: z.object({signatures: jsonObjectSchema}),

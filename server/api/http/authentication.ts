@@ -1,4 +1,6 @@
+import {assertWithinGuestScope} from '#organisation/guests/guest_scope';
 import {MatrixError} from '@chancery/protocol/errors';
+import {isGuestUser} from '@chancery/protocol/guest_api';
 
 import type {Session} from '#accounts/session';
 import type {Route} from '#api/route';
@@ -12,10 +14,13 @@ export function getClientAddress(request: Request): string {
     return request.ip ?? '';
 }
 
+export function getBearerToken(request: Request): string | undefined {
+    return BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
+}
+
 function getAccessToken(request: Request): string {
     // Matrix deprecates the query parameter, but servers must still accept it.
-    const {authorization} = request.headers;
-    const accessToken = authorization === undefined ? request.query.access_token : BEARER_PATTERN.exec(authorization)?.[1];
+    const accessToken = request.headers.authorization === undefined ? request.query.access_token : getBearerToken(request);
     if (typeof accessToken !== 'string') {
         throw new MatrixError(401, 'M_MISSING_TOKEN', 'Expected an "Authorization: Bearer" header');
     }
@@ -32,7 +37,7 @@ async function authenticateRequest(services: Services, route: Route, request: Re
     }
 }
 
-/** Applies the auth level and the rate limit of `route`. It runs before the body is read. */
+/** Applies the auth level, the guest scope and the rate limit of `route`. It runs before the body is read. */
 export async function authorizeRequest(services: Services, route: Route, request: Request): Promise<Session | undefined> {
     if (route.auth === 'none') {
         await services.rateLimiter.consume(route.rateLimit, getClientAddress(request));
@@ -43,6 +48,9 @@ export async function authorizeRequest(services: Services, route: Route, request
     await services.rateLimiter.consume(route.rateLimit, session.userId);
     if (route.auth === 'admin' && !session.isAdmin) {
         throw new MatrixError(403, 'M_FORBIDDEN', 'This request requires an administrator');
+    }
+    if (isGuestUser(session.userId)) {
+        await assertWithinGuestScope(services.database, session.userId, route.guests, request.params);
     }
     services.lastSeen.recordActivity(session, () => getClientAddress(request));
     return session;

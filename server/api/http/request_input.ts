@@ -74,11 +74,15 @@ export function createBodyReader(route: Route, settings: Settings): BodyReader {
     };
 }
 
-export function parseUrlParameters(route: Route, request: Request): {params: unknown; query: unknown} {
-    // PostgreSQL cannot store NUL in text, and this is the only way to write one in a URL.
+/** PostgreSQL cannot store NUL in text, and `%00` is the only way to write one in a URL. */
+export function assertUrlHasNoNul(request: Request): void {
     if (request.url.includes('%00')) {
         throw new MatrixError(400, 'M_INVALID_PARAM', 'The URL contains a NUL character');
     }
+}
+
+export function parseUrlParameters(route: Route, request: Request): {params: unknown; query: unknown} {
+    assertUrlHasNoNul(request);
     return {
         params: route.params && parseInput(route.params, request.params, 'M_INVALID_PARAM'),
         query: route.query && parseInput(route.query, request.query, 'M_INVALID_PARAM'),

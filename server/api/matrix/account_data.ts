@@ -16,6 +16,7 @@ export const ACCOUNT_DATA_ROUTES = ACCOUNT_DATA_PATHS.flatMap((path) => [
         method: 'GET',
         path,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'read',
         params: paramsSchema,
         async handler({services, session, params}) {
@@ -31,6 +32,7 @@ export const ACCOUNT_DATA_ROUTES = ACCOUNT_DATA_PATHS.flatMap((path) => [
         method: 'PUT',
         path,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'write',
         maxBodyBytes: MAX_ACCOUNT_DATA_BYTES,
         params: paramsSchema,

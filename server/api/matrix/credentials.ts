@@ -35,6 +35,7 @@ export const CREDENTIAL_ROUTES = [
         method: 'POST',
         path: CONFIRMATION_CODE_PATH,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'codeRequest',
         async handler({services, session, request}) {
             await services.codeAuthenticator.sendCode(session.userId, 'confirmation', createTranslator(request.acceptsLanguages()));

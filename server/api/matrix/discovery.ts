@@ -1,5 +1,6 @@
 import {CLIENT_V3, defineRoute} from '#api/route';
 import {DEFAULT_ROOM_VERSION, ROOM_VERSIONS} from '#rooms/protocol/room_versions';
+import {GUEST_INVITES_CAPABILITY, isGuestUser} from '@chancery/protocol/guest_api';
 
 import type {Settings} from '#settings/schema';
 
@@ -29,6 +30,7 @@ export const DISCOVERY_ROUTES = [
         method: 'GET',
         path: `${CLIENT_V3}/capabilities`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'read',
         handler: async ({services, session}) => ({
             capabilities: {
@@ -42,6 +44,7 @@ export const DISCOVERY_ROUTES = [
                 },
                 'm.set_avatar_url': {enabled: true},
                 'm.set_displayname': {enabled: true},
+                [GUEST_INVITES_CAPABILITY]: {enabled: !isGuestUser(session.userId) && await services.guestInvitations.isEnabled()},
             },
         }),
     }),

@@ -13,6 +13,7 @@ import {
     signatureUploadSchema,
     toDeviceMessagesSchema,
 } from '#keys/schemas';
+import {CURRENT_AND_FORMER_MEMBERSHIPS, filterReachableUsers} from '#organisation/guests/guest_scope';
 import {identifierSchema} from '@chancery/protocol/room_api';
 
 export const MAX_KEY_REQUEST_BYTES = 1_048_576;
@@ -29,6 +30,7 @@ export const KEY_ROUTES = [
         method: 'POST',
         path: `${CLIENT_V3}/keys/upload`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'write',
         maxBodyBytes: MAX_KEY_REQUEST_BYTES,
         body: z.object({
@@ -46,24 +48,39 @@ export const KEY_ROUTES = [
         method: 'POST',
         path: `${CLIENT_V3}/keys/query`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'read',
         maxBodyBytes: MAX_KEY_REQUEST_BYTES,
         body: z.object({device_keys: keyQuerySchema, timeout: timeoutSchema}),
-        handler: ({services, session, body}) => services.keyDirectory.queryKeys(session.userId, body.device_keys, body.timeout),
+        async handler({services, session, body}) {
+            const query = await filterReachableUsers(services.database, session.userId, body.device_keys, CURRENT_AND_FORMER_MEMBERSHIPS);
+            const response = await services.keyDirectory.queryKeys(session.userId, query, body.timeout);
+
+            // An unreachable user looks like one without devices. Clients repeat the query for a user who is missing from the response.
+            for (const userId of body.device_keys.keys().filter((requestedId) => !query.has(requestedId))) {
+                response.device_keys[userId] = {};
+            }
+            return response;
+        },
     }),
     defineRoute({
         method: 'POST',
         path: `${CLIENT_V3}/keys/claim`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'write',
         maxBodyBytes: MAX_KEY_REQUEST_BYTES,
         body: z.object({one_time_keys: keyClaimsSchema, timeout: timeoutSchema}),
-        handler: ({services, body}) => services.keyDirectory.claimKeys(body.one_time_keys, body.timeout),
+        async handler({services, session, body}) {
+            const claims = await filterReachableUsers(services.database, session.userId, body.one_time_keys);
+            return services.keyDirectory.claimKeys(claims, body.timeout);
+        },
     }),
     defineRoute({
         method: 'POST',
         path: `${CLIENT_V3}/keys/device_signing/upload`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'crossSigning',
         body: z.object({
             auth: authDataSchema,
@@ -84,21 +101,27 @@ export const KEY_ROUTES = [
         method: 'POST',
         path: `${CLIENT_V3}/keys/signatures/upload`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'crossSigning',
         maxBodyBytes: MAX_KEY_REQUEST_BYTES,
         body: signatureUploadSchema,
-        handler: async ({services, session, body}) => ({failures: await services.signatureUploads.uploadSignatures(session.userId, body)}),
+        async handler({services, session, body}) {
+            const upload = await filterReachableUsers(services.database, session.userId, body);
+            return {failures: await services.signatureUploads.uploadSignatures(session.userId, upload)};
+        },
     }),
     defineRoute({
         method: 'PUT',
         path: `${CLIENT_V3}/sendToDevice/:type/:txnId`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'send',
         maxBodyBytes: MAX_TO_DEVICE_REQUEST_BYTES,
         params: z.object({type: identifierSchema, txnId: identifierSchema}),
         body: z.object({messages: toDeviceMessagesSchema}),
         async handler({services, session, params, body}) {
-            await services.toDevice.sendMessages(session, params, body.messages);
+            const messages = await filterReachableUsers(services.database, session.userId, body.messages);
+            await services.toDevice.sendMessages(session, params, messages);
             return {};
         },
     }),

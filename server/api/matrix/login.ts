@@ -99,6 +99,7 @@ export const LOGIN_ROUTES = [
         method: 'GET',
         path: `${CLIENT_V3}/account/whoami`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'read',
         handler: ({session}) => ({user_id: session.userId, device_id: session.deviceId, [IS_ADMIN_FIELD]: session.isAdmin}),
     }),
@@ -106,6 +107,7 @@ export const LOGIN_ROUTES = [
         method: 'POST',
         path: `${CLIENT_V3}/logout`,
         auth: 'user',
+        guests: 'open',
         isLogout: true,
         rateLimit: 'write',
         async handler({services, session}) {
@@ -117,6 +119,7 @@ export const LOGIN_ROUTES = [
         method: 'POST',
         path: `${CLIENT_V3}/logout/all`,
         auth: 'user',
+        guests: 'open',
         isLogout: true,
         rateLimit: 'write',
         async handler({services, session}) {

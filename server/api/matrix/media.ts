@@ -15,6 +15,7 @@ export const MEDIA_ROUTES = [
         method: 'POST',
         path: `${MEDIA_V3}/upload`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'upload',
         query: uploadQuerySchema,
         async handler(context) {
@@ -25,6 +26,7 @@ export const MEDIA_ROUTES = [
         method: 'POST',
         path: '/_matrix/media/v1/create',
         auth: 'user',
+        guests: 'open',
         rateLimit: 'upload',
         async handler({services, session}) {
             const {mxcUri, expiresTs} = await services.media.local.reserveMediaId(session.userId);
@@ -35,6 +37,7 @@ export const MEDIA_ROUTES = [
         method: 'PUT',
         path: `${MEDIA_V3}/upload/:serverName/:mediaId`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'upload',
         params: mediaAddressSchema,
         query: uploadQuerySchema,
@@ -47,6 +50,7 @@ export const MEDIA_ROUTES = [
         method: 'GET',
         path: CLIENT_MEDIA_PATH + DOWNLOAD_PATH,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'download',
         params: mediaAddressSchema.extend({fileName: fileNameSchema.optional()}),
         query: downloadQuerySchema,
@@ -60,6 +64,7 @@ export const MEDIA_ROUTES = [
         method: 'GET',
         path: CLIENT_MEDIA_PATH + THUMBNAIL_PATH,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'download',
         params: mediaAddressSchema,
         query: thumbnailQuerySchema,
@@ -73,6 +78,7 @@ export const MEDIA_ROUTES = [
         method: 'GET',
         path: `${prefix}/config`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'read',
         handler: ({services}): MediaConfigResponse => ({'m.upload.size': services.settings.maxUploadBytes}),
     })),

@@ -38,6 +38,7 @@ export const PROFILE_ROUTES = [
         method: 'GET',
         path: `${CLIENT_V3}/profile/:userId`,
         auth: 'user',
+        guests: 'room_peers',
         rateLimit: 'read',
         params: z.object({userId: userIdSchema}),
         handler: ({services, params}) => services.profiles.getProfile(params.userId),
@@ -46,6 +47,7 @@ export const PROFILE_ROUTES = [
         method: 'GET',
         path: `${CLIENT_V3}/profile/:userId/:field`,
         auth: 'user',
+        guests: 'room_peers',
         rateLimit: 'read',
         params: fieldParamsSchema,
         async handler({services, params: {userId, field}}) {
@@ -60,6 +62,7 @@ export const PROFILE_ROUTES = [
         method: 'PUT',
         path: `${CLIENT_V3}/profile/:userId/:field`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'profile',
         params: fieldParamsSchema,
         body: jsonObjectSchema,
@@ -77,6 +80,7 @@ export const PROFILE_ROUTES = [
         method: 'DELETE',
         path: `${CLIENT_V3}/profile/:userId/:field`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'profile',
         params: fieldParamsSchema,
         async handler({services, session, params: {userId, field}}) {

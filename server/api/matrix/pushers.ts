@@ -6,6 +6,7 @@ export const PUSHER_ROUTES = [
         method: 'GET',
         path: `${CLIENT_V3}/pushers`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'read',
         handler: async ({services, session}) => ({pushers: await services.pushers.listPushers(session.userId)}),
     }),
@@ -13,6 +14,7 @@ export const PUSHER_ROUTES = [
         method: 'POST',
         path: `${CLIENT_V3}/pushers/set`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'write',
         body: setPusherBodySchema,
         async handler({services, session, body}) {

@@ -65,6 +65,7 @@ export const ROOM_DIRECTORY_ROUTES = [
         method: 'GET',
         path: `${CLIENT_V3}/rooms/:roomId/aliases`,
         auth: 'user',
+        guests: 'own_rooms',
         rateLimit: 'read',
         params: roomParamsSchema,
         async handler({services, session, params}) {

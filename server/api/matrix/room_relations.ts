@@ -17,6 +17,7 @@ export const ROOM_RELATION_ROUTES = [
         method: 'GET',
         path: '/_matrix/client/v1/rooms/:roomId/relations/:eventId{/:relType{/:eventType}}',
         auth: 'user',
+        guests: 'own_rooms',
         rateLimit: 'read',
         params: eventParamsSchema.extend({relType: opaqueIdSchema.optional(), eventType: opaqueIdSchema.optional()}),
         query: z.object({
@@ -37,6 +38,7 @@ export const ROOM_RELATION_ROUTES = [
         method: 'GET',
         path: `${CLIENT_V3}/rooms/:roomId/context/:eventId`,
         auth: 'user',
+        guests: 'own_rooms',
         rateLimit: 'read',
         params: eventParamsSchema,
         query: z.object({

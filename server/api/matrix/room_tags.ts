@@ -17,6 +17,7 @@ export const ROOM_TAG_ROUTES = [
         method: 'GET',
         path: TAGS_PATH,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'read',
         params: listParamsSchema,
         async handler({services, session, params}) {
@@ -28,6 +29,7 @@ export const ROOM_TAG_ROUTES = [
         method: 'PUT',
         path: `${TAGS_PATH}/:tag`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'write',
         params: tagParamsSchema,
         body: z.looseObject({order: z.number().optional()}),
@@ -41,6 +43,7 @@ export const ROOM_TAG_ROUTES = [
         method: 'DELETE',
         path: `${TAGS_PATH}/:tag`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'write',
         params: tagParamsSchema,
         async handler({services, session, params}) {

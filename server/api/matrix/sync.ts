@@ -15,6 +15,7 @@ export const SYNC_ROUTES = [
         method: 'GET',
         path: `${CLIENT_V3}/sync`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'sync',
         isHotPath: true,
         query: z.object({
@@ -37,6 +38,7 @@ export const SYNC_ROUTES = [
         method: 'GET',
         path: `${CLIENT_V3}/keys/changes`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'read',
         query: z.object({from: z.string(), to: z.string()}),
         handler: ({services, session, query}) => services.sync.listDeviceListChanges(session.userId, query.from, query.to),
@@ -45,6 +47,7 @@ export const SYNC_ROUTES = [
         method: 'POST',
         path: `${CLIENT_V3}/user/:userId/filter`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'write',
         params: z.object({userId: userIdSchema}),
         body: syncFilterSchema,
@@ -57,6 +60,7 @@ export const SYNC_ROUTES = [
         method: 'GET',
         path: `${CLIENT_V3}/user/:userId/filter/:filterId`,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'read',
         params: z.object({userId: userIdSchema, filterId: identifierSchema}),
         async handler({services, session, params}) {

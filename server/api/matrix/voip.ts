@@ -7,6 +7,7 @@ export const VOIP_ROUTES = [
         method: 'GET',
         path: TURN_SERVER_PATH,
         auth: 'user',
+        guests: 'open',
         rateLimit: 'read',
         handler: ({services, session}) => createTurnCredentials(services.settings.turn, session.userId),
     }),

@@ -1,6 +1,8 @@
 import {assertWellFormedJson, parseInput} from '#api/validation';
+import {createGuestForbiddenError} from '#organisation/guests/guest_scope';
 import {syncFilterSchema} from '#sync/filters';
 import {MatrixError} from '@chancery/protocol/errors';
+import {isGuestUser} from '@chancery/protocol/guest_api';
 import {SYNC_TIMEOUT_MS} from '@chancery/protocol/limits';
 import {socketSendRequestSchema, socketSyncRequestSchema} from '@chancery/protocol/socket_api';
 
@@ -17,6 +19,9 @@ const MAX_PENDING_SYNCS = 8;
 const PENDING_SYNC_RETRY_MS = 1_000;
 const SYNC_FILTER = syncFilterSchema.parse({room: {state: {lazy_load_members: true}, timeline: {limit: 100}}});
 const INITIAL_PAGING = {firstPageSize: 20, pageSize: 100, timelineLimit: 20};
+
+/** Guests are refused every other event. These reach only rooms in which the requester has a membership. */
+const GUEST_EVENTS = new Set<unknown>(['send', 'sync']);
 
 export type SocketData = {session: Session; clientAddress: string};
 export type ClientSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
@@ -69,6 +74,9 @@ export class SocketConnection {
         const {session, clientAddress} = this.#socket.data;
         await this.#services.rateLimiter.consume(name === 'sync' ? 'sync' : 'send', session.userId);
         this.#services.lastSeen.recordActivity(session, () => clientAddress);
+        if (isGuestUser(session.userId) && !GUEST_EVENTS.has(name)) {
+            throw createGuestForbiddenError();
+        }
         assertWellFormedJson(request);
 
         switch (name) {

@@ -8,6 +8,7 @@
  */
 import {parseStateTuple, toMemberTuple} from '#rooms/protocol/pdu';
 import {EventType} from '@chancery/protocol/events';
+import {isGuestUser} from '@chancery/protocol/guest_api';
 import {getServerName} from '@chancery/protocol/identifiers';
 
 import type {RoomEvent, StateMap} from '#rooms/protocol/pdu';
@@ -44,9 +45,12 @@ export type MemberCounts = {
 
     /** The joined and invited users of other servers. */
     external: number;
+
+    /** The joined and invited guests of this server. */
+    guests: number;
 };
 
-const EMPTY_MEMBER_COUNTS: MemberCounts = {joined: 0, invited: 0, joinedLocally: 0, external: 0};
+const EMPTY_MEMBER_COUNTS: MemberCounts = {joined: 0, invited: 0, joinedLocally: 0, external: 0, guests: 0};
 
 type StateNode = StateDelta & MemberCounts & {
 
@@ -108,10 +112,10 @@ export class StateHistory {
 
     append(parentId: number, changes: StateChange[], position?: number): number {
         const parent = this.#getNode(parentId);
-        const {joined, invited, joinedLocally, external} = parent;
+        const {joined, invited, joinedLocally, external, guests} = parent;
         const id = this.nextId;
         const branchId = parent.hasChild ? id : parent.branchId;
-        const node = {id, parentId, position, changes, branchId, hasChild: false, joined, invited, joinedLocally, external};
+        const node = {id, parentId, position, changes, branchId, hasChild: false, joined, invited, joinedLocally, external, guests};
         parent.hasChild = true;
         this.#nodes.push(node);
         this.changeCount += changes.length;
@@ -261,6 +265,7 @@ export class StateHistory {
         node.invited += invitedDelta;
         if (getServerName(userId) === this.#serverName) {
             node.joinedLocally += joinedDelta;
+            node.guests += isGuestUser(userId) ? joinedDelta + invitedDelta : 0;
         } else {
             node.external += joinedDelta + invitedDelta;
         }

@@ -9,7 +9,7 @@ export function listTextValues(attribute: unknown): string[] {
     return [attribute].flat().filter((value) => typeof value === 'string' || typeof value === 'number').map(String).filter(Boolean);
 }
 
-function cleanDisplayName(name: string | undefined): string | undefined {
+export function cleanDisplayName(name: string | undefined): string | undefined {
     return name?.replace(/\p{Cc}+/gu, ' ').trim().slice(0, MAX_DISPLAY_NAME_LENGTH).toWellFormed();
 }
 

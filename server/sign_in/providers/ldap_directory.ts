@@ -1,10 +1,11 @@
-import {AndFilter, Client, EqualityFilter, Filter, FilterParser, InvalidCredentialsError} from 'ldapts';
+import {AndFilter, Client, EqualityFilter, Filter, FilterParser, InvalidCredentialsError, OrFilter} from 'ldapts';
 
 import {DN_PLACEHOLDER, getProviderPrefix, USERNAME_PLACEHOLDER} from '#settings/provider_schema';
 import {StartupError} from '#utils/startup_error';
 
 import {buildProfile, listTextValues} from './attributes.ts';
 import {createUnavailableError} from './errors.ts';
+import {getAttribute, isEntryDisabled, normalizeGroup, STATUS_ATTRIBUTES} from './ldap_entries.ts';
 
 import type {LdapSettings} from '#settings/provider_schema';
 import type {ExternalProfile, IdentityProvider} from './types.ts';
@@ -12,19 +13,15 @@ import type {Entry} from 'ldapts';
 
 const OPERATION_TIMEOUT_MS = 10_000;
 
+/** Below the default size limits of OpenLDAP and Active Directory. */
+const SUBJECTS_PER_SEARCH = 100;
+
 /** RFC 4511: requests no attributes. */
 const NO_ATTRIBUTES = ['1.1'];
 
 export type EntryKey = {username: string} | {subject: string};
 
-/** Distinguished names ignore letter case and spaces around separators. */
-function normalizeGroup(group: string): string {
-    return group.normalize('NFC').toLowerCase().replace(/ *([,=]) */g, '$1');
-}
-
-function getAttribute(entry: Entry, name: string): Entry[string] {
-    return Object.entries(entry).find(([key]) => key.toLowerCase() === name.toLowerCase())?.[1] ?? [];
-}
+export type EntryStatus = {isEnabled: boolean; isAllowed: boolean; groupDns: string[]};
 
 function fillFilter(template: string, placeholder: string, value: string): Filter {
     // A replacement function keeps `$` in `value` from being read as a replacement pattern.
@@ -45,6 +42,7 @@ function assertValidFilter(settings: LdapSettings, name: 'USER_FILTER' | 'GROUP_
 export class LdapDirectory implements IdentityProvider {
     readonly id: string;
     readonly issuer: string;
+    readonly checkIntervalMs: number;
     readonly #settings: LdapSettings;
 
     constructor(settings: LdapSettings) {
@@ -52,6 +50,7 @@ export class LdapDirectory implements IdentityProvider {
         assertValidFilter(settings, 'GROUP_FILTER');
         this.id = settings.id;
         this.issuer = `ldap:${settings.id}`;
+        this.checkIntervalMs = Math.ceil(settings.CHECK_INTERVAL_SECONDS * 1_000);
         this.#settings = {
             ...settings,
             ALLOWED_GROUPS: settings.ALLOWED_GROUPS?.map(normalizeGroup),
@@ -72,7 +71,7 @@ export class LdapDirectory implements IdentityProvider {
                 return undefined;
             }
 
-            const profile = await this.#readProfile(client, entry);
+            const profile = this.#buildProfile(entry, await this.#listGroups(client, entry));
             try {
                 await client.bind(entry.dn, password);
                 return profile;
@@ -83,6 +82,30 @@ export class LdapDirectory implements IdentityProvider {
                 throw error;
             }
         });
+    }
+
+    /**
+     * Resolves to the status of those `subjects` whose entry exists and matches the user filter. Resolves to undefined if the directory
+     * lists nobody at all, since an empty result then says nothing about them.
+     */
+    findStatuses(subjects: string[]): Promise<Map<string, EntryStatus> | undefined> {
+        return this.#runAsServiceAccount(async (client) => {
+            const statuses = new Map<string, EntryStatus>();
+            for (let index = 0; index < subjects.length; index += SUBJECTS_PER_SEARCH) {
+                const filter = this.#buildSubjectFilter(subjects.slice(index, index + SUBJECTS_PER_SEARCH));
+                for (const entry of await this.#searchEntries(client, filter)) {
+                    const groupDns = await this.#listGroups(client, entry);
+                    const {subject, isAllowed} = this.#buildProfile(entry, groupDns);
+                    statuses.set(subject, {isEnabled: !isEntryDisabled(entry), isAllowed, groupDns});
+                }
+            }
+            return statuses.size > 0 || await this.#canFindAnySubject(client) ? statuses : undefined;
+        });
+    }
+
+    async #canFindAnySubject(client: Client): Promise<boolean> {
+        const subjects = (await this.#searchEntries(client, this.#buildAnyUserFilter(), 1)).flatMap((entry) => this.#getSubjects(entry));
+        return subjects.length > 0 && (await this.#searchEntries(client, this.#buildSubjectFilter(subjects))).length > 0;
     }
 
     async #runAsServiceAccount<Result>(operation: (client: Client) => Promise<Result>): Promise<Result> {
@@ -99,27 +122,35 @@ export class LdapDirectory implements IdentityProvider {
         }
     }
 
-    #buildUserFilter(key: EntryKey): Filter {
-        const {USER_FILTER, SUBJECT_ATTRIBUTE} = this.#settings;
-        if ('username' in key) {
-            return fillFilter(USER_FILTER, USERNAME_PLACEHOLDER, key.username);
-        }
+    #buildAnyUserFilter(): Filter {
+        return FilterParser.parseString(this.#settings.USER_FILTER.replaceAll(USERNAME_PLACEHOLDER, '*'));
+    }
 
-        // The other conditions of the user filter, such as "not disabled", apply to a known subject too.
-        const anyUserFilter = FilterParser.parseString(USER_FILTER.replaceAll(USERNAME_PLACEHOLDER, '*'));
-        const subjectFilter = new EqualityFilter({attribute: SUBJECT_ATTRIBUTE, value: Buffer.from(key.subject, 'hex')});
-        return new AndFilter({filters: [anyUserFilter, subjectFilter]});
+    /** The other conditions of the user filter, such as "not disabled", apply to a known subject too. */
+    #buildSubjectFilter(subjects: string[]): Filter {
+        const attribute = this.#settings.SUBJECT_ATTRIBUTE;
+        const filters = subjects.map((subject) => new EqualityFilter({attribute, value: Buffer.from(subject, 'hex')}));
+        return new AndFilter({filters: [this.#buildAnyUserFilter(), new OrFilter({filters})]});
+    }
+
+    /** Without a `sizeLimit`, it rejects if the directory truncates the result. */
+    async #searchEntries(client: Client, filter: Filter, sizeLimit = 0): Promise<Entry[]> {
+        const {BASE_DN, SUBJECT_ATTRIBUTE, USERNAME_ATTRIBUTE, NAME_ATTRIBUTE, EMAIL_ATTRIBUTE, GROUPS_ATTRIBUTE} = this.#settings;
+        const {searchEntries} = await client.search(BASE_DN, {
+            filter,
+            attributes: [SUBJECT_ATTRIBUTE, USERNAME_ATTRIBUTE, NAME_ATTRIBUTE, EMAIL_ATTRIBUTE, GROUPS_ATTRIBUTE, ...STATUS_ATTRIBUTES],
+            explicitBufferAttributes: [SUBJECT_ATTRIBUTE],
+            sizeLimit,
+        });
+        return searchEntries;
     }
 
     async #findEntry(client: Client, key: EntryKey): Promise<Entry | undefined> {
-        const {BASE_DN, SUBJECT_ATTRIBUTE, USERNAME_ATTRIBUTE, NAME_ATTRIBUTE, EMAIL_ATTRIBUTE, GROUPS_ATTRIBUTE} = this.#settings;
-        const {searchEntries} = await client.search(BASE_DN, {
-            filter: this.#buildUserFilter(key),
-            attributes: [SUBJECT_ATTRIBUTE, USERNAME_ATTRIBUTE, NAME_ATTRIBUTE, EMAIL_ATTRIBUTE, GROUPS_ATTRIBUTE],
-            explicitBufferAttributes: [SUBJECT_ATTRIBUTE],
-            sizeLimit: 2,
-        });
-        return searchEntries.length === 1 ? searchEntries[0] : undefined;
+        const filter = 'username' in key ?
+                fillFilter(this.#settings.USER_FILTER, USERNAME_PLACEHOLDER, key.username) :
+                this.#buildSubjectFilter([key.subject]);
+        const [entry, otherEntry] = await this.#searchEntries(client, filter, 2);
+        return entry && !otherEntry && !isEntryDisabled(entry) ? entry : undefined;
     }
 
     async #listGroups(client: Client, entry: Entry): Promise<string[]> {
@@ -133,12 +164,14 @@ export class LdapDirectory implements IdentityProvider {
         return searchEntries.map(({dn}) => dn);
     }
 
-    async #readProfile(client: Client, entry: Entry): Promise<ExternalProfile> {
-        const {SUBJECT_ATTRIBUTE, GROUPS_ATTRIBUTE} = this.#settings;
-        const groups = (await this.#listGroups(client, entry)).map(normalizeGroup);
+    /** Active Directory's objectGUID is binary. */
+    #getSubjects(entry: Entry): string[] {
+        return [getAttribute(entry, this.#settings.SUBJECT_ATTRIBUTE)].flat().map((value) => Buffer.from(value).toString('hex'));
+    }
 
-        // Active Directory's objectGUID is binary.
-        const subject = [getAttribute(entry, SUBJECT_ATTRIBUTE)].flat().map((value) => Buffer.from(value).toString('hex'));
-        return buildProfile(this.#settings, subject, (name) => (name === GROUPS_ATTRIBUTE ? groups : getAttribute(entry, name)));
+    #buildProfile(entry: Entry, groupDns: string[]): ExternalProfile {
+        return buildProfile(this.#settings, this.#getSubjects(entry), (name) => (
+            name === this.#settings.GROUPS_ATTRIBUTE ? groupDns.map(normalizeGroup) : getAttribute(entry, name)
+        ));
     }
 }
