@@ -119,7 +119,7 @@ test('a picture whose hash is wrong is never shown', async ({signInNewUser}) => 
     await expect(ben.getButton('Save')).toBeDisabled();
     await expect(ben.page.locator('img[src^="blob:"]')).toHaveCount(0);
 
-    await ben.page.unrouteAll();
+    await ben.page.unrouteAll({behavior: 'wait'});
     await ben.getButton('Retry').click();
     await expectPicture(getPreview(ben));
 });
