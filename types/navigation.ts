@@ -2,7 +2,9 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {StackNavigationProp, StackScreenProps} from '@react-navigation/stack';
 
 export type SignInStackParams = {
-    ServerSelect: undefined;
+
+    /** `email` comes from the link in a guest's invitation. */
+    ServerSelect: {email?: string} | undefined;
     SignIn: undefined;
 };
 
@@ -20,6 +22,7 @@ export type MainStackParams = {
     RoomRequests: {roomId: string};
     RoomBans: {roomId: string};
     RoomInvite: {roomId: string};
+    GuestInvite: {roomId: string};
     RoomNotifications: {roomId: string};
     RoomPins: {roomId: string};
     RoomSecurity: {roomId: string};

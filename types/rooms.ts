@@ -24,6 +24,7 @@ export type Room = {
 
     /** Invitees count. Of a room that the account has not joined, only the inviter is known. */
     hasExternalMembers: boolean;
+    hasGuests: boolean;
 };
 
 export type RoomPreview = {

@@ -40,6 +40,7 @@ export type RoomUpdate = {
     joinedMemberCount?: number;
     invitedMemberCount?: number;
     externalMemberCount?: number;
+    guestMemberCount?: number;
 };
 
 /** A validated sync response. */
@@ -76,6 +77,7 @@ const roomSchema = z.object({
         'm.joined_member_count': z.int().optional(),
         'm.invited_member_count': z.int().optional(),
         'app.chancery.external_member_count': z.int().optional(),
+        'app.chancery.guest_member_count': z.int().optional(),
     }).optional().catch(undefined),
 });
 
@@ -117,6 +119,7 @@ function parseRoomSection(membership: Membership, section: JsonObject = {}): Roo
             joinedMemberCount: room.summary?.['m.joined_member_count'],
             invitedMemberCount: room.summary?.['m.invited_member_count'],
             externalMemberCount: room.summary?.['app.chancery.external_member_count'],
+            guestMemberCount: room.summary?.['app.chancery.guest_member_count'],
         };
     });
 }

@@ -21,6 +21,7 @@ export type SyncedRoomRow = {
     joined_member_count: number;
     invited_member_count: number;
     external_member_count: number;
+    guest_member_count: number;
 
     /** The position of the next event that sync delivers. */
     next_position: number;

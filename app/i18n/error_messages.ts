@@ -21,6 +21,7 @@ export const ERROR_MESSAGES = defineMessages<ErrorCode>({
     account_locked: {id: 'error.account_locked', defaultMessage: 'This account is locked. Contact your administrator.'},
     signed_out: {id: 'error.signed_out', defaultMessage: 'You are signed out. Sign in again to continue.'},
     forbidden: {id: 'error.forbidden', defaultMessage: "You don't have permission to do this."},
+    guest_access_disabled: {id: 'error.guest_access_disabled', defaultMessage: "Your organisation doesn't allow guests. Ask your administrator."},
     invitee_joined: {id: 'error.invitee_joined', defaultMessage: 'This person is already in the room.'},
     invitee_banned: {id: 'error.invitee_banned', defaultMessage: 'This person is banned from the room. A moderator must unban them first.'},
     room_not_federated: {id: 'error.room_not_federated', defaultMessage: "This room doesn't allow people from other organisations."},

@@ -31,7 +31,7 @@ const ROOM_TABLES: TableName[] = ['rooms', 'encrypted_rooms', 'direct_rooms'];
 
 const ROOM_COLUMNS = `
     rooms.room_id, rooms.membership, membership_ts, inviter_id, joined_member_count, invited_member_count, external_member_count,
-    name, unnamed_member_count, topic, avatar_url, preview_event_id, last_event_ts,
+    guest_member_count, name, unnamed_member_count, topic, avatar_url, preview_event_id, last_event_ts,
     ${buildMemberNameSql('rooms.room_id', 'inviter_id')} AS inviter_name,
     EXISTS (SELECT 1 FROM encrypted_rooms WHERE room_id = rooms.room_id) AS is_room_encrypted,
     EXISTS (SELECT 1 FROM direct_rooms WHERE room_id = rooms.room_id) AS is_direct
@@ -82,6 +82,7 @@ function toRoom(userId: string, row: RoomColumns): Room {
         joinedMemberCount: row.joined_member_count,
         invitedMemberCount: row.invited_member_count,
         hasExternalMembers: row.external_member_count > 0 || (row.inviter_id !== null && isExternalUser(row.inviter_id, userId)),
+        hasGuests: row.guest_member_count > 0,
     };
 }
 

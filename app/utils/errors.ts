@@ -1,5 +1,6 @@
 import {CryptoHostError} from '@chancery/crypto-engine/port';
 import {DENIED_SERVER_FIELD, MatrixError} from '@chancery/protocol/errors';
+import {GuestErrcode} from '@chancery/protocol/guest_api';
 import {SignInErrcode} from '@chancery/protocol/sign_in_api';
 import {IdentityChangedError} from '@encryption/errors';
 
@@ -23,6 +24,7 @@ export type ErrorCode =
     | 'account_locked'
     | 'signed_out'
     | 'forbidden'
+    | 'guest_access_disabled'
     | 'invitee_joined'
     | 'invitee_banned'
     | 'room_not_federated'
@@ -83,6 +85,9 @@ const CODES_BY_ERRCODE = new Map<string, ErrorCode>([
     ['M_UNSUPPORTED_ROOM_VERSION', 'unsupported_room_version'],
     ['M_USER_DEACTIVATED', 'account_deactivated'],
     ['M_USER_LOCKED', 'account_locked'],
+    [GuestErrcode.AccessDisabled, 'guest_access_disabled'],
+    [GuestErrcode.InviteeBanned, 'invitee_banned'],
+    [GuestErrcode.InviteeJoined, 'invitee_joined'],
     [SignInErrcode.Denied, 'sign_in_denied'],
     [SignInErrcode.InvalidCode, 'invalid_code'],
     [SignInErrcode.MailUnavailable, 'mail_unavailable'],

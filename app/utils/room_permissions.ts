@@ -1,6 +1,7 @@
 // Decides which controls to offer. The server applies Matrix's authorisation rules to every request regardless.
 
 import {EventType} from '@chancery/protocol/events';
+import {isGuestUser} from '@chancery/protocol/guest_api';
 import {ADMIN_LEVEL, canSendState, getUserLevel, MODERATOR_LEVEL} from '@chancery/protocol/power_levels';
 
 import type {PowerLevels} from '@chancery/protocol/power_levels';
@@ -16,6 +17,10 @@ export function getRole(levels: PowerLevels, userId: string): Role {
     return DESCENDING_ROLES.find((role) => level >= ROLE_LEVELS[role]) ?? 'member';
 }
 
+function canInvite(levels: PowerLevels, userId: string): boolean {
+    return getUserLevel(levels, userId) >= levels.invite && !isGuestUser(userId);
+}
+
 export function getRoomPermissions(levels: PowerLevels, userId: string): RoomPermissions {
     const level = getUserLevel(levels, userId);
     return {
@@ -25,8 +30,8 @@ export function getRoomPermissions(levels: PowerLevels, userId: string): RoomPer
         canChangeJoinRule: canSendState(levels, userId, EventType.JoinRules),
         canChangeHistoryVisibility: canSendState(levels, userId, EventType.HistoryVisibility),
         canEnableEncryption: canSendState(levels, userId, EventType.Encryption),
-        canInvite: level >= levels.invite,
-        canAnswerRequests: level >= levels.invite || level >= levels.kick,
+        canInvite: canInvite(levels, userId),
+        canAnswerRequests: canInvite(levels, userId) || level >= levels.kick,
         canBan: level >= levels.ban,
     };
 }
@@ -51,7 +56,7 @@ export function getMemberPermissions(
     // A role outlasts the membership, so it can be withdrawn from someone who has left.
     const hasRole = membership === 'join' || membership === 'invite' || getRole(levels, userId) !== 'member';
     return {
-        allowedActions: {invite: ownLevel >= levels.invite, kick, ban, unban: kick && ban},
+        allowedActions: {invite: canInvite(levels, ownUserId), kick, ban, unban: kick && ban},
         assignableRoles: hasRole ? listAssignableRoles(levels, ownUserId, userId) : [],
     };
 }

@@ -28,7 +28,7 @@ function waitForMembership(session: SessionContext, roomId: string, membership: 
 }
 
 /** Records that the account owes `userIds` the keys of the room's shared history. They are sent in the background. */
-async function grantHistory({database, encryption}: SessionContext, roomId: string, userIds: string[]): Promise<void> {
+export async function grantHistory({database, encryption}: SessionContext, roomId: string, userIds: string[]): Promise<void> {
     if (userIds.length > 0 && await database.read((reader) => readEncryptedRoomRow(reader, roomId))) {
         await encryption.services.engine.call('grantHistory', {roomId, userIds});
     }

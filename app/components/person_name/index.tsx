@@ -1,9 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-import ExternalTag from '@components/external_tag';
+import PersonTag from '@components/person_tag';
 import Text from '@components/text';
-import {useSession} from '@context/session';
-import {isExternalUser} from '@utils/matrix_address';
 
 import type {Person} from '@typings/timeline';
 import type {ComponentProps} from 'react';
@@ -17,9 +15,8 @@ const styles = StyleSheet.create({
     name: {flexShrink: 1},
 });
 
-/** A display name, with the External tag for a person on another server. */
+/** A display name, with the tag of a person from outside the organisation. */
 export default function PersonName({person, ...textProps}: Props) {
-    const {account} = useSession();
     return (
         <View style={styles.line}>
             <Text
@@ -28,7 +25,7 @@ export default function PersonName({person, ...textProps}: Props) {
             >
                 {person.displayName}
             </Text>
-            {isExternalUser(person.userId, account.userId) && <ExternalTag />}
+            <PersonTag userId={person.userId} />
         </View>
     );
 }

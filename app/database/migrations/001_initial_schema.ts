@@ -26,6 +26,7 @@ export default `
         joined_member_count INTEGER NOT NULL,
         invited_member_count INTEGER NOT NULL,
         external_member_count INTEGER NOT NULL,
+        guest_member_count INTEGER NOT NULL,
         next_position INTEGER NOT NULL,
         has_all_members INTEGER NOT NULL DEFAULT 0,
         members_version INTEGER NOT NULL DEFAULT 0,

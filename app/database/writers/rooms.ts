@@ -34,6 +34,7 @@ function buildRoomRow(userId: string, update: RoomUpdate, stored: SyncedRoomRow 
         joined_member_count: update.joinedMemberCount ?? previous?.joined_member_count ?? 0,
         invited_member_count: update.invitedMemberCount ?? previous?.invited_member_count ?? 0,
         external_member_count: update.externalMemberCount ?? previous?.external_member_count ?? 0,
+        guest_member_count: update.guestMemberCount ?? previous?.guest_member_count ?? 0,
         next_position: nextPosition,
     };
 }

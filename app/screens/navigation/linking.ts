@@ -47,6 +47,7 @@ export const MAIN_LINKING: LinkingOptions<MainStackParams> = {
             RoomRequests: 'rooms/:roomId/details/requests',
             RoomBans: 'rooms/:roomId/details/banned',
             RoomInvite: 'rooms/:roomId/details/invite',
+            GuestInvite: 'rooms/:roomId/details/invite/guest',
             RoomNotifications: 'rooms/:roomId/details/notifications',
             RoomPins: 'rooms/:roomId/pins',
             RoomSecurity: 'rooms/:roomId/details/security',

@@ -11,6 +11,7 @@ import SetUpRecoveryKey from '@encryption/recovery/screens/set_up_recovery_key';
 import Sessions from '@encryption/sessions/screens/sessions';
 import VerificationDialog from '@encryption/verification/components/verification_dialog';
 import VerifyDevice from '@encryption/verification/screens/verify_device';
+import {useIsGuest} from '@hooks/is_guest';
 import {useIsWideLayout} from '@hooks/wide_layout';
 import NotificationEffects from '@notifications/components/notification_effects';
 import NewPoll from '@polls/screens/new_poll';
@@ -43,6 +44,7 @@ const Stack = createStackNavigator<MainStackParams>();
 
 export default function MainNavigator() {
     const isWide = useIsWideLayout();
+    const isGuest = useIsGuest();
 
     return (
         <MainNavigationRoot>
@@ -108,6 +110,10 @@ export default function MainNavigator() {
                     component={RoomInvite}
                 />
                 <Stack.Screen
+                    name='GuestInvite'
+                    component={RoomInvite}
+                />
+                <Stack.Screen
                     name='RoomNotifications'
                     component={RoomNotifications}
                 />
@@ -127,18 +133,22 @@ export default function MainNavigator() {
                     name='Search'
                     component={MessageSearch}
                 />
-                <Stack.Screen
-                    name='RoomDirectory'
-                    component={RoomDirectory}
-                />
-                <Stack.Screen
-                    name='NewRoom'
-                    component={NewRoom}
-                />
-                <Stack.Screen
-                    name='NewDirectMessage'
-                    component={NewDirectMessage}
-                />
+                {!isGuest && (
+                    <>
+                        <Stack.Screen
+                            name='RoomDirectory'
+                            component={RoomDirectory}
+                        />
+                        <Stack.Screen
+                            name='NewRoom'
+                            component={NewRoom}
+                        />
+                        <Stack.Screen
+                            name='NewDirectMessage'
+                            component={NewDirectMessage}
+                        />
+                    </>
+                )}
                 <Stack.Screen
                     name='JoinRoom'
                     component={JoinRoom}

@@ -1,4 +1,5 @@
 import {createStackNavigator} from '@react-navigation/stack';
+import {useState} from 'react';
 
 import ServerSelect from '@screens/server_select';
 import SignIn from '@screens/sign_in';
@@ -17,6 +18,7 @@ type Props = {
 const Stack = createStackNavigator<SignInStackParams>();
 
 export default function SignInNavigator({state}: Props) {
+    const [invitedEmail, setInvitedEmail] = useState<string>();
     return (
         <NavigationRoot linking={SIGN_IN_LINKING}>
             <Stack.Navigator
@@ -27,11 +29,19 @@ export default function SignInNavigator({state}: Props) {
                     <Stack.Screen
                         name='ServerSelect'
                         options={{animationTypeForReplace: 'pop'}}
+                        listeners={({route}) => ({focus: () => setInvitedEmail(route.params?.email)})}
                     >
                         {() => <ServerSelect {...state} />}
                     </Stack.Screen>
                 ) : (
-                    <Stack.Screen name='SignIn'>{() => <SignIn {...state} />}</Stack.Screen>
+                    <Stack.Screen name='SignIn'>
+                        {() => (
+                            <SignIn
+                                {...state}
+                                invitedEmail={invitedEmail}
+                            />
+                        )}
+                    </Stack.Screen>
                 )}
             </Stack.Navigator>
         </NavigationRoot>

@@ -1,7 +1,7 @@
 import {useIntl} from 'react-intl';
 
 import Avatar from '@components/avatar';
-import ExternalTag from '@components/external_tag';
+import RoomTags from '@components/room_tags';
 import Text from '@components/text';
 import Touchable from '@components/touchable';
 import {RADIUS} from '@constants/layout';
@@ -51,7 +51,7 @@ export default function SwitcherOption({id, room, isSelected, onPress}: Props) {
             >
                 {formatRoomName(intl, room)}
             </Text>
-            {room.hasExternalMembers && <ExternalTag />}
+            <RoomTags room={room} />
             {isRoomUnread(room) && (
                 <UnreadBadge
                     room={room}

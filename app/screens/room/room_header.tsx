@@ -3,8 +3,8 @@ import {useIntl, type IntlShape} from 'react-intl';
 import CallButtons from '@calls/components/call_buttons';
 import Avatar from '@components/avatar';
 import EncryptionMark from '@components/encryption_mark';
-import ExternalTag from '@components/external_tag';
 import Header from '@components/header';
+import RoomTags from '@components/room_tags';
 import {ROOM_MESSAGES} from '@i18n/room_messages';
 import {formatMemberCount, formatRoomName} from '@i18n/room_text';
 import SearchButton from '@search/components/search_button';
@@ -42,7 +42,7 @@ export default function RoomHeader({room, onBack, onOpenDetails}: Props) {
             titleAccessory={(
                 <>
                     {room.isEncrypted && <EncryptionMark />}
-                    {room.hasExternalMembers && <ExternalTag />}
+                    <RoomTags room={room} />
                 </>
             )}
             leading={(

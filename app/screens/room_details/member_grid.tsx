@@ -2,15 +2,13 @@ import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 
 import Avatar from '@components/avatar';
-import ExternalTag from '@components/external_tag';
 import Icon from '@components/icon';
+import PersonTag from '@components/person_tag';
 import Text from '@components/text';
 import Touchable from '@components/touchable';
 import {RADIUS} from '@constants/layout';
-import {useSession} from '@context/session';
 import {createStylesHook} from '@context/theme';
 import {ROOM_MESSAGES} from '@i18n/room_messages';
-import {isExternalUser} from '@utils/matrix_address';
 
 import type {Person} from '@typings/timeline';
 
@@ -41,7 +39,6 @@ const useStyles = createStylesHook((theme) => ({
 export default function MemberGrid({members, onOpenMember, onInvite}: Props) {
     const intl = useIntl();
     const styles = useStyles();
-    const {account} = useSession();
 
     return (
         <View style={styles.grid}>
@@ -64,7 +61,7 @@ export default function MemberGrid({members, onOpenMember, onInvite}: Props) {
                     >
                         {displayName}
                     </Text>
-                    {isExternalUser(userId, account.userId) && <ExternalTag />}
+                    <PersonTag userId={userId} />
                 </Touchable>
             ))}
             {onInvite && (

@@ -1,8 +1,8 @@
 import {defineMessages, useIntl} from 'react-intl';
 
 import Avatar from '@components/avatar';
-import ExternalTag from '@components/external_tag';
 import Hero, {HERO_AVATAR_SIZE} from '@components/hero';
+import RoomTags from '@components/room_tags';
 import Tag from '@components/tag';
 import {useSession} from '@context/session';
 import {changeRoomAvatar} from '@files/actions/avatars';
@@ -39,7 +39,7 @@ export default function RoomHero({details: {room, settings, permissions}}: Props
         >
             <Tag label={intl.formatMessage(JOIN_RULE_MESSAGES[settings.joinRule])} />
             <Tag label={intl.formatMessage(room.isEncrypted ? MESSAGES.encrypted : MESSAGES.unencrypted)} />
-            {room.hasExternalMembers && <ExternalTag />}
+            <RoomTags room={room} />
         </Hero>
     );
 }

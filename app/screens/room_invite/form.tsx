@@ -13,6 +13,8 @@ import SubmitBar from '@components/submit_bar';
 import {useSession} from '@context/session';
 import {ERROR_MESSAGES} from '@i18n/error_messages';
 
+import GuestCard from './guest_card';
+
 import type {CreatedRoom} from '@typings/rooms';
 import type {Person} from '@typings/timeline';
 
@@ -75,6 +77,7 @@ export default function InviteForm({roomId}: Props) {
                     autoFocus={true}
                     onChange={changeSelection}
                 />
+                <GuestCard roomId={roomId} />
             </FormScrollView>
             <SubmitBar
                 label={intl.formatMessage(

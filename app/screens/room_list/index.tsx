@@ -8,6 +8,7 @@ import LoadingState from '@components/loading_state';
 import StatusBanners from '@components/status_banners';
 import {useSession} from '@context/session';
 import RecoveryBanner from '@encryption/recovery/components/recovery_banner';
+import {useIsGuest} from '@hooks/is_guest';
 import {useLiveQuery} from '@hooks/live_query';
 import {useOpenScreen} from '@hooks/open_screen';
 import {observeRoomList} from '@queries/rooms';
@@ -29,6 +30,7 @@ const styles = StyleSheet.create({
 export default function RoomList({openRoomId}: Props) {
     const intl = useIntl();
     const session = useSession();
+    const isGuest = useIsGuest();
     const openScreen = useOpenScreen();
     const {sortOrder, selectSortOrder} = useSortOrder();
     const {data: rooms} = useLiveQuery(useMemo(() => observeRoomList(session), [session]));
@@ -65,7 +67,7 @@ export default function RoomList({openRoomId}: Props) {
                                 onSelect={selectSortOrder}
                             />
                         )}
-                        <NewConversationButton />
+                        {!isGuest && <NewConversationButton />}
                     </>
                 )}
             />

@@ -4,8 +4,8 @@ import {Platform, StyleSheet, View} from 'react-native';
 
 import Avatar from '@components/avatar';
 import EncryptionMark from '@components/encryption_mark';
-import ExternalTag from '@components/external_tag';
 import InviteActions from '@components/invite_actions';
+import RoomTags from '@components/room_tags';
 import Text from '@components/text';
 import Touchable from '@components/touchable';
 import {BADGE_DELAY_MS} from '@constants/read_state';
@@ -91,7 +91,7 @@ function RoomRow({room, isOpen, hasOpenMenu, currentDayTs, onOpen, onOpenMenu}: 
                             {formatRoomName(intl, room)}
                         </Text>
                         {room.isEncrypted && <EncryptionMark />}
-                        {room.hasExternalMembers && <ExternalTag />}
+                        <RoomTags room={room} />
                         <Text
                             variant='caption'
                             color='secondaryText'

@@ -10,6 +10,7 @@ import OptionRow from '@components/option_row';
 import {useSession} from '@context/session';
 import VerifyPersonRow from '@encryption/identities/components/verify_person_row';
 import {useAction} from '@hooks/action';
+import {useIsGuest} from '@hooks/is_guest';
 import {useOpenScreen} from '@hooks/open_screen';
 import {useUsersWithoutIdentity} from '@hooks/users_without_identity';
 import {ROOM_MESSAGES} from '@i18n/room_messages';
@@ -26,6 +27,7 @@ const styles = StyleSheet.create({
 export default function ContactCard({userId, isRoomEncrypted}: Props) {
     const intl = useIntl();
     const session = useSession();
+    const isGuest = useIsGuest();
     const navigation = useNavigation();
     const openScreen = useOpenScreen();
     const {run, isPending, errorMessage} = useAction(startDirectChat);
@@ -38,15 +40,21 @@ export default function ContactCard({userId, isRoomEncrypted}: Props) {
         }
     };
 
+    // Messaging and verifying both create a direct room, which a guest cannot.
+    if (isGuest && !lacksIdentity) {
+        return null;
+    }
     return (
         <View style={styles.section}>
             <Card>
-                <LinkRow
-                    icon='message-outline'
-                    label={intl.formatMessage({id: 'room_member.message', defaultMessage: 'Message'})}
-                    isLoading={isPending}
-                    onPress={openDirectChat}
-                />
+                {!isGuest && (
+                    <LinkRow
+                        icon='message-outline'
+                        label={intl.formatMessage({id: 'room_member.message', defaultMessage: 'Message'})}
+                        isLoading={isPending}
+                        onPress={openDirectChat}
+                    />
+                )}
                 {lacksIdentity ? (
                     <OptionRow
                         icon='shield-alert-outline'

@@ -20,11 +20,17 @@ import SsoProgress from './sso_progress';
 
 import type {SignInState} from '@typings/runtime';
 
-export default function SignIn({server, reason, userId, sso}: SignInState) {
+type Props = SignInState & {
+
+    /** Starts on the form for mailed codes, with this address filled in. */
+    invitedEmail?: string;
+};
+
+export default function SignIn({server, reason, userId, sso, invitedEmail}: Props) {
     const intl = useIntl();
     const runtime = useRuntime();
     const [isSignOutOpen, setIsSignOutOpen] = useState(false);
-    const [selectedMethod, setSelectedMethod] = useState<'mailed_code' | 'qr_code'>();
+    const [selectedMethod, setSelectedMethod] = useState<'mailed_code' | 'qr_code' | undefined>(invitedEmail ? 'mailed_code' : undefined);
     const {providers, supportsPassword, supportsCode} = server;
 
     useEffect(() => {
@@ -45,7 +51,12 @@ export default function SignIn({server, reason, userId, sso}: SignInState) {
         return <QrSignIn onBack={clearSelectedMethod} />;
     }
     if (selectedMethod === 'mailed_code') {
-        return <CodeSignIn onBack={clearSelectedMethod} />;
+        return (
+            <CodeSignIn
+                initialEmail={invitedEmail}
+                onBack={clearSelectedMethod}
+            />
+        );
     }
     return (
         <SignInFrame

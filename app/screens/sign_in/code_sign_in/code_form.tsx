@@ -16,18 +16,19 @@ import {SIGN_IN_MESSAGES} from '@i18n/sign_in_messages';
 import FormLayout from '../form_layout';
 
 type Props = {
+    initialEmail?: string;
     onNewPasswordRequired: (login: CodeLogin) => void;
 };
 
 const formSchema = codeLoginSchema.pick({email: true, code: true});
 
-export default function CodeForm({onNewPasswordRequired}: Props) {
+export default function CodeForm({initialEmail = '', onNewPasswordRequired}: Props) {
     const intl = useIntl();
     const runtime = useRuntime();
     const [recipient, setRecipient] = useState<string>();
     const codeRequest = useAction(requestSignInCode);
     const login = useAction(signInWithCode);
-    const form = useForm({resolver: zodResolver(formSchema), defaultValues: {email: '', code: ''}});
+    const form = useForm({resolver: zodResolver(formSchema), defaultValues: {email: initialEmail, code: ''}});
 
     const sendCode = async () => {
         if (!await form.trigger('email', {shouldFocus: true})) {

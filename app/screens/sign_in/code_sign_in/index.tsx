@@ -11,10 +11,11 @@ import NewPasswordForm from './new_password_form';
 import type {CodeLogin} from '@chancery/protocol/sign_in_api';
 
 type Props = {
+    initialEmail?: string;
     onBack: () => void;
 };
 
-export default function CodeSignIn({onBack}: Props) {
+export default function CodeSignIn({initialEmail, onBack}: Props) {
     const intl = useIntl();
     const [verifiedLogin, setVerifiedLogin] = useState<CodeLogin>();
 
@@ -28,7 +29,12 @@ export default function CodeSignIn({onBack}: Props) {
 
     return (
         <SignInFrame {...heading}>
-            {verifiedLogin ? <NewPasswordForm login={verifiedLogin} /> : <CodeForm onNewPasswordRequired={setVerifiedLogin} />}
+            {verifiedLogin ? <NewPasswordForm login={verifiedLogin} /> : (
+                <CodeForm
+                    initialEmail={initialEmail}
+                    onNewPasswordRequired={setVerifiedLogin}
+                />
+            )}
             <Button
                 variant='link'
                 size='compact'
