@@ -1,8 +1,7 @@
 import {z} from 'zod';
 
 import {ADMIN_LEVEL} from './power_levels.ts';
-
-import type {JoinRule, Membership} from './events.ts';
+import {parseJoinRule} from './room_settings.ts';
 
 export const ADMIN_PAGE_SIZE = 50;
 export const MAX_ADMIN_SEARCH_LENGTH = 255;
@@ -17,66 +16,63 @@ export const AdminErrcode = {
 export const adminFlagBodySchema = z.strictObject({admin: z.boolean()});
 export const powerLevelBodySchema = z.strictObject({powerLevel: z.int().min(0).max(ADMIN_LEVEL)});
 
-/** `next` is the `from` parameter of the following page. */
-export type AdminPage<Item> = {items: Item[]; next?: number};
-export type AdminPageQuery = {search?: string; from?: number};
+/** `codeDelivery` is present if the account signs in with mailed codes. */
+export const createUserResponseSchema = z.object({userId: z.string(), codeDelivery: z.enum(['sent', 'failed']).optional()});
 
-export type AccountStatus = 'active' | 'deactivated' | 'locked';
+const personSchema = z.object({userId: z.string(), displayName: z.string().nullable(), avatarUrl: z.string().nullable()});
 
-export type AdminUser = {
-    userId: string;
-    displayName: string | null;
-    avatarUrl: string | null;
-    email: string | null;
-    isAdmin: boolean;
-    isGuest: boolean;
-    status: AccountStatus;
-};
+export const adminUserSchema = personSchema.extend({
+    email: z.string().nullable(),
+    isAdmin: z.boolean(),
+    status: z.enum(['active', 'deactivated', 'locked']),
+});
 
-export type AdminDevice = {
-    deviceId: string;
-    displayName: string | null;
-    lastSeenTs: number;
-    lastSeenIp: string;
-};
+export const adminUserDetailsSchema = adminUserSchema.extend({
+    createdTs: z.number(),
+    signInMethod: z.enum(['code', 'password', 'provider']),
+    hasRecoveryKey: z.boolean(),
 
-export type AdminUserDetails = AdminUser & {
-    createdTs: number;
-    signInMethod: 'code' | 'password' | 'provider';
-    hasRecoveryKey: boolean;
-    devices: AdminDevice[];
-};
+    /** False if a reset needs a mailed code, and the account has no address or the server sends no mail. */
+    canResetLogin: z.boolean(),
+    devices: z.array(z.object({deviceId: z.string(), displayName: z.string().optional(), lastSeenTs: z.number(), lastSeenIp: z.string()})),
+});
 
-export type AdminRoom = {
-    roomId: string;
-    name: string | null;
+export const adminRoomSchema = z.object({
+    roomId: z.string(),
+    name: z.string().nullable(),
 
     /** For a room without a name: some of its present or former members. */
-    memberNames: string[];
-    joinRule: JoinRule;
-    isEncrypted: boolean;
-    joinedCount: number;
+    memberNames: z.array(z.string()),
+    joinRule: z.string().transform(parseJoinRule),
+    isEncrypted: z.boolean(),
+    joinedCount: z.number(),
 
     /** The joined and invited users of other servers. */
-    externalCount: number;
-    isShutDown: boolean;
-};
+    externalCount: z.number(),
+    isShutDown: z.boolean(),
+});
 
-export type AdminRoomDetails = AdminRoom & {
+export const adminRoomDetailsSchema = adminRoomSchema.extend({
 
-    /** The local member in whose name administrative events are sent. Null if no local user is joined. */
-    senderId: string | null;
-    canChangePowerLevels: boolean;
-};
+    /** The local member in whose name administrative events are sent. Absent if no local user is joined. */
+    senderId: z.string().optional(),
+    canChangePowerLevels: z.boolean(),
+});
 
-export type AdminMember = {
-    userId: string;
-    displayName: string | null;
-    avatarUrl: string | null;
-    membership: Membership;
+export const adminMemberSchema = personSchema.extend({
+    membership: z.enum(['join', 'invite', 'knock']),
 
     /** `ADMIN_LEVEL` for a creator, who outranks every level. */
-    powerLevel: number;
-    isCreator: boolean;
-    isGuest: boolean;
-};
+    powerLevel: z.number(),
+    isCreator: z.boolean(),
+});
+
+/** `next` is the `from` parameter of the following page. */
+export type AdminPage<Item> = {items: Item[]; next?: number};
+export type CreateUserResponse = z.output<typeof createUserResponseSchema>;
+export type AdminPerson = z.output<typeof personSchema>;
+export type AdminUser = z.output<typeof adminUserSchema>;
+export type AdminUserDetails = z.output<typeof adminUserDetailsSchema>;
+export type AdminRoom = z.output<typeof adminRoomSchema>;
+export type AdminRoomDetails = z.output<typeof adminRoomDetailsSchema>;
+export type AdminMember = z.output<typeof adminMemberSchema>;

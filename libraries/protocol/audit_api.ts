@@ -1,39 +1,48 @@
-export type AuditAction =
-    | 'admin_granted'
-    | 'admin_revoked'
-    | 'device_signed_out'
-    | 'guest_access_disabled'
-    | 'guest_access_enabled'
-    | 'login_reset'
-    | 'member_invited'
-    | 'member_removed'
-    | 'power_level_changed'
-    | 'room_shut_down'
-    | 'servers_allowed'
-    | 'servers_disallowed'
-    | 'user_created'
-    | 'user_deactivated'
-    | 'user_locked'
-    | 'user_reactivated'
-    | 'user_unlocked';
+import {z} from 'zod';
 
-/** `provider` is an identity provider whose groups were applied at a sign-in. */
-export type AuditSource = 'command_line' | 'console' | 'ldap' | 'provider' | 'scim';
+const auditActionSchema = z.enum([
+    'admin_granted',
+    'admin_revoked',
+    'device_signed_out',
+    'group_linked',
+    'group_unlinked',
+    'guest_access_disabled',
+    'guest_access_enabled',
+    'login_reset',
+    'member_invited',
+    'member_removed',
+    'power_level_changed',
+    'room_shut_down',
+    'servers_allowed',
+    'servers_disallowed',
+    'user_created',
+    'user_deactivated',
+    'user_locked',
+    'user_reactivated',
+    'user_unlocked',
+]);
 
-export type AuditEntry = {
-    id: number;
-    ts: number;
-    source: AuditSource;
+/** `invitation` is a member who invited a guest. `provider` is an identity provider whose groups were applied at a sign-in. */
+const auditSourceSchema = z.enum(['command_line', 'console', 'invitation', 'ldap', 'provider', 'scim']);
+
+export const auditEntrySchema = z.object({
+    id: z.number(),
+    ts: z.number(),
+    source: auditSourceSchema,
 
     /** The signed-in user who acted. Null for the command line and for directories. */
-    actorId: string | null;
-    action: AuditAction;
-    userId: string | null;
-    roomId: string | null;
+    actorId: z.string().nullable(),
+    action: auditActionSchema,
+    userId: z.string().nullable(),
+    roomId: z.string().nullable(),
 
     /** The name that the room had at the time. */
-    roomName: string | null;
+    roomName: z.string().nullable(),
 
-    /** The action's argument, such as a device ID, a power level or server names. */
-    detail: string | null;
-};
+    /** The action's argument, such as a device, a power level, a group or server names. */
+    detail: z.string().nullable(),
+});
+
+export type AuditAction = z.output<typeof auditActionSchema>;
+export type AuditSource = z.output<typeof auditSourceSchema>;
+export type AuditEntry = z.output<typeof auditEntrySchema>;

@@ -6,26 +6,34 @@ import {parseServerName} from './identifiers.ts';
 export const ALLOW_ALL_SERVERS = '*';
 export const MAX_ALLOWED_SERVERS = 1_000;
 
-export const allowedServerSchema = z.string().trim().toLowerCase().refine(
+/** Reduces a URL, a user ID or an e-mail address to its server name, and never to the wildcard. */
+function extractServerName(entry: string): string {
+    const serverName = entry.replace(/^https?:\/\//, '').replace(/[/?#].*$/, '').replace(/^@[^:]*:|^.+@/, '').replace(/\.$/, '');
+    return serverName === ALLOW_ALL_SERVERS ? entry : serverName;
+}
+
+export const allowedServerSchema = z.string().trim().toLowerCase().transform(extractServerName).refine(
     (entry) => entry === ALLOW_ALL_SERVERS || parseServerName(entry) !== undefined,
     'Expected a server name such as example.org, or * for every server',
 );
 
-/** The body of `PUT /admin/policy`. An omitted field keeps its value. */
-export const policyUpdateSchema = z.strictObject({
+/** The response of `GET` and `PUT /admin/policy`. */
+export const policySchema = z.object({
     federationAllow: z.array(allowedServerSchema).max(MAX_ALLOWED_SERVERS).transform((entries) => [...new Set(entries)]),
     guestAccess: z.boolean(),
-}).partial();
+});
 
+/** The body of `PUT /admin/policy`. An omitted field keeps its value. */
+export const policyUpdateSchema = z.strictObject(policySchema.shape).partial();
+
+/** An item of `GET /admin/policy/partners`. A contact is a successful request in either direction. */
+export const partnerStatusSchema = z.object({
+    serverName: z.string(),
+    lastContactTs: z.number().nullable(),
+    lastErrorTs: z.number().nullable(),
+    lastError: z.string().nullable(),
+});
+
+export type OrganisationPolicy = z.output<typeof policySchema>;
 export type PolicyUpdate = z.output<typeof policyUpdateSchema>;
-
-/** The response of `GET` and `PUT /admin/policy`. */
-export type OrganisationPolicy = Required<PolicyUpdate>;
-
-/** An item of `GET /admin/policy/partners`. A contact is a request, in either direction, that reached its destination. */
-export type PartnerStatus = {
-    serverName: string;
-    lastContactTs: number | null;
-    lastErrorTs: number | null;
-    lastError: string | null;
-};
+export type PartnerStatus = z.output<typeof partnerStatusSchema>;

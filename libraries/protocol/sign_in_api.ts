@@ -46,6 +46,6 @@ export const codeLoginSchema = z.object({email: emailSchema, code: codeSchema, n
 export type CodeLogin = z.output<typeof codeLoginSchema>;
 
 /** Response of `POST /admin/users/:userId/reset-login`. An account of an identity provider gets no code. */
-export type ResetLoginResponse = {
-    codeDelivery: 'sent' | 'failed' | 'not_applicable';
-};
+export const resetLoginResponseSchema = z.object({codeDelivery: z.enum(['sent', 'failed', 'not_applicable'])});
+
+export type ResetLoginResponse = z.output<typeof resetLoginResponseSchema>;

@@ -15,6 +15,7 @@ import type {SqlExecutor} from '#database/sql';
 import type {Settings} from '#settings/schema';
 
 const MAX_QUERY_WORDS = 6;
+const IS_LISTED_SQL = 'deactivated_ts IS NULL';
 
 type UserRow = {
     user_id: string;
@@ -34,7 +35,7 @@ export async function indexInDirectory(transaction: SqlExecutor, userId: string,
 }
 
 /** `$1` is the row limit, and the following `wordCount` parameters are `LIKE` patterns. */
-function buildSearchStatement(wordCount: number): string {
+function buildSearchStatement(wordCount: number, condition: string): string {
     const otherWordConditions = Array.from({length: wordCount - 1}, (_value, index) => (
         `AND EXISTS (SELECT FROM user_search_terms WHERE user_id = candidate.user_id AND term LIKE $${index + 3})`
     ));
@@ -45,12 +46,21 @@ function buildSearchStatement(wordCount: number): string {
             WHERE term LIKE $2
                 AND NOT EXISTS (SELECT FROM user_search_terms WHERE user_id = candidate.user_id AND term LIKE $2 AND term < candidate.term)
                 ${otherWordConditions.join(' ')}
-                AND (SELECT deactivated_ts IS NULL FROM users WHERE user_id = candidate.user_id)
+                AND (SELECT ${condition} FROM users WHERE user_id = candidate.user_id)
             ORDER BY term, user_id
             LIMIT $1
         ) AS matches JOIN users USING (user_id)
         ORDER BY term, user_id
     `;
+}
+
+/** `condition` is a constant SQL expression over the columns of `users`. */
+export async function findUsersByWords(database: SqlExecutor, text: string, {limit, condition}: {limit: number; condition: string}) {
+    const words = [...new Set(splitSearchWords(text))].sort((left, right) => right.length - left.length).slice(0, MAX_QUERY_WORDS);
+    if (words.length === 0) {
+        return [];
+    }
+    return database.query<UserRow>(buildSearchStatement(words.length, condition), [limit, ...words.map((word) => `${word}%`)]);
 }
 
 export class UserDirectory {
@@ -70,7 +80,10 @@ export class UserDirectory {
             return {limited: false, results: []};
         }
 
-        const matches = await Promise.all([this.#findByUsername(name), this.#findByWords(name, limit + 1)]);
+        const matches = await Promise.all([
+            this.#findByUsername(name),
+            findUsersByWords(this.#database, name, {limit: limit + 1, condition: IS_LISTED_SQL}),
+        ]);
         const users = [...new Map(matches.flat().map((row) => [row.user_id, row])).values()];
         return {
             limited: users.length > limit,
@@ -87,16 +100,8 @@ export class UserDirectory {
             return [];
         }
         return this.#database.query<UserRow>(
-            'SELECT user_id, display_name, avatar_url FROM users WHERE user_id = $1 AND deactivated_ts IS NULL',
+            `SELECT user_id, display_name, avatar_url FROM users WHERE user_id = $1 AND ${IS_LISTED_SQL}`,
             [buildUserId(username, this.#serverName)],
         );
-    }
-
-    async #findByWords(text: string, limit: number): Promise<UserRow[]> {
-        const words = [...new Set(splitSearchWords(text))].sort((left, right) => right.length - left.length).slice(0, MAX_QUERY_WORDS);
-        if (words.length === 0) {
-            return [];
-        }
-        return this.#database.query<UserRow>(buildSearchStatement(words.length), [limit, ...words.map((word) => `${word}%`)]);
     }
 }

@@ -1,4 +1,8 @@
+import {ADMIN_AUDIT_ROUTES} from './app/admin_audit.ts';
+import {ADMIN_ROOM_ROUTES} from './app/admin_rooms.ts';
 import {ADMIN_USER_ROUTES} from './app/admin_users.ts';
+import {ADMIN_GROUP_ROUTES} from './app/admin_groups.ts';
+import {GUEST_ROUTES} from './app/guests.ts';
 import {HEALTH_ROUTES} from './app/health.ts';
 import {APP_MEDIA_ROUTES} from './app/media.ts';
 import {POLICY_ROUTES} from './app/policy.ts';
@@ -53,6 +57,10 @@ export const ROUTES: Route[] = [
     ...PUSHER_ROUTES,
     ...VOIP_ROUTES,
     ...ADMIN_USER_ROUTES,
+    ...ADMIN_ROOM_ROUTES,
+    ...ADMIN_AUDIT_ROUTES,
+    ...ADMIN_GROUP_ROUTES,
+    ...GUEST_ROUTES,
     ...POLICY_ROUTES,
     ...FEDERATION_ROUTES,
 ];

@@ -2,6 +2,7 @@ import {resolveSrv} from 'node:dns/promises';
 
 import {createAddressGuard} from '#network/address_guard';
 import {HttpClient} from '#network/http_client';
+import {PartnerContacts} from '#organisation/partner_contacts';
 
 import {EduRegistry} from './inbound/edu_registry.ts';
 import {KeyRing} from './keys/key_ring.ts';
@@ -16,16 +17,18 @@ import type {Infrastructure} from '#services';
 export function createFederationTransport(infrastructure: Infrastructure) {
     const httpClient = new HttpClient(createAddressGuard(infrastructure.settings.privateNetworks));
     const discovery = new ServerDiscovery({...infrastructure, httpClient, resolveSrv});
-    const client = new FederationClient({...infrastructure, discovery, httpClient});
+    const contacts = new PartnerContacts(infrastructure);
+    const client = new FederationClient({...infrastructure, contacts, discovery, httpClient});
     const keyRing = new KeyRing({...infrastructure, client});
     const outbox = new Outbox({...infrastructure, client});
 
     return {
         client,
+        contacts,
         httpClient,
         keyRing,
         outbox,
-        authenticator: new RequestAuthenticator({...infrastructure, keyRing, outbox}),
+        authenticator: new RequestAuthenticator({...infrastructure, contacts, keyRing, outbox}),
         edus: new EduRegistry(infrastructure),
 
         /** Aborts outbound requests, so that a peer that does not answer cannot delay the shutdown. */

@@ -68,14 +68,16 @@ export class AccountLifecycle {
         });
     }
 
-    /** A lock refuses logins and requests at once. It keeps devices, tokens and rooms, so that unlocking restores everything. */
+    /**
+     * A lock refuses logins and requests at once. It keeps devices, tokens, rooms and the admin flag, so that unlocking restores
+     * everything. It therefore applies to the last administrator too.
+     */
     setUserLocked(actor: Actor, userId: string, isLocked: boolean): Promise<void> {
         return this.#dependencies.stream.write(async (transaction) => {
             const wasLocked = (await loadUser(transaction, userId)).lockedTs !== null;
             if (wasLocked === isLocked) {
                 return;
             }
-            await assertNotLastAdministrator(transaction, userId);
             await transaction.manager.update(UserEntity, {userId}, {lockedTs: isLocked ? Date.now() : null});
             await recordAudit(transaction, actor, {action: isLocked ? 'user_locked' : 'user_unlocked', userId});
             transaction.notify('session', userId);

@@ -1,4 +1,4 @@
-import {IsNull} from 'typeorm';
+import {IsNull, Not} from 'typeorm';
 
 import {UserEntity} from '#database/entities/accounts';
 import {AdminErrcode} from '@chancery/protocol/admin_api';
@@ -9,12 +9,10 @@ import {recordAudit} from './audit_log.ts';
 import type {StreamTransaction} from '#stream/types';
 import type {Actor} from './audit_log.ts';
 
-const ACTIVE_ADMINISTRATOR = {isAdmin: true, deactivatedTs: IsNull(), lockedTs: IsNull()};
-
 /** Stream writes are serialised across processes, so two administrators cannot remove each other concurrently. */
 export async function isLastAdministrator({manager}: StreamTransaction, userId: string): Promise<boolean> {
-    return await manager.existsBy(UserEntity, {...ACTIVE_ADMINISTRATOR, userId}) &&
-        await manager.countBy(UserEntity, ACTIVE_ADMINISTRATOR) === 1;
+    return await manager.existsBy(UserEntity, {userId, isAdmin: true}) &&
+        !await manager.existsBy(UserEntity, {userId: Not(userId), isAdmin: true, lockedTs: IsNull()});
 }
 
 export async function assertNotLastAdministrator(transaction: StreamTransaction, userId: string): Promise<void> {

@@ -1,3 +1,5 @@
+import {GUEST_USERNAME_PREFIX} from '@chancery/protocol/guest_api';
+
 import {recordAudit} from './audit_log.ts';
 
 import type {Stream} from '#stream/stream';
@@ -5,6 +7,14 @@ import type {StreamTransaction} from '#stream/types';
 import type {Actor} from './audit_log.ts';
 import type {Policy} from './policy.ts';
 import type {OrganisationPolicy, PolicyUpdate} from '@chancery/protocol/policy_api';
+
+const SELECT_SIGNED_IN_GUESTS = `SELECT DISTINCT user_id FROM access_tokens WHERE starts_with(user_id, '@${GUEST_USERNAME_PREFIX}')`;
+
+async function invalidateGuestSessions(transaction: StreamTransaction): Promise<void> {
+    for (const guest of await transaction.query<{user_id: string}>(SELECT_SIGNED_IN_GUESTS)) {
+        transaction.notify('session', guest.user_id);
+    }
+}
 
 async function recordAllowListChange(transaction: StreamTransaction, actor: Actor, previous: string[], current: string[]): Promise<void> {
     const addedNames = current.filter((name) => !previous.includes(name));
@@ -28,6 +38,7 @@ export function changePolicy(
         const current = await policy.updatePolicy(update, transaction);
         await recordAllowListChange(transaction, actor, previous.federationAllow, current.federationAllow);
         if (current.guestAccess !== previous.guestAccess) {
+            await invalidateGuestSessions(transaction);
             await recordAudit(transaction, actor, {action: current.guestAccess ? 'guest_access_enabled' : 'guest_access_disabled'});
         }
         return current;

@@ -1,6 +1,7 @@
 /** Keeps one row per room in step with its current state, so that the console lists and searches rooms without loading any. */
 import {splitSearchWords} from '#accounts/search_terms';
 import {prepareStatement} from '#database/sql';
+import {toStorableText} from '#database/storable_text';
 import {JOIN_RULES_TUPLE, toStateTuple} from '#rooms/protocol/pdu';
 import {describeRoom} from '#rooms/room_description';
 import {ENCRYPTION_TUPLE, loadStateEvents} from '#rooms/room_state';
@@ -21,20 +22,15 @@ const UPSERT_SUMMARIES = prepareStatement(`
         joined_count = excluded.joined_count, external_count = excluded.external_count
 `);
 
-/** An event may hold text that PostgreSQL refuses: NUL, a lone surrogate, or more than an index entry can take. */
-function toStorableText(text: string): string {
-    return text.replaceAll('\0', '').slice(0, MAX_ROOM_NAME_LENGTH).toWellFormed();
-}
-
 async function buildSummaryRow(room: RoomView, reader: EventReader) {
     const events = await loadStateEvents(reader, room, SUMMARY_TUPLES);
     const description = describeRoom([...events.values()].map(({pdu}) => pdu));
-    const name = description.name && toStorableText(description.name);
+    const name = description.name && toStorableText(description.name, MAX_ROOM_NAME_LENGTH);
     const {joined, external} = room.states.getMemberCounts(room.currentStateId);
     return {
         room_id: room.roomId,
         name,
-        name_words: name && toStorableText(splitSearchWords(name).join(' ')),
+        name_words: name && toStorableText(splitSearchWords(name).join(' '), MAX_ROOM_NAME_LENGTH),
         join_rule: description.joinRule,
         is_encrypted: description.isEncrypted,
         joined_count: joined,

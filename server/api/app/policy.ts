@@ -1,22 +1,23 @@
-import {defineRoute} from '#api/route';
-import {toConsoleActor} from '#organisation/audit_log';
 import {changePolicy} from '#organisation/policy_changes';
 import {policyUpdateSchema} from '@chancery/protocol/policy_api';
 
+import {defineAdminRoute} from './admin_route.ts';
+
 export const POLICY_ROUTES = [
-    defineRoute({
+    defineAdminRoute({
         method: 'GET',
         path: '/admin/policy',
-        auth: 'admin',
-        rateLimit: 'admin',
         handler: ({services}) => services.policy.getPolicy(),
     }),
-    defineRoute({
+    defineAdminRoute({
         method: 'PUT',
         path: '/admin/policy',
-        auth: 'admin',
-        rateLimit: 'admin',
         body: policyUpdateSchema,
-        handler: ({services, session, body}) => changePolicy(services, toConsoleActor(session), body),
+        handler: ({services, actor, body}) => changePolicy(services, actor, body),
+    }),
+    defineAdminRoute({
+        method: 'GET',
+        path: '/admin/policy/partners',
+        handler: async ({services}) => ({partners: await services.federation.contacts.listPartners()}),
     }),
 ];

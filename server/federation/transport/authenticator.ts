@@ -7,6 +7,7 @@ import {encodeSignedRequest, parseAuthorizationHeader, type RequestCredentials} 
 
 import type {KeyRing} from '#federation/keys/key_ring';
 import type {Outbox} from '#federation/outbox/outbox';
+import type {PartnerContacts} from '#organisation/partner_contacts';
 import type {Policy} from '#organisation/policy';
 import type {Settings} from '#settings/schema';
 
@@ -17,7 +18,7 @@ export type InboundRequest = {
     body?: string;
 };
 
-type AuthenticatorDependencies = {keyRing: KeyRing; outbox: Outbox; policy: Policy; settings: Settings};
+type AuthenticatorDependencies = {contacts: PartnerContacts; keyRing: KeyRing; outbox: Outbox; policy: Policy; settings: Settings};
 
 function createUnauthorizedError(message: string): MatrixError {
     return new MatrixError(401, 'M_UNAUTHORIZED', message);
@@ -48,7 +49,7 @@ export class RequestAuthenticator {
 
     /** Resolves to the name of the requesting server and the parsed body that it signed. */
     async authenticateRequest({method, uri, authorization, body}: InboundRequest): Promise<{origin: string; content: unknown}> {
-        const {keyRing, outbox, policy, settings} = this.#dependencies;
+        const {contacts, keyRing, outbox, policy, settings} = this.#dependencies;
         const {origin, keyId, signature} = this.#parseCredentials(authorization);
         if (!await policy.isServerAllowed(origin)) {
             throw new MatrixError(403, 'M_FORBIDDEN', `${settings.serverName} does not allow contact with ${origin}`);
@@ -69,6 +70,7 @@ export class RequestAuthenticator {
         }
 
         await outbox.resetBackoff(origin);
+        await contacts.recordContact(origin);
         return {origin, content};
     }
 

@@ -9,8 +9,10 @@ import {InvalidResponseError, RemoteRefusalError, ServerUnreachableError} from '
 import {buildAuthorizationHeader} from './request_signing.ts';
 
 import type {HttpClient, HttpRequest, StreamedRequest, StreamedResponse} from '#network/http_client';
+import type {PartnerContacts} from '#organisation/partner_contacts';
 import type {Policy} from '#organisation/policy';
 import type {SigningKey} from '#rooms/protocol/json_signing';
+import type {Shutdown} from '#utils/shutdown';
 import type {ServerDiscovery} from './discovery.ts';
 import type {Logger} from 'pino';
 
@@ -40,10 +42,12 @@ type SignedRequest = {
 export type FederationRequest<Response> = SignedRequest & {responseSchema: z.ZodType<Response>};
 
 type ClientDependencies = {
+    contacts: PartnerContacts;
     discovery: ServerDiscovery;
     httpClient: HttpClient;
     logger: Logger;
     policy: Pick<Policy, 'assertServerAllowed'>;
+    shutdown: Shutdown;
     signingKey: SigningKey;
 };
 
@@ -95,8 +99,9 @@ export class FederationClient {
         };
         const response = await this.#sendToServer(destination, {method, path: uri, headers, body, timeoutMs, idleTimeoutMs});
         if (response.status !== 200) {
-            throw new RemoteRefusalError(destination, response.status, await this.#readJson(request, response));
+            throw await this.#reportRefusal(request, response);
         }
+        await this.#dependencies.contacts.recordContact(destination);
         return response;
     }
 
@@ -104,7 +109,7 @@ export class FederationClient {
         try {
             return parseJsonOrUndefined((await readResponse(response, request.maxResponseBytes ?? DEFAULT_MAX_RESPONSE_BYTES)).body);
         } catch (error) {
-            throw this.#reportUnreachable(request.destination, error);
+            throw await this.#reportUnreachable(request.destination, error);
         }
     }
 
@@ -113,7 +118,7 @@ export class FederationClient {
             const {hostHeader, origins} = await this.#dependencies.discovery.resolveServer(destination);
             return await this.#sendToFirstReachable(origins, {...request, headers: {...request.headers, host: hostHeader}});
         } catch (error) {
-            throw this.#reportUnreachable(destination, error);
+            throw await this.#reportUnreachable(destination, error);
         }
     }
 
@@ -129,8 +134,22 @@ export class FederationClient {
         throw lastError;
     }
 
-    #reportUnreachable(destination: string, error: unknown): ServerUnreachableError {
-        this.#dependencies.logger.warn({err: error, destination}, 'Cannot reach a federation peer');
-        return new ServerUnreachableError(destination, error);
+    /** `M_NOT_FOUND` is the ordinary answer of a working server to a lookup. */
+    async #reportRefusal(request: SignedRequest, response: StreamedResponse): Promise<RemoteRefusalError> {
+        const {contacts} = this.#dependencies;
+        const {destination} = request;
+        const error = new RemoteRefusalError(destination, response.status, await this.#readJson(request, response));
+        await (error.errcode === 'M_NOT_FOUND' ? contacts.recordContact(destination) : contacts.recordError(destination, error));
+        return error;
+    }
+
+    async #reportUnreachable(destination: string, cause: unknown): Promise<ServerUnreachableError> {
+        const {contacts, logger, shutdown} = this.#dependencies;
+        const error = new ServerUnreachableError(destination, cause);
+        logger.warn({err: cause, destination}, 'Cannot reach a federation peer');
+        if (!shutdown.hasStarted) {
+            await contacts.recordError(destination, error);
+        }
+        return error;
     }
 }
