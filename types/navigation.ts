@@ -13,6 +13,8 @@ export type HomeTabParams = {
     Settings: undefined;
 };
 
+export type AdminTab = 'users' | 'rooms' | 'policy' | 'audit';
+
 export type MainStackParams = {
     Home: NavigatorScreenParams<HomeTabParams> | undefined;
     Room: {roomId: string};
@@ -42,6 +44,12 @@ export type MainStackParams = {
     EnterRecoveryKey: undefined;
     SetUpRecoveryKey: undefined;
     ResetIdentity: undefined;
+    Admin: {tab: AdminTab};
+    AdminNewUser: undefined;
+    AdminUser: {userId: string};
+    AdminUserRooms: {userId: string};
+    AdminRoom: {roomId: string};
+    AdminRoomMembers: {roomId: string};
 };
 
 export type MainScreenProps<Name extends keyof MainStackParams> = StackScreenProps<MainStackParams, Name>;

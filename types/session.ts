@@ -38,6 +38,9 @@ export type SessionState = {
     /** True if this run of the app created the device by signing in. */
     isNewDevice?: boolean;
 
+    /** The server's admin flag. Unset until it has been fetched. */
+    isAdmin?: boolean;
+
     /** The verification in progress, or its result until that is closed. */
     verification?: VerificationFlow;
 

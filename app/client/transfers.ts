@@ -14,7 +14,7 @@ export type Download = {
     writeBytes: (bytes: Uint8Array) => Promise<void>;
 
     /** Receives the completed fraction, if the response declares its length. */
-    onProgress: (fraction: number) => void;
+    onProgress?: (fraction: number) => void;
 };
 
 export async function requestUpload(postFile: PostFile, request: HttpRequest, {uri, mimeType, onProgress}: Upload): Promise<JsonObject> {
@@ -48,7 +48,7 @@ async function pipeBody(response: Response, {writeBytes, onProgress}: Download, 
         }
         byteCount += result.value.length;
         if (totalByteCount > 0) {
-            onProgress(byteCount / totalByteCount);
+            onProgress?.(byteCount / totalByteCount);
         }
     }
     return {};

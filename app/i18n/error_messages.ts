@@ -59,5 +59,10 @@ export const ERROR_MESSAGES = defineMessages<ErrorCode>({
     audio_unplayable: {id: 'error.audio_unplayable', defaultMessage: "This device can't play this voice message."},
     no_camera: {id: 'error.no_camera', defaultMessage: 'This device has no camera.'},
     share_refused: {id: 'error.share_refused', defaultMessage: "This browser can't share this file. Save it instead."},
+    username_taken: {id: 'error.username_taken', defaultMessage: 'That username is taken. Deactivated accounts keep theirs.'},
+    email_taken: {id: 'error.email_taken', defaultMessage: 'Another account has that e-mail address.'},
+    last_administrator: {id: 'error.last_administrator', defaultMessage: 'This is the last administrator. Make someone else an administrator first.'},
+    last_room_admin: {id: 'error.last_room_admin', defaultMessage: "This is the room's last admin. Make someone else an admin first."},
+    no_local_power: {id: 'error.no_local_power', defaultMessage: 'Nobody in your organisation has enough power in this room to do that. Ask an admin of the room.'},
     unknown: {id: 'error.unknown', defaultMessage: "That didn't work. Try again."},
 });

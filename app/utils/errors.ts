@@ -1,4 +1,5 @@
 import {CryptoHostError} from '@chancery/crypto-engine/port';
+import {AdminErrcode} from '@chancery/protocol/admin_api';
 import {DENIED_SERVER_FIELD, MatrixError} from '@chancery/protocol/errors';
 import {GuestErrcode} from '@chancery/protocol/guest_api';
 import {SignInErrcode} from '@chancery/protocol/sign_in_api';
@@ -62,6 +63,11 @@ export type ErrorCode =
     | 'recording_failed'
     | 'audio_in_use'
     | 'audio_unplayable'
+    | 'username_taken'
+    | 'email_taken'
+    | 'last_administrator'
+    | 'last_room_admin'
+    | 'no_local_power'
     | 'unknown';
 
 export class AppError extends Error {
@@ -81,10 +87,15 @@ const CODES_BY_ERRCODE = new Map<string, ErrorCode>([
     ['M_FORBIDDEN', 'forbidden'],
     ['M_INCOMPATIBLE_ROOM_VERSION', 'unsupported_room_version'],
     ['M_NOT_FOUND', 'not_found'],
+    ['M_THREEPID_IN_USE', 'email_taken'],
     ['M_TOO_LARGE', 'too_large'],
     ['M_UNSUPPORTED_ROOM_VERSION', 'unsupported_room_version'],
     ['M_USER_DEACTIVATED', 'account_deactivated'],
+    ['M_USER_IN_USE', 'username_taken'],
     ['M_USER_LOCKED', 'account_locked'],
+    [AdminErrcode.LastAdministrator, 'last_administrator'],
+    [AdminErrcode.LastRoomAdmin, 'last_room_admin'],
+    [AdminErrcode.NoLocalPower, 'no_local_power'],
     [GuestErrcode.AccessDisabled, 'guest_access_disabled'],
     [GuestErrcode.InviteeBanned, 'invitee_banned'],
     [GuestErrcode.InviteeJoined, 'invitee_joined'],

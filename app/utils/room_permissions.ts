@@ -12,13 +12,16 @@ export const ROLE_LEVELS: Record<Role, number> = {admin: ADMIN_LEVEL, moderator:
 const DESCENDING_ROLES: Role[] = ['admin', 'moderator', 'member'];
 
 /** A level between two roles counts as the lower one. */
-export function getRole(levels: PowerLevels, userId: string): Role {
-    const level = getUserLevel(levels, userId);
+export function getLevelRole(level: number): Role {
     return DESCENDING_ROLES.find((role) => level >= ROLE_LEVELS[role]) ?? 'member';
 }
 
 function canInvite(levels: PowerLevels, userId: string): boolean {
     return getUserLevel(levels, userId) >= levels.invite && !isGuestUser(userId);
+}
+
+export function getRole(levels: PowerLevels, userId: string): Role {
+    return getLevelRole(getUserLevel(levels, userId));
 }
 
 export function getRoomPermissions(levels: PowerLevels, userId: string): RoomPermissions {

@@ -19,6 +19,9 @@ export const powerLevelBodySchema = z.strictObject({powerLevel: z.int().min(0).m
 /** `codeDelivery` is present if the account signs in with mailed codes. */
 export const createUserResponseSchema = z.object({userId: z.string(), codeDelivery: z.enum(['sent', 'failed']).optional()});
 
+/** The ways in which an account that is created on this server can sign in. */
+export const signInMethodsSchema = z.object({code: z.boolean(), password: z.boolean()});
+
 const personSchema = z.object({userId: z.string(), displayName: z.string().nullable(), avatarUrl: z.string().nullable()});
 
 export const adminUserSchema = personSchema.extend({
@@ -70,6 +73,7 @@ export const adminMemberSchema = personSchema.extend({
 /** `next` is the `from` parameter of the following page. */
 export type AdminPage<Item> = {items: Item[]; next?: number};
 export type CreateUserResponse = z.output<typeof createUserResponseSchema>;
+export type SignInMethods = z.output<typeof signInMethodsSchema>;
 export type AdminPerson = z.output<typeof personSchema>;
 export type AdminUser = z.output<typeof adminUserSchema>;
 export type AdminUserDetails = z.output<typeof adminUserDetailsSchema>;

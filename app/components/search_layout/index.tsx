@@ -8,6 +8,9 @@ import type {ComponentProps, ReactNode} from 'react';
 type Props = ComponentProps<typeof SearchField> & {
     banner?: ReactNode;
 
+    /** A control beside the field. It moves below the field when large text leaves no room. */
+    action?: ReactNode;
+
     /** The list of results, or the state that replaces it. */
     children: ReactNode;
 };
@@ -24,14 +27,19 @@ export const RESULT_LIST_PROPS = {
 const styles = StyleSheet.create({
     column: {flex: 1, alignSelf: 'center', width: '100%', maxWidth: FORM_MAX_WIDTH},
     controls: {gap: 8, padding: 16, paddingBottom: 8},
+    searchRow: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+    field: {flexGrow: 1, flexShrink: 1, flexBasis: 160},
 });
 
 /** A search field that stays above a scrolling list. */
-export default function SearchLayout({banner, children, ...searchProps}: Props) {
+export default function SearchLayout({action, banner, children, ...searchProps}: Props) {
     return (
         <View style={styles.column}>
             <View style={styles.controls}>
-                <SearchField {...searchProps} />
+                <View style={styles.searchRow}>
+                    <View style={styles.field}><SearchField {...searchProps} /></View>
+                    {action}
+                </View>
                 {banner}
             </View>
             {children}

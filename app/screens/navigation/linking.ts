@@ -66,6 +66,12 @@ export const MAIN_LINKING: LinkingOptions<MainStackParams> = {
             EnterRecoveryKey: 'recovery/enter',
             SetUpRecoveryKey: 'recovery/set-up',
             ResetIdentity: 'recovery/reset',
+            Admin: 'admin/:tab',
+            AdminNewUser: 'admin/users/new',
+            AdminUser: 'admin/users/:userId',
+            AdminUserRooms: 'admin/users/:userId/rooms',
+            AdminRoom: 'admin/rooms/:roomId',
+            AdminRoomMembers: 'admin/rooms/:roomId/members',
         },
     },
 };

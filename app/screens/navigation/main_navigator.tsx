@@ -1,6 +1,12 @@
 import {createStackNavigator} from '@react-navigation/stack';
 import {Platform} from 'react-native';
 
+import AdminConsole from '@admin/screens/console';
+import AdminNewUser from '@admin/screens/new_user';
+import AdminRoom from '@admin/screens/room';
+import AdminRoomMembers from '@admin/screens/room_members';
+import AdminUser from '@admin/screens/user';
+import AdminUserRooms from '@admin/screens/user_rooms';
 import CallLayout from '@calls/components/call_layout';
 import Call from '@calls/screens/call';
 import ReauthenticationDialog from '@components/reauthentication_dialog';
@@ -180,6 +186,30 @@ export default function MainNavigator() {
                 <Stack.Screen
                     name='LinkDevice'
                     component={LinkDevice}
+                />
+                <Stack.Screen
+                    name='Admin'
+                    component={AdminConsole}
+                />
+                <Stack.Screen
+                    name='AdminNewUser'
+                    component={AdminNewUser}
+                />
+                <Stack.Screen
+                    name='AdminRoom'
+                    component={AdminRoom}
+                />
+                <Stack.Screen
+                    name='AdminRoomMembers'
+                    component={AdminRoomMembers}
+                />
+                <Stack.Screen
+                    name='AdminUser'
+                    component={AdminUser}
+                />
+                <Stack.Screen
+                    name='AdminUserRooms'
+                    component={AdminUserRooms}
                 />
             </Stack.Navigator>
             <VerificationDialog />

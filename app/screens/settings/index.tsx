@@ -1,6 +1,7 @@
 import {useIntl} from 'react-intl';
 import {ScrollView, View} from 'react-native';
 
+import AdminCard from '@admin/components/admin_card';
 import Card from '@components/card';
 import Header from '@components/header';
 import OptionRow from '@components/option_row';
@@ -42,6 +43,7 @@ export default function Settings() {
                         description={account.server.name}
                     />
                 </Card>
+                <AdminCard />
                 <DevicesCard />
                 <RecoveryCard />
                 <NotificationsCard />

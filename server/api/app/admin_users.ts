@@ -15,6 +15,11 @@ const userParamsSchema = z.object({userId: userIdSchema});
 export const ADMIN_USER_ROUTES = [
     defineAdminRoute({
         method: 'GET',
+        path: '/admin/sign-in-methods',
+        handler: ({services: {mailer, settings}}) => ({code: mailer.isConfigured, password: settings.isPasswordLoginEnabled}),
+    }),
+    defineAdminRoute({
+        method: 'GET',
         path: '/admin/users',
         query: pageQuerySchema,
         handler: ({services, query}) => listAccounts(services, query),
