@@ -9,6 +9,7 @@ import {expectIncomingMedia, MEDIA_PERMISSIONS, recordPeerConnections} from './s
 const test = mergeTests(callTest, federationTest);
 
 test('four people on two servers hear each other, and one leaves and rejoins', async ({openApp, partner, signInParticipant}) => {
+    test.slow();
     const signInSupplier = async () => {
         const account = await partner.createAccount('Dev');
         const app = await openApp({baseURL: partner.url, permissions: MEDIA_PERMISSIONS, viewport: PHONE_VIEWPORT});

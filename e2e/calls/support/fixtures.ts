@@ -2,7 +2,7 @@ import {V3} from '@test/server/http_client';
 
 import {test as base, type SignedInApp} from '../../support/fixtures';
 
-import {getMediaLaunchOptions, limitCameraSize, MEDIA_PERMISSIONS, recordPeerConnections} from './media';
+import {getMediaLaunchOptions, limitCaptureLoad, MEDIA_PERMISSIONS, recordPeerConnections} from './media';
 
 import type {AppPage} from '../../support/app_page';
 import type {BrowserContextOptions, Locator} from '@playwright/test';
@@ -23,7 +23,7 @@ export const test = base.extend<CallFixtures>({
         await use(async (displayName, options) => {
             const app = await signInNewUser(displayName, {permissions: MEDIA_PERMISSIONS, ...options});
             await recordPeerConnections(app.page);
-            await limitCameraSize(app.page);
+            await limitCaptureLoad(app.page);
             return app;
         });
     },

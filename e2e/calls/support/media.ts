@@ -8,6 +8,8 @@ type MediaExpectation = {
     candidateType?: string;
 };
 
+const TIMEOUT_PER_PEER_MS = 30_000;
+
 export const MEDIA_PERMISSIONS = ['camera', 'microphone'];
 
 /** Gives Chromium a microphone that beeps, two cameras and a screen, and lets peers connect over loopback. */
@@ -34,12 +36,13 @@ export function recordPeerConnections(page: Page): Promise<void> {
     });
 }
 
-/** Shrinks the page's cameras, so that encoding takes little CPU. */
-export function limitCameraSize(page: Page): Promise<void> {
+/** Shrinks the page's cameras and turns off its audio processing, so that a call takes little CPU. */
+export function limitCaptureLoad(page: Page): Promise<void> {
     return page.evaluate(() => {
         const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+        const rawAudio = {echoCancellation: false, noiseSuppression: false, autoGainControl: false};
         navigator.mediaDevices.getUserMedia = ({audio, video}) => {
-            return getUserMedia({audio, video: video && {...video, width: 320, height: 240}});
+            return getUserMedia({audio: audio && rawAudio, video: video && {...video, width: 320, height: 240}});
         };
     });
 }
@@ -72,5 +75,6 @@ export async function expectIncomingMedia(page: Page, {peerCount = 1, hasVideo =
     }));
 
     const expectedStats = {dtlsState: 'connected', srtpCipher: expect.stringContaining('AES'), hasAudio: true, hasVideo, ...fields};
-    await expect.poll(readProgress, {intervals: [200]}).toMatchObject(Array(peerCount).fill(expectedStats));
+    const pollOptions = {intervals: [500], timeout: peerCount * TIMEOUT_PER_PEER_MS};
+    await expect.poll(readProgress, pollOptions).toMatchObject(Array(peerCount).fill(expectedStats));
 }

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import {build} from 'esbuild';
 
-import {limitCameraSize, MEDIA_PERMISSIONS, recordPeerConnections} from './media';
+import {limitCaptureLoad, MEDIA_PERMISSIONS, recordPeerConnections} from './media';
 
 import type {Account} from '../../support/homeserver';
 import type {Page} from '@playwright/test';
@@ -28,7 +28,7 @@ export async function startSdkInPage(page: Page, baseUrl: string, {userId, devic
     // Any document of the homeserver's origin will do.
     await page.goto(`${baseUrl}/health`);
     await recordPeerConnections(page);
-    await limitCameraSize(page);
+    await limitCaptureLoad(page);
     await page.evaluate(`import('${PAGE_PATH}/entry.js').then((sdk) => void (window.sdk = sdk))`);
     await page.evaluate((options) => window.sdk.startClient(options), {baseUrl, userId, deviceId, accessToken});
 }

@@ -9,6 +9,7 @@ import {CAMERA_COLORS} from '@constants/theme';
 import {MAX_BAR_FONT_SCALE} from '@constants/typography';
 import {useDependencies} from '@context/dependencies';
 import {createStylesHook} from '@context/theme';
+import {useIsWideLayout} from '@hooks/wide_layout';
 
 import type {Frame} from './tile_layout';
 import type {VideoFeed} from '@calls/types';
@@ -62,6 +63,9 @@ export default function Tile({person, label, video, isMuted, isSpeaking = false,
     const intl = useIntl();
     const styles = useStyles();
     const {StreamView} = useDependencies();
+
+    // Filling a wide tile would crop most of an upright phone's picture.
+    const showsWholePicture = (useIsWideLayout() && !isOverlay) || video?.source === 'screen';
     const avatarSize = Math.round(Math.min(MAX_AVATAR_SIZE, (frame?.width ?? Infinity) * 0.6, (frame?.height ?? Infinity) * 0.36));
 
     return (
@@ -72,7 +76,7 @@ export default function Tile({person, label, video, isMuted, isSpeaking = false,
             {video ? (
                 <StreamView
                     stream={video.stream}
-                    fit={video.source === 'screen' ? 'contain' : 'cover'}
+                    fit={showsWholePicture ? 'contain' : 'cover'}
                     isMirrored={video.isMirrored}
                     isOverlay={isOverlay}
                 />
