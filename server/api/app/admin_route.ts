@@ -4,6 +4,7 @@ import {countParameterSchema} from '#api/query_schemas';
 import {defineRoute} from '#api/route';
 import {toConsoleActor} from '#organisation/audit_log';
 import {MAX_ADMIN_SEARCH_LENGTH} from '@chancery/protocol/admin_api';
+import {MatrixError} from '@chancery/protocol/errors';
 
 import type {Route, RouteContext, RouteResult} from '#api/route';
 import type {Actor} from '#organisation/audit_log';
@@ -23,6 +24,13 @@ export function defineAdminRoute<Params = undefined, Query = undefined, Body = u
         ...route,
         auth: 'admin',
         rateLimit: 'admin',
-        handler: async (context) => await route.handler({...context, actor: toConsoleActor(context.session)}) ?? {},
+        async handler(context) {
+            try {
+                return await route.handler({...context, actor: toConsoleActor(context.session)}) ?? {};
+            } catch (error) {
+                // A 403 hides the console, so a refusal by a room's rules takes another status.
+                throw error instanceof MatrixError && error.status === 403 ? new MatrixError(409, error.errcode, error.message) : error;
+            }
+        },
     });
 }

@@ -19,7 +19,7 @@ import SignInFields from './sign_in_fields';
 import type {CreateUserResponse, SignInMethods} from '@chancery/protocol/admin_api';
 import type {MainNavigation} from '@typings/navigation';
 
-const OUTCOMES = defineMessages({
+const OUTCOMES = defineMessages<'failed' | 'password' | 'sent'>({
     sent: {id: 'admin.new_user.sent', defaultMessage: '{userId} has been sent an e-mail with a sign-in code.'},
     failed: {id: 'admin.new_user.failed', defaultMessage: "The e-mail to {userId} couldn't be sent. They can ask for a code on the Sign-in screen."},
     password: {id: 'admin.new_user.pass_on', defaultMessage: 'Give them their user ID, {userId}, and the password.'},
