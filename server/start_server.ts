@@ -34,7 +34,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await using resources = new AsyncDisposableStack();
     const services = await createServices(options, resources);
     const webClientHandlers = options.webClientDirectory ? [createWebClientRouter(services, options.webClientDirectory)] : [];
-    const httpServer = createServer(createApp(services, ROUTES, [createSsoRouter(services), createScimRouter(services), ...webClientHandlers]));
+    const routers = [createSsoRouter(services), createScimRouter(services), ...webClientHandlers];
+    const httpServer = createServer(createApp(services, ROUTES, routers));
     attachSocketServer(httpServer, services);
 
     const {host, port} = options.settings;

@@ -18,6 +18,13 @@ function getPermissions(ownUserId: string, userId: string, levels = buildLevels(
     return getMemberPermissions(levels, ownUserId, {userId, membership: 'join'});
 }
 
+it.each([['@ada:example.org', true], ['@guest+gil:example.org', false]])('offers inviting to the moderator %s: %s', (userId, expected) => {
+    const levels = buildLevels({users: {[userId]: 50}});
+
+    expect(getRoomPermissions(levels, userId).canInvite).toBe(expected);
+    expect(getPermissions(userId, 'member', levels).allowedActions.invite).toBe(expected);
+});
+
 it.for([
     ['creator', 'admin'],
     ['senior', 'moderator'],

@@ -1,9 +1,13 @@
+import {randomUUID} from 'node:crypto';
+
 import {startMailbox, type Mailbox} from '@test/sign_in/mailbox';
 import {startTestProvider, type TestProvider} from '@test/sign_in/test_provider';
 
 import {expect, test as base} from './fixtures';
 
 import type {AppPage} from './app_page';
+
+export const SCIM_TOKEN = randomUUID();
 
 /** Runs the server with an OpenID Connect provider, which admits the group `staff`, and an SMTP server. */
 export const test = base.extend<object, {provider: TestProvider; mailbox: Mailbox}>({
@@ -20,7 +24,12 @@ export const test = base.extend<object, {provider: TestProvider; mailbox: Mailbo
     }, {scope: 'worker'}],
 
     serverEnvironment: [async ({provider, mailbox}, use) => {
-        await use({...provider.environment, ...mailbox.environment, CHANCERY_PROVIDER_STAFF_ALLOWED_GROUPS: 'staff'});
+        await use({
+            ...provider.environment,
+            ...mailbox.environment,
+            CHANCERY_PROVIDER_STAFF_ALLOWED_GROUPS: 'staff',
+            CHANCERY_PROVIDER_STAFF_SCIM_TOKEN: SCIM_TOKEN,
+        });
     }, {scope: 'worker'}],
 });
 

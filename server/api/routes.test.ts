@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
+import {createGuest} from '@test/organisation/guests';
+import {createRoom} from '@test/rooms/room_requests';
 import {matchError, V3} from '@test/server/http_client';
 import {buildPath, createRequestArbitrary} from '@test/server/request_arbitrary';
 import {startTestServer} from '@test/server/test_server';
@@ -71,6 +73,64 @@ describe('the route table', () => {
         await fc.assert(fc.asyncProperty(createRequestArbitrary(route, knownStrings), async ({path, query, body}) => {
             expect((await user.request(route.method, path, {query, body})).status).toBeLessThan(500);
         }), {seed: 1, numRuns: FUZZ_RUNS_PER_ROUTE, endOnFailure: true});
+    });
+});
+
+describe('a guest', () => {
+    const refusal = matchError(403, 'M_GUEST_ACCESS_FORBIDDEN');
+
+    /** Opening a route to guests without a scope is a decision, so it has to be made here too. */
+    const openPathPatterns = [
+        /^\/(rooms|media|account\/confirmation-code|qr-logins\/.+\/approval)$/,
+        /^\/_matrix\/(media|client\/v1\/media)\//,
+        /\/v3\/(account\/whoami|capabilities|delete_devices|devices|joined_rooms|logout|pushers|pushrules|sync|voip)\b/,
+        /\/v3\/(keys|room_keys|sendToDevice)\//,
+        /\/v3\/user\/:userId.*\/(account_data|filter|tags)\b/,
+        /\/v3\/(profile\/:userId\/:field|rooms\/:roomId\/leave)$/,
+    ];
+    let guest: TestUser;
+    let ownRoomId: string;
+    let publicRoomId: string;
+
+    beforeAll(async () => {
+        const worldReadable = {type: 'm.room.history_visibility', content: {history_visibility: 'world_readable'}};
+        guest = await createGuest(server);
+        ownRoomId = await createRoom(member, [guest]);
+        publicRoomId = await createRoom(admin, [member], {preset: 'public_chat', initial_state: [worldReadable]});
+    });
+
+    function requestWithId(route: Route, id: string) {
+        return guest.request(route.method, buildPath(route, (name) => (/^(room|user)Id/.test(name) ? id : 'placeholder')));
+    }
+
+    it('has only the known routes without a scope', () => {
+        const openPaths = ROUTES.filter(({guests}) => guests === 'open').map(({path}) => path);
+
+        expect(openPaths.filter((path) => !openPathPatterns.some((pattern) => pattern.test(path)))).toEqual([]);
+    });
+
+    it.each(ROUTES.filter(({path}) => path.startsWith('/admin/')))('is refused the admin route $method $path', async (route) => {
+        expect(await requestWithId(route, ownRoomId)).toMatchObject(matchError(403, 'M_FORBIDDEN'));
+    });
+
+    it.each(ROUTES.filter(({auth, guests}) => auth === 'user' && !guests))('is refused $method $path', async (route) => {
+        expect(await requestWithId(route, ownRoomId)).toMatchObject(refusal);
+    });
+
+    it.each(ROUTES.filter(({guests}) => guests === 'own_rooms'))('reaches only their own rooms with $method $path', async (route) => {
+        expect(await requestWithId(route, publicRoomId)).toMatchObject(refusal);
+        expect(await requestWithId(route, ownRoomId)).not.toMatchObject(refusal);
+    });
+
+    it.each(ROUTES.filter(({guests}) => guests === 'room_peers'))("reaches only their rooms' members with $method $path", async (route) => {
+        expect(await requestWithId(route, admin.userId)).toMatchObject(refusal);
+        expect(await requestWithId(route, member.userId)).not.toMatchObject(refusal);
+    });
+
+    it.each(['/rooms', '/createRoom', '/invite', '/guests', '/publicRooms', '/user_directory/search'])('cannot POST %s', async (suffix) => {
+        const route = ROUTES.find(({method, path}) => method === 'POST' && path.endsWith(suffix));
+
+        expect(await requestWithId(route, ownRoomId)).toMatchObject(refusal);
     });
 });
 

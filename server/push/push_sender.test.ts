@@ -57,6 +57,19 @@ describe('push payloads', () => {
         await gateway.expectEventIds(await sendMention(sender, roomId, recipient));
     });
 
+    it('skips what arrives while the account is locked', async () => {
+        const {sender, recipient: {userId}, gateway, roomId} = await createPushedRoom();
+        const {accountLifecycle, database, stream} = server.services;
+        await accountLifecycle.setUserLocked({source: 'scim'}, userId, true);
+        await sendText(sender, roomId, 'While locked');
+        const parameters = [userId, stream.head.position];
+        await expect.poll(() => database.query('SELECT FROM pushers WHERE user_id = $1 AND position >= $2', parameters)).toHaveLength(1);
+
+        await accountLifecycle.setUserLocked({source: 'scim'}, userId, false);
+
+        await gateway.expectEventIds(await sendText(sender, roomId, 'After unlocking'));
+    });
+
     it('pushes an invite', async () => {
         const {sender, recipient, gateway} = await createPushedRoom();
 

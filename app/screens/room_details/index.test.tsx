@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {GUEST_INVITES_CAPABILITY} from '@chancery/protocol/guest_api';
 import {buildMember, buildRoomUpdate, buildState, OTHER_USER_ID, OWN_USER_ID, ROOM_ID} from '@test/app/sync_fixtures';
 import {fillField, pressControl, renderSignedInApp} from '@test/components/render_app';
 
@@ -29,6 +30,19 @@ it('tags an outside member in the member list', async () => {
     await pressControl(/^Members/);
     await fillField('Search by name or user ID', 'partner');
     expect(await screen.findByTestId('room_members.row')).toHaveTextContent(/Erin.*External/);
+});
+
+it('keeps the address of a guest whose invitation could not be mailed', async () => {
+    const {routes} = await openDetails();
+    routes.set('/capabilities', () => ({capabilities: {[GUEST_INVITES_CAPABILITY]: {enabled: true}}}));
+    routes.set('/guests', () => ({userId: '@guest+gil:example.test', mailDelivery: 'failed'}));
+    await pressControl('Invite people');
+    await pressControl(/^Invite a guest by e-mail/);
+    await fillField("Guest's name", 'Gil');
+    await fillField("Guest's e-mail address", 'gil@supplier.example');
+    await pressControl('Send invitation');
+    expect(await screen.findByText(/^The e-mail couldn't be sent/)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Guest's e-mail address")).toHaveDisplayValue('gil@supplier.example');
 });
 
 it('shows a refused removal in its dialog', async () => {

@@ -23,9 +23,11 @@ function buildConfiguration(dataDirectory: string, {certificatePath, keyPath}: C
     return [
         ...['core', 'cosine', 'inetorgperson'].map((schema) => `include /etc/ldap/schema/${schema}.schema`),
         "attributetype (1.2.840.113556.1.4.2 NAME 'objectGUID' EQUALITY octetStringMatch SYNTAX 1.3.6.1.4.1.1466.115.121.1.40)",
+        "attributetype (1.2.840.113556.1.4.8 NAME 'userAccountControl' EQUALITY integerMatch SYNTAX 1.3.6.1.4.1.1466.115.121.1.27)",
         'modulepath /usr/lib/ldap',
         'moduleload back_mdb',
         'moduleload memberof',
+        'moduleload ppolicy',
         `TLSCertificateFile ${certificatePath}`,
         `TLSCertificateKeyFile ${keyPath}`,
         'security tls=1',

@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 
 import {shutDownRoom} from '@admin/actions/rooms';
 import ConfirmedRow from '@admin/components/confirmed_row';
+import RoomGroups from '@admin/components/room_groups';
 import RoomStatusTags from '@admin/components/room_status_tags';
 import {formatRoomTitle} from '@admin/utils/names';
 import Avatar from '@components/avatar';
@@ -65,6 +66,7 @@ export default function RoomOverview({room}: {room: AdminRoomDetails}) {
                     onPress={() => navigation.navigate('AdminRoomMembers', {roomId})}
                 />
             </Card>
+            {!room.isShutDown && <RoomGroups roomId={roomId} />}
             {!room.isShutDown && (
                 <Card>
                     <ConfirmedRow
