@@ -11,10 +11,19 @@ import {EMPTY_STATE_ID} from '#rooms/store/state_history';
 import {AdminErrcode} from '@chancery/protocol/admin_api';
 import {MatrixError} from '@chancery/protocol/errors';
 import {EventType} from '@chancery/protocol/events';
+import {isGuestUser} from '@chancery/protocol/guest_api';
 import {canSendState, getUserLevel} from '@chancery/protocol/power_levels';
 
 import {recordAudit} from './audit_log.ts';
-import {appendPowerLevel, findLocalSender, getAdminLevel, hasActiveMembership, listRoomAdmins, promoteSuccessor} from './room_power.ts';
+import {
+    appendPowerLevel,
+    findLocalSender,
+    getAdminLevel,
+    hasActiveMembership,
+    listRoomAdmins,
+    promoteSuccessor,
+    rankMembers,
+} from './room_power.ts';
 
 import type {Database} from '#database/database';
 import type {RoomGraph} from '#rooms/room_graph';
@@ -85,8 +94,8 @@ export class RoomAdministration {
         }
 
         const levels = await loadPowerLevels(graph.events, room);
-        const sender = this.#requireSender(room, levels);
-        if (getUserLevel(levels, sender) < levels.invite) {
+        const sender = rankMembers(room, levels).find((memberId) => membership.isLocalUser(memberId) && !isGuestUser(memberId));
+        if (sender === undefined || getUserLevel(levels, sender) < levels.invite) {
             throw createNoPowerError(room);
         }
         await membership.changeMembership({roomId, sender, target: userId}, 'invite', MEMBER_EVENT_REASON);

@@ -175,8 +175,9 @@ describe('a provisioned user', () => {
 
 describe('user requests', () => {
     it('ignore attributes that are not stored', async () => {
-        const stored = {userName: randomUUID(), externalId: randomUUID(), active: true, emails: [{primary: true, type: 'work', value: 'a@b.example'}]};
-        const ignored = {password: 'unused', roles: [], groups: [], locale: 'en-US', displayName: null, [ENTERPRISE_SCHEMA]: {department: 'Legal'}};
+        const emails = [{primary: true, type: 'work', value: 'stored@example.org'}];
+        const stored = {userName: randomUUID(), externalId: randomUUID(), active: true, emails};
+        const ignored = {password: 'unused', roles: [], groups: [], displayName: null, [ENTERPRISE_SCHEMA]: {department: 'Legal'}};
 
         const {body, headers} = await scim.request('POST', '/Users', {schemas: [USER_SCHEMA, ENTERPRISE_SCHEMA], ...stored, ...ignored});
 
@@ -184,7 +185,10 @@ describe('user requests', () => {
         expect(body).toEqual({schemas: [USER_SCHEMA], id: expect.any(String), meta, ...stored});
     });
 
-    it.each([['Add', []], ['Replace', [{type: 'work', value: 'old@example.org'}]]])('%s the work address by its filter', async (op, emails) => {
+    it.each([
+        ['Add', []],
+        ['Replace', [{type: 'work', value: 'old@example.org'}]],
+    ])('%s the work address by its filter', async (op, emails) => {
         const {path} = await scim.createUser({emails});
 
         const {body} = await scim.patch(path, {op, path: 'emails[type eq "work"].value', value: 'new@example.org'});
@@ -202,7 +206,7 @@ describe('user requests', () => {
     });
 
     it('refuse a user without a subject', async () => {
-        expect(await scim.request('POST', '/Users', {userName: randomUUID()})).toMatchObject({status: 400, body: {scimType: 'invalidValue'}});
+        expect(await scim.request('POST', '/Users', {userName: 'ada'})).toMatchObject({status: 400, body: {scimType: 'invalidValue'}});
     });
 
     it.each([
@@ -216,7 +220,7 @@ describe('user requests', () => {
         expect(await scim.get('/Users', {filter})).toMatchObject({totalResults: 1, Resources: [{id}]});
     });
 
-    it.each(['userName sw "a"', 'title eq "a"', 'id eq "a" or id eq "b"', 'not (id eq "a")', 'id'])('refuse the filter %s', async (filter) => {
+    it.each(['userName sw "a"', 'title eq "a"', 'id eq "a" or id eq "b"', 'not (id eq "a")', 'id'])('refuse %s', async (filter) => {
         expect(await scim.get('/Users', {filter})).toMatchObject({status: '400', scimType: 'invalidFilter'});
     });
 
