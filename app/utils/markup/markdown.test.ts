@@ -54,10 +54,10 @@ test.each([['@room: lunch', true], ['`@room`', false], ['@roommate', false]])('%
     expect(renderMarkdown(source, []).mentionsRoom).toBe(expected);
 });
 
-test('no placeholder remains in the HTML', () => {
+test('no placeholder remains in the HTML', async () => {
     const fragments = ['*', '`', '```', '[', '](', ')', '<', '>', '"', ' ', '\n', '- ', 'a', '@room', BEN.label, 'https://a.example/b'];
 
-    fc.assert(fc.property(fc.array(fc.constantFrom(...fragments), {maxLength: 12}), (parts) => {
+    await fc.assert(fc.property(fc.array(fc.constantFrom(...fragments), {maxLength: 12}), (parts) => {
         expect(renderMarkdown(parts.join(''), [BEN]).html ?? '').not.toContain('MASK');
     }), {seed: 1, numRuns: 2_000});
 });

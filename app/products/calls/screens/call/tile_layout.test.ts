@@ -16,8 +16,8 @@ function hasOverlap(first: Frame, second: Frame): boolean {
 }
 
 describe('tile layouts', () => {
-    it.each([layOutGrid, layOutPresentation])('keep every tile on the stage and apart (%#)', (layOutTiles) => {
-        fc.assert(fc.property(tileCountArbitrary, stageArbitrary, (tileCount, stage) => {
+    it.each([layOutGrid, layOutPresentation])('keep every tile on the stage and apart (%#)', async (layOutTiles) => {
+        await fc.assert(fc.property(tileCountArbitrary, stageArbitrary, (tileCount, stage) => {
             const frames = layOutTiles(tileCount, stage);
             const margins = frames.flatMap(({left, top, width, height}) => {
                 return [left, top, stage.width - left - width, stage.height - top - height];
