@@ -58,7 +58,7 @@ describe('the allow-list', () => {
 
     test('an entry that is not a server name is refused', async () => {
         const admin = await server.createUser({admin: true});
-        const response = await admin.request('PUT', '/admin/policy', {body: {federationAllow: ['https://partner.example']}});
+        const response = await admin.request('PUT', '/admin/policy', {body: {federationAllow: ['partner example']}});
         expect(response).toMatchObject({status: 400, body: {error: expect.stringContaining('Expected a server name')}});
     });
 
@@ -157,6 +157,19 @@ describe('keys through a peer', () => {
 
     test('a peer cannot supply a key for this server', async () => {
         expect(await findRelayedKey(generateSigningKey(server.serverName))).toBeUndefined();
+    });
+
+    test("a peer cannot supply a key for this server's name in another letter case", async () => {
+        expect(await findRelayedKey(generateSigningKey(server.serverName.toUpperCase()))).toBeUndefined();
+    });
+
+    test('a relayed key gives way to the key that its server publishes later', async () => {
+        const third = await network.startPeer();
+        const forgedKey = generateSigningKey(third.serverName, third.signingKey.keyId);
+        expect(await findRelayedKey(forgedKey)).toBe(forgedKey.publicKey);
+        await setAllowList(server, [peer, third]);
+        await expect.poll(() => third.sendTransaction(server, {})).toMatchObject({status: 200});
+        expect(await findRelayedKey(forgedKey)).toBe(third.signingKey.publicKey);
     });
 
     test('a key query returns stored documents, countersigned', async () => {

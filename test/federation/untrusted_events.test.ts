@@ -2,6 +2,8 @@
 import {afterAll, beforeAll, beforeEach, describe, expect, test} from 'vitest';
 
 import {MEGOLM_ALGORITHM} from '@chancery/protocol/events';
+import {buildKeyDocument} from '@chancery/server/federation/keys/key_documents';
+import {signJson, type SigningKey} from '@chancery/server/rooms/protocol/json_signing';
 
 import {changeMembership, getState, listLabels, readHistory, sendMessage} from '../rooms/room_requests.ts';
 
@@ -186,6 +188,25 @@ describe('in a joined room', () => {
         expect(await readLabels(alice, room.roomId)).toEqual(labels);
         expect(new Set(Object.values(await readStateIds(alice, room.roomId)))).toEqual(new Set(room.state.values()));
     });
+});
+
+test('the key of an unlisted server counts only from a peer that is in the room', async () => {
+    const [unlisted, outsider] = await Promise.all([network.startPeer(), network.startPeer()]);
+    const sender = generatePeerUser(unlisted).userId;
+    const forgedKey = generateSigningKey(unlisted.serverName);
+    const relayKey = (relay: TestPeer, key: SigningKey) => {
+        relay.setHandler('/_matrix/key/v2/query', () => ({body: {server_keys: [signJson(buildKeyDocument(key), relay.signingKey)]}}));
+    };
+    relayKey(peer, unlisted.signingKey);
+    relayKey(outsider, forgedKey);
+    await setAllowList(server, [peer, outsider]);
+    room.append(draftMember(sender, 'join'), unlisted.signingKey);
+    await joinAlice();
+
+    await outsider.sendTransaction(server, {pdus: [room.fork().append(draftLabel('forged', sender), forgedKey).pdu]});
+    await pushEvents(room.append(draftLabel('genuine', sender), unlisted.signingKey));
+
+    expect(await readLabels(alice, room.roomId)).toEqual(['genuine']);
 });
 
 test("a redaction of another server's event needs the redact level", async () => {

@@ -90,7 +90,9 @@ export class KeyRing {
     /** Returns a key for an event that `peerName` delivered. */
     async findEventKey(query: KeyQuery, peerName: string): Promise<string | undefined> {
         const {signingKey} = this.#dependencies;
-        if (query.serverName === signingKey.serverName) {
+
+        // A name that differs from ours only in letter case is the same host, so no peer may supply its key.
+        if (query.serverName.toLowerCase() === signingKey.serverName.toLowerCase()) {
             return query.keyId === signingKey.keyId ? signingKey.publicKey : undefined;
         }
         return findTrustedKey(await this.#storedKeys.forceFetch(query.serverName), query, peerName) ??

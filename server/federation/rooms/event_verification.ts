@@ -27,10 +27,20 @@ export function parseRoomEvent({roomId, version}: PeerContext, value: unknown): 
     return digest;
 }
 
+/** Whoever supplies the key of `serverName` can forge its events, so a peer that is known to be outside the room may not. */
+async function selectKeyProvider({graph, peerName, roomId}: PeerContext, serverName: string): Promise<string> {
+    if (serverName === peerName) {
+        return peerName;
+    }
+    const room = await graph.rooms.getRoom(roomId);
+    return room.isResident && !room.states.listJoinedServers(room.currentStateId).has(peerName) ? serverName : peerName;
+}
+
 export async function verifyServerSignature(peer: PeerContext, {event, signedText}: EventDigest, serverName: string): Promise<void> {
     const signatures = [...getSignatures(event.pdu, serverName)].slice(0, MAX_SIGNATURES_PER_SERVER);
+    const providerName = await selectKeyProvider(peer, serverName);
     const results = await Promise.all(signatures.map(async ([keyId, signature]) => {
-        const publicKey = await peer.keyRing.findEventKey({serverName, keyId, timestamp: event.pdu.origin_server_ts}, peer.peerName);
+        const publicKey = await peer.keyRing.findEventKey({serverName, keyId, timestamp: event.pdu.origin_server_ts}, providerName);
         return publicKey === undefined ? undefined : verifyTextSignatureAsync(signedText, signature, publicKey);
     }));
     if (results.length === 0 || results.includes(false)) {
