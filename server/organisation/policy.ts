@@ -18,6 +18,10 @@ export class ServerDeniedError extends MatrixError {
     }
 }
 
+export function isServerListed({federationAllow}: OrganisationPolicy, serverName: string): boolean {
+    return federationAllow.includes(ALLOW_ALL_SERVERS) || federationAllow.includes(serverName.toLowerCase());
+}
+
 /** The policy is read on every check and never cached, so that a change applies at once in all processes. */
 export class Policy {
     readonly #database: Database;
@@ -40,10 +44,8 @@ export class Policy {
 
     /** Returns the distinct remote servers among `serverNames` that the allow-list permits, in their original order. */
     async filterAllowedServers(serverNames: Iterable<string>): Promise<string[]> {
-        const allowList = new Set((await this.getPolicy()).federationAllow);
-        return [...new Set(serverNames)].filter((serverName) => {
-            return serverName !== this.#serverName && (allowList.has(ALLOW_ALL_SERVERS) || allowList.has(serverName.toLowerCase()));
-        });
+        const policy = await this.getPolicy();
+        return [...new Set(serverNames)].filter((serverName) => serverName !== this.#serverName && isServerListed(policy, serverName));
     }
 
     async isServerAllowed(serverName: string): Promise<boolean> {

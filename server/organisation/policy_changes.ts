@@ -1,7 +1,9 @@
 import {GUEST_USERNAME_PREFIX} from '@chancery/protocol/guest_api';
 
 import {recordAudit} from './audit_log.ts';
+import {isServerListed} from './policy.ts';
 
+import type {FederatedDevices} from '#federation/devices/device_services';
 import type {Stream} from '#stream/stream';
 import type {StreamTransaction} from '#stream/types';
 import type {Actor} from './audit_log.ts';
@@ -29,7 +31,7 @@ async function recordAllowListChange(transaction: StreamTransaction, actor: Acto
 
 /** Updates the policy and audits the differences. */
 export function changePolicy(
-    {policy, stream}: {policy: Policy; stream: Stream},
+    {federatedDevices, policy, stream}: {federatedDevices: FederatedDevices; policy: Policy; stream: Stream},
     actor: Actor,
     update: PolicyUpdate,
 ): Promise<OrganisationPolicy> {
@@ -37,6 +39,9 @@ export function changePolicy(
         const previous = await policy.getPolicy(transaction);
         const current = await policy.updatePolicy(update, transaction);
         await recordAllowListChange(transaction, actor, previous.federationAllow, current.federationAllow);
+        if (current.federationAllow.some((name) => !isServerListed(previous, name))) {
+            await federatedDevices.resumeContact(transaction, (name) => isServerListed(current, name) && !isServerListed(previous, name));
+        }
         if (current.guestAccess !== previous.guestAccess) {
             await invalidateGuestSessions(transaction);
             await recordAudit(transaction, actor, {action: current.guestAccess ? 'guest_access_enabled' : 'guest_access_disabled'});

@@ -9,6 +9,7 @@ import {DeviceListCache} from './device_list_cache.ts';
 import {deleteLists} from './device_list_store.ts';
 import {InboundKeyRequests} from './inbound_key_requests.ts';
 import {OutboundKeyRequests} from './outbound_key_requests.ts';
+import {resynchroniseDeviceLists} from './resumed_contact.ts';
 import {listNewSharings} from './shared_rooms.ts';
 import {buildToDeviceEdus, deliverToDeviceEdu, TO_DEVICE_EDU, toDeviceEduSchema} from './to_device_relay.ts';
 
@@ -18,6 +19,8 @@ import type {KeySource, LocalKeys} from '#keys/local_keys';
 import type {ToDevice} from '#keys/to_device';
 import type {RoomGraph} from '#rooms/room_graph';
 import type {Infrastructure} from '#services';
+import type {StreamTransaction} from '#stream/types';
+import type {ServerPredicate} from './resumed_contact.ts';
 
 type RemoteKeyDependencies = Infrastructure & FederationTransport & {deviceLists: DeviceLists};
 type Dependencies = RemoteKeyDependencies & {deviceListCache: DeviceListCache; graph: RoomGraph; localKeys: LocalKeys; toDevice: ToDevice};
@@ -37,8 +40,7 @@ function registerEduHandlers({deviceListCache, edus, stream}: Dependencies): voi
     });
 }
 
-function observeLocalChanges({deviceLists, graph, outbox, settings: {serverName}, toDevice}: Dependencies): void {
-    const announcer = new DeviceAnnouncer({outbox});
+function observeLocalChanges({deviceLists, graph, outbox, settings: {serverName}, toDevice}: Dependencies, announcer: DeviceAnnouncer) {
     deviceLists.addObserver((transaction, change) => announcer.announceChange(transaction, change));
     toDevice.setForwarder((transaction, destination, batch) => {
         buildToDeviceEdus(batch).forEach((edu) => outbox.enqueueEdu(transaction, edu, [destination]));
@@ -67,7 +69,16 @@ export function createRemoteKeys(dependencies: RemoteKeyDependencies) {
 
 /** Connects the key services and the room graph to the federation transport. */
 export function createFederatedDevices(dependencies: Dependencies) {
+    const announcer = new DeviceAnnouncer(dependencies);
     registerEduHandlers(dependencies);
-    observeLocalChanges(dependencies);
-    return {deviceListCache: dependencies.deviceListCache, inboundRequests: new InboundKeyRequests(dependencies)};
+    observeLocalChanges(dependencies, announcer);
+    return {
+        deviceListCache: dependencies.deviceListCache,
+        inboundRequests: new InboundKeyRequests(dependencies),
+        resumeContact: (transaction: StreamTransaction, isNewlyListed: ServerPredicate) => (
+            resynchroniseDeviceLists({...dependencies, announcer}, transaction, isNewlyListed)
+        ),
+    };
 }
+
+export type FederatedDevices = ReturnType<typeof createFederatedDevices>;

@@ -182,3 +182,25 @@ describe('inbound to-device messages', () => {
         expect(await readMessageIds(localUser)).toEqual([remoteUser.userId]);
     });
 });
+
+it('tells a peer that is listed again of a device that was added meanwhile', async () => {
+    const {peer, localUser} = await startSharedRoom(network, server);
+    const admin = await server.createUser({admin: true});
+    await admin.put('/admin/policy', {federationAllow: []});
+    const {deviceKeys} = await publishDeviceKeys(localUser);
+
+    await admin.put('/admin/policy', {federationAllow: [peer.serverName]});
+
+    expect(await collectEdus(peer, localUser, DEVICE_LIST_UPDATE_EDU)).toMatchObject([{keys: deviceKeys}]);
+});
+
+it('creates an outbox queue only for a listed server', async () => {
+    const {peer, localUser, remoteUser} = await startUnsharedRoom(network, server);
+    const unlisted = await network.startPeer();
+
+    await sendToDevice(localUser, 'test', {[remoteUser.userId]: {'*': {}}, [generatePeerUser(unlisted).userId]: {'*': {}}});
+
+    const statement = 'SELECT server_name FROM federation_destinations WHERE server_name = ANY ($1)';
+    const rows = await server.services.database.query(statement, [[peer.serverName, unlisted.serverName]]);
+    expect(rows).toEqual([{server_name: peer.serverName}]);
+});

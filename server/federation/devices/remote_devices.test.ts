@@ -138,6 +138,17 @@ describe('a cached device list', () => {
         await expect.poll(() => listChangedUsers(localUser, since)).toEqual([remoteUser.userId]);
     });
 
+    it('is invalidated when its server is listed again, which clients learn from sync', async () => {
+        const {peer, localUser, remoteUser, since} = await startOutdatedCache();
+        const admin = await server.createUser({admin: true});
+
+        await admin.put('/admin/policy', {federationAllow: []});
+        await admin.put('/admin/policy', {federationAllow: [peer.serverName]});
+
+        expect(await listChangedUsers(localUser, since)).toEqual([remoteUser.userId]);
+        expect(await queryDeviceIds(localUser, remoteUser)).toEqual(['NEW']);
+    });
+
     it('is withheld while its server is outside the allow-list', async () => {
         const {peer, localUser, remoteUser, since} = await startOutdatedCache();
         await setAllowList(server, []);

@@ -19,6 +19,7 @@ const SELECT_SHARING_SERVERS = `
     SELECT DISTINCT user_id, server_name FROM own JOIN servers USING (room_id)
 `;
 
+const SELECT_ACTIVE_MEMBERS = "SELECT DISTINCT user_id FROM room_members WHERE membership IN ('join', 'invite')";
 const SELECT_PENDING_INVITES = prepareStatement(`
     SELECT json FROM events JOIN (
         SELECT DISTINCT ON (room_id) membership, event_id FROM membership_changes WHERE user_id = $1 ORDER BY room_id, position DESC
@@ -36,6 +37,11 @@ export async function listSharingServers(executor: SqlExecutor, userIds: string[
         serversByUser.add(row.user_id, row.server_name);
     }
     return serversByUser;
+}
+
+/** Returns the local and remote users who are joined or invited to any room. */
+export async function listActiveMembers(executor: SqlExecutor): Promise<string[]> {
+    return (await executor.query<{user_id: string}>(SELECT_ACTIVE_MEMBERS)).map((row) => row.user_id);
 }
 
 /** Includes the invites to rooms that this server is not in, and whose members it therefore does not know. */

@@ -10,7 +10,7 @@ import {z} from 'zod';
 
 import {buildPath, FEDERATION_V1, type FederationClient} from '#federation/transport/client';
 import {RemoteRefusalError} from '#federation/transport/errors';
-import {ServerDeniedError} from '#organisation/policy';
+import {isServerListed, ServerDeniedError} from '#organisation/policy';
 import {encodeCanonicalJson, encodeMembers, joinMembers, setMember} from '#rooms/protocol/canonical_json';
 import {getRetryDelayMs} from '#utils/backoff';
 import {KeyedWorker} from '#utils/keyed_worker';
@@ -29,6 +29,7 @@ import {
 
 import type {Database} from '#database/database';
 import type {SqlExecutor} from '#database/sql';
+import type {Policy} from '#organisation/policy';
 import type {Settings} from '#settings/schema';
 import type {Stream} from '#stream/stream';
 import type {StreamTransaction} from '#stream/types';
@@ -46,7 +47,14 @@ const MAX_ATTEMPTS_FOR_INVALID_ITEM = 3;
 
 export type Edu = {edu_type: string; content: JsonObject};
 
-type OutboxDependencies = {client: FederationClient; database: Database; logger: Logger; settings: Settings; stream: Stream};
+type OutboxDependencies = {
+    client: FederationClient;
+    database: Database;
+    logger: Logger;
+    policy: Policy;
+    settings: Settings;
+    stream: Stream;
+};
 
 function encodeTransaction({items, lastItem}: OutboundTransaction, origin: string): string {
     const joinItems = (kind: 'edu' | 'pdu') => `[${items.flatMap((item) => item[kind] ?? []).join(',')}]`;
@@ -118,12 +126,18 @@ export class Outbox {
         }
     }
 
+    /** Items for unlisted servers are not stored, because a client could otherwise create any number of queues. */
     readonly #createParticipant = () => {
         const items: NewOutboxItem[] = [];
+        let storedItems: NewOutboxItem[] = [];
         return {
             items,
-            flush: (connection: SqlExecutor) => insertItems(connection, items),
-            onCommit: () => items.forEach(({destination}) => this.#worker.wake(destination)),
+            flush: async (connection: SqlExecutor) => {
+                const policy = await this.#dependencies.policy.getPolicy(connection);
+                storedItems = items.filter(({destination}) => isServerListed(policy, destination));
+                await insertItems(connection, storedItems);
+            },
+            onCommit: () => storedItems.forEach(({destination}) => this.#worker.wake(destination)),
             onRollback: () => undefined,
         };
     };
