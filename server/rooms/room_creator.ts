@@ -20,6 +20,7 @@ import type {RoomMembership} from './room_membership.ts';
 import type {RoomBatch} from './store/room_batch.ts';
 import type {RoomDraft} from './store/room_draft.ts';
 import type {JsonObject} from '@chancery/protocol/events';
+import type {CreateRoomResponse} from '@chancery/protocol/room_api';
 
 const ROOM_ID_RANDOM_BYTES = 12;
 
@@ -32,6 +33,11 @@ export type CreatedRoom = {
     roomId: string;
     failedInvites: FailedInvite[];
 };
+
+/** Returns undefined if every invite succeeded, so that a response omits the field. */
+export function formatFailedInvites(failedInvites: FailedInvite[]): CreateRoomResponse['failedInvites'] {
+    return failedInvites.length > 0 ? failedInvites.map(({userId, error}) => ({...error.toBody(), userId})) : undefined;
+}
 
 function buildInviteContent({options}: RoomPlan, profile?: Profile): JsonObject {
     return {membership: 'invite', ...profile, ...options.is_direct ? {is_direct: true} : {}};

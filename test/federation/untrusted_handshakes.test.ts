@@ -5,6 +5,7 @@ import {buildEvent} from '@chancery/server/rooms/protocol/event_signing';
 import {getRoomVersion} from '@chancery/server/rooms/protocol/room_versions';
 
 import {changeMembership, sendMessage, setState} from '../rooms/room_requests.ts';
+import {V3} from '../server/http_client.ts';
 
 import {setAllowList, startTestNetwork, type TestNetwork} from './network.ts';
 import {generatePeerUser, hostRoom, joinAsPeer, prepareJoin} from './peer_rooms.ts';
@@ -128,6 +129,13 @@ test('a message sent during the join handshake is delivered to the joining serve
     await sendMessage(alice, roomId, 'concurrent');
     await peer.sendRequest(server, 'PUT', `${V2}/send_join/${roomId}/${eventId}`, pdu);
     await expect.poll(() => peer.listRequests(`${V1}/send/`)[0]?.body.pdus).toMatchObject([{content: {ciphertext: 'concurrent'}}]);
+});
+
+test('/createRoom returns the room together with the invite that a peer refused', async () => {
+    peer.setHandler(`${V2}/invite/`, () => ({status: 403, body: {errcode: 'M_FORBIDDEN'}}));
+    const response = await alice.post(`${V3}/createRoom`, {invite: [remote.userId]});
+    expect(response['app.chancery.failed_invites']).toMatchObject([{userId: remote.userId, errcode: 'M_FORBIDDEN'}]);
+    expect(await alice.get(`${V3}/joined_rooms`)).toEqual({joined_rooms: [response.room_id]});
 });
 
 describe('an invite from a peer', () => {

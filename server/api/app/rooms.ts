@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {countParameterSchema, roomParamsSchema, tokenParameterSchema} from '#api/query_schemas';
 import {defineRoute} from '#api/route';
 import {MAX_ROOM_OPTIONS_BYTES} from '#rooms/initial_state';
+import {formatFailedInvites} from '#rooms/room_creator';
 import {DIRECT_ROOM_FIELD} from '#rooms/room_list';
 import {EventType, MEGOLM_ALGORITHM} from '@chancery/protocol/events';
 import {createRoomBodySchema, identifierSchema, sendEventBodySchema} from '@chancery/protocol/room_api';
@@ -45,8 +46,7 @@ export const APP_ROOM_ROUTES = [
         body: createRoomBodySchema,
         async handler({services, session, body}): Promise<CreateRoomResponse> {
             const {roomId, failedInvites} = await services.rooms.creator.createRoom(session.userId, toRoomOptions(body));
-            const failures = failedInvites.map(({userId, error}) => ({...error.toBody(), userId}));
-            return {roomId, failedInvites: failures.length > 0 ? failures : undefined};
+            return {roomId, failedInvites: formatFailedInvites(failedInvites)};
         },
     }),
     defineRoute({

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {roomParamsSchema, tokenParameterSchema} from '#api/query_schemas';
 import {CLIENT_V3, defineRoute} from '#api/route';
 import {MAX_ROOM_OPTIONS_BYTES, roomOptionsSchema} from '#rooms/initial_state';
+import {formatFailedInvites} from '#rooms/room_creator';
 import {MAX_VIA_SERVERS} from '@chancery/protocol/limits';
 import {roomAliasSchema, roomIdSchema, userIdSchema} from '@chancery/protocol/room_api';
 
@@ -66,13 +67,10 @@ export const ROOM_MEMBERSHIP_ROUTES = [
         maxBodyBytes: MAX_ROOM_OPTIONS_BYTES,
         body: roomOptionsSchema,
         async handler({services, session, body}) {
-            const {roomId, failedInvites: [failure]} = await services.rooms.creator.createRoom(session.userId, body);
+            const {roomId, failedInvites} = await services.rooms.creator.createRoom(session.userId, body);
 
-            // The room exists, but Matrix has no way to report a partial success.
-            if (failure) {
-                throw failure.error;
-            }
-            return {room_id: roomId};
+            // The room exists, so an error response would make a client that retries create a second one.
+            return {room_id: roomId, 'app.chancery.failed_invites': formatFailedInvites(failedInvites)};
         },
     }),
     defineEntryRoute(`${CLIENT_V3}/rooms/:roomIdOrAlias/join`, 'join'),
