@@ -1,4 +1,4 @@
-import {AutoDiscovery} from 'matrix-js-sdk';
+import {AutoDiscovery, createClient, FeatureSupport} from 'matrix-js-sdk';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
 import {V3} from '@test/server/http_client';
@@ -23,6 +23,14 @@ describe('discovery', () => {
         const configuration = await AutoDiscovery.fromDiscoveryConfig(await server.get('/.well-known/matrix/client'));
 
         expect(configuration['m.homeserver']).toMatchObject({state: AutoDiscovery.SUCCESS, base_url: server.url});
+    });
+
+    it('advertises the version by which clients detect authenticated media', async () => {
+        expect(await createClient({baseUrl: server.url}).isVersionSupported('v1.11')).toBe(true);
+    });
+
+    it('lets matrix-js-sdk page relations forwards with the stable parameter', async () => {
+        expect(await createClient({baseUrl: server.url}).doesServerSupportThread()).toMatchObject({fwdPagination: FeatureSupport.Stable});
     });
 
     it('advertises the version of new rooms', async () => {

@@ -4,8 +4,11 @@ import {GUEST_INVITES_CAPABILITY, isGuestUser} from '@chancery/protocol/guest_ap
 
 import type {Settings} from '#settings/schema';
 
-/** Clients switch features on by version, so a version is listed only when the endpoints that it implies are served. */
-const MATRIX_VERSIONS = ['v1.1'];
+/** Clients switch features on by exact version. Without v1.11 they request media from the frozen, unauthenticated routes. */
+const MATRIX_VERSIONS = ['v1.1', 'v1.11'];
+
+/** Private read receipts, forward paging of relations, and authenticated media. */
+const UNSTABLE_FEATURES = {'org.matrix.msc2285.stable': true, 'org.matrix.msc3715.stable': true, 'org.matrix.msc3916.stable': true};
 
 export function buildClientDiscovery(settings: Settings): object {
     return {'m.homeserver': {base_url: settings.publicUrl}};
@@ -24,7 +27,7 @@ export const DISCOVERY_ROUTES = [
         path: '/_matrix/client/versions',
         auth: 'none',
         rateLimit: 'anonymous',
-        handler: () => ({versions: MATRIX_VERSIONS, unstable_features: {}}),
+        handler: () => ({versions: MATRIX_VERSIONS, unstable_features: UNSTABLE_FEATURES}),
     }),
     defineRoute({
         method: 'GET',
