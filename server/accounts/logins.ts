@@ -30,6 +30,9 @@ export type Authentication = {
 
     /** The start of the session lifetime. Defaults to now. */
     authenticatedTs?: number;
+
+    /** The stored hash that a password was checked against. The login fails if it has been replaced or voided since. */
+    passwordHash?: string;
 };
 
 type LoginRequest = Authentication & {
@@ -59,7 +62,14 @@ async function selectDeviceId(manager: EntityManager, {userId, deviceId, resumes
     return deviceId;
 }
 
-async function assertCanLogIn(transaction: SqlExecutor, user: User): Promise<void> {
+export function createWrongPasswordError(): MatrixError {
+    return new MatrixError(403, 'M_FORBIDDEN', 'The username or password is not correct');
+}
+
+async function assertCanLogIn(transaction: SqlExecutor, user: User, {passwordHash}: Authentication): Promise<void> {
+    if (passwordHash !== undefined && passwordHash !== user.passwordHash) {
+        throw createWrongPasswordError();
+    }
     if (user.deactivatedTs !== null) {
         throw new MatrixError(403, 'M_USER_DEACTIVATED', 'The account is deactivated');
     }
@@ -83,7 +93,7 @@ export class Logins {
 
         return this.#stream.write(async (transaction) => {
             const user = await transaction.manager.findOneByOrFail(UserEntity, {userId});
-            await assertCanLogIn(transaction, user);
+            await assertCanLogIn(transaction, user, request);
 
             const deviceId = await selectDeviceId(transaction.manager, request);
             const parameters = [userId, deviceId, deviceName, Date.now(), clientAddress, hashToken(accessToken), authenticatedTs];

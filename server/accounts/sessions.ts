@@ -87,6 +87,12 @@ export class Sessions {
         return this.#getSession(hashToken(accessToken));
     }
 
+    assertNotExpired(session: Session): void {
+        if (this.#hasExpired(session)) {
+            throw new MatrixError(401, 'M_UNKNOWN_TOKEN', 'The access token has expired', {soft_logout: true});
+        }
+    }
+
     /** No write announces an expiry, so this runs periodically. */
     async endExpiredConnections(): Promise<void> {
         const expiredWatchers = [...this.#watchersByUser.values()].filter(({session}) => this.#hasExpired(session));
@@ -133,9 +139,7 @@ export class Sessions {
         if (session.isLocked) {
             throw createLockedError();
         }
-        if (this.#hasExpired(session)) {
-            throw new MatrixError(401, 'M_UNKNOWN_TOKEN', 'The access token has expired', {soft_logout: true});
-        }
+        this.assertNotExpired(session);
         return session;
     }
 

@@ -9,7 +9,7 @@ import {logInWithBody, startSensitiveOperation} from '@test/sign_in/requests';
 
 import {buildProviderEnvironment} from '../../dev/server/provider_environment.ts';
 
-import {MAX_CODE_ATTEMPTS} from './code_store.ts';
+import {issueCode, MAX_CODE_ATTEMPTS} from './code_store.ts';
 
 import type {TestServer} from '@test/server/test_server';
 import type {TestUser} from '@test/server/test_user';
@@ -99,8 +99,9 @@ describe('a sign-in code', () => {
     it('does not sign a deactivated account in', async () => {
         const account = await createCodeAccount();
         await server.services.accountLifecycle.deactivateUser({source: 'scim'}, account.userId);
+        const code = await issueCode(server.services.database, account.userId, 'login');
 
-        expect(await submitCode(account)).toMatchObject(matchError(403, 'M_USER_DEACTIVATED'));
+        expect(await submitCode({...account, code})).toMatchObject(matchError(403, 'M_USER_DEACTIVATED'));
     });
 
     it('is not sent to an account that has a password', async () => {
@@ -269,6 +270,33 @@ it('ends an open connection with a soft logout when the sign-in lifetime runs ou
     const error = await new Promise((resolve) => sessions.watchRevocation(session, resolve));
 
     expect(error).toMatchObject({status: 401, errcode: 'M_UNKNOWN_TOKEN', fields: {soft_logout: true}});
+});
+
+it.each([['logout', 200], ['logout/all', 401]])('/%s with an expired token gives %i', async (path, status) => {
+    const expiringServer = await startTestServer({environment: {CHANCERY_SESSION_LIFETIME_HOURS: '1'}});
+    onTestFinished(() => expiringServer.stop());
+    const {userId} = await expiringServer.createUser();
+    const {accessToken} = await expiringServer.services.logins.issueCredentials({userId, clientAddress: '', authenticatedTs: 0});
+
+    const response = await expiringServer.request('POST', `${V3}/${path}`, {headers: {authorization: `Bearer ${accessToken}`}});
+
+    expect(response.status).toBe(status);
+});
+
+it.each([
+    ['nothing', 'fulfilled', () => undefined],
+    ['a reset', 'rejected', ({userId}: TestUser) => admin.post(`/admin/users/${userId}/reset-login`)],
+    ['a password change', 'rejected', (user: TestUser) => (
+        user.post(`${V3}/account/password`, {new_password: NEW_PASSWORD, auth: {type: LoginType.Password, password: user.password}})
+    )],
+])('a login with %s between its password check and its token is %s', async (_description, status, changeCredentials) => {
+    const {logins, passwordAuthenticator} = server.services;
+    const user = await server.createUser({email: generateAddress()});
+    const authentication = await passwordAuthenticator.identifyUser({user: user.userId, password: user.password}, '');
+
+    await changeCredentials(user);
+
+    expect(await Promise.allSettled([logins.issueCredentials({...authentication, clientAddress: ''})])).toMatchObject([{status}]);
 });
 
 describe('while the LDAP directory is down', () => {

@@ -9,6 +9,7 @@ import {MAX_IDENTIFIER_BYTES} from '@chancery/protocol/limits';
 import {LoginType} from '@chancery/protocol/sign_in_api';
 
 import type {AuthStage, StageAttempt} from '#accounts/interactive_auth';
+import type {Authentication} from '#accounts/logins';
 import type {Database} from '#database/database';
 import type {RateLimiter} from '#rate_limits/rate_limiter';
 import type {Settings} from '#settings/schema';
@@ -71,8 +72,8 @@ export class PasswordAuthenticator implements AuthStage {
         this.#dependencies = dependencies;
     }
 
-    /** Resolves to the user ID if the password is correct. An unknown account is handled exactly like a wrong password. */
-    async identifyUser(credentials: PasswordCredentials, clientAddress: string): Promise<string | undefined> {
+    /** Resolves to undefined unless the password is correct. An unknown account is handled exactly like a wrong password. */
+    async identifyUser(credentials: PasswordCredentials, clientAddress: string): Promise<Authentication | undefined> {
         const {rateLimiter, settings} = this.#dependencies;
         const loginName = parseLoginName(credentials, settings.serverName);
         const limitKey = JSON.stringify(loginName.accountKey);
@@ -82,13 +83,13 @@ export class PasswordAuthenticator implements AuthStage {
         const checkPassword = () => this.#checkPassword(loginName, credentials.password, directoryErrors);
 
         // An address that has reached its own limit no longer counts against the account, so it cannot lock the owner out.
-        const userId = await rateLimiter.limitFailures('passwordFailure', `${clientAddress} ${limitKey}`, () => (
+        const authentication = await rateLimiter.limitFailures('passwordFailure', `${clientAddress} ${limitKey}`, () => (
             rateLimiter.limitFailures('accountPasswordFailure', limitKey, checkPassword)
         ));
-        if (userId === undefined && directoryErrors.length > 0) {
+        if (authentication === undefined && directoryErrors.length > 0) {
             throw directoryErrors[0];
         }
-        return userId;
+        return authentication;
     }
 
     async hasLocalPassword(userId: string): Promise<boolean> {
@@ -102,14 +103,15 @@ export class PasswordAuthenticator implements AuthStage {
 
     async verifyAttempt({userId, auth, clientAddress}: StageAttempt): Promise<boolean> {
         const {data: credentials} = passwordCredentialsSchema.safeParse({user: userId, ...auth});
-        return credentials !== undefined && await this.identifyUser(credentials, clientAddress) === userId;
+        return credentials !== undefined && (await this.identifyUser(credentials, clientAddress))?.userId === userId;
     }
 
-    async #checkPassword({accountKey, username}: LoginName, password: string, directoryErrors: unknown[]): Promise<string | undefined> {
+    async #checkPassword(loginName: LoginName, password: string, directoryErrors: unknown[]): Promise<Authentication | undefined> {
+        const {accountKey, username} = loginName;
         const {database, settings, logger, externalAccounts} = this.#dependencies;
         const user = await database.manager.findOneBy(UserEntity, accountKey);
-        if (settings.isPasswordLoginEnabled && await verifyPassword(password, user?.passwordHash ?? null)) {
-            return user?.userId;
+        if (settings.isPasswordLoginEnabled && await verifyPassword(password, user?.passwordHash ?? null) && user?.passwordHash) {
+            return {userId: user.userId, passwordHash: user.passwordHash};
         }
 
         for (const {directory, key} of await this.#listDirectoryLookups({username, userId: user?.userId})) {
@@ -118,7 +120,7 @@ export class PasswordAuthenticator implements AuthStage {
                 directoryErrors.push(error);
             });
             if (profile) {
-                return externalAccounts.resolveAccount(directory, profile);
+                return {userId: await externalAccounts.resolveAccount(directory, profile)};
             }
         }
         return undefined;

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {createWrongPasswordError} from '#accounts/logins';
 import {getClientAddress} from '#api/http/authentication';
 import {CLIENT_V3, defineRoute} from '#api/route';
 import {parseInput} from '#api/validation';
@@ -33,18 +34,19 @@ function listLoginFlows({ssoProviders, passwordAuthenticator, mailer}: Services)
     ].filter((flow) => flow !== false);
 }
 
-async function identifyByPassword({passwordAuthenticator}: Services, body: unknown, clientAddress: string): Promise<string> {
-    const userId = await passwordAuthenticator.identifyUser(parseInput(passwordCredentialsSchema, body, 'M_BAD_JSON'), clientAddress);
-    if (userId === undefined) {
-        throw new MatrixError(403, 'M_FORBIDDEN', 'The username or password is not correct');
+async function identifyByPassword({passwordAuthenticator}: Services, body: unknown, clientAddress: string): Promise<Authentication> {
+    const credentials = parseInput(passwordCredentialsSchema, body, 'M_BAD_JSON');
+    const authentication = await passwordAuthenticator.identifyUser(credentials, clientAddress);
+    if (!authentication) {
+        throw createWrongPasswordError();
     }
-    return userId;
+    return authentication;
 }
 
 async function identifyUser(services: Services, body: z.output<typeof loginBodySchema>, clientAddress: string): Promise<Authentication> {
     switch (body.type) {
         case LoginType.Password:
-            return {userId: await identifyByPassword(services, body, clientAddress)};
+            return identifyByPassword(services, body, clientAddress);
         case LoginType.Token:
             return services.loginTokens.consumeToken(parseInput(tokenLoginSchema, body, 'M_BAD_JSON').token);
         case LoginType.Code:
@@ -123,6 +125,8 @@ export const LOGIN_ROUTES = [
         isLogout: true,
         rateLimit: 'write',
         async handler({services, session}) {
+            // Expired tokens stay stored, and a leaked one must not wipe the account's other devices.
+            services.sessions.assertNotExpired(session);
             await services.devices.signOut(session.userId);
             return {};
         },
