@@ -81,14 +81,14 @@ export class FakeVoicePlatform {
 
     #createRecorder(storage: FileStorage): Recorder {
         return {
-            mimeType: WAV_MIME_TYPE,
+            extension: '.pcm',
             recordAudio: (path, options) => recordPcm(this.#captureMicrophone, (bytes) => storage.appendBytes(path, bytes), options),
             measureDuration: (file) => Promise.resolve(getPcmDurationMs(file.size)),
-            toPlayableFile: (file) => {
+            createPlayableFile: (file) => {
                 const uri = `${file.uri}.${crypto.randomUUID()}`;
                 const bytes = Buffer.concat([buildWavHeader(file.size), readFileSync(file.uri)]);
                 writeFileSync(uri, bytes);
-                return {uri, size: bytes.length, release: () => rmSync(uri, {force: true})};
+                return Promise.resolve({uri, size: bytes.length, mimeType: WAV_MIME_TYPE, release: () => rmSync(uri, {force: true})});
             },
         };
     }

@@ -10,8 +10,12 @@ export type RecordOptions = {
     onProgress: (durationMs: number, decibels: number) => void;
 };
 
+export type PlayableFile = LocalFile & {mimeType: string};
+
 export type Recorder = {
-    mimeType: string;
+
+    /** The file name extension of a stored recording. */
+    extension: string;
 
     /**
      * Writes to `path` while it records. Resolves once everything is stored, after `signal` has aborted, `maxDurationMs` has been
@@ -19,11 +23,11 @@ export type Recorder = {
      */
     recordAudio: (path: StoragePath, options: RecordOptions) => Promise<void>;
 
-    /** This and `toPlayableFile` accept a recording that was cut off at any byte. */
+    /** This and `createPlayableFile` accept a recording that was cut off at any byte. */
     measureDuration: (file: StoredFile) => Promise<number>;
 
-    /** Takes ownership of `file`. */
-    toPlayableFile: (file: StoredFile) => LocalFile;
+    /** Returns a temporary file with the same audio in a container that every platform plays. */
+    createPlayableFile: (file: StoredFile) => Promise<PlayableFile>;
 };
 
 export type PlayerStatus = {

@@ -1,9 +1,9 @@
 import {Directory, File, FileMode, Paths} from 'expo-file-system';
 import {Platform} from 'react-native';
 
-import {deleteIfPresent} from './temporary_file';
+import {adoptTemporaryFile, deleteIfPresent} from './temporary_file';
 
-import type {Bytes, FileStorage, StorageDirectory, StoragePath} from '@typings/platform/file_storage';
+import type {Bytes, FileStorage, LocalFile, StorageDirectory, StoragePath} from '@typings/platform/file_storage';
 
 const ROOT_NAME = 'files';
 
@@ -77,3 +77,10 @@ export const fileStorage: FileStorage = {
         return Promise.resolve();
     },
 };
+
+/** If a kill prevents its release, the next start or sign-out deletes the file. */
+export async function createTemporaryFile(name: string, bytes: Bytes): Promise<LocalFile> {
+    const path: StoragePath = {directory: 'cache', name};
+    await fileStorage.appendBytes(path, bytes);
+    return adoptTemporaryFile(getFile(path).uri);
+}

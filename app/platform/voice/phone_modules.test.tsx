@@ -1,5 +1,8 @@
 import {Platform} from 'react-native';
 
+import {fileStorage} from '@platform/files/storage';
+import {buildAdtsStream} from '@test/voice/audio_files';
+
 // expo-audio runs unchanged on a stub of its native module, which it reads when it is imported.
 const nativeObjects: NativeObject[] = [];
 
@@ -68,6 +71,17 @@ it("rejects with the recorder's error", async () => {
     nativeRecorder.listeners.get('recordingStatusUpdate')({isFinished: true, error: 'The media server has crashed'});
 
     await expect(completion).rejects.toThrow('The media server has crashed');
+});
+
+it('keeps the recording when its M4A copy is released', async () => {
+    const path = {directory: 'recordings', name: 'draft.aac'} as const;
+    await fileStorage.appendBytes(path, Uint8Array.from(buildAdtsStream(1)));
+
+    const file = await recorder.createPlayableFile(await fileStorage.openFile(path, ''));
+    file.release();
+
+    expect(file).toMatchObject({uri: expect.stringMatching(/\.m4a$/), mimeType: 'audio/mp4'});
+    expect([await fileStorage.listFileNames('cache'), await fileStorage.listFileNames('recordings')]).toEqual([[], ['draft.aac']]);
 });
 
 it('seeks to the initial position once, after the file has loaded', () => {

@@ -1,9 +1,13 @@
-// Phones record AAC in ADTS, in which every frame has its own header, so a file needs no finishing to be playable.
+// Phones record AAC in ADTS, in which every frame has its own header, so a kill leaves a usable file. They send it as M4A.
 // The native recorder writes the file and enforces the limit, because Android suspends JavaScript timers in the background.
 
 import {AudioModule, AudioQuality, IOSOutputFormat, setAudioModeAsync} from 'expo-audio';
+import {randomUUID} from 'expo-crypto';
 
-import {measureAdtsDuration} from '@voice/utils/adts';
+import {createTemporaryFile} from '@platform/files/storage';
+import {AppError} from '@utils/errors';
+import {measureAdtsDuration, parseAdts} from '@voice/utils/adts';
+import {buildM4a} from '@voice/utils/m4a';
 
 import {RECORDING_MODE} from './audio_modes';
 
@@ -55,7 +59,7 @@ function recordUntilEnd(audioRecorder: AudioRecorder, {maxDurationMs, signal, on
 }
 
 export const recorder: Recorder = {
-    mimeType: 'audio/aac',
+    extension: EXTENSION,
     recordAudio: async ({name}, options) => {
         await setAudioModeAsync(RECORDING_MODE);
 
@@ -71,5 +75,11 @@ export const recorder: Recorder = {
         }
     },
     measureDuration: async (file) => measureAdtsDuration(await file.readBytes(0, file.size)),
-    toPlayableFile: (file) => file,
+    createPlayableFile: async (file) => {
+        const stream = parseAdts(await file.readBytes(0, file.size));
+        if (!stream) {
+            throw new AppError('file_unreadable', `${file.uri} has no ADTS frame`);
+        }
+        return {...await createTemporaryFile(`${randomUUID()}.m4a`, buildM4a(stream)), mimeType: 'audio/mp4'};
+    },
 };

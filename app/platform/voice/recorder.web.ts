@@ -10,12 +10,11 @@ import {captureMicrophone} from './microphone';
 import type {Recorder} from '@typings/platform/voice';
 
 export const recorder: Recorder = {
-    mimeType: WAV_MIME_TYPE,
+    extension: '.pcm',
     recordAudio: (path, options) => recordPcm(captureMicrophone, (bytes) => fileStorage.appendBytes(path, bytes), options),
     measureDuration: (file) => Promise.resolve(getPcmDurationMs(file.size)),
-    toPlayableFile: (file) => {
+    createPlayableFile: (file) => {
         const wav = new Blob([buildWavHeader(file.size), getBlob(file.uri)], {type: WAV_MIME_TYPE});
-        file.release();
-        return createLocalFile(wav);
+        return Promise.resolve({...createLocalFile(wav), mimeType: WAV_MIME_TYPE});
     },
 };

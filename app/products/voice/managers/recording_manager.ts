@@ -3,7 +3,7 @@
 
 import {createStore} from 'zustand/vanilla';
 
-import {getMediaExtension} from '@files/utils/media_types';
+import {BINARY_MIME_TYPE} from '@files/utils/media_types';
 import {logBackgroundFailure} from '@managers/session_task';
 import {AppError, toAppError} from '@utils/errors';
 import {MAX_RECORDING_MS, MIN_RECORDING_MS} from '@voice/constants';
@@ -11,8 +11,8 @@ import {deleteVoiceDraft, readVoiceDrafts, storeVoiceDraft} from '@voice/databas
 import {normalizeWaveform, resampleWaveform, toLevel, WAVEFORM_LENGTH} from '@voice/utils/waveform';
 
 import type {FileSession} from '@files/types';
-import type {LocalFile, StoragePath} from '@typings/platform/file_storage';
-import type {Recorder} from '@typings/platform/voice';
+import type {StoragePath} from '@typings/platform/file_storage';
+import type {PlayableFile, Recorder} from '@typings/platform/voice';
 import type {StoredVoiceDraft} from '@voice/database/voice_drafts';
 import type {ActiveRecording, StopReason, VoiceDraft, Waveform} from '@voice/types';
 
@@ -89,13 +89,12 @@ export class RecordingManager {
     }
 
     /** The caller releases the file. */
-    async openDraft(draft: VoiceDraft): Promise<LocalFile & {mimeType: string}> {
-        const {mimeType, toPlayableFile} = this.recorder;
-        const file = await this.session.files.storage.openFile(getPath(draft), mimeType);
+    async openDraft(draft: VoiceDraft): Promise<PlayableFile> {
+        const file = await this.session.files.storage.openFile(getPath(draft), BINARY_MIME_TYPE);
         if (!file) {
             throw new AppError('file_unreadable', `The recording ${draft.fileName} does not exist`);
         }
-        return {...toPlayableFile(file), mimeType};
+        return this.recorder.createPlayableFile(file).finally(file.release);
     }
 
     /** The file goes first, because the next start deletes a row without a file. */
@@ -117,7 +116,7 @@ export class RecordingManager {
     }
 
     private async captureDraft(roomId: string, signal: AbortSignal): Promise<void> {
-        const fileName = this.session.device.createUuid() + getMediaExtension(this.recorder.mimeType);
+        const fileName = this.session.device.createUuid() + this.recorder.extension;
         const initialDraft: StoredVoiceDraft = {roomId, fileName, waveform: summarizeLevels([]), stopReason: 'interrupted'};
         await this.saveDraft(initialDraft);
 
@@ -160,7 +159,7 @@ export class RecordingManager {
     }
 
     private async measureDraft(draft: StoredVoiceDraft): Promise<number> {
-        const file = await this.session.files.storage.openFile(getPath(draft), this.recorder.mimeType);
+        const file = await this.session.files.storage.openFile(getPath(draft), BINARY_MIME_TYPE);
         return file ? this.recorder.measureDuration(file).finally(file.release) : 0;
     }
 
