@@ -2,6 +2,7 @@ import {RING_HINT_KEY} from '@chancery/protocol/ring_hint';
 import {findTablesContaining} from '@test/server/database_search';
 
 import {expect} from '../support/fixtures';
+import {clickNotification, expectNotifications, recordNotifications} from '../support/notifications';
 import {hidePage} from '../support/visibility';
 
 import {createEncryptedRoom, getTile, openRoomWithMembers, test} from './support/fixtures';
@@ -22,7 +23,7 @@ function isTonePlaying(page: Page): Promise<boolean> {
     return page.evaluate(() => window.tone?.context.state === 'running' && window.tone.buffer.getChannelData(0).some(Boolean));
 }
 
-test('a call rings a hidden page, and answering it connects encrypted media', async ({server, signInParticipant}) => {
+test('a call rings a hidden page, and answering it connects encrypted media', {tag: '@check-10'}, async ({server, signInParticipant}) => {
     const [ada, ben] = await Promise.all([
         signInParticipant('Ada'),
         signInParticipant('Ben', {permissions: [...MEDIA_PERMISSIONS, 'notifications']}),
@@ -30,20 +31,25 @@ test('a call rings a hidden page, and answering it connects encrypted media', as
     await createEncryptedRoom('Budget', ada.account, ben.account);
     await openRoomWithMembers(ada, 'Budget', 2);
     await recordTones(ben.page);
+    await recordNotifications(ben.page);
     await hidePage(ben.page);
 
-    await test.step('the hidden page rings', async () => {
+    await test.step('the hidden page rings and shows a notification', async () => {
         await ada.getButton('Video call').click();
         await expect.poll(() => isTonePlaying(ben.page)).toBe(true);
         await expect(ben.page.getByText('Incoming video call')).toBeAttached();
+        await expectNotifications(ben.page, [{title: 'Ada', body: 'Incoming call'}]);
     });
 
     await test.step('answering opens the call screen, with video and sound on both sides', async () => {
+        await clickNotification(ben.page);
         await ben.page.bringToFront();
+        await expect(ben.getHeading('Budget')).toBeVisible();
         await ben.getButton('Answer').click();
         await expect(getTile(ben, 'Ada').locator('video')).toBeVisible();
         await Promise.all([ada, ben].map(({page}) => expectIncomingMedia(page, {hasVideo: true})));
         expect(await isTonePlaying(ben.page)).toBe(false);
+        await expectNotifications(ben.page, []);
     });
 
     await test.step("the server's database holds the ring hint and no SDP", async () => {
