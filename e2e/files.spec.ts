@@ -157,11 +157,12 @@ test('profile and room pictures are set upright and without GPS data, and remove
 
     await ada.page.getByRole('tab', {name: 'Settings'}).click();
     await chooseFiles(ada, photo, 'Change profile picture', 'Choose a picture');
-    await expectPicture(ada.getButton('Change profile picture'));
+    const profileAvatar = ada.getButton('Change profile picture').locator('..');
+    await expectPicture(profileAvatar);
     const {avatar_url: avatarUrl} = await ada.account.get(`${V3}/profile/${ada.account.userId}`);
     expect(await inspectPhoto((await downloadFile(ada.account, avatarUrl)).bytes)).toMatchObject({isUpright: true, hasMetadata: false});
 
     await ada.getButton('Change profile picture').click();
     await ada.page.getByRole('menuitem', {name: 'Remove picture'}).click();
-    await expect(ada.getButton('Change profile picture').locator('img')).toHaveCount(0);
+    await expect(profileAvatar.locator('img')).toHaveCount(0);
 });

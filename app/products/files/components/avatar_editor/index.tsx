@@ -24,6 +24,8 @@ type Props = AvatarProps & {
 };
 
 const useStyles = createStylesHook((theme) => ({
+
+    // The button overlays the avatar, because initials inside it would be visible text that its label lacks.
     button: {outlineOffset: 2},
     progress: {alignItems: 'center', justifyContent: 'center', backgroundColor: theme.scrim},
     badge: {
@@ -74,26 +76,28 @@ export default function AvatarEditor({label, changeAvatar, ...avatar}: Props) {
 
     return (
         <>
-            <Touchable
-                ref={anchorRef}
-                role='button'
-                aria-label={label}
-                aria-expanded={position !== undefined}
-                aria-busy={change.isPending}
-                disabled={change.isPending}
-                onPress={openMenu}
-                style={[styles.button, shape]}
-            >
+            <View>
                 <Avatar {...avatar} />
-                {change.isPending && <View style={[StyleSheet.absoluteFill, styles.progress, shape]}><Spinner color='onAccent' /></View>}
-                <View style={styles.badge}>
-                    <Icon
-                        name='camera'
-                        size={14}
-                        color='onAccent'
-                    />
-                </View>
-            </Touchable>
+                <Touchable
+                    ref={anchorRef}
+                    role='button'
+                    aria-label={label}
+                    aria-expanded={position !== undefined}
+                    aria-busy={change.isPending}
+                    disabled={change.isPending}
+                    onPress={openMenu}
+                    style={[StyleSheet.absoluteFill, styles.button, shape]}
+                >
+                    {change.isPending && <View style={[StyleSheet.absoluteFill, styles.progress, shape]}><Spinner color='onAccent' /></View>}
+                    <View style={styles.badge}>
+                        <Icon
+                            name='camera'
+                            size={14}
+                            color='onAccent'
+                        />
+                    </View>
+                </Touchable>
+            </View>
             {position && (
                 <Menu
                     label={label}
