@@ -32,6 +32,13 @@ describe('admin create-user', () => {
         expect(await user.get(`${V3}/account/whoami`)).toMatchObject({[IS_ADMIN_FIELD]: isAdmin});
     });
 
+    it('is recorded in the audit log', async () => {
+        await runAdmin('create-user audited', password);
+
+        const entries = await server.services.database.query("SELECT source, action FROM audit_entries WHERE user_id LIKE '@audited:%'");
+        expect(entries).toEqual([{source: 'command_line', action: 'user_created'}]);
+    });
+
     it('leaves an existing account unchanged', async () => {
         const user = await server.createUser();
 

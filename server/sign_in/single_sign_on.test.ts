@@ -172,6 +172,7 @@ describe('groups', () => {
     });
 
     it('set the admin flag of all devices at each sign-in', async () => {
+        await server.createUser({admin: true});
         const user = staff.addUser({claims: {groups: ['admins']}});
         const device = await signIn(user);
         expect(await device.get(`${V3}/account/whoami`)).toMatchObject({[IS_ADMIN_FIELD]: true});
@@ -180,6 +181,16 @@ describe('groups', () => {
         await signIn(user);
 
         expect(await device.get(`${V3}/account/whoami`)).toMatchObject({[IS_ADMIN_FIELD]: false});
+    });
+
+    it('do not remove the last administrator', async () => {
+        await server.services.database.query('UPDATE users SET is_admin = false');
+        const user = staff.addUser({claims: {groups: ['admins']}});
+        await signIn(user);
+
+        user.claims.groups = 'interns';
+
+        expect(await signInAndReadAccount(user)).toMatchObject({isAdmin: true});
     });
 });
 

@@ -86,6 +86,18 @@ describe.each(['the same server', 'another server'])('a colleague on %s', (locat
     });
 });
 
+it('shares no history with a member whom the organisation invited in the name of the room admin', async () => {
+    const {user: adaUser, app: ada, roomId} = await startAccountWithHistory(home);
+    const ben = await startSignedInApp(home, await home.createUser({admin: true}));
+    await home.services.roomAdministration.inviteMember({source: 'scim'}, {roomId, userId: ben.userId});
+    await ben.joinRoom(roomId);
+    await expect.poll(() => ada.readRoom(roomId)).toMatchObject({joinedMemberCount: 2});
+    await deliverText(ada, roomId, 'Welcome');
+
+    const ciphertexts = await fetchCiphertexts(adaUser, roomId);
+    await expect.poll(() => decryptTexts(ben, ciphertexts)).toEqual(['Welcome']);
+});
+
 it('leaves out the keys of messages that were sent while history was not shared', async () => {
     const {user: adaUser, app: ada, roomId} = await startAccountWithHistory(home);
     await adaUser.put(buildRoomPath(roomId, 'state', 'm.room.history_visibility'), {history_visibility: 'joined'});
