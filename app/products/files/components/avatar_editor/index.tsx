@@ -88,7 +88,9 @@ export default function AvatarEditor({label, changeAvatar, ...avatar}: Props) {
                     onPress={openMenu}
                     style={[StyleSheet.absoluteFill, styles.button, shape]}
                 >
-                    {change.isPending && <View style={[StyleSheet.absoluteFill, styles.progress, shape]}><Spinner color='onAccent' /></View>}
+                    {change.isPending && (
+                        <View style={[StyleSheet.absoluteFill, styles.progress, shape]}><Spinner color='onAccent' /></View>
+                    )}
                     <View style={styles.badge}>
                         <Icon
                             name='camera'
