@@ -3,12 +3,15 @@ import {mergeTests} from '@playwright/test';
 import {test as federationTest} from '../support/federation';
 import {expect, PHONE_VIEWPORT} from '../support/fixtures';
 
-import {test as callTest, createEncryptedRoom, getTile, openRoomWithMembers} from './support/fixtures';
-import {expectIncomingMedia, MEDIA_PERMISSIONS, recordPeerConnections} from './support/media';
+import {test as callTest, createEncryptedRoom, FRAMES_PER_SECOND, getTile, openRoomWithMembers} from './support/fixtures';
+import {expectIncomingMedia, getMediaLaunchOptions, MEDIA_PERMISSIONS, recordPeerConnections} from './support/media';
 
 const test = mergeTests(callTest, federationTest);
 
-test('four people on two servers hear each other, and one leaves and rejoins', async ({openApp, partner, signInParticipant}) => {
+// With this flag Chromium answers its screen picker with a fake screen.
+test.use({launchOptions: getMediaLaunchOptions(FRAMES_PER_SECOND, ['--use-fake-ui-for-media-stream'])});
+
+test('four people on two servers talk, one rejoins and one shares a screen', async ({openApp, partner, signInParticipant}) => {
     test.slow();
     const signInSupplier = async () => {
         const account = await partner.createAccount('Dev');
@@ -17,9 +20,10 @@ test('four people on two servers hear each other, and one leaves and rejoins', a
         await recordPeerConnections(app.page);
         return Object.assign(app, {account});
     };
-    const colleagues = ['Ada', 'Ben', 'Cleo'].map((name) => signInParticipant(name, {viewport: PHONE_VIEWPORT}));
-    const apps = await Promise.all([...colleagues, signInSupplier()]);
-    const [ada, ben, cleo, dev] = apps;
+    const signInColleague = (name: string) => signInParticipant(name, {viewport: PHONE_VIEWPORT});
+    const [ada, ben] = await Promise.all([signInColleague('Ada'), signInColleague('Ben')]);
+    const [cleo, dev] = await Promise.all([signInColleague('Cleo'), signInSupplier()]);
+    const apps = [ada, ben, cleo, dev];
     await createEncryptedRoom('Tender', ada.account, ben.account, cleo.account, dev.account);
     await Promise.all(apps.map((app) => openRoomWithMembers(app, 'Tender', 4)));
 
@@ -33,4 +37,10 @@ test('four people on two servers hear each other, and one leaves and rejoins', a
 
     await dev.getButton('Join').click();
     await Promise.all(apps.map(({page}) => expectIncomingMedia(page, {peerCount: 3})));
+
+    await Promise.all([ben, cleo].map((app) => app.getButton('Hang up').click()));
+    await Promise.all([ada, dev].map(({page}) => expect(page.getByTestId('calls.tile')).toHaveCount(2)));
+    await ada.getButton('Share screen').click();
+    await expect(getTile(dev, 'Ada').locator('video')).toHaveCSS('object-fit', 'contain');
+    await expectIncomingMedia(dev.page, {hasVideo: true});
 });

@@ -14,7 +14,7 @@ type CallFixtures = {
     signInParticipant: (displayName: string, options?: BrowserContextOptions) => Promise<SignedInApp>;
 };
 
-const FRAMES_PER_SECOND = 5;
+export const FRAMES_PER_SECOND = 5;
 
 export const test = base.extend<CallFixtures>({
     launchOptions: [getMediaLaunchOptions(FRAMES_PER_SECOND), {scope: 'worker'}],

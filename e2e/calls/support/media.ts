@@ -12,15 +12,14 @@ const TIMEOUT_PER_PEER_MS = 30_000;
 
 export const MEDIA_PERMISSIONS = ['camera', 'microphone'];
 
-/** Gives Chromium a microphone that beeps, two cameras and a screen, and lets peers connect over loopback. */
-export function getMediaLaunchOptions(framesPerSecond: number): LaunchOptions {
+/** Gives Chromium a microphone that beeps and two cameras, and lets peers connect over loopback. */
+export function getMediaLaunchOptions(framesPerSecond: number, extraArgs: string[] = []): LaunchOptions {
     const {executablePath, args} = getLaunchOptions();
     const mediaArgs = [
         `--use-fake-device-for-media-stream=fps=${framesPerSecond},device-count=2`,
-        '--auto-select-desktop-capture-source=Entire screen',
         '--allow-loopback-in-peer-connection',
     ];
-    return {executablePath, args: [...args, ...mediaArgs]};
+    return {executablePath, args: [...args, ...mediaArgs, ...extraArgs]};
 }
 
 /** Collects the page's future peer connections in `window.peerConnections`. */

@@ -98,14 +98,13 @@ export class LocalMedia {
 
     /** Releases the current source first, because most phones cannot open two cameras at once. */
     private async restoreCamera(): Promise<void> {
-        const {webRtc, videoSize, onChange} = this.options;
+        const {webRtc, videoSize} = this.options;
         this.setVideo(undefined);
         this.cameraRefusal = undefined;
         if (!this.isCameraEnabled) {
             return;
         }
 
-        onChange();
         const capture = await webRtc.captureCamera(videoSize, this.cameraId);
         if (typeof capture === 'string') {
             this.cameraRefusal = capture;
