@@ -78,9 +78,13 @@ describe('a gap in the graph', () => {
         return {roomId, since, chain};
     }
 
-    async function readWithBackfill({server: {services}, alice}, roomId: string, backfill) {
+    function getPageWithBackfill({server: {services}, alice}, roomId: string, backfill, from?: string) {
         const history = new RoomHistory({...services, reader: services.rooms.reader, roomFederation: {backfill}});
-        return listLabels((await history.getPage(alice, roomId, {direction: 'b', limit: 50, filter: {}})).events.reverse());
+        return history.getPage(alice, roomId, {direction: 'b', limit: 50, filter: {}, from});
+    }
+
+    async function readWithBackfill(context, roomId: string, backfill) {
+        return listLabels((await getPageWithBackfill(context, roomId, backfill)).events.reverse());
     }
 
     it('makes the sync timeline limited', async (context) => {
@@ -104,9 +108,19 @@ describe('a gap in the graph', () => {
 
     it.for([
         ['returns nothing', () => Promise.resolve()],
-        ['fails', () => Promise.reject(new MatrixError(502, 'M_UNKNOWN', 'Unreachable'))],
+        ['is invalid', () => Promise.reject(new MatrixError(502, 'M_UNKNOWN', 'Invalid response'))],
     ])('is skipped when the backfill %s', async ([, backfill], context) => {
         const {roomId} = await createRoomWithGap(context);
         expect(await readWithBackfill(context, roomId, backfill)).toEqual(['first', 'last']);
+    });
+
+    it('stops paging while the other server is unreachable', async (context) => {
+        const {roomId} = await createRoomWithGap(context);
+        const outage = new MatrixError(502, 'M_CONNECTION_FAILED', 'Unreachable');
+        const backfill = () => Promise.reject(outage);
+        const {events, end} = await getPageWithBackfill(context, roomId, backfill);
+
+        expect(listLabels(events)).toEqual(['last']);
+        await expect(getPageWithBackfill(context, roomId, backfill, end)).rejects.toBe(outage);
     });
 });

@@ -2,7 +2,7 @@
  * Pages through a room's history.
  *
  * A page holds the events that the user may see, so it may take several reads to fill. Paging backwards stops at a gap in
- * the graph, asks other servers for the missing events, and goes on. A gap that cannot be filled is skipped.
+ * the graph, asks other servers for the missing events, and goes on. A gap that they cannot or will not fill is skipped.
  */
 import {MatrixError} from '@chancery/protocol/errors';
 import {MAX_HISTORY_PAGE_SIZE} from '@chancery/protocol/limits';
@@ -187,11 +187,21 @@ export class RoomHistory {
             }
         }
 
-        // When nothing but the gap remains, the failure is reported, so that the client does not take it for the start of the room.
-        if (failure && !await this.#scanRange(scan, bound, query) && scan.events.length === 0) {
-            throw failure;
+        if (failure) {
+            await this.#handleBackfillFailure(scan, bound, query, failure);
         }
         return true;
+    }
+
+    /**
+     * Clients cache a page as contiguous, so skipping a gap during an outage would hide its events from them for good.
+     * An empty page is replaced by `failure`, so that the client does not take it for the start of the room.
+     */
+    async #handleBackfillFailure(scan: PageScan, bound: HistoryOrder, query: HistoryQuery, failure: MatrixError): Promise<void> {
+        const hasMore = failure.errcode !== 'M_CONNECTION_FAILED' && await this.#scanRange(scan, bound, query);
+        if (!hasMore && scan.events.length === 0) {
+            throw failure;
+        }
     }
 
     async #backfill(room: Room, gaps: HistoryGap[]): Promise<MatrixError | undefined> {
