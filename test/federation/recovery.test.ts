@@ -97,8 +97,11 @@ test('an invite can be rejected while the inviting server is unreachable', async
 
 test('the remote directory lists only rooms that are open to other servers', async () => {
     const roomId = await createSharedRoom(alice, [], {visibility: 'public'});
-    await createSharedRoom(alice, [], {visibility: 'public', creation_content: {'m.federate': false}});
-    expect(await bob.get(`${V3}/publicRooms`, {server: servers[0].serverName})).toMatchObject({chunk: [{room_id: roomId}]});
+    const closedRoomId = await createSharedRoom(alice, [], {visibility: 'public', creation_content: {'m.federate': false}});
+    const {chunk} = await bob.get(`${V3}/publicRooms`, {server: servers[0].serverName});
+    const listedIds = chunk.map((room) => room.room_id);
+    expect(listedIds).toContain(roomId);
+    expect(listedIds).not.toContain(closedRoomId);
 });
 
 describe('a server outside the allow-list', () => {
