@@ -9,7 +9,7 @@ import {readRoom} from '@queries/rooms';
 import {readCandidateEvents, readOpenCandidates} from './candidates';
 import {readRuleEvaluator} from './push_rules';
 
-import type {CandidateEventRow, OpenCandidateRow} from './candidates';
+import type {CandidateEventRow} from './candidates';
 import type {RuleEvaluator} from './push_rules';
 import type {Reader} from '@database/transaction';
 import type {CandidateRow} from '@notifications/database/candidates';
