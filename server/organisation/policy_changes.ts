@@ -1,4 +1,4 @@
-import {GUEST_USERNAME_PREFIX} from '@chancery/protocol/guest_api';
+import {IS_GUEST_SQL} from '#accounts/locking';
 
 import {recordAudit} from './audit_log.ts';
 import {isServerListed} from './policy.ts';
@@ -10,7 +10,7 @@ import type {Actor} from './audit_log.ts';
 import type {Policy} from './policy.ts';
 import type {OrganisationPolicy, PolicyUpdate} from '@chancery/protocol/policy_api';
 
-const SELECT_SIGNED_IN_GUESTS = `SELECT DISTINCT user_id FROM access_tokens WHERE starts_with(user_id, '@${GUEST_USERNAME_PREFIX}')`;
+const SELECT_SIGNED_IN_GUESTS = `SELECT DISTINCT user_id FROM access_tokens WHERE ${IS_GUEST_SQL}`;
 
 async function invalidateGuestSessions(transaction: StreamTransaction): Promise<void> {
     for (const guest of await transaction.query<{user_id: string}>(SELECT_SIGNED_IN_GUESTS)) {

@@ -70,6 +70,7 @@ export default function InviteForm({roomId}: Props) {
                         )}
                     />
                 ))}
+                <GuestCard roomId={roomId} />
                 <PeoplePicker
                     title={intl.formatMessage({id: 'room_invite.picker', defaultMessage: 'Find a colleague, or enter a full user ID'})}
                     selection={selection}
@@ -77,7 +78,6 @@ export default function InviteForm({roomId}: Props) {
                     autoFocus={true}
                     onChange={changeSelection}
                 />
-                <GuestCard roomId={roomId} />
             </FormScrollView>
             <SubmitBar
                 label={intl.formatMessage(
