@@ -21,6 +21,6 @@ export async function openAdminRow({page}: AppPage, searchText: string): Promise
 }
 
 export async function confirmDialog({page}: AppPage, name: string): Promise<void> {
-    await page.getByRole('dialog').getByRole('button', {name, exact: true}).click();
+    await page.getByRole('dialog').getByText(name, {exact: true}).click();
     await expect(page.getByRole('dialog')).toBeHidden();
 }

@@ -12,6 +12,7 @@ import Card from '@components/card';
 import FormScrollView from '@components/form_scroll_view';
 import Hero, {HERO_AVATAR_SIZE} from '@components/hero';
 import LinkRow from '@components/link_row';
+import OptionRow from '@components/option_row';
 import Tag from '@components/tag';
 import {useSession} from '@context/session';
 import {JOIN_RULE_MESSAGES, ROOM_MESSAGES} from '@i18n/room_messages';
@@ -52,7 +53,6 @@ export default function RoomOverview({room}: {room: AdminRoomDetails}) {
                     />
                 )}
                 title={name}
-                description={roomId}
             >
                 <Tag label={intl.formatMessage(JOIN_RULE_MESSAGES[room.joinRule])} />
                 <RoomStatusTags room={room} />
@@ -64,6 +64,11 @@ export default function RoomOverview({room}: {room: AdminRoomDetails}) {
                     label={intl.formatMessage(ROOM_MESSAGES.members)}
                     description={formatMemberCount(intl, room.joinedCount)}
                     onPress={() => navigation.navigate('AdminRoomMembers', {roomId})}
+                />
+                <OptionRow
+                    icon='pound'
+                    label={intl.formatMessage({id: 'admin.room.id', defaultMessage: 'Room ID'})}
+                    description={roomId}
                 />
             </Card>
             {!room.isShutDown && <RoomGroups roomId={roomId} />}
