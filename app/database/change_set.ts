@@ -1,5 +1,6 @@
 export type TableName =
     | 'account_data'
+    | 'cached_files'
     | 'changed_identities'
     | 'direct_rooms'
     | 'drafts'

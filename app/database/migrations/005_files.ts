@@ -3,8 +3,9 @@ export default `
     ALTER TABLE send_queue ADD COLUMN needs_upload INTEGER AS (coalesce(content ->> 'url' GLOB 'upload://*', 0));
 
     CREATE TABLE cached_files (
-        source_key TEXT NOT NULL PRIMARY KEY,
-        name TEXT NOT NULL UNIQUE,
+        name TEXT NOT NULL PRIMARY KEY,
+        source_key TEXT UNIQUE,
+        url TEXT NOT NULL,
         size INTEGER NOT NULL,
         last_used_ts INTEGER NOT NULL
     );

@@ -2,11 +2,21 @@ import {EventType} from '@chancery/protocol/events';
 import {RelationType} from '@chancery/protocol/relations';
 import {PAIR_LIST, VALUE_LIST} from '@database/transaction';
 
+import {discardCachedFiles} from './cached_files';
+
 import type {EventKey, EventRow} from '@database/rows';
 import type {Transaction} from '@database/transaction';
 
 /** Redaction preserves the content of these state events that the app reads. */
 const PRESERVED_STATE_TYPES = [EventType.Create, EventType.HistoryVisibility, EventType.JoinRules, EventType.PowerLevels];
+
+/** Redaction preserves these fields, which the timeline shows. */
+const REDACTED_CONTENT_SQL = `CASE iif(state_key IS NULL, NULL, type)
+    WHEN '${EventType.Member}' THEN json_object('membership', content ->> 'membership')
+    WHEN '${EventType.JoinRules}' THEN json_object('join_rule', content ->> 'join_rule')
+    WHEN '${EventType.HistoryVisibility}' THEN json_object('history_visibility', content ->> 'history_visibility')
+    ELSE '{}'
+END`;
 
 // The server cannot authorise an encrypted redaction.
 const REDACTION_TARGETS_SQL = `
@@ -34,20 +44,22 @@ async function queryEventKeys(transaction: Transaction, sql: string, keys: Event
     return rows.map(getEventKey);
 }
 
-async function eraseEvents(transaction: Transaction, keys: EventKey[]): Promise<void> {
+export async function eraseEvents(transaction: Transaction, keys: EventKey[]): Promise<void> {
     if (keys.length === 0) {
         return;
     }
 
+    const contentSql = `SELECT content FROM events WHERE (room_id, event_id) IN ${PAIR_LIST}`;
+    await discardCachedFiles(transaction, await transaction.query(contentSql, keys));
     await transaction.mutate('events', `
         UPDATE events SET
-            content = iif(type = ?, json_object('membership', content ->> 'membership'), '{}'),
+            content = ${REDACTED_CONTENT_SQL},
             is_redacted = 1, needs_decryption = 0, encrypted_content = NULL, decryption_failure = NULL, sender_trust = NULL,
             key_supplier_id = NULL, relation_type = NULL, related_event_id = iif(type = ? AND NOT is_encrypted, related_event_id, NULL)
         WHERE (room_id, event_id) IN ${PAIR_LIST}
-    `, EventType.Member, EventType.Redaction, keys);
+    `, EventType.Redaction, keys);
     await transaction.mutate('members', `
-        UPDATE members SET display_name = NULL, name_key = NULL WHERE (room_id, event_id) IN ${PAIR_LIST}
+        UPDATE members SET display_name = NULL, name_key = NULL, avatar_url = NULL WHERE (room_id, event_id) IN ${PAIR_LIST}
     `, keys);
     await transaction.mutate('room_state', `
         UPDATE room_state SET content = '{}' WHERE (room_id, event_id) IN ${PAIR_LIST} AND type NOT IN ${VALUE_LIST}

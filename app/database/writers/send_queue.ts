@@ -8,6 +8,8 @@ import {AppError} from '@utils/errors';
 import {isEventId} from '@utils/message_id';
 import {PIN_CHANGE_TYPE} from '@utils/pins';
 
+import {discardCachedFiles} from './cached_files';
+
 import type {BasicEvent} from '@chancery/protocol/events';
 import type {EventRow, SendQueueRow} from '@database/rows';
 import type {Transaction} from '@database/transaction';
@@ -95,12 +97,13 @@ export async function deleteQueueEntry(transaction: Transaction, txnId: string):
 
 /** Returns false if the event is in flight or has been sent. */
 export async function deleteUnsentEvent(transaction: Transaction, roomId: string, txnId: string): Promise<boolean> {
-    const sql = "SELECT 1 FROM send_queue WHERE room_id = ? AND txn_id = ? AND state IN ('queued', 'failed')";
-    const isUnsent = await transaction.queryFirst(sql, roomId, txnId) !== undefined;
-    if (isUnsent) {
+    const sql = "SELECT content FROM send_queue WHERE room_id = ? AND txn_id = ? AND state IN ('queued', 'failed')";
+    const entry = await transaction.queryFirst<Pick<SendQueueRow, 'content'>>(sql, roomId, txnId);
+    if (entry) {
+        await discardCachedFiles(transaction, [entry]);
         await deleteQueueEntry(transaction, txnId);
     }
-    return isUnsent;
+    return entry !== undefined;
 }
 
 /** Deletes the events that were acknowledged before the current sync request was made. Their echoes lie in a gap. */

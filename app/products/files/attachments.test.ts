@@ -3,6 +3,7 @@ import {once} from 'node:events';
 
 import {afterAll, beforeAll, describe, expect, test, vi} from 'vitest';
 
+import {redactMessage} from '@actions/local/message_changes';
 import {deleteUnsentMessage, retryMessage} from '@actions/local/messages';
 import {changeProfileAvatar, changeRoomAvatar} from '@files/actions/avatars';
 import {openMedia} from '@files/actions/download';
@@ -66,6 +67,22 @@ describe('in an encrypted room', () => {
         const attachments = await waitForAttachments(ben, roomId, files.length);
         const received = attachments.map(async ({name, source}) => [name, computeDigest(await readMedia(ben, source))]);
         expect(await Promise.all(received)).toEqual(files.map(({name, bytes}) => [name, computeDigest(bytes)]));
+    });
+
+    test('a redaction deletes a picture and its thumbnail from the caches of sender and recipient', async () => {
+        const {ada, ben, roomId} = await startAppConversation(server);
+        const countCachedFiles = () => Promise.all([ada, ben].map(async ({session}) => (
+            (await session.files.storage.listFileNames('cache')).length
+        )));
+        const picture = {name: 'plan.png', mimeType: 'image/png', bytes: await createImage(8, 8).png().toBuffer()};
+        const txnId = await queueFile(ada, roomId, picture);
+        const [{source, thumbnail}] = await waitForAttachments(ben, roomId);
+        await Promise.all([readMedia(ben, source), readMedia(ben, thumbnail)]);
+        expect(await countCachedFiles()).toEqual([2, 2]);
+
+        unwrapResult(await redactMessage(ada.session, roomId, txnId));
+
+        await expect.poll(countCachedFiles).toEqual([0, 0]);
     });
 
     test('the server learns neither the content nor the type of a picture and its thumbnail', async () => {

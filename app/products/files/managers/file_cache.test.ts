@@ -1,5 +1,6 @@
 import {afterEach, expect, test, vi} from 'vitest';
 
+import {discardCachedFiles} from '@database/writers/cached_files';
 import {startScriptedApp} from '@test/app/scripted_app';
 
 import {FileCache} from './file_cache';
@@ -63,4 +64,26 @@ test('misses a file that the system has deleted', async () => {
     await storage.deleteAllFiles();
 
     expect(await isCached('a')).toBe(false);
+});
+
+test('keeps one of two files that were added for the same source', async () => {
+    const {storage, addFiles} = await startCache();
+
+    await addFiles('a', 'a');
+
+    await expect.poll(() => storage.listFileNames('cache')).toHaveLength(1);
+});
+
+test('deletes a discarded file once it is released', async () => {
+    const {app: {session: {database, files: {cache, cleanup, storage}}}} = await startScriptedApp();
+    await cleanup;
+    const source = buildSource('a');
+    const file = await cache.addFile(source, (path) => storage.appendBytes(path, new Uint8Array(FILE_BYTES)));
+    await database.write((transaction) => discardCachedFiles(transaction, [{content: JSON.stringify(source)}]));
+    expect(await cache.openFile(source)).toBeUndefined();
+    expect(await storage.listFileNames('cache')).toHaveLength(1);
+
+    file.release();
+
+    await expect.poll(() => storage.listFileNames('cache')).toEqual([]);
 });

@@ -1,12 +1,22 @@
 // Keeps verified plaintext. A file is written under a random name and is indexed in SQLite only once it is complete,
-// so a partial or corrupted download cannot be found. The least recently used files are evicted, except those that are open.
+// so a partial or corrupted download cannot be found. The least recently used files are evicted, and those of deleted
+// messages are discarded. Neither leaves storage while it is open.
 
-import {deleteCachedFiles, readCachedFile, readExcessFileNames, storeCachedFile} from '@files/database/cached_files';
+import {
+    deleteCachedFiles,
+    readCachedFile,
+    readDiscardedFileNames,
+    readExcessFileNames,
+    recordCachedFileUse,
+    storeCachedFile,
+} from '@files/database/cached_files';
 import {getMediaExtension, toSafeMimeType} from '@files/utils/media_types';
+import {createSessionTask} from '@managers/session_task';
 
 import type {MediaSource} from '@files/types';
 import type {FileStorage, StoragePath, StoredFile} from '@typings/platform/file_storage';
 import type {SessionContext} from '@typings/session';
+import type {BackgroundTask} from '@utils/background_task';
 
 /** A use is recorded at most this often, so that scrolling writes nothing to the database. */
 const LAST_USED_RESOLUTION_MS = 60 * 60 * 1000;
@@ -20,12 +30,25 @@ export class FileCache {
     private readonly session: SessionContext;
     private readonly storage: FileStorage;
     private readonly maxBytes: number;
+    private readonly deletionTask: BackgroundTask;
     private readonly namesByOpenFile = new Map<StoredFile, string>();
 
     constructor(session: SessionContext, storage: FileStorage, maxBytes: number) {
         this.session = session;
         this.storage = storage;
         this.maxBytes = maxBytes;
+        this.deletionTask = createSessionTask('Deleting discarded files', session.signal, async () => {
+            await this.deleteClosedFiles(await session.database.read(readDiscardedFileNames));
+        });
+    }
+
+    start(): void {
+        this.session.database.subscribe((changes) => {
+            if (changes.hasTable('cached_files')) {
+                this.deletionTask.requestRun();
+            }
+        });
+        this.deletionTask.requestRun();
     }
 
     async openFile(source: MediaSource): Promise<StoredFile | undefined> {
@@ -39,7 +62,7 @@ export class FileCache {
         if (!file) {
             await this.deleteFiles([row.name]);
         } else if (Date.now() - row.last_used_ts > LAST_USED_RESOLUTION_MS) {
-            await database.write((transaction) => storeCachedFile(transaction, {...row, last_used_ts: Date.now()}));
+            await database.write((transaction) => recordCachedFileUse(transaction, row.name));
         }
         return file;
     }
@@ -55,9 +78,9 @@ export class FileCache {
                 throw new Error(`Expected writeFile to create ${path.name}`);
             }
 
-            const row = {name: path.name, source_key: getSourceKey(source), size: file.size, last_used_ts: Date.now()};
+            const row = {name: path.name, source_key: getSourceKey(source), url: source.url, size: file.size, last_used_ts: Date.now()};
             await database.write((transaction) => storeCachedFile(transaction, row));
-            await this.evictFiles();
+            await this.deleteClosedFiles(await database.read((reader) => readExcessFileNames(reader, this.maxBytes)));
             return file;
         } catch (error) {
             await this.storage.deleteFile(path);
@@ -75,16 +98,16 @@ export class FileCache {
         const release = () => {
             this.namesByOpenFile.delete(file);
             file.release();
+            this.deletionTask.requestRun();
         };
         return {...file, release};
     }
 
-    private async evictFiles(): Promise<void> {
-        const excessNames = await this.session.database.read((reader) => readExcessFileNames(reader, this.maxBytes));
+    private async deleteClosedFiles(names: string[]): Promise<void> {
         const openNames = new Set(this.namesByOpenFile.values());
-        const evictedNames = excessNames.filter((name) => !openNames.has(name));
-        if (evictedNames.length > 0) {
-            await this.deleteFiles(evictedNames);
+        const closedNames = names.filter((name) => !openNames.has(name));
+        if (closedNames.length > 0) {
+            await this.deleteFiles(closedNames);
         }
     }
 

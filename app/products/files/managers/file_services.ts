@@ -26,9 +26,11 @@ async function deleteUnreferencedFiles({database}: SessionContext, storage: File
 }
 
 export function createFileServices(session: SessionContext, platform: FilePlatform): FileServices {
+    const cache = new FileCache(session, platform.storage, MAX_CACHE_BYTES);
+    cache.start();
     return {
         ...platform,
-        cache: new FileCache(session, platform.storage, MAX_CACHE_BYTES),
+        cache,
         progress: createStore<TransferProgress>(() => new Map()),
         cleanup: deleteUnreferencedFiles(session, platform.storage).catch((error: unknown) => {
             logBackgroundFailure('Deleting unreferenced files', error);
