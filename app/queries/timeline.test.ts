@@ -2,6 +2,8 @@ import * as fc from 'fast-check';
 import {expect, test} from 'vitest';
 
 import {EventType, MEGOLM_ALGORITHM} from '@chancery/protocol/events';
+import {storeAllRelations} from '@database/writers/timeline';
+import {buildRedaction} from '@test/app/relation_fixtures';
 import {startScriptedApp} from '@test/app/scripted_app';
 import {buildEvent, buildMember, buildRoomUpdate, buildState, buildText, OTHER_USER_ID, ROOM_ID} from '@test/app/sync_fixtures';
 
@@ -42,6 +44,33 @@ test('a redaction erases the text from the database', async () => {
 
     expect(await app.readTexts(ROOM_ID)).toEqual(['[redacted]']);
     expect(JSON.stringify(await app.session.database.read((reader) => reader.query('SELECT * FROM events')))).not.toContain('confidential');
+});
+
+test('a redaction of a member event erases the avatar', async () => {
+    const {app, deliverUpdate} = await startScriptedApp();
+    const member = {...buildMember(OTHER_USER_ID, 'Ben'), content: {membership: 'join', avatar_url: 'mxc://example.test/a'}};
+    await deliverUpdate(buildRoomUpdate([member, buildText('hello')]));
+    expect(await app.readMessages(ROOM_ID)).toMatchObject([{sender: {avatarUrl: member.content.avatar_url}}]);
+
+    await deliverUpdate(buildRoomUpdate([buildRedaction(member)]));
+
+    expect(await app.readMessages(ROOM_ID)).toMatchObject([{sender: {avatarUrl: undefined}}]);
+});
+
+test('a reaction that the fetched relations omit is removed, unless it arrived during the fetch', async () => {
+    const {app, deliverUpdate} = await startScriptedApp();
+    const message = buildText('hello');
+    const [earlierReaction, laterReaction] = ['👍', '🎉'].map((key) => (
+        buildEvent(EventType.Reaction, {'m.relates_to': {rel_type: 'm.annotation', event_id: message.event_id, key}})
+    ));
+    const eventsBeforeFetch = [message, earlierReaction];
+    await deliverUpdate(buildRoomUpdate([...eventsBeforeFetch, laterReaction]));
+
+    await app.session.database.write((transaction) => (
+        storeAllRelations(transaction, ROOM_ID, message.event_id, {events: [], members: []}, eventsBeforeFetch.length)
+    ));
+
+    expect(await app.readMessages(ROOM_ID)).toMatchObject([{reactions: [{emoji: '🎉'}]}]);
 });
 
 test('malformed events hide nothing around them', async () => {

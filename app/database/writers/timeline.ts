@@ -8,7 +8,7 @@ import {toEventRow} from '@database/event_rows';
 import {VALUE_LIST} from '@database/transaction';
 
 import {storeHistoricalMembers} from './members';
-import {applyRedactions} from './redactions';
+import {applyRedactions, eraseEvents} from './redactions';
 import {updateRoomSummaries} from './room_summaries';
 import {mergeEchoes} from './send_queue';
 
@@ -100,11 +100,17 @@ export async function storeDetachedEvents(transaction: Transaction, roomId: stri
 export async function storeAllRelations(transaction: Transaction, roomId: string, eventId: string, page: HistoryPage, position: number) {
     await storeDetachedEvents(transaction, roomId, page);
 
-    // The server omits a related event once it is redacted, and the redaction may lie in a gap.
-    await transaction.mutate('events', `
-        DELETE FROM events WHERE room_id = ? AND related_event_id = ? AND category = 'hidden' AND relation_type IS NOT NULL
-            AND position IS NULL AND event_id NOT IN ${VALUE_LIST}
-    `, roomId, eventId, page.events.map((event) => event.event_id));
+    // The server omits a related event once it is redacted, and the redaction may lie in a gap. A detached event may also be
+    // newer than `page`, so it is deleted, which lets sync store it again.
+    const omittedSql = `
+        events WHERE room_id = ? AND related_event_id = ? AND category = 'hidden' AND relation_type IS NOT NULL
+            AND event_id NOT IN ${VALUE_LIST}
+    `;
+    const parameters = [roomId, eventId, page.events.map((event) => event.event_id)];
+    const redactedSql = `SELECT event_id FROM ${omittedSql} AND position < ?`;
+    const redactedRows = await transaction.query<Pick<EventRow, 'event_id'>>(redactedSql, ...parameters, position);
+    await eraseEvents(transaction, redactedRows.map((row) => [roomId, row.event_id]));
+    await transaction.mutate('events', `DELETE FROM ${omittedSql} AND position IS NULL`, ...parameters);
     await transaction.mutate('events', `
         UPDATE events SET relations_position = ? WHERE room_id = ? AND event_id = ?
     `, position, roomId, eventId);
