@@ -6,6 +6,11 @@ import type {IntlShape} from 'react-intl';
 
 const DAYS_PER_WEEK = 7;
 
+/** Returns the same key for all timestamps of one calendar day in `timeZone`. */
+export function getDayKey(timestamp: number, timeZone = 'UTC'): string {
+    return toZonedTime(timestamp, timeZone).toDateString();
+}
+
 export function countCalendarDays(fromTs: number, toTs: number, timeZone = 'UTC'): number {
     return differenceInCalendarDays(toZonedTime(toTs, timeZone), toZonedTime(fromTs, timeZone));
 }

@@ -1,4 +1,4 @@
-import {expect, it} from 'vitest';
+import {expect, it, vi} from 'vitest';
 
 import {buildTimelineRows} from './rows';
 
@@ -45,4 +45,14 @@ it("omits the creator's own join", () => {
     const join = {...creation, change: {kind: 'membership', change: 'joined', target: sender}};
 
     expect(buildRows([creation, join]).map((row) => row.item)).toEqual([creation]);
+});
+
+it('converts only the timestamp of a new item to the time zone', () => {
+    const items = Array.from({length: 400}, (_value, minute) => buildMessage('ada', minute));
+    buildTimelineRows({items}, new Set(), 'Europe/Berlin');
+    const formatToParts = vi.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts');
+
+    buildTimelineRows({items: [...items, buildMessage('ada', items.length)]}, new Set(), 'Europe/Berlin');
+
+    expect(formatToParts).toHaveBeenCalledTimes(1);
 });

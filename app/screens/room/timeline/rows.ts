@@ -1,6 +1,6 @@
-import {countCalendarDays} from '@utils/dates';
+import {getDayKey} from '@utils/dates';
 
-import type {MembershipChange, MessageItem, Timeline, TimelineItem} from '@typings/timeline';
+import type {MembershipChange, MessageItem, StateItem, Timeline, TimelineItem} from '@typings/timeline';
 
 export type MembershipFold = {
     changes: MembershipChange[];
@@ -18,6 +18,20 @@ export type TimelineRow = {
 
 const MAX_GROUP_INTERVAL_MS = 5 * 60_000;
 
+/** Every change to a timeline rebuilds all of its rows, and a time zone conversion is a slow call into `Intl`. */
+const daysByItem = new WeakMap<TimelineItem, {timeZone?: string; dayKey: string}>();
+
+function getItemDayKey(item: MessageItem | StateItem, timeZone: string | undefined): string {
+    const cached = daysByItem.get(item);
+    if (cached && cached.timeZone === timeZone) {
+        return cached.dayKey;
+    }
+
+    const dayKey = getDayKey(item.timestamp, timeZone);
+    daysByItem.set(item, {timeZone, dayKey});
+    return dayKey;
+}
+
 function continuesGroup(message: MessageItem, previousItem: TimelineItem | undefined): boolean {
     return previousItem?.kind === 'message' &&
         previousItem.sender.userId === message.sender.userId &&
@@ -34,16 +48,17 @@ function isCreatorJoin(item: TimelineItem, previousItem: TimelineItem | undefine
  * row has no day divider while older events exist, and the rows in `pageStartKeys`, each once the first, keep starting a group.
  */
 export function buildTimelineRows({items, hasOlder}: Timeline, pageStartKeys: ReadonlySet<string>, timeZone?: string): TimelineRow[] {
-    let previousTs: number | undefined;
+    let previousDayKey: string | undefined;
 
     return items.filter((item, index) => !isCreatorJoin(item, items[index - 1])).map((item, index, shownItems) => {
         if (!('timestamp' in item)) {
             return {item, startsDay: false, startsGroup: true};
         }
 
-        const startsDay = previousTs === undefined ? !hasOlder : countCalendarDays(previousTs, item.timestamp, timeZone) !== 0;
+        const dayKey = getItemDayKey(item, timeZone);
+        const startsDay = previousDayKey === undefined ? !hasOlder : dayKey !== previousDayKey;
         const isGrouped = item.kind === 'message' && continuesGroup(item, shownItems[index - 1]);
-        previousTs = item.timestamp;
+        previousDayKey = dayKey;
         return {item, startsDay, startsGroup: startsDay || !isGrouped || pageStartKeys.has(item.key)};
     });
 }
