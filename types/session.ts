@@ -10,6 +10,7 @@ import type {FileServices} from '@files/types';
 import type {SyncManager} from '@managers/sync_manager';
 import type {NotificationManager} from '@notifications/managers/notification_manager';
 import type {Homeserver} from '@typings/accounts';
+import type {Draft} from '@typings/drafts';
 import type {Device} from '@typings/platform/device';
 import type {ReauthenticationPrompt} from '@typings/reauthentication';
 import type {ComposerTarget, JumpRequest, TimelineWindow, UnsavedMessage} from '@typings/timeline';
@@ -75,6 +76,9 @@ export type SessionState = {
     /** Set until the room's timeline has scrolled to the message. */
     jumpRequest?: JumpRequest;
     unsavedMessages?: UnsavedMessage[];
+
+    /** The drafts whose latest write failed, by room ID. */
+    unsavedDrafts?: ReadonlyMap<string, Draft | undefined>;
 
     /** The window of each open room, by room ID. */
     timelineWindows: ReadonlyMap<string, TimelineWindow>;

@@ -26,7 +26,7 @@ function useComposerTarget(roomId: string) {
 export function useComposition(roomId: string) {
     const session = useSession();
     const target = useComposerTarget(roomId);
-    const {draft, setDraft, flushDraft} = useDraft(roomId, target?.request);
+    const {draft, setDraft, updateDraft, flushDraft} = useDraft(roomId, target?.request);
     const {run, errorCode, clearError} = useAction(sendTextMessage);
     const quotedMessage = target?.mode === 'reply' ? target.message : undefined;
     const editedMessage = target?.mode === 'edit' && isTextContent(target.message.content) ?
@@ -57,7 +57,11 @@ export function useComposition(roomId: string) {
         const {error} = await run(session, roomId, composed.text, {mentions: composed.mentions, quotedMessage, editedMessage});
         if (error) {
             setComposerTarget(session, roomId, target?.request);
-            setDraft(({message}) => (editedMessage ? {message, edit: changedEdit} : {message: concatenateTexts(composed, message)}));
+            updateDraft(({message}) => ({
+                message: editedMessage ? message : concatenateTexts(composed, message),
+                target: target?.request,
+                edit: changedEdit,
+            }));
         } else {
             flushDraft();
         }

@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 
-import {restoreDraft, saveDraft} from '@actions/local/drafts';
+import {restoreDraft, saveDraft, updateStoredDraft, type DraftUpdate} from '@actions/local/drafts';
 import {useSession} from '@context/session';
 import {useIsForeground} from '@hooks/foreground';
 
@@ -17,11 +17,33 @@ export function concatenateTexts(first: ComposedText, second: ComposedText): Com
     return {text: first.text + second.text, mentions: [...first.mentions, ...second.mentions]};
 }
 
+/** Returns a function that updates the draft even after the composer has unmounted. */
+function useDraftUpdater(roomId: string, setDraft: (update: DraftUpdate) => void) {
+    const session = useSession();
+    const isMountedRef = useRef(false);
+
+    useEffect(() => {
+        isMountedRef.current = true;
+        return () => {
+            isMountedRef.current = false;
+        };
+    }, []);
+
+    return (update: DraftUpdate) => {
+        if (isMountedRef.current) {
+            setDraft(update);
+        } else {
+            void updateStoredDraft(session, roomId, update);
+        }
+    };
+}
+
 /** Holds the room's draft. It is saved shortly after each change, and at once when the room or the app is left. */
 export function useDraft(roomId: string, target: ComposerTarget | undefined) {
     const session = useSession();
     const isForeground = useIsForeground();
     const [draft, setDraft] = useState<Draft>({message: EMPTY_TEXT});
+    const updateDraft = useDraftUpdater(roomId, setDraft);
     const [isRestored, setIsRestored] = useState(false);
     const unsavedDraftRef = useRef<Draft>(undefined);
 
@@ -59,5 +81,5 @@ export function useDraft(roomId: string, target: ComposerTarget | undefined) {
 
     useEffect(() => flushDraft, [flushDraft, isForeground]);
 
-    return {draft, setDraft, flushDraft};
+    return {draft, setDraft, updateDraft, flushDraft};
 }
