@@ -1,8 +1,9 @@
 import type {CallContent} from '@calls/call_content';
 import type {SenderTrust} from '@chancery/crypto-engine/types';
-import type {BasicEvent} from '@chancery/protocol/events';
+import type {BasicEvent, HistoryVisibility, JoinRule} from '@chancery/protocol/events';
 import type {Attachment} from '@files/types';
 import type {PollContent} from '@polls/types';
+import type {Role} from '@typings/room_details';
 import type {ErrorCode} from '@utils/errors';
 import type {VoiceContent} from '@voice/types';
 
@@ -51,11 +52,17 @@ export type MembershipChange =
     | 'knock_withdrawn'
     | 'knock_refused';
 
+export type RoleChange = {userId: string; role: Role};
+
 export type StateChange =
     | {kind: 'room_created'}
     | {kind: 'encryption_enabled'}
     | {kind: 'name_changed'; name: string}
     | {kind: 'topic_changed'; topic: string}
+    | {kind: 'join_rule_changed'; joinRule: JoinRule}
+    | {kind: 'history_visibility_changed'; visibility: HistoryVisibility}
+    | {kind: 'role_changed'; role: Role; target: Person}
+    | {kind: 'roles_changed'; userCount: number}
     | {kind: 'membership'; change: MembershipChange; target: Person};
 
 export type SendState = 'queued' | 'sending' | 'sent' | 'failed';

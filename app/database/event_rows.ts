@@ -1,9 +1,11 @@
+import {shallow} from 'zustand/vanilla/shallow';
+
 import {EventType} from '@chancery/protocol/events';
 import {parseOpaqueId} from '@chancery/protocol/identifiers';
 import {parseRelation} from '@chancery/protocol/relations';
 import {parseRingHint} from '@chancery/protocol/ring_hint';
 import {isRoomVerificationRequest} from '@chancery/protocol/verification';
-import {getMembershipChange, parseRoomChange} from '@utils/event_content';
+import {getMembershipChange, listRoleChanges, parseRoomChange} from '@utils/event_content';
 import {AGGREGATED_RELATION_TYPES, isMessageEvent} from '@utils/message_content';
 
 import {parseContent, toSqlBoolean} from './rows';
@@ -33,11 +35,24 @@ export function getMessageColumns(type: string, content: JsonObject): PayloadCol
     };
 }
 
-function isVisibleStateEvent({type, content, sender, state_key: stateKey, unsigned}: TimelineEvent): boolean {
+function serializeRoleChanges({type, content, state_key: stateKey, unsigned}: TimelineEvent): string | null {
+    const previousContent = type === EventType.PowerLevels && stateKey === '' ? unsigned?.prev_content : undefined;
+    const changes = previousContent ? listRoleChanges(previousContent, content) : [];
+    return changes.length > 0 ? JSON.stringify(changes) : null;
+}
+
+function isVisibleStateEvent(event: TimelineEvent): boolean {
+    const {type, content, sender, state_key: stateKey, unsigned} = event;
     if (type === EventType.Member) {
         return getMembershipChange(unsigned?.prev_content?.membership, content.membership, sender === stateKey) !== undefined;
     }
-    return stateKey === '' && parseRoomChange(type, content) !== undefined;
+
+    const change = stateKey === '' ? parseRoomChange(type, content) : undefined;
+    if (change?.kind === 'join_rule_changed' || change?.kind === 'history_visibility_changed') {
+        // Every room starts with these events, so only a later change is shown.
+        return unsigned?.prev_content !== undefined && !shallow<unknown>(change, parseRoomChange(type, unsigned.prev_content));
+    }
+    return change !== undefined || serializeRoleChanges(event) !== null;
 }
 
 function getPayloadColumns(event: TimelineEvent): PayloadColumns {
@@ -69,6 +84,7 @@ export function toEventRow(roomId: string, position: number | null, event: Timel
         origin_ts: event.origin_server_ts,
         state_key: event.state_key ?? null,
         previous_membership: parseOpaqueId(event.unsigned?.prev_content?.membership) ?? null,
+        role_changes: serializeRoleChanges(event),
         is_redacted: toSqlBoolean(isRedacted),
         is_encrypted: toSqlBoolean(isEncrypted),
         needs_decryption: toSqlBoolean(needsDecryption),

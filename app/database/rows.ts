@@ -97,6 +97,9 @@ export type EventRow = {
     content: string;
     state_key: string | null;
     previous_membership: string | null;
+
+    /** JSON array of `RoleChange`. Null unless the event changes a role. */
+    role_changes: string | null;
     relation_type: string | null;
 
     /** The target of a relation or of a redaction. */

@@ -1,5 +1,9 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 
+import {JOIN_RULE_MESSAGES} from './room_messages';
+
+import type {HistoryVisibility} from '@chancery/protocol/events';
+import type {Role} from '@typings/room_details';
 import type {MembershipChange, StateItem} from '@typings/timeline';
 
 const MEMBERSHIP_MESSAGES = defineMessages<MembershipChange>({
@@ -16,10 +20,31 @@ const MEMBERSHIP_MESSAGES = defineMessages<MembershipChange>({
     knock_refused: {id: 'state.knock_refused', defaultMessage: '{sender} refused the request from {target}'},
 });
 
+const ROLE_CHANGE_MESSAGES = defineMessages<Role>({
+    admin: {id: 'state.role.admin', defaultMessage: '{sender} made {target} an admin'},
+    moderator: {id: 'state.role.moderator', defaultMessage: '{sender} made {target} a moderator'},
+    member: {id: 'state.role.member', defaultMessage: '{sender} made {target} a member'},
+});
+
+const VISIBILITY_MESSAGES = defineMessages<HistoryVisibility>({
+    joined: {id: 'state.history.joined', defaultMessage: '{sender} made new messages visible to members from when they join'},
+    invited: {id: 'state.history.invited', defaultMessage: '{sender} made new messages visible to members from when they are invited'},
+    shared: {id: 'state.history.shared', defaultMessage: '{sender} made new messages visible to all members, including future ones'},
+    world_readable: {id: 'state.history.world_readable', defaultMessage: '{sender} made new messages visible to anyone, without joining'},
+});
+
 export function formatStateChange(intl: IntlShape, {change, sender: {displayName: sender}}: StateItem): string {
     switch (change.kind) {
         case 'membership':
             return intl.formatMessage(MEMBERSHIP_MESSAGES[change.change], {sender, target: change.target.displayName});
+        case 'role_changed':
+            return intl.formatMessage(ROLE_CHANGE_MESSAGES[change.role], {sender, target: change.target.displayName});
+        case 'roles_changed':
+            return intl.formatMessage({id: 'state.roles_changed', defaultMessage: '{sender} changed the roles of {userCount, plural, one {# person} other {# people}}'}, {sender, userCount: change.userCount});
+        case 'join_rule_changed':
+            return intl.formatMessage({id: 'state.join_rule_changed', defaultMessage: '{sender} changed who can join to “{joinRule}”'}, {sender, joinRule: intl.formatMessage(JOIN_RULE_MESSAGES[change.joinRule])});
+        case 'history_visibility_changed':
+            return intl.formatMessage(VISIBILITY_MESSAGES[change.visibility], {sender});
         case 'room_created':
             return intl.formatMessage({id: 'state.room_created', defaultMessage: '{sender} started this conversation'}, {sender});
         case 'encryption_enabled':

@@ -15,7 +15,8 @@ export type MessageRow = ContentColumns & SenderColumns & Pick<EventRow, 'room_i
     has_all_relations: SqlBoolean;
 };
 
-export type StoredRow = MessageRow & Pick<EventRow, 'position' | 'state_key' | 'previous_membership'> & {target_name: string};
+export type StoredRow = MessageRow &
+    Pick<EventRow, 'position' | 'state_key' | 'previous_membership' | 'role_changes'> & {target_name: string};
 export type QueuedRow = MessageRow & SendQueueRow;
 
 // Related events follow their target, so the device has them all unless a gap follows the target or the last fetch.
@@ -28,13 +29,13 @@ export const HAS_ALL_RELATIONS_SQL = `(
 /** The columns of `StoredRow`, from `events`. */
 export const STORED_COLUMNS = `
     room_id, event_id AS id, event_id, position, category, txn_id, sender, origin_ts, type, content, state_key, previous_membership,
-    is_encrypted, is_redacted, needs_decryption, decryption_failure, sender_trust, key_supplier_id,
+    role_changes, is_encrypted, is_redacted, needs_decryption, decryption_failure, sender_trust, key_supplier_id,
     NOT is_encrypted AND NOT is_redacted AND EXISTS (SELECT 1 FROM encrypted_rooms WHERE room_id = events.room_id) AS is_unencrypted,
     ${HAS_ALL_RELATIONS_SQL} AS has_all_relations,
     ${buildMemberNameSql('events.room_id', 'events.sender')} AS sender_name,
     ${buildMemberAvatarSql('events.room_id', 'events.sender')} AS sender_avatar_url,
     ${buildMemberNameSql('events.room_id', 'events.key_supplier_id')} AS key_supplier_name,
-    ${buildMemberNameSql('events.room_id', 'events.state_key')} AS target_name
+    ${buildMemberNameSql('events.room_id', "coalesce(events.role_changes ->> '$[0].userId', events.state_key)")} AS target_name
 `;
 
 /** The columns of `QueuedRow`, from `send_queue`. Parameter 1 is the account's user ID. */

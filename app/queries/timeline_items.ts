@@ -5,7 +5,7 @@ import {getMembershipChange, parseRoomChange} from '@utils/event_content';
 import {PIN_CHANGE_TYPE} from '@utils/pins';
 
 import type {QueuedRow, StoredRow} from './message_rows';
-import type {SendStatus, StateChange, StateItem, UnsentChangeItem} from '@typings/timeline';
+import type {RoleChange, SendStatus, StateChange, StateItem, UnsentChangeItem} from '@typings/timeline';
 
 const CHANGES_BY_TYPE = new Map<string, UnsentChangeItem['change']>([
     [RelationType.Replace, 'edit'],
@@ -14,7 +14,18 @@ const CHANGES_BY_TYPE = new Map<string, UnsentChangeItem['change']>([
     [PIN_CHANGE_TYPE, 'pin'],
 ]);
 
+function summarizeRoleChanges(changes: RoleChange[], firstTargetName: string): StateChange {
+    const [change] = changes;
+    return change && changes.length === 1 ?
+            {kind: 'role_changed', role: change.role, target: {userId: change.userId, displayName: firstTargetName}} :
+            {kind: 'roles_changed', userCount: changes.length};
+}
+
 function toStateChange(row: StoredRow, stateKey: string): StateChange | undefined {
+    if (row.role_changes !== null) {
+        return summarizeRoleChanges(JSON.parse(row.role_changes) as RoleChange[], row.target_name);
+    }
+
     const content = parseContent(row.content);
     if (row.type !== EventType.Member) {
         return parseRoomChange(row.type, content);

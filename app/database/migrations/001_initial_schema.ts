@@ -106,6 +106,7 @@ export default `
         sender_trust TEXT,
         key_supplier_id TEXT,
         previous_membership TEXT,
+        role_changes TEXT,
         content TEXT NOT NULL,
         encrypted_content TEXT,
         PRIMARY KEY (room_id, event_id)
