@@ -1,5 +1,5 @@
 import IconButton from '@components/icon_button';
-import Menu from '@components/menu';
+import Menu, {type SheetLayout} from '@components/menu';
 import {useMenuAnchor} from '@hooks/menu_anchor';
 
 import type {IconName} from '@components/icon';
@@ -9,9 +9,10 @@ type Props = {
     icon: IconName;
     label: string;
     items: MenuItem[];
+    sheetLayout?: SheetLayout;
 };
 
-export default function MenuButton({icon, label, items}: Props) {
+export default function MenuButton({icon, label, items, sheetLayout}: Props) {
     const {anchorRef, position, openMenu, closeMenu} = useMenuAnchor();
     return (
         <>
@@ -26,6 +27,7 @@ export default function MenuButton({icon, label, items}: Props) {
                 <Menu
                     label={label}
                     items={items}
+                    sheetLayout={sheetLayout}
                     position={position}
                     onClose={closeMenu}
                 />

@@ -47,6 +47,7 @@ export default function AttachButton({roomId, furtherItems}: Props) {
                 icon='plus-circle-outline'
                 label={intl.formatMessage({id: 'composer.add', defaultMessage: 'Attach'})}
                 items={[...sourceItems, ...furtherItems]}
+                sheetLayout='grid'
             />
             <PickerFeedback {...picker} />
             {Platform.OS === 'web' && <DropTarget onFiles={selection.addFiles} />}
