@@ -2,6 +2,7 @@ import {EventType} from '@chancery/protocol/events';
 
 import {getStateTuple} from './protocol/pdu.ts';
 import {getRedactedEventId} from './protocol/redaction.ts';
+import {canSeeEvent} from './visibility.ts';
 
 import type {EventReader, EventsById} from './store/event_store.ts';
 import type {Room} from './store/room.ts';
@@ -38,9 +39,20 @@ function toClientEvent({viewer, includesRoomId}: EventAudience, {eventId, roomId
     };
 }
 
-function buildUnsignedData(audience: EventAudience, {pdu, redactedBy}: StoredEvent, relatedEvents: EventsById): UnsignedData {
-    const redaction = redactedBy === undefined ? undefined : relatedEvents.get(redactedBy);
-    return {age: Date.now() - pdu.origin_server_ts, redacted_because: redaction && toClientEvent(audience, redaction, {})};
+/** Clients require a whole event, so a redaction that the viewer may not see takes the sender and timestamp of `target`. */
+function formatRedaction(audience: EventAudience, redaction: StoredEvent, target: StoredEvent): ClientEvent {
+    if (canSeeEvent(audience.viewer, redaction)) {
+        return toClientEvent(audience, redaction, {});
+    }
+
+    const redacts = target.eventId;
+    const pdu = {...target.pdu, type: EventType.Redaction, state_key: undefined, content: {redacts}, redacts};
+    return toClientEvent(audience, {...redaction, pdu}, {});
+}
+
+function buildUnsignedData(audience: EventAudience, event: StoredEvent, relatedEvents: EventsById): UnsignedData {
+    const redaction = event.redactedBy === undefined ? undefined : relatedEvents.get(event.redactedBy);
+    return {age: Date.now() - event.pdu.origin_server_ts, redacted_because: redaction && formatRedaction(audience, redaction, event)};
 }
 
 function toTimelineEvent(audience: EventAudience, event: StoredEvent, relatedEvents: EventsById): ClientEvent {

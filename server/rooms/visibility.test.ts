@@ -211,6 +211,17 @@ describe('someone who left', () => {
         expect((await bob.get(buildRoomPath(roomId, 'members'))).chunk).toHaveLength(2);
     });
 
+    it.for(['10', '12'])('sees neither the sender nor the reason of a later redaction in version %s', async (version, {alice, bob}) => {
+        const roomId = await createRoom(alice, [bob], {room_version: version});
+        const eventId = await sendMessage(bob, roomId, 'secret');
+        await changeMembership(bob, roomId, 'leave');
+        await alice.put(buildRoomPath(roomId, 'redact', eventId, 'redaction'), {reason: 'confidential'});
+
+        const event = await bob.get(buildRoomPath(roomId, 'event', eventId));
+        expect(event.unsigned.redacted_because).toMatchObject({redacts: eventId, origin_server_ts: event.origin_server_ts});
+        expect(['secret', 'confidential', alice.userId].filter((text) => JSON.stringify(event).includes(text))).toEqual([]);
+    });
+
     it('learns of a later ban and of nothing else', async ({alice, bob}) => {
         const roomId = await createRoom(alice, [bob]);
         await changeMembership(bob, roomId, 'leave');
