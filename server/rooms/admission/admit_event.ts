@@ -19,7 +19,14 @@ import {getServerName, parseUserId} from '@chancery/protocol/identifiers';
 
 import {authoriseEvent} from './authorisation.ts';
 import {applyRedactions} from './redactions.ts';
-import {computeExtremities, isActivityEvent, recordMembershipChanges, resolveCurrentState, updateHistoryGaps} from './room_advance.ts';
+import {
+    assertExtremityLimit,
+    computeExtremities,
+    isActivityEvent,
+    recordMembershipChanges,
+    resolveCurrentState,
+    updateHistoryGaps,
+} from './room_advance.ts';
 import {assertSameCreateEvent, citesAllExtremities, computeStateBefore} from './state_computation.ts';
 
 import type {RoomEvent, SerializedEvent} from '#rooms/protocol/pdu';
@@ -130,6 +137,10 @@ async function appendLiveEvent(context: AdmissionContext, admission: Admission, 
 async function admitToGraph(context: AdmissionContext, admission: Admission): Promise<AdmissionResult> {
     const {batch, room, storeEvent} = context;
     const {event} = admission;
+    if (admission.origin === 'received' || admission.origin === 'submitted') {
+        await assertExtremityLimit(batch, room, event);
+    }
+
     const before = await computeStateBefore(batch, room, event.pdu, 'stateBefore' in admission ? admission.stateBefore : undefined);
     const result = await authoriseEvent(batch, room, admission, before.stateId);
     const {status} = result;

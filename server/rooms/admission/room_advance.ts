@@ -1,4 +1,5 @@
 import {getMemberUserId} from '#rooms/store/state_history';
+import {MatrixError} from '@chancery/protocol/errors';
 import {EventType, isJsonObject} from '@chancery/protocol/events';
 import {getServerName} from '@chancery/protocol/identifiers';
 
@@ -9,6 +10,9 @@ import type {Extremity} from '#rooms/store/room';
 import type {RoomBatch} from '#rooms/store/room_batch';
 import type {RoomDraft} from '#rooms/store/room_draft';
 import type {Membership} from '@chancery/protocol/events';
+
+/** Bounds the states that one admission resolves while it holds the stream's lock. */
+export const MAX_EXTREMITIES = 100;
 
 const MAX_HISTORY_GAPS = 200;
 const MAX_SUPERSEDED_EVENTS = 1_000;
@@ -49,6 +53,17 @@ export async function computeExtremities(batch: RoomBatch, room: RoomDraft, even
     // An event that fills a gap already has a successor.
     const hasSuccessor = remaining.length > 0 && room.head.gaps.some((gap) => gap.eventId === eventId);
     return hasSuccessor ? remaining : [...remaining, {eventId, depth: pdu.depth, stateId}];
+}
+
+/**
+ * Throws a 429 if `event` would add an extremity beyond `MAX_EXTREMITIES`, so that it is retried once forks have been merged.
+ * Dropping an extremity instead would let a peer undo the state changes on that fork.
+ */
+export async function assertExtremityLimit(batch: RoomBatch, room: RoomDraft, event: RoomEvent): Promise<void> {
+    const extremityCount = room.head.extremities.length;
+    if (extremityCount >= MAX_EXTREMITIES && (await computeExtremities(batch, room, event, room.currentStateId)).length > extremityCount) {
+        throw new MatrixError(429, 'M_LIMIT_EXCEEDED', `${room.roomId} already has ${extremityCount} forward extremities`);
+    }
 }
 
 /** Sets the current state to the resolution of `extremities`, unless they have the same states as the present ones. */
