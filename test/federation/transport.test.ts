@@ -172,6 +172,13 @@ describe('keys through a peer', () => {
         expect(await findRelayedKey(forgedKey)).toBe(third.signingKey.publicKey);
     });
 
+    test('a key query omits a relayed document', async () => {
+        const {serverName, signingKey} = await network.startPeer();
+        expect(await findRelayedKey(signingKey)).toBe(signingKey.publicKey);
+        const {body} = await peer.sendRequest(server, 'POST', KEY_QUERY_PATH, {server_keys: {[serverName]: {}}});
+        expect(body.server_keys).toEqual([]);
+    });
+
     test('a key query returns stored documents, countersigned', async () => {
         const {body} = await peer.sendRequest(server, 'POST', KEY_QUERY_PATH, {server_keys: {[peer.serverName]: {}}});
         for (const {serverName, keyId, publicKey} of [peer.signingKey, server.services.signingKey]) {

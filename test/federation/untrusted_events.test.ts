@@ -3,13 +3,14 @@ import {afterAll, beforeAll, beforeEach, describe, expect, test} from 'vitest';
 
 import {MEGOLM_ALGORITHM} from '@chancery/protocol/events';
 import {buildKeyDocument} from '@chancery/server/federation/keys/key_documents';
+import {MAX_EXTREMITIES} from '@chancery/server/rooms/admission/room_advance';
 import {signJson, type SigningKey} from '@chancery/server/rooms/protocol/json_signing';
 
 import {changeMembership, getState, listLabels, readHistory, sendMessage} from '../rooms/room_requests.ts';
 
 import {setAllowList, startTestNetwork, type TestNetwork} from './network.ts';
 import {generatePeerUser, hostRoom, joinAsPeer} from './peer_rooms.ts';
-import {createSharedRoom, joinThrough, readLabels, readStateIds, readSyncedRoom} from './room_assertions.ts';
+import {createSharedRoom, joinThrough, readLabels, readStateIds, readSyncedRoom, requestEntry} from './room_assertions.ts';
 import {draftMember, draftState, type RoomBranch} from './room_graph.ts';
 import {generateSigningKey, V1, V2, type TestPeer} from './test_peer.ts';
 
@@ -180,6 +181,17 @@ describe('in a joined room', () => {
         await expect.poll(() => readLabels(alice, room.roomId)).toEqual(['missing', 'received']);
     });
 
+    test('a fork beyond MAX_EXTREMITIES waits until forks have been merged', async () => {
+        const forks = Array.from({length: MAX_EXTREMITIES}, (_, index) => room.fork().append(draftLabel(`fork ${index}`)));
+        await pushEvents(...forks.slice(0, MAX_EXTREMITIES / 2));
+        await pushEvents(...forks.slice(MAX_EXTREMITIES / 2));
+        await pushEvents(room.append(draftLabel('excess')));
+        expect(await readLabels(alice, room.roomId)).toHaveLength(MAX_EXTREMITIES);
+
+        await sendMessage(alice, room.roomId, 'merge');
+        await expect.poll(() => readLabels(alice, room.roomId)).toContain('excess');
+    });
+
     test('a gap too long to fetch at once is completed by paging', async () => {
         Array.from({length: 12}, (_, index) => room.append(draftState(owner, 'test', {}, String(index))));
         const labels = Array.from({length: 1_200}, (_, index) => `message ${index}`);
@@ -207,6 +219,59 @@ test('the key of an unlisted server counts only from a peer that is in the room'
     await pushEvents(room.append(draftLabel('genuine', sender), unlisted.signingKey));
 
     expect(await readLabels(alice, room.roomId)).toEqual(['genuine']);
+});
+
+describe("while a third server's key is unavailable", () => {
+    const KEY_QUERY_PATH = '/_matrix/key/v2/query';
+    let third: TestPeer;
+    let sender: string;
+
+    function restoreKey(): void {
+        peer.setHandler(KEY_QUERY_PATH, () => ({body: {server_keys: [signJson(buildKeyDocument(third.signingKey), peer.signingKey)]}}));
+    }
+
+    function requestJoin() {
+        return requestEntry(alice, room.roomId, {userId: owner});
+    }
+
+    beforeEach(async () => {
+        third = await network.startPeer();
+        sender = generatePeerUser(third).userId;
+        third.setHandler('/_matrix/key/v2/server', () => ({status: 503}));
+        peer.setHandler(KEY_QUERY_PATH, () => ({status: 503}));
+    });
+
+    test('a join fails, and a later one has the whole state', async () => {
+        const {eventId} = room.append(draftMember(sender, 'join'), third.signingKey);
+        expect(await requestJoin()).toMatchObject({status: 502, body: {errcode: 'M_CONNECTION_FAILED'}});
+
+        restoreKey();
+        await expect.poll(requestJoin, {interval: 500}).toMatchObject({status: 200});
+        expect(Object.values(await readStateIds(alice, room.roomId))).toContain(eventId);
+    });
+
+    test('backfill leaves its events for a later page', async () => {
+        const state = new Map(room.state);
+        room.append(draftMember(sender, 'join'), third.signingKey);
+        room.append(draftLabel('third', sender), third.signingKey);
+        room.state = state;
+        await joinAlice();
+        await alice.request('GET', `/rooms/${room.roomId}/history`);
+        expect(peer.listRequests(KEY_QUERY_PATH)).not.toEqual([]);
+
+        restoreKey();
+        await expect.poll(() => readLabels(alice, room.roomId)).toEqual(['third']);
+    });
+
+    test.each([
+        ['is listed by name', 502, () => [peer, third]],
+        ['is allowed only by *', 200, () => [{serverName: '*'}]],
+    ])('and the peer lacks it, a join with a server that %s gives %i', async (_description, status, listAllowedServers) => {
+        await setAllowList(server, listAllowedServers());
+        peer.setHandler(KEY_QUERY_PATH, () => ({body: {server_keys: []}}));
+        room.append(draftMember(sender, 'join'), third.signingKey);
+        expect(await requestJoin()).toMatchObject({status});
+    });
 });
 
 test("a redaction of another server's event needs the redact level", async () => {

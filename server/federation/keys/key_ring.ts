@@ -3,12 +3,14 @@
  *
  * A key is fetched from its own server. If that server is unlisted or unreachable, the peer that delivered the event is
  * asked instead. A peer's word has limits: its keys verify only events that the same peer delivers, they never authenticate
- * a request, and once a server has published keys to us directly, a peer can extend their validity but not add to them.
+ * a request, they are never passed on, and once a server has published keys to us directly, a peer can extend their validity
+ * but not add to them.
  */
 import {LRUCache} from 'lru-cache';
 import {z} from 'zod';
 
 import {RemoteServerKeyEntity, type RemoteServerKey} from '#database/entities/federation';
+import {isOutageError, ServerUnreachableError} from '#federation/transport/errors';
 import {getSignatures, signJson, verifyJsonSignature, type SigningKey} from '#rooms/protocol/json_signing';
 import {MatrixError} from '@chancery/protocol/errors';
 
@@ -16,6 +18,7 @@ import {buildKeyDocument, extractKeys, keyDocumentSchema, type KeyDocument} from
 
 import type {Database} from '#database/database';
 import type {FederationClient} from '#federation/transport/client';
+import type {Policy} from '#organisation/policy';
 import type {Logger} from 'pino';
 
 export const KEY_V2 = '/_matrix/key/v2';
@@ -35,7 +38,8 @@ export type KeyQuery = {
     timestamp: number;
 };
 
-type KeyRingDependencies = {client: FederationClient; database: Database; logger: Logger; signingKey: SigningKey};
+type KeyRingDependencies = {client: FederationClient; database: Database; logger: Logger; policy: Policy; signingKey: SigningKey};
+type FetchOutcome = 'success' | 'refusal' | 'outage';
 
 function findValidKey(keys: RemoteServerKey[], {keyId, timestamp}: KeyQuery, providerName: string): RemoteServerKey | undefined {
     return keys.find((key) => key.providerName === providerName && key.keyId === keyId && key.validUntilTs >= timestamp);
@@ -64,14 +68,14 @@ export class KeyRing {
     });
 
     /** Has an entry for each fetch that is in progress or recent. */
-    readonly #recentFetches = new LRUCache<string, boolean, {query: KeyQuery; providerName: string}>({
+    readonly #recentFetches = new LRUCache<string, FetchOutcome, {query: KeyQuery; providerName: string}>({
         max: MAX_CACHED_SERVERS,
         ttl: REFETCH_INTERVAL_MS.afterSuccess,
         ignoreFetchAbort: true,
         fetchMethod: async (_cacheKey, _previous, {context, options}) => {
-            const hasSucceeded = await this.#fetchKeys(context.query, context.providerName);
-            options.ttl = hasSucceeded ? REFETCH_INTERVAL_MS.afterSuccess : REFETCH_INTERVAL_MS.afterFailure;
-            return hasSucceeded;
+            const outcome = await this.#fetchKeys(context.query, context.providerName);
+            options.ttl = outcome === 'success' ? REFETCH_INTERVAL_MS.afterSuccess : REFETCH_INTERVAL_MS.afterFailure;
+            return outcome;
         },
     });
 
@@ -81,13 +85,10 @@ export class KeyRing {
 
     /** Returns a key that `serverName` itself publishes as current. */
     async findRequestKey(serverName: string, keyId: string): Promise<string | undefined> {
-        const query = {serverName, keyId, timestamp: Date.now()};
-        const key = findValidKey(await this.#storedKeys.forceFetch(serverName), query, serverName) ??
-            findValidKey(await this.#refreshKeys(query, serverName), query, serverName);
-        return key?.document ? key.publicKey : undefined;
+        return (await this.#findCurrentKey(serverName, keyId)).publicKey;
     }
 
-    /** Returns a key for an event that `peerName` delivered. */
+    /** Returns a key for an event that `peerName` delivered. Throws `ServerUnreachableError` if an outage may be what withholds it. */
     async findEventKey(query: KeyQuery, peerName: string): Promise<string | undefined> {
         const {signingKey} = this.#dependencies;
 
@@ -95,19 +96,16 @@ export class KeyRing {
         if (query.serverName.toLowerCase() === signingKey.serverName.toLowerCase()) {
             return query.keyId === signingKey.keyId ? signingKey.publicKey : undefined;
         }
-        return findTrustedKey(await this.#storedKeys.forceFetch(query.serverName), query, peerName) ??
-            findTrustedKey(await this.#refreshKeys(query, query.serverName), query, peerName) ??
-            findTrustedKey(await this.#refreshKeys(query, peerName), query, peerName);
+        return findTrustedKey(await this.#storedKeys.forceFetch(query.serverName), query, peerName) ?? this.#fetchEventKey(query, peerName);
     }
 
-    /** Answers a peer's key query from storage: we hold the keys of every event that we can have sent to it. */
+    /** Answers a peer's key query from storage. Our signature vouches for a document, so relayed ones are omitted. */
     async listKeyDocuments(serverNames: string[]): Promise<KeyDocument[]> {
         const {signingKey} = this.#dependencies;
         const documents = serverNames.includes(signingKey.serverName) ? [buildKeyDocument(signingKey)] : [];
         for (const serverName of serverNames) {
-            const keys = await this.#readKeys(serverName);
-            const directKeys = selectDirectKeys(keys);
-            for (const json of new Set((directKeys.length > 0 ? directKeys : keys).flatMap(({document}) => document ?? []))) {
+            const directKeys = selectDirectKeys(await this.#readKeys(serverName));
+            for (const json of new Set(directKeys.flatMap(({document}) => document ?? []))) {
                 documents.push(signJson(JSON.parse(json) as KeyDocument, signingKey));
             }
         }
@@ -118,14 +116,44 @@ export class KeyRing {
         return this.#dependencies.database.manager.findBy(RemoteServerKeyEntity, {serverName});
     }
 
-    async #refreshKeys(query: KeyQuery, providerName: string): Promise<RemoteServerKey[]> {
-        // A server returns all of its own keys, whereas a peer is asked for one.
-        const cacheKey = providerName === query.serverName ? providerName : `${query.serverName} ${providerName} ${query.keyId}`;
-        await this.#recentFetches.fetch(cacheKey, {context: {query, providerName}});
-        return this.#storedKeys.forceFetch(query.serverName);
+    async #findCurrentKey(serverName: string, keyId: string): Promise<{publicKey?: string; outcome?: FetchOutcome}> {
+        const query = {serverName, keyId, timestamp: Date.now()};
+        const storedKey = findValidKey(await this.#storedKeys.forceFetch(serverName), query, serverName);
+        const refresh = storedKey ? undefined : await this.#refreshKeys(query, serverName);
+        const key = refresh ? findValidKey(refresh.keys, query, serverName) : storedKey;
+        return {publicKey: key?.document ? key.publicKey : undefined, outcome: refresh?.outcome};
     }
 
-    async #fetchKeys(query: KeyQuery, providerName: string): Promise<boolean> {
+    /** A server that only `*` allows may be gone for good, so its outage does not count once the peer has answered. */
+    async #fetchEventKey(query: KeyQuery, peerName: string): Promise<string | undefined> {
+        let unreachableName: string | undefined;
+        for (const providerName of new Set([query.serverName, peerName])) {
+            const {keys, outcome} = await this.#refreshKeys(query, providerName);
+            const publicKey = findTrustedKey(keys, query, peerName);
+            if (publicKey !== undefined) {
+                return publicKey;
+            }
+            unreachableName = outcome === 'outage' ? providerName : unreachableName;
+        }
+
+        if (unreachableName !== undefined && (unreachableName === peerName || await this.#isListedByName(unreachableName))) {
+            throw new ServerUnreachableError(unreachableName, `Fetching the key ${query.keyId} of ${query.serverName} failed`);
+        }
+        return undefined;
+    }
+
+    async #isListedByName(serverName: string): Promise<boolean> {
+        return (await this.#dependencies.policy.getPolicy()).federationAllow.includes(serverName.toLowerCase());
+    }
+
+    async #refreshKeys(query: KeyQuery, providerName: string): Promise<{keys: RemoteServerKey[]; outcome: FetchOutcome}> {
+        // A server returns all of its own keys, whereas a peer is asked for one.
+        const cacheKey = providerName === query.serverName ? providerName : `${query.serverName} ${providerName} ${query.keyId}`;
+        const outcome = await this.#recentFetches.forceFetch(cacheKey, {context: {query, providerName}});
+        return {keys: await this.#storedKeys.forceFetch(query.serverName), outcome};
+    }
+
+    async #fetchKeys(query: KeyQuery, providerName: string): Promise<FetchOutcome> {
         const {database, logger} = this.#dependencies;
         const {serverName} = query;
         try {
@@ -138,13 +166,13 @@ export class KeyRing {
             const latestKeys = [...new Map(keys.map((key) => [key.keyId, key])).values()];
             await database.manager.upsert(RemoteServerKeyEntity, latestKeys, ['serverName', 'providerName', 'keyId']);
             this.#storedKeys.set(serverName, await this.#readKeys(serverName));
-            return true;
+            return 'success';
         } catch (error) {
             if (!(error instanceof MatrixError)) {
                 throw error;
             }
             logger.debug({err: error, serverName, providerName}, 'Cannot fetch signing keys');
-            return false;
+            return isOutageError(error) ? 'outage' : 'refusal';
         }
     }
 
@@ -169,9 +197,12 @@ export class KeyRing {
 
     async #isSignedBy(document: KeyDocument, peerName: string): Promise<boolean> {
         for (const keyId of getSignatures(document, peerName).keys()) {
-            const publicKey = await this.findRequestKey(peerName, keyId);
+            const {publicKey, outcome} = await this.#findCurrentKey(peerName, keyId);
             if (publicKey !== undefined) {
                 return verifyJsonSignature(document, peerName, keyId, publicKey);
+            }
+            if (outcome === 'outage') {
+                throw new ServerUnreachableError(peerName, `Fetching the key ${keyId} failed`);
             }
         }
         return false;

@@ -1,6 +1,7 @@
 /** The format, hash and signature checks that every event from another server passes before admission. */
 import {setImmediate} from 'node:timers/promises';
 
+import {isOutageError} from '#federation/transport/errors';
 import {getJoinAuthoriser} from '#rooms/protocol/auth_selection';
 import {parseRemoteEvent} from '#rooms/protocol/event_format';
 import {getSignatures, verifyTextSignatureAsync} from '#rooms/protocol/json_signing';
@@ -39,15 +40,17 @@ async function selectKeyProvider({graph, peerName, roomId}: PeerContext, serverN
 export async function verifyServerSignature(peer: PeerContext, {event, signedText}: EventDigest, serverName: string): Promise<void> {
     const signatures = [...getSignatures(event.pdu, serverName)].slice(0, MAX_SIGNATURES_PER_SERVER);
     const providerName = await selectKeyProvider(peer, serverName);
-    const results = await Promise.all(signatures.map(async ([keyId, signature]) => {
+    const checks = await Promise.allSettled(signatures.map(async ([keyId, signature]) => {
         const publicKey = await peer.keyRing.findEventKey({serverName, keyId, timestamp: event.pdu.origin_server_ts}, providerName);
         return publicKey === undefined ? undefined : verifyTextSignatureAsync(signedText, signature, publicKey);
     }));
+    const results = checks.map((check) => (check.status === 'fulfilled' ? check.value : undefined));
     if (results.length === 0 || results.includes(false)) {
         throw new MatrixError(400, 'M_INVALID_PARAM', `The event has no valid signature by ${serverName}`);
     }
     if (!results.includes(true)) {
-        throw new MatrixError(502, 'M_UNKNOWN', `Cannot obtain the key with which ${serverName} signed the event`);
+        const failure = checks.find((check) => check.status === 'rejected');
+        throw failure?.reason ?? new MatrixError(502, 'M_UNKNOWN', `Cannot obtain the key with which ${serverName} signed the event`);
     }
 }
 
@@ -69,8 +72,9 @@ export async function verifyEvent(peer: PeerContext, value: unknown): Promise<Se
     return digest.event;
 }
 
+/** An outage fails the whole operation, which can be repeated, whereas an event that is left out is never requested again. */
 function reportInvalidEvent({logger, peerName, roomId}: PeerContext, error: unknown): false {
-    if (!(error instanceof MatrixError)) {
+    if (!(error instanceof MatrixError) || isOutageError(error)) {
         throw error;
     }
     logger.warn({peerName, roomId, reason: error.message}, 'Ignored an event that cannot be verified');

@@ -55,6 +55,14 @@ export class RemoteRefusalError extends FederationError {
     }
 }
 
+/** Whether `error` means that a server is down or overloaded, as opposed to having answered. */
+export function isOutageError(error: unknown): boolean {
+    if (error instanceof RemoteRefusalError) {
+        return error.remoteStatus >= 500 || error.remoteStatus === 429;
+    }
+    return error instanceof ServerUnreachableError;
+}
+
 /** Whether `error` blames what a peer sent, so that processing it again cannot succeed. */
 export function isInvalidInputError(error: unknown): error is Error {
     return error instanceof z.ZodError || (error instanceof MatrixError && error.status < 500 && error.status !== 429);
