@@ -89,7 +89,8 @@ describe('a shutdown', () => {
         await admin.post(buildAdminRoomPath(await createRoom(alice, [], options), 'shutdown'));
         const newRoomId = await createRoom(alice, [], options);
 
-        expect((await alice.post(`${V3}/publicRooms`, {filter: {generic_search_term: 'canteen'}})).chunk).toMatchObject([{room_id: newRoomId}]);
+        expect((await alice.post(`${V3}/publicRooms`, {filter: {generic_search_term: 'canteen'}})).chunk).
+            toMatchObject([{room_id: newRoomId}]);
     });
 
     it('refuses an unknown room', async ({admin}) => {
