@@ -88,5 +88,5 @@ export async function applyOperations(resource: SCIMMY.Types.Schema, operations:
 
     // `apply` resolves to undefined if nothing changed, which its declared type omits.
     const patch = new SCIMMY.Messages.PatchOp({schemas: [SCIMMY.Messages.PatchOp.id], Operations: operations});
-    return await patch.apply(resource) as object | undefined ?? resource;
+    return await patch.apply(resource) ?? resource;
 }
