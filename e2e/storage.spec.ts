@@ -80,7 +80,7 @@ test('signing out leaves no message, account or key in storage', async ({signInN
     await alice.signOut();
 
     expect(await findStoredTexts()).toEqual([]);
-    expect(await readIndexedDbRecords(alice.page)).toHaveLength(0);
+    await expect.poll(() => readIndexedDbRecords(alice.page)).toHaveLength(0);
 });
 
 test('"Use here" moves the session to a second tab', async ({signInNewUser}) => {

@@ -62,13 +62,41 @@ describe('signing out', () => {
         await expect.poll(() => user.get(`${V3}/devices`)).toMatchObject({devices: [{device_id: user.deviceId}]});
     });
 
-    test('works offline', async () => {
-        const {app} = await startScriptedApp();
-        await app.goOffline();
+    describe('while offline', () => {
+        async function signOutOffline() {
+            const user = await server.createUser();
+            const app = await startSignedInApp(server, user);
+            await app.goOffline();
+            unwrapResult(await signOut(app.runtime));
+            return {app, user};
+        }
 
-        unwrapResult(await signOut(app.runtime));
+        test('keeps only the pending logout', async () => {
+            const {app} = await signOutOffline();
 
-        expect(await listStoredData(app)).toEqual([]);
+            expect(await listStoredData(app)).toEqual(['session.pending_logouts']);
+        });
+
+        test.each([false, true])('removes the device once the server is reachable (after a restart: %s)', async (shouldRestart) => {
+            const {app, user} = await signOutOffline();
+            if (shouldRestart) {
+                await app.restart();
+            }
+
+            app.network.goOnline();
+
+            await expect.poll(() => listStoredData(app)).toEqual([]);
+            expect(await user.get(`${V3}/devices`)).toMatchObject({devices: [{device_id: user.deviceId}]});
+        });
+
+        test('discards a token that was revoked meanwhile', async () => {
+            const {app, user} = await signOutOffline();
+            await user.post(`${V3}/logout/all`);
+
+            app.network.goOnline();
+
+            await expect.poll(() => listStoredData(app)).toEqual([]);
+        });
     });
 
     test.each([
@@ -86,7 +114,7 @@ describe('signing out', () => {
         await app.open();
 
         expect(app.state).toEqual({status: 'server_select'});
-        expect(await listStoredData(app)).toEqual([]);
+        await expect.poll(() => listStoredData(app)).toEqual([]);
     });
 
     test('from another device wipes this one', async () => {

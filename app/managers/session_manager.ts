@@ -3,7 +3,6 @@
 
 import {Mutex} from 'async-mutex';
 
-import {revokeAccessToken} from '@client/rest/client';
 import {getSignOutReason} from '@client/sign_out_reason';
 import {DATABASE_NAME} from '@database/database';
 import {clearNotifications} from '@notifications/managers/notification_manager';
@@ -11,6 +10,7 @@ import {ACCESS_TOKEN_KEY, CRYPTO_STORE_KEY, readSessionRecord, RECOVERY_KEY, wri
 import {AppError, toAppError} from '@utils/errors';
 import {logError} from '@utils/log';
 
+import {LogoutQueue} from './logout_queue';
 import {openSession} from './open_session';
 import {logBackgroundFailure} from './session_task';
 import {wipeSessionData} from './session_wipe';
@@ -44,12 +44,15 @@ function getSignedOutState({account, status, reason}: SessionRecord): RuntimeSta
 export class SessionManager {
     private readonly dependencies: RuntimeDependencies;
     private readonly store: StoreApi<RuntimeState>;
+    private readonly logoutQueue: LogoutQueue;
     private readonly mutex = new Mutex();
     private session?: Session;
 
     constructor(dependencies: RuntimeDependencies, store: StoreApi<RuntimeState>) {
         this.dependencies = dependencies;
         this.store = store;
+        this.logoutQueue = new LogoutQueue(dependencies);
+        this.logoutQueue.start();
     }
 
     /** Resumes whatever the previous run stored. Needs no network. */
@@ -72,7 +75,9 @@ export class SessionManager {
         const suspendedAccount = previous?.status === 'suspended' ? previous.account : undefined;
         const {userId, deviceId, accessToken} = await logIn(suspendedAccount?.deviceId);
         if (suspendedAccount && suspendedAccount.userId !== userId) {
-            this.revokeToken(server, accessToken);
+            const logout = {baseUrl: server.baseUrl, accessToken};
+            await this.logoutQueue.storeLogout(logout);
+            await this.logoutQueue.attemptLogout(logout);
             throw new AppError('different_account', `This device holds the data of ${suspendedAccount.userId}, not of ${userId}`);
         }
 
@@ -92,7 +97,7 @@ export class SessionManager {
         });
     }
 
-    /** Wipes the device without waiting for the server to revoke the token. */
+    /** Wipes the device without waiting for the server. Resolves after the wipe and the first attempt to revoke the token. */
     signOut(): Promise<void> {
         return this.runTransition(async (record) => {
             if (!record) {
@@ -102,15 +107,20 @@ export class SessionManager {
             }
 
             const accessToken = await this.dependencies.secureStore.getItem(ACCESS_TOKEN_KEY);
-            if (accessToken !== null) {
-                this.revokeToken(record.account.server, accessToken);
+            const logout = accessToken === null ? undefined : {baseUrl: record.account.server.baseUrl, accessToken};
+            if (logout) {
+                await this.logoutQueue.storeLogout(logout);
             }
-            await this.storeAndApplyRecord({account: record.account, status: 'wiping'});
+            await Promise.all([
+                logout && this.logoutQueue.attemptLogout(logout),
+                this.storeAndApplyRecord({account: record.account, status: 'wiping'}),
+            ]);
         });
     }
 
     /** Closes the session and keeps its data. */
     stop(): Promise<void> {
+        this.logoutQueue.stop();
         return this.mutex.runExclusive(() => this.closeSession());
     }
 
@@ -196,12 +206,6 @@ export class SessionManager {
             this.setState({status: 'starting'});
             await session.close();
         }
-    }
-
-    private revokeToken(server: Homeserver, accessToken: string): void {
-        revokeAccessToken(this.dependencies.fetch, server.baseUrl, accessToken).catch((error: unknown) => {
-            logBackgroundFailure('Revoking the access token', error);
-        });
     }
 
     private setState(state: RuntimeState): void {

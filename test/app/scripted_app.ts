@@ -33,6 +33,7 @@ export async function startScriptedApp(cryptoHost?: CryptoHost) {
     const routes: StubRoutes = new Map([
         ['/versions', () => ({versions: ['v1.19']})],
         ['/login', () => ({flows: [{type: 'm.login.password'}], user_id: OWN_USER_ID, device_id: 'DEVICE', access_token: 'token'})],
+        ['/logout', () => ({})],
     ]);
     const socketServer = new ScriptedSocketServer();
     const app = await startHeadlessApp({fetch: createStubFetch(routes), connectSocket: socketServer.connectSocket, cryptoHost});
