@@ -11,9 +11,10 @@ import {
 
 import {isJsonObject, type JsonObject} from '@chancery/protocol/events';
 
-import {consumeIdentifier, createUserIds} from './identifiers.ts';
+import {consumeIdentifier} from './identifiers.ts';
 
 import type {DecryptionFailureCause, DecryptionResult, EncryptedEvent, SenderTrust} from '../types.ts';
+import type {DeviceTracker} from './device_tracker.ts';
 
 const SENDER_TRUST_BY_SHIELD_CODE: Record<ShieldStateCode, SenderTrust> = {
     [ShieldStateCode.AuthenticityNotGuaranteed]: 'unauthenticated_key',
@@ -79,8 +80,8 @@ function convertError(error: unknown): DecryptionResult {
 }
 
 /** Also tracks the senders, because sender trust depends on their devices and identities. */
-export async function decryptEvents(machine: OlmMachine, events: EncryptedEvent[]): Promise<DecryptionResult[]> {
+export async function decryptEvents(machine: OlmMachine, tracker: DeviceTracker, events: EncryptedEvent[]): Promise<DecryptionResult[]> {
     const senderIds = new Set(events.map(({event}) => event.sender));
-    await machine.updateTrackedUsers(createUserIds([...senderIds]));
+    await tracker.addUsers([...senderIds]);
     return Promise.all(events.map((event) => decryptEvent(machine, event).catch(convertError)));
 }

@@ -1,73 +1,107 @@
+/**
+ * Records whose device lists are outdated, and creates the key queries that update them.
+ *
+ * `OlmMachine` can track users too, but it then waits for the response to a pending query: one second in `getIdentity`, and
+ * five in `getMissingSessions`. The engine runs one call at a time, so that response cannot arrive and every call is blocked.
+ * Users are therefore never passed to `updateTrackedUsers`, nor changed device lists to `receiveSyncChanges`.
+ */
 import {RequestType, type OlmMachine} from '@matrix-org/matrix-sdk-crypto-wasm';
 
 import {isJsonObject} from '@chancery/protocol/events';
 import {getServerName} from '@chancery/protocol/identifiers';
 
 import {hasDevices, hasRecipientDevice} from './devices.ts';
-import {consumeIdentifier, createUserIds, isSupportedUserId} from './identifiers.ts';
+import {consumeIdentifier, isSupportedUserId} from './identifiers.ts';
 import {createKeyQuery, getOutgoingRequestsOfType} from './requests.ts';
 
 import type {OutgoingRequest, RequestHandle} from '../messages.ts';
 import type {SyncChanges} from '../types.ts';
+import type {TrackedUserStore} from './tracked_user_store.ts';
+
+const MAX_QUERY_USER_COUNT = 250;
+
+/** Background queries omit a server for this long after it failed, because each failure can take until a timeout. */
+const SERVER_RETRY_DELAY_MS = 60_000;
 
 function listFieldKeys(body: unknown, field: 'device_keys' | 'failures'): string[] {
     return isJsonObject(body) && isJsonObject(body[field]) ? Object.keys(body[field]) : [];
 }
 
-/**
- * Records whose device lists are current. `OlmMachine` reveals that only by creating key queries, which invalidates
- * those in flight. With this record, sending to current users does not wait for a slow query about other users.
- */
 export class DeviceTracker {
     private readonly machine: OlmMachine;
-    private readonly currentUserIds = new Set<string>();
+    private readonly store: TrackedUserStore;
+    private readonly ownUserId: string;
+
+    /** The latest query that was created after the user's last change. Only its response makes their list current. */
+    private readonly queryIdsByUserId = new Map<string, string | undefined>();
+    private readonly retryTsByServerName = new Map<string, number>();
     private readonly hasRecipientDeviceByUserId = new Map<string, boolean>();
 
-    /** `OlmMachine` omits the users of these servers from its own queries for a while, although their lists are outdated. */
-    private readonly failedServerNames = new Set<string>();
-
-    constructor(machine: OlmMachine) {
+    constructor(machine: OlmMachine, store: TrackedUserStore) {
         this.machine = machine;
+        this.store = store;
+        this.ownUserId = consumeIdentifier(machine.userId);
     }
 
-    invalidateUsers(changes: SyncChanges): void {
-        if (changes.isReset) {
-            this.currentUserIds.clear();
-        }
-        for (const userId of changes.changedUserIds) {
-            this.currentUserIds.delete(userId);
-        }
+    /** The device list of a user who was not tracked before is outdated. */
+    addUsers(userIds: string[]): Promise<void> {
+        const newUserIds = userIds.filter((userId) => !this.store.statusesByUserId.has(userId) && isSupportedUserId(userId));
+        return this.store.setStatus(newUserIds, 'outdated');
     }
 
-    recordResponse(handle: RequestHandle, body: unknown): void {
-        if (handle.type === RequestType.KeysQuery as number) {
-            listFieldKeys(body, 'failures').forEach((serverName) => this.failedServerNames.add(serverName));
-            for (const userId of listFieldKeys(body, 'device_keys')) {
-                this.failedServerNames.delete(getServerName(userId));
-                this.hasRecipientDeviceByUserId.delete(userId);
+    /** The account's own user is tracked from the first sync on, because no sync reports a change from before it. */
+    async invalidateUsers({isReset, changedUserIds}: SyncChanges): Promise<void> {
+        await this.addUsers([this.ownUserId]);
+        const {statusesByUserId} = this.store;
+        const userIds = isReset ? [...statusesByUserId.keys()] : changedUserIds.filter((userId) => statusesByUserId.has(userId));
+        userIds.forEach((userId) => this.queryIdsByUserId.delete(userId));
+        await this.store.setStatus(userIds, 'outdated');
+    }
+
+    /** Call after `OlmMachine` has stored the response. */
+    async recordResponse(handle: RequestHandle, body: unknown): Promise<void> {
+        if (handle.type !== RequestType.KeysQuery as number) {
+            return;
+        }
+
+        for (const serverName of listFieldKeys(body, 'failures')) {
+            this.retryTsByServerName.set(serverName, Date.now() + SERVER_RETRY_DELAY_MS);
+        }
+        const userIds = listFieldKeys(body, 'device_keys');
+        for (const userId of userIds) {
+            this.retryTsByServerName.delete(getServerName(userId));
+            this.hasRecipientDeviceByUserId.delete(userId);
+        }
+        await this.store.setStatus(userIds.filter((userId) => this.queryIdsByUserId.get(userId) === handle.id), 'current');
+    }
+
+    /** A local user without devices is always stale, because their first sign-in can be ahead of this device's sync. */
+    async getStaleUserIds(userIds: string[]): Promise<string[]> {
+        const isCurrent = (userId: string) => this.store.statusesByUserId.get(userId) === 'current';
+        const staleUserIds = userIds.filter((userId) => !isCurrent(userId) && isSupportedUserId(userId));
+        for (const userId of await this.listDevicelessUserIds(userIds.filter(isCurrent))) {
+            if (getServerName(userId) === getServerName(this.ownUserId) && !await hasDevices(this.machine, userId)) {
+                staleUserIds.push(userId);
             }
         }
-    }
-
-    getStaleUserIds(userIds: string[]): string[] {
-        return userIds.filter((userId) => !this.currentUserIds.has(userId) && isSupportedUserId(userId));
+        return staleUserIds;
     }
 
     async trackUsers(userIds: string[]): Promise<OutgoingRequest[]> {
-        await this.machine.updateTrackedUsers(createUserIds(userIds));
-        const pendingQueries = await getOutgoingRequestsOfType(this.machine, RequestType.KeysQuery);
-        const pendingUserIds = new Set(pendingQueries.flatMap((query) => listFieldKeys(query.body, 'device_keys')));
-        const queries = userIds.some((userId) => pendingUserIds.has(userId)) ? pendingQueries : [];
+        await this.addUsers(userIds);
+        return this.createQueries(await this.getStaleUserIds(userIds));
+    }
 
-        const polledUserIds = [];
-        for (const userId of userIds.filter((id) => !pendingUserIds.has(id))) {
-            if (this.failedServerNames.has(getServerName(userId)) || await this.requiresPolling(userId)) {
-                polledUserIds.push(userId);
-            } else {
-                this.currentUserIds.add(userId);
-            }
-        }
-        return polledUserIds.length > 0 ? [...queries, createKeyQuery(this.machine, polledUserIds)] : queries;
+    createBackgroundQueries(): OutgoingRequest[] {
+        const isDue = (userId: string) => (this.retryTsByServerName.get(getServerName(userId)) ?? 0) <= Date.now();
+        return this.createQueries([...this.store.statusesByUserId.keys()].filter((userId) => this.isOutdated(userId) && isDue(userId)));
+    }
+
+    /** A new `OlmMachine` tracks the account's own user by itself, and waits until its own query for them is answered. */
+    async createImmediateQuery(userIds: string[]): Promise<OutgoingRequest> {
+        const machineQueries = await getOutgoingRequestsOfType(this.machine, RequestType.KeysQuery);
+        const machineQuery = machineQueries.find(({body}) => userIds.every((id) => listFieldKeys(body, 'device_keys').includes(id)));
+        return this.recordQuery(machineQuery ?? createKeyQuery(this.machine, userIds));
     }
 
     /** Returns those of `userIds` who have no device to which room keys are sent. */
@@ -78,9 +112,22 @@ export class DeviceTracker {
         return userIds.filter((userId) => !this.hasRecipientDeviceByUserId.get(userId));
     }
 
-    /** A local user without devices is queried before every event, because their first sign-in can be ahead of this device's sync. */
-    private async requiresPolling(userId: string): Promise<boolean> {
-        const isLocalUser = getServerName(userId) === getServerName(consumeIdentifier(this.machine.userId));
-        return isLocalUser && !this.hasRecipientDeviceByUserId.get(userId) && !await hasDevices(this.machine, userId);
+    private isOutdated(userId: string): boolean {
+        return this.store.statusesByUserId.get(userId) === 'outdated';
+    }
+
+    private createQueries(userIds: string[]): OutgoingRequest[] {
+        const queries = [];
+        for (let index = 0; index < userIds.length; index += MAX_QUERY_USER_COUNT) {
+            queries.push(this.recordQuery(createKeyQuery(this.machine, userIds.slice(index, index + MAX_QUERY_USER_COUNT))));
+        }
+        return queries;
+    }
+
+    private recordQuery(query: OutgoingRequest): OutgoingRequest {
+        for (const userId of listFieldKeys(query.body, 'device_keys').filter((id) => this.isOutdated(id))) {
+            this.queryIdsByUserId.set(userId, query.handle?.id);
+        }
+        return query;
     }
 }

@@ -35,7 +35,6 @@ export async function hasRecipientDevice(machine: OlmMachine, userId: string): P
         return false;
     }
 
-    // Comes last, because `getIdentity` waits for one second if a key query for the user is outstanding.
     using user = new UserId(userId);
     using identity = await machine.getIdentity(user);
     return !identity;

@@ -10,7 +10,7 @@ import {decryptEvents} from './decryption.ts';
 import {createDeviceMessageMethods} from './device_messages.ts';
 import {DeviceTracker} from './device_tracker.ts';
 import {discardRoomKey, encryptEvent} from './encryption.ts';
-import {GrantLedger} from './history/grant_ledger.ts';
+import {GrantLedger, type HistoryDependencies} from './history/grant_ledger.ts';
 import {createHistoryMethods} from './history/methods.ts';
 import {recordBundleOffers} from './history/offers.ts';
 import {openHistoryStore, type HistoryStore} from './history/store.ts';
@@ -20,8 +20,9 @@ import {createQrLoginMethods} from './qr_login/methods.ts';
 import {createSecureChannelMethods} from './qr_login/secure_channel.ts';
 import {RecipientCache} from './recipient_cache.ts';
 import {createRecoveryMethods} from './recovery/methods.ts';
-import {createKeyClaim, createKeyQuery, getOutgoingRequests, receiveResponse} from './requests.ts';
+import {createKeyClaim, getOutgoingRequests, receiveResponse} from './requests.ts';
 import {receiveSyncChanges} from './sync_changes.ts';
+import {openTrackedUserStore, type TrackedUserStore} from './tracked_user_store.ts';
 import {UpdateCollector} from './update_collector.ts';
 import {createVerificationMethods} from './verification/methods.ts';
 
@@ -32,6 +33,7 @@ type EngineState = {
     machine: OlmMachine;
     pinStore: PinStore;
     historyStore: HistoryStore;
+    trackedUserStore: TrackedUserStore;
     recipientCache: RecipientCache;
     methods: EngineMethods;
 };
@@ -54,15 +56,8 @@ async function openMachine(storeName: string, account: EngineAccount): Promise<O
     return machine;
 }
 
-function createMethods(
-    machine: OlmMachine,
-    pinStore: PinStore,
-    historyStore: HistoryStore,
-    updateCollector: UpdateCollector,
-    recipientCache: RecipientCache,
-): EngineMethods {
-    const deviceTracker = new DeviceTracker(machine);
-    const historyDependencies = {machine, pinStore, historyStore, deviceTracker, updateCollector};
+function createMethods(historyDependencies: HistoryDependencies, recipientCache: RecipientCache): EngineMethods {
+    const {machine, pinStore, deviceTracker, updateCollector} = historyDependencies;
     const grantLedger = new GrantLedger(historyDependencies);
     return {
         ...createSecureChannelMethods(),
@@ -72,19 +67,19 @@ function createMethods(
         ...createRecoveryMethods(machine),
         ...createHistoryMethods(historyDependencies, grantLedger),
         receiveSyncChanges: async (changes) => {
-            deviceTracker.invalidateUsers(changes);
+            await deviceTracker.invalidateUsers(changes);
             const decryptedEvents = await receiveSyncChanges(machine, changes);
             updateCollector.observeDecryptedEvents(decryptedEvents);
             await recordBundleOffers(historyDependencies, decryptedEvents);
         },
-        getOutgoingRequests: () => getOutgoingRequests(machine),
-        receiveResponse: ({handle, body}) => {
-            deviceTracker.recordResponse(handle, body);
-            return receiveResponse(machine, handle, body);
+        getOutgoingRequests: async () => [...await getOutgoingRequests(machine), ...deviceTracker.createBackgroundQueries()],
+        receiveResponse: async ({handle, body}) => {
+            await receiveResponse(machine, handle, body);
+            await deviceTracker.recordResponse(handle, body);
         },
-        getStaleUserIds: (userIds) => Promise.resolve(deviceTracker.getStaleUserIds(userIds)),
+        getStaleUserIds: (userIds) => deviceTracker.getStaleUserIds(userIds),
         trackUsers: (userIds) => deviceTracker.trackUsers(userIds),
-        createKeyQuery: (userIds) => Promise.resolve(createKeyQuery(machine, userIds)),
+        createKeyQuery: (userIds) => deviceTracker.createImmediateQuery(userIds),
         createKeyClaim: (userIds) => recipientCache.createKeyClaim(userIds, () => createKeyClaim(machine, userIds)),
         hasPinnedOwnIdentity: async () => await pinStore.getMasterKey() !== undefined,
         createKeyUploads: () => createKeyUploads(machine),
@@ -92,7 +87,7 @@ function createMethods(
         encryptEvent: ({room, event}) => recipientCache.encryptEvent(room, event, () => {
             return grantLedger.encryptWithGrant(room, () => encryptEvent(machine, pinStore, room, event));
         }),
-        decryptEvents: (events) => decryptEvents(machine, events),
+        decryptEvents: (events) => decryptEvents(machine, deviceTracker, events),
         discardRoomKey: (roomId) => discardRoomKey(machine, roomId),
     };
 }
@@ -107,10 +102,12 @@ export function createEngine(storeName: string): CryptoPort {
         const machine = await openMachine(storeName, account);
         const pinStore = await openPinStore(storeName);
         const historyStore = await openHistoryStore(storeName);
+        const trackedUserStore = await openTrackedUserStore(storeName);
+        const deviceTracker = new DeviceTracker(machine, trackedUserStore);
         updateCollector.observeMachine(machine);
         const recipientCache = new RecipientCache(machine, historyStore);
-        const methods = createMethods(machine, pinStore, historyStore, updateCollector, recipientCache);
-        state = {machine, pinStore, historyStore, recipientCache, methods};
+        const methods = createMethods({machine, pinStore, historyStore, deviceTracker, updateCollector}, recipientCache);
+        state = {machine, pinStore, historyStore, trackedUserStore, recipientCache, methods};
     }
 
     function dispatchRequest(request: EngineRequest): Promise<unknown> {
@@ -134,6 +131,7 @@ export function createEngine(storeName: string): CryptoPort {
             state?.machine.close();
             state?.pinStore.close();
             state?.historyStore.close();
+            state?.trackedUserStore.close();
             state = undefined;
             return Promise.resolve();
         },

@@ -10,11 +10,8 @@ import type {ToDeviceEvent} from '@chancery/protocol/events';
 
 /** Resolves with the plaintext of the to-device events that were encrypted with Olm. */
 export async function receiveSyncChanges(machine: OlmMachine, changes: SyncChanges): Promise<DecryptedDeviceEvent[]> {
-    if (changes.isReset) {
-        await machine.markAllTrackedUsersAsDirty();
-    }
-
-    using deviceLists = new DeviceLists(createUserIds(changes.changedUserIds), createUserIds(changes.leftUserIds));
+    // Changed device lists go to `DeviceTracker` instead.
+    using deviceLists = new DeviceLists([], createUserIds(changes.leftUserIds));
     const events = JSON.stringify(changes.toDeviceEvents);
     const keyCounts = new Map(Object.entries(changes.oneTimeKeyCounts ?? {}));
     const fallbackKeyTypes = changes.unusedFallbackKeyTypes && new Set(changes.unusedFallbackKeyTypes);

@@ -10,11 +10,7 @@ const BATCH_SIZE = 50;
 async function storeIdentityStates({database, encryption}: SessionContext, userIds: string[]): Promise<void> {
     // The account's own identity counts as changed until the first publication has pinned it.
     await encryption.publishKeys();
-
-    // The engine blocks for a second when it reads the identity of a user whose key query is pending.
-    const {engine, keyExchange} = encryption.services;
-    await keyExchange.sendPendingRequests();
-    const states = await engine.call('getIdentityStates', userIds);
+    const states = await encryption.services.engine.call('getIdentityStates', userIds);
     await database.write(async (transaction) => {
         await addChangedIdentities(transaction, userIds.filter((_userId, index) => states[index] === 'changed'));
         await removeChangedIdentities(transaction, userIds.filter((_userId, index) => states[index] !== 'changed'));

@@ -1,7 +1,7 @@
 import {getRecipientIds} from '../../recipients.ts';
 import {listCrossSignedDeviceIds} from '../devices.ts';
 import {discardRoomKey} from '../encryption.ts';
-import {consumeIdentifier, createUserIds, isSupportedUserId} from '../identifiers.ts';
+import {consumeIdentifier, isSupportedUserId} from '../identifiers.ts';
 import {getIdentityState} from '../identities.ts';
 import {getOwnKeyStatus} from '../recovery/own_keys.ts';
 
@@ -75,11 +75,11 @@ export class GrantLedger {
     }
 
     async planBundles({roomId, joinedUserIds, invitedUserIds}: EncryptedRoom): Promise<BundleDelivery[]> {
-        const {machine, historyStore} = this.dependencies;
+        const {historyStore, deviceTracker} = this.dependencies;
         const memberIds = new Set([...joinedUserIds, ...invitedUserIds]);
         const grants = await historyStore.updateList('grants', roomId, (stored) => revokeForNonMembers(stored, memberIds, Date.now()));
         const pendingMemberIds = listPendingUserIds(grants).filter((userId) => memberIds.has(userId));
-        await machine.updateTrackedUsers(createUserIds(pendingMemberIds));
+        await deviceTracker.addUsers(pendingMemberIds);
 
         const deliveries = pendingMemberIds.flatMap((userId) => {
             return planDelivery(grants, {roomId, userId, isJoined: joinedUserIds.includes(userId)}) ?? [];
