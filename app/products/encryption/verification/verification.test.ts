@@ -8,7 +8,7 @@ import {startSignedInApp} from '@test/app/app_fixture';
 import {startHeadlessApp} from '@test/app/headless_app';
 import {unwrapResult} from '@test/app/results';
 import {answerStep, EARLIER_TEXT, waitForStep, waitUntilVerified, writeHistory} from '@test/app/verification_fixture';
-import {startTestServer} from '@test/server/test_server';
+import {startTestNetwork, type TestNetwork} from '@test/federation/network';
 
 import {closeVerification, requestDeviceVerification, requestUserVerification, scanVerificationCode} from './actions';
 
@@ -16,12 +16,15 @@ import type {VerificationChoice} from '@chancery/crypto-engine/verification_mess
 import type {HeadlessApp} from '@test/app/headless_app';
 import type {TestServer} from '@test/server/test_server';
 
+let network: TestNetwork;
 let server: TestServer;
+let partnerServer: TestServer;
 
 beforeAll(async () => {
-    server = await startTestServer();
+    network = await startTestNetwork();
+    [server, partnerServer] = await network.startFederatedServers();
 });
-afterAll(() => server.stop());
+afterAll(() => network.stop());
 
 async function startAcceptedFlow(oldDevice: HeadlessApp, newDevice: HeadlessApp, choice: VerificationChoice): Promise<void> {
     unwrapResult(await requestDeviceVerification(newDevice.session, choice));
@@ -63,8 +66,9 @@ describe('a completed verification', () => {
         await waitUntilVerified(newDevice);
     });
 
-    it('marks two people as verified for each other, and leaves no message in their room', async () => {
-        const [ada, ben] = await Promise.all([0, 1].map(async () => startSignedInApp(server, await server.createUser())));
+    it.each(['one server', 'two servers'])('marks two people on %s as verified, and leaves no message in their room', async (topology) => {
+        const servers = [server, topology === 'two servers' ? partnerServer : server];
+        const [ada, ben] = await Promise.all(servers.map(async (home) => startSignedInApp(home, await home.createUser())));
         unwrapResult(await requestUserVerification(ada.session, ben.userId));
         await expect.poll(() => ben.readRoomList()).toHaveLength(1);
         const {roomId} = unwrapResult(await startDirectChat(ben.session, ada.userId));
