@@ -1,4 +1,4 @@
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
 
 import {buildExcerpt} from './excerpt';
 import {parseTerms} from './terms';
@@ -25,4 +25,15 @@ test('a long text is cut around the first match', () => {
     const excerpt = markMatches(`${'before '.repeat(100)}budget${' after'.repeat(100)}`, 'budget');
 
     expect(excerpt).toMatch(/^…before before before <budget> after.{100,140}…$/);
+});
+
+test('a repeated character is normalised only once', () => {
+    const normalize = vi.spyOn(String.prototype, 'normalize');
+    buildExcerpt('budget ', ['budget']);
+    const expectedCallCount = normalize.mock.calls.length;
+    normalize.mockClear();
+
+    buildExcerpt('budget '.repeat(1_000), ['budget']);
+
+    expect(normalize).toHaveBeenCalledTimes(expectedCallCount);
 });

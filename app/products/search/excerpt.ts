@@ -10,7 +10,9 @@ const CHARACTER = /.(?:\p{M}|[\uff9e\uff9f\u1160-\u11ff])*/gu;
 
 /** Returns the indexes of the `characters` that are part of a term. A character's key can be shorter or longer than itself. */
 function findMatchedIndexes(characters: string[], terms: string[]): Set<number> {
-    const keys = characters.map(toSearchKey);
+    // Normalisation is a native call on Hermes, so it runs once for each distinct character.
+    const keysByCharacter = new Map([...new Set(characters)].map((character) => [character, toSearchKey(character)]));
+    const keys = characters.map((character) => keysByCharacter.get(character) ?? '');
     const characterIndexesByOffset = keys.flatMap((key, index) => Array<number>(key.length).fill(index));
     const textKey = keys.join('');
     const indexes = new Set<number>();
