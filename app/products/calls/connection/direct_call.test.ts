@@ -1,4 +1,4 @@
-import {afterAll, afterEach, beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi} from 'vitest';
 
 import {sendEvent} from '@actions/local/send_event';
 import {openRoom} from '@actions/local/timeline';
@@ -28,6 +28,7 @@ import {
     getStatuses,
     placeCall,
     readSummary,
+    waitForMemberCount,
     waitForOutcome,
     waitForRing,
     waitUntilConnected,
@@ -399,6 +400,22 @@ describe('a plaintext invite', () => {
 
         expect(await waitForOutcome(ben)).toEqual({state: 'failed', reason: 'unauthenticated_invite'});
     });
+});
+
+it("ignores a third user's earlier invite with the same call ID", async () => {
+    const eve = await startSignedInApp(server, await server.createUser());
+    await waitForState(eve.session.store, (state) => state.trust?.isVerified);
+    const address = {roomId: await createSharedRoom(ada, ben, eve), callId: 'reused'};
+    const {type, content} = buildInvite(address.callId);
+    unwrapResult(await sendEvent(eve.session, address.roomId, {type, content: {...content, invitee: eve.userId}}));
+    await expect.poll(() => Promise.all([ada, ben].map((app) => readEventTypes(app, address)))).toEqual([[type], [type]]);
+    unwrapResult(await leaveRoom(eve.session, address.roomId));
+    await waitForMemberCount([ada, ben], address.roomId);
+    vi.spyOn(ada.session.device, 'createUuid').mockReturnValueOnce(address.callId);
+
+    expect(await connectDirectCall(ada, ben, address.roomId)).toMatchObject(address);
+
+    expect([ada, ben].map(getRemoteParticipant)).toMatchObject([{userId: ben.userId}, {userId: ada.userId}]);
 });
 
 describe('a second device', () => {

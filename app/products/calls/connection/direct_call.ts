@@ -109,8 +109,12 @@ export class DirectCall extends Call {
 
     protected async synchronize(): Promise<void> {
         const {roomId, callId} = this;
+        const {session} = this.context;
+
+        // A push does not name the caller, so its ring stands for the room's other member.
+        this.remotePerson ??= await session.database.read((reader) => readOtherMember(reader, roomId, session.account.userId));
         const hasRemotePersonLeft = await this.readHasRemotePersonLeft();
-        const events = await loadTrustedEvents(this.context.session, {roomId, callId});
+        const events = await loadTrustedEvents(session, {roomId, callId}, this.remotePerson?.userId);
         const progress = callId === this.callId ? getCallProgress(events, this.getCalleePartyId()) : undefined;
         if (progress?.hangup) {
             this.handleRefusal(progress.hangup);
@@ -254,9 +258,10 @@ export class DirectCall extends Call {
         }
     }
 
-    /** Media does not need the homeserver, so an active call survives a message that cannot be sent. */
+    /** Media does not need the homeserver, so an active call survives an outage. A dropped offer would block all later ones. */
     private sendPeerMessage(message: PeerMessage): void {
-        this.sendMessage(this.toCallMessage(message)).catch((error: unknown) => {
+        const callSignal = this.startedTs === undefined ? undefined : this.signal;
+        this.sendMessage(this.toCallMessage(message), callSignal).catch((error: unknown) => {
             if (this.startedTs === undefined) {
                 this.failWithError(error);
             } else {
@@ -280,7 +285,7 @@ export class DirectCall extends Call {
         return {type: CallEventType.Answer, content: {answer: description, sdp_stream_metadata: metadata}};
     }
 
-    private sendMessage(message: CallMessage): Promise<void> {
-        return this.context.roomChannel.sendMessage(this, this.partyId, message);
+    private sendMessage(message: CallMessage, callSignal?: AbortSignal): Promise<void> {
+        return this.context.roomChannel.sendMessage(this, this.partyId, message, callSignal);
     }
 }

@@ -19,8 +19,8 @@ export class Outbox {
         this.timeoutMs = timeoutMs;
     }
 
-    /** Repeats the idempotent `sendRequest` after a transient failure, for `timeoutMs` from now. */
-    enqueueRequest(sendRequest: () => Promise<unknown>): Promise<void> {
+    /** Repeats the idempotent `sendRequest` after a transient failure, until `timeoutMs` has passed and `callSignal` has aborted. */
+    enqueueRequest(sendRequest: () => Promise<unknown>, callSignal?: AbortSignal): Promise<void> {
         const deadlineTs = Date.now() + this.timeoutMs;
         return this.mutex.runExclusive(async () => {
             while (!this.signal.aborted) {
@@ -28,7 +28,8 @@ export class Outbox {
                     await sendRequest();
                     return;
                 } catch (error) {
-                    if (!TRANSIENT_CODES.has(toAppError(error).code) || Date.now() > deadlineTs) {
+                    const hasExpired = Date.now() > deadlineTs && (callSignal?.aborted ?? true);
+                    if (!TRANSIENT_CODES.has(toAppError(error).code) || hasExpired) {
                         throw error;
                     }
                     await waitForTimeout(RETRY_DELAY_MS, this.signal);

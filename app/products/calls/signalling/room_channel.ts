@@ -36,9 +36,10 @@ export class RoomChannel {
         this.timeoutMs = timeoutMs;
     }
 
-    sendMessage({roomId, callId}: CallAddress, partyId: string, {type, content}: CallMessage): Promise<void> {
+    /** With `callSignal`, the message does not time out before the call ends. */
+    sendMessage({roomId, callId}: CallAddress, partyId: string, {type, content}: CallMessage, callSignal?: AbortSignal): Promise<void> {
         const event = {type, content: {...content, call_id: callId, party_id: partyId, version: PROTOCOL_VERSION}};
-        return this.sendEvent(roomId, event, {call_id: callId, action: getRingAction(type)});
+        return this.sendEvent(roomId, event, {call_id: callId, action: getRingAction(type)}, callSignal);
     }
 
     sendGroupStart({roomId, callId}: CallAddress): Promise<void> {
@@ -51,7 +52,7 @@ export class RoomChannel {
         return this.getOutbox(roomId).enqueueRequest(sendRequest);
     }
 
-    private sendEvent(roomId: string, event: BasicEvent, hint?: RingHint): Promise<void> {
+    private sendEvent(roomId: string, event: BasicEvent, hint?: RingHint, callSignal?: AbortSignal): Promise<void> {
         const {session, syncManager, keyInbox} = this.options;
         const txnId = session.device.createUuid();
         return this.getOutbox(roomId).enqueueRequest(async () => {
@@ -63,7 +64,7 @@ export class RoomChannel {
             const {type, content} = await encryptForRoom(session, keyInbox, roomId, event);
             const clearFields = type === EventType.Encrypted && hint ? {[RING_HINT_KEY]: hint} : {};
             await connection.sendEvent({roomId, txnId, type, content: {...content, ...clearFields}});
-        });
+        }, callSignal);
     }
 
     private getOutbox(roomId: string): Outbox {

@@ -10,11 +10,13 @@ function isTrusted({senderTrust}: CallEvent, identityState: IdentityState | unde
 }
 
 /**
- * Returns the call's events from the devices to which room keys would be sent. A DTLS fingerprint from any other
- * device could be the homeserver's own.
+ * Returns the call's events from those devices of the account and of `remoteUserId` to which room keys would be sent. The
+ * ring hint reveals the call ID, so a DTLS fingerprint from any other user or device could be the homeserver's own.
  */
-export async function loadTrustedEvents({database, encryption}: SessionContext, address: CallAddress): Promise<CallEvent[]> {
-    const events = await database.read((reader) => readCallEvents(reader, address));
+export async function loadTrustedEvents(session: SessionContext, address: CallAddress, remoteUserId?: string): Promise<CallEvent[]> {
+    const {account, database, encryption} = session;
+    const storedEvents = await database.read((reader) => readCallEvents(reader, address));
+    const events = storedEvents.filter(({sender}) => sender.userId === account.userId || sender.userId === remoteUserId);
     const senderIds = [...new Set(events.filter((event) => event.senderTrust).map((event) => event.sender.userId))];
     const identityStates = await encryption.services.engine.call('getIdentityStates', senderIds);
     return events.filter((event) => isTrusted(event, identityStates[senderIds.indexOf(event.sender.userId)]));
