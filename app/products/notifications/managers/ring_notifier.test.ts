@@ -1,10 +1,12 @@
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
+import {sendEvent} from '@actions/local/send_event';
 import {hangUpCall} from '@calls/actions';
 import {RING_HINT_KEY} from '@chancery/protocol/ring_hint';
 import {putNotificationLevel} from '@client/rest/notification_levels';
 import {setNotificationSetting} from '@notifications/actions';
 import {startAppConversation} from '@test/app/app_fixture';
+import {unwrapResult} from '@test/app/results';
 import {placeCall, waitForOutcome, waitForRing, waitUntilConnected} from '@test/calls/call_fixture';
 import {SuspendableCryptoHost} from '@test/calls/suspendable_crypto_host';
 import {listPushers, LOOPBACK_ENVIRONMENT, TestGateway} from '@test/notifications/test_gateway';
@@ -115,6 +117,15 @@ describe('a synced ring', () => {
         await expect.poll(() => ben.notifications.visible).toMatchObject([RING]);
 
         hangUpCall(ada.session);
+
+        await expect.poll(() => ben.notifications.visible).toMatchObject([{kind: 'message', body: 'Ada: Missed call'}]);
+    });
+
+    it('becomes a missed call when the invite expires without a hangup', async () => {
+        const {ada, ben, roomId} = await startBackgroundConversation();
+        const content = {call_id: 'abandoned', party_id: 'party', version: '1', lifetime: 1_000, offer: {type: 'offer', sdp: 'v=0'}};
+
+        unwrapResult(await sendEvent(ada.session, roomId, {type: 'm.call.invite', content}));
 
         await expect.poll(() => ben.notifications.visible).toMatchObject([{kind: 'message', body: 'Ada: Missed call'}]);
     });

@@ -1,10 +1,11 @@
 import {readCallSummary} from '@calls/call_summary';
 import {EventType} from '@chancery/protocol/events';
-import {parseRingHint} from '@chancery/protocol/ring_hint';
+import {parseRingHint, RING_LIFETIME_MS} from '@chancery/protocol/ring_hint';
 import {parseContent} from '@database/rows';
 import {buildInviteNotification, buildMessageNotification} from '@notifications/content';
 import {getEffectiveContent} from '@queries/effective_content';
 import {readRoom} from '@queries/rooms';
+import {getServerTs} from '@store/session_store';
 
 import {readCandidateEvents, readOpenCandidates} from './candidates';
 import {readRuleEvaluator} from './push_rules';
@@ -29,6 +30,7 @@ type RoomContext = {
     settings: NotificationSettings;
     evaluateRules: RuleEvaluator;
     events: Map<string, CandidateEventRow>;
+    serverTs: number;
 };
 
 /** After this time a message notifies without its text, because the crypto engine may be suspended. */
@@ -69,9 +71,12 @@ function decideCiphertext(context: RoomContext, event: CandidateEventRow, receiv
 async function decidePlaintext(context: RoomContext, event: CandidateEventRow): Promise<Outcome> {
     const {content} = getEffectiveContent(event);
     if (content.kind === 'call' && content.callKind !== 'group') {
-        const {status} = await readCallSummary(context.reader, {roomId: event.room_id, callId: content.callId});
-        if (status !== 'missed' && status !== 'busy') {
-            return status === 'ringing' ? WAIT : DISCARD;
+        const summary = await readCallSummary(context.reader, {roomId: event.room_id, callId: content.callId});
+        if (summary.status === 'ringing' && summary.expiresTs > context.serverTs) {
+            return {action: 'wait', untilTs: Date.now() + Math.min(summary.expiresTs - context.serverTs, RING_LIFETIME_MS)};
+        }
+        if (summary.status !== 'ringing' && summary.status !== 'missed' && summary.status !== 'busy') {
+            return DISCARD;
         }
     }
     return applyRules(context, event);
@@ -88,7 +93,8 @@ async function decideCandidate(context: RoomContext, candidate: CandidateRow): P
 async function readRoomContext(reader: Reader, {session, store}: NotifierContext, roomId: string): Promise<RoomContext | undefined> {
     const room = await readRoom(reader, session.account.userId, roomId);
     const evaluateRules = await readRuleEvaluator(reader, session.account.userId, roomId);
-    return room && {reader, room, evaluateRules, settings: store.getState().settings, events: await readCandidateEvents(reader, roomId)};
+    const events = await readCandidateEvents(reader, roomId);
+    return room && {reader, room, evaluateRules, events, settings: store.getState().settings, serverTs: getServerTs(session.store)};
 }
 
 /** Decides every open candidate. Of several that would have the same notification ID, only the newest is shown. */
