@@ -14,9 +14,7 @@ async function searchEntries(admin: TestUser, search: string) {
 }
 
 async function exportLines(admin: TestUser, search: string): Promise<string[]> {
-    const url = `${admin.baseUrl}/admin/audit/export?${new URLSearchParams({search})}`;
-    const response = await fetch(url, {headers: {authorization: `Bearer ${admin.accessToken}`}});
-    return (await response.text()).trimEnd().split('\r\n').slice(1);
+    return (await admin.get('/admin/audit/export', {search})).trimEnd().split('\r\n').slice(1);
 }
 
 describe('the audit log', () => {

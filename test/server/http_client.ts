@@ -28,7 +28,8 @@ export class HttpClient {
             headers: {...this.accessToken && {authorization: `Bearer ${this.accessToken}`}, ...headers},
             body: rawBody ?? JSON.stringify(body),
         });
-        return {status: response.status, headers: response.headers, body: await response.json()};
+        const isCsv = response.headers.get('content-type')?.startsWith('text/csv');
+        return {status: response.status, headers: response.headers, body: await (isCsv ? response.text() : response.json())};
     }
 
     /** Resolves to the response body, and rejects unless the status is 200. */
