@@ -37,6 +37,15 @@ async function authenticateRequest(services: Services, route: Route, request: Re
     }
 }
 
+async function assertRouteAccess(services: Services, route: Route, request: Request, session: Session): Promise<void> {
+    if (route.auth === 'admin' && !session.isAdmin) {
+        throw new MatrixError(403, 'M_FORBIDDEN', 'This request requires an administrator');
+    }
+    if (isGuestUser(session.userId)) {
+        await assertWithinGuestScope(services.database, session.userId, route.guests, request.params);
+    }
+}
+
 /** Applies the auth level, the guest scope and the rate limit of `route`. It runs before the body is read. */
 export async function authorizeRequest(services: Services, route: Route, request: Request): Promise<Session | undefined> {
     if (route.auth === 'none') {
@@ -46,12 +55,14 @@ export async function authorizeRequest(services: Services, route: Route, request
 
     const session = await authenticateRequest(services, route, request);
     await services.rateLimiter.consume(route.rateLimit, session.userId);
-    if (route.auth === 'admin' && !session.isAdmin) {
-        throw new MatrixError(403, 'M_FORBIDDEN', 'This request requires an administrator');
-    }
-    if (isGuestUser(session.userId)) {
-        await assertWithinGuestScope(services.database, session.userId, route.guests, request.params);
-    }
+    await assertRouteAccess(services, route, request, session);
     services.lastSeen.recordActivity(session, () => getClientAddress(request));
+    return session;
+}
+
+/** The client decides how long a body takes to arrive, and may have lost its access since `authorizeRequest`. */
+export async function reauthorizeRequest(services: Services, route: Route, request: Request): Promise<Session> {
+    const session = await authenticateRequest(services, route, request);
+    await assertRouteAccess(services, route, request, session);
     return session;
 }

@@ -1,6 +1,6 @@
 import {RawResponse} from '#api/route';
 
-import {authorizeRequest} from './authentication.ts';
+import {authorizeRequest, reauthorizeRequest} from './authentication.ts';
 import {createBodyReader, parseUrlParameters} from './request_input.ts';
 import {sendJson, sendRawResponse} from './responses.ts';
 
@@ -40,8 +40,11 @@ export function createRouteHandler(services: Services, route: Route): RequestHan
     const readBody = createBodyReader(route, services.settings);
 
     return async (request, response) => {
-        const session = await authorizeRequest(services, route, request);
+        let session = await authorizeRequest(services, route, request);
         const {body, rawBody} = await readBody(request, response);
+        if (session && request.body !== undefined) {
+            session = await reauthorizeRequest(services, route, request);
+        }
         const {params, query} = parseUrlParameters(route, request);
 
         let revocationError: MatrixError | undefined;
