@@ -140,6 +140,26 @@ test('a device that was offline when its account was deactivated wipes itself on
     expect(await listStoredData(app)).toEqual([]);
 });
 
+test.each([
+    ['a restart', (app: HeadlessApp) => app.restart()],
+    ['a reconnection', (app: HeadlessApp) => {
+        app.network.goOffline();
+        app.network.goOnline();
+    }],
+])('a locked device whose account is then deactivated wipes itself after %s', async (_description, resumeApp) => {
+    const user = await server.createUser();
+    const app = await startSignedInApp(server, user);
+    const {accountLifecycle} = server.services;
+    await accountLifecycle.setUserLocked({source: 'scim'}, user.userId, true);
+    await expect.poll(() => app.state).toMatchObject({status: 'sign_in', reason: 'locked'});
+    await accountLifecycle.deactivateUser({source: 'scim'}, user.userId);
+
+    await resumeApp(app);
+
+    await expect.poll(() => app.state.status).toBe('server_select');
+    expect(await listStoredData(app)).toEqual([]);
+});
+
 describe.each([
     ['an HTTP request', async ({app, routes}, error) => {
         routes.set('/user_directory/search', () => Response.json(error.toBody(), {status: error.status}));
@@ -165,7 +185,8 @@ describe.each([
         await causeError(fixture, error);
 
         await expect.poll(() => fixture.app.state).toMatchObject({status: 'sign_in', reason, userId: OWN_USER_ID});
-        expect(await listStoredData(fixture.app)).toEqual(['session.crypto_store_key', 'session.record', 'crypto-DEVICE', 'chancery.db']);
+        expect(await listStoredData(fixture.app)).
+            toEqual(['session.crypto_store_key', 'session.access_token', 'session.record', 'crypto-DEVICE', 'chancery.db']);
     });
 
     test.each([

@@ -10,6 +10,7 @@ import {ACCESS_TOKEN_KEY, CRYPTO_STORE_KEY, readSessionRecord, RECOVERY_KEY, wri
 import {AppError, toAppError} from '@utils/errors';
 import {logError} from '@utils/log';
 
+import {startDeactivationCheck} from './deactivation_check';
 import {LogoutQueue} from './logout_queue';
 import {openSession} from './open_session';
 import {logBackgroundFailure} from './session_task';
@@ -47,6 +48,7 @@ export class SessionManager {
     private readonly logoutQueue: LogoutQueue;
     private readonly mutex = new Mutex();
     private session?: Session;
+    private suspensionController?: AbortController;
 
     constructor(dependencies: RuntimeDependencies, store: StoreApi<RuntimeState>) {
         this.dependencies = dependencies;
@@ -87,6 +89,7 @@ export class SessionManager {
             if (isNewDevice) {
                 await this.prepareNewDevice(record);
             }
+            this.suspensionController?.abort();
             await this.dependencies.secureStore.setItem(ACCESS_TOKEN_KEY, accessToken);
             await writeSessionRecord(this.dependencies.settings, {account, status: 'active'});
             await this.startSession(account, async (session) => {
@@ -163,9 +166,26 @@ export class SessionManager {
         if (record.status === 'wiping') {
             await wipeSessionData(this.dependencies, record.account);
         } else {
-            await this.dependencies.secureStore.removeItem(ACCESS_TOKEN_KEY);
+            await this.watchSuspendedAccount(record.account);
         }
         this.setState(getSignedOutState(record));
+    }
+
+    /** A directory usually locks a leaver before it deletes them, and the device must still wipe itself. */
+    private async watchSuspendedAccount(account: Account): Promise<void> {
+        const accessToken = await this.dependencies.secureStore.getItem(ACCESS_TOKEN_KEY);
+        if (accessToken === null) {
+            return;
+        }
+
+        this.suspensionController = new AbortController();
+        const {signal} = this.suspensionController;
+        const onDeactivation = () => this.runTransition(async () => {
+            if (!signal.aborted) {
+                await this.storeAndApplyRecord({account, status: 'wiping', reason: 'deactivated'});
+            }
+        });
+        startDeactivationCheck(this.dependencies, {baseUrl: account.server.baseUrl, accessToken, signal, onDeactivation});
     }
 
     private async startSession(account: Account, prepareSession?: PrepareSession): Promise<void> {
@@ -200,6 +220,7 @@ export class SessionManager {
     }
 
     private async closeSession(): Promise<void> {
+        this.suspensionController?.abort();
         const {session} = this;
         if (session) {
             this.session = undefined;

@@ -8,7 +8,7 @@ import type {Account} from '@typings/session';
 export type SessionRecord = {
     account: Account;
 
-    /** `suspended` keeps the data without a token. `wiping` is stored first, so that the next start finishes an interrupted wipe. */
+    /** `suspended` keeps the data and the token. `wiping` is stored first, so that the next start finishes an interrupted wipe. */
     status: 'active' | 'suspended' | 'wiping';
     reason?: SignOutReason;
 };
