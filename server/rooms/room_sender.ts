@@ -1,8 +1,10 @@
 import {hash} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
 
+import {createGuestForbiddenError} from '#organisation/guests/guest_scope';
 import {MatrixError} from '@chancery/protocol/errors';
 import {EventType} from '@chancery/protocol/events';
+import {isGuestUser} from '@chancery/protocol/guest_api';
 import {getUserLevel} from '@chancery/protocol/power_levels';
 
 import {appendLocalEvent} from './admission/local_events.ts';
@@ -83,6 +85,9 @@ export class RoomSender {
         const {aliases, graph, membership} = this.#dependencies;
         if (type === EventType.Member) {
             return membership.sendMemberEvent({roomId, sender, target: stateKey}, content);
+        }
+        if (type === EventType.ThirdPartyInvite && isGuestUser(sender)) {
+            throw createGuestForbiddenError();
         }
         if (type === EventType.Redaction) {
             throw new MatrixError(400, 'M_INVALID_PARAM', 'A redaction cannot be a state event');

@@ -142,6 +142,15 @@ describe('a guest', () => {
         expect(await member.request('PUT', path, {body: {membership: 'invite'}})).toMatchObject({status: 200});
     });
 
+    it('cannot issue a third-party invite', async () => {
+        const {guest, roomId} = await createGuestRoom();
+        const path = buildRoomPath(roomId, 'state', 'm.room.third_party_invite', 'token');
+        const body = {display_name: 'Pat', key_validity_url: 'https://identity.test', public_key: 'key'};
+
+        expect(await guest.request('PUT', path, {body})).toMatchObject(GUEST_REFUSAL);
+        expect(await member.request('PUT', path, {body})).toMatchObject({status: 200});
+    });
+
     it('cannot return to a public room after being removed', async () => {
         const {guest, roomId} = await createGuestRoom({preset: 'public_chat'});
         await changeMembership(member, roomId, 'kick', guest);
