@@ -67,6 +67,15 @@ describe('deactivation', () => {
         expect(await readMemberLevels(admin, roomId)).toEqual({[bob.userId]: 0, [carol.userId]: 100});
     });
 
+    it('promotes a member if the remaining admin is locked', async ({server, admin, alice, bob, carol}) => {
+        const roomId = await createRoom(alice, [bob, carol]);
+        await requestPowerLevel(admin, roomId, bob, 100);
+        await server.services.accountLifecycle.setUserLocked({source: 'ldap'}, bob.userId, true);
+        await deactivateUser(admin, alice);
+
+        expect(await readMemberLevels(admin, roomId)).toEqual({[bob.userId]: 100, [carol.userId]: 100});
+    });
+
     it('of two admins at once leaves the room an admin', async ({admin, alice, bob, carol}) => {
         const roomId = await createRoom(alice, [bob, carol]);
         await requestPowerLevel(admin, roomId, bob, 100);

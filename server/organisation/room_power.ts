@@ -65,17 +65,21 @@ async function findFirstStaffMember(executor: SqlExecutor, userIds: string[]): P
 async function findSuccessor(batch: RoomBatch, room: RoomView, levels: PowerLevels, leaverId: string): Promise<string | undefined> {
     const isLocal = (userId: string) => getServerName(userId) === batch.signingKey.serverName;
     const admins = listRoomAdmins(room, levels);
-    if (!admins.includes(leaverId) || admins.some((userId) => userId !== leaverId && isLocal(userId))) {
+    const otherAdmins = admins.filter((userId) => userId !== leaverId);
+    if (!admins.includes(leaverId) || await findFirstStaffMember(batch.transaction, otherAdmins) !== undefined) {
         return undefined;
     }
 
     const joinedIds = rankMembers(room, levels).filter((userId) => userId !== leaverId);
     const staffId = await findFirstStaffMember(batch.transaction, joinedIds);
-    if (admins.length === 1) {
+    if (otherAdmins.length === 0) {
         return staffId ?? joinedIds[0] ?? rankMembers(room, levels, 'invite')[0];
     }
+    if (otherAdmins.every(isLocal)) {
+        return staffId;
+    }
 
-    // Only remote admins remain. The organisation keeps control of its own rooms, and appoints nobody in a partner's.
+    // A remote admin remains. The organisation keeps control of its own rooms, and appoints nobody in a partner's.
     const createEvent = await loadStateEvent(batch, room, CREATE_TUPLE);
     return createEvent && isLocal(createEvent.pdu.sender) ? staffId : undefined;
 }
