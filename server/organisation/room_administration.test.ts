@@ -129,3 +129,22 @@ it('searches the members of a room', async ({admin, alice, bob, carol}) => {
     const roomId = await createRoom(alice, [bob, carol]);
     expect((await admin.get(buildAdminRoomPath(roomId, 'members'), {search: 'caro'})).items).toMatchObject([{displayName: 'Carol'}]);
 });
+
+describe('a listing change that only the admin flag permits', () => {
+    it('is audited when it unpublishes a room', async ({admin, alice}) => {
+        const roomId = await createRoom(alice, [], {preset: 'public_chat'});
+        await alice.put(`${V3}/directory/list/room/${roomId}`, {visibility: 'public'});
+        await admin.put(`${V3}/directory/list/room/${roomId}`, {visibility: 'private'});
+
+        expect((await admin.get('/admin/audit', {search: roomId})).items).
+            toMatchObject([{action: 'room_unpublished', actorId: admin.userId}]);
+    });
+
+    it('is audited when it deletes an alias', async ({server, admin, alice}) => {
+        const alias = `#lobby:${server.services.settings.serverName}`;
+        const roomId = await createRoom(alice, [], {room_alias_name: 'lobby'});
+        await admin.requestOk('DELETE', `${V3}/directory/room/${encodeURIComponent(alias)}`);
+
+        expect((await admin.get('/admin/audit', {search: roomId})).items).toMatchObject([{action: 'alias_deleted', detail: alias}]);
+    });
+});

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {RoomAliasEntity} from '#database/entities/rooms';
+import {recordAudit, toConsoleActor} from '#organisation/audit_log';
 import {MatrixError} from '@chancery/protocol/errors';
 import {EventType} from '@chancery/protocol/events';
 import {getServerName, parseRoomAlias} from '@chancery/protocol/identifiers';
@@ -14,6 +15,7 @@ import {getHistoryVisibility} from './visibility.ts';
 import type {Session} from '#accounts/session';
 import type {Database} from '#database/database';
 import type {SqlExecutor} from '#database/sql';
+import type {Actor} from '#organisation/audit_log';
 import type {Settings} from '#settings/schema';
 import type {ResolvedAlias, RoomFederation} from './room_federation.ts';
 import type {RoomGraph} from './room_graph.ts';
@@ -42,19 +44,24 @@ export async function insertAlias(executor: SqlExecutor, alias: string, roomId: 
     return (await executor.query(statement, [alias, roomId, creator])).length > 0;
 }
 
-/** How a room is listed is up to administrators and to the members who may set its canonical alias. */
-export async function assertCanManageListing(graph: RoomGraph, {userId, isAdmin}: Session, roomId: string): Promise<void> {
-    if (isAdmin) {
-        return;
-    }
-
+/**
+ * How a room is listed is up to administrators and to the members who may set its canonical alias. Resolves to the actor for the
+ * audit record if only the admin flag permits the change.
+ */
+export async function authorizeListingChange(graph: RoomGraph, session: Session, roomId: string): Promise<Actor | undefined> {
+    const {userId, isAdmin} = session;
     const room = await graph.getLatestRoom(roomId);
-    assertJoined(room, userId);
     const levels = await loadPowerLevels(graph.events, room);
     const requiredLevel = getRequiredLevel(levels, EventType.CanonicalAlias, true);
-    if (getUserLevel(levels, userId) < requiredLevel) {
-        throw new MatrixError(403, 'M_FORBIDDEN', `Changing how the room is listed requires power level ${requiredLevel}`);
+    if (room.states.getMembership(room.currentStateId, userId) === 'join' && getUserLevel(levels, userId) >= requiredLevel) {
+        return undefined;
     }
+    if (isAdmin) {
+        return toConsoleActor(session);
+    }
+
+    assertJoined(room, userId);
+    throw new MatrixError(403, 'M_FORBIDDEN', `Changing how the room is listed requires power level ${requiredLevel}`);
 }
 
 export class RoomAliases {
@@ -76,10 +83,13 @@ export class RoomAliases {
     async deleteAlias(session: Session, alias: string): Promise<void> {
         const {database, graph} = this.#dependencies;
         const {roomId, creator} = await this.#getLocalAlias(alias);
-        if (creator !== session.userId) {
-            await assertCanManageListing(graph, session, roomId);
-        }
-        await database.manager.delete(RoomAliasEntity, {alias, roomId});
+        const actor = creator === session.userId ? undefined : await authorizeListingChange(graph, session, roomId);
+        await database.runTransaction(async (transaction) => {
+            await transaction.manager.delete(RoomAliasEntity, {alias, roomId});
+            if (actor) {
+                await recordAudit(transaction, actor, {action: 'alias_deleted', roomId, detail: alias});
+            }
+        });
     }
 
     async resolveAlias(alias: string): Promise<ResolvedAlias> {

@@ -1,7 +1,8 @@
 import {splitSearchWords} from '#accounts/search_terms';
+import {recordAudit} from '#organisation/audit_log';
 import {MatrixError} from '@chancery/protocol/errors';
 
-import {assertCanManageListing} from './room_aliases.ts';
+import {authorizeListingChange} from './room_aliases.ts';
 import {describeRoom} from './room_description.ts';
 import {isRoomListable} from './room_listing.ts';
 import {loadStateEvents, STRIPPED_STATE_TUPLES} from './room_state.ts';
@@ -59,11 +60,14 @@ export class RoomDirectory {
     async setPublished(session: Session, roomId: string, isPublished: boolean): Promise<void> {
         const {graph} = this.#dependencies;
         assertRoomExists(await graph.getLatestRoom(roomId));
-        await assertCanManageListing(graph, session, roomId);
+        const actor = await authorizeListingChange(graph, session, roomId);
         await graph.write(async (batch) => {
             const room = await batch.getRoom(roomId);
             if (isPublished && !await isRoomListable(batch, room)) {
                 throw new MatrixError(403, 'M_FORBIDDEN', 'Listing a room requires the join rule public, knock or knock_restricted');
+            }
+            if (actor && isPublished !== room.head.isPublished) {
+                await recordAudit(batch.transaction, actor, {action: isPublished ? 'room_published' : 'room_unpublished', roomId});
             }
             room.updateHead({isPublished});
         });
