@@ -12,6 +12,7 @@ export type Actor = {source: AuditSource; userId?: string};
 type AuditedAction = {action: AuditAction; userId?: string; roomId?: string; detail?: string};
 
 export const COMMAND_LINE_ACTOR: Actor = {source: 'command_line'};
+export const SCIM_ACTOR: Actor = {source: 'scim'};
 
 export function toConsoleActor({userId}: {userId: string}): Actor {
     return {source: 'console', userId};

@@ -5,6 +5,7 @@
  * usual auth rules. The administrator never joins the room. Repeating a change adds neither an event nor an audit entry.
  */
 import {RemovedCreatorEntity, RoomShutdownEntity} from '#database/entities/administration';
+import {assertCanEnterRoom} from '#rooms/room_entry';
 import {appendMemberEvent} from '#rooms/room_membership';
 import {loadPowerLevels} from '#rooms/room_state';
 import {EMPTY_STATE_ID} from '#rooms/store/state_history';
@@ -93,6 +94,7 @@ export class RoomAdministration {
             return;
         }
 
+        await assertCanEnterRoom(database, roomId, userId);
         const levels = await loadPowerLevels(graph.events, room);
         const sender = rankMembers(room, levels).find((memberId) => membership.isLocalUser(memberId) && !isGuestUser(memberId));
         if (sender === undefined || getUserLevel(levels, sender) < levels.invite) {

@@ -108,6 +108,26 @@ describe.concurrent('a linked group', () => {
         expect(await readMembership(roomId, person)).toBe('join');
     });
 
+    it('does not retry an invitation to a room that was shut down', async () => {
+        const [person, group] = [await createPerson(), await scim.createGroup()];
+        const roomId = await createLinkedRoom(group);
+        await admin.post(`/admin/rooms/${roomId}/shutdown`);
+
+        await scim.patch(group.path, {op: 'add', path: 'members', value: [{value: person.id}]});
+
+        expect(await readMembership(roomId, person)).toBeUndefined();
+    });
+
+    it('is audited as unlinked when it is deleted', async () => {
+        const group = await scim.createGroup();
+        const roomId = await createLinkedRoom(group);
+
+        await scim.request('DELETE', group.path);
+
+        expect((await admin.get('/admin/audit', {search: `group_unlinked ${roomId}`})).items).
+            toMatchObject([{source: 'scim', detail: group.displayName}]);
+    });
+
     it('does not lift a ban', async () => {
         const [person, group] = [await createPerson(), await scim.createGroup()];
         const roomId = await createLinkedRoom(group);

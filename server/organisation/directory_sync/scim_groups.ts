@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
-import {DirectoryGroupEntity} from '#database/entities/directory_sync';
+import {DirectoryGroupEntity, RoomGroupEntity} from '#database/entities/directory_sync';
+import {recordAudit, SCIM_ACTOR} from '#organisation/audit_log';
 
 import {addGroupMembers, lockGroup, removeGroupMembers, replaceGroupMembers} from './group_members.ts';
 import {createNotFoundError, listResources, loadResource, rethrowAsConflict} from './scim_resources.ts';
@@ -86,10 +87,13 @@ export class ScimGroups {
     }
 
     /** Its members leave the group, and therefore its rooms. */
-    deleteGroup({id}: ScimGroup): Promise<void> {
+    deleteGroup({id, attributes}: ScimGroup): Promise<void> {
         return this.#database.runTransaction(async (transaction) => {
             await lockGroup(transaction, id);
             await replaceGroupMembers(transaction, id, []);
+            for (const {roomId} of await transaction.manager.findBy(RoomGroupEntity, {groupId: id})) {
+                await recordAudit(transaction, SCIM_ACTOR, {action: 'group_unlinked', roomId, detail: attributes.displayName});
+            }
             await transaction.manager.delete(DirectoryGroupEntity, {groupId: id});
         });
     }
