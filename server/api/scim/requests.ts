@@ -63,12 +63,12 @@ export function parseOperations(body: unknown, attributeNames: string[]): Operat
         filter(({path}) => attributeNames.some((name) => name.toLowerCase() === getAttributeName(path)));
 }
 
-/** Returns the entries of a request body that `names` lists, in any letter case. */
+/** Returns the entries of a request body that `names` lists, in any letter case. Null means unassigned (RFC 7643, section 2.5). */
 export function pickAttributes(body: unknown, names: string[]): Record<string, unknown> {
     const valuesByName = new Map(Object.entries(parseInput(jsonObjectSchema, body, 'M_BAD_JSON')).map(([name, value]) => (
         [name.toLowerCase(), value]
     )));
-    return Object.fromEntries(names.map((name) => [name, valuesByName.get(name.toLowerCase())]));
+    return Object.fromEntries(names.map((name) => [name, valuesByName.get(name.toLowerCase()) ?? undefined]));
 }
 
 /** scimmy reports some invalid input as a `TypeError`. */

@@ -163,6 +163,14 @@ describe('a provisioned user', () => {
             toEqual([{source: 'scim', action: 'user_created'}, {source: 'scim', action: 'user_locked'}]);
     });
 
+    it('has a change of subject audited, since it decides who signs in to the account', async () => {
+        const [resource, subject] = [await scim.createUser(), randomUUID()];
+        await scim.patch(resource.path, {op: 'replace', path: 'externalId', value: subject});
+
+        expect(await server.services.database.query('SELECT action, user_id FROM audit_entries WHERE detail = $1', [subject])).
+            toEqual([{action: 'sign_in_subject_changed', user_id: await getUserId(resource)}]);
+    });
+
     it('takes a new name from a patch without a path', async () => {
         const {resource, user} = await provisionAndSignIn();
         const value = {'name.givenName': 'Ada', 'name.familyName': 'Archer', [`${ENTERPRISE_SCHEMA}:employeeNumber`]: '7'};
@@ -222,6 +230,19 @@ describe('user requests', () => {
 
     it.each(['userName sw "a"', 'title eq "a"', 'id eq "a" or id eq "b"', 'not (id eq "a")', 'id'])('refuse %s', async (filter) => {
         expect(await scim.get('/Users', {filter})).toMatchObject({status: '400', scimType: 'invalidFilter'});
+    });
+
+    it("answer Entra ID's query for a manager with an empty list", async () => {
+        const [user, manager] = [await scim.createUser(), await scim.createUser()];
+        const filter = `id eq "${user.id}" and manager eq "${manager.id}"`;
+
+        expect(await scim.get('/Users', {filter, attributes: 'id'})).toMatchObject({totalResults: 0, Resources: []});
+    });
+
+    it('take null for an unassigned attribute', async () => {
+        const body = {userName: randomUUID(), externalId: randomUUID(), emails: null, name: null};
+
+        expect(await scim.request('POST', '/Users', body)).toMatchObject({status: 201});
     });
 
     it('page in a stable order', async () => {

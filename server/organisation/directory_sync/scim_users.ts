@@ -8,10 +8,11 @@
 import {randomUUID} from 'node:crypto';
 
 import SCIMMY from 'scimmy';
+import {Not} from 'typeorm';
 
 import {ScimUserEntity} from '#database/entities/directory_sync';
 import {ExternalIdentityEntity} from '#database/entities/sign_in';
-import {recordAudit} from '#organisation/audit_log';
+import {recordAudit, SCIM_ACTOR} from '#organisation/audit_log';
 import {cleanDisplayName} from '#sign_in/providers/attributes';
 import {emailSchema} from '@chancery/protocol/account_api';
 
@@ -21,12 +22,9 @@ import {createConflictError, listResources, loadResource, rethrowAsConflict} fro
 import type {Profiles} from '#accounts/profiles';
 import type {Database} from '#database/database';
 import type {AccountLifecycle} from '#organisation/account_lifecycle';
-import type {Actor} from '#organisation/audit_log';
 import type {ExternalAccounts} from '#sign_in/external_accounts';
 import type {ExternalProfile} from '#sign_in/providers/types';
 import type {ListRequest, ResourcePage, ResourceTable, ScimClient, UserAttributes} from './scim_resources.ts';
-
-const SCIM_ACTOR: Actor = {source: 'scim'};
 
 const USER_TABLE: ResourceTable = {
     columns: `
@@ -40,6 +38,9 @@ const USER_TABLE: ResourceTable = {
         ['username', 'folded_user_name = ?'],
         ['externalid', 'external_id = ?'],
         ['emails', "EXISTS (SELECT FROM jsonb_array_elements(attributes -> 'emails') AS entry WHERE lower(entry ->> 'value') = lower(?))"],
+
+        // Entra ID queries a user's manager before it updates them. No manager is stored, so nobody matches.
+        ['manager', "attributes ->> 'manager' = ?"],
     ]),
 };
 
@@ -112,9 +113,13 @@ export class ScimUsers {
 
         const attributes = {...requested, externalId: requested.externalId ?? previous.externalId};
         const profile = buildProfile(client, attributes);
-        await database.runTransaction(async ({manager}) => {
-            await manager.update(ScimUserEntity, {scimId: id}, toColumns(attributes));
-            await manager.update(ExternalIdentityEntity, {userId}, {subject: profile.subject});
+        await database.runTransaction(async (transaction) => {
+            const {subject} = profile;
+            await transaction.manager.update(ScimUserEntity, {scimId: id}, toColumns(attributes));
+            const {affected} = await transaction.manager.update(ExternalIdentityEntity, {userId, subject: Not(subject)}, {subject});
+            if (affected === 1) {
+                await recordAudit(transaction, SCIM_ACTOR, {action: 'sign_in_subject_changed', userId, detail: subject});
+            }
         }).catch(rethrowAsConflict);
 
         await externalAccounts.resolveAccount(client, profile);
