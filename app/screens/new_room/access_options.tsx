@@ -21,6 +21,9 @@ export default function AccessOptions({control}: Props) {
     const encryptionDescription = isPrivate ?
             intl.formatMessage({id: 'new_room.encryption.locked', defaultMessage: 'Always on in private rooms'}) :
             intl.formatMessage({id: 'new_room.encryption.description', defaultMessage: "Once on, it can't be turned off"});
+    const publicDescription = !isPrivate && access.federate ?
+            intl.formatMessage({id: 'new_room.public.federated', defaultMessage: 'Anyone in your organisation or a connected one'}) :
+            intl.formatMessage({id: 'new_room.public.description', defaultMessage: 'Anyone in your organisation'});
 
     return (
         <>
@@ -38,7 +41,7 @@ export default function AccessOptions({control}: Props) {
                 <RadioRow
                     icon='domain'
                     label={intl.formatMessage({id: 'new_room.public', defaultMessage: 'Public'})}
-                    description={intl.formatMessage({id: 'new_room.public.description', defaultMessage: 'Anyone in your organisation'})}
+                    description={publicDescription}
                     isSelected={!isPrivate}
                     onSelect={() => visibility.onChange('public')}
                 />
