@@ -10,7 +10,7 @@ import {RequestType, type OlmMachine} from '@matrix-org/matrix-sdk-crypto-wasm';
 import {isJsonObject} from '@chancery/protocol/events';
 import {getServerName} from '@chancery/protocol/identifiers';
 
-import {hasDevices, hasRecipientDevice} from './devices.ts';
+import {hasDevices, hasRecipientDevice, unblockSignedDevices} from './devices.ts';
 import {consumeIdentifier, isSupportedUserId} from './identifiers.ts';
 import {createKeyQuery, getOutgoingRequestsOfType} from './requests.ts';
 
@@ -72,6 +72,7 @@ export class DeviceTracker {
             this.retryTsByServerName.delete(getServerName(userId));
             this.hasRecipientDeviceByUserId.delete(userId);
         }
+        await Promise.all(userIds.filter(isSupportedUserId).map((userId) => unblockSignedDevices(this.machine, userId)));
         await this.store.setStatus(userIds.filter((userId) => this.queryIdsByUserId.get(userId) === handle.id), 'current');
     }
 

@@ -40,13 +40,21 @@ export async function hasRecipientDevice(machine: OlmMachine, userId: string): P
     return !identity;
 }
 
-/** Blocks the devices that `userId` has not cross-signed, except the current device, and unblocks the rest. */
+/** Blocks the devices that `userId` has not cross-signed, except the current device. */
 export async function blockUnsignedDevices(machine: OlmMachine, userId: string): Promise<void> {
     const currentDeviceId = userId === consumeIdentifier(machine.userId) ? consumeIdentifier(machine.deviceId) : undefined;
     for (using device of await getDevices(machine, userId)) {
-        const shouldBlock = consumeIdentifier(device.deviceId) !== currentDeviceId && !device.isCrossSignedByOwner();
-        if (shouldBlock !== device.isBlacklisted()) {
-            await device.setLocalTrust(shouldBlock ? LocalTrust.BlackListed : LocalTrust.Unset);
+        if (!device.isBlacklisted() && consumeIdentifier(device.deviceId) !== currentDeviceId && !device.isCrossSignedByOwner()) {
+            await device.setLocalTrust(LocalTrust.BlackListed);
+        }
+    }
+}
+
+/** A block withholds not only room keys but also other Olm messages, such as group call signalling. */
+export async function unblockSignedDevices(machine: OlmMachine, userId: string): Promise<void> {
+    for (using device of await getDevices(machine, userId)) {
+        if (device.isBlacklisted() && device.isCrossSignedByOwner()) {
+            await device.setLocalTrust(LocalTrust.Unset);
         }
     }
 }
