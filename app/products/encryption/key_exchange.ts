@@ -17,6 +17,7 @@ export class KeyExchange {
     private readonly userId: string;
     private readonly outgoingMutex = new Mutex();
     private readonly claimMutex = new Mutex();
+    private readonly changeCountsByUserId = new Map<string, number>();
     private publication?: Promise<void>;
 
     constructor(engine: EngineClient, sender: RequestSender, userId: string) {
@@ -47,10 +48,27 @@ export class KeyExchange {
      * Updates the device lists of `userIds` and establishes an Olm session with each of their devices.
      * Resolves with the other servers for whose users that failed.
      */
-    async prepareRecipients(userIds: string[]): Promise<string[]> {
+    prepareRecipients(userIds: string[]): Promise<string[]> {
+        return this.runWithRecipients(userIds, (unreachableServerNames) => Promise.resolve(unreachableServerNames));
+    }
+
+    /**
+     * Prepares `userIds` as `prepareRecipients` does, then runs `operation`. A concurrent key query can store a device after
+     * the claim, and the engine skips a device without an Olm session. In that case the claim and `operation` are repeated.
+     */
+    async runWithRecipients<Result>(userIds: string[], operation: (unreachableServerNames: string[]) => Promise<Result>): Promise<Result> {
         await this.publishKeys();
         const failedServerNames = await this.updateDeviceLists(userIds);
-        return [...failedServerNames, ...await this.claimKeys(excludeServers(userIds, failedServerNames))];
+        const changeCount = this.countDeviceChanges(userIds);
+        const result = await operation([...failedServerNames, ...await this.claimKeys(excludeServers(userIds, failedServerNames))]);
+        return this.countDeviceChanges(userIds) === changeCount ? result : this.runWithRecipients(userIds, operation);
+    }
+
+    /** Call with the users whose devices an engine call has changed, before the next call resolves. */
+    recordDeviceChanges(userIds: string[]): void {
+        for (const userId of userIds) {
+            this.changeCountsByUserId.set(userId, this.countDeviceChanges([userId]) + 1);
+        }
     }
 
     /** Fetches the keys of `userIds` whether or not sync has reported a change. Resolves with the servers that did not answer. */
@@ -61,6 +79,10 @@ export class KeyExchange {
 
     async queryOwnKeys(): Promise<void> {
         await this.queryKeys([this.userId]);
+    }
+
+    private countDeviceChanges(userIds: string[]): number {
+        return userIds.reduce((count, userId) => count + (this.changeCountsByUserId.get(userId) ?? 0), 0);
     }
 
     private async sendQuery(query: OutgoingRequest, userIds: string[]): Promise<string[]> {

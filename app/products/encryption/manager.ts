@@ -45,6 +45,7 @@ export function createEncryptionManager(options: EncryptionManagerOptions): Encr
     const abortController = new AbortController();
     const sendPendingRequests = () => keyExchange.sendPendingRequests().finally(options.onRequestsSent);
     const requestTask = new BackgroundTask(abortController.signal, sendPendingRequests, options.onBackgroundError);
+    listeners.add(({userIds}) => keyExchange.recordDeviceChanges(userIds));
 
     return {
         services: {engine, sender, keyExchange, subscribe: (listener) => listeners.add(listener)},
@@ -66,10 +67,11 @@ export function createEncryptionManager(options: EncryptionManagerOptions): Encr
             }
             requestTask.requestRun();
         },
-        encryptEvent: async (room, event, checkUnreachableServers) => {
-            const unreachableServerNames = await keyExchange.prepareRecipients(getRecipientIds(room, options.userId));
-            await checkUnreachableServers?.(unreachableServerNames);
-            return roomEncryptor.encryptEvent(room, event);
+        encryptEvent: (room, event, checkUnreachableServers) => {
+            return keyExchange.runWithRecipients(getRecipientIds(room, options.userId), async (unreachableServerNames) => {
+                await checkUnreachableServers?.(unreachableServerNames);
+                return roomEncryptor.encryptEvent(room, event);
+            });
         },
         decryptEvents: async (events) => {
             const results = await engine.call('decryptEvents', events);

@@ -2,7 +2,7 @@ import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
 import {createDevice, replaceIdentity, startConversation, startDevice, startDeviceWithoutIdentity} from '@test/crypto/device_fixture';
 import {createExternalIdentity} from '@test/crypto/external_identity';
-import {createEncryptedRoom} from '@test/crypto/test_device';
+import {createEncryptedRoom, forwardRequest} from '@test/crypto/test_device';
 import {V3} from '@test/server/http_client';
 import {startTestServer, type TestServer} from '@test/server/test_server';
 
@@ -53,6 +53,21 @@ describe('recipient devices', () => {
         expect(await newDevice.syncAndDecrypt(await unverifiedSender.sendText(room, 'second'))).toMatchObject({content: {body: 'second'}});
     });
 
+    it('encrypts a device event for a signed device that was blocked before', async () => {
+        const alice = await startDevice(await server.createUser());
+        const [bob, carol] = await Promise.all([server.createUser(), server.createUser()]);
+        const identity = await createExternalIdentity(bob);
+        const {user: {userId, deviceId}} = await startDevice(await server.logIn(bob));
+        await alice.sendText(await createEncryptedRoom(alice.user, [bob, carol]), 'first');
+        const {engine, keyExchange} = alice.manager.services;
+
+        await identity.signDevice(deviceId);
+        await keyExchange.queryKeys([userId]);
+
+        const content = await engine.call('encryptDeviceEvent', {address: {userId, deviceId}, event: {type: 'm.dummy', content: {}}});
+        expect(content).toHaveProperty('ciphertext');
+    });
+
     it('shares with unsigned devices only for the user who has no identity', async () => {
         const {alice, bob} = await startConversation(server);
         const unsignedDevice = await startDevice(await server.logIn(bob.user));
@@ -70,6 +85,7 @@ describe('recipient devices', () => {
         const unsignedDevice = createDevice(await server.logIn(bob.user));
         unverifiedSender.interceptRequest = async (path, send) => {
             if (path.endsWith('/keys/claim')) {
+                unverifiedSender.interceptRequest = forwardRequest;
                 await unsignedDevice.start();
                 unverifiedSender.changedUserIds.length = 0;
                 await unverifiedSender.sync();
@@ -130,6 +146,24 @@ describe('invitees', () => {
         await invitee.start();
 
         expect(await invitee.syncAndDecrypt(await alice.sendText(room, 'third'))).toMatchObject({content: {body: 'third'}});
+    });
+
+    it.each(['/keys/claim', '/sendToDevice/'])('shares with a first device that appears during a request to %s', async (endpoint) => {
+        const {alice, bob} = await startConversation(server);
+        const invitee = createDevice(await server.createUser());
+        const room = await createEncryptedRoom(alice.user, [bob.user], [invitee.user]);
+        alice.interceptRequest = async (path, send) => {
+            if (path.includes(endpoint)) {
+                alice.interceptRequest = forwardRequest;
+                await invitee.start();
+                await alice.manager.services.keyExchange.queryKeys([invitee.user.userId]);
+            }
+            return send();
+        };
+
+        const event = await alice.sendText(room, 'hello');
+
+        expect(await invitee.syncAndDecrypt(event)).toMatchObject({content: {body: 'hello'}});
     });
 });
 

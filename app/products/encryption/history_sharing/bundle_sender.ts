@@ -142,22 +142,22 @@ export class BundleSender {
 
     /** A granted key that this device lacks stays owed, for the device that created it. */
     private async deliverBundle(delivery: BundleDelivery): Promise<void> {
-        const {engine} = this.session.encryption.services;
+        const {engine, keyExchange} = this.session.encryption.services;
         const bundle = await engine.call('buildBundle', delivery);
         if (bundle) {
-            await this.transmitBundle(delivery, bundle);
+            await keyExchange.runWithRecipients([delivery.userId], ([unreachableServerName]) => {
+                if (unreachableServerName !== undefined) {
+                    throw new AppError('remote_unreachable', `Cannot fetch device keys from ${unreachableServerName}`);
+                }
+                return this.transmitBundle(delivery, bundle);
+            });
         }
         const sentIds = new Set(bundle?.sessionIds);
         await engine.call('completeDelivery', {...delivery, sessionIds: delivery.sessionIds.filter((id) => sentIds.has(id))});
     }
 
     private async transmitBundle(delivery: BundleDelivery, {ciphertext, encryptionInfo}: EncryptedBundle): Promise<void> {
-        const {client, encryption: {services: {engine, keyExchange, sender}}} = this.session;
-        const [unreachableServerName] = await keyExchange.prepareRecipients([delivery.userId]);
-        if (unreachableServerName !== undefined) {
-            throw new AppError('remote_unreachable', `Cannot fetch device keys from ${unreachableServerName}`);
-        }
-
+        const {client, encryption: {services: {engine, sender}}} = this.session;
         const mxcUri = await uploadBytes(client, toByteArray(ciphertext));
         const requests = await engine.call('announceBundle', {delivery, mxcUri, encryptionInfo});
         if (requests.length === 0) {
