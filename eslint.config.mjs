@@ -50,7 +50,7 @@ export default defineConfig([
         },
     },
     {
-        files: ['public/*_worklet.js'],
+        files: ['{,dev/}public/*_worklet.js'],
         languageOptions: {globals: globals.audioWorklet},
     },
     {
