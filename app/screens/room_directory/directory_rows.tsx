@@ -6,6 +6,7 @@ import LoadingState from '@components/loading_state';
 import {RESULT_LIST_PROPS} from '@components/search_layout';
 import {useSession} from '@context/session';
 import {useLiveQuery} from '@hooks/live_query';
+import {useScrollReset} from '@hooks/scroll_reset';
 import {observeOwnMemberships} from '@queries/own_memberships';
 
 import DirectoryRow from './directory_row';
@@ -13,14 +14,16 @@ import DirectoryRow from './directory_row';
 import type {DirectoryRoom} from '@typings/room_details';
 
 type Props = {
+    searchTerm: string;
     rooms: DirectoryRoom[];
     isFetchingNextPage: boolean;
     onEndReached: () => void;
     onOpenRoom: (roomId: string) => void;
 };
 
-export default function DirectoryRows({rooms, isFetchingNextPage, onEndReached, onOpenRoom}: Props) {
+export default function DirectoryRows({searchTerm, rooms, isFetchingNextPage, onEndReached, onOpenRoom}: Props) {
     const session = useSession();
+    const listRef = useScrollReset<DirectoryRoom>(searchTerm);
     const {data: memberships} = useLiveQuery(useMemo(() => observeOwnMemberships(session), [session]));
 
     // A room whose size changes between two requests can appear on two pages.
@@ -29,6 +32,7 @@ export default function DirectoryRows({rooms, isFetchingNextPage, onEndReached, 
     return memberships && (
         <FlashList
             {...RESULT_LIST_PROPS}
+            ref={listRef}
             data={uniqueRooms}
             renderItem={({item}) => (
                 <DirectoryRow

@@ -73,7 +73,7 @@ export default function RoomDirectory({navigation}: MainScreenProps<'RoomDirecto
                 )}
                 {rooms && rooms.length > 0 && (
                     <DirectoryRows
-                        key={searchTerm}
+                        searchTerm={searchTerm}
                         rooms={rooms}
                         isFetchingNextPage={isFetchingNextPage}
                         onEndReached={loadNextPage}

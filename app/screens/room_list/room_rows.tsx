@@ -1,9 +1,10 @@
-import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {FlashList, type ListRenderItem} from '@shopify/flash-list';
+import {useCallback, useState} from 'react';
 import {Platform} from 'react-native';
 
 import ListCell from '@components/list_cell';
 import {useCurrentDayTs} from '@hooks/current_day';
+import {useScrollReset} from '@hooks/scroll_reset';
 
 import RoomMenu from './room_menu';
 import RoomRow from './room_row';
@@ -27,7 +28,7 @@ const SCROLL_ANCHORING = {disabled: true};
 const KEYBOARD_DISMISS_MODE = Platform.select({native: 'on-drag'} as const);
 
 export default function RoomRows({rooms, selectionKey, openRoomId, onOpenRoom}: Props) {
-    const listRef = useRef<FlashListRef<RoomListRow>>(null);
+    const listRef = useScrollReset<RoomListRow>(selectionKey);
     const currentDayTs = useCurrentDayTs();
     const [menu, setMenu] = useState<{roomId: string; position: MenuPosition}>();
     const menuRoom = menu && rooms.find((room) => room.roomId === menu.roomId);
@@ -35,8 +36,6 @@ export default function RoomRows({rooms, selectionKey, openRoomId, onOpenRoom}: 
     if (menu && !menuRoom) {
         setMenu(undefined);
     }
-
-    useEffect(() => listRef.current?.scrollToTop({animated: false}), [selectionKey]);
 
     const renderRow = useCallback<ListRenderItem<RoomListRow>>(({item}) => (
         <RoomRow

@@ -11,6 +11,7 @@ import LoadingState from '@components/loading_state';
 import SearchLayout, {RESULT_LIST_PROPS} from '@components/search_layout';
 import {useDebouncedValue} from '@hooks/debounced_value';
 import {useRemotePages} from '@hooks/remote_pages';
+import {useScrollReset} from '@hooks/scroll_reset';
 import {COMMON_MESSAGES} from '@i18n/common_messages';
 
 import type {PageQuery} from '@admin/client';
@@ -52,6 +53,7 @@ export default function SearchList<Item>(props: SearchListProps<Item>) {
     const search = useDebouncedValue(text.trim().slice(0, MAX_ADMIN_SEARCH_LENGTH), SEARCH_DEBOUNCE_MS);
     const pages = useRemotePages([ADMIN_QUERY_KEY, ...queryKey, search], (token) => fetchPage({search, token}));
     const {items, errorMessage} = pages;
+    const listRef = useScrollReset<Item>(search);
 
     // An insertion between two requests moves an item to the next page.
     const uniqueItems = useMemo(() => [...new Map(items?.map((item) => [getItemKey(item), item])).values()], [items, getItemKey]);
@@ -75,7 +77,7 @@ export default function SearchList<Item>(props: SearchListProps<Item>) {
             {uniqueItems.length > 0 && (
                 <FlashList
                     {...RESULT_LIST_PROPS}
-                    key={search}
+                    ref={listRef}
                     data={uniqueItems}
                     renderItem={({item}) => renderItem(item)}
                     keyExtractor={getItemKey}
