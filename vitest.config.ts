@@ -20,7 +20,7 @@ export default defineConfig({
         maxWorkers: 3,
         projects: [
             {extends: true, test: {name: 'node', include: ['**/*.test.ts'], exclude: ['**/node_modules', 'test/interop']}},
-            {extends: true, test: {name: 'interop', include: ['test/interop/**/*.test.ts']}},
+            {extends: true, test: {name: 'interop', include: ['test/{interop,scenarios}/**/*.test.ts'], provide: {homeserver: 'synapse'}}},
         ],
     },
 });
