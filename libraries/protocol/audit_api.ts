@@ -12,8 +12,10 @@ const auditActionSchema = z.enum([
     'login_reset',
     'member_invited',
     'member_removed',
+    'message_reported',
     'power_level_changed',
     'room_published',
+    'room_reported',
     'room_shut_down',
     'room_unpublished',
     'servers_allowed',
@@ -23,11 +25,12 @@ const auditActionSchema = z.enum([
     'user_deactivated',
     'user_locked',
     'user_reactivated',
+    'user_reported',
     'user_unlocked',
 ]);
 
 /** `invitation` is a member who invited a guest. `provider` is an identity provider whose groups were applied at a sign-in. */
-const auditSourceSchema = z.enum(['command_line', 'console', 'invitation', 'ldap', 'provider', 'scim']);
+const auditSourceSchema = z.enum(['command_line', 'console', 'invitation', 'ldap', 'provider', 'report', 'scim']);
 
 export const auditEntrySchema = z.object({
     id: z.number(),

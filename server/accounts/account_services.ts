@@ -23,10 +23,8 @@ export function createAccountServices(dependencies: Infrastructure & {deviceList
     resources.defer(() => lastSeen.stop());
 
     const sessions = new Sessions(dependencies);
-    if (Number.isFinite(dependencies.settings.sessionLifetimeMs)) {
-        const task = {name: 'endExpiredConnections', intervalMs: EXPIRY_CHECK_INTERVAL_MS, run: () => sessions.endExpiredConnections()};
-        resources.use(startPeriodicTask(task, dependencies.logger));
-    }
+    const task = {name: 'endExpiredConnections', intervalMs: EXPIRY_CHECK_INTERVAL_MS, run: () => sessions.endExpiredConnections()};
+    resources.use(startPeriodicTask(task, dependencies.logger));
 
     const users = new Users(dependencies);
     const {authStages, ...authenticators} = createAuthenticators({...dependencies, users}, resources);

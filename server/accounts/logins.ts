@@ -2,14 +2,17 @@ import {randomInt} from 'node:crypto';
 
 import {DeviceEntity, UserEntity} from '#database/entities/accounts';
 import {prepareStatement} from '#database/sql';
-import {generateToken, hashToken} from '#utils/tokens';
+import {hashToken} from '#utils/tokens';
 import {MatrixError} from '@chancery/protocol/errors';
 
 import {createLockedError, isUserLocked} from './locking.ts';
+import {createRenewal, generateAccessToken} from './refresh_tokens.ts';
 
 import type {User} from '#database/entities/accounts';
 import type {SqlExecutor} from '#database/sql';
+import type {Settings} from '#settings/schema';
 import type {Stream} from '#stream/stream';
+import type {Renewal} from './refresh_tokens.ts';
 import type {DeviceAddress} from './session.ts';
 import type {EntityManager} from 'typeorm';
 
@@ -21,8 +24,9 @@ const UPSERT_DEVICE_AND_TOKEN = prepareStatement(`
         INSERT INTO devices (user_id, device_id, display_name, last_seen_ts, last_seen_ip) VALUES ($1, $2, $3, $4, $5)
         ON CONFLICT (user_id, device_id) DO UPDATE SET last_seen_ts = excluded.last_seen_ts, last_seen_ip = excluded.last_seen_ip
     )
-    INSERT INTO access_tokens (user_id, device_id, token_hash, issued_ts) VALUES ($1, $2, $6, $7)
-    ON CONFLICT (user_id, device_id) DO UPDATE SET token_hash = excluded.token_hash, issued_ts = excluded.issued_ts
+    INSERT INTO access_tokens (user_id, device_id, token_hash, issued_ts, expires_ts, refresh_token_hash) VALUES ($1, $2, $6, $7, $8, $9)
+    ON CONFLICT (user_id, device_id) DO UPDATE SET token_hash = excluded.token_hash, issued_ts = excluded.issued_ts,
+        expires_ts = excluded.expires_ts, refresh_token_hash = excluded.refresh_token_hash, previous_refresh_token_hash = NULL
 `);
 
 export type Authentication = {
@@ -44,10 +48,14 @@ type LoginRequest = Authentication & {
 
     /** Ignores a `deviceId` that does not exist. A deleted device has lost its published keys, so its client must start afresh. */
     resumesDevice?: boolean;
+
+    /** Issues a short-lived access token and a refresh token. */
+    isRefreshable?: boolean;
 };
 
 export type Credentials = DeviceAddress & {
     accessToken: string;
+    renewal?: Renewal;
     isAdmin: boolean;
 };
 
@@ -81,15 +89,18 @@ async function assertCanLogIn(transaction: SqlExecutor, user: User, {passwordHas
 /** The last step of every way of signing in, and therefore the one place that refuses deactivated and locked accounts. */
 export class Logins {
     readonly #stream: Stream;
+    readonly #settings: Settings;
 
-    constructor({stream}: {stream: Stream}) {
+    constructor({stream, settings}: {stream: Stream; settings: Settings}) {
         this.#stream = stream;
+        this.#settings = settings;
     }
 
     /** The caller has already verified the identity of `userId`. */
     issueCredentials(request: LoginRequest): Promise<Credentials> {
         const {userId, clientAddress, deviceName, authenticatedTs = Date.now()} = request;
-        const accessToken = `chy_${generateToken()}`;
+        const accessToken = generateAccessToken();
+        const renewal = request.isRefreshable ? createRenewal(this.#settings, authenticatedTs) : undefined;
 
         return this.#stream.write(async (transaction) => {
             const user = await transaction.manager.findOneByOrFail(UserEntity, {userId});
@@ -97,9 +108,9 @@ export class Logins {
 
             const deviceId = await selectDeviceId(transaction.manager, request);
             const parameters = [userId, deviceId, deviceName, Date.now(), clientAddress, hashToken(accessToken), authenticatedTs];
-            await transaction.query(UPSERT_DEVICE_AND_TOKEN, parameters);
+            await transaction.query(UPSERT_DEVICE_AND_TOKEN, [...parameters, renewal?.expiresTs, renewal && hashToken(renewal.refreshToken)]);
             transaction.notify('session', userId);
-            return {userId, deviceId, accessToken, isAdmin: user.isAdmin};
+            return {userId, deviceId, accessToken, renewal, isAdmin: user.isAdmin};
         });
     }
 }

@@ -9,4 +9,7 @@ export type Session = DeviceAddress & {
     isLocked: boolean;
     tokenHash: string;
     issuedTs: number;
+
+    /** When the access token has to be refreshed. Null if the session has no refresh token. */
+    expiresTs: number | null;
 };

@@ -26,11 +26,15 @@ const MAX_CACHED_SESSIONS = 100_000;
 const CACHE_TTL_MS = 60_000;
 
 const SELECT_SESSION = prepareStatement(`
-    SELECT user_id AS "userId", device_id AS "deviceId", is_admin AS "isAdmin", issued_ts AS "issuedTs",
+    SELECT user_id AS "userId", device_id AS "deviceId", is_admin AS "isAdmin", issued_ts AS "issuedTs", expires_ts AS "expiresTs",
         ${IS_LOCKED_SQL} AS "isLocked", deactivated_ts IS NOT NULL AS "isDeactivated"
     FROM access_tokens JOIN users USING (user_id)
     WHERE token_hash = $1
 `);
+
+const REVOKE_PREVIOUS_REFRESH_TOKEN = `
+    UPDATE access_tokens SET previous_refresh_token_hash = NULL WHERE token_hash = $1 AND previous_refresh_token_hash IS NOT NULL
+`;
 
 type SessionRow = Omit<Session, 'tokenHash'> & {isDeactivated: boolean};
 
@@ -87,6 +91,11 @@ export class Sessions {
         return this.#getSession(hashToken(accessToken));
     }
 
+    /** Rejects as `authenticate` does, except that the access token's own expiry is ignored. */
+    async assertRefreshable(tokenHash: string): Promise<void> {
+        this.#assertActive({...await loadSession(this.#database, tokenHash), expiresTs: null});
+    }
+
     assertNotExpired(session: Session): void {
         if (this.#hasExpired(session)) {
             throw new MatrixError(401, 'M_UNKNOWN_TOKEN', 'The access token has expired', {soft_logout: true});
@@ -130,16 +139,20 @@ export class Sessions {
         }
     }
 
-    #hasExpired({issuedTs}: Session): boolean {
-        return Date.now() - issuedTs >= this.#lifetimeMs;
+    #hasExpired({issuedTs, expiresTs}: Session): boolean {
+        return Date.now() >= Math.min(issuedTs + this.#lifetimeMs, expiresTs ?? Infinity);
     }
 
-    async #getActiveSession(tokenHash: string): Promise<Session> {
-        const session = await this.#getSession(tokenHash);
+    #assertActive(session: Session): void {
         if (session.isLocked) {
             throw createLockedError();
         }
         this.assertNotExpired(session);
+    }
+
+    async #getActiveSession(tokenHash: string): Promise<Session> {
+        const session = await this.#getSession(tokenHash);
+        this.#assertActive(session);
         return session;
     }
 
@@ -150,6 +163,9 @@ export class Sessions {
     async #loadIntoCache(tokenHash: string): Promise<Session> {
         const invalidationCount = this.#invalidationCount;
         const session = await loadSession(this.#database, tokenHash);
+        if (session.expiresTs !== null) {
+            await this.#database.query(REVOKE_PREVIOUS_REFRESH_TOKEN, [tokenHash]);
+        }
 
         // A row that was read while an invalidation arrived may already be stale, so it is not cached.
         if (invalidationCount === this.#invalidationCount) {

@@ -74,6 +74,9 @@ export type Route<Auth extends AuthLevel = AuthLevel, Params = unknown, Query = 
 
     /** Without a schema the body is ignored. An empty body is valid if the schema accepts `undefined`, as with `.prefault({})`. */
     body?: z.ZodType<Body>;
+
+    /** Set by `defineFederationRoute`, which applies it after verifying the signature. */
+    signedBody?: z.ZodType;
     handler: (context: RouteContext<Auth, Params, Query, Body>) => RouteResult | Promise<RouteResult>;
 };
 

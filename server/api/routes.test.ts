@@ -23,7 +23,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 /** Adding an endpoint that needs no token is a decision, so it has to be made here too. */
-const PUBLIC_PATH_PATTERN = /^\/(health$|qr-logins(?!.*approval)|sign-in\/code$|\.well-known\/|_matrix\/(federation\/|key\/|media\/v3\/(download|thumbnail)\/|client\/(versions|v3\/(login|register|directory\/.+))$))/;
+const PUBLIC_PATH_PATTERN = /^\/(health$|qr-logins(?!.*approval)|sign-in\/code$|\.well-known\/|_matrix\/(federation\/|key\/|media\/v3\/(download|thumbnail)\/|client\/(versions|v[13]\/register.*|v3\/(login|refresh|account\/.+\/requestToken|directory\/.+))$))/;
 const FUZZ_RUNS_PER_ROUTE = 30;
 
 let admin: TestUser;

@@ -12,6 +12,7 @@ import {FEDERATION_ROUTES} from './federation/routes.ts';
 import {ACCOUNT_DATA_ROUTES} from './matrix/account_data.ts';
 import {CREDENTIAL_ROUTES} from './matrix/credentials.ts';
 import {DEVICE_ROUTES} from './matrix/devices.ts';
+import {DISABLED_FEATURE_ROUTES} from './matrix/disabled_features.ts';
 import {DISCOVERY_ROUTES} from './matrix/discovery.ts';
 import {EPHEMERAL_ROUTES} from './matrix/ephemeral.ts';
 import {KEY_BACKUP_ROUTES} from './matrix/key_backup.ts';
@@ -21,12 +22,14 @@ import {MEDIA_ROUTES} from './matrix/media.ts';
 import {PROFILE_ROUTES} from './matrix/profiles.ts';
 import {PUSH_RULE_ROUTES} from './matrix/push_rules.ts';
 import {PUSHER_ROUTES} from './matrix/pushers.ts';
+import {REPORT_ROUTES} from './matrix/reports.ts';
 import {ROOM_DIRECTORY_ROUTES} from './matrix/room_directory.ts';
 import {ROOM_EVENT_ROUTES} from './matrix/room_events.ts';
 import {ROOM_MEMBERSHIP_ROUTES} from './matrix/room_membership.ts';
 import {ROOM_RELATION_ROUTES} from './matrix/room_relations.ts';
 import {ROOM_TAG_ROUTES} from './matrix/room_tags.ts';
 import {SYNC_ROUTES} from './matrix/sync.ts';
+import {TOKEN_ROUTES} from './matrix/tokens.ts';
 import {VOIP_ROUTES} from './matrix/voip.ts';
 
 import type {Route} from './route.ts';
@@ -56,6 +59,9 @@ export const ROUTES: Route[] = [
     ...PUSH_RULE_ROUTES,
     ...PUSHER_ROUTES,
     ...VOIP_ROUTES,
+    ...TOKEN_ROUTES,
+    ...REPORT_ROUTES,
+    ...DISABLED_FEATURE_ROUTES,
     ...ADMIN_USER_ROUTES,
     ...ADMIN_ROOM_ROUTES,
     ...ADMIN_AUDIT_ROUTES,

@@ -2,7 +2,7 @@ import {LessThan} from 'typeorm';
 
 import {startPeriodicTask} from '#utils/periodic_task';
 
-import {AuthChallengeEntity} from './entities/accounts.ts';
+import {AuthChallengeEntity, OpenIdTokenEntity} from './entities/accounts.ts';
 import {ReceivedToDeviceEduEntity} from './entities/federated_devices.ts';
 import {OneTimeKeyEntity, ToDeviceTransactionEntity} from './entities/keys.ts';
 import {MediaReservationEntity} from './entities/media.ts';
@@ -17,7 +17,7 @@ const HOUR_MS = 3_600_000;
 const RETRY_WINDOW_MS = 30 * 24 * HOUR_MS;
 
 export async function deleteExpiredRows({manager}: Database, now: number): Promise<void> {
-    for (const entity of [AuthChallengeEntity, MediaReservationEntity, ...EXPIRING_SIGN_IN_ENTITIES]) {
+    for (const entity of [AuthChallengeEntity, OpenIdTokenEntity, MediaReservationEntity, ...EXPIRING_SIGN_IN_ENTITIES]) {
         await manager.delete(entity, {expiresTs: LessThan(now)});
     }
     await manager.delete(OneTimeKeyEntity, {claimedTs: LessThan(now - RETRY_WINDOW_MS)});

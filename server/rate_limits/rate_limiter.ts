@@ -24,6 +24,8 @@ export const RATE_LIMITS = {
     createRoom: {points: 300, duration: 60},
     guestInvite: {points: 100, duration: 3_600},
     profile: {points: 60, duration: 60},
+    report: {points: 30, duration: 3_600},
+    openId: {points: 60, duration: 60},
     crossSigning: {points: 120, duration: 60},
     upload: {points: 600, duration: 60},
     download: {points: 2_000, duration: 10},

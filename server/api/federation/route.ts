@@ -28,6 +28,7 @@ export function defineFederationRoute<Params = undefined, Query = undefined, Bod
         ...route,
         auth: 'none',
         rateLimit: 'federation',
+        signedBody: bodySchema,
         async handler({services, params, query, request, createAbortSignal}) {
             const {origin, content} = await services.federation.authenticator.authenticateRequest({
                 method: request.method,

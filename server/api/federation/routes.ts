@@ -3,6 +3,7 @@ import {SERVER_DISCOVERY_ROUTES} from './discovery.ts';
 import {HISTORY_ROUTES} from './history.ts';
 import {FEDERATION_MEDIA_ROUTES} from './media.ts';
 import {MEMBERSHIP_ROUTES} from './membership.ts';
+import {OPENID_ROUTES} from './openid.ts';
 import {QUERY_ROUTES} from './queries.ts';
 import {TRANSACTION_ROUTES} from './transactions.ts';
 
@@ -16,5 +17,6 @@ export const FEDERATION_ROUTES: Route[] = [
     ...QUERY_ROUTES,
     ...FEDERATION_MEDIA_ROUTES,
     ...DEVICE_KEY_ROUTES,
+    ...OPENID_ROUTES,
     ...SERVER_DISCOVERY_ROUTES,
 ];

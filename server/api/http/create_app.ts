@@ -13,6 +13,7 @@ import type {Express, RequestHandler} from 'express';
 import type {Logger} from 'pino';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 86_400;
+const LEGACY_PREFIX_PATTERN = /^\/_matrix\/(client|media)\/r0\//;
 
 /** API responses are JSON, so the headers that only affect documents are left out. */
 const setSecurityHeaders = helmet({
@@ -35,6 +36,12 @@ const setCorsHeaders = cors({
     allowedHeaders: ['X-Requested-With', 'Content-Type', 'Authorization', 'Range', 'If-Range'],
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
 });
+
+/** Matrix 1.1 renamed the `r0` endpoints to `v3`. Older clients and bots still use the former names. */
+const rewriteLegacyPath: RequestHandler = (request, _response, next) => {
+    request.url = request.url.replace(LEGACY_PREFIX_PATTERN, '/_matrix/$1/v3/');
+    next();
+};
 
 function createRequestLogger(logger: Logger): RequestHandler {
     return ({method, path}, response, next) => {
@@ -69,7 +76,7 @@ export function createApp(services: Services, routes: Route[], fallbackHandlers:
     if (services.logger.isLevelEnabled('debug')) {
         app.use(createRequestLogger(services.logger));
     }
-    app.use(setSecurityHeaders, setCorsHeaders);
+    app.use(setSecurityHeaders, setCorsHeaders, rewriteLegacyPath);
     registerRoutes(app, services, routes);
     app.use(...fallbackHandlers, () => {
         throw new MatrixError(404, 'M_UNRECOGNIZED', 'Unrecognized endpoint');

@@ -11,6 +11,7 @@ import {identifierSchema} from '@chancery/protocol/room_api';
 import {codeLoginSchema, LoginType, RESUME_DEVICE_FIELD} from '@chancery/protocol/sign_in_api';
 
 import {buildClientDiscovery} from './discovery.ts';
+import {formatTokens} from './tokens.ts';
 
 import type {Authentication} from '#accounts/logins';
 import type {Services} from '#services';
@@ -19,6 +20,7 @@ const loginBodySchema = z.looseObject({
     type: identifierSchema,
     device_id: identifierSchema.refine((deviceId) => deviceId !== '*', 'Expected a device ID other than "*"').nullish(),
     initial_device_display_name: displayNameSchema.nullish(),
+    refresh_token: z.boolean().optional(),
     [RESUME_DEVICE_FIELD]: z.boolean().optional(),
 });
 
@@ -78,23 +80,15 @@ export const LOGIN_ROUTES = [
                 deviceId: body.device_id ?? undefined,
                 deviceName: body.initial_device_display_name ?? undefined,
                 resumesDevice: body[RESUME_DEVICE_FIELD],
+                isRefreshable: body.refresh_token,
             });
             return {
                 user_id: credentials.userId,
                 device_id: credentials.deviceId,
-                access_token: credentials.accessToken,
+                ...formatTokens(credentials),
                 well_known: buildClientDiscovery(services.settings),
                 [IS_ADMIN_FIELD]: credentials.isAdmin,
             };
-        },
-    }),
-    defineRoute({
-        method: 'POST',
-        path: `${CLIENT_V3}/register`,
-        auth: 'none',
-        rateLimit: 'anonymous',
-        handler() {
-            throw new MatrixError(403, 'M_FORBIDDEN', 'Registration is disabled: the organisation provides accounts');
         },
     }),
     defineRoute({

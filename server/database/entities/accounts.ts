@@ -27,6 +27,20 @@ export type Device = {
     lastSeenIp: string;
 };
 
+type AccessToken = {
+    userId: string;
+    deviceId: string;
+    tokenHash: string;
+    issuedTs: number;
+
+    /** Null unless the client asked for a refresh token. */
+    expiresTs: number | null;
+    refreshTokenHash: string | null;
+
+    /** The refresh token that was exchanged for the current tokens, until the client uses one of them. */
+    previousRefreshTokenHash: string | null;
+};
+
 /** A session of user-interactive authentication. */
 export type AuthChallenge = {
     challengeId: string;
@@ -112,7 +126,7 @@ export const DeviceEntity = new EntitySchema<Device>({
 });
 
 /** The tokens of a deactivated account outlive its devices, so that each device can be told why it lost access. */
-export const AccessTokenEntity = new EntitySchema<{tokenHash: string; userId: string; deviceId: string; issuedTs: number}>({
+export const AccessTokenEntity = new EntitySchema<AccessToken>({
     name: 'AccessToken',
     tableName: 'access_tokens',
     columns: {
@@ -120,9 +134,28 @@ export const AccessTokenEntity = new EntitySchema<{tokenHash: string; userId: st
         deviceId: {name: 'device_id', type: 'text', primary: true},
         tokenHash: {name: 'token_hash', type: 'text'},
         issuedTs: {name: 'issued_ts', type: 'bigint'},
+        expiresTs: {name: 'expires_ts', type: 'bigint', nullable: true},
+        refreshTokenHash: {name: 'refresh_token_hash', type: 'text', nullable: true},
+        previousRefreshTokenHash: {name: 'previous_refresh_token_hash', type: 'text', nullable: true},
     },
-    uniques: [{name: 'access_tokens_token_hash_key', columns: ['tokenHash']}],
+    uniques: [
+        {name: 'access_tokens_token_hash_key', columns: ['tokenHash']},
+        {name: 'access_tokens_refresh_token_hash_key', columns: ['refreshTokenHash']},
+        {name: 'access_tokens_previous_refresh_token_hash_key', columns: ['previousRefreshTokenHash']},
+    ],
     foreignKeys: [referenceUser('access_tokens_user_id_fkey')],
+});
+
+export const OpenIdTokenEntity = new EntitySchema<{tokenHash: string; userId: string; deviceId: string; expiresTs: number}>({
+    name: 'OpenIdToken',
+    tableName: 'openid_tokens',
+    columns: {
+        tokenHash: {name: 'token_hash', type: 'text', primary: true},
+        userId: {name: 'user_id', type: 'text'},
+        deviceId: {name: 'device_id', type: 'text'},
+        expiresTs: {name: 'expires_ts', type: 'bigint'},
+    },
+    foreignKeys: [referenceDevice('openid_tokens_user_id_device_id_fkey')],
 });
 
 export const AuthChallengeEntity = new EntitySchema<AuthChallenge>({
@@ -159,6 +192,7 @@ export const ACCOUNT_ENTITIES = [
     UserSearchTermEntity,
     DeviceEntity,
     AccessTokenEntity,
+    OpenIdTokenEntity,
     AuthChallengeEntity,
     AccountDataEntity,
 ];

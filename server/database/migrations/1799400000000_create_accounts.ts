@@ -42,7 +42,18 @@ export class CreateAccounts1799400000000 implements MigrationInterface {
                 device_id text,
                 token_hash text NOT NULL UNIQUE,
                 issued_ts bigint NOT NULL,
+                expires_ts bigint,
+                refresh_token_hash text UNIQUE,
+                previous_refresh_token_hash text UNIQUE,
                 PRIMARY KEY (user_id, device_id)
+            );
+
+            CREATE TABLE openid_tokens (
+                token_hash text PRIMARY KEY,
+                user_id text NOT NULL,
+                device_id text NOT NULL,
+                expires_ts bigint NOT NULL,
+                FOREIGN KEY (user_id, device_id) REFERENCES devices ON DELETE CASCADE
             );
 
             CREATE TABLE auth_challenges (
@@ -68,7 +79,7 @@ export class CreateAccounts1799400000000 implements MigrationInterface {
 
     async down(queryRunner: QueryRunner): Promise<void> {
         await queryRunner.query(`
-            DROP TABLE account_data, auth_challenges, access_tokens, devices, user_search_terms, users, server_identity
+            DROP TABLE account_data, auth_challenges, openid_tokens, access_tokens, devices, user_search_terms, users, server_identity
         `);
     }
 }

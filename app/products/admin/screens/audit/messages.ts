@@ -15,8 +15,10 @@ export const ACTION_MESSAGES = defineMessages<AuditAction>({
     login_reset: {id: 'admin.audit.login_reset', defaultMessage: 'Login reset'},
     member_invited: {id: 'admin.audit.member_invited', defaultMessage: 'Member invited'},
     member_removed: {id: 'admin.audit.member_removed', defaultMessage: 'Member removed'},
+    message_reported: {id: 'admin.audit.message_reported', defaultMessage: 'Message reported'},
     power_level_changed: {id: 'admin.audit.power_level_changed', defaultMessage: 'Power level changed'},
     room_published: {id: 'admin.audit.room_published', defaultMessage: 'Room published'},
+    room_reported: {id: 'admin.audit.room_reported', defaultMessage: 'Room reported'},
     room_shut_down: {id: 'admin.audit.room_shut_down', defaultMessage: 'Room shut down'},
     room_unpublished: {id: 'admin.audit.room_unpublished', defaultMessage: 'Room unpublished'},
     servers_allowed: {id: 'admin.audit.servers_allowed', defaultMessage: 'Servers allowed'},
@@ -26,6 +28,7 @@ export const ACTION_MESSAGES = defineMessages<AuditAction>({
     user_deactivated: {id: 'admin.audit.user_deactivated', defaultMessage: 'User deactivated'},
     user_locked: {id: 'admin.audit.user_locked', defaultMessage: 'User locked'},
     user_reactivated: {id: 'admin.audit.user_reactivated', defaultMessage: 'User reactivated'},
+    user_reported: {id: 'admin.audit.user_reported', defaultMessage: 'User reported'},
     user_unlocked: {id: 'admin.audit.user_unlocked', defaultMessage: 'User unlocked'},
 });
 
@@ -35,5 +38,6 @@ export const SOURCE_MESSAGES = defineMessages<AuditSource>({
     invitation: {id: 'admin.audit.source.invitation', defaultMessage: '{time} · Invitation by {actorId}'},
     ldap: {id: 'admin.audit.source.ldap', defaultMessage: '{time} · LDAP'},
     provider: {id: 'admin.audit.source.provider', defaultMessage: '{time} · Sign-in provider'},
+    report: {id: 'admin.audit.source.report', defaultMessage: '{time} · Report by {actorId}'},
     scim: {id: 'admin.audit.source.scim', defaultMessage: '{time} · SCIM'},
 });
