@@ -51,10 +51,17 @@ export type StrippedStateEvent = BasicEvent & {
     state_key: string;
 };
 
+export type BundledAggregations = {
+    'm.reference'?: {chunk: Array<{event_id: string}>};
+    'm.replace'?: ClientEvent;
+    'm.thread'?: {latest_event: ClientEvent; count: number; current_user_participated: boolean};
+};
+
 export type UnsignedData = {
 
     /** The `rel_type` that a redacted event had. Without it, a redacted encrypted edit looks like a deleted message. */
     'app.chancery.redacted_rel_type'?: string;
+    'm.relations'?: BundledAggregations;
     age?: number;
     membership?: Membership;
     prev_content?: JsonObject;

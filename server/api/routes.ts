@@ -26,7 +26,9 @@ import {REPORT_ROUTES} from './matrix/reports.ts';
 import {ROOM_DIRECTORY_ROUTES} from './matrix/room_directory.ts';
 import {ROOM_EVENT_ROUTES} from './matrix/room_events.ts';
 import {ROOM_MEMBERSHIP_ROUTES} from './matrix/room_membership.ts';
+import {ROOM_PREVIEW_ROUTES} from './matrix/room_previews.ts';
 import {ROOM_RELATION_ROUTES} from './matrix/room_relations.ts';
+import {ROOM_SEARCH_ROUTES} from './matrix/room_search.ts';
 import {ROOM_TAG_ROUTES} from './matrix/room_tags.ts';
 import {SYNC_ROUTES} from './matrix/sync.ts';
 import {TOKEN_ROUTES} from './matrix/tokens.ts';
@@ -44,6 +46,8 @@ export const ROUTES: Route[] = [
     ...EPHEMERAL_ROUTES,
     ...ROOM_MEMBERSHIP_ROUTES,
     ...ROOM_DIRECTORY_ROUTES,
+    ...ROOM_PREVIEW_ROUTES,
+    ...ROOM_SEARCH_ROUTES,
     ...ACCOUNT_DATA_ROUTES,
     ...ROOM_TAG_ROUTES,
     ...DEVICE_ROUTES,

@@ -1,20 +1,29 @@
 import {z} from 'zod';
 
+import {MAX_ALLOWED_ROOMS} from '#rooms/restricted_joins';
+import {SPACE_CHILD_TYPE, type FederatedHierarchy} from '#rooms/room_preview';
+import {MEGOLM_ALGORITHM} from '@chancery/protocol/events';
 import {getServerName, parseServerName} from '@chancery/protocol/identifiers';
 import {MAX_DISPLAY_NAME_LENGTH} from '@chancery/protocol/limits';
-import {roomIdSchema, type PublicRoomsResponse} from '@chancery/protocol/room_api';
+import {jsonObjectSchema, roomIdSchema, userIdSchema, type PublicRoomsResponse} from '@chancery/protocol/room_api';
+import {parseJoinRule} from '@chancery/protocol/room_settings';
 
-import {FEDERATION_V1, type FederationClient} from './transport/client.ts';
+import {buildPath, FEDERATION_V1, type FederationClient} from './transport/client.ts';
 
 import type {Profile} from '#accounts/users';
 import type {PublicRoomsQuery, ResolvedAlias} from '#rooms/room_federation';
 
 const MAX_AVATAR_URL_LENGTH = 1_000;
 const DEFAULT_DIRECTORY_PAGE_SIZE = 100;
+const HIERARCHY_LIMITS = {timeoutMs: 5_000, maxResponseBytes: 1024 * 1024};
 
 /** A malformed optional field is dropped, so that it does not fail the whole response. */
 function tolerate<Value>(schema: z.ZodType<Value>) {
     return schema.optional().catch(undefined);
+}
+
+function tolerateItems<Item>(schema: z.ZodType<Item>) {
+    return z.array(tolerate(schema)).transform((items) => items.filter((item) => item !== undefined));
 }
 
 const optionalTextSchema = tolerate(z.string());
@@ -35,11 +44,41 @@ const publicRoomSchema = z.object({
 });
 
 const publicRoomsSchema = z.object({
-    chunk: z.array(tolerate(publicRoomSchema)).transform((rooms) => rooms.filter((room) => room !== undefined)),
+    chunk: tolerateItems(publicRoomSchema),
     next_batch: optionalTextSchema,
     prev_batch: optionalTextSchema,
     total_room_count_estimate: tolerate(z.int()),
 }).transform((page) => ({...page, total_room_count_estimate: page.total_room_count_estimate ?? page.chunk.length}));
+
+const roomPreviewSchema = publicRoomSchema.extend({
+    // Only an absent join rule means `public`. An unknown one must not open the preview to every user.
+    join_rule: z.unknown().default('public').transform(parseJoinRule),
+    allowed_room_ids: tolerate(z.array(roomIdSchema).max(MAX_ALLOWED_ROOMS)),
+    encryption: tolerate(z.literal(MEGOLM_ALGORITHM)),
+    room_version: optionalTextSchema,
+});
+
+const childEventSchema = z.object({
+    type: z.literal(SPACE_CHILD_TYPE),
+    state_key: roomIdSchema,
+    sender: userIdSchema,
+    content: jsonObjectSchema,
+    origin_server_ts: z.int(),
+});
+
+export function fetchRemoteHierarchy(client: FederationClient, destination: string, roomId: string): Promise<FederatedHierarchy> {
+    return client.sendRequest({
+        ...HIERARCHY_LIMITS,
+        destination,
+        method: 'GET',
+        path: buildPath(`${FEDERATION_V1}/hierarchy`, roomId),
+        responseSchema: z.object({
+            room: roomPreviewSchema.extend({room_id: z.literal(roomId), children_state: tolerateItems(childEventSchema).default([])}),
+            children: tolerateItems(roomPreviewSchema).default([]),
+            inaccessible_children: tolerateItems(roomIdSchema).default([]),
+        }),
+    });
+}
 
 export function fetchRemoteProfile(client: FederationClient, userId: string): Promise<Profile> {
     return client.sendRequest({

@@ -1,12 +1,13 @@
 import {Inbox} from './inbound/inbox.ts';
 import {PduReceiver} from './inbound/pdu_receiver.ts';
 import {TransactionReceiver} from './inbound/transactions.ts';
-import {listRemotePublicRooms, resolveRemoteAlias} from './remote_queries.ts';
+import {fetchRemoteHierarchy, listRemotePublicRooms, resolveRemoteAlias} from './remote_queries.ts';
 import {backfillHistory} from './rooms/backfill.ts';
 import {HistoryReader} from './rooms/history_reader.ts';
 import {InboundMembership} from './rooms/inbound_membership.ts';
 import {Invites} from './rooms/invites.ts';
 import {joinRemoteRoom, knockOnRemoteRoom, leaveRemoteRoom} from './rooms/outbound_membership.ts';
+import {requestFromAnyServer} from './rooms/peer_requests.ts';
 
 import type {Users} from '#accounts/users';
 import type {RoomFederation} from '#rooms/room_federation';
@@ -30,6 +31,9 @@ export function createFederatedRooms(dependencies: RoomFederationDependencies & 
         sendInvite: (room, invite) => invites.sendInvite(room, invite),
         backfill: (room, gaps) => backfillHistory(dependencies, room, gaps),
         resolveAlias: (alias) => resolveRemoteAlias(client, alias),
+        fetchHierarchy: (roomId, serverNames) => (
+            requestFromAnyServer(dependencies, serverNames, (peerName) => fetchRemoteHierarchy(client, peerName, roomId))
+        ),
         listPublicRooms: (serverName, query) => listRemotePublicRooms(client, serverName, query),
     };
 

@@ -25,6 +25,7 @@ const SELECT_ROOM_PEERS = `
 const SELECT_CHANGES = 'SELECT room_id AS "roomId", position, membership, event_id AS "eventId" FROM membership_changes WHERE user_id = $1';
 const SELECT_CHANGES_AFTER = prepareStatement(`${SELECT_CHANGES} AND position > $2 ORDER BY position`);
 const SELECT_CHANGES_IN_ROOM = prepareStatement(`${SELECT_CHANGES} AND room_id = $2 ORDER BY position`);
+const SELECT_REMEMBERED_CHANGES = prepareStatement(`${SELECT_CHANGES} AND room_id = $2 AND is_forgotten IS NOT TRUE ORDER BY position`);
 
 async function listRoomIds(database: SqlExecutor, userId: string, memberships: Membership[]): Promise<string[]> {
     const rows = await database.query<{room_id: string}>(SELECT_ROOMS, [userId, memberships]);
@@ -55,6 +56,11 @@ export function listMembershipChanges(database: SqlExecutor, userId: string, aft
 
 export function listMembershipChangesInRoom(database: SqlExecutor, userId: string, roomId: string): Promise<MembershipChange[]> {
     return database.query(SELECT_CHANGES_IN_ROOM, [userId, roomId]);
+}
+
+/** Returns the user's transitions since they last forgot the room. */
+export function listRememberedChanges(database: SqlExecutor, userId: string, roomId: string): Promise<MembershipChange[]> {
+    return database.query(SELECT_REMEMBERED_CHANGES, [userId, roomId]);
 }
 
 /** Returns the stripped state that another server supplied with the invite or knock at `position`. */

@@ -10,9 +10,18 @@ import type {RoomGraph} from './room_graph.ts';
 import type {EventReader} from './store/event_store.ts';
 import type {RoomView} from './store/room_draft.ts';
 
-const MAX_ALLOWED_ROOMS = 100;
+export const MAX_ALLOWED_ROOMS = 100;
 
-function listAllowedRoomIds(allow: unknown): string[] {
+/** Returns the rooms whose members may join `room`, or undefined if its join rule is not a restricted one. */
+export async function loadAllowedRoomIds(reader: EventReader, room: RoomView): Promise<string[] | undefined> {
+    const {version} = room.head;
+    const {join_rule: joinRule, allow} = (await loadStateEvent(reader, room, JOIN_RULES_TUPLE))?.pdu.content ?? {};
+    const isRestricted = (joinRule === 'restricted' && version.hasRestrictedJoins) ||
+        (joinRule === 'knock_restricted' && version.hasKnockRestrictedJoins);
+    if (!isRestricted) {
+        return undefined;
+    }
+
     const conditions = Array.isArray(allow) ? allow.filter(isJsonObject) : [];
     const roomIds = conditions.filter(({type}) => type === 'm.room_membership').map((condition) => condition.room_id);
     return roomIds.filter(isRoomId).slice(0, MAX_ALLOWED_ROOMS);
@@ -28,15 +37,13 @@ export async function findJoinAuthoriser(
     userId: string,
     reader: EventReader = graph.events,
 ): Promise<string | undefined> {
-    const {states, currentStateId, head: {version}} = room;
-    const joinRules = (await loadStateEvent(reader, room, JOIN_RULES_TUPLE))?.pdu.content ?? {};
-    const isRestricted = (joinRules.join_rule === 'restricted' && version.hasRestrictedJoins) ||
-        (joinRules.join_rule === 'knock_restricted' && version.hasKnockRestrictedJoins);
-    if (!isRestricted || ['join', 'invite', 'ban'].includes(states.getMembership(currentStateId, userId))) {
+    const {states, currentStateId} = room;
+    const allowedRoomIds = await loadAllowedRoomIds(reader, room);
+    if (!allowedRoomIds || ['join', 'invite', 'ban'].includes(states.getMembership(currentStateId, userId))) {
         return undefined;
     }
 
-    const allowedRooms = await graph.rooms.getRooms(listAllowedRoomIds(joinRules.allow));
+    const allowedRooms = await graph.rooms.getRooms(allowedRoomIds);
     const knownRooms = allowedRooms.filter(({isResident}) => isResident);
     const isLocal = (memberId: string) => getServerName(memberId) === graph.signingKey.serverName;
     if (!knownRooms.some((allowed) => allowed.states.getMembership(allowed.currentStateId, userId) === 'join')) {

@@ -97,6 +97,11 @@ export class RoomAliases {
         return getServerName(alias) === settings.serverName ? this.resolveLocalAlias(alias) : roomFederation.resolveAlias(alias);
     }
 
+    /** `servers` are those that a client named for a room ID. An alias supplies its own. */
+    async resolveAddress(roomIdOrAlias: string, servers: string[] = []): Promise<ResolvedAlias> {
+        return roomIdOrAlias.startsWith('#') ? this.resolveAlias(roomIdOrAlias) : {roomId: roomIdOrAlias, servers};
+    }
+
     async resolveLocalAlias(alias: string): Promise<ResolvedAlias> {
         const {graph, settings} = this.#dependencies;
         const {roomId} = await this.#getLocalAlias(alias);

@@ -1,5 +1,4 @@
 import {MatrixError} from '@chancery/protocol/errors';
-import {MAX_HISTORY_PAGE_SIZE} from '@chancery/protocol/limits';
 
 import {formatStateEvents} from './client_events.ts';
 import {matchesEvent} from './event_filter.ts';
@@ -16,7 +15,7 @@ import type {RoomHistory} from './room_history.ts';
 import type {RoomReader} from './room_reader.ts';
 import type {StoredEvent} from './store/stored_event.ts';
 
-type ContextQuery = {roomId: string; eventId: string; limit: number; filter: EventFilter};
+type ContextQuery = {roomId: string; eventId: string; beforeLimit: number; afterLimit: number; filter: EventFilter};
 type RoomContextDependencies = {graph: RoomGraph; history: RoomHistory; reader: RoomReader};
 
 /** Reads an event together with the history on either side of it. */
@@ -27,22 +26,23 @@ export class RoomContext {
         this.#dependencies = dependencies;
     }
 
-    async getContext(requester: DeviceAddress, {roomId, eventId, limit, filter}: ContextQuery) {
-        const {graph, history} = this.#dependencies;
+    async getContext(requester: DeviceAddress, {roomId, eventId, beforeLimit, afterLimit, filter}: ContextQuery) {
+        const {graph, history, reader} = this.#dependencies;
         const {audience, event, order} = await this.#loadEvent(requester, roomId, eventId);
-        const halfLimit = Math.min(limit, MAX_HISTORY_PAGE_SIZE) / 2;
         const [tokenBefore, tokenAfter] = [order, getOrderAfter(order)].map(formatHistoryToken);
         const [before, after] = await Promise.all([
-            history.getPage(requester, roomId, {direction: 'b', from: tokenBefore, limit: Math.floor(halfLimit), filter}),
-            history.getPage(requester, roomId, {direction: 'f', from: tokenAfter, limit: Math.ceil(halfLimit), filter}),
+            history.getPage(requester, roomId, {direction: 'b', from: tokenBefore, limit: beforeLimit, filter}),
+            history.getPage(requester, roomId, {direction: 'f', from: tokenAfter, limit: afterLimit, filter}),
         ]);
 
-        const eventIds = [...before.events.toReversed(), event, ...after.events].map((clientEvent) => clientEvent.event_id);
-        const oldestFirst = await graph.events.listEvents(eventIds);
+        const events = [...before.events.toReversed(), event, ...after.events];
+        const oldestFirst = await graph.events.listEvents(events.map((clientEvent) => clientEvent.event_id));
+        const preparedEvents = await reader.prepareEvents(requester, roomId, events);
+        const eventsById = new Map(preparedEvents.map((clientEvent) => [clientEvent.event_id, clientEvent]));
         return {
-            event,
-            events_before: before.events,
-            events_after: after.events,
+            event: eventsById.get(eventId) ?? event,
+            events_before: before.events.flatMap((clientEvent) => eventsById.get(clientEvent.event_id) ?? []),
+            events_after: after.events.flatMap((clientEvent) => eventsById.get(clientEvent.event_id) ?? []),
             start: before.end ?? formatHistoryToken(oldestFirst[0]?.order ?? order),
             end: after.end ?? formatHistoryToken(getOrderAfter(oldestFirst.at(-1)?.order ?? order)),
             state: await this.#listState(audience, oldestFirst, filter),

@@ -67,7 +67,7 @@ async function admitCreateEvent(batch: RoomBatch, plan: RoomPlan, timestamp = Da
     return room;
 }
 
-async function writeRoom(batch: RoomBatch, plan: RoomPlan, profiles: Map<string, Profile>): Promise<string> {
+export async function writeRoom(batch: RoomBatch, plan: RoomPlan, profiles: Map<string, Profile>): Promise<string> {
     const {creator: sender, invitees, alias, options} = plan;
     const room = await admitCreateEvent(batch, plan);
     if (alias !== undefined && !await insertAlias(batch.transaction, alias, room.roomId, sender)) {

@@ -3,11 +3,9 @@ import {recordAudit} from '#organisation/audit_log';
 import {MatrixError} from '@chancery/protocol/errors';
 
 import {authorizeListingChange} from './room_aliases.ts';
-import {describeRoom} from './room_description.ts';
 import {isRoomListable} from './room_listing.ts';
-import {loadStateEvents, STRIPPED_STATE_TUPLES} from './room_state.ts';
+import {loadDirectoryEntry} from './room_preview.ts';
 import {EMPTY_STATE_ID} from './store/state_history.ts';
-import {getHistoryVisibility} from './visibility.ts';
 
 import type {Session} from '#accounts/session';
 import type {Database} from '#database/database';
@@ -15,7 +13,6 @@ import type {Settings} from '#settings/schema';
 import type {Stream} from '#stream/stream';
 import type {PublicRoomsQuery, RoomFederation} from './room_federation.ts';
 import type {RoomGraph} from './room_graph.ts';
-import type {Room} from './store/room.ts';
 import type {RoomView} from './store/room_draft.ts';
 import type {PublicRoom, PublicRoomsResponse} from '@chancery/protocol/room_api';
 
@@ -89,7 +86,7 @@ export class RoomDirectory {
         await stream.refresh();
         const rows = await database.query<{room_id: string}>('SELECT room_id FROM rooms WHERE is_published ORDER BY room_id');
         const rooms = (await graph.rooms.getRooms(rows.map((row) => row.room_id))).filter(({isResident}) => isResident);
-        const matches = (await Promise.all(rooms.map((room) => this.#describeRoom(room)))).
+        const matches = (await Promise.all(rooms.map((room) => loadDirectoryEntry(graph.events, room)))).
             filter(({entry, isFederated}) => (isFederated || !isFederatedOnly) && matchesQuery(entry, query)).
             map(({entry}) => entry).
             sort((left, right) => right.num_joined_members - left.num_joined_members);
@@ -99,25 +96,5 @@ export class RoomDirectory {
             prev_batch: offset > 0 ? `p${Math.max(offset - limit, 0)}` : undefined,
             total_room_count_estimate: matches.length,
         };
-    }
-
-    async #describeRoom(room: Room): Promise<{entry: PublicRoom; isFederated: boolean}> {
-        const events = await loadStateEvents(this.#dependencies.graph.events, room, STRIPPED_STATE_TUPLES);
-        const description = describeRoom([...events.values()].map(({pdu}) => pdu));
-        const entry = {
-            room_id: room.roomId,
-            name: description.name,
-            topic: description.topic,
-            avatar_url: description.avatarUrl,
-            canonical_alias: description.canonicalAlias,
-            room_type: description.roomType,
-            join_rule: description.joinRule,
-            num_joined_members: room.states.getMemberCounts(room.currentStateId).joined,
-            world_readable: getHistoryVisibility(room, room.currentStateId) === 'world_readable',
-
-            // This server has no anonymous accounts, which is what Matrix means by guests.
-            guest_can_join: false,
-        };
-        return {entry, isFederated: description.createContent['m.federate'] !== false};
     }
 }

@@ -1,4 +1,5 @@
 import type {SerializedEvent} from './protocol/pdu.ts';
+import type {FederatedHierarchy} from './room_preview.ts';
 import type {HistoryGap, Room} from './store/room.ts';
 import type {JsonObject} from '@chancery/protocol/events';
 
@@ -42,6 +43,7 @@ export type RoomFederation = {
     /** Fetches and admits some of the history that is missing at `gaps`, which all have the same position. */
     backfill: (room: Room, gaps: HistoryGap[]) => Promise<void>;
     resolveAlias: (alias: string) => Promise<ResolvedAlias>;
+    fetchHierarchy: (roomId: string, serverNames: string[]) => Promise<FederatedHierarchy>;
 
     /** Resolves to the body of a `/publicRooms` response. */
     listPublicRooms: (serverName: string, query: PublicRoomsQuery) => Promise<object>;

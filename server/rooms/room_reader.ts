@@ -1,8 +1,10 @@
 import {MatrixError} from '@chancery/protocol/errors';
 
+import {bundleAggregations} from './bundled_aggregations.ts';
 import {formatStateEvents, formatTimelineEvents} from './client_events.ts';
 import {parseHistoryToken} from './history_token.ts';
-import {listJoinedRoomIds, listMembershipChangesInRoom} from './membership_queries.ts';
+import {isIgnoredEvent, loadIgnoredUsers} from './ignored_users.ts';
+import {listJoinedRoomIds, listRememberedChanges} from './membership_queries.ts';
 import {toStateTuple} from './protocol/pdu.ts';
 import {assertJoined} from './room_state.ts';
 import {EMPTY_STATE_ID} from './store/state_history.ts';
@@ -46,18 +48,33 @@ export class RoomReader {
     async createAudience({userId, deviceId}: DeviceAddress, room: Room): Promise<EventAudience> {
         const isJoined = room.states.getMembership(room.currentStateId, userId) === 'join';
         const {lastPosition} = room.head;
-        const joinedUntil = isJoined ? Infinity : getJoinedUntil(await listMembershipChangesInRoom(this.#database, userId, room.roomId));
+        const joinedUntil = isJoined ? Infinity : getJoinedUntil(await listRememberedChanges(this.#database, userId, room.roomId));
 
         // The user may be removed while the request is served, so the viewer ends at the position that was checked.
         return {viewer: createUserViewer(room, userId, Math.min(joinedUntil, lastPosition)), deviceId, includesRoomId: true};
+    }
+
+    async loadAudience(requester: DeviceAddress, roomId: string): Promise<EventAudience> {
+        return this.createAudience(requester, await this.#graph.getLatestRoom(roomId));
+    }
+
+    /** Prepares events for a Matrix client: omits those of ignored users, and bundles the aggregations of the others. */
+    async prepareEvents(requester: DeviceAddress, roomId: string, events: ClientEvent[]): Promise<ClientEvent[]> {
+        const audience = await this.createAudience(requester, await this.#graph.rooms.getRoom(roomId));
+        const ignoredUsers = await loadIgnoredUsers(this.#database, requester.userId);
+        const keptEvents = events.filter((event) => !isIgnoredEvent(ignoredUsers, event));
+        return bundleAggregations({database: this.#database, graph: this.#graph}, audience, keptEvents, ignoredUsers);
     }
 
     listJoinedRoomIds(userId: string): Promise<string[]> {
         return listJoinedRoomIds(this.#database, userId);
     }
 
+    /** An event that is requested by its ID is served even if its sender is ignored. */
     async getEvent(requester: DeviceAddress, roomId: string, eventId: string): Promise<ClientEvent> {
-        return (await this.getVisibleEvent(await this.#loadAudience(requester, roomId), eventId)).event;
+        const {event} = await this.getVisibleEvent(await this.loadAudience(requester, roomId), eventId);
+        const [preparedEvent] = await this.prepareEvents(requester, roomId, [event]);
+        return preparedEvent ?? event;
     }
 
     async getVisibleEvent(audience: EventAudience, eventId: string): Promise<{event: ClientEvent; stored: StoredEvent}> {
@@ -70,13 +87,13 @@ export class RoomReader {
     }
 
     async listState(requester: DeviceAddress, roomId: string): Promise<ClientEvent[]> {
-        const audience = await this.#loadAudience(requester, roomId);
+        const audience = await this.loadAudience(requester, roomId);
         const {room} = audience.viewer;
         return this.#formatEntries(audience, room.states.listEntries(room.getStateIdAt(getReadablePosition(audience.viewer))));
     }
 
     async getStateEvent(requester: DeviceAddress, roomId: string, type: string, stateKey: string): Promise<ClientEvent> {
-        const audience = await this.#loadAudience(requester, roomId);
+        const audience = await this.loadAudience(requester, roomId);
         const {room} = audience.viewer;
         const entry = room.states.getEntry(room.getStateIdAt(getReadablePosition(audience.viewer)), toStateTuple(type, stateKey));
         const [event] = await this.#formatEntries(audience, entry ? [entry] : []);
@@ -88,7 +105,7 @@ export class RoomReader {
 
     async listMembers(requester: DeviceAddress, roomId: string, query: MemberQuery): Promise<ClientEvent[]> {
         const at = query.at === undefined ? {position: Infinity, offset: 1} : parseHistoryToken(query.at);
-        const audience = await this.#loadAudience(requester, roomId);
+        const audience = await this.loadAudience(requester, roomId);
         const {room} = audience.viewer;
         const position = Math.min(at.offset > 0 ? at.position : at.position - 1, getReadablePosition(audience.viewer));
         const stateId = room.getStateIdAt(position);
@@ -100,14 +117,10 @@ export class RoomReader {
     }
 
     async listJoinedMembers(requester: DeviceAddress, roomId: string): Promise<ClientEvent[]> {
-        const audience = await this.#loadAudience(requester, roomId);
+        const audience = await this.loadAudience(requester, roomId);
         const {room} = audience.viewer;
         assertJoined(room, requester.userId);
         return this.#formatEntries(audience, [...room.states.iterateMembers(room.currentStateId)].filter(({value}) => value === 'join'));
-    }
-
-    async #loadAudience(requester: DeviceAddress, roomId: string): Promise<EventAudience> {
-        return this.createAudience(requester, await this.#graph.getLatestRoom(roomId));
     }
 
     async #formatEntries(audience: EventAudience, entries: StateEntry[]): Promise<ClientEvent[]> {

@@ -7,7 +7,12 @@ import {RoomList} from './room_list.ts';
 import {RoomMembership} from './room_membership.ts';
 import {RoomReader} from './room_reader.ts';
 import {RoomRelations} from './room_relations.ts';
+import {RoomSearch} from './room_search.ts';
 import {RoomSender} from './room_sender.ts';
+import {RoomThreads} from './room_threads.ts';
+import {RoomUpgrades} from './room_upgrades.ts';
+import {SpaceHierarchy} from './space_hierarchy.ts';
+import {TimestampLookup} from './timestamp_lookup.ts';
 
 import type {Users} from '#accounts/users';
 import type {Infrastructure} from '#services';
@@ -28,9 +33,14 @@ export function createRoomServices(dependencies: Infrastructure & RoomListDepend
         context: new RoomContext({...dependencies, history, reader}),
         creator: new RoomCreator({...dependencies, membership}),
         directory: new RoomDirectory(dependencies),
+        hierarchy: new SpaceHierarchy(dependencies),
         list: new RoomList(dependencies),
         relations: new RoomRelations({...dependencies, reader}),
+        search: new RoomSearch({...dependencies, reader}),
         sender: new RoomSender({...dependencies, aliases, membership}),
+        threads: new RoomThreads({...dependencies, reader}),
+        timestamps: new TimestampLookup({...dependencies, history, reader}),
+        upgrades: new RoomUpgrades(dependencies),
     };
 }
 

@@ -104,13 +104,16 @@ export function canSeeEvent(viewer: Viewer, {roomId, pdu, status, state, order}:
     return isStateVisible(viewer, state.after, position) || isStateVisible(viewer, state.before, position);
 }
 
-/** Returns the last stream position at which `viewer` may read the room. Throws a 403 if it may read nothing. */
-export function getReadablePosition({room, userId = 'The server', joinedUntil}: Viewer): number {
-    if (getHistoryVisibility(room, room.currentStateId) === 'world_readable') {
-        return Infinity;
+/** Returns the last stream position at which the viewer may read the room, or 0 if it may read nothing. */
+export function findReadablePosition({room, joinedUntil}: Viewer): number {
+    return getHistoryVisibility(room, room.currentStateId) === 'world_readable' ? Infinity : joinedUntil;
+}
+
+/** Like `findReadablePosition`, but throws a 403 if `viewer` may read nothing. */
+export function getReadablePosition(viewer: Viewer): number {
+    const position = findReadablePosition(viewer);
+    if (position === 0) {
+        throw createNotInRoomError(viewer.userId ?? 'The server');
     }
-    if (joinedUntil === 0) {
-        throw createNotInRoomError(userId);
-    }
-    return joinedUntil;
+    return position;
 }

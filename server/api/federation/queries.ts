@@ -1,7 +1,8 @@
 import {z} from 'zod';
 
 import {publicRoomsBodySchema} from '#api/matrix/room_directory';
-import {countParameterSchema, tokenParameterSchema} from '#api/query_schemas';
+import {countParameterSchema, roomParamsSchema, tokenParameterSchema} from '#api/query_schemas';
+import {readHierarchy} from '#federation/rooms/hierarchy_reader';
 import {FEDERATION_V1} from '#federation/transport/client';
 import {roomAliasSchema, userIdSchema} from '@chancery/protocol/room_api';
 
@@ -37,5 +38,14 @@ export const QUERY_ROUTES = [
         path: `${FEDERATION_V1}/publicRooms`,
         body: publicRoomsBodySchema,
         handler: ({services, body}) => services.rooms.directory.listLocalRooms(body, {isFederatedOnly: true}),
+    }),
+    defineFederationRoute({
+        method: 'GET',
+        path: `${FEDERATION_V1}/hierarchy/:roomId`,
+        params: roomParamsSchema,
+        query: z.object({suggested_only: z.stringbool().default(false)}),
+        handler: ({services, origin, params, query}) => (
+            readHierarchy(services.graph, params.roomId, {origin, isSuggestedOnly: query.suggested_only})
+        ),
     }),
 ];

@@ -98,7 +98,21 @@ export const ROOM_EVENT_ROUTES = [
         }),
         async handler({services, session, params, query: {dir, from, to, filter, limit = filter.limit ?? DEFAULT_PAGE_SIZE}}) {
             const page = await services.rooms.history.getPage(session, params.roomId, {direction: dir, from, to, limit, filter});
-            return {start: page.start, end: page.end, chunk: page.events, state: filter.lazy_load_members ? page.members : undefined};
+            const chunk = await services.rooms.reader.prepareEvents(session, params.roomId, page.events);
+            return {start: page.start, end: page.end, chunk, state: filter.lazy_load_members ? page.members : undefined};
+        },
+    }),
+    defineRoute({
+        method: 'GET',
+        path: '/_matrix/client/v1/rooms/:roomId/timestamp_to_event',
+        auth: 'user',
+        guests: 'own_rooms',
+        rateLimit: 'historyScan',
+        params: roomParamsSchema,
+        query: z.object({ts: countParameterSchema, dir: z.enum(['b', 'f'])}),
+        async handler({services, session, params, query}) {
+            const event = await services.rooms.timestamps.getClosestEvent(session, params.roomId, query.ts, query.dir);
+            return {event_id: event.event_id, origin_server_ts: event.origin_server_ts};
         },
     }),
 ];

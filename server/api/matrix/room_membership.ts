@@ -2,10 +2,12 @@ import {z} from 'zod';
 
 import {roomParamsSchema, tokenParameterSchema} from '#api/query_schemas';
 import {CLIENT_V3, defineRoute} from '#api/route';
+import {forgetRoom} from '#rooms/forgotten_rooms';
 import {MAX_ROOM_OPTIONS_BYTES, roomOptionsSchema} from '#rooms/initial_state';
+import {getRoomVersion} from '#rooms/protocol/room_versions';
 import {formatFailedInvites} from '#rooms/room_creator';
-import {MAX_VIA_SERVERS} from '@chancery/protocol/limits';
-import {roomAliasSchema, roomIdSchema, userIdSchema} from '@chancery/protocol/room_api';
+import {MAX_INVITEES_PER_REQUEST, MAX_VIA_SERVERS} from '@chancery/protocol/limits';
+import {identifierSchema, roomAliasSchema, roomIdSchema, userIdSchema} from '@chancery/protocol/room_api';
 
 import type {Route} from '#api/route';
 import type {Membership} from '@chancery/protocol/events';
@@ -14,7 +16,9 @@ const ROOM_PATH = `${CLIENT_V3}/rooms/:roomId`;
 
 const membershipSchema = z.enum(['join', 'invite', 'knock', 'leave', 'ban']);
 const reasonBodySchema = z.object({reason: z.string().optional()});
-const serverListSchema = z.union([z.string().transform((name) => [name]), z.array(z.string()).max(MAX_VIA_SERVERS)]).optional();
+
+export const roomAddressParamsSchema = z.object({roomIdOrAlias: z.union([roomIdSchema, roomAliasSchema], 'Expected a room ID or alias')});
+export const serverListSchema = z.union([z.string().transform((name) => [name]), z.array(z.string()).max(MAX_VIA_SERVERS)]).optional();
 
 function defineEntryRoute(path: string, membership: 'join' | 'knock'): Route {
     return defineRoute({
@@ -23,13 +27,11 @@ function defineEntryRoute(path: string, membership: 'join' | 'knock'): Route {
         auth: 'user',
         guests: membership === 'join' ? 'own_rooms' : undefined,
         rateLimit: 'write',
-        params: z.object({roomIdOrAlias: z.union([roomIdSchema, roomAliasSchema], 'Expected a room ID or alias')}),
+        params: roomAddressParamsSchema,
         query: z.object({via: serverListSchema, server_name: serverListSchema}),
         body: reasonBodySchema.prefault({}),
         async handler({services: {rooms}, session: {userId}, params: {roomIdOrAlias}, query, body}) {
-            const {roomId, servers} = roomIdOrAlias.startsWith('#') ?
-                    await rooms.aliases.resolveAlias(roomIdOrAlias) :
-                    {roomId: roomIdOrAlias, servers: query.via ?? query.server_name};
+            const {roomId, servers} = await rooms.aliases.resolveAddress(roomIdOrAlias, query.via ?? query.server_name);
             const request = {roomId, sender: userId, target: userId, serverNames: servers};
             await rooms.membership.changeMembership(request, membership, body.reason);
             return {room_id: roomId};
@@ -54,7 +56,7 @@ function defineModerationRoute(action: string, membership: Membership, requiredM
     });
 }
 
-function readText(value: unknown): string | undefined {
+export function readText(value: unknown): string | undefined {
     return typeof value === 'string' ? value : undefined;
 }
 
@@ -91,6 +93,33 @@ export const ROOM_MEMBERSHIP_ROUTES = [
         async handler({services, session: {userId}, params: {roomId}, body}) {
             await services.rooms.membership.changeMembership({roomId, sender: userId, target: userId}, 'leave', body.reason);
             return {};
+        },
+    }),
+    defineRoute({
+        method: 'POST',
+        path: `${ROOM_PATH}/forget`,
+        auth: 'user',
+        rateLimit: 'write',
+        params: roomParamsSchema,
+        async handler({services, session, params}) {
+            await forgetRoom(services.database, session.userId, params.roomId);
+            return {};
+        },
+    }),
+    defineRoute({
+        method: 'POST',
+        path: `${ROOM_PATH}/upgrade`,
+        auth: 'user',
+        rateLimit: 'createRoom',
+        params: roomParamsSchema,
+        body: z.object({
+            new_version: identifierSchema,
+            additional_creators: z.array(userIdSchema).max(MAX_INVITEES_PER_REQUEST).default([]),
+        }),
+        async handler({services, session, params, body}) {
+            const version = getRoomVersion(body.new_version);
+            const upgrade = {sender: session.userId, version, additionalCreators: body.additional_creators};
+            return {replacement_room: await services.rooms.upgrades.upgradeRoom(params.roomId, upgrade)};
         },
     }),
     defineRoute({

@@ -89,6 +89,7 @@ const MembershipChangeEntity = new EntitySchema({
         membership: {type: 'text'},
         eventId: {name: 'event_id', type: 'text', nullable: true},
         strippedState: {name: 'stripped_state', type: 'text', nullable: true},
+        isForgotten: {name: 'is_forgotten', type: 'boolean', nullable: true},
     },
     indices: [{name: 'membership_changes_room_idx', columns: ['userId', 'roomId', 'position']}],
 });

@@ -69,6 +69,7 @@ export class CreateRooms1799400110000 implements MigrationInterface {
                 membership text NOT NULL,
                 event_id text,
                 stripped_state text,
+                is_forgotten boolean,
                 PRIMARY KEY (user_id, position)
             );
             CREATE INDEX membership_changes_room_idx ON membership_changes (user_id, room_id, position);

@@ -24,9 +24,13 @@ export function isAllowedByAcl(acl: JsonObject, serverName: string): boolean {
     return !isListed(acl.deny) && isListed(acl.allow);
 }
 
-export async function assertAllowedByAcl(graph: RoomGraph, room: Room, serverName: string): Promise<void> {
+export async function isServerAllowedInRoom(graph: RoomGraph, room: Room, serverName: string): Promise<boolean> {
     const aclEvent = (await loadStateEvents(graph.events, room, [SERVER_ACL_TUPLE])).get(SERVER_ACL_TUPLE);
-    if (aclEvent && !isAllowedByAcl(aclEvent.pdu.content, serverName)) {
+    return !aclEvent || isAllowedByAcl(aclEvent.pdu.content, serverName);
+}
+
+export async function assertAllowedByAcl(graph: RoomGraph, room: Room, serverName: string): Promise<void> {
+    if (!await isServerAllowedInRoom(graph, room, serverName)) {
         throw new MatrixError(403, 'M_FORBIDDEN', `The server ACL of the room denies ${serverName}`);
     }
 }

@@ -1,0 +1,120 @@
+/**
+ * Searches the unencrypted rooms that a user is or was in.
+ *
+ * There is no text index, which every send would have to maintain. A request scans one window of those rooms' events, and ranks
+ * and counts the matches in it. A page token names the end of a window and an index among its visible matches.
+ */
+import {z} from 'zod';
+
+import {toStorableText} from '#database/storable_text';
+import {MatrixError} from '@chancery/protocol/errors';
+
+import {isRoomEncrypted} from './encryption_policy.ts';
+import {eventFilterSchema, matchesEvent, matchesRoom} from './event_filter.ts';
+import {formatHistoryToken, getOrderAfter, parseHistoryToken} from './history_token.ts';
+import {isIgnoredEvent, loadIgnoredUsers} from './ignored_users.ts';
+import {listMembershipChanges} from './membership_queries.ts';
+import {HISTORY_START} from './room_history.ts';
+import {findWindowStart, listTextMatches, SEARCH_KEYS} from './store/search_queries.ts';
+import {canSeeEvent} from './visibility.ts';
+
+import type {DeviceAddress} from '#accounts/session';
+import type {Database} from '#database/database';
+import type {Stream} from '#stream/stream';
+import type {EventFilter} from './event_filter.ts';
+import type {RoomGraph} from './room_graph.ts';
+import type {RoomReader} from './room_reader.ts';
+import type {TextMatch} from './store/search_queries.ts';
+import type {HistoryOrder, StoredEvent} from './store/stored_event.ts';
+import type {Viewer} from './visibility.ts';
+
+const MAX_TERM_LENGTH = 500;
+const DEFAULT_PAGE_SIZE = 10;
+const MAX_PAGE_SIZE = 50;
+const EVENT_LOAD_SIZE = 200;
+const PAGE_TOKEN_PATTERN = /^(\d{1,9})(h.+)$/;
+
+export const searchCriteriaSchema = z.object({
+    search_term: z.string().max(MAX_TERM_LENGTH).transform((term) => toStorableText(term, MAX_TERM_LENGTH)),
+    keys: z.array(z.enum(SEARCH_KEYS)).default([...SEARCH_KEYS]),
+    filter: eventFilterSchema.default({}),
+    order_by: z.enum(['rank', 'recent']).default('rank'),
+});
+
+export type SearchMatch = TextMatch & {roomId: string};
+
+type SearchCriteria = z.infer<typeof searchCriteriaSchema>;
+type SearchPage = {matches: SearchMatch[]; count: number; nextToken?: string};
+type SearchCursor = {end: HistoryOrder; index: number};
+type RoomSearchDependencies = {database: Database; graph: RoomGraph; reader: RoomReader; stream: Stream};
+
+function formatPageToken({end, index}: SearchCursor): string {
+    return `${index}${formatHistoryToken(end)}`;
+}
+
+function parsePageToken(token: string): SearchCursor {
+    const [, index, historyToken] = PAGE_TOKEN_PATTERN.exec(token) ?? [];
+    if (historyToken === undefined) {
+        throw new MatrixError(400, 'M_INVALID_PARAM', 'next_batch was not issued by this server');
+    }
+    return {end: parseHistoryToken(historyToken), index: Number(index)};
+}
+
+export class RoomSearch {
+    readonly #dependencies: RoomSearchDependencies;
+
+    constructor(dependencies: RoomSearchDependencies) {
+        this.#dependencies = dependencies;
+    }
+
+    async getPage(requester: DeviceAddress, criteria: SearchCriteria, token: string | undefined): Promise<SearchPage> {
+        const {database, stream} = this.#dependencies;
+        const {search_term: term, keys, filter} = criteria;
+        await stream.refresh();
+        const firstCursor = {end: getOrderAfter({position: stream.head.position, offset: 0}), index: 0};
+        const {end, index} = token === undefined ? firstCursor : parsePageToken(token);
+        const viewers = await this.#loadViewers(requester, filter);
+        const ignoredUsers = await loadIgnoredUsers(database, requester.userId);
+
+        const start = await findWindowStart(database, [...viewers.keys()], end);
+        const candidates = await listTextMatches(database, [...viewers.keys()], {start: start ?? HISTORY_START, end, term, keys});
+        const matches = await this.#filterMatches(candidates, (event) => {
+            const viewer = viewers.get(event.roomId);
+            const isVisible = viewer !== undefined && canSeeEvent(viewer, event);
+            return isVisible && matchesEvent(filter, event.pdu) && !isIgnoredEvent(ignoredUsers, event.pdu);
+        });
+        if (criteria.order_by === 'rank') {
+            matches.sort((left, right) => right.rank - left.rank);
+        }
+
+        const nextIndex = index + Math.min(filter.limit || DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE);
+        const nextCursor = nextIndex < matches.length ? {end, index: nextIndex} : start && {end: start, index: 0};
+        return {matches: matches.slice(index, nextIndex), count: matches.length, nextToken: nextCursor && formatPageToken(nextCursor)};
+    }
+
+    /** Returns a viewer for each room to search, keyed by room ID. */
+    async #loadViewers(requester: DeviceAddress, filter: EventFilter): Promise<Map<string, Viewer>> {
+        const {database, graph, reader} = this.#dependencies;
+        const joins = (await listMembershipChanges(database, requester.userId, 0)).filter(({membership}) => membership === 'join');
+        const roomIds = [...new Set(joins.map(({roomId}) => roomId))].filter((roomId) => matchesRoom(filter, roomId));
+        const rooms = (await graph.rooms.getRooms(roomIds)).filter((room) => !isRoomEncrypted(room));
+        const audiences = await Promise.all(rooms.map((room) => reader.createAudience(requester, room)));
+        return new Map(audiences.filter(({viewer}) => viewer.joinedUntil > 0).map(({viewer}) => [viewer.room.roomId, viewer]));
+    }
+
+    /** Loads the events in chunks, so that a common word does not hold a whole window in memory. */
+    async #filterMatches(candidates: TextMatch[], isIncluded: (event: StoredEvent) => boolean): Promise<SearchMatch[]> {
+        const matches: SearchMatch[] = [];
+        for (let index = 0; index < candidates.length; index += EVENT_LOAD_SIZE) {
+            const chunk = candidates.slice(index, index + EVENT_LOAD_SIZE);
+            const events = await this.#dependencies.graph.events.getEvents(chunk.map(({eventId}) => eventId));
+            for (const candidate of chunk) {
+                const event = events.get(candidate.eventId);
+                if (event && isIncluded(event)) {
+                    matches.push({...candidate, roomId: event.roomId});
+                }
+            }
+        }
+        return matches;
+    }
+}
