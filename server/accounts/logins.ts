@@ -26,7 +26,8 @@ const UPSERT_DEVICE_AND_TOKEN = prepareStatement(`
     )
     INSERT INTO access_tokens (user_id, device_id, token_hash, issued_ts, expires_ts, refresh_token_hash) VALUES ($1, $2, $6, $7, $8, $9)
     ON CONFLICT (user_id, device_id) DO UPDATE SET token_hash = excluded.token_hash, issued_ts = excluded.issued_ts,
-        expires_ts = excluded.expires_ts, refresh_token_hash = excluded.refresh_token_hash, previous_refresh_token_hash = NULL
+        expires_ts = excluded.expires_ts, refresh_token_hash = excluded.refresh_token_hash,
+        previous_token_hash = NULL, previous_expires_ts = NULL, previous_refresh_token_hash = NULL
 `);
 
 export type Authentication = {

@@ -1,6 +1,8 @@
 /**
  * A refresh replaces the tokens in a device's row of `access_tokens` and keeps its `issued_ts`. Whatever ends a session therefore
  * ends its refresh token too, and refreshing never extends the session lifetime.
+ *
+ * The replaced access token stays valid until it expires: a client would take a 401 for a request in flight as a sign-out.
  */
 import {AccessTokenEntity} from '#database/entities/accounts';
 import {generateToken, hashToken} from '#utils/tokens';
@@ -48,6 +50,7 @@ export async function refreshSession(dependencies: Dependencies, refreshToken: s
 
     const accessToken = generateAccessToken();
     const renewal = createRenewal(settings, stored.issuedTs);
+    const isRetry = presentedHash === stored.previousRefreshTokenHash;
     const {affected} = await stream.write((transaction) => {
         transaction.notify('session', stored.userId);
         return transaction.manager.update(AccessTokenEntity, conditions, {
@@ -55,6 +58,7 @@ export async function refreshSession(dependencies: Dependencies, refreshToken: s
             expiresTs: renewal.expiresTs,
             refreshTokenHash: hashToken(renewal.refreshToken),
             previousRefreshTokenHash: presentedHash,
+            ...!isRetry && {previousTokenHash: stored.tokenHash, previousExpiresTs: stored.expiresTs},
         });
     });
     if (affected === 0) {

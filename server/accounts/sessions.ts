@@ -26,10 +26,11 @@ const MAX_CACHED_SESSIONS = 100_000;
 const CACHE_TTL_MS = 60_000;
 
 const SELECT_SESSION = prepareStatement(`
-    SELECT user_id AS "userId", device_id AS "deviceId", is_admin AS "isAdmin", issued_ts AS "issuedTs", expires_ts AS "expiresTs",
+    SELECT user_id AS "userId", device_id AS "deviceId", is_admin AS "isAdmin", issued_ts AS "issuedTs",
+        CASE token_hash WHEN $1 THEN expires_ts ELSE previous_expires_ts END AS "expiresTs",
         ${IS_LOCKED_SQL} AS "isLocked", deactivated_ts IS NOT NULL AS "isDeactivated"
     FROM access_tokens JOIN users USING (user_id)
-    WHERE token_hash = $1
+    WHERE token_hash = $1 OR previous_token_hash = $1
 `);
 
 const REVOKE_PREVIOUS_REFRESH_TOKEN = `

@@ -37,6 +37,10 @@ type AccessToken = {
     expiresTs: number | null;
     refreshTokenHash: string | null;
 
+    /** The replaced access token, which keeps its own expiry. */
+    previousTokenHash: string | null;
+    previousExpiresTs: number | null;
+
     /** The refresh token that was exchanged for the current tokens, until the client uses one of them. */
     previousRefreshTokenHash: string | null;
 };
@@ -136,11 +140,14 @@ export const AccessTokenEntity = new EntitySchema<AccessToken>({
         issuedTs: {name: 'issued_ts', type: 'bigint'},
         expiresTs: {name: 'expires_ts', type: 'bigint', nullable: true},
         refreshTokenHash: {name: 'refresh_token_hash', type: 'text', nullable: true},
+        previousTokenHash: {name: 'previous_token_hash', type: 'text', nullable: true},
+        previousExpiresTs: {name: 'previous_expires_ts', type: 'bigint', nullable: true},
         previousRefreshTokenHash: {name: 'previous_refresh_token_hash', type: 'text', nullable: true},
     },
     uniques: [
         {name: 'access_tokens_token_hash_key', columns: ['tokenHash']},
         {name: 'access_tokens_refresh_token_hash_key', columns: ['refreshTokenHash']},
+        {name: 'access_tokens_previous_token_hash_key', columns: ['previousTokenHash']},
         {name: 'access_tokens_previous_refresh_token_hash_key', columns: ['previousRefreshTokenHash']},
     ],
     foreignKeys: [referenceUser('access_tokens_user_id_fkey')],

@@ -44,6 +44,8 @@ export class CreateAccounts1799400000000 implements MigrationInterface {
                 issued_ts bigint NOT NULL,
                 expires_ts bigint,
                 refresh_token_hash text UNIQUE,
+                previous_token_hash text UNIQUE,
+                previous_expires_ts bigint,
                 previous_refresh_token_hash text UNIQUE,
                 PRIMARY KEY (user_id, device_id)
             );
