@@ -6,7 +6,7 @@ import {addDirectRooms} from '@database/writers/account_data';
 import {rememberEncryption} from '@database/writers/encrypted_rooms';
 import {findDirectRoom} from '@queries/direct_rooms';
 import {readEncryptedRoomRow} from '@queries/encryption';
-import {observeRoom} from '@queries/rooms';
+import {observeRoom, readRoomRow} from '@queries/rooms';
 import {AppError, toAppError} from '@utils/errors';
 import {logWarning} from '@utils/log';
 import {parseRoomAddress} from '@utils/matrix_address';
@@ -125,6 +125,16 @@ export function joinRoomByAddress(session: SessionContext, text: string): Promis
         const target = await resolveRoomAddress(session, text);
         await joinRoom(session, target);
         return {roomId: target.roomId};
+    });
+}
+
+/** Makes no request if the account has joined `successor` already. */
+export function joinSuccessor(session: SessionContext, successor: JoinTarget): Promise<ActionResult> {
+    return runAction(async () => {
+        const room = await session.database.read((reader) => readRoomRow(reader, successor.roomId));
+        if (room?.membership !== 'join') {
+            await joinRoom(session, successor);
+        }
     });
 }
 

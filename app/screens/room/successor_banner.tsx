@@ -1,0 +1,52 @@
+import {useMemo} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {StyleSheet} from 'react-native';
+
+import {joinSuccessor} from '@actions/remote/rooms';
+import Banner from '@components/banner';
+import {useSession} from '@context/session';
+import {useAction} from '@hooks/action';
+import {useLiveQuery} from '@hooks/live_query';
+import {useOpenScreen} from '@hooks/open_screen';
+import {observeRoomSuccessor} from '@queries/room_successor';
+
+type Props = {
+    roomId: string;
+};
+
+const MESSAGES = defineMessages({
+    replaced: {id: 'room.successor.replaced', defaultMessage: 'This conversation continues in a new room.'},
+    open: {id: 'room.successor.open', defaultMessage: 'Go to new room'},
+    joining: {id: 'room.successor.joining', defaultMessage: 'Joining the new room…'},
+});
+
+const styles = StyleSheet.create({
+    banner: {marginHorizontal: 8, marginTop: 8},
+});
+
+export default function SuccessorBanner({roomId}: Props) {
+    const intl = useIntl();
+    const session = useSession();
+    const openScreen = useOpenScreen();
+    const {run, isPending, errorMessage} = useAction(joinSuccessor);
+    const {data: successor} = useLiveQuery(useMemo(() => observeRoomSuccessor(session, roomId), [session, roomId]));
+    if (!successor) {
+        return null;
+    }
+
+    const openSuccessor = async () => {
+        const {error} = await run(session, successor);
+        if (!error) {
+            openScreen('Room', {roomId: successor.roomId});
+        }
+    };
+
+    return (
+        <Banner
+            tone={errorMessage === undefined ? 'info' : 'error'}
+            message={errorMessage ?? intl.formatMessage(isPending ? MESSAGES.joining : MESSAGES.replaced)}
+            action={isPending ? undefined : {label: intl.formatMessage(MESSAGES.open), onPress: () => void openSuccessor()}}
+            style={styles.banner}
+        />
+    );
+}
