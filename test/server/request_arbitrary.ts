@@ -84,13 +84,22 @@ export function buildPath(route: Route, getParameter: (name: string) => string):
     return route.path.replace(/[{}]/g, '').replace(PATH_PARAMETER_PATTERN, (_match, name) => encodeURIComponent(getParameter(name)));
 }
 
+/** Known identifiers are repeated so that most requests address something that exists. */
+function listStrings(knownStrings: string[]): string[] {
+    return [...knownStrings, ...knownStrings, ...knownStrings, ...EDGE_STRINGS];
+}
+
+export function createBodyArbitrary(schema: z.ZodType, knownStrings: string[]): fc.Arbitrary<unknown> {
+    return createSchemaArbitrary(schema, [...listStrings(knownStrings), ...EDGE_SCALARS]);
+}
+
 export function createRequestArbitrary(route: Route, knownStrings: string[]) {
-    // Known identifiers are repeated so that most requests address something that exists.
-    const strings = [...knownStrings, ...knownStrings, ...knownStrings, ...EDGE_STRINGS];
+    const strings = listStrings(knownStrings);
+    const bodySchema = route.body ?? route.signedBody;
     return fc.record({
         params: createSchemaArbitrary(route.params ?? z.object({}), strings),
         query: createSchemaArbitrary(route.query ?? z.object({}), strings),
-        body: route.body ? createSchemaArbitrary(route.body, [...strings, ...EDGE_SCALARS]) : fc.constant(undefined),
+        body: bodySchema ? createBodyArbitrary(bodySchema, knownStrings) : fc.constant(undefined),
     }).map(({params, query, body}) => ({
         path: buildPath(route, (name) => params[name] ?? ''),
 
