@@ -90,7 +90,8 @@ export async function createServices(dependencies: ServerDependencies, resources
     });
 
     const ephemeralServices = createEphemeralServices({...infrastructure, ...accountServices, ...federation, graph}, resources);
-    const sync = new SyncEngine({...infrastructure, ...accountServices, ...keyServices, ...ephemeralServices, deviceLists, graph});
+    const syncSources = {...accountServices, ...keyServices, ...ephemeralServices, ...pushServices, deviceLists, graph};
+    const sync = new SyncEngine({...infrastructure, ...syncSources});
     const roomServices = {graph, rooms, sync, syncFilters: new SyncFilters(infrastructure)};
 
     const updateMemberEvents = (userId: string) => rooms.membership.updateProfile(userId);

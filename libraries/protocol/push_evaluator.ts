@@ -37,8 +37,12 @@ export type PushDecision = {
 type Evaluation = PushContext & {event: PushEvent; remainingCost: number};
 
 /** `path` is separated by dots. A backslash escapes a dot or a backslash. */
+export function splitPropertyPath(path: string): string[] {
+    return (path.match(PATH_SEGMENT_PATTERN) ?? []).map((segment) => segment.replace(/\\([\\.])/g, '$1'));
+}
+
 function readProperty(event: PushEvent, path: string): unknown {
-    const names = (path.match(PATH_SEGMENT_PATTERN) ?? []).map((segment) => segment.replace(/\\([\\.])/g, '$1'));
+    const names = splitPropertyPath(path);
     return names.reduce<unknown>((value, name) => (isJsonObject(value) && Object.hasOwn(value, name) ? value[name] : undefined), event);
 }
 
@@ -119,10 +123,13 @@ function findMatchingRule(ruleset: PushRuleset, evaluation: Evaluation): PushRul
     return undefined;
 }
 
-/** Applies the first enabled rule that matches. The user's own events match no rule. */
-export function evaluatePushRules(ruleset: PushRuleset, event: PushEvent, context: PushContext): PushDecision {
+/** Returns the actions of the first enabled rule that matches. The user's own events match no rule. */
+export function findPushActions(ruleset: PushRuleset, event: PushEvent, context: PushContext): PushRule['actions'] {
     const evaluation = {...context, event, remainingCost: MAX_SEARCH_COST};
-    const actions = event.sender === context.userId ? [] : findMatchingRule(ruleset, evaluation)?.actions ?? [];
+    return event.sender === context.userId ? [] : findMatchingRule(ruleset, evaluation)?.actions ?? [];
+}
+
+export function parsePushActions(actions: PushRule['actions']): PushDecision {
     const tweaks = new Map(actions.filter((action) => typeof action !== 'string').map((tweak) => [tweak.set_tweak, tweak.value ?? true]));
     const sound = tweaks.get('sound');
     return {
@@ -130,4 +137,8 @@ export function evaluatePushRules(ruleset: PushRuleset, event: PushEvent, contex
         isHighlight: tweaks.get('highlight') === true,
         sound: typeof sound === 'string' ? sound : undefined,
     };
+}
+
+export function evaluatePushRules(ruleset: PushRuleset, event: PushEvent, context: PushContext): PushDecision {
+    return parsePushActions(findPushActions(ruleset, event, context));
 }

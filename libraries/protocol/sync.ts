@@ -39,9 +39,18 @@ export type LeftRoomUpdate = {
     account_data?: EventList<BasicEvent>;
 };
 
+export type NotificationCounts = {
+    notification_count: number;
+    highlight_count: number;
+};
+
 export type JoinedRoomUpdate = LeftRoomUpdate & {
     summary?: SyncRoomSummary;
     ephemeral?: EventList<BasicEvent>;
+
+    /** The counts are absent on the socket. */
+    unread_notifications?: NotificationCounts;
+    unread_thread_notifications?: Record<string, NotificationCounts>;
 };
 
 export type SyncResponse = {

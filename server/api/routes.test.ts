@@ -85,6 +85,7 @@ describe('a guest', () => {
         /^\/_matrix\/(media|client\/v1\/media)\//,
         /\/v3\/(account\/whoami|capabilities|delete_devices|devices|joined_rooms|logout|pushers|pushrules|sync|voip)\b/,
         /\/v3\/(keys|room_keys|sendToDevice)\//,
+        /\/org\.matrix\.simplified_msc3575\/sync$/,
         /\/v3\/user\/:userId.*\/(account_data|filter|tags)\b/,
         /\/v3\/(profile\/:userId\/:field|rooms\/:roomId\/leave)$/,
     ];

@@ -10,6 +10,7 @@ import {MEDIA_ENTITIES} from './entities/media.ts';
 import {PUSHER_ENTITIES} from './entities/pushers.ts';
 import {ROOM_ENTITIES} from './entities/rooms.ts';
 import {SIGN_IN_ENTITIES} from './entities/sign_in.ts';
+import {SLIDING_SYNC_ENTITIES} from './entities/sliding_sync.ts';
 import {STREAM_ENTITIES} from './entities/stream.ts';
 import {CreateAccounts1799400000000} from './migrations/1799400000000_create_accounts.ts';
 import {CreateSignIn1799400010000} from './migrations/1799400010000_create_sign_in.ts';
@@ -18,6 +19,7 @@ import {CreateKeyBackups1799400040000} from './migrations/1799400040000_create_k
 import {CreateStream1799400100000} from './migrations/1799400100000_create_stream.ts';
 import {CreateRooms1799400110000} from './migrations/1799400110000_create_rooms.ts';
 import {CreateEphemeral1799400120000} from './migrations/1799400120000_create_ephemeral.ts';
+import {CreateSlidingSync1799400130000} from './migrations/1799400130000_create_sliding_sync.ts';
 import {CreateFederation1799400200000} from './migrations/1799400200000_create_federation.ts';
 import {CreateFederatedDevices1799400210000} from './migrations/1799400210000_create_federated_devices.ts';
 import {CreateMedia1799400300000} from './migrations/1799400300000_create_media.ts';
@@ -33,6 +35,7 @@ export const ENTITIES = [
     ...STREAM_ENTITIES,
     ...ROOM_ENTITIES,
     ...EPHEMERAL_ENTITIES,
+    ...SLIDING_SYNC_ENTITIES,
     ...FEDERATION_ENTITIES,
     ...FEDERATED_DEVICE_ENTITIES,
     ...MEDIA_ENTITIES,
@@ -49,6 +52,7 @@ export const MIGRATIONS = [
     CreateStream1799400100000,
     CreateRooms1799400110000,
     CreateEphemeral1799400120000,
+    CreateSlidingSync1799400130000,
     CreateFederation1799400200000,
     CreateFederatedDevices1799400210000,
     CreateMedia1799400300000,

@@ -3,6 +3,7 @@ import {prepareStatement, type SqlExecutor} from '#database/sql';
 import type {TimelineEntry} from '#rooms/store/room';
 
 export const EVENT_PAGE_SIZE = 50;
+export const HISTORY_PAGE_SIZE = 500;
 
 const MAX_UNREAD_ROOMS = 100;
 
@@ -27,6 +28,14 @@ const SELECT_NEW_EVENTS = prepareStatement(`${WITH_MEMBERSHIPS}
     ) timeline WHERE membership = 'join'
     ORDER BY position LIMIT ${EVENT_PAGE_SIZE}`);
 
+const SELECT_EARLIER_EVENTS = prepareStatement(`${WITH_MEMBERSHIPS}
+    SELECT timeline.event_id AS "eventId", history_position AS position FROM memberships, LATERAL (
+        SELECT event_id, history_position FROM events
+        WHERE room_id = memberships.room_id AND history_position > memberships.position AND history_position < $2 AND history_offset = 0
+        ORDER BY history_position DESC LIMIT ${HISTORY_PAGE_SIZE}
+    ) timeline WHERE membership = 'join'
+    ORDER BY history_position DESC LIMIT ${HISTORY_PAGE_SIZE}`);
+
 const SELECT_UNREAD_EVENTS = prepareStatement(`${WITH_MEMBERSHIPS}
     SELECT event_id FROM memberships WHERE membership = 'invite'
     UNION ALL
@@ -41,6 +50,11 @@ const SELECT_UNREAD_EVENTS = prepareStatement(`${WITH_MEMBERSHIPS}
 /** Lists one page of the user's open invites and the events of their joined rooms, oldest first. */
 export function listNewEvents(database: SqlExecutor, userId: string, after: number, upTo: number): Promise<TimelineEntry[]> {
     return database.query(SELECT_NEW_EVENTS, [userId, after, upTo]);
+}
+
+/** Lists one page of the events that the user's joined rooms have had since the join and before `before`, newest first. */
+export function listEarlierEvents(database: SqlExecutor, userId: string, before: number): Promise<TimelineEntry[]> {
+    return database.query(SELECT_EARLIER_EVENTS, [userId, before]);
 }
 
 /** Lists the user's open invites, and the last message of each joined room unless a receipt covers it. */

@@ -40,7 +40,7 @@ const MAX_RINGING_CALLS = 10;
 /** For an invite to a room whose state this server does not hold. */
 const DEFAULT_POWER_LEVELS = parsePowerLevels({sender: '', content: {}}, undefined);
 
-async function loadPushContext({graph, userId}: Recipient, roomId: string): Promise<PushContext> {
+export async function loadPushContext({graph, userId}: Pick<Recipient, 'graph' | 'userId'>, roomId: string): Promise<PushContext> {
     const room = await graph.rooms.getRoom(roomId);
     const displayName = (await loadStateEvent(graph.events, room, toMemberTuple(userId)))?.pdu.content.displayname;
     return {

@@ -78,18 +78,20 @@ export async function readToDeviceUpdate(
     {feed, upTo}: SyncRange,
     deviceId: string,
     acknowledgedPosition: number,
+    requestedLimit = MAX_TO_DEVICE_EVENTS,
 ): Promise<ToDeviceUpdate> {
     const state = feed.getDeviceState(deviceId);
     if (state.inboxEmptyAt !== undefined && !feed.mayHaveChanged('to_device', state.inboxEmptyAt)) {
         return {events: [], position: upTo};
     }
 
+    const limit = Math.min(requestedLimit, MAX_TO_DEVICE_EVENTS);
     const [messages] = await Promise.all([
-        toDevice.listMessages(feed.userId, deviceId, acknowledgedPosition, upTo, MAX_TO_DEVICE_EVENTS),
+        toDevice.listMessages(feed.userId, deviceId, acknowledgedPosition, upTo, limit),
         acknowledgedPosition > 0 && toDevice.deleteMessages(feed.userId, deviceId, acknowledgedPosition),
     ]);
     state.inboxEmptyAt = messages.length === 0 ? upTo : undefined;
-    return {events: messages.map(({event}) => event), position: messages[MAX_TO_DEVICE_EVENTS - 1]?.position ?? upTo};
+    return {events: messages.map(({event}) => event), position: messages[limit - 1]?.position ?? upTo};
 }
 
 export async function readKeyCounts({keyUploads}: SyncDependencies, {feed, upTo}: SyncRange, deviceId: string): Promise<KeyCounts> {

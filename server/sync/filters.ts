@@ -12,15 +12,19 @@ import type {Database} from '#database/database';
 const MAX_CACHE_BYTES = 4 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 200;
 const FILTER_ID_LENGTH = 20;
+const MAX_EVENT_FIELDS = 100;
+const MAX_FIELD_PATH_LENGTH = 255;
 
 export const syncFilterSchema = z.object({
+    event_fields: z.array(z.string().max(MAX_FIELD_PATH_LENGTH)).max(MAX_EVENT_FIELDS).nullish(),
+    event_format: z.enum(['client', 'federation']).nullish(),
     account_data: eventFilterSchema.prefault({}),
     room: roomSelectionSchema.extend({
         include_leave: z.boolean().optional(),
         account_data: eventFilterSchema.prefault({}),
         ephemeral: eventFilterSchema.prefault({}),
         state: eventFilterSchema.prefault({}),
-        timeline: eventFilterSchema.prefault({}),
+        timeline: eventFilterSchema.extend({unread_thread_notifications: z.boolean().optional()}).prefault({}),
     }).prefault({}),
 });
 

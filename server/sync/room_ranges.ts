@@ -2,6 +2,7 @@ import {getJoinedUntil} from '#rooms/visibility';
 
 import type {SqlExecutor} from '#database/sql';
 import type {MembershipChange} from '#rooms/membership_queries';
+import type {EventReader} from '#rooms/store/event_store';
 import type {RoomRange, SyncDependencies, SyncRange} from './types.ts';
 
 const SELECT_ACTIVITY = `
@@ -27,6 +28,18 @@ export function listMemberships(range: SyncRange): MembershipChange[] {
     return [...range.feed.membershipChangesByRoom.keys()].flatMap((roomId) => listChangesInRoom(range, roomId).slice(-1));
 }
 
+export async function dropIgnoredInvites(
+    reader: EventReader,
+    memberships: MembershipChange[],
+    ignoredUsers: ReadonlySet<string>,
+): Promise<MembershipChange[]> {
+    const invites = await reader.getEvents(memberships.flatMap(({membership, eventId}) => (membership === 'invite' ? eventId ?? [] : [])));
+    return memberships.filter(({eventId}) => {
+        const invite = eventId === null ? undefined : invites.get(eventId);
+        return !invite || !ignoredUsers.has(invite.pdu.sender);
+    });
+}
+
 /** Orders invites first, then by activity up to `upTo`. Later events do not affect the order, so it is the same for every page. */
 export async function sortByRecency(database: SqlExecutor, memberships: MembershipChange[], upTo: number): Promise<MembershipChange[]> {
     const rows = await database.query<{room_id: string; position: number}>(SELECT_ACTIVITY, [memberships.map(({roomId}) => roomId), upTo]);
@@ -49,9 +62,15 @@ export async function listChangedRoomIds(database: SqlExecutor, range: Required<
     return [...new Set([...activeRoomIds, ...feed.listMembershipChanges(after).map(({roomId}) => roomId)])];
 }
 
-export async function loadRoomRanges({graph}: SyncDependencies, range: SyncRange, roomIds: string[]): Promise<RoomRange[]> {
-    const since = range.since?.position ?? 0;
+/** `getSince` returns the position up to which the client has a room, which by default is the start of `range`. */
+export async function loadRoomRanges(
+    {graph}: SyncDependencies,
+    range: SyncRange,
+    roomIds: string[],
+    getSince: (roomId: string) => number = () => range.since?.position ?? 0,
+): Promise<RoomRange[]> {
     return (await graph.rooms.getRooms(roomIds)).flatMap((room) => {
+        const since = getSince(room.roomId);
         const changes = listChangesInRoom(range, room.roomId);
         const change = changes.at(-1);
         if (!change || (change.membership !== 'join' && change.position <= since)) {

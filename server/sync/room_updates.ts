@@ -1,17 +1,22 @@
 import {formatStateEvents, formatTimelineEvents} from '#rooms/client_events';
 import {matchesEvent} from '#rooms/event_filter';
-import {formatHistoryToken, getOrderAfter} from '#rooms/history_token';
 import {parseStateTuple} from '#rooms/protocol/pdu';
 import {loadStrippedState} from '#rooms/room_description';
 import {isStateEntry} from '#rooms/store/state_history';
 import {canSeeEvent, createUserViewer} from '#rooms/visibility';
 
+import {addAggregations} from './aggregations.ts';
+import {applyEventFormat} from './event_format.ts';
+import {dropIgnoredInvites} from './room_ranges.ts';
 import {buildRoomSummary, selectStateUpdate} from './state_update.ts';
-import {dropOverruledState, loadTimeline} from './timeline.ts';
+import {dropOverruledState, formatPrevBatch, loadTimeline} from './timeline.ts';
+import {formatUnreadCounts, hasNewReceipt} from './unread_counts.ts';
 
 import type {EventAudience} from '#rooms/client_events';
+import type {EventStore} from '#rooms/store/event_store';
 import type {RoomRange, SyncDependencies, SyncRequest} from './types.ts';
-import type {BasicEvent} from '@chancery/protocol/events';
+import type {UnreadState} from './unread_counts.ts';
+import type {BasicEvent, ClientEvent} from '@chancery/protocol/events';
 import type {JoinedRoomUpdate, LeftRoomUpdate, SyncResponse} from '@chancery/protocol/sync';
 
 export type RoomUpdateContext = {
@@ -20,11 +25,16 @@ export type RoomUpdateContext = {
     timelineLimit: number;
     accountDataByRoom: ReadonlyMap<string | undefined, BasicEvent[]>;
     ephemeralByRoom: ReadonlyMap<string, BasicEvent[]>;
+
+    /** Both are present only with `SyncRequest.usesPreferences`. */
+    ignoredUsers?: ReadonlySet<string>;
+    unreadByRoom?: ReadonlyMap<string, UnreadState>;
 };
 
 type RoomUpdates = NonNullable<SyncResponse['rooms']>;
 
-function createAudience({requester: {userId, deviceId}}: SyncRequest, {room, joinedUntil}: RoomRange): EventAudience {
+export function createAudience({requester}: Pick<SyncRequest, 'requester'>, {room, joinedUntil}: RoomRange): EventAudience {
+    const {userId, deviceId} = requester;
     return {viewer: createUserViewer(room, userId, joinedUntil), deviceId, includesRoomId: false};
 }
 
@@ -36,11 +46,12 @@ function listRemovedState({room, after, upTo}: RoomRange): LeftRoomUpdate['app.c
 
 /** Returns undefined if the client would learn nothing from the update. */
 async function buildTimelineUpdate(context: RoomUpdateContext, range: RoomRange): Promise<JoinedRoomUpdate | undefined> {
-    const {dependencies, request, timelineLimit: limit} = context;
+    const {dependencies, request, timelineLimit: limit, ignoredUsers} = context;
     const {events: store} = dependencies.graph;
     const {room, after, upTo} = range;
     const audience = createAudience(request, range);
-    const fullTimeline = await loadTimeline(dependencies, range, audience.viewer, {filter: request.filter.room.timeline, limit});
+    const filter = request.filter.room.timeline;
+    const fullTimeline = await loadTimeline(dependencies, range, audience.viewer, {filter, limit, ignoredUsers});
     const {events, limited} = request.useStateAfter ? fullTimeline : dropOverruledState(fullTimeline, range);
 
     const stateId = room.getStateIdAt(upTo);
@@ -60,7 +71,7 @@ async function buildTimelineUpdate(context: RoomUpdateContext, range: RoomRange)
         timeline: {
             events: await formatTimelineEvents(store, audience, events),
             limited,
-            prev_batch: formatHistoryToken(events[0]?.order ?? getOrderAfter({position: upTo, offset: 0})),
+            prev_batch: formatPrevBatch(events, range),
         },
         state: request.useStateAfter ? undefined : state,
         state_after: request.useStateAfter ? state : undefined,
@@ -69,17 +80,21 @@ async function buildTimelineUpdate(context: RoomUpdateContext, range: RoomRange)
     };
 }
 
-/** Holds the room up to the user's leaving, and then only their own last member event, such as a rejected invite or a later ban. */
-async function buildLeftRoomUpdate(context: RoomUpdateContext, range: RoomRange): Promise<LeftRoomUpdate> {
-    const {dependencies: {graph: {events: store}}, request} = context;
+/** Returns the user's last member event if it came after the end of their timeline, as a rejected invite or a later ban does. */
+export async function loadDepartureEvents(store: EventStore, audience: EventAudience, range: RoomRange): Promise<ClientEvent[]> {
     const {eventId, position} = range.change;
-    const {summary, ...update} = (range.hasTimeline ? await buildTimelineUpdate(context, range) : undefined) ?? {};
     const ownEvents = await store.listEvents(eventId !== null && position > range.joinedUntil ? [eventId] : []);
-    const audience = createAudience(request, range);
 
     // `prev_content` tells a refused knock or a withdrawn invite from a removal.
     const formatEvents = ownEvents.every((event) => canSeeEvent(audience.viewer, event)) ? formatTimelineEvents : formatStateEvents;
-    const clientEvents = await formatEvents(store, audience, ownEvents);
+    return formatEvents(store, audience, ownEvents);
+}
+
+/** Holds the room up to the user's leaving, and then only their own last member event. */
+async function buildLeftRoomUpdate(context: RoomUpdateContext, range: RoomRange): Promise<LeftRoomUpdate> {
+    const {dependencies: {graph}, request} = context;
+    const {summary, ...update} = (range.hasTimeline ? await buildTimelineUpdate(context, range) : undefined) ?? {};
+    const clientEvents = await loadDepartureEvents(graph.events, createAudience(request, range), range);
 
     const isSuperseded = ({type, state_key: stateKey}: {type: string; state_key?: string}) => (
         clientEvents.some((event) => event.type === type && event.state_key === stateKey)
@@ -99,8 +114,10 @@ async function addRoomUpdate(updates: RoomUpdates, context: RoomUpdateContext, r
         const update = await buildTimelineUpdate(context, range);
         const events = context.ephemeralByRoom.get(room.roomId)?.
             filter((event) => matchesEvent(request.filter.room.ephemeral, event, room.roomId)) ?? [];
-        if (update || events.length > 0) {
-            (updates.join ??= {})[room.roomId] = {...update, ephemeral: events.length > 0 ? {events} : undefined};
+        const unreadState = context.unreadByRoom?.get(room.roomId);
+        if (update || events.length > 0 || hasNewReceipt(unreadState, range.after)) {
+            const counts = unreadState && formatUnreadCounts(unreadState, request.filter.room.timeline.unread_thread_notifications);
+            (updates.join ??= {})[room.roomId] = {...update, ...counts, ephemeral: events.length > 0 ? {events} : undefined};
         }
     } else if (change.membership === 'leave' || change.membership === 'ban') {
         const update = await buildLeftRoomUpdate(context, range);
@@ -115,9 +132,27 @@ async function addRoomUpdate(updates: RoomUpdates, context: RoomUpdateContext, r
     }
 }
 
+/** A client that receives a timeline without a gap has seen every relation, and aggregates them itself. */
+function listTimelinesAfterGaps(updates: RoomUpdates, {request}: RoomUpdateContext, ranges: RoomRange[]) {
+    return ranges.flatMap((range) => {
+        const {timeline} = updates.join?.[range.room.roomId] ?? updates.leave?.[range.room.roomId] ?? {};
+        const followsGap = range.after === 0 || timeline?.limited;
+        return timeline && followsGap ? {audience: createAudience(request, range), events: timeline.events} : [];
+    });
+}
+
 /** Returns the `rooms` section of a sync response, or undefined if it is empty. */
-export async function buildRoomUpdates(context: RoomUpdateContext, ranges: RoomRange[]): Promise<RoomUpdates | undefined> {
+export async function buildRoomUpdates(context: RoomUpdateContext, allRanges: RoomRange[]): Promise<RoomUpdates | undefined> {
+    const {dependencies, request, ignoredUsers} = context;
+    const {events: store} = dependencies.graph;
+    const changes = ignoredUsers && new Set(await dropIgnoredInvites(store, allRanges.map(({change}) => change), ignoredUsers));
+    const ranges = changes ? allRanges.filter(({change}) => changes.has(change)) : allRanges;
+
     const updates: RoomUpdates = {};
     await Promise.all(ranges.map((range) => addRoomUpdate(updates, context, range)));
+    if (ignoredUsers) {
+        await addAggregations(dependencies, listTimelinesAfterGaps(updates, context, ranges), ignoredUsers);
+    }
+    await applyEventFormat(store, request.filter, updates);
     return Object.keys(updates).length > 0 ? updates : undefined;
 }

@@ -1,4 +1,4 @@
-import type {BasicEvent, ToDeviceEvent} from '@chancery/protocol/events';
+import type {BasicEvent, JsonObject, ToDeviceEvent} from '@chancery/protocol/events';
 
 export type AccountDataChange = BasicEvent & {
 
@@ -22,6 +22,7 @@ export type SyncSources = {
 
         /** Returns the entries last written after `after`. Without `after`, returns all of them, including `m.push_rules`. */
         listAccountData: (userId: string, after: number | undefined) => Promise<AccountDataChange[]>;
+        getContent: (key: {userId: string; type: string}) => Promise<JsonObject | undefined>;
     };
     toDevice: {
 

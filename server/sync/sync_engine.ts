@@ -1,5 +1,5 @@
 /**
- * The long poll behind Matrix's `/sync` and the socket's `sync`.
+ * The long poll behind Matrix's `/sync`, sliding sync and the socket's `sync`.
  *
  * A response is a function of two stream positions: the client's token and the head. Rooms, states and memberships are all
  * read as of a position, so the response is consistent however many commits happen while it is built, and any process can
@@ -11,13 +11,19 @@ import {MatrixError} from '@chancery/protocol/errors';
 
 import {listDeviceListChanges} from './device_updates.ts';
 import {FeedRegistry} from './feed_registry.ts';
+import {PreferenceCache} from './preferences.ts';
 import {listChangedRoomIds, loadRoomRanges} from './room_ranges.ts';
+import {createUnknownPosError, loadConnection, saveConnection} from './sliding/connection_store.ts';
+import {buildSlidingResult} from './sliding/sliding_response.ts';
 import {buildSyncResult} from './sync_response.ts';
+import {UnreadCounter} from './unread_counts.ts';
 
 import type {SyncToken} from '#stream/sync_token';
 import type {StreamHead} from '#stream/types';
 import type {DeviceListChanges} from './device_updates.ts';
-import type {SyncDependencies, SyncRequest} from './types.ts';
+import type {SlidingSyncRequest} from './sliding/types.ts';
+import type {SyncDependencies, SyncRequest, SyncServices} from './types.ts';
+import type {UserFeed} from './user_feed.ts';
 import type {SyncResponse} from '@chancery/protocol/sync';
 
 const MAX_TIMEOUT_MS = 300_000;
@@ -30,45 +36,44 @@ export type SyncOutcome = {
     isReset: boolean;
 };
 
+type PollOptions = {userId: string; since?: SyncToken; timeoutMs: number; signal: AbortSignal};
+
 function isWithinStream({epoch, position, toDevicePosition}: SyncToken, head: StreamHead): boolean {
     return epoch === head.epoch && position <= head.position && toDevicePosition <= position;
 }
 
 export class SyncEngine {
-    readonly #dependencies: SyncDependencies;
+    readonly #dependencies: SyncServices;
     readonly #feeds: FeedRegistry;
 
     constructor(dependencies: SyncDependencies) {
-        this.#dependencies = dependencies;
+        const caches = {preferenceCache: new PreferenceCache(dependencies), unreadCounter: new UnreadCounter(dependencies)};
+        this.#dependencies = {...dependencies, ...caches};
         this.#feeds = new FeedRegistry(dependencies);
     }
 
     /** Resolves as soon as there are updates, or without any at the timeout or when `signal` aborts. */
     async waitForUpdates(request: SyncRequest, signal: AbortSignal): Promise<SyncOutcome> {
-        const {stream} = this.#dependencies;
         const since = request.since === undefined ? undefined : parseSyncToken(request.since);
-        const timeoutMs = request.fullState ? 0 : Math.min(request.timeoutMs, MAX_TIMEOUT_MS);
-        const deadline = performance.now() + timeoutMs;
+        const options = {userId: request.requester.userId, since, timeoutMs: request.fullState ? 0 : request.timeoutMs, signal};
+        return this.#pollFeed(options, async (feed, head) => {
+            const token = since && isWithinStream(since, head) ? since : undefined;
+            return {...await buildSyncResult(this.#dependencies, request, {feed, head, token}), isReset: token !== since};
+        });
+    }
 
-        // A request that waits learns of other processes' commits when they are announced. Any other must look for them.
-        if (!since || timeoutMs === 0 || !isWithinStream(since, stream.head)) {
-            await stream.refresh();
-        }
-
-        let outcome: SyncOutcome | undefined;
-        while (!outcome) {
-            outcome = await this.#feeds.withFeed(request.requester.userId, async (feed, head) => {
-                const token = since && isWithinStream(since, head) ? since : undefined;
-                const {response, hasUpdates, hasMoreRooms} = await buildSyncResult(this.#dependencies, request, {feed, head, token});
-                const remainingMs = Math.ceil(deadline - performance.now());
-                if (hasUpdates || remainingMs <= 0 || signal.aborted) {
-                    return {response, hasMoreRooms, isReset: token !== since};
-                }
-                await feed.waitForChange(head.position, remainingMs, signal);
-                return undefined;
-            });
-        }
-        return outcome;
+    /** Waits like `waitForUpdates`, and resolves to the body of a sliding sync response. */
+    async waitForSlidingUpdates(request: SlidingSyncRequest, signal: AbortSignal): Promise<object> {
+        const {database} = this.#dependencies;
+        const connection = await loadConnection(database, request);
+        const options = {userId: request.requester.userId, since: connection?.since, timeoutMs: request.timeoutMs, signal};
+        const result = await this.#pollFeed(options, (feed, head) => {
+            if (connection && !isWithinStream(connection.since, head)) {
+                throw createUnknownPosError();
+            }
+            return buildSlidingResult(this.#dependencies, request, {feed, head, connection});
+        });
+        return {pos: await saveConnection(database, request, {...result, previous: connection}), ...result.response};
     }
 
     async listDeviceListChanges(userId: string, fromToken: string, toToken: string): Promise<DeviceListChanges> {
@@ -84,5 +89,33 @@ export class SyncEngine {
             const roomRanges = await loadRoomRanges(dependencies, range, await listChangedRoomIds(dependencies.database, range));
             return listDeviceListChanges(dependencies, range, roomRanges);
         });
+    }
+
+    /** Calls `buildResult` after each change of the user's feed, until a result has updates or the wait is over. */
+    async #pollFeed<Result extends {hasUpdates: boolean}>(
+        {userId, since, timeoutMs, signal}: PollOptions,
+        buildResult: (feed: UserFeed, head: StreamHead) => Promise<Result>,
+    ): Promise<Result> {
+        const {stream} = this.#dependencies;
+        const deadline = performance.now() + Math.min(timeoutMs, MAX_TIMEOUT_MS);
+
+        // A request that waits learns of other processes' commits when they are announced. Any other must look for them.
+        if (!since || timeoutMs === 0 || !isWithinStream(since, stream.head)) {
+            await stream.refresh();
+        }
+
+        let finalResult: Result | undefined;
+        while (!finalResult) {
+            finalResult = await this.#feeds.withFeed(userId, async (feed, head) => {
+                const result = await buildResult(feed, head);
+                const remainingMs = Math.ceil(deadline - performance.now());
+                if (result.hasUpdates || remainingMs <= 0 || signal.aborted) {
+                    return result;
+                }
+                await feed.waitForChange(head.position, remainingMs, signal);
+                return undefined;
+            });
+        }
+        return finalResult;
     }
 }

@@ -1,6 +1,8 @@
 import {matchesEvent, matchesRoom} from '#rooms/event_filter';
+import {listForgottenRoomIds} from '#rooms/forgotten_rooms';
 import {formatSyncToken} from '#stream/sync_token';
 
+import {readAccountData} from './account_data.ts';
 import {listDeviceListChanges, readKeyCounts, readToDeviceUpdate} from './device_updates.ts';
 import {listChangedRoomIds, listMemberships, loadRoomRanges, sortByRecency} from './room_ranges.ts';
 import {buildRoomUpdates} from './room_updates.ts';
@@ -8,7 +10,7 @@ import {buildRoomUpdates} from './room_updates.ts';
 import type {SyncToken} from '#stream/sync_token';
 import type {StreamHead} from '#stream/types';
 import type {AccountDataChange} from './sources.ts';
-import type {RoomRange, SyncDependencies, SyncRange, SyncRequest} from './types.ts';
+import type {RoomRange, SyncDependencies, SyncRange, SyncRequest, SyncServices} from './types.ts';
 import type {UserFeed} from './user_feed.ts';
 import type {BasicEvent} from '@chancery/protocol/events';
 import type {SyncResponse} from '@chancery/protocol/sync';
@@ -36,8 +38,10 @@ async function selectInitialRooms(
     offset: number,
 ): Promise<RoomSelection> {
     const {filter, initialPaging} = request;
+    const forgottenIds = filter.room.include_leave ? await listForgottenRoomIds(database, range.feed.userId) : undefined;
+    const includesLeftRoom = (roomId: string) => forgottenIds !== undefined && !forgottenIds.has(roomId);
     const memberships = listMemberships(range).
-        filter(({membership}) => filter.room.include_leave || (membership !== 'leave' && membership !== 'ban'));
+        filter(({roomId, membership}) => (membership !== 'leave' && membership !== 'ban') || includesLeftRoom(roomId));
     if (!initialPaging) {
         return {roomIds: memberships.map(({roomId}) => roomId), nextOffset: 0};
     }
@@ -57,25 +61,17 @@ async function selectChangedRooms(
     return {roomIds: [...new Set([...roomIds, ...accountData.flatMap(({roomId}) => roomId ?? [])])], nextOffset: 0};
 }
 
-/** An incremental sync has the entries that changed, and all entries of the rooms that the user has just joined. */
-async function readAccountData({accountData}: SyncDependencies, {feed, since}: SyncRange): Promise<AccountDataChange[]> {
-    if (!since) {
-        return accountData.listAccountData(feed.userId, undefined);
-    }
-
-    const mayHaveChanged = feed.mayHaveChanged('account_data', since.position);
-    const changes = mayHaveChanged ? await accountData.listAccountData(feed.userId, since.position) : [];
-    const joins = feed.listMembershipChanges(since.position).filter(({membership}) => membership === 'join');
-    if (joins.length === 0) {
-        return changes;
-    }
-
-    const joinedIds = new Set<string | undefined>(joins.map(({roomId}) => roomId));
-    const allEntries = await accountData.listAccountData(feed.userId, undefined);
-    return [...changes.filter(({roomId}) => !joinedIds.has(roomId)), ...allEntries.filter(({roomId}) => joinedIds.has(roomId))];
+function listNewlyJoinedRoomIds({feed, since}: SyncRange): Set<string> {
+    const changes = since ? feed.listMembershipChanges(since.position) : [];
+    return new Set(changes.filter(({membership}) => membership === 'join').map(({roomId}) => roomId));
 }
 
-async function readEphemeralEvents({ephemeralReader}: SyncDependencies, feed: UserFeed, ranges: RoomRange[]) {
+async function readPreferenceContext({preferenceCache, unreadCounter}: SyncServices, range: SyncRange, roomRanges: RoomRange[]) {
+    const preferences = await preferenceCache.getPreferences(range);
+    return {ignoredUsers: preferences.ignoredUsers, unreadByRoom: await unreadCounter.getUnreadStates(range.feed, preferences, roomRanges)};
+}
+
+export async function readEphemeralEvents({ephemeralReader}: SyncDependencies, feed: UserFeed, ranges: RoomRange[]) {
     const changedRanges = ranges.filter(({change, after}) => change.membership === 'join' && feed.mayHaveChanged('ephemeral', after));
     return changedRanges.length > 0 ? ephemeralReader.listEvents(feed.userId, changedRanges) : new Map<string, BasicEvent[]>();
 }
@@ -95,7 +91,7 @@ function groupAccountData(entries: AccountDataChange[], {filter}: SyncRequest): 
 
 /** Builds the response for everything between `token` and `head`. All pages of an initial sync are read at the position of the first. */
 export async function buildSyncResult(
-    dependencies: SyncDependencies,
+    dependencies: SyncServices,
     request: SyncRequest,
     {feed, head, token}: {feed: UserFeed; head: StreamHead; token?: SyncToken},
 ): Promise<SyncResult> {
@@ -103,7 +99,7 @@ export async function buildSyncResult(
     const isLaterPage = token !== undefined && token.roomOffset > 0;
     const range: SyncRange = isLaterPage ? {feed, upTo: token.position} : {feed, since: token, upTo: head.position};
     const [accountData, toDevice, keyCounts] = await Promise.all([
-        readAccountData(dependencies, range),
+        readAccountData(dependencies, range, listNewlyJoinedRoomIds(range)),
         readToDeviceUpdate(dependencies, range, deviceId, token?.toDevicePosition ?? 0),
         readKeyCounts(dependencies, range, deviceId),
     ]);
@@ -117,7 +113,10 @@ export async function buildSyncResult(
     const requestedLimit = (range.since ? undefined : request.initialPaging?.timelineLimit) ?? filter.room.timeline.limit;
     const timelineLimit = Math.min(requestedLimit ?? DEFAULT_TIMELINE_LIMIT, MAX_TIMELINE_LIMIT);
     const ephemeralByRoom = await readEphemeralEvents(dependencies, feed, roomRanges);
-    const rooms = await buildRoomUpdates({dependencies, request, timelineLimit, accountDataByRoom, ephemeralByRoom}, roomRanges);
+    const usesPreferences = request.usesPreferences && roomRanges.length > 0;
+    const preferenceContext = usesPreferences ? await readPreferenceContext(dependencies, range, roomRanges) : undefined;
+    const context = {dependencies, request, timelineLimit, accountDataByRoom, ephemeralByRoom, ...preferenceContext};
+    const rooms = await buildRoomUpdates(context, roomRanges);
     const deviceLists = await listDeviceListChanges(dependencies, range, roomRanges);
 
     const globalAccountData = isLaterPage ? undefined : accountDataByRoom.get(undefined);

@@ -1,4 +1,6 @@
 import {matchesEvent} from '#rooms/event_filter';
+import {formatHistoryToken, getOrderAfter} from '#rooms/history_token';
+import {isIgnoredEvent} from '#rooms/ignored_users';
 import {getStateTuple} from '#rooms/protocol/pdu';
 import {listLiveEntries} from '#rooms/store/history_queries';
 import {canSeeEvent} from '#rooms/visibility';
@@ -23,7 +25,7 @@ export async function loadTimeline(
     {database, graph}: SyncDependencies,
     {room, after, upTo}: RoomRange,
     viewer: Viewer,
-    {filter, limit}: {filter: EventFilter; limit: number},
+    {filter, limit, ignoredUsers}: {filter: EventFilter; limit: number; ignoredUsers?: ReadonlySet<string>},
 ): Promise<Timeline> {
     const newestFirst: StoredEvent[] = [];
     const finishTimeline = (limited: boolean) => ({events: newestFirst.reverse(), limited});
@@ -37,7 +39,7 @@ export async function loadTimeline(
             if (newestFirst.length >= limit || !event || !canSeeEvent(viewer, event)) {
                 return finishTimeline(true);
             }
-            if (matchesEvent(filter, event.pdu, room.roomId)) {
+            if (matchesEvent(filter, event.pdu, room.roomId) && !(ignoredUsers && isIgnoredEvent(ignoredUsers, event.pdu))) {
                 newestFirst.push(event);
             }
             if (event.followsGap) {
@@ -50,6 +52,11 @@ export async function loadTimeline(
         }
     }
     return finishTimeline(true);
+}
+
+/** Returns the history token for what precedes `events`, the timeline of `range`. */
+export function formatPrevBatch(events: StoredEvent[], {upTo}: RoomRange): string {
+    return formatHistoryToken(events[0]?.order ?? getOrderAfter({position: upTo, offset: 0}));
 }
 
 /**

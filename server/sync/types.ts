@@ -1,16 +1,28 @@
 import type {DeviceAddress} from '#accounts/session';
 import type {Database} from '#database/database';
 import type {EphemeralReader} from '#ephemeral/ephemeral_reader';
+import type {PushRules} from '#push/push_rules';
 import type {MembershipChange} from '#rooms/membership_queries';
 import type {RoomGraph} from '#rooms/room_graph';
 import type {Room} from '#rooms/store/room';
 import type {Stream} from '#stream/stream';
 import type {SyncToken} from '#stream/sync_token';
 import type {SyncFilter} from './filters.ts';
+import type {PreferenceCache} from './preferences.ts';
 import type {SyncSources} from './sources.ts';
+import type {UnreadCounter} from './unread_counts.ts';
 import type {UserFeed} from './user_feed.ts';
 
-export type SyncDependencies = SyncSources & {database: Database; ephemeralReader: EphemeralReader; graph: RoomGraph; stream: Stream};
+export type SyncDependencies = SyncSources & {
+    database: Database;
+    ephemeralReader: EphemeralReader;
+    graph: RoomGraph;
+    pushRules: PushRules;
+    stream: Stream;
+};
+
+/** The engine's dependencies, and the caches that it owns. */
+export type SyncServices = SyncDependencies & {preferenceCache: PreferenceCache; unreadCounter: UnreadCounter};
 
 export type SyncRequest = {
     requester: DeviceAddress;
@@ -19,6 +31,9 @@ export type SyncRequest = {
     filter: SyncFilter;
     useStateAfter: boolean;
     fullState?: boolean;
+
+    /** Applies the user's ignore list, and adds notification counts and bundled aggregations. */
+    usesPreferences?: boolean;
 
     /** Splits the initial sync into pages of rooms, the most recently active first, each with a timeline of this length. */
     initialPaging?: {firstPageSize: number; pageSize: number; timelineLimit: number};

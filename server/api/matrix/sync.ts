@@ -3,10 +3,17 @@ import {z} from 'zod';
 import {countParameterSchema, jsonParameterSchema, tokenParameterSchema} from '#api/query_schemas';
 import {CLIENT_V3, defineRoute} from '#api/route';
 import {parseInput} from '#api/validation';
+import {listNotifications} from '#push/notification_list';
 import {syncFilterSchema} from '#sync/filters';
+import {slidingSyncBodySchema} from '#sync/sliding/request';
 import {identifierSchema, userIdSchema} from '@chancery/protocol/room_api';
 
 import {assertOwnUser} from './own_user.ts';
+
+const DEFAULT_NOTIFICATION_LIMIT = 50;
+
+/** Clients repeat `required_state` in every room subscription. */
+const MAX_SLIDING_SYNC_BYTES = 1_048_576;
 
 const inlineFilterSchema = jsonParameterSchema.pipe(syncFilterSchema);
 
@@ -30,8 +37,35 @@ export const SYNC_ROUTES = [
             const filter = query.filter.startsWith('{') ?
                     parseInput(inlineFilterSchema, query.filter, 'M_INVALID_PARAM') :
                     (await services.syncFilters.getFilter(session.userId, query.filter)).filter;
-            const request = {requester: session, since, timeoutMs, filter, fullState, useStateAfter};
+            const request = {requester: session, since, timeoutMs, filter, fullState, useStateAfter, usesPreferences: true};
             return (await services.sync.waitForUpdates(request, createAbortSignal())).response;
+        },
+    }),
+    defineRoute({
+        method: 'POST',
+        path: '/_matrix/client/unstable/org.matrix.simplified_msc3575/sync',
+        auth: 'user',
+        guests: 'open',
+        rateLimit: 'sync',
+        maxBodyBytes: MAX_SLIDING_SYNC_BYTES,
+        query: z.object({pos: tokenParameterSchema, timeout: countParameterSchema.default(0)}),
+        body: slidingSyncBodySchema,
+        handler({services, session, query: {pos, timeout: timeoutMs}, body, createAbortSignal}) {
+            return services.sync.waitForSlidingUpdates({requester: session, pos, timeoutMs, body}, createAbortSignal());
+        },
+    }),
+    defineRoute({
+        method: 'GET',
+        path: `${CLIENT_V3}/notifications`,
+        auth: 'user',
+        rateLimit: 'read',
+        query: z.object({
+            from: countParameterSchema.optional(),
+            limit: countParameterSchema.pipe(z.number().min(1)).default(DEFAULT_NOTIFICATION_LIMIT),
+            only: z.string().optional(),
+        }),
+        handler({services, session, query: {from, limit, only}}) {
+            return listNotifications(services, session, {before: from, limit, onlyHighlights: only === 'highlight'});
         },
     }),
     defineRoute({
