@@ -5,10 +5,15 @@ import {GUEST_INVITES_CAPABILITY, isGuestUser} from '@chancery/protocol/guest_ap
 import type {Settings} from '#settings/schema';
 
 /** Clients switch features on by exact version. Without v1.11 they request media from the frozen, unauthenticated routes. */
-const MATRIX_VERSIONS = ['v1.1', 'v1.11'];
+const MATRIX_VERSIONS = ['v1.1', 'v1.2', 'v1.3', 'v1.4', 'v1.5', 'v1.6', 'v1.7', 'v1.8', 'v1.9', 'v1.10', 'v1.11'];
 
-/** Private read receipts, forward paging of relations, and authenticated media. */
-const UNSTABLE_FEATURES = {'org.matrix.msc2285.stable': true, 'org.matrix.msc3715.stable': true, 'org.matrix.msc3916.stable': true};
+/** Private read receipts, forward paging of relations, authenticated media, and simplified sliding sync. */
+const UNSTABLE_FEATURES = {
+    'org.matrix.msc2285.stable': true,
+    'org.matrix.msc3715.stable': true,
+    'org.matrix.msc3916.stable': true,
+    'org.matrix.simplified_msc3575': true,
+};
 
 export function buildClientDiscovery(settings: Settings): object {
     return {'m.homeserver': {base_url: settings.publicUrl}};
