@@ -21,7 +21,7 @@ export const RATE_LIMITS = {
     send: {points: 1_000, duration: 10},
     write: {points: 1_000, duration: 10},
     search: {points: 200, duration: 10},
-    historyScan: {points: 120, duration: 60},
+    historyScan: {points: 20, duration: 10},
     createRoom: {points: 300, duration: 60},
     guestInvite: {points: 100, duration: 3_600},
     profile: {points: 60, duration: 60},

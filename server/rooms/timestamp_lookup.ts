@@ -32,8 +32,8 @@ export class TimestampLookup {
         const {history, reader} = this.#dependencies;
         const {viewer} = await reader.loadAudience(requester, roomId);
         const upTo = Math.min(getReadablePosition(viewer), viewer.room.head.lastPosition);
-        const boundary = await this.#findBoundary(roomId, upTo, direction === 'f' ? timestamp : timestamp + 1);
-        const {events: [event]} = await history.getPage(requester, roomId, {direction, from: formatHistoryToken(boundary), limit: 1, filter: {}});
+        const from = formatHistoryToken(await this.#findBoundary(roomId, upTo, direction === 'f' ? timestamp : timestamp + 1));
+        const {events: [event]} = await history.getPage(requester, roomId, {direction, from, limit: 1, filter: {}});
         if (!event || (direction === 'f' ? event.origin_server_ts < timestamp : event.origin_server_ts > timestamp)) {
             throw new MatrixError(404, 'M_NOT_FOUND', `There is no visible event from timestamp ${timestamp} in direction ${direction}`);
         }

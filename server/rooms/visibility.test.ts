@@ -1,9 +1,11 @@
 import {describe, expect, it} from 'vitest';
 
 import {ROUTES} from '#api/routes';
+import {sendEvent} from '@test/rooms/plaintext_requests';
 import {setUpRoomTests} from '@test/rooms/room_fixture';
 import {
     buildRoomPath,
+    buildV1RoomPath,
     changeMembership,
     createRoom,
     getState,
@@ -32,11 +34,12 @@ const ACTIONS_BY_MEMBERSHIP = {
     banned: ['invite', 'join', 'ban'],
 };
 
-/** Sends one message for each of `STAGES`. Between them, `member` advances as far as `membership`. */
+/** Starts one thread for each of `STAGES`. Between them, `member` advances as far as `membership`. */
 async function sendAtEachStage(creator, member, roomId: string, membership: string): Promise<string[]> {
     const eventIds = [];
     for (const [index, stage] of STAGES.entries()) {
         eventIds.push(await sendMessage(creator, roomId, stage));
+        await sendEvent(creator, roomId, 'org.example.reply', {'m.relates_to': {rel_type: 'm.thread', event_id: eventIds.at(-1)}});
         const action = ACTIONS_BY_MEMBERSHIP[membership][index];
         if (action) {
             await changeMembership(action === 'join' || action === 'leave' ? member : creator, roomId, action, member);
@@ -83,10 +86,11 @@ const MESSAGE_READERS = {
         return [...new Set(listLabels(events))];
     },
     relations: async ({user, roomId, eventIds}) => {
-        const paths = eventIds.map((eventId) => buildRoomPath(roomId, 'relations', eventId).replace('/v3/', '/v1/'));
+        const paths = eventIds.map((eventId) => buildV1RoomPath(roomId, 'relations', eventId));
         const pages = await Promise.all(paths.map((path) => getUnlessRefused(user, path)));
         return STAGES.filter((_stage, index) => pages[index]);
     },
+    threads: async ({user, roomId}) => listLabels((await getUnlessRefused(user, buildV1RoomPath(roomId, 'threads')))?.chunk).reverse(),
 };
 
 const SYNC_FILTER = {room: {include_leave: true, timeline: {limit: 50}}};
@@ -117,10 +121,17 @@ const STATE_READERS = {
 
 const WITNESS_MEMBERSHIPS = {current: 'leave', 'at departure': 'invite', none: undefined};
 
-/** These routes have no history. Each resolves to whether the server answers. */
+/** These routes return neither messages nor past state. Each resolves to whether the server answers. */
 const ACCESS_READERS = {
     joined_members: async ({user, roomId}) => await getUnlessRefused(user, buildRoomPath(roomId, 'joined_members')) !== undefined,
     aliases: async ({user, roomId}) => await getUnlessRefused(user, buildRoomPath(roomId, 'aliases')) !== undefined,
+    hierarchy: async ({user, roomId}) => await getUnlessRefused(user, buildV1RoomPath(roomId, 'hierarchy')) !== undefined,
+    timestamp_to_event: async ({user, roomId}) => {
+        const found = await getUnlessRefused(user, buildV1RoomPath(roomId, 'timestamp_to_event'), {ts: 0, dir: 'f'});
+        const history = await getUnlessRefused(user, buildRoomPath(roomId, 'messages'), {dir: 'f', limit: 1});
+        expect(found?.event_id).toBe(history?.chunk[0].event_id);
+        return found !== undefined;
+    },
 };
 
 it.for([
@@ -163,6 +174,8 @@ it.for([
     expect(await readEachRoute(ACCESS_READERS, scenario)).toEqual({
         joined_members: membership === 'joined',
         aliases: membership === 'joined' || visibility === 'world_readable',
+        hierarchy: membership === 'joined' || membership === 'invited' || visibility === 'world_readable',
+        timestamp_to_event: expectedLabels.length > 0,
     });
 });
 

@@ -70,3 +70,16 @@ export async function readHistory(user: TestUser, roomId: string, {from, limit =
 export function listLabels(events: Array<{type: string; content: {ciphertext?: string}}> = []) {
     return events.filter(({type}) => type === ENCRYPTED).map(({content}) => content.ciphertext);
 }
+
+export function buildV1RoomPath(roomId: string, ...segments: string[]): string {
+    return buildRoomPath(roomId, ...segments).replace('/v3/', '/v1/');
+}
+
+export function requestUpgrade(user: TestUser, roomId: string, version = '12') {
+    return user.request('POST', buildRoomPath(roomId, 'upgrade'), {body: {new_version: version}});
+}
+
+export async function searchEvents(user: TestUser, criteria: object, nextBatch?: string) {
+    const request = {query: {next_batch: nextBatch}, body: {search_categories: {room_events: criteria}}};
+    return (await user.request('POST', `${V3}/search`, request)).body.search_categories.room_events;
+}

@@ -33,7 +33,8 @@ export async function readHierarchy(graph: RoomGraph, roomId: string, request: H
         throw new MatrixError(404, 'M_NOT_FOUND', `The room does not exist or is not visible to ${request.origin}`);
     }
 
-    const childRooms = (await graph.rooms.getRooms(room.children_state.map((event) => event.state_key))).filter(({isResident}) => isResident);
+    const childIds = room.children_state.map((event) => event.state_key);
+    const childRooms = (await graph.rooms.getRooms(childIds)).filter(({isResident}) => isResident);
     const children = await Promise.all(childRooms.map((child) => describeForServer(graph, child, request)));
     return {
         room,
