@@ -21,6 +21,15 @@ export default defineConfig({
         projects: [
             {extends: true, test: {name: 'node', include: ['**/*.test.ts'], exclude: ['**/node_modules', 'test/interop']}},
             {extends: true, test: {name: 'interop', include: ['test/{interop,scenarios}/**/*.test.ts'], provide: {homeserver: 'synapse'}}},
+            {
+                extends: true,
+                test: {
+                    name: 'schemas',
+                    include: ['server/**/*.test.ts', 'test/{administration,federation,scenarios}/*.test.ts'],
+                    exclude: ['**/node_modules', 'server/{database,mail,network,rooms/protocol,settings}'],
+                    setupFiles: ['test/interop/schemas/setup.ts'],
+                },
+            },
         ],
     },
 });
