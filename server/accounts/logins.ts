@@ -109,7 +109,8 @@ export class Logins {
 
             const deviceId = await selectDeviceId(transaction.manager, request);
             const parameters = [userId, deviceId, deviceName, Date.now(), clientAddress, hashToken(accessToken), authenticatedTs];
-            await transaction.query(UPSERT_DEVICE_AND_TOKEN, [...parameters, renewal?.expiresTs, renewal && hashToken(renewal.refreshToken)]);
+            const renewalParameters = [renewal?.expiresTs, renewal && hashToken(renewal.refreshToken)];
+            await transaction.query(UPSERT_DEVICE_AND_TOKEN, [...parameters, ...renewalParameters]);
             transaction.notify('session', userId);
             return {userId, deviceId, accessToken, renewal, isAdmin: user.isAdmin};
         });

@@ -67,7 +67,10 @@ it.each([
     }), {...PARAMETERS, numRuns: 200});
 });
 
-it.each([['range', 'bytes='], ['authorization', 'Bearer ']])('answers a generated %s header without a server error', async (name, prefix) => {
+it.each([
+    ['range', 'bytes='],
+    ['authorization', 'Bearer '],
+])('answers a generated %s header without a server error', async (name, prefix) => {
     const mxcUri = await uploadFile(alice, 'minutes');
 
     await fc.assert(fc.asyncProperty(headerArbitrary, async (value) => {

@@ -15,6 +15,9 @@ const SCHEMA_ERRATA = new Set([
 
     // One alternative is any object, so the answer to `format=event` always matches both.
     'GET /_matrix/client/v3/rooms/{roomId}/state/{eventType}/{stateKey} 200: data must match exactly one schema in oneOf',
+
+    // The operation uses interactive authentication, but does not list its challenge as a response.
+    "POST /_matrix/client/v3/keys/device_signing/upload 401: data must have required property 'errcode'",
 ]);
 
 const nativeFetch = fetch;
