@@ -4,6 +4,7 @@ import {createUnencryptedRoom, sendPlaintext} from './support/rooms';
 import type {AppPage} from './support/app_page';
 
 const MESSAGE_COUNT = 180;
+const INITIAL_SYNC_MESSAGE_COUNT = 20;
 
 const test = base.extend<{reader: SignedInApp}>({
     async reader({openApp, server}, use) {
@@ -12,6 +13,9 @@ const test = base.extend<{reader: SignedInApp}>({
         await sendPlaintext(account, roomId, ...Array.from({length: MESSAGE_COUNT}, (_, index) => `Entry ${index + 1}`));
         await app.signIn(account);
         await app.openRoom('Archive');
+
+        // Opening the room fetches the first history page.
+        await expect(app.getMessage(`Entry ${MESSAGE_COUNT - INITIAL_SYNC_MESSAGE_COUNT}`)).toBeAttached();
         await expect(app.getMessage(`Entry ${MESSAGE_COUNT - 12}`)).toBeInViewport();
         await expect(app.getMessage(`Entry ${MESSAGE_COUNT}`)).toBeInViewport();
         await use(Object.assign(app, {account}));
