@@ -6,6 +6,8 @@ import {buildRoomPath, buildV1RoomPath, changeMembership, createRoom, ENCRYPTED,
 import {connectSocket} from '@test/rooms/socket_client';
 import {V3} from '@test/server/http_client';
 
+import {MAX_CHILDREN_PER_GROUP} from './store/aggregation_queries.ts';
+
 setUpRoomTests();
 
 function buildRelation(relType: string, eventId: string) {
@@ -27,6 +29,33 @@ it('summarises only the replies that the user may see', async ({alice, bob}) => 
 
     expect((await getAggregations(bob, roomId, rootId))['m.thread']).
         toMatchObject({count: 1, latest_event: {content: {body: 'After join'}}});
+});
+
+it('summarises a thread whose hidden replies outnumber the children that are loaded', async ({alice, bob}) => {
+    const roomId = await createPlaintextRoom(alice, [bob]);
+    await setState(alice, roomId, 'm.room.history_visibility', {history_visibility: 'joined'});
+    const rootId = await sendText(alice, roomId, 'Root');
+    await sendText(alice, roomId, 'Visible', buildRelation('m.thread', rootId));
+    await changeMembership(bob, roomId, 'leave');
+    for (let index = 0; index <= MAX_CHILDREN_PER_GROUP; index++) {
+        await sendText(alice, roomId, 'Hidden', buildRelation('m.thread', rootId));
+    }
+    await changeMembership(bob, roomId, 'join');
+
+    expect((await getAggregations(bob, roomId, rootId))['m.thread']).toMatchObject({count: 1, latest_event: {content: {body: 'Visible'}}});
+});
+
+it('counts for a former member only those later replies that anybody may read', async ({alice, bob}) => {
+    const roomId = await createPlaintextRoom(alice, [bob]);
+    const rootId = await sendText(alice, roomId, 'Root');
+    await changeMembership(bob, roomId, 'leave');
+    await sendText(alice, roomId, 'Hidden', buildRelation('m.thread', rootId));
+    await setState(alice, roomId, 'm.room.history_visibility', {history_visibility: 'world_readable'});
+    for (let index = 0; index < MAX_CHILDREN_PER_GROUP; index++) {
+        await sendText(alice, roomId, 'Visible', buildRelation('m.thread', rootId));
+    }
+
+    expect((await getAggregations(bob, roomId, rootId))['m.thread'].count).toBe(MAX_CHILDREN_PER_GROUP);
 });
 
 it('bundles an encrypted edit, whose new content it cannot read', async ({alice}) => {

@@ -7,13 +7,14 @@ import {EventType, isJsonObject} from '@chancery/protocol/events';
 import {parseRelation, RelationType} from '@chancery/protocol/relations';
 
 import {formatTimelineEvents} from './client_events.ts';
-import {listRelationGroups} from './store/aggregation_queries.ts';
-import {canSeeEvent, findReadablePosition} from './visibility.ts';
+import {listChildStateIds, listRelationGroups} from './store/aggregation_queries.ts';
+import {canSeeEvent, findReadablePosition, isStateVisible} from './visibility.ts';
 
 import type {SqlExecutor} from '#database/sql';
 import type {EventAudience} from './client_events.ts';
 import type {RoomGraph} from './room_graph.ts';
-import type {RelationGroup} from './store/aggregation_queries.ts';
+import type {RelationGroup, VisibleStates} from './store/aggregation_queries.ts';
+import type {Viewer} from './visibility.ts';
 import type {BundledAggregations, ClientEvent} from '@chancery/protocol/events';
 
 type AggregationDependencies = {database: SqlExecutor; graph: RoomGraph};
@@ -59,6 +60,17 @@ function addAggregations(parent: ClientEvent, groups: VisibleGroup[], userId: st
     return Object.values(aggregations).some(Boolean) ? {...parent, unsigned: {...parent.unsigned, 'm.relations': aggregations}} : parent;
 }
 
+/** The visibility of a state differs only between the positions up to `viewer.joinedUntil` and those beyond it. */
+function selectVisibleStates(viewer: Viewer, stateIds: number[], upTo: number): VisibleStates {
+    const position = Math.min(viewer.joinedUntil, upTo);
+    const loadedIds = stateIds.filter((stateId) => stateId < viewer.room.firstUncommittedStateId);
+    return {
+        position,
+        earlierIds: loadedIds.filter((stateId) => isStateVisible(viewer, stateId, position)),
+        laterIds: loadedIds.filter((stateId) => isStateVisible(viewer, stateId, upTo)),
+    };
+}
+
 async function loadVisibleGroup({events}: RoomGraph, audience: EventAudience, group: RelationGroup): Promise<VisibleGroup> {
     const children = (await events.listEvents(group.childIds)).filter((child) => canSeeEvent(audience.viewer, child));
     return {...group, children: await formatTimelineEvents(events, audience, children)};
@@ -78,7 +90,14 @@ export async function bundleAggregations(
 
     const {room, userId} = audience.viewer;
     const upTo = Math.min(findReadablePosition(audience.viewer), room.head.lastPosition);
-    const groups = await listRelationGroups(dependencies.database, {roomId: room.roomId, parents, upTo, userId, ignoredUsers});
+    const childQuery = {roomId: room.roomId, parents, upTo};
+    const stateIds = await listChildStateIds(dependencies.database, childQuery);
+    if (stateIds.length === 0) {
+        return events;
+    }
+
+    const visibleStates = selectVisibleStates(audience.viewer, stateIds, upTo);
+    const groups = await listRelationGroups(dependencies.database, {...childQuery, userId, ignoredUsers, visibleStates});
     const visibleGroups = await Promise.all(groups.map((group) => loadVisibleGroup(dependencies.graph, audience, group)));
     const groupsByParent = Map.groupBy(visibleGroups, ({parentId}) => parentId);
     const bundledEvents = events.map((event) => addAggregations(event, groupsByParent.get(event.event_id) ?? [], userId));

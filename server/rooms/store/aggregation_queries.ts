@@ -6,7 +6,7 @@ import type {SqlExecutor} from '#database/sql';
 import type {HistoryEntry, HistoryRange} from './history_queries.ts';
 import type {ClientEvent} from '@chancery/protocol/events';
 
-const MAX_CHILDREN_PER_GROUP = 50;
+export const MAX_CHILDREN_PER_GROUP = 50;
 
 /** The events that have one type of relation to one parent. */
 export type RelationGroup = {
@@ -19,13 +19,26 @@ export type RelationGroup = {
     childIds: string[];
 };
 
-type GroupQuery = {roomId: string; parents: ClientEvent[]; upTo: number; userId?: string; ignoredUsers: ReadonlySet<string>};
+/** A child counts if the state before or after it is one of `earlierIds` up to `position`, or one of `laterIds` beyond it. */
+export type VisibleStates = {position: number; earlierIds: number[]; laterIds: number[]};
+
+type ChildQuery = {roomId: string; parents: ClientEvent[]; upTo: number};
+type GroupQuery = ChildQuery & {userId?: string; ignoredUsers: ReadonlySet<string>; visibleStates: VisibleStates};
+
+const BUNDLED_TYPES = "('m.thread', 'm.replace', 'm.reference')";
+
+const SELECT_CHILD_STATES = prepareStatement(`
+    SELECT DISTINCT unnest(ARRAY[state_before, state_after]) AS state_id
+    FROM unnest($2::text[]) AS parent (parent_id) JOIN events ON relates_to = parent_id
+    WHERE room_id = $1 AND rel_type IN ${BUNDLED_TYPES} AND history_position <= $3
+`);
 
 const SELECT_GROUPS = prepareStatement(`
     WITH children AS MATERIALIZED (
         SELECT event_id, relates_to, rel_type, history_position, history_offset, parent_sender, ${EVENT_JSON} ->> 'sender' AS sender
         FROM unnest($2::text[], $3::text[]) AS parent (parent_id, parent_sender) JOIN events ON relates_to = parent_id
-        WHERE room_id = $1 AND rel_type IN ('m.thread', 'm.replace', 'm.reference') AND history_position <= $4
+        WHERE room_id = $1 AND rel_type IN ${BUNDLED_TYPES} AND history_position <= $4
+            AND ARRAY[state_before, state_after] && CASE WHEN history_position <= $7 THEN $8::integer[] ELSE $9::integer[] END
     )
     SELECT
         relates_to AS "parentId", rel_type AS "relType", count(*) AS "childCount", bool_or(sender = $5) AS "hasOwnChild",
@@ -46,10 +59,18 @@ const SELECT_THREADS = `
     ORDER BY history_position DESC, history_offset DESC LIMIT $5
 `;
 
-export function listRelationGroups(database: SqlExecutor, {roomId, parents, upTo, userId, ignoredUsers}: GroupQuery) {
+/** Returns the IDs of the states before and after the children of `parents`. */
+export async function listChildStateIds(database: SqlExecutor, {roomId, parents, upTo}: ChildQuery): Promise<number[]> {
+    const rows = await database.query<{state_id: number}>(SELECT_CHILD_STATES, [roomId, parents.map((parent) => parent.event_id), upTo]);
+    return rows.map((row) => row.state_id);
+}
+
+export function listRelationGroups(database: SqlExecutor, {roomId, parents, upTo, userId, ignoredUsers, visibleStates}: GroupQuery) {
+    const {position, earlierIds, laterIds} = visibleStates;
     const parentIds = parents.map((parent) => parent.event_id);
     const senders = parents.map(({sender}) => sender);
-    return database.query<RelationGroup>(SELECT_GROUPS, [roomId, parentIds, senders, upTo, userId, [...ignoredUsers]]);
+    const parameters = [roomId, parentIds, senders, upTo, userId, [...ignoredUsers], position, earlierIds, laterIds];
+    return database.query<RelationGroup>(SELECT_GROUPS, parameters);
 }
 
 /** Returns the ID of each thread's root with the order of its latest reply, newest first. */
