@@ -115,9 +115,13 @@ export class SpaceHierarchy {
         }
     }
 
-    #canPreview(userId: string, preview: RoomPreview, membership: Membership | undefined): Promise<boolean> {
-        const isJoined = (room: Room) => room.states.getMembership(room.currentStateId, userId) === 'join';
-        return canPreviewRoom(this.#dependencies.graph, preview, membership, isJoined);
+    /** `recordedMembership` may come from an invite that was never authorised, so the state of a resident room overrides it. */
+    async #canPreview(userId: string, preview: RoomPreview, recordedMembership: Membership | undefined): Promise<boolean> {
+        const {graph} = this.#dependencies;
+        const getMembership = (room: Room) => room.states.getMembership(room.currentStateId, userId);
+        const previewedRoom = await graph.rooms.getRoom(preview.room_id);
+        const membership = previewedRoom.isResident ? getMembership(previewedRoom) : recordedMembership;
+        return canPreviewRoom(graph, preview, membership, (room) => getMembership(room) === 'join');
     }
 
     async #loadEntry({roomId, via, remotePreview}: WalkEntry, deadline: number): Promise<FederatedHierarchy | undefined> {
