@@ -9,14 +9,16 @@ import type {RoomView} from '#rooms/store/room_draft';
 import type {StreamTransaction} from '#stream/types';
 import type {Membership} from '@chancery/protocol/events';
 
+// One index lookup per room. A join becomes a nested loop, quadratic in the user's rooms, when statistics underestimate them.
 const SELECT_SHARING_SERVERS = `
-    WITH own AS (
-        SELECT user_id, room_id FROM room_members WHERE user_id = ANY ($1) AND membership = ANY ($2)
-    ), servers AS (
-        SELECT DISTINCT room_id, substr(user_id, strpos(user_id, ':') + 1) AS server_name FROM room_members
-        WHERE room_id IN (SELECT room_id FROM own) AND membership = ANY ($2)
+    WITH shared_rooms AS MATERIALIZED (
+        SELECT array_agg(user_id) AS user_ids, ARRAY(
+            SELECT DISTINCT substr(peer.user_id, strpos(peer.user_id, ':') + 1) FROM room_members peer
+            WHERE peer.room_id = own.room_id AND peer.membership = ANY ($2)
+        ) AS server_names
+        FROM room_members own WHERE user_id = ANY ($1) AND membership = ANY ($2) GROUP BY room_id
     )
-    SELECT DISTINCT user_id, server_name FROM own JOIN servers USING (room_id)
+    SELECT DISTINCT user_id, server_name FROM shared_rooms, unnest(user_ids) user_id, unnest(server_names) server_name
 `;
 
 const SELECT_ACTIVE_MEMBERS = "SELECT DISTINCT user_id FROM room_members WHERE membership IN ('join', 'invite')";
