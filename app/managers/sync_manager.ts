@@ -19,9 +19,6 @@ type SyncManagerOptions = {
 
 const PROBE_TIMEOUT_MS = 5_000;
 
-/** Storing the remaining rooms of an initial sync occupies the database, which would delay the first room list. */
-const REMAINING_ROOMS_DELAY_MS = 2_000;
-
 export class SyncManager {
     private readonly options: SyncManagerOptions;
     private token?: string;
@@ -106,9 +103,6 @@ export class SyncManager {
             this.connection = connection;
             this.failureCount = 0;
             session.store.setState({connectionState: 'online'});
-            if (hasMoreRooms) {
-                await waitForTimeout(REMAINING_ROOMS_DELAY_MS, phase.signal);
-            }
             while (!phase.signal.aborted) {
                 hasMoreRooms = await this.syncOnce(connection, hasMoreRooms ? 0 : undefined);
             }
