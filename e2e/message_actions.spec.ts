@@ -7,12 +7,22 @@ import {createUnencryptedRoom, listEvents, sendPlaintext} from './support/rooms'
 
 import type {AppPage} from './support/app_page';
 
-const LONG_PRESS = {delay: 700};
+const LONG_PRESS_TIMEOUT_MS = 5_000;
 const RIGHT_CLICK = {button: 'right'} as const;
 
 function getBubble({page}: AppPage, text: string) {
     const body = page.getByTestId('room.message.body').filter({hasText: new RegExp(`^${text}$`)});
     return page.getByTestId('room.message.bubble').filter({has: body});
+}
+
+/** Holds the bubble until its sheet opens. The scroll to a new message cancels a press, which is then repeated. */
+async function longPressBubble(app: AppPage, text: string): Promise<void> {
+    const {mouse} = app.page;
+    await expect(async () => {
+        await getBubble(app, text).hover();
+        await mouse.down();
+        await expect(app.getButton('👍')).toBeVisible({timeout: LONG_PRESS_TIMEOUT_MS}).finally(() => mouse.up());
+    }).toPass();
 }
 
 async function selectAction(app: AppPage, text: string, name: string): Promise<void> {
@@ -26,7 +36,7 @@ test('reacting 👍 twice takes the count from 1 to 0', {tag: '@check-05'}, asyn
     await bob.acceptInvite('Budget');
     await alice.sendMessage('The draft is ready');
 
-    await getBubble(bob, 'The draft is ready').click(LONG_PRESS);
+    await longPressBubble(bob, 'The draft is ready');
     await bob.getButton('👍').click();
     for (const {page} of [alice, bob]) {
         await expect(page.getByRole('checkbox', {name: '👍 1 reaction'})).toBeVisible();
@@ -44,12 +54,12 @@ test("a member has no Pin option, and a moderator's pin shows the banner", {tag:
     await sendPlaintext(owner, roomId, 'Fire drill at noon');
     await bob.openRoom('Notices');
 
-    await getBubble(bob, 'Fire drill at noon').click(LONG_PRESS);
+    await longPressBubble(bob, 'Fire drill at noon');
     await expect(bob.page.getByRole('menuitem')).toHaveText([/React$/, /Reply$/, /Copy$/]);
     await bob.page.keyboard.press('Escape');
 
     await setState(owner, roomId, 'm.room.power_levels', {users: {[bob.account.userId]: 50}});
-    await getBubble(bob, 'Fire drill at noon').click(LONG_PRESS);
+    await longPressBubble(bob, 'Fire drill at noon');
     await bob.page.getByRole('menuitem', {name: 'Pin'}).click();
     await expect(bob.page.getByTestId('room.pinned_banner')).toContainText('Fire drill at noon');
     await expect.poll(() => listEvents(owner, roomId, 'm.room.pinned_events')).toHaveLength(1);

@@ -41,26 +41,19 @@ const styles = StyleSheet.create({
     shield: {alignItems: 'center', justifyContent: 'center', marginVertical: -2, borderRadius: RADIUS.control},
 });
 
-/** Puts a shield beside the bubble of a message whose sending device is not trusted. Pressing the shield explains why. */
-export default function SenderShield({message: {key, isOwn, sender, senderTrust, keySupplier}, children}: Props) {
+function ShieldButton({kind, senderName}: {kind: ShieldKind; senderName: string}) {
     const intl = useIntl();
-
-    // List rows are recycled, so the state names its message.
-    const [explainedKey, setExplainedKey] = useState<string>();
-    if (!senderTrust || senderTrust === 'cross_signed' || keySupplier) {
-        return children;
-    }
+    const [isExplanationOpen, setIsExplanationOpen] = useState(false);
 
     // Every message that is restored from backup has an unauthenticated key, so that shield is not a warning.
-    const isWarning = senderTrust !== 'unauthenticated_key';
-    const label = intl.formatMessage(LABELS[senderTrust]);
+    const isWarning = kind !== 'unauthenticated_key';
+    const label = intl.formatMessage(LABELS[kind]);
     return (
-        <View style={[styles.row, isOwn && styles.ownRow]}>
-            <View style={styles.bubble}>{children}</View>
+        <>
             <Touchable
                 role='button'
                 aria-label={label}
-                onPress={() => setExplainedKey(key)}
+                onPress={() => setIsExplanationOpen(true)}
                 style={styles.shield}
             >
                 <Icon
@@ -69,12 +62,28 @@ export default function SenderShield({message: {key, isOwn, sender, senderTrust,
                     color={isWarning ? 'errorText' : 'secondaryText'}
                 />
             </Touchable>
-            {explainedKey === key && (
+            {isExplanationOpen && (
                 <Dialog
                     title={label}
-                    message={intl.formatMessage(EXPLANATIONS[senderTrust], {name: sender.displayName})}
+                    message={intl.formatMessage(EXPLANATIONS[kind], {name: senderName})}
                     closeLabel={intl.formatMessage(COMMON_MESSAGES.close)}
-                    onClose={() => setExplainedKey(undefined)}
+                    onClose={() => setIsExplanationOpen(false)}
+                />
+            )}
+        </>
+    );
+}
+
+/** Puts a shield beside the bubble of a message whose sending device is not trusted. The bubble stays mounted when trust changes. */
+export default function SenderShield({message: {key, isOwn, sender, senderTrust, keySupplier}, children}: Props) {
+    return (
+        <View style={[styles.row, isOwn && styles.ownRow]}>
+            <View style={styles.bubble}>{children}</View>
+            {senderTrust && senderTrust !== 'cross_signed' && !keySupplier && (
+                <ShieldButton
+                    key={key}
+                    kind={senderTrust}
+                    senderName={sender.displayName}
                 />
             )}
         </View>
