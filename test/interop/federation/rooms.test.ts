@@ -47,8 +47,9 @@ test('joining a room of version 5 is refused with the reason', async () => {
 });
 
 test('Synapse lists our public rooms', async () => {
-    const roomId = await createSharedRoom(await server.createUser(), [], {visibility: 'public'});
-    const {chunk} = await (await registerSynapseUser()).get(`${V3}/publicRooms`, {server: server.serverName});
+    const roomId = await createSharedRoom(await server.createUser(), [], {visibility: 'public', name: 'Customer desk'});
+    const request = {query: {server: server.serverName}, body: {filter: {generic_search_term: 'customer'}}};
+    const {chunk} = await (await registerSynapseUser()).requestOk('POST', `${V3}/publicRooms`, request);
     expect(chunk).toMatchObject([{room_id: roomId}]);
 });
 
