@@ -1,7 +1,7 @@
 import {Children, isValidElement, type ReactNode} from 'react';
 import {StyleSheet, View, type Role} from 'react-native';
 
-import Text from '@components/text';
+import SectionTitle from '@components/section_title';
 import {RADIUS} from '@constants/layout';
 import {createStylesHook} from '@context/theme';
 
@@ -24,16 +24,7 @@ export default function Card({title, role, children}: Props) {
 
     return (
         <View style={styles.section}>
-            {Boolean(title) && (
-                <Text
-                    role='heading'
-                    aria-level={2}
-                    variant='secondaryStrong'
-                    color='secondaryText'
-                >
-                    {title}
-                </Text>
-            )}
+            {title ? <SectionTitle title={title} /> : null}
             <View
                 role={role}
                 aria-label={role && title}

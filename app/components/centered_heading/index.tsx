@@ -4,12 +4,12 @@ import Text from '@components/text';
 
 type Props = {
     title: string;
-    description: string;
+    description?: string;
     role?: Role;
 };
 
 const styles = StyleSheet.create({
-    texts: {maxWidth: 480, gap: 8},
+    texts: {width: '100%', maxWidth: 480, gap: 8},
     centered: {textAlign: 'center'},
 });
 
@@ -28,12 +28,15 @@ export default function CenteredHeading({title, description, role}: Props) {
             >
                 {title}
             </Text>
-            <Text
-                color='secondaryText'
-                style={styles.centered}
-            >
-                {description}
-            </Text>
+            {Boolean(description) && (
+                <Text
+                    color='secondaryText'
+                    selectable={true}
+                    style={styles.centered}
+                >
+                    {description}
+                </Text>
+            )}
         </View>
     );
 }

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import Text from '@components/text';
+import CenteredHeading from '@components/centered_heading';
 
 import type {ReactNode} from 'react';
 
@@ -17,8 +17,6 @@ export const HERO_AVATAR_SIZE = 80;
 
 const styles = StyleSheet.create({
     hero: {alignItems: 'center', gap: 12, paddingTop: 8},
-    texts: {alignSelf: 'stretch', gap: 4},
-    centered: {textAlign: 'center'},
     tags: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8},
 });
 
@@ -27,26 +25,10 @@ export default function Hero({avatar, title, description, children}: Props) {
     return (
         <View style={styles.hero}>
             {avatar}
-            <View style={styles.texts}>
-                <Text
-                    role='heading'
-                    aria-level={2}
-                    variant='title'
-                    color='headerText'
-                    style={styles.centered}
-                >
-                    {title}
-                </Text>
-                {Boolean(description) && (
-                    <Text
-                        color='secondaryText'
-                        selectable={true}
-                        style={styles.centered}
-                    >
-                        {description}
-                    </Text>
-                )}
-            </View>
+            <CenteredHeading
+                title={title}
+                description={description}
+            />
             <View style={styles.tags}>{children}</View>
         </View>
     );

@@ -6,7 +6,7 @@ import DirectoryResults from '@components/directory_results';
 import Icon from '@components/icon';
 import PersonRow from '@components/person_row';
 import SearchField from '@components/search_field';
-import Text from '@components/text';
+import SectionTitle from '@components/section_title';
 
 import PersonChip from './person_chip';
 
@@ -62,14 +62,7 @@ export default function PeoplePicker({title, selection, maxCount, autoFocus, onC
 
     return (
         <View style={styles.picker}>
-            <Text
-                role='heading'
-                aria-level={2}
-                variant='secondaryStrong'
-                color='secondaryText'
-            >
-                {title}
-            </Text>
+            <SectionTitle title={title} />
             <SearchField
                 ref={searchRef}
                 label={intl.formatMessage({id: 'people_picker.search', defaultMessage: 'Search people'})}

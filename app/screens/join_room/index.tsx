@@ -1,15 +1,14 @@
-import {useState} from 'react';
 import {defineMessage, useIntl, type MessageDescriptor} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {joinRoomByAddress} from '@actions/remote/rooms';
 import FormScrollView from '@components/form_scroll_view';
-import Header from '@components/header';
 import JoinProgress from '@components/join_progress';
+import ScreenFrame from '@components/screen_frame';
 import SubmitBar from '@components/submit_bar';
 import TextField from '@components/text_field';
 import {useSession} from '@context/session';
-import {useAction} from '@hooks/action';
+import {useSingleFieldForm} from '@hooks/single_field_form';
 import {ERROR_MESSAGES} from '@i18n/error_messages';
 
 import type {MainScreenProps} from '@typings/navigation';
@@ -23,48 +22,34 @@ const JOIN_ERROR_MESSAGES: Record<ErrorCode, MessageDescriptor> = {
 };
 
 const styles = StyleSheet.create({
-    screen: {flex: 1},
     content: {gap: 16},
 });
 
 export default function JoinRoom({navigation, route}: MainScreenProps<'JoinRoom'>) {
     const intl = useIntl();
     const session = useSession();
-    const [address, setAddress] = useState(route.params?.address ?? '');
-    const {run, isPending, errorCode, clearError} = useAction(joinRoomByAddress);
-
-    const changeAddress = (value: string) => {
-        setAddress(value);
-        clearError();
-    };
-
-    const submitAddress = async () => {
-        if (isPending) {
-            return;
-        }
-        const {data} = await run(session, address);
-        if (data && navigation.isFocused()) {
-            navigation.replace('Room', {roomId: data.roomId});
-        }
-    };
+    const {fieldProps, submitForm, isPending, errorCode} = useSingleFieldForm({
+        initialValue: route.params?.address,
+        action: (address) => joinRoomByAddress(session, address),
+        onSuccess: ({roomId}) => {
+            if (navigation.isFocused()) {
+                navigation.replace('Room', {roomId});
+            }
+        },
+    });
 
     return (
-        <View
-            style={styles.screen}
+        <ScreenFrame
+            title={intl.formatMessage({id: 'join_room.title', defaultMessage: 'Join a room'})}
+            hasBottomBar={true}
             testID='join_room.screen'
         >
-            <Header
-                title={intl.formatMessage({id: 'join_room.title', defaultMessage: 'Join a room'})}
-                onBack={() => navigation.goBack()}
-            />
             <FormScrollView contentStyle={styles.content}>
                 <TextField
                     label={intl.formatMessage({id: 'join_room.address', defaultMessage: 'Room address or link'})}
                     hint={intl.formatMessage({id: 'join_room.hint', defaultMessage: 'Such as #room:example.org, in your organisation or another'})}
                     error={errorCode && intl.formatMessage(JOIN_ERROR_MESSAGES[errorCode])}
-                    value={address}
-                    onChangeText={changeAddress}
-                    onSubmitEditing={submitAddress}
+                    {...fieldProps}
                     readOnly={isPending}
                     autoCapitalize='none'
                     autoComplete='off'
@@ -77,8 +62,8 @@ export default function JoinRoom({navigation, route}: MainScreenProps<'JoinRoom'
             <SubmitBar
                 label={intl.formatMessage({id: 'join_room.submit', defaultMessage: 'Join room'})}
                 isLoading={isPending}
-                onPress={submitAddress}
+                onPress={submitForm}
             />
-        </View>
+        </ScreenFrame>
     );
 }

@@ -1,17 +1,16 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {startDirectChat} from '@actions/remote/rooms';
 import Banner from '@components/banner';
 import Card from '@components/card';
 import DirectoryResults from '@components/directory_results';
 import FormScrollView from '@components/form_scroll_view';
-import Header from '@components/header';
 import Icon from '@components/icon';
 import OptionRow from '@components/option_row';
 import PersonRow from '@components/person_row';
+import ScreenFrame from '@components/screen_frame';
 import SearchField from '@components/search_field';
 import Spinner from '@components/spinner';
 import Text from '@components/text';
@@ -22,7 +21,6 @@ import type {MainScreenProps} from '@typings/navigation';
 import type {Person} from '@typings/timeline';
 
 const styles = StyleSheet.create({
-    screen: {flex: 1},
     content: {gap: 16},
 });
 
@@ -58,15 +56,10 @@ export default function NewDirectMessage({navigation}: MainScreenProps<'NewDirec
     );
 
     return (
-        <SafeAreaView
-            edges={['bottom']}
-            style={styles.screen}
+        <ScreenFrame
+            title={intl.formatMessage({id: 'new_dm.title', defaultMessage: 'New DM'})}
             testID='new_direct_message.screen'
         >
-            <Header
-                title={intl.formatMessage({id: 'new_dm.title', defaultMessage: 'New DM'})}
-                onBack={() => navigation.goBack()}
-            />
             <FormScrollView contentStyle={styles.content}>
                 <SearchField
                     label={intl.formatMessage({id: 'new_dm.search', defaultMessage: 'Search people'})}
@@ -105,6 +98,6 @@ export default function NewDirectMessage({navigation}: MainScreenProps<'NewDirec
                     </>
                 )}
             </FormScrollView>
-        </SafeAreaView>
+        </ScreenFrame>
     );
 }

@@ -1,13 +1,11 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {searchRoomDirectory} from '@actions/remote/room_directory';
 import {MAX_ROOM_NAME_LENGTH} from '@chancery/protocol/limits';
 import Banner from '@components/banner';
-import Header from '@components/header';
 import LoadingState from '@components/loading_state';
+import ScreenFrame from '@components/screen_frame';
 import SearchLayout from '@components/search_layout';
 import {useSession} from '@context/session';
 import {useDebouncedValue} from '@hooks/debounced_value';
@@ -21,10 +19,6 @@ import EmptyDirectory from './empty_directory';
 import type {MainScreenProps} from '@typings/navigation';
 
 const SEARCH_DEBOUNCE_MS = 200;
-
-const styles = StyleSheet.create({
-    screen: {flex: 1},
-});
 
 export default function RoomDirectory({navigation}: MainScreenProps<'RoomDirectory'>) {
     const intl = useIntl();
@@ -43,15 +37,10 @@ export default function RoomDirectory({navigation}: MainScreenProps<'RoomDirecto
     };
 
     return (
-        <SafeAreaView
-            edges={['bottom']}
-            style={styles.screen}
+        <ScreenFrame
+            title={intl.formatMessage(ROOM_MESSAGES.directory)}
             testID='room_directory.screen'
         >
-            <Header
-                title={intl.formatMessage(ROOM_MESSAGES.directory)}
-                onBack={() => navigation.goBack()}
-            />
             <SearchLayout
                 label={intl.formatMessage({id: 'room_directory.search', defaultMessage: 'Search by name or topic'})}
                 value={term}
@@ -81,6 +70,6 @@ export default function RoomDirectory({navigation}: MainScreenProps<'RoomDirecto
                     />
                 )}
             </SearchLayout>
-        </SafeAreaView>
+        </ScreenFrame>
     );
 }

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useIntl} from 'react-intl';
 
 import {selectServer} from '@actions/remote/session';
@@ -7,7 +6,7 @@ import SignInFrame from '@components/sign_in_frame';
 import TextField from '@components/text_field';
 import {useDependencies} from '@context/dependencies';
 import {useRuntime} from '@context/runtime';
-import {useAction} from '@hooks/action';
+import {useSingleFieldForm} from '@hooks/single_field_form';
 import {COMMON_MESSAGES} from '@i18n/common_messages';
 
 import type {SignOutReason} from '@typings/runtime';
@@ -21,19 +20,10 @@ export default function ServerSelect({reason, lastServerAddress}: Props) {
     const intl = useIntl();
     const runtime = useRuntime();
     const {defaultServerAddress} = useDependencies();
-    const [address, setAddress] = useState(lastServerAddress ?? defaultServerAddress);
-    const {run, isPending, errorCode, errorMessage, clearError} = useAction(selectServer);
-
-    const changeAddress = (value: string) => {
-        setAddress(value);
-        clearError();
-    };
-
-    const submitAddress = async () => {
-        if (!isPending) {
-            await run(runtime, address);
-        }
-    };
+    const {fieldProps, submitForm, isPending, errorCode, errorMessage} = useSingleFieldForm({
+        initialValue: lastServerAddress ?? defaultServerAddress,
+        action: (address) => selectServer(runtime, address),
+    });
 
     return (
         <SignInFrame
@@ -45,9 +35,7 @@ export default function ServerSelect({reason, lastServerAddress}: Props) {
                 label={intl.formatMessage({id: 'server_select.address', defaultMessage: 'Server name or user ID'})}
                 hint={intl.formatMessage({id: 'server_select.hint', defaultMessage: 'Such as example.org or @name:example.org'})}
                 error={errorMessage}
-                value={address}
-                onChangeText={changeAddress}
-                onSubmitEditing={submitAddress}
+                {...fieldProps}
                 autoCapitalize='none'
                 autoComplete='off'
                 autoCorrect={false}
@@ -59,7 +47,7 @@ export default function ServerSelect({reason, lastServerAddress}: Props) {
                         intl.formatMessage(COMMON_MESSAGES.retry) :
                         intl.formatMessage({id: 'server_select.continue', defaultMessage: 'Continue'})}
                 isLoading={isPending}
-                onPress={submitAddress}
+                onPress={submitForm}
             />
         </SignInFrame>
     );

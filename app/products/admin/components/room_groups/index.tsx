@@ -6,6 +6,7 @@ import Banner from '@components/banner';
 import Card from '@components/card';
 import OptionRow from '@components/option_row';
 import SearchField from '@components/search_field';
+import SectionTitle from '@components/section_title';
 import Text from '@components/text';
 import {COMMON_MESSAGES} from '@i18n/common_messages';
 
@@ -39,14 +40,7 @@ export default function RoomGroups({roomId}: Props) {
 
     return (
         <View style={styles.section}>
-            <Text
-                role='heading'
-                aria-level={2}
-                variant='secondaryStrong'
-                color='secondaryText'
-            >
-                {intl.formatMessage({id: 'admin.groups.title', defaultMessage: 'Directory groups'})}
-            </Text>
+            <SectionTitle title={intl.formatMessage({id: 'admin.groups.title', defaultMessage: 'Directory groups'})} />
             <Text
                 variant='secondary'
                 color='secondaryText'

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {useStore} from 'zustand';
 
@@ -9,7 +8,7 @@ import {useSession} from '@context/session';
 import {verifyWithRecoveryKey} from '@encryption/recovery/actions';
 import RecoveryFrame from '@encryption/recovery/components/recovery_frame';
 import {RECOVERY_MESSAGES} from '@encryption/recovery/messages';
-import {useAction} from '@hooks/action';
+import {useSingleFieldForm} from '@hooks/single_field_form';
 
 import type {MainScreenProps} from '@typings/navigation';
 
@@ -17,23 +16,14 @@ export default function EnterRecoveryKey({navigation}: MainScreenProps<'EnterRec
     const intl = useIntl();
     const session = useSession();
     const hasIdentityKeys = useStore(session.store, (state) => state.trust?.hasIdentityKeys);
-    const [recoveryKey, setRecoveryKey] = useState('');
-    const {run, isPending, errorMessage, clearError} = useAction(verifyWithRecoveryKey);
-
-    const changeKey = (value: string) => {
-        setRecoveryKey(value);
-        clearError();
-    };
-
-    const submitKey = async () => {
-        if (isPending) {
-            return;
-        }
-        const {error} = await run(session, recoveryKey);
-        if (!error && navigation.isFocused()) {
-            navigation.goBack();
-        }
-    };
+    const {fieldProps, submitForm, isPending, errorMessage} = useSingleFieldForm({
+        action: (recoveryKey) => verifyWithRecoveryKey(session, recoveryKey),
+        onSuccess: () => {
+            if (navigation.isFocused()) {
+                navigation.goBack();
+            }
+        },
+    });
 
     return (
         <RecoveryFrame
@@ -49,9 +39,7 @@ export default function EnterRecoveryKey({navigation}: MainScreenProps<'EnterRec
                     label={intl.formatMessage(RECOVERY_MESSAGES.recoveryKey)}
                     hint={intl.formatMessage({id: 'enter_recovery_key.hint', defaultMessage: "48 letters and digits. Spaces don't matter."})}
                     error={errorMessage}
-                    value={recoveryKey}
-                    onChangeText={changeKey}
-                    onSubmitEditing={submitKey}
+                    {...fieldProps}
                     readOnly={isPending}
                     autoCapitalize='none'
                     autoComplete='off'
@@ -63,7 +51,7 @@ export default function EnterRecoveryKey({navigation}: MainScreenProps<'EnterRec
                 <Button
                     label={intl.formatMessage({id: 'enter_recovery_key.submit', defaultMessage: 'Unlock messages'})}
                     isLoading={isPending}
-                    onPress={submitKey}
+                    onPress={submitForm}
                 />
                 <Button
                     variant='link'
