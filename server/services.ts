@@ -46,13 +46,15 @@ async function createInfrastructure(dependencies: ServerDependencies, resources:
     resources.defer(() => database.close());
     await pinServerName(database, settings.serverName);
 
+    const metrics = settings.metricsPort === undefined ? undefined : (await import('#metrics/metrics')).createMetrics();
     const stream = new Stream({database, logger});
     resources.defer(() => stream.stop());
     await stream.start();
 
     const signingKey = await loadSigningKey(database, settings.serverName);
-    const rateLimiter = new RateLimiter(settings.rateLimitFactor);
-    return {...dependencies, database, stream, signingKey, rateLimiter, policy: new Policy({database, settings}), shutdown: new Shutdown()};
+    const rateLimiter = new RateLimiter({database, logger, metrics, settings});
+    const policy = new Policy({database, settings});
+    return {...dependencies, database, metrics, stream, signingKey, rateLimiter, policy, shutdown: new Shutdown()};
 }
 
 export type Infrastructure = Awaited<ReturnType<typeof createInfrastructure>>;

@@ -6,6 +6,7 @@ import {AuthChallengeEntity, OpenIdTokenEntity} from './entities/accounts.ts';
 import {ReceivedToDeviceEduEntity} from './entities/federated_devices.ts';
 import {OneTimeKeyEntity, ToDeviceTransactionEntity} from './entities/keys.ts';
 import {MediaReservationEntity} from './entities/media.ts';
+import {RateLimitEntity} from './entities/rate_limits.ts';
 import {EXPIRING_SIGN_IN_ENTITIES} from './entities/sign_in.ts';
 
 import type {Database} from './database.ts';
@@ -20,6 +21,7 @@ export async function deleteExpiredRows({manager}: Database, now: number): Promi
     for (const entity of [AuthChallengeEntity, OpenIdTokenEntity, MediaReservationEntity, ...EXPIRING_SIGN_IN_ENTITIES]) {
         await manager.delete(entity, {expiresTs: LessThan(now)});
     }
+    await manager.delete(RateLimitEntity, {expire: LessThan(now)});
     await manager.delete(OneTimeKeyEntity, {claimedTs: LessThan(now - RETRY_WINDOW_MS)});
     await manager.delete(ReceivedToDeviceEduEntity, {createdTs: LessThan(now - RETRY_WINDOW_MS)});
     await manager.delete(ToDeviceTransactionEntity, {createdTs: LessThan(now - RETRY_WINDOW_MS)});

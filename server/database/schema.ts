@@ -8,6 +8,7 @@ import {KEY_BACKUP_ENTITIES} from './entities/key_backups.ts';
 import {KEY_ENTITIES} from './entities/keys.ts';
 import {MEDIA_ENTITIES} from './entities/media.ts';
 import {PUSHER_ENTITIES} from './entities/pushers.ts';
+import {RateLimitEntity} from './entities/rate_limits.ts';
 import {ROOM_ENTITIES} from './entities/rooms.ts';
 import {SIGN_IN_ENTITIES} from './entities/sign_in.ts';
 import {SLIDING_SYNC_ENTITIES} from './entities/sliding_sync.ts';
@@ -26,6 +27,7 @@ import {CreateMedia1799400300000} from './migrations/1799400300000_create_media.
 import {CreatePushers1799400400000} from './migrations/1799400400000_create_pushers.ts';
 import {CreateAdministration1799400500000} from './migrations/1799400500000_create_administration.ts';
 import {CreateDirectorySync1799400600000} from './migrations/1799400600000_create_directory_sync.ts';
+import {CreateRateLimits1799500400000} from './migrations/1799500400000_create_rate_limits.ts';
 
 export const ENTITIES = [
     ...ACCOUNT_ENTITIES,
@@ -42,6 +44,7 @@ export const ENTITIES = [
     ...PUSHER_ENTITIES,
     ...DIRECTORY_SYNC_ENTITIES,
     ...ADMINISTRATION_ENTITIES,
+    RateLimitEntity,
 ];
 
 export const MIGRATIONS = [
@@ -59,4 +62,5 @@ export const MIGRATIONS = [
     CreatePushers1799400400000,
     CreateAdministration1799400500000,
     CreateDirectorySync1799400600000,
+    CreateRateLimits1799500400000,
 ];

@@ -94,7 +94,7 @@ describe('authenticated requests', () => {
 
 describe('the rate limit factor', () => {
     it('multiplies a limit', async () => {
-        const limiter = new RateLimiter(2.5);
+        const limiter = new RateLimiter({...server.services, settings: {...server.services.settings, rateLimitFactor: 2.5}});
         const results = await Promise.allSettled(Array.from({length: 100}, () => limiter.consume('passwordFailure', 'key')));
 
         expect(results.filter(({status}) => status === 'fulfilled')).toHaveLength(RATE_LIMITS.passwordFailure.points * 2.5);

@@ -70,6 +70,8 @@ export const environmentSchema = z.object({
         describe('The secret access key for the media bucket.'),
     CHANCERY_DATABASE_POOL_SIZE: createIntegerSchema(3, 1_000).default(10).
         describe('The maximum number of PostgreSQL connections of one process.'),
+    CHANCERY_DATABASE_TIMEOUT_SECONDS: createIntegerSchema(1, 3_600).default(30).
+        describe('The time after which a PostgreSQL connection that does not answer is replaced. It does not limit migrations.'),
     CHANCERY_TRUSTED_PROXIES: cidrListSchema.prefault('127.0.0.0/8,::1/128').
         describe('Comma-separated CIDRs of the reverse proxies whose X-Forwarded-For header is trusted.'),
     CHANCERY_PROVIDERS: createListSchema(providerIdSchema).default([]).
@@ -94,6 +96,10 @@ export const environmentSchema = z.object({
         describe("Whether the app sends all call media through the TURN server, which hides people's IP addresses from each other."),
     CHANCERY_RATE_LIMIT_FACTOR: positiveNumberSchema.default(1).
         describe('Multiplies every rate limit.'),
+    CHANCERY_METRICS_PORT: createIntegerSchema(1, MAX_PORT).optional().
+        describe('The port on which /metrics is served to Prometheus, without authentication. Unset, no metrics are collected.'),
+    CHANCERY_METRICS_HOST: z.string().default('127.0.0.1').
+        describe('The address of the metrics listener.'),
     CHANCERY_LOG_LEVEL: z.enum(LOG_LEVELS, `expected one of ${LOG_LEVELS.join(', ')}`).default('info').
         describe('The lowest level that is logged. "debug" logs every request.'),
 });
@@ -125,6 +131,7 @@ export const settingsSchema = environmentSchema.superRefine(checkTurnVariables).
         secretAccessKey: environment.CHANCERY_S3_SECRET_ACCESS_KEY,
     },
     databasePoolSize: environment.CHANCERY_DATABASE_POOL_SIZE,
+    databaseTimeoutMs: environment.CHANCERY_DATABASE_TIMEOUT_SECONDS * 1_000,
     trustedProxies: environment.CHANCERY_TRUSTED_PROXIES,
     webClientUrl: `${environment.CHANCERY_PUBLIC_URL}/app/`,
     providerIds: [...new Set(environment.CHANCERY_PROVIDERS)],
@@ -140,6 +147,8 @@ export const settingsSchema = environmentSchema.superRefine(checkTurnVariables).
         isRelayOnly: environment.CHANCERY_TURN_RELAY_ONLY,
     },
     rateLimitFactor: environment.CHANCERY_RATE_LIMIT_FACTOR,
+    metricsPort: environment.CHANCERY_METRICS_PORT,
+    metricsHost: environment.CHANCERY_METRICS_HOST,
     logLevel: environment.CHANCERY_LOG_LEVEL,
 }));
 
