@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 
 import {isValidLocalUsername} from './identifiers.ts';
 import {MAX_DISPLAY_NAME_LENGTH} from './limits.ts';

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 
 import {ADMIN_LEVEL} from './power_levels.ts';
 import {parseJoinRule} from './room_settings.ts';

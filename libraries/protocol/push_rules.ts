@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 
 import {MAX_IDENTIFIER_BYTES} from './limits.ts';
 import {identifierSchema} from './room_api.ts';

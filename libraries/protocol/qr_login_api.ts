@@ -1,6 +1,6 @@
 // The rendezvous through which two devices exchange the encrypted messages of a QR login. docs/devices.md describes the protocol.
 
-import {z} from 'zod';
+import * as z from 'zod';
 
 export const QR_LOGIN_PATH = '/qr-logins';
 

@@ -1,7 +1,7 @@
 // A suspended phone cannot decrypt, and neither can a pusher. So every encrypted call event carries this hint in clear,
 // beside its ciphertext. The hint is not authenticated: it starts and stops ringing, and never affects a connected call.
 
-import {z} from 'zod';
+import * as z from 'zod';
 
 import type {JsonObject} from './events.ts';
 

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 
 import {isJsonObject} from './events.ts';
 import {isRoomId, isUserId, isWithinIdentifierLimit, parseRoomAlias} from './identifiers.ts';
