@@ -1,7 +1,7 @@
-import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import {useFonts} from 'expo-font';
 import {useStore, type StoreApi} from 'zustand';
 
+import iconFont from '@assets/fonts/icons.ttf';
 import LoadingState from '@components/loading_state';
 import {DependenciesContext} from '@context/dependencies';
 import {RuntimeContext} from '@context/runtime';

@@ -1,10 +1,12 @@
-import {MaterialDesignIcons, type MaterialDesignIconsIconName} from '@react-native-vector-icons/material-design-icons/static';
+import {createIconSet} from '@react-native-vector-icons/common';
 
+import glyphMap from '@assets/fonts/icons.json';
 import {useTheme} from '@context/theme';
 
 import type {ThemeColor} from '@constants/theme';
 
-export type IconName = MaterialDesignIconsIconName;
+/** The font holds only the Material Design Icons in use. After writing the name of another one, run `npm run icons`. */
+export type IconName = keyof typeof glyphMap;
 
 type Props = {
     name: IconName;
@@ -15,10 +17,12 @@ type Props = {
     label?: string;
 };
 
+const Glyph = createIconSet(glyphMap, {postScriptName: 'MaterialDesignIcons', fontFileName: 'MaterialDesignIcons.ttf'});
+
 export default function Icon({name, size = 24, color = 'secondaryText', label}: Props) {
     const theme = useTheme();
     return (
-        <MaterialDesignIcons
+        <Glyph
             name={name}
             size={size}
             color={theme[color]}
