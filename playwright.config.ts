@@ -20,5 +20,8 @@ export default defineConfig({
         launchOptions: getLaunchOptions(),
         locale: 'en-GB',
         screenshot: 'only-on-failure',
+
+        // Each context would store the whole client. The tests of the service worker allow it themselves.
+        serviceWorkers: 'block',
     },
 });

@@ -1,6 +1,7 @@
 import type {FileExporter, PickFiles, VideoPlayerProps} from '@typings/platform/files';
 import type {Permissions} from '@typings/platform/permissions';
 import type {QrCameraProps} from '@typings/platform/qr_camera';
+import type {ReleaseUpdates} from '@typings/platform/release_updates';
 import type {StreamViewProps} from '@typings/platform/webrtc';
 import type {RuntimeDependencies} from '@typings/runtime';
 import type {ComponentType} from 'react';
@@ -19,4 +20,7 @@ export type AppDependencies = RuntimeDependencies & {
     pickFiles: PickFiles;
     fileExporter: FileExporter;
     VideoPlayer: ComponentType<VideoPlayerProps>;
+
+    /** Only in the production web client. */
+    releaseUpdates?: ReleaseUpdates;
 };

@@ -5,13 +5,13 @@ import {logError} from '@utils/log';
 
 import {startRuntime} from './runtime';
 
+import type {AppDependencies} from '@typings/app_dependencies';
 import type {LaunchState} from '@typings/launch';
-import type {RuntimeDependencies} from '@typings/runtime';
 
 // After a reload, the previous page can hold the lock for a moment.
 const LOCK_NOTICE_DELAY_MS = 1_000;
 
-export function launchRuntime(dependencies: RuntimeDependencies): StoreApi<LaunchState> {
+export function launchRuntime(dependencies: AppDependencies): StoreApi<LaunchState> {
     if (!isSecureContext) {
         return createStore<LaunchState>(() => ({status: 'insecure_context'}));
     }
@@ -25,7 +25,12 @@ export function launchRuntime(dependencies: RuntimeDependencies): StoreApi<Launc
     }, LOCK_NOTICE_DELAY_MS);
 
     acquireTabLock().finally(() => clearTimeout(noticeTimer)).then(
-        () => store.setState({status: 'running', runtime: startRuntime(dependencies)}, true),
+        async () => {
+            // No tab is running the app at this moment, so an update interrupts nothing.
+            await dependencies.releaseUpdates?.applyUpdate();
+            store.setState({status: 'running', runtime: startRuntime(dependencies)}, true);
+            dependencies.releaseUpdates?.startChecking();
+        },
         (error: unknown) => {
             logError('The browser refused the storage lock', error);
             store.setState({status: 'storage_unavailable'}, true);

@@ -11,6 +11,7 @@ import type {RequestHandler} from 'express';
 import type {ServerResponse} from 'node:http';
 
 const BASE_PATH = '/app';
+const REDIRECT_MAX_AGE_SECONDS = 30 * 24 * 60 * 60;
 
 /** Metro puts an MD5 hash of the content in the name of each bundle and asset. */
 const HASHED_FILE_PATTERN = /[.-][0-9a-f]{32}[.@][^/\\]+$/;
@@ -49,6 +50,12 @@ function setCacheControl(response: ServerResponse, filePath: string): void {
     response.setHeader('Cache-Control', HASHED_FILE_PATTERN.test(filePath) ? 'public, max-age=31536000, immutable' : 'no-cache');
 }
 
+/** The service worker's scope is `/app/`, so the bare address opens offline only if the browser has cached this redirect. */
+const redirectToClient: RequestHandler = (request, response) => {
+    response.setHeader('Cache-Control', `private, max-age=${REDIRECT_MAX_AGE_SECONDS}`);
+    response.redirect(`${BASE_PATH}/${request.url.replace(/^[^?]*/, '')}`);
+};
+
 /** A path that is no file is a route of the client. A missing bundle or asset stays a 404. */
 const rewriteToIndex: RequestHandler = (request, _response, next) => {
     if (BUNDLED_FILE_PATTERN.test(request.path) || !['GET', 'HEAD'].includes(request.method)) {
@@ -73,7 +80,7 @@ export function createWebClientRouter({settings, rateLimiter}: Services, directo
         await rateLimiter.consume('anonymous', getClientAddress(request));
         next();
     });
-    router.get(['/', BASE_PATH], (request, response) => response.redirect(`${BASE_PATH}/${request.url.replace(/^[^?]*/, '')}`));
+    router.get(['/', BASE_PATH], redirectToClient);
     router.use(BASE_PATH, createSecurityHeaders(settings.publicUrl), serveFile, rewriteToIndex, serveFile, () => {
         throw new MatrixError(404, 'M_NOT_FOUND', 'The web client is not built. Run "npm run build" and restart the server');
     });

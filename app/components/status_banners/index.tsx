@@ -10,6 +10,7 @@ import UnverifiedBanner from '@encryption/verification/components/unverified_ban
 import {ERROR_MESSAGES} from '@i18n/error_messages';
 
 import PreferenceErrorBanner from './preference_error_banner';
+import UpdateBanner from './update_banner';
 
 const styles = StyleSheet.create({
     banner: {margin: 8},
@@ -44,6 +45,7 @@ export default function StatusBanners() {
                     style={styles.banner}
                 />
             )}
+            <UpdateBanner style={styles.banner} />
             <RestoreProgress />
             <PreferenceErrorBanner style={styles.banner} />
             <UnverifiedBanner style={styles.banner} />
