@@ -32,11 +32,22 @@ function connectWorker(worker: Worker, wasmUrl: string): ContextChannel {
 
 /** `wasmUrl` must be absolute. */
 export function createWorkerHost(createWorker: () => Worker, wasmUrl: string): CryptoHost {
+    let preloadedChannel: ContextChannel | undefined;
+
+    const openChannel = () => {
+        const channel = preloadedChannel ?? connectWorker(createWorker(), wasmUrl);
+        preloadedChannel = undefined;
+        return channel;
+    };
+
     return {
+        preloadEngine: () => {
+            preloadedChannel = openChannel();
+        },
         openPort: (storeName) => openMirroredPort({
             storeName,
             openMirror: () => openIndexedDbMirror(getMirrorName(storeName)),
-            openChannel: () => connectWorker(createWorker(), wasmUrl),
+            openChannel,
         }),
         deleteStore: async (storeName) => {
             await deleteDB(getMirrorName(storeName));

@@ -1,6 +1,7 @@
 import {createStackNavigator} from '@react-navigation/stack';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 
+import {useDependencies} from '@context/dependencies';
 import ServerSelect from '@screens/server_select';
 import SignIn from '@screens/sign_in';
 
@@ -19,6 +20,11 @@ const Stack = createStackNavigator<SignInStackParams>();
 
 export default function SignInNavigator({state}: Props) {
     const [invitedEmail, setInvitedEmail] = useState<string>();
+    const {cryptoHost} = useDependencies();
+
+    // Signing in publishes the device's keys, so the engine loads while the person types.
+    useEffect(() => cryptoHost.preloadEngine?.(), [cryptoHost]);
+
     return (
         <NavigationRoot linking={SIGN_IN_LINKING}>
             <Stack.Navigator
