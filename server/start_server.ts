@@ -8,6 +8,7 @@ import {createScimRouter} from '#api/scim/router';
 import {attachSocketServer} from '#api/socket/socket_server';
 import {createSsoRouter} from '#api/sso/router';
 import {createWebClientRouter} from '#api/web_client';
+import {assertRestoreIsFinished} from '#restore/restore_marker';
 
 import {createServices} from './services.ts';
 
@@ -33,6 +34,7 @@ export type RunningServer = {
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
     await using resources = new AsyncDisposableStack();
     const services = await createServices(options, resources);
+    await assertRestoreIsFinished(services.database);
     const webClientHandlers = options.webClientDirectory ? [createWebClientRouter(services, options.webClientDirectory)] : [];
     const routers = [createSsoRouter(services), createScimRouter(services), ...webClientHandlers];
     const httpServer = createServer(createApp(services, ROUTES, routers));

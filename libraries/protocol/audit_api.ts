@@ -4,6 +4,7 @@ const auditActionSchema = z.enum([
     'admin_granted',
     'admin_revoked',
     'alias_deleted',
+    'backup_restored',
     'device_signed_out',
     'group_linked',
     'group_unlinked',

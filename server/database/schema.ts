@@ -10,6 +10,7 @@ import {MEDIA_ENTITIES} from './entities/media.ts';
 import {PUSHER_ENTITIES} from './entities/pushers.ts';
 import {RateLimitEntity} from './entities/rate_limits.ts';
 import {ROOM_ENTITIES} from './entities/rooms.ts';
+import {SEARCH_ENTITIES} from './entities/search.ts';
 import {SIGN_IN_ENTITIES} from './entities/sign_in.ts';
 import {SLIDING_SYNC_ENTITIES} from './entities/sliding_sync.ts';
 import {STREAM_ENTITIES} from './entities/stream.ts';
@@ -28,6 +29,9 @@ import {CreatePushers1799400400000} from './migrations/1799400400000_create_push
 import {CreateAdministration1799400500000} from './migrations/1799400500000_create_administration.ts';
 import {CreateDirectorySync1799400600000} from './migrations/1799400600000_create_directory_sync.ts';
 import {CreateRateLimits1799500400000} from './migrations/1799500400000_create_rate_limits.ts';
+import {AddRestoreMarker1799500900000} from './migrations/1799500900000_add_restore_marker.ts';
+import {CreateSearchIndex1799530000000} from './migrations/1799530000000_create_search_index.ts';
+import {IndexMemberServers1799530010000} from './migrations/1799530010000_index_member_servers.ts';
 
 export const ENTITIES = [
     ...ACCOUNT_ENTITIES,
@@ -36,6 +40,7 @@ export const ENTITIES = [
     ...KEY_BACKUP_ENTITIES,
     ...STREAM_ENTITIES,
     ...ROOM_ENTITIES,
+    ...SEARCH_ENTITIES,
     ...EPHEMERAL_ENTITIES,
     ...SLIDING_SYNC_ENTITIES,
     ...FEDERATION_ENTITIES,
@@ -63,4 +68,7 @@ export const MIGRATIONS = [
     CreateAdministration1799400500000,
     CreateDirectorySync1799400600000,
     CreateRateLimits1799500400000,
+    AddRestoreMarker1799500900000,
+    CreateSearchIndex1799530000000,
+    IndexMemberServers1799530010000,
 ];

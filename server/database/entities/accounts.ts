@@ -77,13 +77,14 @@ export function referenceDevice(name: string): ForeignKey {
     return {name, target: 'Device', columnNames, referencedColumnNames: columnNames, onDelete: 'CASCADE'};
 }
 
-/** One row: the server name that every stored identifier contains. */
-export const ServerIdentityEntity = new EntitySchema<{id: number; serverName: string}>({
+/** One row: the server name that every stored identifier contains, and the marker that detects a restore. */
+export const ServerIdentityEntity = new EntitySchema<{id: number; serverName: string; tableOid: number | null}>({
     name: 'ServerIdentity',
     tableName: 'server_identity',
     columns: {
         id: {type: 'smallint', primary: true},
         serverName: {name: 'server_name', type: 'text'},
+        tableOid: {name: 'table_oid', type: 'bigint', nullable: true},
     },
 });
 

@@ -7,6 +7,7 @@ export const ACTION_MESSAGES = defineMessages<AuditAction>({
     admin_granted: {id: 'admin.audit.admin_granted', defaultMessage: 'Admin granted'},
     admin_revoked: {id: 'admin.audit.admin_revoked', defaultMessage: 'Admin revoked'},
     alias_deleted: {id: 'admin.audit.alias_deleted', defaultMessage: 'Alias deleted'},
+    backup_restored: {id: 'admin.audit.backup_restored', defaultMessage: 'Backup restored'},
     device_signed_out: {id: 'admin.audit.device_signed_out', defaultMessage: 'Device signed out'},
     group_linked: {id: 'admin.audit.group_linked', defaultMessage: 'Group linked'},
     group_unlinked: {id: 'admin.audit.group_unlinked', defaultMessage: 'Group unlinked'},
