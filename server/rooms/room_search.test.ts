@@ -1,20 +1,16 @@
 import {expect, it} from 'vitest';
 
-import {createPlaintextRoom, sendText} from '@test/rooms/plaintext_requests';
+import {CreateSearchIndex1799530000000} from '#database/migrations/1799530000000_create_search_index';
+import {createPlaintextRoom, sendText, sendTexts} from '@test/rooms/plaintext_requests';
 import {setUpRoomTests} from '@test/rooms/room_fixture';
-import {changeMembership, searchEvents, setState} from '@test/rooms/room_requests';
+import {buildRoomPath, changeMembership, searchEvents, setState} from '@test/rooms/room_requests';
 
-import {SEARCH_WINDOW_SIZE} from './store/search_queries.ts';
+import {indexBacklogBatch, SEGMENT_POSITION_COUNT} from './store/search_index.ts';
+import {MAX_WINDOW_MATCHES, MAX_WINDOW_SEGMENTS} from './store/search_queries.ts';
 
 setUpRoomTests();
 
 const CRITERIA = {search_term: 'budget'};
-
-const INSERT_COPIES_BEFORE_EVENT = `
-    INSERT INTO events (event_id, room_id, status, history_position, history_offset, follows_gap, is_activity, auth_event_ids, json)
-    SELECT event_id || copy_index, room_id, status, history_position, -copy_index, follows_gap, is_activity, auth_event_ids, json
-    FROM events, generate_series(1, $2) AS copy_index WHERE event_id = $1
-`;
 
 it('neither returns nor counts a match that the user may not see', async ({alice, bob}) => {
     const roomId = await createPlaintextRoom(alice, []);
@@ -48,10 +44,47 @@ it.for(['budget \0', String.raw`budget \u0000`])('finds the text %j', async (bod
     expect((await searchEvents(alice, CRITERIA)).results).toMatchObject([{result: {content: {body}}}]);
 });
 
-it('reaches a match beyond the first window through the page token', async ({server, alice}) => {
+it('erases the words of a redacted message from the index', async ({server, alice}) => {
+    const {database} = server.services;
     const roomId = await createPlaintextRoom(alice, []);
-    const eventId = await sendText(alice, roomId, 'Old budget');
-    await server.services.database.query(INSERT_COPIES_BEFORE_EVENT, [await sendText(alice, roomId, 'Other'), SEARCH_WINDOW_SIZE]);
+    const eventId = await sendText(alice, roomId, 'Secret budget');
+    await indexBacklogBatch(database);
+
+    await alice.put(buildRoomPath(roomId, 'redact', eventId, 'redaction'));
+    await indexBacklogBatch(database);
+
+    expect(await database.query('SELECT words FROM search_documents WHERE event_id = $1', [eventId])).toEqual([{words: ''}]);
+});
+
+it('finds a message that was stored before the index existed', async ({server, alice}) => {
+    const eventId = await sendText(alice, await createPlaintextRoom(alice, []), 'Old budget');
+    const migration = new CreateSearchIndex1799530000000();
+
+    await server.services.database.dataSource.transaction(async ({queryRunner}) => {
+        await migration.down(queryRunner);
+        await migration.up(queryRunner);
+    });
+
+    expect((await searchEvents(alice, CRITERIA)).results).toMatchObject([{result: {event_id: eventId}}]);
+});
+
+it('pages through more matches than one window holds', async ({alice}) => {
+    await sendTexts(alice, await createPlaintextRoom(alice, []), MAX_WINDOW_MATCHES + 1);
+    const criteria = {search_term: 'entry', filter: {limit: 50}};
+
+    const pages = [await searchEvents(alice, criteria)];
+    while (pages.at(-1).next_batch) {
+        pages.push(await searchEvents(alice, criteria, pages.at(-1).next_batch));
+    }
+
+    const eventIds = pages.flatMap(({results}) => results).map(({result}) => result.event_id);
+    expect([eventIds.length, new Set(eventIds).size]).toEqual([MAX_WINDOW_MATCHES + 1, MAX_WINDOW_MATCHES + 1]);
+});
+
+it('reaches a match beyond the segments of one window through the page token', async ({server, alice}) => {
+    const eventId = await sendText(alice, await createPlaintextRoom(alice, []), 'Old budget');
+    const positionCount = MAX_WINDOW_SEGMENTS * SEGMENT_POSITION_COUNT;
+    await server.services.database.query('UPDATE stream_counter SET position = position + $1', [positionCount]);
     const firstPage = await searchEvents(alice, CRITERIA);
 
     expect(firstPage.results).toEqual([]);

@@ -1,8 +1,8 @@
 /**
  * Searches the unencrypted rooms that a user is or was in.
  *
- * There is no text index, which every send would have to maintain. A request scans one window of those rooms' events, and ranks
- * and counts the matches in it. A page token names the end of a window and an index among its visible matches.
+ * A request reads one window of matches from the index, newest first, and ranks and counts those that the user may see.
+ * A page token names the end of a window and an index among its visible matches.
  */
 import {z} from 'zod';
 
@@ -15,7 +15,8 @@ import {formatHistoryToken, getOrderAfter, parseHistoryToken} from './history_to
 import {isIgnoredEvent, loadIgnoredUsers} from './ignored_users.ts';
 import {listMembershipChanges} from './membership_queries.ts';
 import {HISTORY_START} from './room_history.ts';
-import {findWindowStart, listTextMatches, SEARCH_KEYS} from './store/search_queries.ts';
+import {indexBacklogBatch} from './store/search_index.ts';
+import {SEARCH_KEYS, searchWindow} from './store/search_queries.ts';
 import {canSeeEvent} from './visibility.ts';
 
 import type {DeviceAddress} from '#accounts/session';
@@ -25,13 +26,12 @@ import type {EventFilter} from './event_filter.ts';
 import type {RoomGraph} from './room_graph.ts';
 import type {RoomReader} from './room_reader.ts';
 import type {TextMatch} from './store/search_queries.ts';
-import type {HistoryOrder, StoredEvent} from './store/stored_event.ts';
+import type {HistoryOrder} from './store/stored_event.ts';
 import type {Viewer} from './visibility.ts';
 
 const MAX_TERM_LENGTH = 500;
 const DEFAULT_PAGE_SIZE = 10;
 const MAX_PAGE_SIZE = 50;
-const EVENT_LOAD_SIZE = 200;
 const PAGE_TOKEN_PATTERN = /^(\d{1,9})(h.+)$/;
 
 export const searchCriteriaSchema = z.object({
@@ -68,7 +68,7 @@ export class RoomSearch {
     }
 
     async getPage(requester: DeviceAddress, criteria: SearchCriteria, token: string | undefined): Promise<SearchPage> {
-        const {database, stream} = this.#dependencies;
+        const {database, graph, stream} = this.#dependencies;
         const {search_term: term, keys, filter} = criteria;
         await stream.refresh();
         const firstCursor = {end: getOrderAfter({position: stream.head.position, offset: 0}), index: 0};
@@ -76,12 +76,15 @@ export class RoomSearch {
         const viewers = await this.#loadViewers(requester, filter);
         const ignoredUsers = await loadIgnoredUsers(database, requester.userId);
 
-        const start = await findWindowStart(database, [...viewers.keys()], end);
-        const candidates = await listTextMatches(database, [...viewers.keys()], {start: start ?? HISTORY_START, end, term, keys});
-        const matches = await this.#filterMatches(candidates, (event) => {
-            const viewer = viewers.get(event.roomId);
-            const isVisible = viewer !== undefined && canSeeEvent(viewer, event);
-            return isVisible && matchesEvent(filter, event.pdu) && !isIgnoredEvent(ignoredUsers, event.pdu);
+        await indexBacklogBatch(database);
+        const {matches: candidates, start} = await searchWindow(database, {roomIds: [...viewers.keys()], term, keys, end});
+        const events = await graph.events.getEvents(candidates.map(({eventId}) => eventId));
+        const matches = candidates.flatMap((candidate) => {
+            const event = events.get(candidate.eventId);
+            const viewer = event && viewers.get(event.roomId);
+            const isVisible = event && viewer && event.redactedBy === undefined && canSeeEvent(viewer, event);
+            const isIncluded = isVisible && matchesEvent(filter, event.pdu) && !isIgnoredEvent(ignoredUsers, event.pdu);
+            return isIncluded ? {...candidate, roomId: event.roomId} : [];
         });
         if (criteria.order_by === 'rank') {
             matches.sort((left, right) => right.rank - left.rank);
@@ -100,21 +103,5 @@ export class RoomSearch {
         const rooms = (await graph.rooms.getRooms(roomIds)).filter((room) => !isRoomEncrypted(room));
         const audiences = await Promise.all(rooms.map((room) => reader.createAudience(requester, room)));
         return new Map(audiences.filter(({viewer}) => viewer.joinedUntil > 0).map(({viewer}) => [viewer.room.roomId, viewer]));
-    }
-
-    /** Loads the events in chunks, so that a common word does not hold a whole window in memory. */
-    async #filterMatches(candidates: TextMatch[], isIncluded: (event: StoredEvent) => boolean): Promise<SearchMatch[]> {
-        const matches: SearchMatch[] = [];
-        for (let index = 0; index < candidates.length; index += EVENT_LOAD_SIZE) {
-            const chunk = candidates.slice(index, index + EVENT_LOAD_SIZE);
-            const events = await this.#dependencies.graph.events.getEvents(chunk.map(({eventId}) => eventId));
-            for (const candidate of chunk) {
-                const event = events.get(candidate.eventId);
-                if (event && isIncluded(event)) {
-                    matches.push({...candidate, roomId: event.roomId});
-                }
-            }
-        }
-        return matches;
     }
 }

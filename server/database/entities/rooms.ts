@@ -75,7 +75,7 @@ const RoomMemberEntity = new EntitySchema({
         userId: {name: 'user_id', type: 'text', primary: true},
         membership: {type: 'text'},
     },
-    indices: [{name: 'room_members_user_idx', columns: ['userId', 'roomId']}],
+    indices: [{name: 'room_members_user_idx', columns: ['userId', 'roomId']}, {name: 'room_members_server_idx', synchronize: false}],
 });
 
 /** Every membership transition of a local user, including those in rooms whose state this server lacks. */
