@@ -6,6 +6,8 @@ import type {TestUser} from '../server/test_user.ts';
 
 export const ENCRYPTED = 'm.room.encrypted';
 
+type HistoryOptions = {from?: string; to?: string; limit?: number};
+
 export function buildRoomPath(roomId: string, ...segments: string[]): string {
     return `${V3}/rooms/${[roomId, ...segments].map(encodeURIComponent).join('/')}`;
 }
@@ -61,10 +63,10 @@ export async function getSyncToken(user: TestUser): Promise<string> {
     return (await requestSync(user)).next_batch;
 }
 
-/** Pages backwards to the start of the visible history, and resolves to its events, oldest first. */
-export async function readHistory(user: TestUser, roomId: string, {from, limit = 100}: {from?: string; limit?: number} = {}) {
-    const {chunk, end} = await user.get(buildRoomPath(roomId, 'messages'), {dir: 'b', from, limit});
-    return [...end === undefined ? [] : await readHistory(user, roomId, {from: end, limit}), ...chunk.reverse()];
+/** Pages backwards to `to` or the start of the visible history, and resolves to its events, oldest first. */
+export async function readHistory(user: TestUser, roomId: string, {from, to, limit = 100}: HistoryOptions = {}) {
+    const {chunk, end} = await user.get(buildRoomPath(roomId, 'messages'), {dir: 'b', from, to, limit});
+    return [...end === undefined ? [] : await readHistory(user, roomId, {from: end, to, limit}), ...chunk.reverse()];
 }
 
 export function listLabels(events: Array<{type: string; content: {ciphertext?: string}}> = []) {
