@@ -22,6 +22,7 @@ import {Pushers} from '#push/pushers';
 import {RateLimiter} from '#rate_limits/rate_limiter';
 import {RoomGraph} from '#rooms/room_graph';
 import {createRoomServices} from '#rooms/room_services';
+import {scheduleSearchIndexing} from '#rooms/store/search_index';
 import {Stream} from '#stream/stream';
 import {SyncFilters} from '#sync/filters';
 import {SyncEngine} from '#sync/sync_engine';
@@ -47,7 +48,7 @@ async function createInfrastructure(dependencies: ServerDependencies, resources:
     await pinServerName(database, settings.serverName);
 
     const metrics = settings.metricsPort === undefined ? undefined : (await import('#metrics/metrics')).createMetrics();
-    const stream = new Stream({database, logger});
+    const stream = new Stream({database, logger, metrics});
     resources.defer(() => stream.stop());
     await stream.start();
 
@@ -63,6 +64,7 @@ export type Infrastructure = Awaited<ReturnType<typeof createInfrastructure>>;
 export async function createServices(dependencies: ServerDependencies, resources: AsyncDisposableStack) {
     const infrastructure = await createInfrastructure(dependencies, resources);
     resources.use(scheduleExpiredRowDeletion(infrastructure));
+    resources.use(scheduleSearchIndexing(infrastructure));
 
     const federation = createFederationTransport(infrastructure);
     const media = await createMediaServices({...infrastructure, ...federation}, resources);

@@ -3,6 +3,7 @@ import {createServer} from 'node:http';
 import {startTlsListener} from '#api/federation/tls_listener';
 import {createApp} from '#api/http/create_app';
 import {startListening, stopListening} from '#api/http/listener';
+import {startMetricsListener} from '#api/metrics_listener';
 import {ROUTES} from '#api/routes';
 import {createScimRouter} from '#api/scim/router';
 import {attachSocketServer} from '#api/socket/socket_server';
@@ -35,6 +36,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await using resources = new AsyncDisposableStack();
     const services = await createServices(options, resources);
     await assertRestoreIsFinished(services.database);
+    await startMetricsListener(services, resources);
     const webClientHandlers = options.webClientDirectory ? [createWebClientRouter(services, options.webClientDirectory)] : [];
     const routers = [createSsoRouter(services), createScimRouter(services), ...webClientHandlers];
     const httpServer = createServer(createApp(services, ROUTES, routers));

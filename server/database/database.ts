@@ -8,13 +8,15 @@ import {StartupError} from '#utils/startup_error';
 import {describeConnectionError} from './connection_errors.ts';
 import {migrateDatabase} from './migrate.ts';
 import {ENTITIES, MIGRATIONS} from './schema.ts';
+import {buildTransactionTimeout, destroySilentConnections} from './silent_connections.ts';
 import {createSqlExecutor} from './sql.ts';
 
 import type {Settings} from '#settings/schema';
 import type {PreparedStatement, SqlExecutor} from './sql.ts';
-import type {PoolClient, QueryResultRow} from 'pg';
+import type {Pool, PoolClient, QueryResultRow} from 'pg';
 import type {Logger} from 'pino';
 import type {EntityManager} from 'typeorm';
+import type {PostgresDriver} from 'typeorm/driver/postgres/PostgresDriver.js';
 
 const CONNECT_TIMEOUT_MS = 15_000;
 
@@ -30,10 +32,12 @@ const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
 export class Database implements SqlExecutor {
     readonly dataSource: DataSource;
     readonly manager: EntityManager;
+    readonly pool: Pool;
 
     constructor(dataSource: DataSource) {
         this.dataSource = dataSource;
         this.manager = dataSource.manager;
+        this.pool = (dataSource.driver as PostgresDriver).master as Pool;
     }
 
     query<Row extends QueryResultRow>(statement: string | PreparedStatement, parameters?: unknown[]): Promise<Row[]> {
@@ -87,6 +91,7 @@ function createDataSource(settings: Settings, logger: Logger): DataSource {
             keepAlive: true,
             options: PLANNER_OPTIONS,
             types: typeOverrides,
+            ...buildTransactionTimeout(settings.databaseTimeoutMs),
         },
     });
 }
@@ -106,5 +111,9 @@ export async function openDatabase(settings: Settings, logger: Logger): Promise<
         await dataSource.destroy();
         throw error;
     }
-    return new Database(dataSource);
+
+    // Only now, because a migration may run for longer than the timeout.
+    const database = new Database(dataSource);
+    destroySilentConnections(database.pool, settings.databaseTimeoutMs);
+    return database;
 }

@@ -22,6 +22,7 @@ import {
 import {GATEWAY_TIMEOUT_MS, postToGateway} from './gateway_request.ts';
 import {buildNextPush} from './next_push.ts';
 
+import type {Metrics} from '#metrics/metrics';
 import type {HttpClient} from '#network/http_client';
 import type {ChangeKind, StreamChange} from '#stream/types';
 import type {LeasedPusher} from './delivery_store.ts';
@@ -30,7 +31,7 @@ import type {Pushers} from './pushers.ts';
 import type {PushPayload} from '@chancery/protocol/push_api';
 import type {Logger} from 'pino';
 
-type SenderDependencies = PushSources & {httpClient: HttpClient; logger: Logger; pushers: Pushers};
+type SenderDependencies = PushSources & {httpClient: HttpClient; logger: Logger; metrics?: Metrics; pushers: Pushers};
 
 const LEASE_DURATION_MS = 2 * GATEWAY_TIMEOUT_MS;
 const MAX_CACHED_SUBJECTS = 20_000;
@@ -128,15 +129,17 @@ export class PushSender {
 
     /** Resolves to whether the gateway accepted `payload`. If not, the pusher is backing off or deleted. */
     async #deliverPayload(lease: LeasedPusher, payload: PushPayload): Promise<boolean> {
-        const {database, httpClient, logger, pushers} = this.#dependencies;
+        const {database, httpClient, logger, metrics, pushers} = this.#dependencies;
         try {
             const {isRejected} = await postToGateway(httpClient, lease, payload);
+            metrics?.pushes.inc({outcome: isRejected ? 'rejected' : 'accepted'});
             if (isRejected) {
                 await pushers.deletePusher(lease.userId, lease.pusher);
             }
             return !isRejected;
         } catch (error) {
             const failureCount = lease.failureCount + 1;
+            metrics?.pushes.inc({outcome: 'failed'});
             logger.warn({err: error, pusherId: lease.pusherId, failureCount}, 'A push failed and will be retried');
             await storeFailure(database, lease, getRetryDelayMs(failureCount));
             return false;

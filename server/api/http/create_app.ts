@@ -4,13 +4,13 @@ import helmet from 'helmet';
 
 import {MatrixError} from '@chancery/protocol/errors';
 
+import {createRequestObserver} from './request_observer.ts';
 import {createErrorHandler} from './responses.ts';
 import {createRouteHandler} from './route_handler.ts';
 
 import type {HttpMethod, Route} from '#api/route';
 import type {Services} from '#services';
 import type {Express, RequestHandler} from 'express';
-import type {Logger} from 'pino';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 86_400;
 const LEGACY_PREFIX_PATTERN = /^\/_matrix\/(client|media)\/r0\//;
@@ -43,16 +43,6 @@ const rewriteLegacyPath: RequestHandler = (request, _response, next) => {
     next();
 };
 
-function createRequestLogger(logger: Logger): RequestHandler {
-    return ({method, path}, response, next) => {
-        const startTime = performance.now();
-        response.once('close', () => {
-            logger.debug({method, path, status: response.statusCode, durationMs: performance.now() - startTime}, 'Request finished');
-        });
-        next();
-    };
-}
-
 function registerRoutes(app: Express, services: Services, routes: Route[]): void {
     for (const route of [...routes.filter(({isHotPath}) => isHotPath), ...routes.filter(({isHotPath}) => !isHotPath)]) {
         app[route.method.toLowerCase() as Lowercase<HttpMethod>](route.path, createRouteHandler(services, route));
@@ -73,8 +63,8 @@ export function createApp(services: Services, routes: Route[], fallbackHandlers:
     app.enable('case sensitive routing');
     app.set('trust proxy', services.settings.trustedProxies);
 
-    if (services.logger.isLevelEnabled('debug')) {
-        app.use(createRequestLogger(services.logger));
+    if (services.metrics || services.logger.isLevelEnabled('debug')) {
+        app.use(createRequestObserver(services));
     }
     app.use(setSecurityHeaders, setCorsHeaders, rewriteLegacyPath);
     registerRoutes(app, services, routes);

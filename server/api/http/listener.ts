@@ -21,15 +21,17 @@ type ListenOptions = {
     host: string;
     port: number;
 
-    /** The name of the setting that `port` came from, for error messages. */
+    /** The names of the settings that `host` and `port` came from, for error messages. */
+    hostSetting?: string;
     portSetting: string;
 };
 
-function describeListenError({code, message}: NodeJS.ErrnoException, {host, port, portSetting}: ListenOptions): string {
+function describeListenError({code, message}: NodeJS.ErrnoException, options: ListenOptions): string {
+    const {host, port, hostSetting = 'HOST', portSetting} = options;
     if (code === 'EADDRINUSE') {
         return `Port ${port} on ${host} is in use. Stop the program that uses it, or set ${portSetting} to another port.`;
     }
-    return `Cannot listen on port ${port} of ${host} (${message}). Check HOST and ${portSetting}.`;
+    return `Cannot listen on port ${port} of ${host} (${message}). Check ${hostSetting} and ${portSetting}.`;
 }
 
 /** Resolves to the bound `host:port`. */

@@ -1,0 +1,28 @@
+/**
+ * A connection can fall silent without closing, as after a failover or when a firewall drops its state. TCP then waits for
+ * many minutes, during which the locks of its transaction block the writes of every process. So both ends have a timeout.
+ */
+import type {Socket} from 'node:net';
+import type {Pool, PoolClient, PoolConfig} from 'pg';
+
+function getSocket(client: PoolClient): Socket {
+    return client.connection.stream as Socket;
+}
+
+/** PostgreSQL gives up first, so that a statement that waits for the silent connection's locks does not time out too. */
+export function buildTransactionTimeout(timeoutMs: number): PoolConfig {
+    return {idle_in_transaction_session_timeout: timeoutMs / 2};
+}
+
+/**
+ * Destroys a connection that is checked out of `pool` and has no traffic for `timeoutMs`, which rejects its statements.
+ * pg's own `query_timeout` would return that connection to the pool. Whoever keeps a connection must use it periodically.
+ */
+export function destroySilentConnections(pool: Pool, timeoutMs: number): void {
+    function destroySocket(this: Socket): void {
+        this.destroy(new Error(`The database connection was silent for ${timeoutMs} ms`));
+    }
+
+    pool.on('acquire', (client) => getSocket(client).setTimeout(timeoutMs, destroySocket));
+    pool.on('release', (_error, client) => getSocket(client).setTimeout(0, destroySocket));
+}
