@@ -20,7 +20,8 @@ export default defineConfig({
         // Each test file starts its own servers, and a stock PostgreSQL allows 100 connections.
         maxWorkers: 3,
         projects: [
-            {extends: true, test: {name: 'node', include: ['**/*.test.ts'], exclude: ['**/node_modules', 'test/interop']}},
+            {extends: true, test: {name: 'node', include: ['**/*.test.ts'], exclude: ['**/node_modules', 'test/{interop,release}']}},
+            {extends: true, test: {name: 'release', include: ['test/release/*.test.ts']}},
             {extends: true, test: {name: 'interop', include: ['test/{interop,scenarios}/**/*.test.ts'], provide: {homeserver: 'synapse'}}},
             {
                 extends: true,

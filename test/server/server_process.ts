@@ -17,7 +17,7 @@ export type ServerProcess = {
 };
 
 function spawnEntryPoint([fileName, ...commandArguments]: string[], environment: Environment) {
-    return spawn(process.execPath, [path.join(SERVER_DIRECTORY, fileName), ...commandArguments], {env: {...process.env, ...environment}});
+    return spawn(process.execPath, [path.resolve(SERVER_DIRECTORY, fileName), ...commandArguments], {env: {...process.env, ...environment}});
 }
 
 /** Runs a shipped entry point until it exits. `command` is its file name followed by its arguments. */
@@ -29,8 +29,8 @@ export async function runEntryPoint(command: string[], environment: Environment,
 }
 
 /** Starts `server/main.ts` as a child process and waits until it listens. */
-export async function startServerProcess(environment: Environment): Promise<ServerProcess> {
-    const child = spawnEntryPoint(['main.ts'], {...environment, CHANCERY_LOG_LEVEL: 'info'});
+export async function startServerProcess(environment: Environment, entryPath = 'main.ts'): Promise<ServerProcess> {
+    const child = spawnEntryPoint([entryPath], {...environment, CHANCERY_LOG_LEVEL: 'info'});
     const exit = once(child, 'exit');
     child.stderr.pipe(process.stderr);
 
