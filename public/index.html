@@ -14,7 +14,11 @@
     </style>
   </head>
   <body>
-    <noscript>Chancery needs JavaScript. Turn it on for this address, then reload the page.</noscript>
+    <noscript>
+      <p>Chancery needs JavaScript. Turn it on for this address, then reload the page.</p>
+      <p lang="de">Chancery benötigt JavaScript. Schalten Sie es für diese Adresse ein und laden Sie die Seite neu.</p>
+      <p lang="fr">Chancery nécessite JavaScript. Activez-le pour cette adresse, puis rechargez la page.</p>
+    </noscript>
     <div id="root"></div>
   </body>
 </html>

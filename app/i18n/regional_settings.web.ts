@@ -7,6 +7,10 @@ function readRegionalSettings(): RegionalSettings {
     return {regionCode: new Intl.Locale(locale).maximize().region, timeZone, uses24HourClock: !hour12};
 }
 
+export function getDeviceLanguageTags(): readonly string[] {
+    return navigator.languages;
+}
+
 export function useRegionalSettings(): RegionalSettings {
     return useState(readRegionalSettings)[0];
 }

@@ -27,12 +27,17 @@ import {decodeOgg} from '@platform/voice/ogg_decoder';
 import {startPlayer} from '@platform/voice/player';
 import {recorder} from '@platform/voice/recorder';
 import {webRtc} from '@platform/webrtc';
+import {languageStore} from '@store/language_store';
 
 import type {AppDependencies} from '@typings/app_dependencies';
 import type {Fetch} from '@typings/runtime';
 
-// Browsers throw if `fetch` is called as a method of another object.
-const fetchResource: Fetch = (url, options) => fetch(url, options);
+/** The server writes mail in the requester's language unless it knows the recipient's. */
+const fetchResource: Fetch = (url, options) => {
+    const headers = new Headers(options.headers);
+    headers.set('Accept-Language', languageStore.getState().language);
+    return fetch(url, {...options, headers});
+};
 
 export function createAppDependencies(): AppDependencies {
     const {host, HostView} = createCryptoHost(sqlite);

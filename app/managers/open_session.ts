@@ -19,6 +19,7 @@ import {createVoiceServices} from '@voice/managers/voice_services';
 import {DecryptionManager} from './decryption_manager';
 import {startDirectRoomPublisher} from './direct_room_publisher';
 import {startKeyInbox} from './key_inbox';
+import {startLanguagePublisher} from './language_publisher';
 import {startOpenRoomLoader} from './open_room_loader';
 import {startReadState} from './read_state';
 import {SendQueue} from './send_queue';
@@ -130,6 +131,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
     new UploadManager({...session, files}).start();
     startOpenRoomLoader(session);
     startDirectRoomPublisher(session);
+    startLanguagePublisher(session);
     calls.start();
     notifications.start();
     void syncManager.run();

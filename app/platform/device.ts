@@ -8,5 +8,5 @@ export const device: Device = {
     createUuid: randomUUID,
 
     // Other people can see this name, so it omits the name that the owner gave the phone.
-    getDisplayName: () => `Chancery on ${modelName ?? Platform.select({ios: 'iOS', default: 'Android'})}`,
+    getDisplayName: () => `Chancery (${modelName ?? Platform.select({ios: 'iOS', default: 'Android'})})`,
 };

@@ -14,7 +14,7 @@ const BROWSERS = [
 export const device: Device = {
     createUuid: () => crypto.randomUUID(),
     getDisplayName() {
-        const browserName = BROWSERS.find(({pattern}) => pattern.test(navigator.userAgent))?.name ?? 'a browser';
-        return osName ? `Chancery in ${browserName} on ${osName}` : `Chancery in ${browserName}`;
+        const browserName = BROWSERS.find(({pattern}) => pattern.test(navigator.userAgent))?.name ?? 'Web';
+        return osName ? `Chancery (${browserName}, ${osName})` : `Chancery (${browserName})`;
     },
 };

@@ -26,8 +26,9 @@ export function createAccountServices(dependencies: Infrastructure & {deviceList
     const task = {name: 'endExpiredConnections', intervalMs: EXPIRY_CHECK_INTERVAL_MS, run: () => sessions.endExpiredConnections()};
     resources.use(startPeriodicTask(task, dependencies.logger));
 
+    const accountData = new AccountData(dependencies);
     const users = new Users(dependencies);
-    const {authStages, ...authenticators} = createAuthenticators({...dependencies, users}, resources);
+    const {authStages, ...authenticators} = createAuthenticators({...dependencies, accountData, users}, resources);
     const interactiveAuth = new InteractiveAuth({...dependencies, stages: authStages});
     const devices = new Devices({...dependencies, interactiveAuth, lastSeen});
     return {
@@ -42,6 +43,6 @@ export function createAccountServices(dependencies: Infrastructure & {deviceList
         qrLogins: new QrLogins({...dependencies, ...authenticators}),
         userDirectory: new UserDirectory(dependencies),
         logins: new Logins(dependencies),
-        accountData: new AccountData(dependencies),
+        accountData,
     };
 }

@@ -7,12 +7,15 @@ import {LoginTokens} from './login_tokens.ts';
 import {PasswordAuthenticator} from './password_authenticator.ts';
 import {createProviders} from './providers/create_providers.ts';
 
+import type {AccountData} from '#accounts/account_data';
 import type {AuthStage} from '#accounts/interactive_auth';
 import type {Users} from '#accounts/users';
 import type {Infrastructure} from '#services';
 
+type Dependencies = Infrastructure & {accountData: AccountData; users: Users};
+
 /** Constructs the services that establish who a person is. */
-export function createAuthenticators(dependencies: Infrastructure & {users: Users}, resources: AsyncDisposableStack) {
+export function createAuthenticators(dependencies: Dependencies, resources: AsyncDisposableStack) {
     const {ssoProviders, ldapDirectories} = createProviders(dependencies);
     const mailer = new Mailer(dependencies);
     const externalAccounts = new ExternalAccounts(dependencies);

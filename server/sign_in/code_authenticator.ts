@@ -1,11 +1,13 @@
 import {hashPassword} from '#accounts/passwords';
 import {UserEntity} from '#database/entities/accounts';
+import {loadAccountTranslator} from '#i18n/translator';
 import {buildCodeMail} from '#mail/code_mail';
 import {MatrixError} from '@chancery/protocol/errors';
 import {codeSchema, LoginType, SignInErrcode} from '@chancery/protocol/sign_in_api';
 
 import {CODE_LIFETIME_MINUTES, consumeCode, issueCode, verifyCode} from './code_store.ts';
 
+import type {AccountData} from '#accounts/account_data';
 import type {AuthStage, StageAttempt} from '#accounts/interactive_auth';
 import type {Database} from '#database/database';
 import type {User} from '#database/entities/accounts';
@@ -24,6 +26,7 @@ type Dependencies = {
     logger: Logger;
     rateLimiter: RateLimiter;
     mailer: Mailer;
+    accountData: AccountData;
     externalAccounts: ExternalAccounts;
 };
 
@@ -119,12 +122,13 @@ export class CodeAuthenticator implements AuthStage {
         return needsDisabledPasswordLogin || await externalAccounts.isExternal(user.userId) ? undefined : {...user, email: user.email};
     }
 
-    async #mailCode(account: CodeAccount, kind: CodeMailKind, translator: Translator): Promise<void> {
+    async #mailCode(account: CodeAccount, kind: CodeMailKind, requesterTranslator: Translator): Promise<void> {
         if (account.deactivatedTs !== null) {
             return;
         }
 
-        const {database, settings, mailer} = this.#dependencies;
+        const {accountData, database, settings, mailer} = this.#dependencies;
+        const translator = await loadAccountTranslator(accountData, account.userId) ?? requesterTranslator;
         const code = await issueCode(database, account.userId, kind === 'confirmation' ? 'confirmation' : 'login');
         const mail = {kind, code, recipientName: account.displayName ?? account.userId, lifetimeMinutes: CODE_LIFETIME_MINUTES};
         await mailer.sendMail(account.email, buildCodeMail(mail, settings, translator));

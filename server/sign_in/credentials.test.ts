@@ -1,5 +1,6 @@
 import {afterAll, beforeAll, describe, expect, it, onTestFinished} from 'vitest';
 
+import {LANGUAGE_EVENT_TYPE} from '@chancery/protocol/languages';
 import {CONFIRMATION_CODE_PATH, LoginType, SIGN_IN_CODE_PATH, SignInErrcode} from '@chancery/protocol/sign_in_api';
 import {matchError, V3} from '@test/server/http_client';
 import {findFreePort} from '@test/server/ports';
@@ -173,6 +174,19 @@ describe('reset-login', () => {
         expect(await submitCode({email, code})).toMatchObject(matchError(403, SignInErrcode.NewPasswordRequired));
         expect((await submitCode({email, code, new_password: NEW_PASSWORD})).status).toBe(200);
         expect((await server.logIn({username: user.username, password: NEW_PASSWORD})).userId).toBe(user.userId);
+    });
+
+    it.each([
+        {source: "the recipient's", content: {language: 'de'}, subject: 'Ihre Anmeldung bei Chancery wurde zurückgesetzt'},
+        {source: "else the requester's", content: {language: 'tlh'}, subject: 'Votre connexion à Chancery a été réinitialisée'},
+    ])('writes the mail in $source language', async ({content, subject}) => {
+        const email = generateAddress();
+        const user = await server.createUser({email});
+        await user.put(`${V3}/user/${user.userId}/account_data/${LANGUAGE_EVENT_TYPE}`, content);
+
+        await admin.request('POST', `/admin/users/${user.userId}/reset-login`, {headers: {'accept-language': 'nl, fr-BE;q=0.8, en;q=0.5'}});
+
+        expect((await mailbox.takeMail(email)).subject).toBe(subject);
     });
 
     it('escapes the display name in the mail', async () => {

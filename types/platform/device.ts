@@ -17,6 +17,6 @@ export type Device = {
     /** Returns a random version 4 UUID. */
     createUuid: () => string;
 
-    /** Returns the name that the sessions list shows for this device. */
+    /** Returns the name that the sessions list shows for this device. It is the same in every language. */
     getDisplayName: () => string;
 };

@@ -1,6 +1,7 @@
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
 
 import Banner from '@components/banner';
 import Dialog from '@components/dialog';
@@ -9,6 +10,7 @@ import SearchField from '@components/search_field';
 import {useRemoteQuery} from '@hooks/remote_query';
 import {useIsWideLayout} from '@hooks/wide_layout';
 import {COMMON_MESSAGES} from '@i18n/common_messages';
+import {languageStore} from '@store/language_store';
 import {searchItems} from '@utils/fuzzy_search';
 
 import CategoryTabs, {FIRST_GROUP} from './category_tabs';
@@ -36,7 +38,9 @@ export default function EmojiPicker({title, onSelect, onClose}: Props) {
     const [text, setText] = useState('');
     const [group, setGroup] = useState(FIRST_GROUP);
     const query = useDeferredValue(text.trim());
-    const {data: allEntries, isFetching, refetch} = useRemoteQuery(['emoji_entries'], loadEmojiEntries, {staleTime: Infinity});
+    const language = useStore(languageStore, (state) => state.language);
+    const loadEntries = () => loadEmojiEntries(language);
+    const {data: allEntries, isFetching, refetch} = useRemoteQuery(['emoji_entries', language], loadEntries, {staleTime: Infinity});
     const entries = useMemo(() => allEntries && selectEntries(allEntries, query, group), [allEntries, query, group]);
 
     const selectGroup = (selectedGroup: number) => {

@@ -1,6 +1,5 @@
-import {createIntl} from 'react-intl';
-
 import {COMMON_MESSAGES} from '@i18n/common_messages';
+import {getCurrentIntl} from '@i18n/current_intl';
 import {formatExcerpt} from '@i18n/message_text';
 import {formatInvitation, formatRoomName} from '@i18n/room_text';
 import {isPlaceholderContent} from '@utils/message_content';
@@ -21,9 +20,6 @@ type NotifiedMessage = {
 
 export const RING_ID_PREFIX = 'ring/';
 
-// Notifications also appear while no view is mounted, so they cannot use the views' `IntlProvider`.
-const intl = createIntl({locale: 'en'});
-
 /** A room has at most one notification of each kind. */
 export function buildNotificationId(kind: NotificationKind, roomId: string): string {
     return `${kind}/${roomId}`;
@@ -34,6 +30,7 @@ export function buildRingId({roomId, callId}: CallAddress): string {
 }
 
 export function buildLabels(): NotificationLabels {
+    const intl = getCurrentIntl();
     return {
         message: intl.formatMessage(KIND_LABELS.message),
         mention: intl.formatMessage(KIND_LABELS.mention),
@@ -45,6 +42,7 @@ export function buildLabels(): NotificationLabels {
 }
 
 function formatMessageText(message: NotifiedMessage, showsMessageText: boolean): string {
+    const intl = getCurrentIntl();
     if (message.content.kind === 'call' && message.content.callKind !== 'group') {
         return intl.formatMessage({id: 'notifications.missed_call', defaultMessage: 'Missed call'});
     }
@@ -57,6 +55,7 @@ function formatMessageText(message: NotifiedMessage, showsMessageText: boolean):
 }
 
 export function buildMessageNotification(room: Room, message: NotifiedMessage, showsMessageText: boolean): SystemNotification {
+    const intl = getCurrentIntl();
     const {roomId} = room;
     const kind = message.isMention ? 'mention' : 'message';
     const title = formatRoomName(intl, room);
@@ -72,6 +71,7 @@ export function buildMessageNotification(room: Room, message: NotifiedMessage, s
 }
 
 export function buildInviteNotification(room: Room): SystemNotification {
+    const intl = getCurrentIntl();
     return {
         id: buildNotificationId('invite', room.roomId),
         kind: 'invite',
@@ -82,6 +82,7 @@ export function buildInviteNotification(room: Room): SystemNotification {
 }
 
 export function buildRingNotification({roomId, callId}: CallAddress, caller: Person | undefined): SystemNotification {
+    const intl = getCurrentIntl();
     return {
         id: buildRingId({roomId, callId}),
         kind: 'ring',

@@ -1,4 +1,5 @@
 import {UserEntity} from '#database/entities/accounts';
+import {loadAccountTranslator} from '#i18n/translator';
 import {recordAudit} from '#organisation/audit_log';
 import {toStateTuple} from '#rooms/protocol/pdu';
 import {assertJoined, loadPowerLevels, loadStateEvent} from '#rooms/room_state';
@@ -11,6 +12,7 @@ import {SignInErrcode} from '@chancery/protocol/sign_in_api';
 
 import {buildInvitationMail} from './invitation_mail.ts';
 
+import type {AccountData} from '#accounts/account_data';
 import type {Users} from '#accounts/users';
 import type {Translator} from '#i18n/translator';
 import type {Mailer} from '#mail/mailer';
@@ -20,7 +22,7 @@ import type {Room} from '#rooms/store/room';
 import type {Infrastructure} from '#services';
 import type {GuestInvite, GuestInviteResponse} from '@chancery/protocol/guest_api';
 
-type Dependencies = Infrastructure & {graph: RoomGraph; mailer: Mailer; rooms: RoomServices; users: Users};
+type Dependencies = Infrastructure & {accountData: AccountData; graph: RoomGraph; mailer: Mailer; rooms: RoomServices; users: Users};
 type InviteRequest = GuestInvite & {roomId: string; inviterId: string; translator: Translator};
 
 function assertInvitable(room: Room, userId: string): void {
@@ -54,7 +56,7 @@ export class GuestInvitations {
         const userId = await this.#findOrCreateAccount(request);
         assertInvitable(room, userId);
         await rooms.membership.changeMembership({roomId, sender: inviterId, target: userId}, 'invite');
-        return {userId, mailDelivery: isGuestUser(userId) ? await this.#mailInvitation(room, request) : 'not_applicable'};
+        return {userId, mailDelivery: isGuestUser(userId) ? await this.#mailInvitation(room, userId, request) : 'not_applicable'};
     }
 
     /** The room's rules apply to the invite in any case. Checking them first keeps a refused request from creating an account. */
@@ -88,8 +90,10 @@ export class GuestInvitations {
         });
     }
 
-    async #mailInvitation(room: Room, {email, displayName, inviterId, translator}: InviteRequest): Promise<'sent' | 'failed'> {
-        const {graph, mailer, settings, users} = this.#dependencies;
+    async #mailInvitation(room: Room, guestId: string, request: InviteRequest): Promise<'sent' | 'failed'> {
+        const {accountData, graph, mailer, settings, users} = this.#dependencies;
+        const {email, displayName, inviterId} = request;
+        const translator = await loadAccountTranslator(accountData, guestId) ?? request.translator;
         const roomName = (await loadStateEvent(graph.events, room, toStateTuple(EventType.Name, '')))?.pdu.content.name;
         const mail = buildInvitationMail({
             email,

@@ -1,5 +1,6 @@
 import {CLIENT_API_PATH} from '@client/http';
 import {createOnlineTask} from '@managers/session_task';
+import {languageStore} from '@store/language_store';
 
 import type {Pusher} from '@chancery/protocol/push_api';
 import type {PushGateway, PushRegistration} from '@notifications/push_gateway';
@@ -12,7 +13,7 @@ async function postPusher({client, device}: SessionContext, {url, appId, pushkey
         pushkey,
         app_display_name: 'Chancery',
         device_display_name: device.getDisplayName(),
-        lang: 'en',
+        lang: languageStore.getState().language,
         data: {url, format: 'event_id_only'},
     };
     await client.request('POST', `${CLIENT_API_PATH}/pushers/set`, pusher);

@@ -105,7 +105,7 @@ function RemoteServerNotice({roomId, txnId}: QueuedEventId) {
             txnId={txnId}
             reason={intl.formatMessage(
                 {id: 'message.waiting.remote_server', defaultMessage: 'It will go as soon as {serverNames} can be reached. If you send it now, people there may never be able to read it.'},
-                {serverNames: serverNames.join(', ')},
+                {serverNames: intl.formatList(serverNames)},
             )}
             isFailure={false}
             sendLabel={intl.formatMessage(SEND_ANYWAY_MESSAGE)}

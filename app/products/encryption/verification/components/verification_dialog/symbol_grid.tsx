@@ -1,6 +1,9 @@
+import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
 import Text from '@components/text';
+
+import {EMOJI_MESSAGES} from './emoji_messages';
 
 import type {ComparisonSymbol} from '@chancery/crypto-engine/verification_messages';
 
@@ -14,12 +17,18 @@ const styles = StyleSheet.create({
 });
 
 export default function SymbolGrid({symbols}: Props) {
+    const intl = useIntl();
+    const cells = symbols.map(({symbol, description}) => {
+        const message = description === undefined ? undefined : EMOJI_MESSAGES[description];
+        return {symbol, description: message ? intl.formatMessage(message) : description};
+    });
+
     return (
         <View
             role='list'
             style={styles.grid}
         >
-            {symbols.map(({symbol, description}, index) => (
+            {cells.map(({symbol, description}, index) => (
                 <View
                     key={index}
                     role='listitem'
