@@ -8,10 +8,10 @@ import {ENCRYPTION_TUPLE, loadStateEvents} from '#rooms/room_state';
 import {EventType} from '@chancery/protocol/events';
 import {MAX_ROOM_NAME_LENGTH} from '@chancery/protocol/limits';
 
-import type {SqlExecutor} from '#database/sql';
 import type {EventReader} from '#rooms/store/event_store';
 import type {StateObserver} from '#rooms/store/room_batch';
 import type {RoomView} from '#rooms/store/room_draft';
+import type {BufferedRows} from '#stream/types';
 
 const SUMMARY_TUPLES = [toStateTuple(EventType.Name, ''), JOIN_RULES_TUPLE, ENCRYPTION_TUPLE];
 
@@ -42,12 +42,10 @@ function createSummaryBatch() {
     const readersByRoom = new Map<RoomView, EventReader>();
     return {
         readersByRoom,
-        async flush(connection: SqlExecutor): Promise<void> {
+        async flush(): Promise<BufferedRows[]> {
             const rows = await Promise.all([...readersByRoom].map(([room, reader]) => buildSummaryRow(room, reader)));
-            await connection.query(UPSERT_SUMMARIES, [JSON.stringify(rows)]);
+            return [{statement: UPSERT_SUMMARIES, rows}];
         },
-        onCommit: () => readersByRoom.clear(),
-        onRollback: () => readersByRoom.clear(),
     };
 }
 

@@ -57,7 +57,10 @@ export class RoomGraph {
     async writeOnce(transactionKey: string, write: (batch: RoomBatch) => Promise<string>): Promise<string> {
         this.#queuedTransactionKeys.add(transactionKey);
         try {
-            return await this.write(async (batch) => await batch.findEventIdByTransaction(transactionKey) ?? write(batch));
+            return await this.#stream.writeIdempotent(async (transaction) => {
+                const batch = transaction.getParticipant(this.#createBatch);
+                return await batch.findEventIdByTransaction(transactionKey) ?? write(batch);
+            });
         } finally {
             this.#queuedTransactionKeys.delete(transactionKey);
         }

@@ -1,43 +1,46 @@
-import {prepareStatement} from '#database/sql';
-
-import {NOTIFICATION_CHANNEL} from './follower.ts';
+import {getBatchStatement} from './batch_statement.ts';
 
 import type {PreparedStatement, SqlExecutor} from '#database/sql';
-import type {BatchParticipant, ChangeKind, StreamChange, StreamTransaction, StreamUpdate} from './types.ts';
+import type {BatchParticipant, BufferedRows, ChangeKind, StreamChange, StreamHead, StreamTransaction, StreamUpdate} from './types.ts';
 import type {QueryResultRow} from 'pg';
 import type {EntityManager} from 'typeorm';
 
-const ADVANCE_COUNTER = prepareStatement(`
-    WITH counter AS (UPDATE stream_counter SET position = $1),
-        log AS (INSERT INTO stream_log (position, previous_position, changes) VALUES ($1, $2, $3))
-    SELECT pg_notify('${NOTIFICATION_CHANNEL}', $1::bigint::text)
-`);
+type BatchOptions = {
+
+    /** The head of the stream that the writes build on. */
+    head: StreamHead;
+    executor: SqlExecutor;
+
+    /** True if `executor` is a transaction that has locked the counter row. Only then may the writes run statements. */
+    isLocked: boolean;
+};
 
 /** The state of one attempt to commit a batch of writes. */
 export class Batch implements StreamTransaction {
     /** Increases whenever a write may have changed the batch. A write that fails without increasing it needs no rollback. */
     effectCount = 0;
 
-    readonly #connection: SqlExecutor;
-    readonly #previousPosition: number;
+    readonly isLocked: boolean;
+
+    readonly #executor: SqlExecutor;
+    readonly #head: StreamHead;
     readonly #changes = new Map<string, StreamChange>();
     readonly #participants = new Map<unknown, BatchParticipant>();
     #position: number;
 
-    constructor(connection: SqlExecutor, previousPosition: number) {
-        this.#connection = connection;
-        this.#previousPosition = previousPosition;
-        this.#position = previousPosition;
+    constructor({head, executor, isLocked}: BatchOptions) {
+        this.isLocked = isLocked;
+        this.#executor = executor;
+        this.#head = head;
+        this.#position = head.position;
     }
 
     get manager(): EntityManager {
-        this.effectCount++;
-        return this.#connection.manager;
+        return this.#useTransaction().manager;
     }
 
-    query<Row extends QueryResultRow>(statement: string | PreparedStatement, parameters?: unknown[]): Promise<Row[]> {
-        this.effectCount++;
-        return this.#connection.query<Row>(statement, parameters);
+    async query<Row extends QueryResultRow>(statement: string | PreparedStatement, parameters?: unknown[]): Promise<Row[]> {
+        return this.#useTransaction().query<Row>(statement, parameters);
     }
 
     allocatePosition(): number {
@@ -58,26 +61,46 @@ export class Batch implements StreamTransaction {
 
     /** Stores the buffered rows and advances the counter. Returns undefined when the batch did not touch the stream. */
     async flush(): Promise<StreamUpdate | undefined> {
-        for (const participant of this.#participants.values()) {
-            await participant.flush(this.#connection);
-        }
-
+        const buffers = await this.#listBuffers();
         const changes = [...this.#changes.values()];
-        if (this.#position === this.#previousPosition) {
-            if (changes.length === 0) {
+        const {epoch, position: previousPosition} = this.#head;
+        if (this.#position === previousPosition) {
+            if (changes.length === 0 && buffers.length === 0) {
                 return undefined;
             }
             this.allocatePosition();
         }
-        await this.#connection.query(ADVANCE_COUNTER, [this.#position, this.#previousPosition, JSON.stringify(changes)]);
+
+        const jsonParameters = [changes, ...buffers.map(({rows}) => rows)].map((value) => JSON.stringify(value));
+        const batchStatement = getBatchStatement(buffers.map(({statement}) => statement));
+        const result = await this.#executor.query(batchStatement, [epoch, previousPosition, this.#position, ...jsonParameters]);
+        if (result.length === 0) {
+            throw new Error(`The stream is no longer at position ${previousPosition} of epoch ${epoch}`);
+        }
         return {position: this.#position, changes, isLocal: true};
     }
 
     onCommit(): void {
-        this.#participants.forEach((participant) => participant.onCommit());
+        this.#participants.forEach((participant) => participant.onCommit?.());
     }
 
     onRollback(): void {
-        this.#participants.forEach((participant) => participant.onRollback());
+        this.#participants.forEach((participant) => participant.onRollback?.());
+    }
+
+    #useTransaction(): SqlExecutor {
+        if (!this.isLocked) {
+            throw new Error('A write can run a statement only while the counter is locked');
+        }
+        this.effectCount++;
+        return this.#executor;
+    }
+
+    async #listBuffers(): Promise<BufferedRows[]> {
+        const buffers = [];
+        for (const participant of this.#participants.values()) {
+            buffers.push(...await participant.flush(this.#executor));
+        }
+        return buffers.filter(({rows}) => rows.length > 0);
     }
 }

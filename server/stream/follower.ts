@@ -6,6 +6,7 @@
  * its subscribers.
  */
 import {prepareStatement} from '#database/sql';
+import {startPeriodicTask} from '#utils/periodic_task';
 
 import type {Database} from '#database/database';
 import type {StreamChange, StreamHead, StreamSubscriber, StreamUpdate} from './types.ts';
@@ -38,8 +39,7 @@ export class StreamFollower {
     readonly #logger: Logger;
     readonly #subscribers = new Set<StreamSubscriber>();
     #listener: {runner: QueryRunner; client: PoolClient} | undefined;
-    #pollTimer: NodeJS.Timeout | undefined;
-    #activePoll: Promise<void> | undefined;
+    #periodicTasks: AsyncDisposable[] = [];
     #activeRead: Promise<unknown> = Promise.resolve();
     #queuedRead: Promise<void> | undefined;
     #localCommit: Promise<unknown> | undefined;
@@ -53,16 +53,14 @@ export class StreamFollower {
     async start(): Promise<void> {
         await this.#listen();
         await this.refresh();
-        this.#pollTimer = setInterval(() => {
-            this.#activePoll ??= this.#poll().catch(this.#logReadFailure).finally(() => {
-                this.#activePoll = undefined;
-            });
-        }, POLL_INTERVAL_MS).unref();
+        this.#periodicTasks = [
+            startPeriodicTask({name: 'pollStream', intervalMs: POLL_INTERVAL_MS, run: () => this.#poll()}, this.#logger),
+            startPeriodicTask({name: 'checkListener', intervalMs: POLL_INTERVAL_MS, run: () => this.#checkListener()}, this.#logger),
+        ];
     }
 
     async stop(): Promise<void> {
-        clearInterval(this.#pollTimer);
-        await this.#activePoll;
+        await Promise.all(this.#periodicTasks.map((task) => task[Symbol.asyncDispose]()));
         this.#listener?.client.removeAllListeners('notification');
         await this.#listener?.runner.release();
         await this.#activeRead;
@@ -142,11 +140,15 @@ export class StreamFollower {
         }
     }
 
-    async #poll(): Promise<void> {
-        // TypeORM releases a query runner whose connection has failed.
+    /** TypeORM releases a query runner whose connection has failed. Repeating LISTEN keeps a working one from counting as silent. */
+    async #checkListener(): Promise<void> {
         if (this.#listener?.runner.isReleased) {
             await this.#listen();
         }
+        await this.#listener?.client.query(`LISTEN ${NOTIFICATION_CHANNEL}`);
+    }
+
+    async #poll(): Promise<void> {
         await this.refresh();
 
         const obsoletePosition = this.head.position - RETAINED_POSITION_COUNT;

@@ -1,11 +1,14 @@
 import {afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished} from 'vitest';
 
+import {prepareStatement} from '#database/sql';
 import {startTestServer} from '@test/server/test_server';
 
 import {Stream} from './stream.ts';
 
 import type {StreamTransaction, StreamUpdate} from './types.ts';
 import type {TestServer} from '@test/server/test_server';
+
+const INSERT_NAMES = prepareStatement('INSERT INTO entries (name) SELECT json_array_elements_text($1)');
 
 let server: TestServer;
 let stream: Stream;
@@ -27,6 +30,11 @@ async function insertEntry(transaction: StreamTransaction, name: string): Promis
 
 function writeEntry(name: string, writer = stream): Promise<number> {
     return writer.write((transaction) => insertEntry(transaction, name));
+}
+
+function createParticipant() {
+    const names: Array<string | null> = [];
+    return {names, flush: () => [{statement: INSERT_NAMES, rows: names}]};
 }
 
 function readEntries() {
@@ -82,11 +90,6 @@ describe('the writer', () => {
     });
 
     it('fails only the write whose buffered row the database refuses', async () => {
-        const createParticipant = () => {
-            const names: Array<string | null> = [];
-            const flush = (connection) => connection.query('INSERT INTO entries (name) SELECT unnest($1::text[])', [names]);
-            return {names, flush, onCommit: () => undefined, onRollback: () => undefined};
-        };
         const results = await Promise.allSettled(['a', 'b', null, 'd'].map((name) => (
             stream.write((transaction) => transaction.getParticipant(createParticipant).names.push(name))
         )));
@@ -99,6 +102,45 @@ describe('the writer', () => {
         const cutConnection = () => stream.write((transaction) => transaction.query('SELECT pg_terminate_backend(pg_backend_pid())'));
         await Promise.allSettled([writeEntry('a'), cutConnection(), writeEntry('c')]);
         expect(await readEntryNames()).toEqual(['a', 'c']);
+    });
+});
+
+describe('an idempotent write', () => {
+    /** Buffers an entry that is named after the kind of attempt, then runs `write`. */
+    function writeAttemptName(writer: Stream, write: (transaction: StreamTransaction) => unknown = () => undefined) {
+        return writer.writeIdempotent((transaction) => {
+            transaction.getParticipant(createParticipant).names.push(transaction.isLocked ? 'locked' : 'optimistic');
+            return write(transaction);
+        });
+    }
+
+    it('commits without locking the counter first', async () => {
+        await writeAttemptName((await createSecondStream()).secondStream);
+        expect(await readEntryNames()).toEqual(['optimistic']);
+    });
+
+    it('runs again under the lock when another process has committed', async () => {
+        const {secondStream} = await createSecondStream();
+        await writeEntry('a');
+        await writeAttemptName(secondStream);
+        expect(await readEntryNames()).toEqual(['a', 'locked']);
+    });
+
+    it('runs again under the lock when it needs a statement', async () => {
+        await writeAttemptName((await createSecondStream()).secondStream, (transaction) => insertEntry(transaction, 'a'));
+        expect(await readEntryNames()).toEqual(['a', 'locked']);
+    });
+
+    it('runs again under the lock when the database refuses its row', async () => {
+        await writeEntry('optimistic');
+        await writeAttemptName((await createSecondStream()).secondStream);
+        expect(await readEntryNames()).toEqual(['optimistic', 'locked']);
+    });
+
+    it('fails with the error of the locked attempt', async () => {
+        const {secondStream} = await createSecondStream();
+        const result = writeAttemptName(secondStream, ({isLocked}) => Promise.reject(new Error(`isLocked is ${isLocked}`)));
+        await expect(result).rejects.toThrow('isLocked is true');
     });
 });
 

@@ -1,4 +1,4 @@
-import type {SqlExecutor} from '#database/sql';
+import type {PreparedStatement, SqlExecutor} from '#database/sql';
 
 /**
  * Keyed by user ID. `session` means that at least one of the user's access tokens may no longer be valid, `pusher` that the
@@ -37,15 +37,28 @@ export type StreamSubscriber = {
     onReset: () => void;
 };
 
-/** Buffers the rows of all writes in a batch, so that they are stored with few statements. */
+/** `statement` is one `INSERT`, `UPDATE` or `DELETE` that reads `rows` once, as the JSON array `$1`. Given NULL, it changes nothing. */
+export type BufferedRows = {
+    statement: PreparedStatement;
+    rows: unknown[];
+};
+
+/** Buffers the rows of all writes in a batch. */
 export type BatchParticipant = {
-    flush: (connection: SqlExecutor) => Promise<void>;
-    onCommit: () => void;
-    onRollback: () => void;
+
+    /** Returns the rows to store. The statements of a batch run as one, so none of them sees the changes of another. */
+    flush: (reader: SqlExecutor) => BufferedRows[] | Promise<BufferedRows[]>;
+    onCommit?: () => void;
+
+    /** Also called when it is unknown whether the batch has committed. */
+    onRollback?: () => void;
 };
 
 /** Statements run in the batch's transaction. They do not see the rows that participants have buffered. */
 export type StreamTransaction = SqlExecutor & {
+
+    /** False during the optimistic attempt of `Stream.writeIdempotent`. */
+    readonly isLocked: boolean;
 
     /** Returns the next stream position. Rows that are always delivered together may share one. */
     allocatePosition: () => number;

@@ -17,9 +17,9 @@ import {KeyedWorker} from '#utils/keyed_worker';
 import {MatrixError} from '@chancery/protocol/errors';
 
 import {
+    buildItemRows,
     cancelRetryDelay,
     claimTransaction,
-    insertItems,
     listDueDestinations,
     listIdleDestinations,
     removeItemsBefore,
@@ -132,13 +132,12 @@ export class Outbox {
         let storedItems: NewOutboxItem[] = [];
         return {
             items,
-            flush: async (connection: SqlExecutor) => {
-                const policy = await this.#dependencies.policy.getPolicy(connection);
+            flush: async (reader: SqlExecutor) => {
+                const policy = await this.#dependencies.policy.getPolicy(reader);
                 storedItems = items.filter(({destination}) => isServerListed(policy, destination));
-                await insertItems(connection, storedItems);
+                return buildItemRows(storedItems);
             },
             onCommit: () => storedItems.forEach(({destination}) => this.#worker.wake(destination)),
-            onRollback: () => undefined,
         };
     };
 

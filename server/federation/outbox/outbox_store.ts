@@ -1,5 +1,7 @@
 import {prepareStatement, type SqlExecutor} from '#database/sql';
 
+import type {BufferedRows} from '#stream/types';
+
 /** Matrix allows 50 PDUs and 100 EDUs in a transaction, so any mix of 50 items is valid. */
 const MAX_TRANSACTION_ITEMS = 50;
 const LEASE_DURATION_MS = 10_000;
@@ -14,17 +16,18 @@ export type OutboundTransaction = {
     failureCount: number;
 };
 
+const INSERT_DESTINATIONS = prepareStatement(`
+    INSERT INTO federation_destinations (server_name)
+    SELECT name FROM json_array_elements_text($1) name WHERE NOT EXISTS (SELECT FROM federation_destinations WHERE server_name = name)`);
+
+const DELETE_REPLACED_ITEMS = prepareStatement(`
+    DELETE FROM federation_outbox
+    WHERE (destination, replacement_key) IN (SELECT * FROM json_to_recordset($1) AS item (destination text, "replacementKey" text))
+        AND id > (SELECT last_item_id FROM federation_destinations WHERE server_name = destination)`);
+
 const INSERT_ITEMS = prepareStatement(`
-    WITH destinations AS (
-        INSERT INTO federation_destinations (server_name)
-        SELECT unnest($1::text[]) EXCEPT SELECT server_name FROM federation_destinations WHERE server_name = ANY($1)
-    ), replaced AS (
-        DELETE FROM federation_outbox
-        WHERE replacement_key = ANY($4) AND (destination, replacement_key) IN (SELECT * FROM unnest($1::text[], $4::text[]))
-            AND id > (SELECT last_item_id FROM federation_destinations WHERE server_name = destination)
-    )
     INSERT INTO federation_outbox (destination, event_id, edu, replacement_key, created_ts)
-    SELECT *, $5::bigint FROM unnest($1::text[], $2::text[], $3::text[], $4::text[])`);
+    SELECT * FROM json_to_recordset($1) AS item (destination text, "eventId" text, edu text, "replacementKey" text, "createdTs" bigint)`);
 
 const CLAIM_TRANSACTION = prepareStatement(`
     WITH bounds AS (
@@ -54,10 +57,14 @@ const SELECT_DUE_DESTINATIONS = prepareStatement(`
     SELECT server_name FROM federation_destinations
     WHERE greatest(next_attempt_ts, lease_expires_ts) <= $1 AND EXISTS (SELECT FROM federation_outbox WHERE destination = server_name)`);
 
-/** Must run under the stream's counter lock, which makes item IDs ascend in commit order. */
-export async function insertItems(connection: SqlExecutor, items: NewOutboxItem[]): Promise<void> {
-    const columns = (['destination', 'eventId', 'edu', 'replacementKey'] as const).map((field) => items.map((item) => item[field]));
-    await connection.query(INSERT_ITEMS, [...columns, Date.now()]);
+/** The stream stores these rows under its counter lock, which makes item IDs ascend in commit order. */
+export function buildItemRows(items: NewOutboxItem[]): BufferedRows[] {
+    const createdTs = Date.now();
+    return [
+        {statement: INSERT_DESTINATIONS, rows: [...new Set(items.map(({destination}) => destination))]},
+        {statement: DELETE_REPLACED_ITEMS, rows: items.filter(({replacementKey}) => replacementKey !== undefined)},
+        {statement: INSERT_ITEMS, rows: items.map((item) => ({...item, createdTs}))},
+    ];
 }
 
 /** Leases `destination` and returns its unacknowledged transaction, or else a new one. Returns undefined if nothing is due. */

@@ -2,8 +2,8 @@ import {prepareStatement} from '#database/sql';
 
 import {getRelationColumns} from './relation_queries.ts';
 
-import type {SqlExecutor} from '#database/sql';
 import type {MembershipChange} from '#rooms/membership_queries';
+import type {BufferedRows} from '#stream/types';
 import type {RoomDraft} from './room_draft.ts';
 import type {StoredEvent} from './stored_event.ts';
 import type {Membership, StrippedStateEvent} from '@chancery/protocol/events';
@@ -19,34 +19,42 @@ export type PendingEvent = {
 export type PendingMember = {roomId: string; userId: string; membership: Membership};
 export type PendingMembershipChange = MembershipChange & {userId: string; strippedState?: StrippedStateEvent[]};
 
-// An event is written again when it is redacted or stops being an outlier. A room is written only at its next revision.
-const WRITE_EVENTS_AND_ROOMS = prepareStatement(`
-    WITH written_events AS (
-        INSERT INTO events SELECT * FROM json_populate_recordset(NULL::events, $1)
-        ON CONFLICT (event_id) DO UPDATE SET
-            status = excluded.status, json = excluded.json, redacted_by = excluded.redacted_by,
-            history_position = excluded.history_position, history_offset = excluded.history_offset,
-            state_before = excluded.state_before, state_after = excluded.state_after, follows_gap = excluded.follows_gap,
-            relates_to = excluded.relates_to, rel_type = excluded.rel_type, rel_event_type = excluded.rel_event_type,
-            annotation_hash = excluded.annotation_hash, is_activity = events.is_activity OR excluded.is_activity
-    )
-    INSERT INTO rooms SELECT * FROM json_populate_recordset(NULL::rooms, $2)
-    ON CONFLICT (room_id) DO UPDATE SET
-        version = excluded.version, revision = excluded.revision, extremities = excluded.extremities, gaps = excluded.gaps,
-        last_position = excluded.last_position, activity_position = excluded.activity_position, activity_ts = excluded.activity_ts,
-        is_published = excluded.is_published
-    WHERE rooms.revision = excluded.revision - 1
-    RETURNING room_id
+type PendingRoomChanges = {
+    drafts: RoomDraft[];
+    events: PendingEvent[];
+    members: PendingMember[];
+    membershipChanges: PendingMembershipChange[];
+};
+
+// An event is written again when it is redacted or stops being an outlier.
+const UPSERT_EVENTS = prepareStatement(`
+    INSERT INTO events SELECT * FROM json_populate_recordset(NULL::events, $1)
+    ON CONFLICT (event_id) DO UPDATE SET
+        status = excluded.status, json = excluded.json, redacted_by = excluded.redacted_by,
+        history_position = excluded.history_position, history_offset = excluded.history_offset,
+        state_before = excluded.state_before, state_after = excluded.state_after, follows_gap = excluded.follows_gap,
+        relates_to = excluded.relates_to, rel_type = excluded.rel_type, rel_event_type = excluded.rel_event_type,
+        annotation_hash = excluded.annotation_hash, is_activity = events.is_activity OR excluded.is_activity
 `);
 
-const WRITE_STATE = prepareStatement(`
-    WITH states AS (
-        INSERT INTO room_states SELECT * FROM json_populate_recordset(NULL::room_states, $1)
-    ), members AS (
-        INSERT INTO room_members SELECT * FROM json_populate_recordset(NULL::room_members, $2)
-        ON CONFLICT (room_id, user_id) DO UPDATE SET membership = excluded.membership
-    )
-    INSERT INTO membership_changes SELECT * FROM json_populate_recordset(NULL::membership_changes, $3)
+// This is the room's compare-and-set: any revision but the next one becomes NULL, which the column refuses.
+const UPSERT_ROOMS = prepareStatement(`
+    INSERT INTO rooms SELECT * FROM json_populate_recordset(NULL::rooms, $1)
+    ON CONFLICT (room_id) DO UPDATE SET
+        revision = CASE WHEN excluded.revision = rooms.revision + 1 THEN excluded.revision END,
+        version = excluded.version, extremities = excluded.extremities, gaps = excluded.gaps, last_position = excluded.last_position,
+        activity_position = excluded.activity_position, activity_ts = excluded.activity_ts, is_published = excluded.is_published
+`);
+
+const UPSERT_MEMBERS = prepareStatement(`
+    INSERT INTO room_members SELECT * FROM json_populate_recordset(NULL::room_members, $1)
+    ON CONFLICT (room_id, user_id) DO UPDATE SET membership = excluded.membership
+`);
+
+const INSERT_STATES = prepareStatement('INSERT INTO room_states SELECT * FROM json_populate_recordset(NULL::room_states, $1)');
+
+const INSERT_MEMBERSHIP_CHANGES = prepareStatement(`
+    INSERT INTO membership_changes SELECT * FROM json_populate_recordset(NULL::membership_changes, $1)
 `);
 
 function toEventRow({event, json, redacts, isActivity = false}: PendingEvent) {
@@ -96,24 +104,12 @@ function toMembershipChangeRow({userId, position, roomId, membership, eventId, s
     return {user_id: userId, position, room_id: roomId, membership, event_id: eventId, stripped_state: JSON.stringify(strippedState)};
 }
 
-/** Resolves to false if the compare-and-set of any room failed. */
-export async function writeEventsAndRooms(connection: SqlExecutor, events: PendingEvent[], drafts: RoomDraft[]): Promise<boolean> {
-    const parameters = [JSON.stringify(events.map(toEventRow)), JSON.stringify(drafts.map(toRoomRow))];
-    return (await connection.query(WRITE_EVENTS_AND_ROOMS, parameters)).length === drafts.length;
-}
-
-export async function writeState(
-    connection: SqlExecutor,
-    drafts: RoomDraft[],
-    members: PendingMember[],
-    membershipChanges: PendingMembershipChange[],
-): Promise<void> {
-    const rowSets = [
-        drafts.flatMap(toStateRows),
-        members.map(({roomId, userId, membership}) => ({room_id: roomId, user_id: userId, membership})),
-        membershipChanges.map(toMembershipChangeRow),
+export function buildRoomRows({drafts, events, members, membershipChanges}: PendingRoomChanges): BufferedRows[] {
+    return [
+        {statement: UPSERT_EVENTS, rows: events.map(toEventRow)},
+        {statement: UPSERT_ROOMS, rows: drafts.map(toRoomRow)},
+        {statement: INSERT_STATES, rows: drafts.flatMap(toStateRows)},
+        {statement: UPSERT_MEMBERS, rows: members.map(({roomId, userId, membership}) => ({room_id: roomId, user_id: userId, membership}))},
+        {statement: INSERT_MEMBERSHIP_CHANGES, rows: membershipChanges.map(toMembershipChangeRow)},
     ];
-    if (rowSets.some((rows) => rows.length > 0)) {
-        await connection.query(WRITE_STATE, rowSets.map((rows) => JSON.stringify(rows)));
-    }
 }

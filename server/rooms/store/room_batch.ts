@@ -1,14 +1,15 @@
 import {prepareStatement} from '#database/sql';
-import {MAX_BATCH_SIZE, WriteConflictError} from '#stream/writer';
+import {MAX_BATCH_SIZE} from '#stream/writer';
 import {SetMultimap} from '#utils/set_multimap';
 
-import {writeEventsAndRooms, writeState} from './batch_rows.ts';
+import {buildRoomRows} from './batch_rows.ts';
 import {getRelationColumns, isSameRelation, listRelatedIds} from './relation_queries.ts';
 import {RoomDraft} from './room_draft.ts';
+import {queueForSearch} from './search_index.ts';
 
 import type {SqlExecutor} from '#database/sql';
 import type {SigningKey} from '#rooms/protocol/json_signing';
-import type {BatchParticipant, StreamTransaction} from '#stream/types';
+import type {BatchParticipant, BufferedRows, StreamTransaction} from '#stream/types';
 import type {PendingEvent, PendingMember, PendingMembershipChange} from './batch_rows.ts';
 import type {EventReader, EventsById, EventStore} from './event_store.ts';
 import type {RelationColumns} from './relation_queries.ts';
@@ -60,6 +61,7 @@ export class RoomBatch implements BatchParticipant, EventReader {
     readonly #redactionIdsByTarget = new SetMultimap<string, string>();
     readonly #prefetchedIds = new Set<string>();
     readonly #prefetchedEvents: EventsById = new Map();
+    #flushedDrafts: RoomDraft[] = [];
 
     constructor(dependencies: RoomBatchDependencies, transaction: StreamTransaction) {
         this.#dependencies = dependencies;
@@ -125,9 +127,10 @@ export class RoomBatch implements BatchParticipant, EventReader {
         return [...events.values()].filter((event) => event.roomId === roomId && isSameRelation(getRelationColumns(event.pdu), relation));
     }
 
+    /** An optimistic attempt looks only in the batch. If the key is stored already, its unique index fails that attempt. */
     async findEventIdByTransaction(transactionKey: string): Promise<string | undefined> {
         const knownKeys = this.#eventIdsByTransactionKey;
-        if (!knownKeys.has(transactionKey)) {
+        if (this.transaction.isLocked && !knownKeys.has(transactionKey)) {
             const queuedKeys = this.#dependencies.queuedTransactionKeys.values().filter((key) => !knownKeys.has(key));
             const keys = JSON.stringify([...new Set(queuedKeys.take(MAX_BATCH_SIZE)).add(transactionKey)]);
             const rows = await this.#dependencies.database.query<{key: string; event_id: string | null}>(SELECT_TRANSACTIONS, [keys]);
@@ -140,6 +143,7 @@ export class RoomBatch implements BatchParticipant, EventReader {
         const {eventId, transaction} = pending.event;
         draft.updateHead({});
         this.#pendingEvents.set(eventId, pending);
+        queueForSearch(this.transaction, draft, pending.event);
         if (transaction) {
             this.#eventIdsByTransactionKey.set(transaction.key, eventId);
         }
@@ -168,21 +172,19 @@ export class RoomBatch implements BatchParticipant, EventReader {
         }
     }
 
-    async flush(connection: SqlExecutor): Promise<void> {
-        const drafts = this.#listModifiedDrafts();
-        if (drafts.length === 0) {
-            return;
-        }
-        if (!await writeEventsAndRooms(connection, [...this.#pendingEvents.values()], drafts)) {
-            drafts.forEach(({roomId}) => this.#dependencies.rooms.markStale(roomId));
-            throw new WriteConflictError('The revision of a room differs from the cached one');
-        }
-        await writeState(connection, drafts, [...this.#members.values()], this.#membershipChanges);
+    flush(): BufferedRows[] {
+        this.#flushedDrafts = [...this.#drafts.values()].filter(({isModified}) => isModified);
+        return buildRoomRows({
+            drafts: this.#flushedDrafts,
+            events: [...this.#pendingEvents.values()],
+            members: [...this.#members.values()],
+            membershipChanges: this.#membershipChanges,
+        });
     }
 
     onCommit(): void {
         this.#pendingEvents.forEach(({event}) => this.#dependencies.events.cacheCommittedEvent(event));
-        for (const {room, head, newEntries} of this.#listModifiedDrafts()) {
+        for (const {room, head, newEntries} of this.#flushedDrafts) {
             room.commit(head, newEntries);
             this.#dependencies.rooms.cacheCommittedRoom(room);
         }
@@ -190,9 +192,6 @@ export class RoomBatch implements BatchParticipant, EventReader {
 
     onRollback(): void {
         this.#drafts.forEach(({room}) => room.discardUncommittedStates());
-    }
-
-    #listModifiedDrafts(): RoomDraft[] {
-        return [...this.#drafts.values()].filter(({isModified}) => isModified);
+        this.#flushedDrafts.forEach(({roomId}) => this.#dependencies.rooms.markStale(roomId));
     }
 }
