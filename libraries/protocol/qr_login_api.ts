@@ -1,4 +1,4 @@
-// The rendezvous through which two devices exchange the encrypted messages of a QR login. docs/devices.md describes the protocol.
+// The rendezvous through which two devices exchange the encrypted messages of a QR login. docs/encryption.md describes the protocol.
 
 import * as z from 'zod';
 

@@ -7,7 +7,7 @@ import type {CertificatePaths} from '../../../dev/server/local_federation.ts';
 export function readSetting(name: string): string {
     const value = process.env[name];
     if (!value) {
-        throw new Error(`${name} is not set. See "Testing against Synapse" in docs/federation.md.`);
+        throw new Error(`${name} is not set. See "Synapse" in docs/testing.md.`);
     }
     return value;
 }
