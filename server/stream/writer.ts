@@ -124,9 +124,12 @@ export class StreamWriter {
     async #drainQueue(): Promise<void> {
         while (this.#queue.length > 0) {
             const writes = this.#queue.splice(0, MAX_BATCH_SIZE);
+            const stopTimer = this.#metrics?.commitDuration.startTimer();
             if (!await this.#tryOptimisticCommit(writes)) {
                 await this.#commitWrites(writes, MAX_BATCH_SIZE);
             }
+            stopTimer?.();
+            this.#metrics?.batchSize.observe(writes.length);
         }
         this.#activeDrain = undefined;
     }
@@ -157,10 +160,7 @@ export class StreamWriter {
     /** Writes that arrive before the counter is locked are added to `writes`, up to `maxSize`. */
     async #commitWrites(writes: QueuedWrite[], maxSize: number): Promise<void> {
         try {
-            const stopTimer = this.#metrics?.commitDuration.startTimer();
             const acknowledgements = await this.#runTransaction(writes, maxSize);
-            stopTimer?.();
-            this.#metrics?.batchSize.observe(writes.length);
             acknowledgements.forEach((acknowledge) => acknowledge());
         } catch (error) {
             if (error instanceof BatchAbortedError) {
