@@ -19,6 +19,7 @@ import {Policy} from '#organisation/policy';
 import {PushRules} from '#push/push_rules';
 import {PushSender} from '#push/push_sender';
 import {Pushers} from '#push/pushers';
+import {MemoryBudgets} from '#rate_limits/memory_budgets';
 import {RateLimiter} from '#rate_limits/rate_limiter';
 import {RoomGraph} from '#rooms/room_graph';
 import {createRoomServices} from '#rooms/room_services';
@@ -69,7 +70,7 @@ export async function createServices(dependencies: ServerDependencies, resources
     const federation = createFederationTransport(infrastructure);
     const media = await createMediaServices({...infrastructure, ...federation}, resources);
     const deviceLists = new DeviceLists(infrastructure);
-    const accountServices = createAccountServices({...infrastructure, deviceLists}, resources);
+    const accountServices = await createAccountServices({...infrastructure, deviceLists}, resources);
     const {deviceListCache, getRemoteKeySource} = createRemoteKeys({...infrastructure, ...federation, deviceLists});
     const keyServices = createKeyServices({...infrastructure, ...accountServices, deviceLists, getRemoteKeySource});
 
@@ -123,6 +124,7 @@ export async function createServices(dependencies: ServerDependencies, resources
         profiles,
         pushSender,
         media,
+        memoryBudgets: new MemoryBudgets(infrastructure.settings),
     };
 }
 

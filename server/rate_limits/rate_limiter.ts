@@ -34,6 +34,7 @@ export const RATE_LIMITS = {
     // Per user.
     read: {points: 3_000, duration: 10},
     sync: {points: 3_000, duration: 10},
+    socket: {points: 300, duration: 60},
     send: {points: 1_000, duration: 10},
     write: {points: 1_000, duration: 10},
     search: {points: 200, duration: 10},

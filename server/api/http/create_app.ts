@@ -4,6 +4,7 @@ import helmet from 'helmet';
 
 import {MatrixError} from '@chancery/protocol/errors';
 
+import {serialisePipelinedRequests} from './pipelining.ts';
 import {createRequestObserver} from './request_observer.ts';
 import {createErrorHandler} from './responses.ts';
 import {createRouteHandler} from './route_handler.ts';
@@ -66,7 +67,7 @@ export function createApp(services: Services, routes: Route[], fallbackHandlers:
     if (services.metrics || services.logger.isLevelEnabled('debug')) {
         app.use(createRequestObserver(services));
     }
-    app.use(setSecurityHeaders, setCorsHeaders, rewriteLegacyPath);
+    app.use(serialisePipelinedRequests, setSecurityHeaders, setCorsHeaders, rewriteLegacyPath);
     registerRoutes(app, services, routes);
     app.use(...fallbackHandlers, () => {
         throw new MatrixError(404, 'M_UNRECOGNIZED', 'Unrecognized endpoint');

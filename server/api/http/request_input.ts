@@ -5,6 +5,7 @@ import express from 'express';
 import {DEFAULT_MAX_BODY_BYTES} from '#api/route';
 import {assertWellFormedJson, parseInput} from '#api/validation';
 import {limitByteCount} from '#utils/byte_stream';
+import {assertBodyValueCount} from '#utils/json_size';
 import {MatrixError} from '@chancery/protocol/errors';
 
 import {BodyTooLargeError} from './responses.ts';
@@ -26,9 +27,11 @@ const utf8Decoder = new TextDecoder('utf-8', {fatal: true});
 
 function parseJson(bytes: Buffer): unknown {
     try {
-        return JSON.parse(utf8Decoder.decode(bytes));
-    } catch {
-        throw new MatrixError(400, 'M_NOT_JSON', 'The request body is not valid UTF-8 JSON');
+        const json = utf8Decoder.decode(bytes);
+        assertBodyValueCount(json);
+        return JSON.parse(json);
+    } catch (error) {
+        throw error instanceof MatrixError ? error : new MatrixError(400, 'M_NOT_JSON', 'The request body is not valid UTF-8 JSON');
     }
 }
 
@@ -53,11 +56,22 @@ async function* streamRequestBody(request: Request): AsyncGenerator<Buffer> {
     }
 }
 
-function openUploadBody(request: Request, maxBytes: number): ByteStream {
-    if (Number(request.headers['content-length']) > maxBytes) {
+/** Returns an upper bound of the body's length. A declared length above `maxBytes` is refused before any of the body is read. */
+function getBodyLengthBound({headers}: Request, maxBytes: number): number {
+    const length = Number(headers['content-length'] ?? (headers['transfer-encoding'] === undefined ? 0 : maxBytes));
+    if (length > maxBytes) {
         throw new BodyTooLargeError(maxBytes);
     }
-    return limitByteCount(streamRequestBody(request), maxBytes, () => new BodyTooLargeError(maxBytes));
+    return length;
+}
+
+/** Returns how much of the body will be held in memory. An upload is streamed. */
+export function getBufferedBodyBytes(route: Route, request: Request): number {
+    return route.isUpload ? 0 : getBodyLengthBound(request, route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES);
+}
+
+function openUploadBody(request: Request, maxBytes: number): ByteStream {
+    return limitByteCount(streamRequestBody(request), getBodyLengthBound(request, maxBytes), () => new BodyTooLargeError(maxBytes));
 }
 
 /** Matrix clients need not send a `Content-Type`, so every body except an upload is read as JSON. */

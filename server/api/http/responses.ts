@@ -15,6 +15,9 @@ type HttpError = Error & {status: number; limit?: number};
 /** What `pipeline` reports when the client disconnects before or during the response. */
 const DISCONNECT_ERROR_CODES = new Set<unknown>(['ERR_STREAM_UNABLE_TO_PIPE', 'ERR_STREAM_PREMATURE_CLOSE']);
 
+/** A response that makes no progress for this long is dropped, which frees the user's memory budget. */
+const STALLED_RESPONSE_TIMEOUT_MS = 30_000;
+
 export class BodyTooLargeError extends MatrixError {
     constructor(maxBytes: number | undefined) {
         super(413, 'M_TOO_LARGE', `The request body exceeds ${maxBytes} bytes`);
@@ -29,6 +32,9 @@ export function sendJson(response: Response, status: number, result: RouteResult
         'Content-Type': 'application/json',
     });
     response.end(json);
+    if (response.writableLength > 0) {
+        response.setTimeout(STALLED_RESPONSE_TIMEOUT_MS);
+    }
 }
 
 export async function sendRawResponse(response: Response, {status, headers, body}: RawResponse): Promise<void> {

@@ -1,14 +1,27 @@
 import {RawResponse} from '#api/route';
+import {countResponseBytes} from '#rate_limits/memory_budgets';
 
-import {authorizeRequest, reauthorizeRequest} from './authentication.ts';
-import {createBodyReader, parseUrlParameters} from './request_input.ts';
+import {authorizeRequest, getClientAddress, reauthorizeRequest} from './authentication.ts';
+import {createBodyReader, getBufferedBodyBytes, parseUrlParameters} from './request_input.ts';
 import {sendJson, sendRawResponse} from './responses.ts';
 
 import type {Session} from '#accounts/session';
 import type {Route} from '#api/route';
+import type {RateLimitClass} from '#rate_limits/rate_limiter';
 import type {Services} from '#services';
 import type {MatrixError} from '@chancery/protocol/errors';
 import type {RequestHandler, Response} from 'express';
+
+/** Such a request can be repeated, so it can still be refused when its response is ready. */
+const READ_CLASSES = new Set<RateLimitClass>(['historyScan', 'read', 'search', 'sync']);
+
+/** Counts the request against the memory budget of `clientKey` until its response has been written. */
+function reserveRequestMemory({memoryBudgets}: Services, route: Route, clientKey: string, response: Response): void {
+    if (!response.closed) {
+        const measureOutput = () => countResponseBytes(response.writableLength);
+        response.once('close', memoryBudgets.reserveMemory(clientKey, getBufferedBodyBytes(route, response.req), measureOutput));
+    }
+}
 
 function createRequestSignal(
     services: Services,
@@ -41,6 +54,8 @@ export function createRouteHandler(services: Services, route: Route): RequestHan
 
     return async (request, response) => {
         let session = await authorizeRequest(services, route, request);
+        const clientKey = session?.userId ?? getClientAddress(request);
+        reserveRequestMemory(services, route, clientKey, response);
         const {body, rawBody} = await readBody(request, response);
         if (session && request.body !== undefined) {
             session = await reauthorizeRequest(services, route, request);
@@ -54,6 +69,9 @@ export function createRouteHandler(services: Services, route: Route): RequestHan
         const result = await route.handler({services, session, params, query, body, rawBody, request, createAbortSignal});
         if (revocationError) {
             throw revocationError;
+        }
+        if (READ_CLASSES.has(route.rateLimit)) {
+            services.memoryBudgets.assertWithinBudget(clientKey);
         }
         if (result instanceof RawResponse) {
             await sendRawResponse(response, result);

@@ -3,7 +3,7 @@ import {createGuestForbiddenError} from '#organisation/guests/guest_scope';
 import {syncFilterSchema} from '#sync/filters';
 import {MatrixError} from '@chancery/protocol/errors';
 import {isGuestUser} from '@chancery/protocol/guest_api';
-import {SYNC_TIMEOUT_MS} from '@chancery/protocol/limits';
+import {MAX_EVENT_BYTES, SYNC_TIMEOUT_MS} from '@chancery/protocol/limits';
 import {socketSendRequestSchema, socketSyncRequestSchema} from '@chancery/protocol/socket_api';
 
 import {toSocketError} from './socket_errors.ts';
@@ -17,6 +17,11 @@ import type {DefaultEventsMap, Socket} from 'socket.io';
 /** Counts syncs that are waiting, and those whose response the client has not read, so it bounds a connection's memory. */
 const MAX_PENDING_SYNCS = 8;
 const PENDING_SYNC_RETRY_MS = 1_000;
+
+/** A client that exceeds either is flooding, and its connection closes. The rate limits admit fewer pending requests than this. */
+const MAX_PENDING_REQUESTS = 2_000;
+const MAX_REFUSALS = 100;
+
 const SYNC_FILTER = syncFilterSchema.parse({room: {state: {lazy_load_members: true}, timeline: {limit: 100}}});
 const INITIAL_PAGING = {firstPageSize: 20, pageSize: 100, timelineLimit: 20};
 
@@ -28,13 +33,14 @@ export type ClientSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEve
 
 type Acknowledge = (response: object) => void;
 
-/** Serves the requests of one authenticated socket until it closes or its access token is revoked. */
+/** Serves the requests of one authenticated socket until it closes, its access token is revoked or the shutdown starts. */
 export class SocketConnection {
     readonly #services: Services;
     readonly #socket: ClientSocket;
     readonly #closeController = new AbortController();
     readonly #pendingAcknowledgements = new Set<Acknowledge>();
     #pendingSyncCount = 0;
+    #refusalCount = 0;
 
     constructor(services: Services, socket: ClientSocket) {
         this.#services = services;
@@ -42,15 +48,27 @@ export class SocketConnection {
     }
 
     start(): void {
+        const {metrics, sessions, shutdown} = this.#services;
         const socket = this.#socket;
-        const unwatchRevocation = this.#services.sessions.watchRevocation(socket.data.session, (error) => this.#close(error));
-        socket.once('disconnect', () => {
-            unwatchRevocation();
+        const unwatchRevocation = sessions.watchRevocation(socket.data.session, (error) => this.#close(error));
+        const unwatchShutdown = shutdown.watch(() => {
             this.#closeController.abort();
+            this.#closeIfDrained();
+        });
+        metrics?.sockets.inc();
+        socket.once('disconnect', (reason) => {
+            metrics?.sockets.dec();
+            unwatchRevocation();
+            unwatchShutdown();
+            this.#closeController.abort(reason);
         });
         socket.onAny((name: unknown, ...values: unknown[]) => {
-            const acknowledge = typeof values.at(-1) === 'function' ? values.pop() as Acknowledge : () => undefined;
-            void this.#answerRequest(name, values[0], acknowledge);
+            if (this.#pendingAcknowledgements.size >= MAX_PENDING_REQUESTS || this.#refusalCount >= MAX_REFUSALS) {
+                socket.conn.close(true);
+            } else if (!shutdown.hasStarted) {
+                const acknowledge = typeof values.at(-1) === 'function' ? values.pop() as Acknowledge : () => undefined;
+                void this.#answerRequest(name, values[0], acknowledge);
+            }
         });
     }
 
@@ -59,14 +77,33 @@ export class SocketConnection {
         this.#socket.disconnect(true);
     }
 
+    #closeIfDrained(): void {
+        if (this.#services.shutdown.hasStarted && this.#pendingAcknowledgements.size === 0) {
+            this.#socket.conn.close();
+        }
+    }
+
     async #answerRequest(name: unknown, request: unknown, acknowledge: Acknowledge): Promise<void> {
+        const {logger, memoryBudgets, metrics} = this.#services;
+        const stopTimer = metrics?.socketRequestDuration.startTimer({event: name === 'send' || name === 'sync' ? name : 'other'});
         this.#pendingAcknowledgements.add(acknowledge);
         try {
-            acknowledge(await this.#handleRequest(name, request));
+            const response = await this.#handleRequest(name, request);
+
+            // No `await` may separate this check from the write, or concurrent syncs would all pass it.
+            if (name === 'sync') {
+                memoryBudgets.assertWithinBudget(this.#socket.data.session.userId);
+            }
+            acknowledge(response);
+            stopTimer?.({status: 200});
         } catch (error) {
-            acknowledge(toSocketError(error, this.#services.logger));
+            const refusal = toSocketError(error, logger);
+            this.#refusalCount++;
+            acknowledge(refusal);
+            stopTimer?.({status: refusal.status});
         } finally {
             this.#pendingAcknowledgements.delete(acknowledge);
+            this.#closeIfDrained();
         }
     }
 
@@ -91,7 +128,14 @@ export class SocketConnection {
 
     async #handleSend(input: unknown): Promise<SendEventResponse> {
         const request = parseInput(socketSendRequestSchema, input, 'M_BAD_JSON');
-        return {eventId: await this.#services.rooms.sender.sendEvent(this.#socket.data.session, request)};
+        const contentLength = JSON.stringify(request.content).length;
+        if (contentLength > MAX_EVENT_BYTES) {
+            throw new MatrixError(413, 'M_TOO_LARGE', `The content exceeds ${MAX_EVENT_BYTES} bytes`);
+        }
+
+        const {session} = this.#socket.data;
+        const releaseMemory = this.#services.memoryBudgets.reserveMemory(session.userId, contentLength);
+        return {eventId: await this.#services.rooms.sender.sendEvent(session, request).finally(releaseMemory)};
     }
 
     async #handleSync(input: unknown): Promise<SocketSyncResponse> {

@@ -1,5 +1,6 @@
 import {encodeCanonicalJson} from '#rooms/protocol/canonical_json';
 import {verifyTextSignature} from '#rooms/protocol/json_signing';
+import {assertBodyValueCount} from '#utils/json_size';
 import {MatrixError} from '@chancery/protocol/errors';
 import {getServerName, parseServerName} from '@chancery/protocol/identifiers';
 
@@ -62,10 +63,15 @@ export class RequestAuthenticator {
 
         // The body is tried as it was sent before it is re-encoded, because a transaction may hold a value that has no
         // canonical form, such as a float. That must invalidate one item, not block the sender's whole queue.
-        const content = parseContent(body);
         const request = {method, uri, origin, destination: settings.serverName};
         const isSigned = (json?: string) => verifyTextSignature(encodeSignedRequest({...request, body: json}), signature, publicKey);
-        if (!isSigned(body) && (body === undefined || !isSigned(encodeCanonicalJson(content)))) {
+        const isSignedAsSent = isSigned(body);
+        if (!isSignedAsSent) {
+            assertBodyValueCount(body ?? '');
+        }
+
+        const content = parseContent(body);
+        if (!isSignedAsSent && (body === undefined || !isSigned(encodeCanonicalJson(content)))) {
             throw createUnauthorizedError('The request signature is invalid');
         }
 
