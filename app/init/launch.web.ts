@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
 import {acquireTabLock, requestTabTakeover} from '@platform/tab_lock';
@@ -12,6 +13,9 @@ import type {LaunchState} from '@typings/launch';
 const LOCK_NOTICE_DELAY_MS = 1_000;
 
 export function launchRuntime(dependencies: AppDependencies): StoreApi<LaunchState> {
+    // zod otherwise probes for `new Function`, which violates the Content Security Policy.
+    z.config({jitless: true});
+
     if (!isSecureContext) {
         return createStore<LaunchState>(() => ({status: 'insecure_context'}));
     }
