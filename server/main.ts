@@ -1,4 +1,4 @@
-import path from 'node:path';
+import {fileURLToPath} from 'node:url';
 
 import {parseSettings} from '#settings/parse_settings';
 import {createLogger} from '#utils/logger';
@@ -7,7 +7,8 @@ import {waitForTerminationSignal} from '#utils/termination_signal';
 
 import {startServer} from './start_server.ts';
 
-const WEB_CLIENT_DIRECTORY = path.resolve(import.meta.dirname, '../dist/web');
+// `#main` is this source file, also when the code runs from server/dist.
+const WEB_CLIENT_DIRECTORY = fileURLToPath(new URL('../dist/web', import.meta.resolve('#main')));
 
 await runCommand(async () => {
     const settings = parseSettings(process.env);

@@ -2,7 +2,7 @@ import {randomBytes} from 'node:crypto';
 
 import {HttpClient, V3} from '@test/server/http_client';
 import {findFreePort} from '@test/server/ports';
-import {runEntryPoint, startServerProcess, type Environment, type ServerProcess} from '@test/server/server_process';
+import {BUILT_ENTRY_PATH, runEntryPoint, startServerProcess, type Environment, type ServerProcess} from '@test/server/server_process';
 import {TestUser} from '@test/server/test_user';
 
 import {createDatabase, dropDatabase} from '../../dev/server/databases';
@@ -25,6 +25,10 @@ export class Homeserver {
 
     get databaseUrl(): string {
         return this.#environment.DATABASE_URL;
+    }
+
+    get pid(): number {
+        return this.#process.pid;
     }
 
     async setUp(overrides: Environment = {}): Promise<void> {
@@ -61,7 +65,7 @@ export class Homeserver {
 
     /** Starts the process unless it is running. */
     async start(): Promise<void> {
-        this.#process ??= await startServerProcess(this.#environment);
+        this.#process ??= await startServerProcess(this.#environment, BUILT_ENTRY_PATH);
     }
 
     async stop(): Promise<void> {

@@ -18,7 +18,7 @@ import type {Infrastructure} from '#services';
 
 const EXPIRY_CHECK_INTERVAL_MS = 1_000;
 
-export function createAccountServices(dependencies: Infrastructure & {deviceLists: DeviceLists}, resources: AsyncDisposableStack) {
+export async function createAccountServices(dependencies: Infrastructure & {deviceLists: DeviceLists}, resources: AsyncDisposableStack) {
     const lastSeen = new LastSeenTracker(dependencies);
     resources.defer(() => lastSeen.stop());
 
@@ -28,7 +28,7 @@ export function createAccountServices(dependencies: Infrastructure & {deviceList
 
     const accountData = new AccountData(dependencies);
     const users = new Users(dependencies);
-    const {authStages, ...authenticators} = createAuthenticators({...dependencies, accountData, users}, resources);
+    const {authStages, ...authenticators} = await createAuthenticators({...dependencies, accountData, users}, resources);
     const interactiveAuth = new InteractiveAuth({...dependencies, stages: authStages});
     const devices = new Devices({...dependencies, interactiveAuth, lastSeen});
     return {

@@ -2,6 +2,8 @@ import sharp from 'sharp';
 
 import {MatrixError} from '@chancery/protocol/errors';
 
+import {ImageTooLargeError} from './image_too_large_error.ts';
+
 import type {MediaFile} from './media_file.ts';
 import type {ThumbnailSize} from '@chancery/protocol/media_api';
 import type {Metadata} from 'sharp';
@@ -15,12 +17,6 @@ const RENDER_TIMEOUT_SECONDS = 15;
 sharp.block({operation: ['VipsForeignLoad']});
 sharp.unblock({operation: ['Jpeg', 'Png', 'Webp', 'Nsgif'].map((format) => `VipsForeignLoad${format}Buffer`)});
 sharp.cache(false);
-
-export class ImageTooLargeError extends MatrixError {
-    constructor(limit: string) {
-        super(413, 'M_TOO_LARGE', `Cannot make a thumbnail of an image that exceeds ${limit}`);
-    }
-}
 
 function rejectUndecodableImage(): never {
     throw new MatrixError(400, 'M_UNKNOWN', 'Cannot make a thumbnail: expected a valid JPEG, PNG, WebP or GIF image');

@@ -2,7 +2,7 @@ import {Semaphore} from 'async-mutex';
 
 import {MatrixError} from '@chancery/protocol/errors';
 
-import {ImageTooLargeError, renderThumbnail} from './thumbnail_renderer.ts';
+import {ImageTooLargeError} from './image_too_large_error.ts';
 
 import type {Media} from '#database/entities/media';
 import type {Settings} from '#settings/schema';
@@ -55,6 +55,7 @@ export class Thumbnails {
         this.#pendingRenderCount++;
         try {
             return await this.#renderSlots.runExclusive(async () => {
+                const {renderThumbnail} = await import('./thumbnail_renderer.ts');
                 return renderThumbnail(Buffer.concat(await Array.fromAsync(this.#blobs.readBlob(original))), request);
             });
         } finally {

@@ -15,8 +15,8 @@ import type {Infrastructure} from '#services';
 type Dependencies = Infrastructure & {accountData: AccountData; users: Users};
 
 /** Constructs the services that establish who a person is. */
-export function createAuthenticators(dependencies: Dependencies, resources: AsyncDisposableStack) {
-    const {ssoProviders, ldapDirectories} = createProviders(dependencies);
+export async function createAuthenticators(dependencies: Dependencies, resources: AsyncDisposableStack) {
+    const {ssoProviders, ldapDirectories} = await createProviders(dependencies);
     const mailer = new Mailer(dependencies);
     const externalAccounts = new ExternalAccounts(dependencies);
     const loginTokens = new LoginTokens(dependencies);

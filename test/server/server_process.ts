@@ -4,7 +4,13 @@ import path from 'node:path';
 import {createInterface} from 'node:readline';
 import {text} from 'node:stream/consumers';
 
+import manifest from '../../package.json' with {type: 'json'};
+
 const SERVER_DIRECTORY = path.resolve(import.meta.dirname, '../../server');
+const NODE_FLAGS = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
+
+/** What `npm start` runs. It exists after `npm run build`. */
+export const BUILT_ENTRY_PATH = 'dist/main.js';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -17,7 +23,8 @@ export type ServerProcess = {
 };
 
 function spawnEntryPoint([fileName, ...commandArguments]: string[], environment: Environment) {
-    return spawn(process.execPath, [path.resolve(SERVER_DIRECTORY, fileName), ...commandArguments], {env: {...process.env, ...environment}});
+    const nodeArguments = [...NODE_FLAGS, path.resolve(SERVER_DIRECTORY, fileName), ...commandArguments];
+    return spawn(process.execPath, nodeArguments, {env: {...process.env, ...environment}});
 }
 
 /** Runs a shipped entry point until it exits. `command` is its file name followed by its arguments. */
@@ -28,8 +35,11 @@ export async function runEntryPoint(command: string[], environment: Environment,
     return {stdout, stderr, exitCode};
 }
 
-/** Starts `server/main.ts` as a child process and waits until it listens. */
-export async function startServerProcess(environment: Environment, entryPath = 'main.ts'): Promise<ServerProcess> {
+/** Starts the server as a child process and waits until it listens. `npm run bench` sets `SERVER_ENTRY_PATH` to the built server. */
+export async function startServerProcess(
+    environment: Environment,
+    entryPath = process.env.SERVER_ENTRY_PATH ?? 'main.ts',
+): Promise<ServerProcess> {
     const child = spawnEntryPoint([entryPath], {...environment, CHANCERY_LOG_LEVEL: 'info'});
     const exit = once(child, 'exit');
     child.stderr.pipe(process.stderr);

@@ -1,7 +1,6 @@
 import {StartupError} from '#utils/startup_error';
 
 import {PostgresMediaStore} from './postgres_store.ts';
-import {S3MediaStore} from './s3_store.ts';
 
 import type {Database} from '#database/database';
 import type {Settings} from '#settings/schema';
@@ -17,6 +16,7 @@ export async function openMediaStore({database, settings}: {database: Database; 
         throw new StartupError('Set all of CHANCERY_S3_BUCKET_URL, CHANCERY_S3_ACCESS_KEY_ID and CHANCERY_S3_SECRET_ACCESS_KEY, or none.');
     }
 
+    const {S3MediaStore} = await import('./s3_store.ts');
     const store = new S3MediaStore({bucketUrl, region, accessKeyId, secretAccessKey});
     try {
         await store.checkAccess();

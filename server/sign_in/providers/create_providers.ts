@@ -1,20 +1,29 @@
-import {LdapDirectory} from './ldap_directory.ts';
-import {OidcProvider} from './oidc_provider.ts';
-import {SamlProvider} from './saml_provider.ts';
-
 import type {Database} from '#database/database';
 import type {Settings} from '#settings/schema';
+import type {LdapDirectory} from './ldap_directory.ts';
 import type {SsoProvider} from './types.ts';
 
 /** `<SSO_PATH>/<provider ID>` is the prefix of the URLs that an operator registers at a provider. */
 export const SSO_PATH = '/sso';
 
-/** Contacts no provider, so one that is down does not prevent the start. */
-export function createProviders({settings, database}: {settings: Settings; database: Database}) {
-    const ssoProviders = settings.providers.filter((provider) => provider.type !== 'ldap').map((provider): SsoProvider => {
+type Providers = {ssoProviders: SsoProvider[]; ldapDirectories: LdapDirectory[]};
+
+/** Contacts no provider, so one that is down does not prevent the start. A protocol's library is loaded only if a provider uses it. */
+export async function createProviders({settings, database}: {settings: Settings; database: Database}): Promise<Providers> {
+    const ssoProviders: SsoProvider[] = [];
+    const ldapDirectories: LdapDirectory[] = [];
+    for (const provider of settings.providers) {
         const endpointUrl = `${settings.publicUrl}${SSO_PATH}/${provider.id}`;
-        return provider.type === 'oidc' ? new OidcProvider(provider, endpointUrl) : new SamlProvider(provider, endpointUrl, database);
-    });
-    const ldapDirectories = settings.providers.filter((provider) => provider.type === 'ldap').map((ldap) => new LdapDirectory(ldap));
+        if (provider.type === 'oidc') {
+            const oidc = await import('./oidc_provider.ts');
+            ssoProviders.push(new oidc.OidcProvider(provider, endpointUrl));
+        } else if (provider.type === 'saml') {
+            const saml = await import('./saml_provider.ts');
+            ssoProviders.push(new saml.SamlProvider(provider, endpointUrl, database));
+        } else {
+            const ldap = await import('./ldap_directory.ts');
+            ldapDirectories.push(new ldap.LdapDirectory(provider));
+        }
+    }
     return {ssoProviders, ldapDirectories};
 }
