@@ -1,6 +1,6 @@
 import {fileURLToPath} from 'node:url';
 
-import {parseSettings} from '#settings/parse_settings';
+import {listIgnoredVariables, parseSettings} from '#settings/parse_settings';
 import {createLogger} from '#utils/logger';
 import {runCommand} from '#utils/run_command';
 import {waitForTerminationSignal} from '#utils/termination_signal';
@@ -13,6 +13,10 @@ const WEB_CLIENT_DIRECTORY = fileURLToPath(new URL('../dist/web', import.meta.re
 await runCommand(async () => {
     const settings = parseSettings(process.env);
     const logger = createLogger(settings.logLevel);
+    for (const variable of listIgnoredVariables(process.env, settings)) {
+        logger.warn({variable}, 'Ignored a variable that is no setting, or whose provider is not in CHANCERY_PROVIDERS');
+    }
+
     const server = await startServer({settings, logger, webClientDirectory: WEB_CLIENT_DIRECTORY});
     const terminationSignal = waitForTerminationSignal();
     logger.info({url: server.url, publicUrl: settings.publicUrl, serverName: settings.serverName}, 'Chancery is listening');

@@ -1,6 +1,6 @@
 import {describe, expect, it} from 'vitest';
 
-import {parseSettings} from './parse_settings.ts';
+import {listIgnoredVariables, parseSettings} from './parse_settings.ts';
 import {environmentSchema} from './schema.ts';
 
 const REQUIRED_SETTINGS = {
@@ -19,7 +19,7 @@ describe('parseSettings', () => {
     });
 
     it('normalises the server name and the public URL', () => {
-        const environment = {...REQUIRED_SETTINGS, CHANCERY_SERVER_NAME: ' Example.ORG', CHANCERY_PUBLIC_URL: 'http://localhost:8008/'};
+        const environment = {...REQUIRED_SETTINGS, CHANCERY_SERVER_NAME: ' Example.ORG', CHANCERY_PUBLIC_URL: 'HTTP://Localhost:8008/'};
 
         expect(parseSettings(environment)).toMatchObject({serverName: 'example.org', publicUrl: 'http://localhost:8008'});
     });
@@ -33,6 +33,9 @@ describe('parseSettings', () => {
         ['PORT', '65536'],
         ['CHANCERY_SERVER_NAME', 'https://example.org'],
         ['CHANCERY_PUBLIC_URL', 'chat.example.org'],
+        ['CHANCERY_PUBLIC_URL', 'https://chat.example.org/app/'],
+        ['CHANCERY_MAX_UPLOAD_BYTES', '100.000'],
+        ['CHANCERY_TRUSTED_PROXIES', '0.0.0.0/0'],
         ['CHANCERY_RATE_LIMIT_FACTOR', '0'],
         ['CHANCERY_TRUSTED_PROXIES', '10.0.0.0/8,proxy'],
     ])('refuses %s=%s', (name, value) => {
@@ -49,6 +52,7 @@ describe('parseSettings', () => {
         [{CHANCERY_PROVIDER_STAFF_TYPE: 'saml'}, 'CHANCERY_PROVIDER_STAFF_ENTITY_ID is not set'],
         [{CHANCERY_PROVIDER_STAFF_TYPE: 'oidc', CHANCERY_PROVIDER_STAFF_ISSUER: 'http://example.org'}, 'ISSUER is invalid'],
         [{CHANCERY_PROVIDER_STAFF_TYPE: 'ldap', CHANCERY_PROVIDER_STAFF_USER_FILTER: '(uid=*)'}, 'USER_FILTER is invalid'],
+        [{CHANCERY_PROVIDER_STAFF_TYPE: 'oidc', CHANCERY_PROVIDER_STAFF_ALLOWED_GROUP: 'staff'}, 'ALLOWED_GROUP is not a setting'],
     ])('explains the provider settings %j', (variables, message) => {
         expect(() => parseSettings({...REQUIRED_SETTINGS, CHANCERY_PROVIDERS: 'Staff', ...variables})).toThrow(message);
     });
@@ -56,4 +60,10 @@ describe('parseSettings', () => {
     it('has a description for every setting', () => {
         expect(Object.entries(environmentSchema.shape).filter(([, schema]) => !schema.description).map(([name]) => name)).toEqual([]);
     });
+});
+
+it.each(['CHANCERY_PASSWORD_LOGINS', 'CHANCERY_PROVIDER_UNLISTED_TYPE'])('listIgnoredVariables reports %s', (name) => {
+    const environment = {...REQUIRED_SETTINGS, [name]: 'value'};
+
+    expect(listIgnoredVariables(environment, parseSettings(environment))).toEqual([name]);
 });

@@ -14,7 +14,9 @@ const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
 function createIntegerSchema(minimum: number, maximum: number) {
     const message = `expected an integer from ${minimum} to ${maximum}`;
-    return z.coerce.number(message).int(message).min(minimum, message).max(maximum, message);
+
+    // `Number` alone would read a thousands separator, as in 100.000, as a decimal point.
+    return z.string().regex(/^\d+$/, message).transform(Number).pipe(z.number(message).min(minimum, message).max(maximum, message));
 }
 
 function createBaseUrlSchema(example: string) {
@@ -27,6 +29,10 @@ function createListSchema(entrySchema: z.ZodType<string, string>) {
 }
 
 const cidrListSchema = createListSchema(z.union([z.cidrv4(), z.cidrv6()], 'expected comma-separated CIDRs such as 10.0.0.0/8'));
+const publicUrlSchema = createBaseUrlSchema('https://chat.example.org').
+    transform((url) => new URL(url)).
+    refine(({href, origin}) => href === `${origin}/`, 'expected a URL without a path, such as https://chat.example.org').
+    transform(({origin}) => origin);
 const providerIdSchema = z.string().toLowerCase().regex(/^[a-z0-9]+$/, 'expected comma-separated IDs of letters and digits');
 const turnUriSchema = z.string().
     regex(/^turns?:[^\s/?]+(\?transport=(udp|tcp))?$/, 'expected comma-separated URIs such as turn:turn.example.org:3478?transport=udp');
@@ -46,7 +52,7 @@ export const environmentSchema = z.object({
         refine((name) => parseServerName(name) !== undefined, 'expected a host name with an optional port, such as example.org').
         toLowerCase().
         describe('The "server" of @name:server, such as example.org. It cannot change after the first start.'),
-    CHANCERY_PUBLIC_URL: createBaseUrlSchema('https://chat.example.org').
+    CHANCERY_PUBLIC_URL: publicUrlSchema.
         describe('The address at which clients reach this server, such as https://chat.example.org.'),
     CHANCERY_FEDERATION_PORT: createIntegerSchema(1, MAX_PORT).optional().
         describe('The port of a TLS listener for other homeservers, usually 8448. Not needed behind a reverse proxy.'),
@@ -72,7 +78,9 @@ export const environmentSchema = z.object({
         describe('The maximum number of PostgreSQL connections of one process.'),
     CHANCERY_DATABASE_TIMEOUT_SECONDS: createIntegerSchema(1, 3_600).default(30).
         describe('The time after which a PostgreSQL connection that does not answer is replaced. It does not limit migrations.'),
-    CHANCERY_TRUSTED_PROXIES: cidrListSchema.prefault('127.0.0.0/8,::1/128').
+    CHANCERY_TRUSTED_PROXIES: cidrListSchema.
+        refine((cidrs) => !cidrs.some((cidr) => cidr.endsWith('/0')), 'expected no /0 range, which lets any client choose its address').
+        prefault('127.0.0.0/8,::1/128').
         describe('Comma-separated CIDRs of the reverse proxies whose X-Forwarded-For header is trusted.'),
     CHANCERY_PROVIDERS: createListSchema(providerIdSchema).default([]).
         describe('Comma-separated IDs of identity providers. The variables CHANCERY_PROVIDER_<ID>_* configure each.'),
