@@ -18,8 +18,12 @@ export class ServerDeniedError extends MatrixError {
     }
 }
 
-export function isServerListed({federationAllow}: OrganisationPolicy, serverName: string): boolean {
-    return federationAllow.includes(ALLOW_ALL_SERVERS) || federationAllow.includes(serverName.toLowerCase());
+export function isListedByName({federationAllow}: OrganisationPolicy, serverName: string): boolean {
+    return federationAllow.includes(serverName.toLowerCase());
+}
+
+export function isServerListed(policy: OrganisationPolicy, serverName: string): boolean {
+    return policy.federationAllow.includes(ALLOW_ALL_SERVERS) || isListedByName(policy, serverName);
 }
 
 /** The policy is read on every check and never cached, so that a change applies at once in all processes. */

@@ -18,6 +18,8 @@ import type {TestServer} from '../server/test_server.ts';
 import type {TestUser} from '../server/test_user.ts';
 import type {RoomEvent} from '@chancery/server/rooms/protocol/pdu';
 
+const KEY_QUERY_PATH = '/_matrix/key/v2/query';
+
 let network: TestNetwork;
 let server: TestServer;
 let peer: TestPeer;
@@ -34,6 +36,10 @@ async function pushEvents(...events: Array<Pick<RoomEvent, 'pdu'>>) {
     const {status, body} = await peer.sendTransaction(server, {pdus: events.map(({pdu}) => pdu)});
     expect(status).toBe(200);
     return body.pdus;
+}
+
+function relayKey(relay: TestPeer, key: SigningKey): void {
+    relay.setHandler(KEY_QUERY_PATH, () => ({body: {server_keys: [signJson(buildKeyDocument(key), relay.signingKey)]}}));
 }
 
 function joinAlice(): Promise<void> {
@@ -202,32 +208,53 @@ describe('in a joined room', () => {
     });
 });
 
-test('the key of an unlisted server counts only from a peer that is in the room', async () => {
-    const [unlisted, outsider] = await Promise.all([network.startPeer(), network.startPeer()]);
-    const sender = generatePeerUser(unlisted).userId;
-    const forgedKey = generateSigningKey(unlisted.serverName);
-    const relayKey = (relay: TestPeer, key: SigningKey) => {
-        relay.setHandler('/_matrix/key/v2/query', () => ({body: {server_keys: [signJson(buildKeyDocument(key), relay.signingKey)]}}));
-    };
-    relayKey(peer, unlisted.signingKey);
-    relayKey(outsider, forgedKey);
-    await setAllowList(server, [peer, outsider]);
-    room.append(draftMember(sender, 'join'), unlisted.signingKey);
-    await joinAlice();
+describe('the key of an unlisted server', () => {
+    let unlisted: TestPeer;
+    let sender: string;
+    let forgedKey: SigningKey;
 
-    await outsider.sendTransaction(server, {pdus: [room.fork().append(draftLabel('forged', sender), forgedKey).pdu]});
-    await pushEvents(room.append(draftLabel('genuine', sender), unlisted.signingKey));
+    beforeEach(async () => {
+        unlisted = await network.startPeer();
+        sender = generatePeerUser(unlisted).userId;
+        forgedKey = generateSigningKey(unlisted.serverName);
+    });
 
-    expect(await readLabels(alice, room.roomId)).toEqual(['genuine']);
+    test('counts only from a peer that is in the room', async () => {
+        const outsider = await network.startPeer();
+        relayKey(peer, unlisted.signingKey);
+        relayKey(outsider, forgedKey);
+        await setAllowList(server, [peer, outsider]);
+        room.append(draftMember(sender, 'join'), unlisted.signingKey);
+        await joinAlice();
+
+        await outsider.sendTransaction(server, {pdus: [room.fork().append(draftLabel('forged', sender), forgedKey).pdu]});
+        await pushEvents(room.append(draftLabel('genuine', sender), unlisted.signingKey));
+
+        expect(await readLabels(alice, room.roomId)).toEqual(['genuine']);
+    });
+
+    test.each([
+        ['by name', () => [peer, unlisted]],
+        ['by *', () => [{serverName: '*'}]],
+    ])('gives way to its own once it is allowed %s', async (_description, listAllowedServers) => {
+        relayKey(peer, forgedKey);
+        room.append(draftMember(sender, 'join'), forgedKey);
+        await joinAlice();
+        await setAllowList(server, listAllowedServers());
+
+        await pushEvents(room.fork().append(draftLabel('forged', sender), forgedKey));
+        await pushEvents(room.append(draftLabel('genuine', sender), unlisted.signingKey));
+
+        expect(listLabels((await readSyncedRoom(alice, room.roomId)).timeline.events)).toEqual(['genuine']);
+    });
 });
 
 describe("while a third server's key is unavailable", () => {
-    const KEY_QUERY_PATH = '/_matrix/key/v2/query';
     let third: TestPeer;
     let sender: string;
 
     function restoreKey(): void {
-        peer.setHandler(KEY_QUERY_PATH, () => ({body: {server_keys: [signJson(buildKeyDocument(third.signingKey), peer.signingKey)]}}));
+        relayKey(peer, third.signingKey);
     }
 
     function requestJoin() {
@@ -263,14 +290,19 @@ describe("while a third server's key is unavailable", () => {
         await expect.poll(() => readLabels(alice, room.roomId)).toEqual(['third']);
     });
 
-    test.each([
+    describe.each([
         ['is listed by name', 502, () => [peer, third]],
         ['is allowed only by *', 200, () => [{serverName: '*'}]],
-    ])('and the peer lacks it, a join with a server that %s gives %i', async (_description, status, listAllowedServers) => {
-        await setAllowList(server, listAllowedServers());
-        peer.setHandler(KEY_QUERY_PATH, () => ({body: {server_keys: []}}));
-        room.append(draftMember(sender, 'join'), third.signingKey);
-        expect(await requestJoin()).toMatchObject({status});
+    ])('a join with a server that %s gives %i', (_description, status, listAllowedServers) => {
+        test.each([
+            ['lacks', () => peer.setHandler(KEY_QUERY_PATH, () => ({body: {server_keys: []}}))],
+            ['relays', restoreKey],
+        ])('if the peer %s the key', async (_verb, preparePeer) => {
+            await setAllowList(server, listAllowedServers());
+            preparePeer();
+            room.append(draftMember(sender, 'join'), third.signingKey);
+            expect(await requestJoin()).toMatchObject({status});
+        });
     });
 });
 

@@ -1,16 +1,17 @@
 /**
  * Finds the public keys of other servers. No public notary is used.
  *
- * A key is fetched from its own server. If that server is unlisted or unreachable, the peer that delivered the event is
- * asked instead. A peer's word has limits: its keys verify only events that the same peer delivers, they never authenticate
- * a request, they are never passed on, and once a server has published keys to us directly, a peer can extend their validity
- * but not add to them.
+ * A key is fetched from its own server. If that server is unlisted, or unreachable and allowed only by `*`, the peer that
+ * delivered the event is asked instead. A peer's word has limits: its keys verify only events that the same peer delivers, they
+ * never authenticate a request, they are never passed on, and once a server has published keys to us directly, a peer can
+ * extend their validity but not add to them.
  */
 import {LRUCache} from 'lru-cache';
 import {z} from 'zod';
 
 import {RemoteServerKeyEntity, type RemoteServerKey} from '#database/entities/federation';
 import {isOutageError, ServerUnreachableError} from '#federation/transport/errors';
+import {isListedByName, isServerListed} from '#organisation/policy';
 import {getSignatures, signJson, verifyJsonSignature, type SigningKey} from '#rooms/protocol/json_signing';
 import {MatrixError} from '@chancery/protocol/errors';
 
@@ -29,6 +30,9 @@ const STORED_KEYS_TTL_MS = 600_000;
 
 /** The minimum time between two fetches of a server's keys from one provider, so that unknown key IDs cause little traffic. */
 const REFETCH_INTERVAL_MS = {afterSuccess: 30_000, afterFailure: 1_000};
+
+/** For this long, the events of a server that gave no keys are verified with relayed ones, without waiting for it again. */
+const UNAVAILABLE_OWNER_TTL_MS = 600_000;
 
 export type KeyQuery = {
     serverName: string;
@@ -79,6 +83,8 @@ export class KeyRing {
         },
     });
 
+    readonly #unavailableOwners = new LRUCache<string, true>({max: MAX_CACHED_SERVERS, ttl: UNAVAILABLE_OWNER_TTL_MS});
+
     constructor(dependencies: KeyRingDependencies) {
         this.#dependencies = dependencies;
     }
@@ -95,6 +101,9 @@ export class KeyRing {
         // A name that differs from ours only in letter case is the same host, so no peer may supply its key.
         if (query.serverName.toLowerCase() === signingKey.serverName.toLowerCase()) {
             return query.keyId === signingKey.keyId ? signingKey.publicKey : undefined;
+        }
+        if (peerName !== query.serverName && !await this.#hasDirectKeys(query.serverName)) {
+            await this.#fetchFirstDirectKeys(query);
         }
         return findTrustedKey(await this.#storedKeys.forceFetch(query.serverName), query, peerName) ?? this.#fetchEventKey(query, peerName);
     }
@@ -116,6 +125,29 @@ export class KeyRing {
         return this.#dependencies.database.manager.findBy(RemoteServerKeyEntity, {serverName});
     }
 
+    async #hasDirectKeys(serverName: string): Promise<boolean> {
+        return selectDirectKeys(await this.#storedKeys.forceFetch(serverName)).length > 0;
+    }
+
+    /** Precedes every use of a relayed key, a stored one too. Throws if a server that is listed by name supplies no keys. */
+    async #fetchFirstDirectKeys(query: KeyQuery): Promise<void> {
+        const {serverName} = query;
+        const policy = await this.#dependencies.policy.getPolicy();
+        const isRequired = isListedByName(policy, serverName);
+        if (!isServerListed(policy, serverName) || (!isRequired && this.#unavailableOwners.has(serverName))) {
+            return;
+        }
+
+        await this.#refreshKeys(query, serverName);
+        if (await this.#hasDirectKeys(serverName)) {
+            return;
+        }
+        if (isRequired) {
+            throw new ServerUnreachableError(serverName, `The first keys of ${serverName} must come from that server`);
+        }
+        this.#unavailableOwners.set(serverName, true);
+    }
+
     async #findCurrentKey(serverName: string, keyId: string): Promise<{publicKey?: string; outcome?: FetchOutcome}> {
         const query = {serverName, keyId, timestamp: Date.now()};
         const storedKey = findValidKey(await this.#storedKeys.forceFetch(serverName), query, serverName);
@@ -126,8 +158,9 @@ export class KeyRing {
 
     /** A server that only `*` allows may be gone for good, so its outage does not count once the peer has answered. */
     async #fetchEventKey(query: KeyQuery, peerName: string): Promise<string | undefined> {
+        const {policy} = this.#dependencies;
         let unreachableName: string | undefined;
-        for (const providerName of new Set([query.serverName, peerName])) {
+        for (const providerName of await policy.filterAllowedServers([query.serverName, peerName])) {
             const {keys, outcome} = await this.#refreshKeys(query, providerName);
             const publicKey = findTrustedKey(keys, query, peerName);
             if (publicKey !== undefined) {
@@ -136,14 +169,10 @@ export class KeyRing {
             unreachableName = outcome === 'outage' ? providerName : unreachableName;
         }
 
-        if (unreachableName !== undefined && (unreachableName === peerName || await this.#isListedByName(unreachableName))) {
+        if (unreachableName !== undefined && (unreachableName === peerName || isListedByName(await policy.getPolicy(), unreachableName))) {
             throw new ServerUnreachableError(unreachableName, `Fetching the key ${query.keyId} of ${query.serverName} failed`);
         }
         return undefined;
-    }
-
-    async #isListedByName(serverName: string): Promise<boolean> {
-        return (await this.#dependencies.policy.getPolicy()).federationAllow.includes(serverName.toLowerCase());
     }
 
     async #refreshKeys(query: KeyQuery, providerName: string): Promise<{keys: RemoteServerKey[]; outcome: FetchOutcome}> {
