@@ -17,7 +17,7 @@ const MAX_LISTS_PER_REFRESH = 250;
 const SELECT_DUE_SERVERS = prepareStatement('SELECT DISTINCT server_name FROM remote_device_lists WHERE refresh_ts <= $1');
 
 const INSERT_EMPTY_LISTS = `
-    INSERT INTO remote_device_lists (user_id, server_name, revision) SELECT unnest($1::text[]), $2, gen_random_uuid()
+    INSERT INTO remote_device_lists (user_id, server_name, revision, refresh_ts) SELECT unnest($1::text[]), $2, gen_random_uuid(), $3
     ON CONFLICT DO NOTHING
 `;
 
@@ -45,8 +45,9 @@ export async function listDueServers(executor: SqlExecutor): Promise<string[]> {
     return (await executor.query<{server_name: string}>(SELECT_DUE_SERVERS, [Date.now()])).map((row) => row.server_name);
 }
 
+/** The caller fetches the lists, so they are not due. Otherwise the worker would fetch them too, and overwrite the result. */
 export async function insertEmptyLists(transaction: StreamTransaction, serverName: string, userIds: string[]): Promise<void> {
-    await transaction.query(INSERT_EMPTY_LISTS, [userIds, serverName]);
+    await transaction.query(INSERT_EMPTY_LISTS, [userIds, serverName, Date.now() + REFRESH_INTERVAL_MS]);
 }
 
 export async function invalidateLists(transaction: StreamTransaction, userIds: string[]): Promise<void> {

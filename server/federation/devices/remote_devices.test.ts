@@ -20,6 +20,7 @@ import {
 } from '@test/server/test_keys';
 
 import {DEVICE_LIST_UPDATE_EDU, SIGNING_KEY_UPDATE_EDU} from './device_announcer.ts';
+import {listDueServers} from './device_list_store.ts';
 
 import type {TestServer} from '@test/server/test_server';
 import type {TestUser} from '@test/server/test_user';
@@ -98,6 +99,19 @@ describe('a cached device list', () => {
         await announceChange(otherPeer, remoteUser);
 
         expect(await queryDeviceIds(localUser, remoteUser)).toEqual(['OLD']);
+    });
+
+    it('is not due for a refresh during its first request', async () => {
+        const {peer, localUser, remoteUser} = await startSharedRoom(network, server);
+        const dueServers = Promise.withResolvers<string[]>();
+        peer.setHandler(QUERY_PATH, async () => {
+            dueServers.resolve(await listDueServers(server.services.database));
+            return buildQueryResponse(remoteUser, 'OLD');
+        });
+
+        await queryKeys(localUser, remoteUser);
+
+        expect(await dueServers.promise).not.toContain(peer.serverName);
     });
 
     it('is not filled by a response that an announcement has overtaken', async () => {
