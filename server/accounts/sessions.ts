@@ -44,6 +44,10 @@ type RevocationWatcher = {
     listener: (error: MatrixError) => void;
 };
 
+export function createDeactivatedError(): MatrixError {
+    return new MatrixError(401, 'M_UNKNOWN_TOKEN', 'The account is deactivated', {soft_logout: false, [DEACTIVATED_FIELD]: true});
+}
+
 /** Bypasses the cache. Rejects with 401 `M_UNKNOWN_TOKEN`. */
 export async function loadSession(executor: SqlExecutor, tokenHash: string): Promise<Session> {
     const [row] = await executor.query<SessionRow>(SELECT_SESSION, [tokenHash]);
@@ -53,7 +57,7 @@ export async function loadSession(executor: SqlExecutor, tokenHash: string): Pro
 
     const {isDeactivated, ...session} = row;
     if (isDeactivated) {
-        throw new MatrixError(401, 'M_UNKNOWN_TOKEN', 'The account is deactivated', {soft_logout: false, [DEACTIVATED_FIELD]: true});
+        throw createDeactivatedError();
     }
     return {...session, tokenHash};
 }

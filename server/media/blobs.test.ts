@@ -84,6 +84,16 @@ describe('an upload leaves nothing behind', () => {
         expect(await countStoredRows()).toEqual([0, 0, 0]);
     });
 
+    it('when its account is deactivated before it finishes', async () => {
+        const [admin, uploader] = await Promise.all([server.createUser({admin: true}), server.createUser()]);
+        const {request, result} = await startPartialUpload(uploader);
+        await admin.post(`/admin/users/${uploader.userId}/deactivate`);
+        request.end();
+
+        expect(await result).toMatchObject(matchError(401, 'M_UNKNOWN_TOKEN'));
+        expect(await countStoredRows()).toEqual([0, 0, 0]);
+    });
+
     it('when it finishes after its blob was deleted, which fails it', async () => {
         const {request, result} = await startPartialUpload();
         await server.services.media.blobs.deleteExpiredBlobs(Date.now() + LEASE_DURATION_MS + 1);

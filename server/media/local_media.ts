@@ -3,6 +3,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 
 import {MoreThan} from 'typeorm';
 
+import {createDeactivatedError} from '#accounts/sessions';
 import {MediaReservationEntity} from '#database/entities/media';
 import {MatrixError} from '@chancery/protocol/errors';
 import {formatMxcUri} from '@chancery/protocol/media_api';
@@ -26,6 +27,9 @@ const MEDIA_ID_BYTES = 18;
 
 /** The upload may arrive at another process. */
 const UPLOAD_POLL_INTERVAL_MS = 250;
+
+/** An upload can outlast its account. The row lock orders its commit with that of a deactivation. */
+const LOCK_ACTIVE_USER = 'SELECT FROM users WHERE user_id = $1 AND deactivated_ts IS NULL FOR SHARE';
 
 class UnknownMediaError extends MatrixError {
     constructor(mediaId: string) {
@@ -103,6 +107,9 @@ export class LocalMedia {
 
     #storeFile(uploaderId: string, key: MediaKey, {content, ...metadata}: MediaFile): Promise<void> {
         return this.#blobs.writeBlob(content, async (transaction, blob) => {
+            if ((await transaction.query(LOCK_ACTIVE_USER, [uploaderId])).length === 0) {
+                throw createDeactivatedError();
+            }
             await insertMedia(transaction, {...key, ...metadata, ...blob, uploaderId, createdTs: Date.now(), cacheAccessTs: null});
             await transaction.manager.delete(MediaReservationEntity, {mediaId: key.mediaId});
         });
