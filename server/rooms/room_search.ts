@@ -14,7 +14,6 @@ import {eventFilterSchema, matchesEvent, matchesRoom} from './event_filter.ts';
 import {formatHistoryToken, getOrderAfter, parseHistoryToken} from './history_token.ts';
 import {isIgnoredEvent, loadIgnoredUsers} from './ignored_users.ts';
 import {listMembershipChanges} from './membership_queries.ts';
-import {HISTORY_START} from './room_history.ts';
 import {indexBacklogBatch} from './store/search_index.ts';
 import {SEARCH_KEYS, searchWindow} from './store/search_queries.ts';
 import {canSeeEvent} from './visibility.ts';

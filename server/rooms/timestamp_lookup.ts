@@ -7,19 +7,28 @@
 import {MatrixError} from '@chancery/protocol/errors';
 
 import {formatHistoryToken, getOrderAfter} from './history_token.ts';
-import {HISTORY_START} from './room_history.ts';
-import {countHistoryEntries, findHistoryEntry} from './store/history_queries.ts';
+import {listHistoryEntries} from './store/history_queries.ts';
 import {getReadablePosition} from './visibility.ts';
 
 import type {DeviceAddress} from '#accounts/session';
 import type {Database} from '#database/database';
+import type {Stream} from '#stream/stream';
 import type {RoomGraph} from './room_graph.ts';
 import type {RoomHistory} from './room_history.ts';
 import type {RoomReader} from './room_reader.ts';
 import type {HistoryOrder} from './store/stored_event.ts';
 import type {ClientEvent} from '@chancery/protocol/events';
 
-type TimestampLookupDependencies = {database: Database; graph: RoomGraph; history: RoomHistory; reader: RoomReader};
+type TimestampLookupDependencies = {database: Database; graph: RoomGraph; history: RoomHistory; reader: RoomReader; stream: Stream};
+
+/** Returns the first integer in `[start, end)` for which `isBefore` is false, or `end`. */
+async function findPartitionPoint(start: number, end: number, isBefore: (value: number) => Promise<boolean>): Promise<number> {
+    if (start >= end) {
+        return end;
+    }
+    const middle = Math.floor((start + end) / 2);
+    return await isBefore(middle) ? findPartitionPoint(middle + 1, end, isBefore) : findPartitionPoint(start, middle, isBefore);
+}
 
 export class TimestampLookup {
     readonly #dependencies: TimestampLookupDependencies;
@@ -42,20 +51,18 @@ export class TimestampLookup {
 
     /** Returns the point of the history that follows the events older than `timestamp`. */
     async #findBoundary(roomId: string, upTo: number, timestamp: number): Promise<HistoryOrder> {
-        const {database, graph} = this.#dependencies;
-        let start = HISTORY_START;
-        let remainingCount = await countHistoryEntries(database, roomId, upTo);
-        while (remainingCount > 0) {
-            const middleIndex = Math.floor(remainingCount / 2);
-            const entry = await findHistoryEntry(database, roomId, start, middleIndex);
+        const {database, graph, stream} = this.#dependencies;
+        const range = {end: getOrderAfter({position: upTo, offset: 0}), upTo: stream.head.position, direction: 'f', limit: 1} as const;
+        const findNextEntry = async (start: HistoryOrder) => (await listHistoryEntries(database, roomId, {...range, start}))[0];
+        const isNextOlder = async (start: HistoryOrder) => {
+            const entry = await findNextEntry(start);
             const event = entry && await graph.events.findEvent(entry.eventId);
-            if (entry && event && event.pdu.origin_server_ts < timestamp) {
-                start = getOrderAfter(entry);
-                remainingCount -= middleIndex + 1;
-            } else {
-                remainingCount = middleIndex;
-            }
-        }
-        return start;
+            return event !== undefined && event.pdu.origin_server_ts < timestamp;
+        };
+
+        const position = await findPartitionPoint(0, upTo + 1, (candidate) => isNextOlder({position: candidate, offset: 0}));
+        const firstEntry = await findNextEntry({position, offset: Number.MIN_SAFE_INTEGER});
+        const offset = await findPartitionPoint(firstEntry?.offset ?? 0, 0, (candidate) => isNextOlder({position, offset: candidate}));
+        return {position, offset};
     }
 }

@@ -1,6 +1,7 @@
 import {prepareStatement} from '#database/sql';
 
 import {EVENT_JSON} from './event_json.ts';
+import {buildChildrenSql} from './relation_queries.ts';
 
 import type {SqlExecutor} from '#database/sql';
 import type {HistoryEntry, HistoryRange} from './history_queries.ts';
@@ -29,14 +30,14 @@ const BUNDLED_TYPES = "('m.thread', 'm.replace', 'm.reference')";
 
 const SELECT_CHILD_STATES = prepareStatement(`
     SELECT DISTINCT unnest(ARRAY[state_before, state_after]) AS state_id
-    FROM unnest($2::text[]) AS parent (parent_id) JOIN events ON relates_to = parent_id
+    FROM unnest($2::text[]) AS parent (parent_id), ${buildChildrenSql('parent_id')} child
     WHERE room_id = $1 AND rel_type IN ${BUNDLED_TYPES} AND history_position <= $3
 `);
 
 const SELECT_GROUPS = prepareStatement(`
     WITH children AS MATERIALIZED (
         SELECT event_id, relates_to, rel_type, history_position, history_offset, parent_sender, ${EVENT_JSON} ->> 'sender' AS sender
-        FROM unnest($2::text[], $3::text[]) AS parent (parent_id, parent_sender) JOIN events ON relates_to = parent_id
+        FROM unnest($2::text[], $3::text[]) AS parent (parent_id, parent_sender), ${buildChildrenSql('parent_id')} child
         WHERE room_id = $1 AND rel_type IN ${BUNDLED_TYPES} AND history_position <= $4
             AND ARRAY[state_before, state_after] && CASE WHEN history_position <= $7 THEN $8::integer[] ELSE $9::integer[] END
     )
@@ -48,14 +49,17 @@ const SELECT_GROUPS = prepareStatement(`
     GROUP BY relates_to, rel_type
 `);
 
+const IS_AFTER_REPLY = '(history_position, history_offset) > (reply.history_position, reply.history_offset) AND history_position <= $2';
+
+// Walks back through the replies until it has met enough that are the latest of their thread.
 const SELECT_THREADS = `
     SELECT relates_to AS "eventId", history_position AS position, history_offset AS offset
-    FROM (
-        SELECT DISTINCT ON (relates_to) relates_to, history_position, history_offset FROM events
-        WHERE room_id = $1 AND rel_type = 'm.thread' AND relates_to IS NOT NULL AND history_position <= $2
-        ORDER BY relates_to, history_position DESC, history_offset DESC
-    ) latest
-    WHERE (history_position, history_offset) < ($3, $4)
+    FROM events reply
+    WHERE room_id = $1 AND rel_type = 'm.thread' AND relates_to IS NOT NULL
+        AND history_position <= $2 AND (history_position, history_offset) < ($3, $4)
+        AND NOT EXISTS (
+            SELECT FROM ${buildChildrenSql('reply.relates_to', IS_AFTER_REPLY)} later WHERE room_id = $1 AND rel_type = 'm.thread'
+        )
     ORDER BY history_position DESC, history_offset DESC LIMIT $5
 `;
 

@@ -61,22 +61,3 @@ export async function listLiveEntries(
     }
     return database.query(SELECT_LIVE_ENTRIES, [room.roomId, after, upTo, limit]);
 }
-
-export async function countHistoryEntries(database: SqlExecutor, roomId: string, upTo: number): Promise<number> {
-    const statement = 'SELECT count(*) FROM events WHERE room_id = $1 AND history_position <= $2';
-    const [row] = await database.query<{count: number}>(statement, [roomId, upTo]);
-    return row?.count ?? 0;
-}
-
-/** Returns the entry at `index`, counted from `start`. */
-export async function findHistoryEntry(database: SqlExecutor, roomId: string, start: HistoryOrder, index: number) {
-    const [entry] = await database.query<HistoryEntry>(`
-        SELECT event_id AS "eventId", history_position AS position, history_offset AS offset FROM events
-        WHERE room_id = $1 AND (history_position, history_offset) = (
-            SELECT history_position, history_offset FROM events
-            WHERE room_id = $1 AND (history_position, history_offset) >= ($2, $3)
-            ORDER BY history_position, history_offset OFFSET $4 LIMIT 1
-        )
-    `, [roomId, start.position, start.offset, index]);
-    return entry;
-}

@@ -26,6 +26,14 @@ export type RelationSelector = {
     eventType?: string;
 };
 
+/**
+ * SQL for the events that relate to `parentId`, an SQL expression, and meet `condition`. `OFFSET 0` keeps the room condition of
+ * the outer query out of it. With that, the planner may read a room's whole history, having assumed a room of average size.
+ */
+export function buildChildrenSql(parentId: string, condition = 'true'): string {
+    return `LATERAL (SELECT * FROM events WHERE relates_to = ${parentId} AND ${condition} OFFSET 0)`;
+}
+
 export function getRelationColumns({type, sender, content}: EventDraft): RelationColumns | undefined {
     const relation = parseRelation(content);
     const isAnnotation = relation?.type === RelationType.Annotation && relation.key !== undefined;
@@ -59,7 +67,7 @@ export function listRelationEntries(database: SqlExecutor, selector: RelationSel
             SELECT $2::text, NULL::bigint, NULL::bigint, 0
             UNION ALL
             SELECT child.event_id, child.history_position, child.history_offset, related.depth + 1
-            FROM related JOIN events child ON child.relates_to = related.event_id
+            FROM related, ${buildChildrenSql('related.event_id')} child
             WHERE related.depth < $5 AND child.room_id = $1
                 AND ($3::text IS NULL OR child.rel_type = $3) AND ($4::text IS NULL OR child.rel_event_type = $4)
         )
