@@ -30,8 +30,10 @@ const INSERT_ONE_TIME_KEYS = `
         SET key_json = excluded.key_json, upload_order = excluded.upload_order, claimed_ts = NULL
         WHERE stored.key_json <> excluded.key_json
     )
-    SELECT key_id AS conflicting_key_id FROM one_time_keys AS stored JOIN uploaded USING (key_id)
-    WHERE user_id = $1 AND device_id = $2 AND claimed_ts IS NULL AND stored.key_json <> uploaded.key_json
+    SELECT key_id AS conflicting_key_id FROM uploaded, LATERAL (
+        SELECT key_json, claimed_ts FROM one_time_keys WHERE user_id = $1 AND device_id = $2 AND key_id = uploaded.key_id LIMIT 1
+    ) stored
+    WHERE claimed_ts IS NULL AND stored.key_json <> uploaded.key_json
 `;
 
 const UPSERT_FALLBACK_KEYS = prepareStatement(`

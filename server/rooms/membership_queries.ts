@@ -16,10 +16,11 @@ export type MembershipChange = {
 
 const SELECT_ROOMS = prepareStatement('SELECT room_id FROM room_members WHERE user_id = $1 AND membership = ANY ($2)');
 
+// `OFFSET 0` forces one index lookup per room. A join is quadratic in the users' rooms when statistics underestimate them.
 const SELECT_ROOM_PEERS = `
     SELECT DISTINCT peer.user_id
-    FROM room_members peer JOIN room_members own USING (room_id)
-    WHERE own.user_id = $1 AND own.membership = 'join' AND peer.user_id = ANY ($2) AND peer.membership IN ('join', 'invite')
+    FROM room_members own, LATERAL (SELECT * FROM room_members WHERE room_id = own.room_id AND user_id = ANY ($2) OFFSET 0) peer
+    WHERE own.user_id = $1 AND own.membership = ANY ($3) AND peer.membership = ANY ($4)
 `;
 
 const SELECT_CHANGES = 'SELECT room_id AS "roomId", position, membership, event_id AS "eventId" FROM membership_changes WHERE user_id = $1';
@@ -36,9 +37,16 @@ export function listJoinedRoomIds(database: SqlExecutor, userId: string): Promis
     return listRoomIds(database, userId, ['join']);
 }
 
-/** Returns those of `candidateIds` who are joined or invited to a room that `userId` has joined. */
-export async function filterRoomPeers(database: SqlExecutor, userId: string, candidateIds: string[]): Promise<Set<string>> {
-    const rows = candidateIds.length > 0 ? await database.query<{user_id: string}>(SELECT_ROOM_PEERS, [userId, candidateIds]) : [];
+/** Returns those of `candidateIds` who have one of `peerMemberships` in a room in which `userId` has one of `ownMemberships`. */
+export async function filterRoomPeers(
+    database: SqlExecutor,
+    userId: string,
+    candidateIds: string[],
+    ownMemberships: Membership[] = ['join'],
+    peerMemberships: Membership[] = ['join', 'invite'],
+): Promise<Set<string>> {
+    const parameters = [userId, candidateIds, ownMemberships, peerMemberships];
+    const rows = candidateIds.length > 0 ? await database.query<{user_id: string}>(SELECT_ROOM_PEERS, parameters) : [];
     return new Set(rows.map((row) => row.user_id));
 }
 

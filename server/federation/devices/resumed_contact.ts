@@ -1,7 +1,7 @@
 import {getServerName} from '@chancery/protocol/identifiers';
 
 import {invalidateLists} from './device_list_store.ts';
-import {listActiveMembers, listSharingServers} from './shared_rooms.ts';
+import {listActiveMembers, listRemoteMembers, listSharingServers} from './shared_rooms.ts';
 
 import type {DeviceLists} from '#keys/device_lists';
 import type {Settings} from '#settings/schema';
@@ -22,8 +22,8 @@ export async function resynchroniseDeviceLists(
     isNewlyListed: ServerPredicate,
 ): Promise<void> {
     const isLocal = (userId: string) => getServerName(userId) === settings.serverName;
-    const memberIds = await listActiveMembers(transaction);
-    const remoteIds = memberIds.filter((userId) => !isLocal(userId) && isNewlyListed(getServerName(userId)));
+    const members = (await listRemoteMembers(transaction, settings.serverName)).filter(({userId}) => isNewlyListed(getServerName(userId)));
+    const remoteIds = [...new Set(members.map(({userId}) => userId))];
     if (remoteIds.length === 0) {
         return;
     }
@@ -33,7 +33,7 @@ export async function resynchroniseDeviceLists(
         await deviceLists.recordChange(transaction, {userId});
     }
 
-    const localIds = memberIds.filter(isLocal);
+    const localIds = (await listActiveMembers(transaction, members.map(({roomId}) => roomId))).filter(isLocal);
     const listedServers = new Set(remoteIds.map(getServerName));
     const serversByUser = await listSharingServers(transaction, localIds, ['join', 'invite']);
     const sharings = localIds.map((userId) => ({userId, serverNames: listedServers.intersection(serversByUser.get(userId))}));

@@ -9,23 +9,38 @@ import type {RoomView} from '#rooms/store/room_draft';
 import type {StreamTransaction} from '#stream/types';
 import type {Membership} from '@chancery/protocol/events';
 
-// One index lookup per room. A join becomes a nested loop, quadratic in the user's rooms, when statistics underestimate them.
+/** The expression of `room_members_server_idx`. */
+const MEMBER_SERVER = "substr(user_id, strpos(user_id, ':') + 1)";
+
+// The recursion steps from one server of a room to the next in the index, so the cost does not grow with the number of members.
 const SELECT_SHARING_SERVERS = `
     WITH shared_rooms AS MATERIALIZED (
         SELECT array_agg(user_id) AS user_ids, ARRAY(
-            SELECT DISTINCT substr(peer.user_id, strpos(peer.user_id, ':') + 1) FROM room_members peer
-            WHERE peer.room_id = own.room_id AND peer.membership = ANY ($2)
+            WITH RECURSIVE server (membership, name) AS (
+                SELECT unnest($2::text[]), ''
+                UNION ALL
+                SELECT membership, (
+                    SELECT ${MEMBER_SERVER} FROM room_members
+                    WHERE room_id = own.room_id AND membership = server.membership AND ${MEMBER_SERVER} > name ORDER BY 1 LIMIT 1
+                ) FROM server WHERE name IS NOT NULL
+            )
+            SELECT name FROM server WHERE name <> ''
         ) AS server_names
         FROM room_members own WHERE user_id = ANY ($1) AND membership = ANY ($2) GROUP BY room_id
     )
     SELECT DISTINCT user_id, server_name FROM shared_rooms, unnest(user_ids) user_id, unnest(server_names) server_name
 `;
 
-const SELECT_ACTIVE_MEMBERS = "SELECT DISTINCT user_id FROM room_members WHERE membership IN ('join', 'invite')";
+const SELECT_ACTIVE_MEMBERS = `
+    SELECT DISTINCT user_id FROM room_members WHERE membership IN ('join', 'invite') AND ($1::text[] IS NULL OR room_id = ANY ($1))
+`;
+const SELECT_REMOTE_MEMBERS = `
+    SELECT room_id AS "roomId", user_id AS "userId" FROM room_members WHERE membership IN ('join', 'invite') AND ${MEMBER_SERVER} <> $1
+`;
 const SELECT_PENDING_INVITES = prepareStatement(`
-    SELECT json FROM events JOIN (
+    SELECT json FROM (
         SELECT DISTINCT ON (room_id) membership, event_id FROM membership_changes WHERE user_id = $1 ORDER BY room_id, position DESC
-    ) latest USING (event_id)
+    ) latest, LATERAL (SELECT json FROM events WHERE event_id = latest.event_id LIMIT 1) invite
     WHERE membership = 'invite'
 `);
 
@@ -41,9 +56,14 @@ export async function listSharingServers(executor: SqlExecutor, userIds: string[
     return serversByUser;
 }
 
-/** Returns the local and remote users who are joined or invited to any room. */
-export async function listActiveMembers(executor: SqlExecutor): Promise<string[]> {
-    return (await executor.query<{user_id: string}>(SELECT_ACTIVE_MEMBERS)).map((row) => row.user_id);
+/** Returns the local and remote users who are joined or invited to one of `roomIds`, by default to any room. */
+export async function listActiveMembers(executor: SqlExecutor, roomIds?: string[]): Promise<string[]> {
+    return (await executor.query<{user_id: string}>(SELECT_ACTIVE_MEMBERS, [roomIds])).map((row) => row.user_id);
+}
+
+/** Returns every join and invite of a user of another server. */
+export function listRemoteMembers(executor: SqlExecutor, localServerName: string): Promise<Array<{roomId: string; userId: string}>> {
+    return executor.query(SELECT_REMOTE_MEMBERS, [localServerName]);
 }
 
 /** Includes the invites to rooms that this server is not in, and whose members it therefore does not know. */

@@ -1,6 +1,5 @@
 /** Confines guests to their own rooms and those rooms' members. */
-import {prepareStatement} from '#database/sql';
-import {listMembershipChangesInRoom} from '#rooms/membership_queries';
+import {filterRoomPeers, listMembershipChangesInRoom} from '#rooms/membership_queries';
 import {MatrixError} from '@chancery/protocol/errors';
 import {isGuestUser} from '@chancery/protocol/guest_api';
 import {isRoomId, isUserId} from '@chancery/protocol/identifiers';
@@ -20,12 +19,6 @@ const CURRENT_MEMBERSHIPS: Membership[] = ['join', 'invite'];
 /** The public keys of former members are needed to check the messages that they sent. */
 export const CURRENT_AND_FORMER_MEMBERSHIPS: Membership[] = [...CURRENT_MEMBERSHIPS, 'leave', 'ban'];
 
-const SELECT_PEERS = prepareStatement(`
-    SELECT DISTINCT peer.user_id
-    FROM room_members peer JOIN room_members own USING (room_id)
-    WHERE own.user_id = $1 AND own.membership IN ('join', 'invite') AND peer.user_id = ANY ($2) AND peer.membership = ANY ($3)
-`);
-
 export function createGuestForbiddenError(): MatrixError {
     return new MatrixError(403, 'M_GUEST_ACCESS_FORBIDDEN', 'This request is not available to guests');
 }
@@ -41,9 +34,8 @@ export async function filterReachableUsers<Value>(
         return valuesByUser;
     }
 
-    const rows = await database.query<{user_id: string}>(SELECT_PEERS, [requesterId, [...valuesByUser.keys()], memberships]);
-    const reachableIds = new Set([requesterId, ...rows.map((row) => row.user_id)]);
-    return new Map(valuesByUser.entries().filter(([userId]) => reachableIds.has(userId)));
+    const peerIds = await filterRoomPeers(database, requesterId, [...valuesByUser.keys()], CURRENT_MEMBERSHIPS, memberships);
+    return new Map(valuesByUser.entries().filter(([userId]) => userId === requesterId || peerIds.has(userId)));
 }
 
 async function isOwnRoom(database: SqlExecutor, guestId: string, roomId: unknown): Promise<boolean> {
