@@ -5,6 +5,7 @@ import {findPushActions, parsePushActions} from '@chancery/protocol/push_evaluat
 import {MAIN_THREAD_ID, NO_THREAD_ID} from '@chancery/protocol/read_state';
 import {parseRelation, RelationType} from '@chancery/protocol/relations';
 
+import {RECEIPT_TARGETS} from './event_queries.ts';
 import {loadPushContext} from './next_push.ts';
 
 import type {SqlExecutor} from '#database/sql';
@@ -17,7 +18,7 @@ import type {PushRule, PushRuleset} from '@chancery/protocol/push_rules';
 const SELECT_READ_MARKS = prepareStatement(`
     SELECT room_id AS "roomId", thread_id AS "threadId", receipts.position AS "updatedPosition",
         history_position - (history_offset < 0)::integer AS position
-    FROM receipts JOIN events USING (room_id, event_id)
+    FROM ${RECEIPT_TARGETS}
     WHERE room_id = ANY ($2) AND user_id = $1 AND history_position IS NOT NULL
 `);
 
