@@ -28,7 +28,7 @@ export function createMetrics() {
         waitingSyncs: new Gauge({name: 'chancery_waiting_syncs', help: 'Syncs of any transport that wait for an update.', registers}),
         batchSize: new Histogram({
             name: 'chancery_stream_batch_size',
-            help: 'The number of writes in a committed batch.',
+            help: 'The number of writes in a batch.',
             buckets: exponentialBuckets(1, 2, 9),
             registers,
         }),

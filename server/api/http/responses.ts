@@ -5,6 +5,8 @@ import {pipeline} from 'node:stream/promises';
 import {AuthChallengeError} from '#accounts/interactive_auth';
 import {MatrixError} from '@chancery/protocol/errors';
 
+import {getRoutePattern} from './request_observer.ts';
+
 import type {RawResponse, RouteResult} from '#api/route';
 import type {ErrorRequestHandler, Response} from 'express';
 import type {Logger} from 'pino';
@@ -81,8 +83,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
 
         let matrixError = convertExpectedError(error);
         if (!matrixError) {
-            // The query string is omitted because it may hold an access token.
-            logger.error({err: error, method: request.method, path: request.path}, 'Request failed');
+            logger.error({err: error, method: request.method, route: getRoutePattern(request)}, 'Request failed');
             matrixError = new MatrixError(500, 'M_UNKNOWN', 'Internal server error');
         }
         if (response.headersSent) {

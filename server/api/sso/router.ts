@@ -3,6 +3,7 @@ import express, {Router} from 'express';
 import {z} from 'zod';
 
 import {getClientAddress} from '#api/http/authentication';
+import {getRoutePattern} from '#api/http/request_observer';
 import {convertExpectedError} from '#api/http/responses';
 import {CLIENT_V3} from '#api/route';
 import {parseInput} from '#api/validation';
@@ -92,7 +93,7 @@ function createFailureHandler({logger, settings}: Services): ErrorRequestHandler
     return (cause: unknown, request, response, _next) => {
         const error = convertExpectedError(cause);
         if (!error) {
-            logger.error({err: cause, method: request.method, path: request.path}, 'Request failed');
+            logger.error({err: cause, method: request.method, route: getRoutePattern(request)}, 'Request failed');
         }
         const returnUrl = error instanceof SsoFlowError ? error.returnUrl : settings.webClientUrl;
         sendFailurePage(response.status(error?.status ?? 500), error?.errcode, returnUrl);
