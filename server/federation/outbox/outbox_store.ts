@@ -29,6 +29,7 @@ const INSERT_ITEMS = prepareStatement(`
     INSERT INTO federation_outbox (destination, event_id, edu, replacement_key, created_ts)
     SELECT * FROM json_to_recordset($1) AS item (destination text, "eventId" text, edu text, "replacementKey" text, "createdTs" bigint)`);
 
+// As a join condition, the bound on `id` could become a filter over the destination's whole backlog.
 const CLAIM_TRANSACTION = prepareStatement(`
     WITH bounds AS (
         SELECT min(id) AS first_id, max(id) AS last_id
@@ -43,7 +44,7 @@ const CLAIM_TRANSACTION = prepareStatement(`
     )
     SELECT id, created_ts AS "createdTs", edu, failure_count AS "failureCount",
         (SELECT json FROM events WHERE events.event_id = item.event_id) AS pdu
-    FROM lease JOIN federation_outbox item ON destination = $1 AND id <= last_item_id
+    FROM lease, federation_outbox item WHERE destination = $1 AND id <= (SELECT last_item_id FROM lease)
     ORDER BY id`);
 
 const REMOVE_ITEMS = prepareStatement(`
@@ -53,9 +54,12 @@ const REMOVE_ITEMS = prepareStatement(`
 const RESET_BACKOFF = prepareStatement(`
     UPDATE federation_destinations SET next_attempt_ts = 0 WHERE server_name = $1 AND next_attempt_ts > $2 RETURNING server_name`);
 
+/** One index lookup. For `EXISTS`, the planner scans the backlog of every other destination. */
+const FIRST_ITEM_ID = '(SELECT id FROM federation_outbox WHERE destination = server_name ORDER BY id LIMIT 1)';
+
 const SELECT_DUE_DESTINATIONS = prepareStatement(`
     SELECT server_name FROM federation_destinations
-    WHERE greatest(next_attempt_ts, lease_expires_ts) <= $1 AND EXISTS (SELECT FROM federation_outbox WHERE destination = server_name)`);
+    WHERE greatest(next_attempt_ts, lease_expires_ts) <= $1 AND ${FIRST_ITEM_ID} IS NOT NULL`);
 
 /** The stream stores these rows under its counter lock, which makes item IDs ascend in commit order. */
 export function buildItemRows(items: NewOutboxItem[]): BufferedRows[] {
@@ -100,8 +104,6 @@ export async function listDueDestinations(database: SqlExecutor): Promise<string
 }
 
 export async function listIdleDestinations(database: SqlExecutor): Promise<string[]> {
-    const rows = await database.query<{server_name: string}>(
-        'SELECT server_name FROM federation_destinations WHERE NOT EXISTS (SELECT FROM federation_outbox WHERE destination = server_name)',
-    );
+    const rows = await database.query<{server_name: string}>(`SELECT server_name FROM federation_destinations WHERE ${FIRST_ITEM_ID} IS NULL`);
     return rows.map((row) => row.server_name);
 }
