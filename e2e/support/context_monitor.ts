@@ -1,0 +1,36 @@
+import type {BrowserContext, Worker} from '@playwright/test';
+
+/** The tests run every homeserver and identity provider under these names. */
+const ALLOWED_HOSTNAMES = ['127.0.0.1', 'localhost'];
+const NETWORK_PROTOCOLS = ['http:', 'https:', 'ws:', 'wss:'];
+
+/** Runs in a page or a worker, and turns each violation into an uncaught error. */
+function reportViolations(): void {
+    globalThis.addEventListener('securitypolicyviolation', ({effectiveDirective, blockedURI, sourceFile}) => {
+        reportError(new Error(`CSP violation: ${effectiveDirective} blocked ${blockedURI} in ${sourceFile}`));
+    });
+}
+
+/** The returned list grows by each uncaught error, CSP violation and request to another host in `context`, workers included. */
+export async function monitorContext(context: BrowserContext): Promise<string[]> {
+    const faults: string[] = [];
+
+    function checkUrl(url: string): void {
+        const {protocol, hostname} = new URL(url);
+        if (NETWORK_PROTOCOLS.includes(protocol) && !ALLOWED_HOSTNAMES.includes(hostname)) {
+            faults.push(`Request to another host: ${url}`);
+        }
+    }
+
+    // The evaluation rejects if the worker ends first.
+    const monitorWorker = (worker: Worker) => Promise.allSettled([worker.evaluate(reportViolations)]);
+
+    context.on('weberror', (webError) => faults.push(`Uncaught ${webError.error().stack || webError.error().message}`));
+    context.on('request', (request) => checkUrl(request.url()));
+    context.on('page', (page) => {
+        page.on('websocket', (socket) => checkUrl(socket.url()));
+        page.on('worker', monitorWorker);
+    });
+    await context.addInitScript(reportViolations);
+    return faults;
+}
