@@ -50,7 +50,7 @@ async function linkPackage(installDirectory: string, name: string, target: strin
 /** Copies the shipped source files, and links only the declared production dependencies. */
 async function installServer(installDirectory: string): Promise<void> {
     for (const directory of SHIPPED_DIRECTORIES) {
-        const filter = (source: string) => !source.endsWith('.test.ts') && !source.endsWith('node_modules');
+        const filter = (source: string) => !source.endsWith('.test.ts') && !['dist', 'node_modules'].includes(path.basename(source));
         await cp(path.join(ROOT_DIRECTORY, directory), path.join(installDirectory, directory), {recursive: true, filter});
     }
     await linkPackage(installDirectory, '@chancery/protocol', path.join(installDirectory, 'libraries/protocol'));

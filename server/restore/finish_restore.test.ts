@@ -10,6 +10,7 @@ import {startHeadlessApp, type HeadlessApp} from '@test/app/headless_app';
 import {unwrapResult} from '@test/app/results';
 import {startTestNetwork} from '@test/federation/network';
 import {queueFile, readMedia, waitForAttachments} from '@test/files/attachments';
+import {downloadFile, uploadFile} from '@test/media/media_requests';
 import {setUpRecoveryKey, startRecoveredApp} from '@test/recovery/fixture';
 import {SLIDING_SYNC_PATH} from '@test/rooms/sliding_sync';
 import {dumpDatabase, finishRestoreAndStart, restoreDump} from '@test/server/backups';
@@ -76,8 +77,10 @@ async function setUpOrganisation() {
     await transmitText(ben, ada, localRoomId, 'local, in the backup');
     await transmitText(priya, ada, federatedRoomId, 'federated, in the backup');
     unwrapResult(await finishBackup(ada.session));
+    const remoteFileUri = await uploadFile(priyaUser, FILE_BYTES);
+    await downloadFile(adaUser, remoteFileUri);
     const loginToken = await new LoginTokens(home.services).issueToken(ada.userId);
-    return {home, adaUser, priyaUser, ada, ben, priya, recoveryKey, loginToken, localRoomId, federatedRoomId};
+    return {home, adaUser, priyaUser, ada, ben, priya, recoveryKey, remoteFileUri, loginToken, localRoomId, federatedRoomId};
 }
 
 async function workAfterBackup() {
@@ -122,7 +125,9 @@ describe('the restored server', () => {
     });
 
     it('records the restore in the audit log', async () => {
-        expect(await organisation.adaUser.get('/admin/audit')).toMatchObject({items: [{action: 'backup_restored', source: 'command_line'}]});
+        const {items} = await organisation.adaUser.get('/admin/audit');
+
+        expect(items).toMatchObject([{action: 'backup_restored', source: 'command_line'}]);
     });
 
     it('hands out only the fallback key of a device that has not synced', () => {
@@ -137,6 +142,13 @@ describe('the restored server', () => {
         const {home, loginToken} = organisation;
 
         expect(await home.request('POST', `${V3}/login`, {body: {type: 'm.login.token', token: loginToken}})).toMatchObject({status: 403});
+    });
+
+    it('fetches a remote file again instead of trusting its cache', async () => {
+        const {home, adaUser, remoteFileUri} = organisation;
+
+        expect(await home.services.database.query('SELECT FROM media WHERE cache_access_ts IS NOT NULL')).toEqual([]);
+        expect((await downloadFile(adaUser, remoteFileUri)).bytes).toEqual(FILE_BYTES);
     });
 
     it('ends a sliding sync connection', async () => {

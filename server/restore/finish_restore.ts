@@ -12,6 +12,9 @@ import {markRestoreAsFinished} from './restore_marker.ts';
 import type {SqlExecutor} from '#database/sql';
 import type {ServerDependencies, Services} from '#services';
 
+/** The timeout for serving is too short for statements that process whole tables. */
+const DATABASE_TIMEOUT_MS = 3_600_000;
+
 const STORE_DEVICE_UPDATES = `
     UPDATE latest_device_updates stored SET content_json = renewed.content_json
     FROM unnest($1::text[], $2::text[]) AS renewed (user_id, content_json) WHERE stored.user_id = renewed.user_id
@@ -48,15 +51,15 @@ async function deleteSingleUseCredentials(transaction: SqlExecutor): Promise<voi
     await transaction.query('TRUNCATE auth_challenges, login_rendezvous, login_tokens, mailed_codes, sso_flows');
 }
 
-/** A bucket is not rewound with the database, so it lacks the entries that were evicted since the backup. */
+/** An S3 bucket is not rewound with the database, so it lacks the entries that were evicted since the backup. */
 async function clearMediaCache({media}: Services, transaction: SqlExecutor): Promise<void> {
     const entries = await transaction.query<{blob_id: string}>('DELETE FROM media WHERE cache_access_ts IS NOT NULL RETURNING blob_id');
     await media.blobs.releaseBlobs(transaction, entries.map((entry) => entry.blob_id));
 }
 
-export async function finishRestore(dependencies: ServerDependencies): Promise<void> {
+export async function finishRestore({settings, logger}: ServerDependencies): Promise<void> {
     await using resources = new AsyncDisposableStack();
-    const services = await createServices(dependencies, resources);
+    const services = await createServices({settings: {...settings, databaseTimeoutMs: DATABASE_TIMEOUT_MS}, logger}, resources);
 
     await services.stream.write(async (transaction) => {
         await restartDeviceUpdateChains(transaction);
@@ -67,9 +70,7 @@ export async function finishRestore(dependencies: ServerDependencies): Promise<v
         await invalidatePreKeys(transaction);
         await renewKeyBackupVersions(transaction);
         await deleteSingleUseCredentials(transaction);
-        if (services.settings.s3.bucketUrl !== undefined) {
-            await clearMediaCache(services, transaction);
-        }
+        await clearMediaCache(services, transaction);
         await recordAudit(transaction, COMMAND_LINE_ACTOR, {action: 'backup_restored'});
         await markRestoreAsFinished(transaction);
     });

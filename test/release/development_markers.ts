@@ -9,9 +9,10 @@ import {SAMPLE_ORGANISATIONS} from '../../dev/server/sample_organisations.ts';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 
-/** Every module that the development entry point or a test can pass to the app. */
+/** The fakes that the development entry points and the tests use in place of real implementations. */
 const FAKE_MODULE_GLOBS = [
     'dev/*.ts',
+    'dev/server/{directory_media_store,identity_provider,mail_sink,sample_*,seed}.ts',
     'test/**/{fake,scripted}_*.{ts,tsx}',
     'test/{app/key_value_store,app/sqlite_driver,crypto/in_process_host,files/node_file_platform}.ts',
 ];
