@@ -23,4 +23,7 @@ await runCommand(async () => {
 
     logger.info({signal: await terminationSignal}, 'Chancery is stopping');
     await server.stop();
+
+    // Engine.IO keeps a 30 s timer for each polling client that has not fetched its close packet.
+    process.exit();
 });

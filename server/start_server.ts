@@ -46,6 +46,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
     const {host, port} = options.settings;
     const address = await startListening(httpServer, {host, port, portSetting: 'PORT'});
+    resources.defer(() => services.shutdown.waitForHandlers());
     resources.defer(() => stopListening(httpServer));
     await startTlsListener(services, resources);
     resources.defer(() => services.shutdown.start());

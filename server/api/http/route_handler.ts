@@ -66,7 +66,8 @@ export function createRouteHandler(services: Services, route: Route): RequestHan
         const createAbortSignal = () => createRequestSignal(services, session, response, (error) => {
             revocationError = error;
         });
-        const result = await route.handler({services, session, params, query, body, rawBody, request, createAbortSignal});
+        const context = {services, session, params, query, body, rawBody, request, createAbortSignal};
+        const result = await services.shutdown.runHandler(() => route.handler(context));
         if (revocationError) {
             throw revocationError;
         }
