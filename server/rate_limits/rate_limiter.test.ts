@@ -1,10 +1,12 @@
-import {afterAll, beforeAll, describe, expect, it} from 'vitest';
+import {afterAll, beforeAll, describe, expect, it, onTestFinished} from 'vitest';
 
+import {openDatabase} from '#database/database';
 import {matchError, V3} from '@test/server/http_client';
 import {startTestServer} from '@test/server/test_server';
 
 import {RATE_LIMITS, RateLimiter} from './rate_limiter.ts';
 
+import type {RateLimitClass} from './rate_limiter.ts';
 import type {TestServer} from '@test/server/test_server';
 import type {TestUser} from '@test/server/test_user';
 
@@ -98,5 +100,39 @@ describe('the rate limit factor', () => {
         const results = await Promise.allSettled(Array.from({length: 100}, () => limiter.consume('passwordFailure', 'key')));
 
         expect(results.filter(({status}) => status === 'fulfilled')).toHaveLength(RATE_LIMITS.passwordFailure.points * 2.5);
+    });
+});
+
+describe('the limiters of two processes', () => {
+    /** Alternates between the limiters, and lets each background statement finish. */
+    async function countAdmittedRequests(limitClass: RateLimitClass, requestCount: number): Promise<number> {
+        const database = await openDatabase(server.services.settings, server.services.logger);
+        onTestFinished(() => database.close());
+        const limiters = [1, 2].map(() => new RateLimiter({...server.services, database}));
+        const isPoolIdle = () => database.pool.waitingCount === 0 && database.pool.idleCount === database.pool.totalCount;
+        let admittedCount = 0;
+        for (let index = 0; index < requestCount; index++) {
+            admittedCount += await limiters[index % 2].consume(limitClass, 'shared').then(() => 1, () => 0);
+            await expect.poll(isPoolIdle, {interval: 1}).toBe(true);
+        }
+        return admittedCount;
+    }
+
+    it('together admit exactly the limit of code requests', async () => {
+        const {points} = RATE_LIMITS.codeRequest;
+
+        expect(await countAdmittedRequests('codeRequest', 2 * points)).toBe(points);
+    });
+
+    it('each exceed another limit by at most a tenth', async () => {
+        const {points} = RATE_LIMITS.report;
+
+        expect(await countAdmittedRequests('report', 2 * points)).toBe(points + (2 * points / 10));
+    });
+
+    it('store nothing for less than a tenth of a limit', async () => {
+        await countAdmittedRequests('send', RATE_LIMITS.send.points / 10);
+
+        expect(await server.services.database.query("SELECT FROM rate_limits WHERE key LIKE 'send:%'")).toEqual([]);
     });
 });
