@@ -8,6 +8,10 @@ const USER_ID_PREFIX = /^@[^:]*:/;
 const SCHEME_PREFIX = /^[a-z][a-z0-9+.-]*:\/\//;
 const LOOPBACK_HOSTNAME = /^((.+\.)?localhost|127(\.\d{1,3}){3}|\[::1\])$/;
 
+export function isLoopbackHostname(hostname: string): boolean {
+    return LOOPBACK_HOSTNAME.test(hostname);
+}
+
 /** Returns undefined unless `text` is an HTTP or HTTPS URL whose host is a valid server name. */
 export function parseHttpUrl(text: string): URL | undefined {
     if (!URL.canParse(text)) {
@@ -27,6 +31,6 @@ export function parseServerAddress(address: string): ServerLocation {
         throw new AppError('invalid_server_address', 'Expected address to be a server name, a user ID or an HTTP(S) URL');
     }
 
-    const protocol = !hasScheme && LOOPBACK_HOSTNAME.test(url.hostname) ? 'http:' : url.protocol;
+    const protocol = !hasScheme && isLoopbackHostname(url.hostname) ? 'http:' : url.protocol;
     return {name: url.host, baseUrl: `${protocol}//${url.host}`};
 }
