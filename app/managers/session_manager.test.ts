@@ -14,7 +14,7 @@ import {buildRoomUpdate, OWN_USER_ID, ROOM_ID} from '@test/app/sync_fixtures';
 import {V3} from '@test/server/http_client';
 import {startTestServer} from '@test/server/test_server';
 
-import type {HeadlessApp} from '@test/app/headless_app';
+import type {HeadlessApp, HeadlessAppOptions} from '@test/app/headless_app';
 import type {TestServer} from '@test/server/test_server';
 
 const SOFT_LOGOUT = new MatrixError(401, 'M_UNKNOWN_TOKEN', 'Expired', {soft_logout: true});
@@ -158,6 +158,52 @@ test.each([
 
     await expect.poll(() => app.state.status).toBe('server_select');
     expect(await listStoredData(app)).toEqual([]);
+});
+
+describe('a locked device', () => {
+    async function startLocked(options?: HeadlessAppOptions) {
+        const user = await server.createUser();
+        const app = await startSignedInApp(server, user, options);
+        const setLocked = (isLocked: boolean) => server.services.accountLifecycle.setUserLocked({source: 'scim'}, user.userId, isLocked);
+        await setLocked(true);
+        await expect.poll(() => app.state).toMatchObject({status: 'sign_in', reason: 'locked'});
+        return {app, user, setLocked};
+    }
+
+    test('wipes itself when it is signed out from elsewhere, also after a refused sign-in', async () => {
+        const {app, user} = await startLocked();
+        await signInWithPassword(app.runtime, user.username, user.password);
+        await user.post(`${V3}/logout/all`);
+
+        await app.restart();
+
+        await expect.poll(() => app.state).toMatchObject({status: 'sign_in', reason: 'revoked'});
+        expect(await listStoredData(app)).toEqual([]);
+    });
+
+    test('keeps its data when the response to its own sign-in is lost', async () => {
+        let dropsLoginResponses = false;
+        const tokenCheck = Promise.withResolvers<void>();
+        const {app, user, setLocked} = await startLocked({fetch: async (url, options) => {
+            const response = await fetch(url, options);
+            if (dropsLoginResponses && url.endsWith('/login')) {
+                throw new TypeError('Network request failed');
+            }
+            if (url.endsWith('/whoami') && (await response.clone().json()).soft_logout === false) {
+                setImmediate(tokenCheck.resolve);
+            }
+            return response;
+        }});
+        await setLocked(false);
+        dropsLoginResponses = true;
+        await signInWithPassword(app.runtime, user.username, user.password);
+
+        await app.restart();
+        await tokenCheck.promise;
+        await app.runtime.sessionManager.stop();
+
+        expect(await listStoredData(app)).toContain('chancery.db');
+    });
 });
 
 describe.each([

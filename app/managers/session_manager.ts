@@ -10,9 +10,9 @@ import {ACCESS_TOKEN_KEY, CRYPTO_STORE_KEY, readSessionRecord, RECOVERY_KEY, wri
 import {AppError, toAppError} from '@utils/errors';
 import {logError} from '@utils/log';
 
-import {startDeactivationCheck} from './deactivation_check';
 import {LogoutQueue} from './logout_queue';
 import {openSession} from './open_session';
+import {startRevocationCheck} from './revocation_check';
 import {logBackgroundFailure} from './session_task';
 import {wipeSessionData} from './session_wipe';
 
@@ -21,9 +21,13 @@ import type {Credentials, Homeserver} from '@typings/accounts';
 import type {Device} from '@typings/platform/device';
 import type {RuntimeDependencies, RuntimeState, SignOutReason} from '@typings/runtime';
 import type {Account, Session} from '@typings/session';
+import type {ErrorCode} from '@utils/errors';
 import type {StoreApi} from 'zustand/vanilla';
 
 export type PrepareSession = (session: Session) => Promise<void>;
+
+/** After these errors, the server may have carried out the request. */
+const UNANSWERED_ERROR_CODES: ErrorCode[] = ['unreachable', 'server_error', 'cancelled', 'unknown'];
 
 /** Returns 64 hexadecimal digits. The first 8 digits of a version 4 UUID are all random. */
 function createStoreKey(device: Device): string {
@@ -73,9 +77,14 @@ export class SessionManager {
      * `prepareSession` runs before the app shows the session.
      */
     async signIn(server: Homeserver, logIn: (deviceId?: string) => Promise<Credentials>, prepareSession?: PrepareSession): Promise<void> {
-        const previous = await this.mutex.runExclusive(() => readSessionRecord(this.dependencies.settings));
-        const suspendedAccount = previous?.status === 'suspended' ? previous.account : undefined;
-        const {userId, deviceId, accessToken} = await logIn(suspendedAccount?.deviceId);
+        const suspendedRecord = await this.storeUnansweredLogin(true);
+        const suspendedAccount = suspendedRecord?.account;
+        const {userId, deviceId, accessToken} = await logIn(suspendedAccount?.deviceId).catch(async (error: unknown) => {
+            if (!UNANSWERED_ERROR_CODES.includes(toAppError(error).code)) {
+                await this.storeUnansweredLogin(suspendedRecord?.hasUnansweredLogin ?? false);
+            }
+            throw error;
+        });
         if (suspendedAccount && suspendedAccount.userId !== userId) {
             const logout = {baseUrl: server.baseUrl, accessToken};
             await this.logoutQueue.storeLogout(logout);
@@ -125,6 +134,18 @@ export class SessionManager {
     stop(): Promise<void> {
         this.logoutQueue.stop();
         return this.mutex.runExclusive(() => this.closeSession());
+    }
+
+    /** Changes only the record of a suspended session, and resolves to that record as it was before. */
+    private storeUnansweredLogin(hasUnansweredLogin: boolean): Promise<SessionRecord | undefined> {
+        return this.mutex.runExclusive(async () => {
+            const record = await readSessionRecord(this.dependencies.settings);
+            if (record?.status !== 'suspended') {
+                return undefined;
+            }
+            await writeSessionRecord(this.dependencies.settings, {...record, hasUnansweredLogin});
+            return record;
+        });
     }
 
     private runTransition(transition: (record: SessionRecord | undefined) => Promise<void>): Promise<void> {
@@ -180,12 +201,12 @@ export class SessionManager {
 
         this.suspensionController = new AbortController();
         const {signal} = this.suspensionController;
-        const onDeactivation = () => this.runTransition(async () => {
-            if (!signal.aborted) {
-                await this.storeAndApplyRecord({account, status: 'wiping', reason: 'deactivated'});
+        const onRevocation = (reason: SignOutReason) => this.runTransition(async (record) => {
+            if (!signal.aborted && (reason === 'deactivated' || !record?.hasUnansweredLogin)) {
+                await this.storeAndApplyRecord({account, status: 'wiping', reason});
             }
         });
-        startDeactivationCheck(this.dependencies, {baseUrl: account.server.baseUrl, accessToken, signal, onDeactivation});
+        startRevocationCheck(this.dependencies, {baseUrl: account.server.baseUrl, accessToken, signal, onRevocation});
     }
 
     private async startSession(account: Account, prepareSession?: PrepareSession): Promise<void> {

@@ -11,6 +11,9 @@ export type SessionRecord = {
     /** `suspended` keeps the data and the token. `wiping` is stored first, so that the next start finishes an interrupted wipe. */
     status: 'active' | 'suspended' | 'wiping';
     reason?: SignOutReason;
+
+    /** A login on a suspended device revokes its stored token, even if the response is lost. That revocation must not wipe it. */
+    hasUnansweredLogin?: boolean;
 };
 
 export const ACCESS_TOKEN_KEY = 'session.access_token';

@@ -5,22 +5,21 @@ import {createSessionTask} from './session_task';
 
 import type {RuntimeDependencies} from '@typings/runtime';
 
-type DeactivationCheck = {
+type RevocationCheck = {
     baseUrl: string;
     accessToken: string;
     signal: AbortSignal;
-    onDeactivation: () => Promise<void>;
+    onRevocation: (reason: 'deactivated' | 'revoked') => Promise<void>;
 };
 
-/**
- * Asks whether the account of a suspended session was deactivated: now, on reconnection and on return to the foreground. It ignores
- * a revocation, because signing in again on this device revokes `accessToken` too, even if the response is lost.
- */
-export function startDeactivationCheck(
+const POLL_INTERVAL_MS = 60_000;
+
+/** Asks whether a suspended session has ended for good: now, each minute, on reconnection and on return to the foreground. */
+export function startRevocationCheck(
     {connectivity, fetch, foregroundState}: RuntimeDependencies,
-    {baseUrl, accessToken, signal, onDeactivation}: DeactivationCheck,
+    {baseUrl, accessToken, signal, onRevocation}: RevocationCheck,
 ): void {
-    const task = createSessionTask('Checking for a deactivation', signal, async () => {
+    const task = createSessionTask('Checking for a revocation', signal, async () => {
         try {
             await requestJson(fetch, {method: 'GET', url: `${baseUrl}${CLIENT_API_PATH}/account/whoami`, accessToken, signal});
         } catch (error) {
@@ -28,8 +27,8 @@ export function startDeactivationCheck(
             if (!reason) {
                 throw error;
             }
-            if (reason === 'deactivated') {
-                await onDeactivation();
+            if (reason === 'deactivated' || reason === 'revoked') {
+                await onRevocation(reason);
             }
         }
     });
@@ -41,5 +40,7 @@ export function startDeactivationCheck(
             }
         }));
     }
+    const timer = setInterval(() => task.requestRun(), POLL_INTERVAL_MS);
+    signal.addEventListener('abort', () => clearInterval(timer));
     task.requestRun();
 }
