@@ -77,6 +77,12 @@ export class KeyExchange {
         return this.outgoingMutex.runExclusive(async () => this.sendQuery(await this.engine.call('createKeyQuery', userIds), userIds));
     }
 
+    /** Fetches the device lists of those of `userIds` that are not current. */
+    async refreshDeviceLists(userIds: string[]): Promise<void> {
+        await this.publishKeys();
+        await this.updateDeviceLists(userIds);
+    }
+
     async queryOwnKeys(): Promise<void> {
         await this.queryKeys([this.userId]);
     }

@@ -5,6 +5,7 @@ import {BackgroundTask} from '@utils/background_task';
 
 import {KeyExchange} from './key_exchange';
 import {RequestSender} from './request_sender';
+import {RoomDecryptor} from './room_decryptor';
 import {RoomEncryptor} from './room_encryptor';
 
 import type {EncryptionManager, EncryptionManagerOptions} from './types';
@@ -42,6 +43,7 @@ export function createEncryptionManager(options: EncryptionManagerOptions): Encr
     const sender = new RequestSender(engine, options.sendRequest);
     const keyExchange = new KeyExchange(engine, sender, options.userId);
     const roomEncryptor = new RoomEncryptor(engine, sender);
+    const roomDecryptor = new RoomDecryptor(engine, keyExchange);
     const abortController = new AbortController();
     const sendPendingRequests = () => keyExchange.sendPendingRequests().finally(options.onRequestsSent);
     const requestTask = new BackgroundTask(abortController.signal, sendPendingRequests, options.onBackgroundError);
@@ -74,7 +76,7 @@ export function createEncryptionManager(options: EncryptionManagerOptions): Encr
             });
         },
         decryptEvents: async (events) => {
-            const results = await engine.call('decryptEvents', events);
+            const results = await roomDecryptor.decryptEvents(events, abortController.signal);
 
             // A sender can be untrusted merely because their keys have not been queried yet.
             if (results.some((result) => result.status === 'decrypted' && result.senderTrust !== 'cross_signed')) {
