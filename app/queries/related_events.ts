@@ -1,4 +1,6 @@
 import {EventType} from '@chancery/protocol/events';
+import {RelationType} from '@chancery/protocol/relations';
+import {IGNORED_USER_IDS_SQL} from '@database/ignored_users';
 import {buildMemberNameSql} from '@database/member_names';
 import {parseContent} from '@database/rows';
 import {AGGREGATED_RELATION_TYPES} from '@utils/message_content';
@@ -21,6 +23,7 @@ const RELATED_EVENTS_SQL = `
         SELECT room_id, related_event_id, relation_type, type, content, event_id AS id, sender, origin_ts, is_encrypted,
             sender_trust, key_supplier_id, NULL AS sequence
         FROM targets CROSS JOIN events USING (room_id, related_event_id) WHERE relation_type IN (SELECT value FROM json_each(?3))
+            AND NOT (relation_type = '${RelationType.Annotation}' AND sender IN ${IGNORED_USER_IDS_SQL})
         UNION ALL
         SELECT room_id, related_event_id, relation_type, type, content, coalesce(event_id, txn_id), ?2, created_ts, 1, NULL, NULL, sequence
         FROM targets CROSS JOIN send_queue USING (room_id, related_event_id) WHERE category = 'hidden' AND state != 'failed'

@@ -1,11 +1,12 @@
 import {EventType} from '@chancery/protocol/events';
 import {getServerName, isRoomId} from '@chancery/protocol/identifiers';
+import {buildPredecessorIdSql} from '@database/room_creation';
 import {parseContent} from '@database/rows';
 
 import {DatabaseQuery, reuseIfEqual} from './live_query';
 import {readStateRow} from './room_state';
 
-import type {Reader} from '@database/transaction';
+import type {Reader, RoomKey} from '@database/transaction';
 import type {LiveQuery} from '@typings/live_query';
 import type {SessionContext} from '@typings/session';
 
@@ -26,5 +27,18 @@ export function observeRoomSuccessor(session: SessionContext, roomId: string): L
         tables: ['room_state'],
         roomId,
         load: async (reader, previous) => reuseIfEqual(previous, await readSuccessor(reader, roomId)),
+    });
+}
+
+/** The joined room that `roomId` has replaced in an upgrade. */
+export function observeRoomPredecessorId(session: SessionContext, roomId: string): LiveQuery<string | undefined> {
+    const sql = `SELECT room_id FROM rooms WHERE membership = 'join' AND room_id = ${buildPredecessorIdSql('?')}`;
+    return new DatabaseQuery(session, {
+        tables: ['room_state'],
+        roomId,
+        load: async (reader) => {
+            const room = await reader.queryFirst<RoomKey>(sql, roomId);
+            return room && (await readSuccessor(reader, room.room_id))?.roomId === roomId ? room.room_id : undefined;
+        },
     });
 }

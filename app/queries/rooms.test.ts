@@ -36,6 +36,24 @@ test.each([
     expect(await app.readRoom(ROOM_ID)).toMatchObject({name, unnamedMemberCount});
 });
 
+test('a member whose leave event has no profile keeps the stored name', async () => {
+    const {app, deliverUpdate} = await startScriptedApp();
+    await deliverUpdate(buildUnnamedRoom(['Ben']));
+
+    await deliverUpdate(buildRoomUpdate([buildMember('@user0:example.test', undefined, 'leave')]));
+
+    expect(await app.readRoom(ROOM_ID)).toMatchObject({name: 'Ben'});
+});
+
+test('a member who left before the first sync is named from the previous content of their leave event', async () => {
+    const {app, deliverUpdate} = await startScriptedApp();
+    const unsigned = {prev_content: {membership: 'join', displayname: 'Ben'}};
+
+    await deliverUpdate(buildRoomUpdate([buildText('Goodbye'), {...buildMember(OTHER_USER_ID, undefined, 'leave'), unsigned}]));
+
+    expect(await app.readMessages(ROOM_ID)).toMatchObject([{sender: {displayName: 'Ben'}}]);
+});
+
 test('a redacted name gives way to the names of the members', async () => {
     const {app, deliverUpdate} = await startScriptedApp();
     const nameEvent = buildState(EventType.Name, {name: 'Budget'});

@@ -7,7 +7,7 @@ import {DatabaseQuery, reuseEqualItems, reuseIfEqual} from './live_query';
 import {QUEUED_COLUMNS} from './message_rows';
 import {buildPreferenceSql, readPreference} from './preferences';
 import {readRelatedEvents} from './related_events';
-import {IS_JOINED_SPACE_SQL} from './spaces';
+import {IS_UNLISTED_SQL} from './unlisted_rooms';
 import {NEEDS_ATTENTION_SQL} from './unread_counts';
 
 import type {ContentColumns} from './effective_content';
@@ -56,11 +56,11 @@ const LIST_SQL = `
         ${buildMemberNameSql('rooms.room_id', 'sender')} AS sender_name
     FROM rooms LEFT JOIN events ON events.room_id = rooms.room_id AND events.event_id = preview_event_id
         LEFT JOIN unread_counts ON unread_counts.room_id = rooms.room_id AND rooms.membership = 'join'
-    WHERE rooms.membership IN ('join', 'invite', 'knock') AND NOT ${IS_JOINED_SPACE_SQL}
+    WHERE rooms.membership IN ('join', 'invite', 'knock') AND NOT ${IS_UNLISTED_SQL}
 `;
 
 const FIRST_SCREEN_SQL = `
-    SELECT room_id FROM rooms WHERE membership IN ('join', 'invite', 'knock') AND NOT ${IS_JOINED_SPACE_SQL}
+    SELECT room_id FROM rooms WHERE membership IN ('join', 'invite', 'knock') AND NOT ${IS_UNLISTED_SQL}
     ORDER BY membership = 'invite' DESC, ${ACTIVITY_TS} DESC LIMIT 20
 `;
 

@@ -2,7 +2,7 @@ import {VALUE_LIST} from '@database/transaction';
 
 import {DatabaseQuery} from './live_query';
 import {buildPreferenceSql} from './preferences';
-import {IS_JOINED_SPACE_SQL} from './spaces';
+import {IS_UNLISTED_SQL} from './unlisted_rooms';
 
 import type {GapRow} from '@database/rows';
 import type {Reader, RoomKey} from '@database/transaction';
@@ -20,7 +20,7 @@ export const NEEDS_ATTENTION_SQL = `(
 )`;
 
 const ATTENTION_SQL = `
-    SELECT room_id FROM rooms LEFT JOIN unread_counts USING (room_id) WHERE ${NEEDS_ATTENTION_SQL} AND NOT ${IS_JOINED_SPACE_SQL}
+    SELECT room_id FROM rooms LEFT JOIN unread_counts USING (room_id) WHERE ${NEEDS_ATTENTION_SQL} AND NOT ${IS_UNLISTED_SQL}
 `;
 
 /** Lists the rooms that a badge for the whole app counts. After the first read, only the rooms that changed are read again. */

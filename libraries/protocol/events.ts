@@ -10,6 +10,7 @@ export const EventType = {
     FullyRead: 'm.fully_read',
     GuestAccess: 'm.room.guest_access',
     HistoryVisibility: 'm.room.history_visibility',
+    IgnoredUserList: 'm.ignored_user_list',
     JoinRules: 'm.room.join_rules',
     MarkedUnread: 'm.marked_unread',
     Member: 'm.room.member',

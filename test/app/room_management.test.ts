@@ -1,14 +1,19 @@
-import {afterAll, beforeAll, describe, expect, it} from 'vitest';
+import {afterAll, beforeAll, describe, expect, it, onTestFinished} from 'vitest';
 
+import {unmuteRoom} from '@actions/local/preferences';
 import {changeRole, inviteMembers, moderateMember} from '@actions/remote/moderation';
 import {findUsersWithoutIdentity} from '@actions/remote/published_keys';
 import {searchRoomDirectory} from '@actions/remote/room_directory';
 import {changeJoinRule} from '@actions/remote/room_settings';
 import {askToJoin} from '@actions/remote/rooms';
+import {putNotificationLevel} from '@client/rest/notification_levels';
 import {observeOwnMembershipChange} from '@queries/own_memberships';
+import {observePreference} from '@queries/preferences';
 import {observeMembers, observeMemberSummary} from '@queries/room_members';
+import {observeRoomPredecessorId} from '@queries/room_successor';
+import {observeRoomList} from '@queries/rooms';
 import {createUser} from '@test/rooms/room_fixture';
-import {changeMembership, createRoom, getState} from '@test/rooms/room_requests';
+import {changeMembership, createRoom, getState, requestUpgrade} from '@test/rooms/room_requests';
 import {publishDeviceKeys} from '@test/server/test_keys';
 import {startTestServer} from '@test/server/test_server';
 
@@ -140,4 +145,30 @@ it('finds the people who have devices but no identity', async () => {
     await publishDeviceKeys(olderAppUser);
     const userIds = [account.userId, olderAppUser.userId, userWithoutKeys.userId];
     expect(unwrapResult(await findUsersWithoutIdentity(app.session, userIds))).toEqual([olderAppUser.userId]);
+});
+
+it('replaces an upgraded room in an open list by its successor, which leads back to it', async () => {
+    const roomId = await createSyncedRoom(account, [], {name: 'Upgraded'});
+    const query = observeRoomList(app.session);
+    const listRoomIds = () => query.getSnapshot().data?.filter(({name}) => name === 'Upgraded').map((room) => room.roomId);
+    onTestFinished(query.subscribe(() => undefined));
+    await expect.poll(listRoomIds).toEqual([roomId]);
+
+    const successorId = (await requestUpgrade(account, roomId)).body.replacement_room;
+
+    await expect.poll(listRoomIds).toEqual([successorId]);
+    expect(await readQuery(observeRoomPredecessorId(app.session, successorId))).toBe(roomId);
+});
+
+it.each(['all', 'mentions'])('returns to the level %s when a room is unmuted', async (expectedLevel) => {
+    const roomId = await createSyncedRoom(account, []);
+    for (const level of [expectedLevel, 'muted']) {
+        await putNotificationLevel(app.session.client, roomId, level);
+    }
+    const readLevel = () => readQuery(observePreference(app.session, 'notificationLevel', roomId));
+    await expect.poll(readLevel).toBe('muted');
+
+    unwrapResult(await unmuteRoom(app.session, roomId));
+
+    expect(await readLevel()).toBe(expectedLevel);
 });

@@ -1,6 +1,9 @@
 import {runAction} from '@actions/run_action';
+import {EventType} from '@chancery/protocol/events';
+import {parseUnmutedLevel} from '@client/rest/notification_levels';
 import {GLOBAL_ROOM_ID} from '@database/rows';
 import {storePendingPreference} from '@database/writers/preferences';
+import {readAccountData} from '@queries/account_data';
 import {readPreference} from '@queries/preferences';
 
 import type {PreferenceName, Preferences} from '@typings/preferences';
@@ -23,6 +26,12 @@ export async function setPreference<Name extends PreferenceName>(
         store.setState({hasPreferenceError: true});
     }
     return result;
+}
+
+/** Restores the notification level that the room had before it was muted. */
+export async function unmuteRoom(session: SessionContext, roomId: string): Promise<ActionResult> {
+    const {data: pushRules = {}} = await runAction(() => session.database.read((reader) => readAccountData(reader, EventType.PushRules)));
+    return setPreference(session, 'notificationLevel', parseUnmutedLevel(pushRules, roomId), roomId);
 }
 
 export function dismissPreferenceError({store}: SessionContext): void {

@@ -42,6 +42,11 @@ export function parseNotificationLevels(content: JsonObject): Map<string, Notifi
     ]);
 }
 
+/** Muting leaves the room rule in place, so it tells the level from before. `content` is that of `m.push_rules`. */
+export function parseUnmutedLevel(content: JsonObject, roomId: string): NotificationLevel {
+    return parsePushRuleset(content).room.some((rule) => rule.rule_id === roomId && isSilentRule(rule)) ? 'mentions' : 'all';
+}
+
 /** Replacing a rule that another app has disabled would leave it disabled. */
 async function putEnabledRule(client: RestClient, path: string, rule: PushRuleBody): Promise<void> {
     await client.request('PUT', path, rule);

@@ -1,6 +1,10 @@
 import {EventType} from '@chancery/protocol/events';
 import {isRoomId} from '@chancery/protocol/identifiers';
+import {readIgnoredUserIds} from '@database/ignored_users';
 import {GLOBAL_ROOM_ID} from '@database/rows';
+
+import {applyIgnoreListChange} from './ignored_users';
+import {updateRoomSummaries} from './room_summaries';
 
 import type {BasicEvent, JsonObject} from '@chancery/protocol/events';
 import type {SyncBatch} from '@client/sync_batch';
@@ -31,10 +35,17 @@ async function replacePublishedDirectRooms(transaction: Transaction, content: Js
 }
 
 export async function storeAccountData(transaction: Transaction, batch: SyncBatch): Promise<void> {
+    const hasIgnoreList = batch.accountData.some((event) => event.type === EventType.IgnoredUserList);
+    const previousIgnoredIds = hasIgnoreList ? await readIgnoredUserIds(transaction) : undefined;
     await transaction.upsertRows('account_data', [
         ...toAccountDataRows(GLOBAL_ROOM_ID, batch.accountData),
         ...batch.rooms.flatMap((room) => toAccountDataRows(room.roomId, room.accountData)),
     ]);
+
+    if (previousIgnoredIds) {
+        await applyIgnoreListChange(transaction, previousIgnoredIds);
+        await updateRoomSummaries(transaction);
+    }
 
     const directEvent = batch.accountData.findLast((event) => event.type === EventType.Direct);
     if (directEvent) {

@@ -39,15 +39,41 @@ function mayOmitMemberChanges({membership, isLimited, isWholeTimeline, stateEven
     return isLimited || isWholeTimeline || membership !== 'join' || hasUnreportedChange;
 }
 
+function isDeparture(membership: unknown): boolean {
+    return membership === 'leave' || membership === 'ban';
+}
+
+/** Other servers omit the profile from the event that ends a membership, so such a row keeps the stored one. */
+async function storeMemberRows(transaction: Transaction, rows: MemberRow[]): Promise<string[]> {
+    const keepsProfile = (row: MemberRow) => isDeparture(row.membership) && row.display_name === null;
+    const partialRows = rows.filter(keepsProfile).map((row) => (
+        {room_id: row.room_id, user_id: row.user_id, event_id: row.event_id, membership: row.membership}
+    ));
+    const changedRoomIds = await transaction.upsertRows('members', rows.filter((row) => !keepsProfile(row)));
+    return [...changedRoomIds, ...await transaction.upsertRows('members', partialRows)];
+}
+
+/** Names the members who left before this device knew them, from the previous content of the timeline event of their departure. */
+export async function storeFormerProfiles(transaction: Transaction, rooms: Array<Pick<RoomUpdate, 'roomId' | 'timelineEvents'>>) {
+    const rows = rooms.flatMap(({roomId, timelineEvents}) => toMemberRows(roomId, timelineEvents.
+        filter(({content, unsigned}) => isDeparture(content.membership) && !unsigned?.redacted_because).
+        map((event) => ({...event, state_key: event.state_key ?? '', content: event.unsigned?.prev_content ?? {}}))));
+    await transaction.insertRows('members', rows.map((row) => ({...row, membership: null})), `
+        ON CONFLICT DO UPDATE SET display_name = excluded.display_name, name_key = excluded.name_key, avatar_url = excluded.avatar_url
+        WHERE display_name IS NULL AND event_id = excluded.event_id
+    `);
+}
+
 function hasDeparture({stateEvents, timelineEvents}: RoomUpdate): boolean {
     return [...stateEvents, ...timelineEvents].some(({type, content}) => {
-        return type === EventType.Member && (content.membership === 'leave' || content.membership === 'ban');
+        return type === EventType.Member && isDeparture(content.membership);
     });
 }
 
 export async function storeSyncedMembers(transaction: Transaction, updates: RoomUpdate[]): Promise<void> {
     const rows = updates.flatMap((update) => toMemberRows(update.roomId, update.stateEvents));
-    const changedRoomIds = await transaction.upsertRows('members', rows);
+    const changedRoomIds = await storeMemberRows(transaction, rows);
+    await storeFormerProfiles(transaction, updates);
     const incompleteRoomIds = updates.filter(mayOmitMemberChanges).map((update) => update.roomId);
     if (changedRoomIds.length === 0 && incompleteRoomIds.length === 0) {
         return;
@@ -74,6 +100,6 @@ export async function storeAllMembers(transaction: Transaction, roomId: string, 
     }
 
     await transaction.mutate('members', 'UPDATE members SET membership = NULL WHERE room_id = ?', roomId);
-    await transaction.upsertRows('members', toMemberRows(roomId, events));
+    await storeMemberRows(transaction, toMemberRows(roomId, events));
     await updateRoomSummaries(transaction);
 }

@@ -8,6 +8,8 @@ import {parseContent} from '@database/rows';
 import {VALUE_LIST} from '@database/transaction';
 import {sanitizeLabel} from '@utils/untrusted_text';
 
+import {hideIgnoredMessages} from './ignored_users';
+
 import type {Transaction} from '@database/transaction';
 
 type NameSourceRow = {
@@ -83,6 +85,7 @@ export async function updateRoomSummaries(transaction: Transaction): Promise<voi
 
     const timelineRoomIds = transaction.changes.getRoomIds(['events']);
     if (timelineRoomIds.size > 0) {
+        await hideIgnoredMessages(transaction, [...timelineRoomIds]);
         await updatePreviews(transaction, [...timelineRoomIds]);
     }
 }

@@ -1,4 +1,5 @@
 import {EventType} from '@chancery/protocol/events';
+import {buildPredecessorIdSql} from '@database/room_creation';
 import {PAIR_LIST, VALUE_LIST} from '@database/transaction';
 
 import {addDirectRooms} from './account_data';
@@ -10,7 +11,7 @@ import {appendChunks, buildTimelineChunk, deleteTimelines} from './timeline';
 import type {StateEvent} from '@client/schemas';
 import type {RoomUpdate} from '@client/sync_batch';
 import type {SyncedRoomRow} from '@database/rows';
-import type {Transaction} from '@database/transaction';
+import type {RoomKey, Transaction} from '@database/transaction';
 
 const NAME_SOURCE_COLUMNS = ['hero_ids', 'joined_member_count', 'invited_member_count'] as const;
 
@@ -88,6 +89,14 @@ async function storeDirectInvites(transaction: Transaction, userId: string, upda
     }));
 }
 
+/** Whether an upgraded room is listed depends on the account's membership in its successor. */
+async function markPredecessorsChanged(transaction: Transaction, roomIds: string[]): Promise<void> {
+    if (roomIds.length > 0) {
+        const sql = `SELECT room_id FROM rooms WHERE room_id IN (SELECT ${buildPredecessorIdSql('value')} FROM json_each(?))`;
+        (await transaction.query<RoomKey>(sql, roomIds)).forEach((room) => transaction.changes.add('rooms', room.room_id));
+    }
+}
+
 /** Stores the rooms of one sync response. The number of statements does not depend on the number of rooms or events. */
 export async function storeRoomUpdates(transaction: Transaction, userId: string, updates: RoomUpdate[]): Promise<void> {
     if (updates.length === 0) {
@@ -109,11 +118,13 @@ export async function storeRoomUpdates(transaction: Transaction, userId: string,
         }
     }
 
+    const changedRooms = rooms.filter(({stored, row}) => row.membership !== stored?.membership);
     const joinedRooms = rooms.filter(({update, stored}) => stored && isNewJoin(update, stored));
     await clearJoinedRooms(transaction, joinedRooms.map(({row}) => row.room_id));
     await transaction.upsertRows('rooms', rooms.map(({row}) => row));
     await deleteRemovedState(transaction, updates);
     await storeRoomState(transaction, updates);
+    await markPredecessorsChanged(transaction, changedRooms.map(({row}) => row.room_id));
     await storeSyncedMembers(transaction, updates);
     await storeDirectInvites(transaction, userId, updates);
     await appendChunks(transaction, userId, rooms.map(({chunk}) => chunk));

@@ -7,7 +7,7 @@
 import {toEventRow} from '@database/event_rows';
 import {VALUE_LIST} from '@database/transaction';
 
-import {storeHistoricalMembers} from './members';
+import {storeFormerProfiles, storeHistoricalMembers} from './members';
 import {applyRedactions, eraseEvents} from './redactions';
 import {updateRoomSummaries} from './room_summaries';
 import {mergeEchoes} from './send_queue';
@@ -82,6 +82,7 @@ export async function storeHistoryPage(transaction: Transaction, userId: string,
     const rows = await mergeEchoes(transaction, userId, events.map((event, index) => toEventRow(roomId, position - index, event)));
     await transaction.insertRows('events', rows, 'ON CONFLICT DO UPDATE SET position = excluded.position WHERE events.position IS NULL');
     await storeHistoricalMembers(transaction, roomId, page.members);
+    await storeFormerProfiles(transaction, [{roomId, timelineEvents: events}]);
     await applyRedactions(transaction, rows);
     await updateRoomSummaries(transaction);
 }

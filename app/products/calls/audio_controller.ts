@@ -1,3 +1,5 @@
+import {selectAlertingRings} from './alerting_rings';
+
 import type {CallsState} from './types';
 import type {CallAudio, CallTone} from '@typings/platform/call_audio';
 import type {StoreApi} from 'zustand/vanilla';
@@ -11,7 +13,7 @@ function selectTone(state: CallsState): CallTone | undefined {
     if (call) {
         return call.state === 'ringing' ? 'ringback' : undefined;
     }
-    return state.rings.length > 0 ? 'ringtone' : undefined;
+    return selectAlertingRings(state).length > 0 ? 'ringtone' : undefined;
 }
 
 /** Makes the device's tones, call mode and playback follow `store`. */

@@ -29,7 +29,7 @@ import type {DecryptedDeviceEvent} from '@chancery/crypto-engine/device_messages
 const MAX_SETTLED_INVITES = 100;
 
 export class CallManager {
-    readonly store = createStore<CallsState>(() => ({rings: [], isSpeakerphoneOn: false}));
+    readonly store = createStore<CallsState>(() => ({rings: [], isRingingEnabled: true, isSpeakerphoneOn: false}));
 
     private readonly context: CallContext;
     private call?: Call;
@@ -104,6 +104,10 @@ export class CallManager {
             this.call = undefined;
             this.publishCall();
         }
+    }
+
+    setRingingEnabled(isRingingEnabled: boolean): void {
+        this.store.setState({isRingingEnabled});
     }
 
     setSpeakerphoneEnabled(isEnabled: boolean): void {

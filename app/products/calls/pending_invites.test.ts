@@ -1,10 +1,13 @@
 import {describe, expect, it} from 'vitest';
 
+import {setPreference} from '@actions/local/preferences';
 import {EventType, type JsonObject} from '@chancery/protocol/events';
 import {RING_HINT_KEY, RING_LIFETIME_MS} from '@chancery/protocol/ring_hint';
 import {startScriptedApp} from '@test/app/scripted_app';
-import {buildEvent, buildRoomUpdate, OWN_USER_ID} from '@test/app/sync_fixtures';
+import {buildEvent, buildRoomUpdate, OWN_USER_ID, ROOM_ID} from '@test/app/sync_fixtures';
 import {getRings} from '@test/calls/call_fixture';
+
+import {selectAlertingRings} from './alerting_rings';
 
 /** The server's clock is an hour behind the device's. */
 const SERVER_TS = Date.now() - 3_600_000;
@@ -35,6 +38,20 @@ describe('a ring', () => {
         await deliverUpdate(buildRoomUpdate([buildHintedEvent('fresh', 'start')], {summary: {'m.joined_member_count': 2}}));
 
         await expect.poll(() => getRings(app).map((ring) => ring.callId)).toEqual(['fresh']);
+    });
+
+    it.each([
+        ['its room is muted', (session) => setPreference(session, 'notificationLevel', 'muted', ROOM_ID)],
+        ['incoming calls are toggled off', (session) => session.notifications.updateSetting('ring', false)],
+    ])('shows no card once %s', async (_name, silenceRing) => {
+        const {app, deliverUpdate} = await startScriptedApp();
+        const getAlertingRings = () => selectAlertingRings(app.session.calls.store.getState());
+        await deliverUpdate(buildRoomUpdate([buildHintedEvent('call', 'start')], {summary: {'m.joined_member_count': 2}}));
+        await expect.poll(getAlertingRings).toHaveLength(1);
+
+        await silenceRing(app.session);
+
+        await expect.poll(getAlertingRings).toEqual([]);
     });
 
     it('stops when its invite expires', async () => {

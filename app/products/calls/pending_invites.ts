@@ -9,7 +9,7 @@ import {readRecentCallRows, toCallEvent} from './queries';
 import {getRingAction, hasVideoSection} from './signalling/call_messages';
 import {Timer} from './timer';
 
-import type {CallEventRow} from './queries';
+import type {RingEventRow} from './queries';
 import type {CallAddress, IncomingRing} from './types';
 import type {RingHint} from '@chancery/protocol/ring_hint';
 import type {SessionContext} from '@typings/session';
@@ -24,7 +24,7 @@ export function isSameCall(first: CallAddress, second: CallAddress): boolean {
 }
 
 /** Until an event is decrypted its hint stands for it. Other Matrix apps send no hint, so their calls ring after decryption. */
-function getRingHint(row: CallEventRow): RingHint | undefined {
+function getRingHint(row: RingEventRow): RingHint | undefined {
     if (row.type === EventType.Encrypted) {
         return parseRingHint(parseContent(row.encrypted_content));
     }
@@ -32,7 +32,7 @@ function getRingHint(row: CallEventRow): RingHint | undefined {
     return event && {call_id: event.callId, action: getRingAction(event.type)};
 }
 
-function toPendingInvite(row: CallEventRow, callId: string, ownUserId: string): PendingInvite | undefined {
+function toPendingInvite(row: RingEventRow, callId: string, ownUserId: string): PendingInvite | undefined {
     const event = toCallEvent(row);
     const content = event?.type === CallEventType.Invite ? event.content : undefined;
     if (row.sender === ownUserId || (content?.invitee ?? ownUserId) !== ownUserId) {
@@ -48,12 +48,13 @@ function toPendingInvite(row: CallEventRow, callId: string, ownUserId: string): 
         callerAvatarUrl: row.user_avatar_url ?? undefined,
         expiresTs: row.origin_ts + Math.min(content?.lifetime ?? Infinity, RING_LIFETIME_MS),
         isVideo: content !== undefined && hasVideoSection(content.offer.sdp),
+        isRoomMuted: Boolean(row.is_muted),
     };
     return {ring, isEncrypted: Boolean(row.is_encrypted)};
 }
 
 /** `rows` are oldest first. A room's newest invite replaces its earlier ones. */
-function listPendingInvites(rows: CallEventRow[], ownUserId: string, serverTs: number): PendingInvite[] {
+function listPendingInvites(rows: RingEventRow[], ownUserId: string, serverTs: number): PendingInvite[] {
     const invitesByRoomId = new Map<string, PendingInvite>();
     const stoppedCalls: CallAddress[] = [];
     for (const row of rows.filter(({origin_ts: originTs}) => originTs < serverTs + RING_LIFETIME_MS)) {
@@ -86,7 +87,7 @@ export function watchPendingInvites(session: SessionContext, listener: (invites:
         if (connectionState === 'online') {
             unsubscribe();
             database.subscribe((changes) => {
-                if (changes.hasTable('events')) {
+                if (changes.hasTable('events') || changes.hasTable('preferences')) {
                     task.requestRun();
                 }
             });

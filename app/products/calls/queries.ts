@@ -1,7 +1,9 @@
 import {CallEventType} from '@chancery/protocol/calls';
+import {IGNORED_USER_IDS_SQL} from '@database/ignored_users';
 import {buildMemberAvatarSql, buildMemberNameSql} from '@database/member_names';
 import {parseContent} from '@database/rows';
 import {DatabaseQuery, reuseIfEqual} from '@queries/live_query';
+import {buildPreferenceSql} from '@queries/preferences';
 
 import {parseCallMessage} from './signalling/call_messages';
 import {parseCallMember} from './signalling/group_members';
@@ -9,7 +11,7 @@ import {parseCallMember} from './signalling/group_members';
 import type {CallEvent} from './signalling/call_progress';
 import type {CallMember} from './signalling/group_members';
 import type {CallAddress} from './types';
-import type {EventRow} from '@database/rows';
+import type {EventRow, SqlBoolean} from '@database/rows';
 import type {Reader} from '@database/transaction';
 import type {LiveQuery} from '@typings/live_query';
 import type {SessionContext} from '@typings/session';
@@ -19,6 +21,7 @@ type PersonColumns = {user_id: string; user_name: string; user_avatar_url: strin
 type MemberStateRow = PersonColumns & {room_id: string; content: string};
 
 export type CallEventRow = EventRow & PersonColumns;
+export type RingEventRow = CallEventRow & {is_muted: SqlBoolean};
 
 function buildPersonColumns(roomIdSql: string, userIdSql: string): string {
     return `${userIdSql} AS user_id, ${buildMemberNameSql(roomIdSql, userIdSql)} AS user_name,
@@ -40,11 +43,13 @@ const MEMBER_STATE_SQL = `
     )`;
 
 /** Reads the call events after `sinceTs` in rooms of two, encrypted ones included. The first condition is that of the index. */
-export function readRecentCallRows(reader: Reader, sinceTs: number): Promise<CallEventRow[]> {
+export function readRecentCallRows(reader: Reader, sinceTs: number): Promise<RingEventRow[]> {
     return reader.query(`
-        SELECT ${EVENT_COLUMNS} FROM events INDEXED BY events_ringing
+        SELECT ${EVENT_COLUMNS}, ${buildPreferenceSql('notificationLevel', 'events.room_id')} ->> '$' = 'muted' AS is_muted
+        FROM events INDEXED BY events_ringing
         WHERE (type GLOB 'm.call.*' OR instr(encrypted_content, '"app.chancery.ring"')) AND origin_ts > ?
             AND state_key IS NULL AND position IS NOT NULL
+            AND sender NOT IN ${IGNORED_USER_IDS_SQL}
             AND (SELECT membership = 'join' AND joined_member_count = 2 FROM rooms WHERE rooms.room_id = events.room_id)
         ORDER BY origin_ts
     `, sinceTs);

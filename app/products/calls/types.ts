@@ -53,6 +53,7 @@ export type IncomingRing = CallAddress & {
 
     /** False until the invite is decrypted. */
     isVideo: boolean;
+    isRoomMuted: boolean;
 };
 
 export type VideoFeed = {
@@ -116,6 +117,9 @@ export type CallsState = {
 
     /** Oldest first. A ring is removed once it expires or is answered, declined or cancelled, on any device. */
     rings: IncomingRing[];
+
+    /** The device's toggle for incoming calls. */
+    isRingingEnabled: boolean;
 
     /** The call in progress, or its outcome until that is dismissed. */
     call?: CurrentCall;

@@ -3,6 +3,7 @@
 // transaction may have changed, and the table is updated before the same commit, so it never holds deleted text.
 
 import {PAIR_LIST, type Transaction} from '@database/transaction';
+import {deleteSearchTexts} from '@database/writers/search_texts';
 import {splitIntoChunks} from '@utils/chunks';
 
 import {readMessageTexts, type SearchableRow} from './queries/message_texts';
@@ -20,21 +21,13 @@ const MESSAGES_SQL = `
     FROM events WHERE (room_id, event_id) IN ${PAIR_LIST} AND category = 'message'
 `;
 
-const DELETE_SQL = `
-    DELETE FROM search_texts WHERE (origin_ts, room_id, event_id) IN (SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?))
-`;
-
 async function indexMessages(transaction: Transaction, userId: string, backlog: BacklogRow[]): Promise<void> {
     const messages = await transaction.query<SearchableRow>(MESSAGES_SQL, backlog.map((row) => [row.room_id, row.event_id]));
     const rows = (await readMessageTexts(transaction, userId, messages)).map((message) => (
         {origin_ts: message.origin_ts, room_id: message.room_id, event_id: message.id, text: toIndexedText(message.text)}
     ));
-    const emptyRows = rows.filter(({text}) => text === '');
-
     await transaction.upsertRows('search_texts', rows.filter(({text}) => text !== ''));
-    if (emptyRows.length > 0) {
-        await transaction.mutate('search_texts', DELETE_SQL, emptyRows.map((row) => [row.origin_ts, row.room_id, row.event_id]));
-    }
+    await deleteSearchTexts(transaction, rows.filter(({text}) => text === ''));
 }
 
 export function startSearchIndexer({account, database}: SessionContext): void {

@@ -1,6 +1,6 @@
 import {useIntl} from 'react-intl';
 
-import {setPreference} from '@actions/local/preferences';
+import {setPreference, unmuteRoom} from '@actions/local/preferences';
 import {markRoomRead} from '@actions/local/receipts';
 import Menu from '@components/menu';
 import {useSession} from '@context/session';
@@ -45,7 +45,7 @@ export default function RoomMenu({room, position, onClose}: Props) {
             label: isMuted ?
                     intl.formatMessage({id: 'room_list.unmute', defaultMessage: 'Unmute'}) :
                     intl.formatMessage({id: 'room_list.mute', defaultMessage: 'Mute'}),
-            onPress: () => void setPreference(session, 'notificationLevel', isMuted ? 'all' : 'muted', roomId),
+            onPress: () => void (isMuted ? unmuteRoom(session, roomId) : setPreference(session, 'notificationLevel', 'muted', roomId)),
         },
     ];
 

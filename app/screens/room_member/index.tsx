@@ -11,6 +11,7 @@ import RoomDetailsFrame from '@screens/room_details/frame';
 import {getMemberPermissions} from '@utils/room_permissions';
 
 import ContactCard from './contact_card';
+import IgnoreCard from './ignore_card';
 import MemberHero from './member_hero';
 import ModerationCard from './moderation_card';
 import RoleCard from './role_card';
@@ -52,6 +53,7 @@ export default function RoomMember({route}: MainScreenProps<'RoomMember'>) {
                     powerLevels={powerLevels}
                     assignableRoles={permissions.assignableRoles}
                 />
+                {userId !== session.account.userId && <IgnoreCard person={member} />}
                 <ModerationCard
                     roomId={roomId}
                     member={member}

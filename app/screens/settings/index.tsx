@@ -13,6 +13,8 @@ import NotificationsCard from '@notifications/components/notifications_card';
 import PermissionBanner from '@notifications/components/permission_banner';
 
 import ChangePasswordCard from './change_password_card';
+import IgnoredPeopleCard from './ignored_people_card';
+import LanguageCard from './language_card';
 import PrivateReceiptsCard from './private_receipts_card';
 import ProfileBlock from './profile_block';
 import SignOutRow from './sign_out_row';
@@ -48,6 +50,8 @@ export default function Settings() {
                 <RecoveryCard />
                 <NotificationsCard />
                 <PrivateReceiptsCard />
+                <IgnoredPeopleCard />
+                <LanguageCard />
                 <ChangePasswordCard />
                 <Card><SignOutRow /></Card>
             </ScrollView>

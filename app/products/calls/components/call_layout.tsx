@@ -4,8 +4,10 @@
 import {useEffect, useEffectEvent, useMemo, useState, type ReactNode} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useShallow} from 'zustand/react/shallow';
 
 import {dismissCallOutcome} from '@calls/actions';
+import {selectAlertingRings} from '@calls/alerting_rings';
 import {useCallsState} from '@calls/hooks';
 import {useSession} from '@context/session';
 import {DarkThemeProvider} from '@context/theme';
@@ -38,7 +40,7 @@ export default function CallLayout({focusedRouteName, onOpenScreen, children}: P
     const session = useSession();
     const isWide = useIsWideLayout();
     const insets = useSafeAreaInsets();
-    const rings = useCallsState((state) => state.rings);
+    const rings = useCallsState(useShallow(selectAlertingRings));
     const call = useCallsState((state) => state.call);
     const [barHeight, setBarHeight] = useState(0);
     const hasBar = call !== undefined && focusedRouteName !== 'Call';

@@ -5,6 +5,7 @@ import {createSessionTask} from '@managers/session_task';
 import {buildLabels, RING_ID_PREFIX} from '@notifications/content';
 import {DEFAULT_NOTIFICATION_SETTINGS, readNotificationSettings, writeNotificationSettings} from '@notifications/settings';
 import {observeAttentionRoomIds} from '@queries/unread_counts';
+import {languageStore} from '@store/language_store';
 import {logWarning} from '@utils/log';
 
 import {startPusherRegistration} from './pusher_registration';
@@ -50,6 +51,12 @@ export class NotificationManager {
 
     start(): void {
         this.watchBadgeCount();
+        this.watchLanguage();
+        this.store.subscribe(({settings}, previousState) => {
+            if (settings.ring !== previousState.settings.ring) {
+                this.session.calls.setRingingEnabled(settings.ring);
+            }
+        });
         createSessionTask('Starting notifications', this.session.signal, () => this.startNotifiers()).requestRun();
     }
 
@@ -82,6 +89,16 @@ export class NotificationManager {
             signal.addEventListener('abort', pushGateway.onIncoming((payload) => this.handlePush(payload)));
             startPusherRegistration(this.session, pushGateway);
         }
+    }
+
+    private watchLanguage(): void {
+        const {signal} = this.session;
+        const task = createSessionTask('Translating notification channels', signal, () => this.context.presenter.configure(buildLabels()));
+        signal.addEventListener('abort', languageStore.subscribe((state, previousState) => {
+            if (state.language !== previousState.language) {
+                task.requestRun();
+            }
+        }));
     }
 
     private watchBadgeCount(): void {

@@ -4,6 +4,7 @@
 import {readOtherMember} from '@calls/queries';
 import {buildRingEvent} from '@chancery/protocol/push_api';
 import {RING_LIFETIME_MS} from '@chancery/protocol/ring_hint';
+import {readIgnoredUserIds} from '@database/ignored_users';
 import {createSessionTask} from '@managers/session_task';
 import {buildRingId, buildRingNotification} from '@notifications/content';
 import {readRuleEvaluator} from '@notifications/queries/push_rules';
@@ -94,14 +95,15 @@ export class RingNotifier {
         }
     }
 
-    /** Resolves to undefined if the push rules silence the ring. A push can name a room that sync has not delivered yet. */
+    /** Resolves to undefined if the ring is silenced or ignored. A push can name a room that sync has not delivered yet. */
     private readNotification(address: CallAddress): Promise<SystemNotification | undefined> {
         const {account: {userId}, database} = this.context.session;
         return database.read(async (reader) => {
             const caller = await readOtherMember(reader, address.roomId, userId);
             const evaluateRules = await readRuleEvaluator(reader, userId, address.roomId);
             const {shouldNotify} = evaluateRules(buildRingEvent(address.roomId, caller?.userId ?? '', userId));
-            return shouldNotify ? buildRingNotification(address, caller) : undefined;
+            const isIgnored = (await readIgnoredUserIds(reader)).some((ignoredId) => ignoredId === caller?.userId);
+            return shouldNotify && !isIgnored ? buildRingNotification(address, caller) : undefined;
         });
     }
 }

@@ -1,5 +1,6 @@
 import {buildMemberNameSql} from '@database/member_names';
 import {INVITE_EVENT_ID} from '@notifications/database/candidates';
+import {IS_UNLISTED_SQL} from '@queries/unlisted_rooms';
 
 import type {EventRow, SqlBoolean} from '@database/rows';
 import type {Reader} from '@database/transaction';
@@ -15,7 +16,7 @@ export function readOpenCandidates(reader: Reader): Promise<OpenCandidateRow[]> 
     return reader.query(`
         SELECT notification_candidates.*, coalesce(iif(
             event_id = '${INVITE_EVENT_ID}',
-            membership = 'invite',
+            membership = 'invite' AND NOT ${IS_UNLISTED_SQL},
             membership = 'join' AND category = 'message' AND NOT is_redacted AND position > read_position AND unread_count > 0
         ), 0) AS is_unread
         FROM notification_candidates LEFT JOIN rooms USING (room_id) LEFT JOIN unread_counts USING (room_id)

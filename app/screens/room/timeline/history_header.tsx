@@ -6,10 +6,12 @@ import Spinner from '@components/spinner';
 import {COMMON_MESSAGES} from '@i18n/common_messages';
 
 import DayDivider from './day_divider';
+import PredecessorBanner from './predecessor_banner';
 
 import type {Timeline} from '@typings/timeline';
 
 type Props = {
+    roomId: string;
     timeline: Timeline;
     currentDayTs: number;
     hasFailed: boolean;
@@ -24,10 +26,17 @@ const styles = StyleSheet.create({
 });
 
 /** The area above the oldest loaded event. */
-export default function HistoryHeader({timeline, currentDayTs, hasFailed, onRetry}: Props) {
+export default function HistoryHeader({roomId, timeline, currentDayTs, hasFailed, onRetry}: Props) {
     const intl = useIntl();
     if (!timeline.hasOlder) {
-        return <View style={styles.header} />;
+        return (
+            <View style={styles.header}>
+                <PredecessorBanner
+                    roomId={roomId}
+                    style={styles.banner}
+                />
+            </View>
+        );
     }
 
     const oldestItem = timeline.items.find((item) => 'timestamp' in item);
