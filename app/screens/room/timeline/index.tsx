@@ -9,6 +9,7 @@ import {hasMessageId} from '@utils/message_id';
 
 import {useReadTracking} from '../presence/read_tracking';
 
+import {getDistanceFromEnd, useEndAnchor} from './end_anchor';
 import HistoryFooter from './history_footer';
 import HistoryHeader from './history_header';
 import {TARGET_VIEW_OFFSET, useJump} from './jump';
@@ -17,7 +18,6 @@ import MessageAnnouncer from './message_announcer';
 import {usePaging} from './paging';
 import Row from './row';
 import {useTimelineRows} from './timeline_rows';
-import {AUTOSCROLL_THRESHOLD, END_PADDING, useViewportResizeHandler} from './viewport_resize';
 
 import type {TimelineRow} from './rows';
 import type {Room} from '@typings/rooms';
@@ -31,9 +31,12 @@ type Props = {
 // React Native Web would blur the composer on every scroll event, including those that a new message causes.
 const KEYBOARD_DISMISS_MODE = Platform.select({ios: 'interactive', android: 'on-drag'} as const);
 
+/** The distance from the end, as a fraction of the viewport height, within which the list follows a new message. */
+const AUTOSCROLL_THRESHOLD = 0.2;
+
 const styles = StyleSheet.create({
     viewport: {flex: 1},
-    content: {paddingBottom: END_PADDING},
+    content: {paddingBottom: 12},
 });
 
 export default function TimelineList({room, timeline}: Props) {
@@ -46,13 +49,14 @@ export default function TimelineList({room, timeline}: Props) {
     const {listKey, initialScrollIndex, isListLoaded, handleListLoad, highlightedId, loader} = useJump(roomId, rows, hasNewer, listRef);
     const olderPaging = usePaging('older', {roomId, timeline, listRef, isListLoaded});
     const newerPaging = usePaging('newer', {roomId, timeline, listRef, isListLoaded});
-    const handleViewportResize = useViewportResizeHandler(listRef);
+    const {recordScroll, restoreEnd} = useEndAnchor(listRef, hasNewer || highlightedId !== undefined);
     const readTracking = useReadTracking(roomId, rows, ({item}) => (item.kind === 'message' ? item.eventId : undefined));
     const [scrolledListKey, setScrolledListKey] = useState<number>();
     const showsSenderNames = !room.isDirect || room.joinedMemberCount > 2;
 
-    const handleScroll = ({nativeEvent: {contentOffset, contentSize, layoutMeasurement}}: NativeSyntheticEvent<NativeScrollEvent>) => {
-        const isFarFromEnd = contentSize.height - contentOffset.y - layoutMeasurement.height > layoutMeasurement.height / 2;
+    const handleScroll = ({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) => {
+        const isFarFromEnd = getDistanceFromEnd(nativeEvent) > nativeEvent.layoutMeasurement.height / 2;
+        recordScroll(nativeEvent);
         setScrolledListKey(isFarFromEnd ? listKey : undefined);
         olderPaging.loadNearEdge();
         newerPaging.loadNearEdge();
@@ -72,7 +76,7 @@ export default function TimelineList({room, timeline}: Props) {
 
     return (
         <View
-            onLayout={handleViewportResize}
+            onLayout={restoreEnd}
             style={styles.viewport}
         >
             <FlashList
@@ -96,8 +100,10 @@ export default function TimelineList({room, timeline}: Props) {
                 }}
                 onLoad={handleListLoad}
                 onScroll={handleScroll}
+                onContentSizeChange={restoreEnd}
                 ListHeaderComponent={(
                     <HistoryHeader
+                        roomId={roomId}
                         timeline={timeline}
                         currentDayTs={currentDayTs}
                         hasFailed={olderPaging.hasFailed}
