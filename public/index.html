@@ -10,6 +10,7 @@
       body { overflow: hidden; }
       #root { display: flex; }
       * { scrollbar-width: thin; }
+            input { text-overflow: ellipsis; }
       div:has(> [data-list-cell]) { reading-flow: source-order; }
     </style>
   </head>

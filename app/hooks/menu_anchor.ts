@@ -4,12 +4,12 @@ import {useIsWideLayout} from './wide_layout';
 
 import type {ViewInstance} from 'react-native';
 
-/** The window coordinates of a dropdown's top left corner. */
-export type MenuPosition = {x: number; y: number};
+/** The window coordinates of a dropdown's top left corner. If it does not fit there, it opens above its anchor. */
+export type MenuPosition = {x: number; y: number; anchorHeight?: number};
 
 export function getPositionBelow(view: ViewInstance | null): MenuPosition {
     const bounds = view?.getBoundingClientRect();
-    return {x: bounds?.left ?? 0, y: bounds?.bottom ?? 0};
+    return {x: bounds?.left ?? 0, y: bounds?.bottom ?? 0, anchorHeight: bounds?.height};
 }
 
 /** Holds the open state of a `Menu` below the view that receives `anchorRef`. `position` is undefined while it is closed. */

@@ -4,6 +4,7 @@ import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {initialWindowMetrics, SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 
 import ErrorBoundary from '@components/error_boundary';
+import {FontScaleProvider} from '@context/font_scale';
 import {LocaleProvider} from '@context/locale';
 import {createStylesHook, ThemeProvider} from '@context/theme';
 
@@ -34,7 +35,9 @@ export default function AppFrame({children}: PropsWithChildren) {
                 <KeyboardProvider>
                     <ThemeProvider>
                         <LocaleProvider>
-                            <Surface>{children}</Surface>
+                            <FontScaleProvider>
+                                <Surface>{children}</Surface>
+                            </FontScaleProvider>
                         </LocaleProvider>
                     </ThemeProvider>
                 </KeyboardProvider>

@@ -4,6 +4,8 @@ import Icon, {type IconName} from '@components/icon';
 import Text from '@components/text';
 import Touchable from '@components/touchable';
 import {RADIUS} from '@constants/layout';
+import {MAX_BAR_FONT_SCALE} from '@constants/typography';
+import {useContainerScale} from '@context/font_scale';
 import {useTheme} from '@context/theme';
 import {useAnnouncement} from '@hooks/announcement';
 
@@ -22,17 +24,24 @@ type Props = {
     testID?: string;
 };
 
+/** The action moves below a message that would be narrower than this. */
+const MIN_MESSAGE_WIDTH = 140;
+
 const styles = StyleSheet.create({
-    banner: {flexDirection: 'row', alignItems: 'center', minHeight: 40, paddingStart: 12, borderRadius: RADIUS.menu},
-    message: {flex: 1, paddingStart: 8, paddingEnd: 12, paddingVertical: 10},
-    action: {justifyContent: 'center', paddingHorizontal: 12, borderRadius: RADIUS.menu},
+    banner: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', minHeight: 40, paddingStart: 12, borderRadius: RADIUS.menu},
+    message: {flexGrow: 1, flexShrink: 1, paddingStart: 8, paddingEnd: 12, paddingVertical: 10},
+    action: {justifyContent: 'center', marginStart: 'auto', paddingHorizontal: 12, borderRadius: RADIUS.menu},
     actionLabel: {textDecorationLine: 'underline'},
 });
 
 export default function Banner({message, tone = 'info', icon, action, style, testID}: Props) {
     const theme = useTheme();
     const {background, foreground, defaultIcon} = TONES[tone];
+    const flexBasis = MIN_MESSAGE_WIDTH * useContainerScale();
     useAnnouncement(message);
+
+    // A banner with an action stays in view above a list, for which it must leave room.
+    const maxFontScale = action && MAX_BAR_FONT_SCALE;
 
     return (
         <View
@@ -48,7 +57,8 @@ export default function Banner({message, tone = 'info', icon, action, style, tes
             <Text
                 variant='secondary'
                 color={foreground}
-                style={styles.message}
+                maxFontSizeMultiplier={maxFontScale}
+                style={[styles.message, {flexBasis}]}
             >
                 {message}
             </Text>
@@ -61,6 +71,7 @@ export default function Banner({message, tone = 'info', icon, action, style, tes
                     <Text
                         variant='secondaryStrong'
                         color={foreground}
+                        maxFontSizeMultiplier={maxFontScale}
                         style={styles.actionLabel}
                     >
                         {action.label}

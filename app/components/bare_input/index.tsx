@@ -1,6 +1,7 @@
 import {TextInput, type TextInputInstance, type TextInputProps} from 'react-native';
 
 import {TYPOGRAPHY} from '@constants/typography';
+import {useScaledTextStyle} from '@context/font_scale';
 import {createStylesHook, useTheme} from '@context/theme';
 
 import type {Ref} from 'react';
@@ -17,12 +18,13 @@ const useStyles = createStylesHook((theme) => ({
 export default function BareInput({style, ...props}: BareInputProps) {
     const styles = useStyles();
     const theme = useTheme();
+    const scaledStyle = useScaledTextStyle([styles.input, style], props);
     return (
         <TextInput
             {...props}
             placeholderTextColor={theme.secondaryText}
             cursorColor={theme.link}
-            style={[styles.input, style]}
+            style={scaledStyle}
         />
     );
 }

@@ -6,6 +6,7 @@ import FloatingPanel from '@components/overlay/floating_panel';
 import Sheet from '@components/overlay/sheet';
 import Text from '@components/text';
 import {RADIUS} from '@constants/layout';
+import {useHasLargeText} from '@context/font_scale';
 import {useIsWideLayout} from '@hooks/wide_layout';
 import {COMMON_MESSAGES} from '@i18n/common_messages';
 
@@ -25,8 +26,9 @@ type Props = {
 
 const styles = StyleSheet.create({
     panel: {width: 440, borderRadius: RADIUS.card},
-    sheetContent: {gap: 12, paddingHorizontal: 20, paddingVertical: 8},
-    panelContent: {gap: 12, padding: 24},
+    content: {gap: 12, outlineStyle: 'solid', outlineWidth: 0},
+    sheetContent: {paddingHorizontal: 20, paddingVertical: 8},
+    panelContent: {padding: 24},
     sheetButtons: {flexDirection: 'column-reverse', gap: 8, marginTop: 12},
     panelButtons: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8, marginTop: 12},
 });
@@ -47,12 +49,18 @@ export default function Dialog({title, message, action, closeLabel, onClose, chi
     const isWide = useIsWideLayout();
     const Container = isWide ? CenteredPanel : Sheet;
 
+    // Focus on the first button would scroll the title of a tall dialog out of view.
+    const takesInitialFocus = useHasLargeText();
+
     return (
         <Container
             label={title}
             onClose={onClose}
         >
-            <View style={isWide ? styles.panelContent : styles.sheetContent}>
+            <View
+                tabIndex={takesInitialFocus ? -1 : undefined}
+                style={[styles.content, isWide ? styles.panelContent : styles.sheetContent]}
+            >
                 <Text
                     role='heading'
                     aria-level={2}

@@ -2,6 +2,7 @@ import {useIntl} from 'react-intl';
 import {Text as NativeText, Platform} from 'react-native';
 
 import Text from '@components/text';
+import {useScaledTextStyle} from '@context/font_scale';
 import {createStylesHook} from '@context/theme';
 import {getLinkedUserId} from '@utils/markup/links';
 
@@ -34,7 +35,7 @@ function SpanText({span}: {span: Span}) {
     const styles = useStyles();
     const {isOwn, showsSpoilers, revealSpoilers, openLink} = useTextOptions();
     const {text, url} = span;
-    const textStyles = span.styles.map((style) => styles[style]);
+    const textStyles = useScaledTextStyle(span.styles.map((style) => styles[style]), {});
 
     if (span.styles.includes('spoiler') && !showsSpoilers) {
         return (
@@ -47,7 +48,7 @@ function SpanText({span}: {span: Span}) {
         );
     }
     if (url === undefined) {
-        return textStyles.length === 0 ? text : <NativeText style={textStyles}>{text}</NativeText>;
+        return span.styles.length === 0 ? text : <NativeText style={textStyles}>{text}</NativeText>;
     }
 
     const userId = getLinkedUserId(url);

@@ -29,7 +29,7 @@ const useStyles = createStylesHook((theme) => ({
     bar: {flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: 4},
     content: {flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12},
     contentAfterBack: {paddingStart: 0},
-    titles: {flex: 1},
+    titles: {flex: 1, paddingVertical: 4},
     titleRow: {flexDirection: 'row', alignItems: 'center', gap: 4},
     title: {flexShrink: 1},
 

@@ -3,6 +3,7 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import FloatingPanel from '@components/overlay/floating_panel';
 import {RADIUS} from '@constants/layout';
+import {useContainerScale} from '@context/font_scale';
 
 import type {OverlayProps} from '@components/overlay/types';
 import type {MenuPosition} from '@hooks/menu_anchor';
@@ -15,21 +16,23 @@ const DROPDOWN_WIDTH = 280;
 const WINDOW_MARGIN = 8;
 
 const styles = StyleSheet.create({
-    dropdown: {position: 'absolute', width: DROPDOWN_WIDTH, paddingVertical: 4, borderRadius: RADIUS.menu},
+    dropdown: {position: 'absolute', paddingVertical: 4, borderRadius: RADIUS.menu},
 });
 
 export default function Dropdown({position, ...props}: Props) {
     const windowSize = useWindowDimensions();
     const [height, setHeight] = useState(0);
-    const left = Math.min(position.x, windowSize.width - DROPDOWN_WIDTH - WINDOW_MARGIN);
-    const top = Math.min(position.y, windowSize.height - height - WINDOW_MARGIN);
+    const width = DROPDOWN_WIDTH * useContainerScale();
+    const left = Math.min(position.x, windowSize.width - width - WINDOW_MARGIN);
+    const fitsBelow = position.y + height + WINDOW_MARGIN <= windowSize.height;
+    const top = fitsBelow ? position.y : Math.max(position.y - (position.anchorHeight ?? 0) - height, WINDOW_MARGIN);
 
     return (
         <FloatingPanel
             {...props}
             hasScrim={false}
             onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-            style={[styles.dropdown, {left, top}]}
+            style={[styles.dropdown, {left, top, width}]}
         />
     );
 }

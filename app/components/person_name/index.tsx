@@ -6,7 +6,7 @@ import Text from '@components/text';
 import type {Person} from '@typings/timeline';
 import type {ComponentProps} from 'react';
 
-type Props = Pick<ComponentProps<typeof Text>, 'color' | 'numberOfLines' | 'variant'> & {
+type Props = Pick<ComponentProps<typeof Text>, 'color' | 'maxFontSizeMultiplier' | 'numberOfLines' | 'variant'> & {
     person: Person;
 };
 

@@ -2,8 +2,8 @@ import {StyleSheet, View} from 'react-native';
 
 import Avatar from '@components/avatar';
 import PersonName from '@components/person_name';
-import Text from '@components/text';
 import Touchable, {type TouchableProps} from '@components/touchable';
+import UserIdText from '@components/user_id_text';
 
 import type {Person} from '@typings/timeline';
 import type {ReactNode} from 'react';
@@ -33,14 +33,9 @@ export default function PersonRow({person, trailing, ...props}: Props) {
                 <PersonName
                     person={person}
                     color='headerText'
-                    numberOfLines={1}
+                    numberOfLines={2}
                 />
-                <Text
-                    variant='secondary'
-                    color='secondaryText'
-                >
-                    {person.userId}
-                </Text>
+                {person.displayName !== person.userId && <UserIdText userId={person.userId} />}
             </View>
             {trailing}
         </Touchable>

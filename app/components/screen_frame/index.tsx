@@ -1,9 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
 import Header from '@components/header';
+import {useEscapeKey} from '@hooks/escape_key';
 
 import type {MainNavigation} from '@typings/navigation';
 
@@ -21,10 +22,11 @@ const styles = StyleSheet.create({
     screen: {flex: 1},
 });
 
-/** A stack screen under a header with a back button. `title` also names the browser tab. */
+/** A stack screen under a header with a back button, which Escape also presses. `title` also names the browser tab. */
 export default function ScreenFrame({title, subtitle, hasBottomBar = false, testID, children}: ScreenFrameProps) {
     const navigation = useNavigation<MainNavigation>();
     useEffect(() => navigation.setOptions({title}), [navigation, title]);
+    useEscapeKey(useIsFocused(), () => navigation.goBack());
 
     return (
         <SafeAreaView

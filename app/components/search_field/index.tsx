@@ -6,6 +6,7 @@ import BareInput from '@components/bare_input';
 import Icon from '@components/icon';
 import IconButton from '@components/icon_button';
 import {MIN_TARGET_SIZE, RADIUS} from '@constants/layout';
+import {MAX_BAR_FONT_SCALE} from '@constants/typography';
 import {createStylesHook} from '@context/theme';
 
 type Props = {
@@ -60,6 +61,7 @@ export default function SearchField({label, value, onChangeText, autoFocus = fal
                 autoComplete='off'
                 autoCorrect={false}
                 enterKeyHint='search'
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 style={styles.input}
             />
             {value !== '' && (

@@ -1,10 +1,11 @@
 import {useState, type ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import BareInput, {type BareInputProps} from '@components/bare_input';
 import Text from '@components/text';
-import {RADIUS} from '@constants/layout';
+import {MIN_TARGET_SIZE, RADIUS} from '@constants/layout';
 import {TYPOGRAPHY} from '@constants/typography';
+import {useFontScale, useHasLargeText} from '@context/font_scale';
 import {createStylesHook} from '@context/theme';
 import {useAnnouncement} from '@hooks/announcement';
 
@@ -33,15 +34,16 @@ const useStyles = createStylesHook((theme) => ({
     invalidFrame: {borderColor: theme.errorText, outlineColor: theme.errorText},
     label: {position: 'absolute', top: 11, left: 16, right: 16, pointerEvents: 'none'},
     floatingLabel: {top: LABEL_TOP},
+    shortLabel: {right: MIN_TARGET_SIZE},
     input: {flex: 1, minHeight: 46, paddingHorizontal: 16, paddingBottom: 4},
     multilineInput: {minHeight: 64, paddingTop: 2, textAlignVertical: 'top'},
 }));
 
 export default function TextField({label, error, hint, trailing, placeholder, onBlur, ...props}: TextFieldProps) {
     const styles = useStyles();
-    const {fontScale} = useWindowDimensions();
+    const fontScale = useFontScale();
     const [isFocused, setIsFocused] = useState(false);
-    const isLabelFloating = isFocused || props.value !== '';
+    const isLabelFloating = useHasLargeText() || isFocused || props.value !== '';
     const paddingTop = LABEL_TOP + (TYPOGRAPHY.caption.lineHeight * fontScale);
     useAnnouncement(error);
 
@@ -65,7 +67,7 @@ export default function TextField({label, error, hint, trailing, placeholder, on
                 />
                 <View
                     aria-hidden={true}
-                    style={[styles.label, isLabelFloating && styles.floatingLabel]}
+                    style={[styles.label, isLabelFloating && styles.floatingLabel, Boolean(trailing) && styles.shortLabel]}
                 >
                     <Text
                         variant={isLabelFloating ? 'caption' : 'body'}

@@ -1,15 +1,14 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
 
 import {changePassword} from '@actions/remote/password';
 import Card from '@components/card';
 import Dialog from '@components/dialog';
 import DiscardGuard from '@components/discard_guard';
 import FormScrollView from '@components/form_scroll_view';
-import Header from '@components/header';
 import NewPasswordFields from '@components/new_password_fields';
 import {useNewPasswordForm} from '@components/new_password_fields/form';
+import ScreenFrame from '@components/screen_frame';
 import SubmitBar from '@components/submit_bar';
 import SwitchRow from '@components/switch_row';
 import {useSession} from '@context/session';
@@ -18,10 +17,6 @@ import {COMMON_MESSAGES} from '@i18n/common_messages';
 import {SIGN_IN_MESSAGES} from '@i18n/sign_in_messages';
 
 import type {MainScreenProps} from '@typings/navigation';
-
-const styles = StyleSheet.create({
-    screen: {flex: 1},
-});
 
 export default function ChangePassword({navigation}: MainScreenProps<'ChangePassword'>) {
     const intl = useIntl();
@@ -37,14 +32,11 @@ export default function ChangePassword({navigation}: MainScreenProps<'ChangePass
     });
 
     return (
-        <View
-            style={styles.screen}
+        <ScreenFrame
+            title={intl.formatMessage(SIGN_IN_MESSAGES.changePassword)}
+            hasBottomBar={true}
             testID='change_password.screen'
         >
-            <Header
-                title={intl.formatMessage(SIGN_IN_MESSAGES.changePassword)}
-                onBack={() => navigation.goBack()}
-            />
             <FormScrollView>
                 <NewPasswordFields
                     form={form}
@@ -74,6 +66,6 @@ export default function ChangePassword({navigation}: MainScreenProps<'ChangePass
                     onClose={() => navigation.goBack()}
                 />
             )}
-        </View>
+        </ScreenFrame>
     );
 }

@@ -1,5 +1,7 @@
 import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
 
+import {HOME_TAB_PATHS, MAIN_STACK_PATHS, SIGN_IN_PATHS} from './screen_paths';
+
 import type {MainStackParams, SignInStackParams} from '@typings/navigation';
 
 // These match `scheme` and `experiments.baseUrl` in app.json.
@@ -10,10 +12,7 @@ export const SIGN_IN_LINKING: LinkingOptions<SignInStackParams> = {
     prefixes: PREFIXES,
     config: {
         path: BASE_PATH,
-        screens: {
-            ServerSelect: 'server',
-            SignIn: 'sign-in',
-        },
+        screens: SIGN_IN_PATHS,
     },
 };
 
@@ -37,41 +36,6 @@ export const MAIN_LINKING: LinkingOptions<MainStackParams> = {
     config: {
         path: BASE_PATH,
         initialRouteName: 'Home',
-        screens: {
-            Home: {screens: {Chats: 'chats', Settings: 'settings'}},
-            Room: 'rooms/:roomId',
-            RoomDetails: 'rooms/:roomId/details',
-            EditRoom: 'rooms/:roomId/details/edit',
-            RoomMembers: 'rooms/:roomId/details/members',
-            RoomMember: 'rooms/:roomId/details/members/:userId',
-            RoomRequests: 'rooms/:roomId/details/requests',
-            RoomBans: 'rooms/:roomId/details/banned',
-            RoomInvite: 'rooms/:roomId/details/invite',
-            GuestInvite: 'rooms/:roomId/details/invite/guest',
-            RoomNotifications: 'rooms/:roomId/details/notifications',
-            RoomPins: 'rooms/:roomId/pins',
-            RoomSecurity: 'rooms/:roomId/details/security',
-            NewPoll: 'rooms/:roomId/new-poll',
-            RoomSearch: 'rooms/:roomId/search',
-            Search: 'search',
-            RoomDirectory: 'directory',
-            Call: 'call',
-            ChangePassword: 'change-password',
-            NewRoom: 'new-room',
-            NewDirectMessage: 'new-dm',
-            JoinRoom: 'join',
-            VerifyDevice: 'verify',
-            Sessions: 'sessions',
-            LinkDevice: 'add-device',
-            EnterRecoveryKey: 'recovery/enter',
-            SetUpRecoveryKey: 'recovery/set-up',
-            ResetIdentity: 'recovery/reset',
-            Admin: 'admin/:tab',
-            AdminNewUser: 'admin/users/new',
-            AdminUser: 'admin/users/:userId',
-            AdminUserRooms: 'admin/users/:userId/rooms',
-            AdminRoom: 'admin/rooms/:roomId',
-            AdminRoomMembers: 'admin/rooms/:roomId/members',
-        },
+        screens: {Home: {screens: HOME_TAB_PATHS}, ...MAIN_STACK_PATHS},
     },
 };

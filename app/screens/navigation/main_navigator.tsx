@@ -18,7 +18,6 @@ import Sessions from '@encryption/sessions/screens/sessions';
 import VerificationDialog from '@encryption/verification/components/verification_dialog';
 import VerifyDevice from '@encryption/verification/screens/verify_device';
 import {useIsGuest} from '@hooks/is_guest';
-import {useIsWideLayout} from '@hooks/wide_layout';
 import NotificationEffects from '@notifications/components/notification_effects';
 import NewPoll from '@polls/screens/new_poll';
 import ChangePassword from '@screens/change_password';
@@ -41,7 +40,7 @@ import MessageSearch from '@search/screens/message_search';
 import RoomSearch from '@search/screens/message_search/room_search';
 
 import MainNavigationRoot from './main_navigation_root';
-import {renderScreenLayout, STACK_SCREEN_OPTIONS} from './screen_defaults';
+import {renderScreenLayout, useStackScreenOptions} from './screen_defaults';
 import SplitLayout from './split_layout';
 
 import type {MainStackParams} from '@typings/navigation';
@@ -49,13 +48,13 @@ import type {MainStackParams} from '@typings/navigation';
 const Stack = createStackNavigator<MainStackParams>();
 
 export default function MainNavigator() {
-    const isWide = useIsWideLayout();
+    const screenOptions = useStackScreenOptions();
     const isGuest = useIsGuest();
 
     return (
         <MainNavigationRoot>
             <Stack.Navigator
-                screenOptions={{...STACK_SCREEN_OPTIONS, ...isWide && {animation: 'none'}}}
+                screenOptions={screenOptions}
                 screenLayout={renderScreenLayout}
                 layout={({state, navigation, children}) => (
                     <CallLayout

@@ -1,12 +1,16 @@
 import {useIsFocused} from '@react-navigation/native';
-import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
+import {Platform, StyleSheet, type ViewStyle} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import ErrorBoundary from '@components/error_boundary';
+import {useIsWideLayout} from '@hooks/wide_layout';
+
+import FocusScope from './focus_scope';
 
 import type {StackNavigationOptions} from '@react-navigation/stack';
 import type {PropsWithChildren} from 'react';
 
-export const STACK_SCREEN_OPTIONS: StackNavigationOptions = {
+const STACK_SCREEN_OPTIONS: StackNavigationOptions = {
     headerShown: false,
 
     // Without `flex`, a card on the web grows to the height of its content, and lists mount every row.
@@ -21,13 +25,20 @@ const styles = StyleSheet.create({
     covered: {visibility: 'hidden'} as ViewStyle,
 });
 
+/** Screens slide in, except beside the sidebar and for people who have asked for reduced motion. */
+export function useStackScreenOptions(): StackNavigationOptions {
+    const isWide = useIsWideLayout();
+    const prefersReducedMotion = useReducedMotion();
+    return isWide || prefersReducedMotion ? {...STACK_SCREEN_OPTIONS, animation: 'none'} : STACK_SCREEN_OPTIONS;
+}
+
 function ScreenLayout({children}: PropsWithChildren) {
     // On the web a covered screen or tab stays in the document, where its controls would still take keyboard focus.
     const isCovered = !useIsFocused() && Platform.OS === 'web';
     return (
-        <View style={[styles.screen, isCovered && styles.covered]}>
+        <FocusScope style={[styles.screen, isCovered && styles.covered]}>
             <ErrorBoundary>{children}</ErrorBoundary>
-        </View>
+        </FocusScope>
     );
 }
 

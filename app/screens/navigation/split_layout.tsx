@@ -6,6 +6,7 @@ import {View} from 'react-native';
 
 import ErrorBoundary from '@components/error_boundary';
 import {SIDEBAR_WIDTH} from '@constants/layout';
+import {useContainerScale} from '@context/font_scale';
 import {createStylesHook} from '@context/theme';
 import {useIsWideLayout} from '@hooks/wide_layout';
 import TabBar from '@screens/home/tab_bar';
@@ -22,13 +23,14 @@ type Props = {
 
 const useStyles = createStylesHook((theme) => ({
     panes: {flex: 1, flexDirection: 'row'},
-    sidebar: {width: SIDEBAR_WIDTH, borderEndWidth: 1, borderColor: theme.divider},
+    sidebar: {maxWidth: '48%', borderEndWidth: 1, borderColor: theme.divider},
     content: {flex: 1, overflow: 'hidden'},
 }));
 
 export default function SplitLayout({state, onSelectTab, children}: Props) {
     const styles = useStyles();
     const isWide = useIsWideLayout();
+    const sidebarWidth = SIDEBAR_WIDTH * useContainerScale();
     const [homeRoute, openRoute] = state.routes;
     const tab = findTab(homeRoute && getFocusedRouteNameFromRoute(homeRoute));
     const openRoomId = openRoute?.params && 'roomId' in openRoute.params ? openRoute.params.roomId : undefined;
@@ -36,7 +38,7 @@ export default function SplitLayout({state, onSelectTab, children}: Props) {
     return (
         <View style={styles.panes}>
             {isWide && (
-                <View style={styles.sidebar}>
+                <View style={[styles.sidebar, {width: sidebarWidth}]}>
                     <ErrorBoundary key={tab.name}><tab.Content openRoomId={openRoomId} /></ErrorBoundary>
                     <TabBar
                         activeName={tab.name}

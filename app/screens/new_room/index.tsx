@@ -2,15 +2,14 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect, useState} from 'react';
 import {FormProvider, useController, useForm, useWatch} from 'react-hook-form';
 import {defineMessage, useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
 
 import {createRoom} from '@actions/remote/rooms';
 import {MAX_INVITEES_PER_REQUEST} from '@chancery/protocol/limits';
 import DiscardGuard from '@components/discard_guard';
 import FormScrollView from '@components/form_scroll_view';
-import Header from '@components/header';
 import PeoplePicker from '@components/people_picker';
 import RoomFields from '@components/room_fields';
+import ScreenFrame from '@components/screen_frame';
 import SubmitBar from '@components/submit_bar';
 import {useSession} from '@context/session';
 import {useAction} from '@hooks/action';
@@ -24,10 +23,6 @@ import type {MainScreenProps} from '@typings/navigation';
 import type {CreatedRoom} from '@typings/rooms';
 
 const EXCLUDED_INVITEE_MESSAGE = defineMessage({id: 'new_room.excluded_invitee', defaultMessage: 'To invite external people, turn on “Allow people from other organisations”.'});
-
-const styles = StyleSheet.create({
-    screen: {flex: 1},
-});
 
 export default function NewRoom({navigation}: MainScreenProps<'NewRoom'>) {
     const intl = useIntl();
@@ -58,14 +53,11 @@ export default function NewRoom({navigation}: MainScreenProps<'NewRoom'>) {
     });
 
     return (
-        <View
-            style={styles.screen}
+        <ScreenFrame
+            title={intl.formatMessage({id: 'new_room.title', defaultMessage: 'New room'})}
+            hasBottomBar={true}
             testID='new_room.screen'
         >
-            <Header
-                title={intl.formatMessage({id: 'new_room.title', defaultMessage: 'New room'})}
-                onBack={() => navigation.goBack()}
-            />
             <FormScrollView>
                 <FormProvider {...form}><RoomFields /></FormProvider>
                 <AccessOptions control={control} />
@@ -89,6 +81,6 @@ export default function NewRoom({navigation}: MainScreenProps<'NewRoom'>) {
                     onClose={() => setCreatedRoom({...createdRoom, failedInvites: []})}
                 />
             )}
-        </View>
+        </ScreenFrame>
     );
 }

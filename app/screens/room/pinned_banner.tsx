@@ -8,6 +8,7 @@ import Icon from '@components/icon';
 import IconButton from '@components/icon_button';
 import Text from '@components/text';
 import Touchable from '@components/touchable';
+import {MAX_BAR_FONT_SCALE} from '@constants/typography';
 import {useSession} from '@context/session';
 import {createStylesHook} from '@context/theme';
 import {useLiveQuery} from '@hooks/live_query';
@@ -41,6 +42,7 @@ function PinExcerpt({roomId, pin}: Props & {pin: Pin}) {
         <Text
             variant='secondary'
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
             {formatExcerpt(intl, pin.message, isLoading)}
         </Text>
@@ -85,6 +87,7 @@ export default function PinnedBanner({roomId}: Props) {
                     <Text
                         variant='captionStrong'
                         color='link'
+                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                     >
                         {intl.formatMessage(
                             {id: 'pins.banner', defaultMessage: '{count, plural, one {Pinned message} other {Pinned message {number} of #}}'},

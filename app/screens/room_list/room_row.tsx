@@ -10,6 +10,7 @@ import Text from '@components/text';
 import Touchable from '@components/touchable';
 import {BADGE_DELAY_MS} from '@constants/read_state';
 import {MAX_BAR_FONT_SCALE} from '@constants/typography';
+import {useHasLargeText} from '@context/font_scale';
 import {createStylesHook} from '@context/theme';
 import {useContextMenuTrigger} from '@hooks/context_menu_trigger';
 import {useDebouncedValue} from '@hooks/debounced_value';
@@ -43,7 +44,7 @@ const useStyles = createStylesHook((theme) => ({
     line: {flexDirection: 'row', alignItems: 'center', gap: 4},
     name: {flexShrink: 1},
     time: {flexShrink: 0, marginStart: 'auto', paddingStart: 4},
-    avatarCorner: {position: 'absolute', top: 5, start: 0, width: TEXT_INSET - 5, alignItems: 'flex-end'},
+    avatarCorner: {position: 'absolute', top: '50%', marginTop: -31, start: 0, width: TEXT_INSET - 5, alignItems: 'flex-end'},
     inviteActions: {paddingStart: TEXT_INSET, paddingEnd: 16, paddingBottom: 12},
     divider: {position: 'absolute', start: TEXT_INSET, end: 0, bottom: 0, height: StyleSheet.hairlineWidth, backgroundColor: theme.divider},
 }));
@@ -51,6 +52,7 @@ const useStyles = createStylesHook((theme) => ({
 function RoomRow({room, isOpen, hasOpenMenu, currentDayTs, onOpen, onOpenMenu}: Props) {
     const intl = useIntl();
     const styles = useStyles();
+    const hasLargeText = useHasLargeText();
     const [isHovered, setIsHovered] = useState(false);
     const isUnread = isRoomUnread(room);
     const hasStayedUnread = useDebouncedValue(isOpen && isUnread, BADGE_DELAY_MS);
@@ -84,7 +86,7 @@ function RoomRow({room, isOpen, hasOpenMenu, currentDayTs, onOpen, onOpenMenu}: 
                         <Text
                             variant='bodyStrong'
                             color='headerText'
-                            numberOfLines={1}
+                            numberOfLines={hasLargeText ? 2 : 1}
                             style={styles.name}
                             testID='room_list.row.name'
                         >

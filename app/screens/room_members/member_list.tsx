@@ -7,6 +7,7 @@ import EmptyState from '@components/empty_state';
 import LoadingState from '@components/loading_state';
 import SearchLayout from '@components/search_layout';
 import {useSession} from '@context/session';
+import {useDebouncedValue} from '@hooks/debounced_value';
 import {useLiveQuery} from '@hooks/live_query';
 import {observeHasAllMembers, observeMembers} from '@queries/room_members';
 import {searchMembers} from '@utils/member_search';
@@ -21,6 +22,9 @@ type Props = {
     group: MemberGroup;
 };
 
+/** A notice during a quick load would only shift the list. */
+const NOTICE_DELAY_MS = 1_000;
+
 const INCOMPLETE_MESSAGES = defineMessages({
     loading: {id: 'room_members.loading', defaultMessage: 'Loading the rest of the list…'},
     offline: {id: 'room_members.offline', defaultMessage: "Some people may be missing until you're back online."},
@@ -33,6 +37,8 @@ export default function MemberList({details, group: {memberships, emptyState}}: 
     const isOffline = useStore(session.store, (state) => state.connectionState === 'offline');
     const {data: members} = useLiveQuery(useMemo(() => observeMembers(session, roomId, memberships), [session, roomId, memberships]));
     const {data: hasAllMembers} = useLiveQuery(useMemo(() => observeHasAllMembers(session, roomId), [session, roomId]));
+    const isIncomplete = hasAllMembers === false;
+    const hasStayedIncomplete = useDebouncedValue(isIncomplete, NOTICE_DELAY_MS);
     const [term, setTerm] = useState('');
     const searchTerm = useDeferredValue(term.trim());
     const matches = useMemo(() => members && searchMembers(members, searchTerm), [members, searchTerm]);
@@ -43,7 +49,7 @@ export default function MemberList({details, group: {memberships, emptyState}}: 
             label={intl.formatMessage({id: 'room_members.search', defaultMessage: 'Search by name or user ID'})}
             value={term}
             onChangeText={setTerm}
-            banner={hasAllMembers === false && (
+            banner={isIncomplete && hasStayedIncomplete && (
                 <Banner message={intl.formatMessage(isOffline ? INCOMPLETE_MESSAGES.offline : INCOMPLETE_MESSAGES.loading)} />
             )}
         >

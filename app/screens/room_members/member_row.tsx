@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import Icon from '@components/icon';
 import PersonRow from '@components/person_row';
-import Text from '@components/text';
+import Tag from '@components/tag';
 import {useSession} from '@context/session';
 import {NON_MEMBER_MESSAGES, ROLE_MESSAGES, ROOM_MESSAGES} from '@i18n/room_messages';
 import {getMemberPermissions} from '@utils/room_permissions';
@@ -50,14 +50,7 @@ export default function MemberRow({details: {room: {roomId}, settings}, member, 
                                 label={intl.formatMessage(ROOM_MESSAGES.unverifiedDevices)}
                             />
                         )}
-                        {statusMessage && (
-                            <Text
-                                variant='secondary'
-                                color='secondaryText'
-                            >
-                                {intl.formatMessage(statusMessage)}
-                            </Text>
-                        )}
+                        {statusMessage && <Tag label={intl.formatMessage(statusMessage)} />}
                     </>
                 )}
             />

@@ -34,7 +34,7 @@ const useStyles = createStylesHook((theme) => ({
         borderBottomColor: theme.divider,
     },
     message: {flex: 1, justifyContent: 'center', gap: 2, paddingHorizontal: 16, paddingVertical: 12},
-    heading: {flexDirection: 'row', alignItems: 'center', gap: 8},
+    heading: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
 }));
 
 export default function PinRow({roomId, pin: {key, message}, onPress, onUnpin}: Props) {

@@ -6,6 +6,8 @@ import {fetchProfile} from '@actions/remote/users';
 import {parseUserId} from '@chancery/protocol/identifiers';
 import IconButton from '@components/icon_button';
 import Text from '@components/text';
+import UserIdText from '@components/user_id_text';
+import {useHasLargeText} from '@context/font_scale';
 import {useSession} from '@context/session';
 import {changeProfileAvatar} from '@files/actions/avatars';
 import AvatarEditor from '@files/components/avatar_editor';
@@ -17,12 +19,16 @@ import type {PickedFile} from '@typings/platform/files';
 
 const styles = StyleSheet.create({
     block: {flexDirection: 'row', alignItems: 'center', padding: 16, paddingEnd: 4},
+    stackedBlock: {flexDirection: 'column', alignItems: 'flex-start', gap: 12},
     texts: {flex: 1, marginStart: 16},
+    stackedTexts: {alignSelf: 'stretch'},
+    stackedButton: {position: 'absolute', top: 22, end: 4},
 });
 
 export default function ProfileBlock() {
     const intl = useIntl();
     const session = useSession();
+    const hasLargeText = useHasLargeText();
     const {userId} = session.account;
     const [isEditing, setIsEditing] = useState(false);
     const {data: profile, refetch} = useRemoteQuery(['profile', userId], () => fetchProfile(session, userId));
@@ -35,7 +41,7 @@ export default function ProfileBlock() {
     };
 
     return (
-        <View style={styles.block}>
+        <View style={[styles.block, hasLargeText && styles.stackedBlock]}>
             <AvatarEditor
                 label={intl.formatMessage({id: 'settings.change_avatar', defaultMessage: 'Change profile picture'})}
                 name={name}
@@ -43,7 +49,7 @@ export default function ProfileBlock() {
                 size={56}
                 changeAvatar={changeAvatar}
             />
-            <View style={styles.texts}>
+            <View style={hasLargeText ? styles.stackedTexts : styles.texts}>
                 <Text
                     variant='header'
                     color='headerText'
@@ -51,20 +57,19 @@ export default function ProfileBlock() {
                 >
                     {name}
                 </Text>
-                <Text
-                    variant='secondary'
-                    color='secondaryText'
+                <UserIdText
+                    userId={userId}
                     selectable={true}
-                >
-                    {userId}
-                </Text>
+                />
             </View>
-            <IconButton
-                icon='pencil-outline'
-                variant='muted'
-                label={intl.formatMessage({id: 'settings.change_name', defaultMessage: 'Change name'})}
-                onPress={() => setIsEditing(true)}
-            />
+            <View style={hasLargeText && styles.stackedButton}>
+                <IconButton
+                    icon='pencil-outline'
+                    variant='muted'
+                    label={intl.formatMessage({id: 'settings.change_name', defaultMessage: 'Change name'})}
+                    onPress={() => setIsEditing(true)}
+                />
+            </View>
             {isEditing && (
                 <ProfileNameDialog
                     currentName={name}

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
@@ -29,6 +30,7 @@ type Props = SignInState & {
 export default function SignIn({server, reason, userId, sso, invitedEmail}: Props) {
     const intl = useIntl();
     const runtime = useRuntime();
+    const navigation = useNavigation();
     const [isSignOutOpen, setIsSignOutOpen] = useState(false);
     const [selectedMethod, setSelectedMethod] = useState<'mailed_code' | 'qr_code' | undefined>(invitedEmail ? 'mailed_code' : undefined);
     const {providers, supportsPassword, supportsCode} = server;
@@ -42,7 +44,14 @@ export default function SignIn({server, reason, userId, sso, invitedEmail}: Prop
     // While a device's data is kept for `userId`, leaving this screen would delete it, which needs a confirmation.
     const returnToServerSelect = userId || sso ? undefined : () => signOut(runtime);
     const clearSelectedMethod = () => setSelectedMethod(undefined);
-    useHardwareBack(selectedMethod ? clearSelectedMethod : returnToServerSelect);
+    const goBack = selectedMethod ? clearSelectedMethod : returnToServerSelect;
+    useHardwareBack(goBack);
+    useEffect(() => navigation.addListener('beforeRemove', (event) => {
+        if (selectedMethod || !goBack) {
+            event.preventDefault();
+        }
+        void goBack?.();
+    }));
 
     if (sso) {
         return <SsoProgress sso={sso} />;

@@ -1,9 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 
+import {isUserId} from '@chancery/protocol/identifiers';
 import Avatar from '@components/avatar';
 import Icon from '@components/icon';
 import Text from '@components/text';
 import Touchable from '@components/touchable';
+import UserIdText from '@components/user_id_text';
 
 import type {ReactNode} from 'react';
 
@@ -36,19 +38,21 @@ export default function ListRow({title, subtitle, avatarUrl, tags, ...props}: Pr
                 <View style={styles.titleLine}>
                     <Text
                         color='headerText'
-                        numberOfLines={1}
+                        numberOfLines={2}
                         style={styles.title}
                     >
                         {title}
                     </Text>
                     {tags}
                 </View>
-                <Text
-                    variant='secondary'
-                    color='secondaryText'
-                >
-                    {subtitle}
-                </Text>
+                {isUserId(subtitle) ? <UserIdText userId={subtitle} /> : (
+                    <Text
+                        variant='secondary'
+                        color='secondaryText'
+                    >
+                        {subtitle}
+                    </Text>
+                )}
             </View>
         </>
     );

@@ -8,6 +8,8 @@ import Button from '@components/button';
 import PersonName from '@components/person_name';
 import Text from '@components/text';
 import {RADIUS} from '@constants/layout';
+import {MAX_BAR_FONT_SCALE} from '@constants/typography';
+import {useHasLargeText} from '@context/font_scale';
 import {useSession} from '@context/session';
 import {createStylesHook} from '@context/theme';
 import {useAnnouncement} from '@hooks/announcement';
@@ -32,13 +34,15 @@ const useStyles = createStylesHook((theme) => ({
         borderColor: theme.border,
         backgroundColor: theme.raisedSurface,
     },
-    row: {flexDirection: 'row', alignItems: 'center', gap: 12},
+    row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: 12},
     texts: {flex: 1},
+    largeTexts: {minWidth: '70%'},
 }));
 
 export default function IncomingCallCard({ring, onVerify}: Props) {
     const intl = useIntl();
     const styles = useStyles();
+    const hasLargeText = useHasLargeText();
     const session = useSession();
     const isUnverified = useStore(session.store, (state) => state.trust?.isVerified === false);
     const description = ring.isVideo ? intl.formatMessage({id: 'calls.incoming.video', defaultMessage: 'Incoming video call'}) : intl.formatMessage({id: 'calls.incoming', defaultMessage: 'Incoming call'});
@@ -57,12 +61,16 @@ export default function IncomingCallCard({ring, onVerify}: Props) {
                 />
                 <View
                     role='alert'
-                    style={styles.texts}
+                    style={[styles.texts, hasLargeText && styles.largeTexts]}
                 >
-                    <PersonName person={{userId: ring.callerId, displayName: ring.callerName}} />
+                    <PersonName
+                        person={{userId: ring.callerId, displayName: ring.callerName}}
+                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                    />
                     <Text
                         variant='secondary'
                         color='secondaryText'
+                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                     >
                         {description}
                     </Text>

@@ -5,6 +5,7 @@ import Text from '@components/text';
 import Touchable, {type TouchableProps} from '@components/touchable';
 import {MIN_TARGET_SIZE, RADIUS} from '@constants/layout';
 import {MAX_BAR_FONT_SCALE} from '@constants/typography';
+import {useHasLargeText} from '@context/font_scale';
 import {useTheme} from '@context/theme';
 
 const TONES = {
@@ -28,6 +29,7 @@ const LARGE_DIAMETER = 52;
 const styles = StyleSheet.create({
     small: {borderRadius: MIN_TARGET_SIZE / 2, outlineOffset: 2},
     large: {flex: 1, maxWidth: 84, alignItems: 'center', gap: 4, paddingVertical: 8, borderRadius: RADIUS.card},
+    withLargeText: {minWidth: 104},
     circle: {alignItems: 'center', justifyContent: 'center', borderRadius: LARGE_DIAMETER / 2},
     caption: {textAlign: 'center'},
     disabled: {opacity: 0.4},
@@ -35,6 +37,7 @@ const styles = StyleSheet.create({
 
 export default function RoundButton({icon, label, caption, tone = 'neutral', ...props}: Props) {
     const theme = useTheme();
+    const hasLargeCaption = useHasLargeText() && caption !== undefined;
     const {background, foreground} = TONES[tone];
     const diameter = caption ? LARGE_DIAMETER : MIN_TARGET_SIZE;
 
@@ -43,7 +46,7 @@ export default function RoundButton({icon, label, caption, tone = 'neutral', ...
             {...props}
             role='button'
             aria-label={label}
-            style={[caption ? styles.large : styles.small, props.disabled && styles.disabled]}
+            style={[caption ? styles.large : styles.small, hasLargeCaption && styles.withLargeText, props.disabled && styles.disabled]}
         >
             <View style={[styles.circle, {width: diameter, height: diameter, backgroundColor: theme[background]}]}>
                 <Icon

@@ -20,8 +20,8 @@ type Props = {
 };
 
 const styles = StyleSheet.create({
-    footer: {flexDirection: 'row', alignItems: 'center', gap: 8},
-    status: {flex: 1, paddingVertical: 8},
+    footer: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', columnGap: 8},
+    status: {flex: 1, minWidth: 96, paddingVertical: 8},
     button: {marginEnd: -8},
 });
 

@@ -50,7 +50,7 @@ const useStyles = createStylesHook((theme) => ({
         borderRadius: RADIUS.control,
         backgroundColor: theme.surface,
     },
-    focusedInput: {borderColor: theme.link},
+    focusedInput: {borderColor: theme.link, outlineColor: theme.link, outlineWidth: 1},
 }));
 
 export default function Composer({room}: Props) {

@@ -17,7 +17,7 @@ type Props = {
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center', gap: 12},
-    name: {flex: 1},
+    texts: {flex: 1},
 });
 
 export default function ReadersDialog({readers, onClose}: Props) {
@@ -40,13 +40,15 @@ export default function ReadersDialog({readers, onClose}: Props) {
                         avatarUrl={avatarUrl}
                         size={32}
                     />
-                    <Text style={styles.name}>{displayName}</Text>
-                    <Text
-                        variant='secondary'
-                        color='secondaryText'
-                    >
-                        {formatActivityTime(intl, timestamp, currentDayTs)}
-                    </Text>
+                    <View style={styles.texts}>
+                        <Text>{displayName}</Text>
+                        <Text
+                            variant='secondary'
+                            color='secondaryText'
+                        >
+                            {formatActivityTime(intl, timestamp, currentDayTs)}
+                        </Text>
+                    </View>
                 </View>
             ))}
         </Dialog>

@@ -30,6 +30,7 @@ const MESSAGES = defineMessages({
 const useStyles = createStylesHook((theme) => ({
     panel: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         justifyContent: 'center',
         padding: PADDING,
         borderTopLeftRadius: 20,

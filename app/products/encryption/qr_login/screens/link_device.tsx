@@ -1,7 +1,7 @@
 import {useIntl} from 'react-intl';
 
 import Button from '@components/button';
-import Header from '@components/header';
+import ScreenFrame from '@components/screen_frame';
 import StepView from '@components/step_view';
 import {useSession} from '@context/session';
 import {SESSION_MESSAGES} from '@encryption/sessions/messages';
@@ -16,11 +16,10 @@ export default function LinkDevice({navigation}: MainScreenProps<'LinkDevice'>) 
     const intl = useIntl();
     const session = useSession();
     return (
-        <>
-            <Header
-                title={intl.formatMessage(SESSION_MESSAGES.linkDevice)}
-                onBack={() => navigation.goBack()}
-            />
+        <ScreenFrame
+            title={intl.formatMessage(SESSION_MESSAGES.linkDevice)}
+            testID='link_device.screen'
+        >
             <QrLoginFlow
                 title={intl.formatMessage({id: 'link_device.title', defaultMessage: 'Sign in on a new device'})}
                 directions={intl.formatMessage(
@@ -41,6 +40,6 @@ export default function LinkDevice({navigation}: MainScreenProps<'LinkDevice'>) 
                     />
                 </StepView>
             </QrLoginFlow>
-        </>
+        </ScreenFrame>
     );
 }

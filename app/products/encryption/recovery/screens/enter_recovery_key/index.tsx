@@ -2,11 +2,11 @@ import {useIntl} from 'react-intl';
 import {useStore} from 'zustand';
 
 import Button from '@components/button';
+import ScreenFrame from '@components/screen_frame';
 import StepView from '@components/step_view';
 import TextField from '@components/text_field';
 import {useSession} from '@context/session';
 import {verifyWithRecoveryKey} from '@encryption/recovery/actions';
-import RecoveryFrame from '@encryption/recovery/components/recovery_frame';
 import {RECOVERY_MESSAGES} from '@encryption/recovery/messages';
 import {useSingleFieldForm} from '@hooks/single_field_form';
 
@@ -26,7 +26,7 @@ export default function EnterRecoveryKey({navigation}: MainScreenProps<'EnterRec
     });
 
     return (
-        <RecoveryFrame
+        <ScreenFrame
             title={intl.formatMessage(RECOVERY_MESSAGES.recoveryKey)}
             testID='enter_recovery_key.screen'
         >
@@ -60,6 +60,6 @@ export default function EnterRecoveryKey({navigation}: MainScreenProps<'EnterRec
                     onPress={() => navigation.replace(hasIdentityKeys ? 'SetUpRecoveryKey' : 'ResetIdentity')}
                 />
             </StepView>
-        </RecoveryFrame>
+        </ScreenFrame>
     );
 }

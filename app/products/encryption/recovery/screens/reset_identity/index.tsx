@@ -4,10 +4,10 @@ import Banner from '@components/banner';
 import Button from '@components/button';
 import Card from '@components/card';
 import OptionRow from '@components/option_row';
+import ScreenFrame from '@components/screen_frame';
 import StepView from '@components/step_view';
 import {useSession} from '@context/session';
 import {resetIdentity} from '@encryption/recovery/actions';
-import RecoveryFrame from '@encryption/recovery/components/recovery_frame';
 import {RECOVERY_MESSAGES} from '@encryption/recovery/messages';
 import {useAction} from '@hooks/action';
 
@@ -26,7 +26,7 @@ export default function ResetIdentity({navigation}: MainScreenProps<'ResetIdenti
     };
 
     return (
-        <RecoveryFrame
+        <ScreenFrame
             title={intl.formatMessage(RECOVERY_MESSAGES.resetIdentity)}
             testID='reset_identity.screen'
         >
@@ -63,6 +63,6 @@ export default function ResetIdentity({navigation}: MainScreenProps<'ResetIdenti
                     onPress={confirmReset}
                 />
             </StepView>
-        </RecoveryFrame>
+        </ScreenFrame>
     );
 }

@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {useIntl} from 'react-intl';
 
 import Button from '@components/button';
+import ScreenFrame from '@components/screen_frame';
 import StepView from '@components/step_view';
-import RecoveryFrame from '@encryption/recovery/components/recovery_frame';
 import {RECOVERY_MESSAGES} from '@encryption/recovery/messages';
 
 import IntroductionStep from './introduction_step';
@@ -18,7 +18,7 @@ export default function SetUpRecoveryKey({navigation}: MainScreenProps<'SetUpRec
     const [step, setStep] = useState<Step>({name: 'introduction'});
 
     return (
-        <RecoveryFrame
+        <ScreenFrame
             title={intl.formatMessage(RECOVERY_MESSAGES.recoveryKey)}
             testID='set_up_recovery_key.screen'
         >
@@ -42,6 +42,6 @@ export default function SetUpRecoveryKey({navigation}: MainScreenProps<'SetUpRec
                     />
                 </StepView>
             )}
-        </RecoveryFrame>
+        </ScreenFrame>
     );
 }

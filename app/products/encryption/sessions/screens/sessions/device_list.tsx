@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 
 import Banner from '@components/banner';
@@ -26,7 +25,6 @@ type Props = {
 export default function DeviceList({devices, onVerifyThisDevice, onChange}: Props) {
     const intl = useIntl();
     const session = useSession();
-    const insets = useSafeAreaInsets();
     const trust = useStore(session.store, (state) => state.trust);
     const [selectedDevice, setSelectedDevice] = useState<OwnDevice>();
     const verifyAction = useAction(requestDeviceVerification);
@@ -43,7 +41,7 @@ export default function DeviceList({devices, onVerifyThisDevice, onChange}: Prop
     };
 
     return (
-        <FormScrollView contentStyle={{paddingBottom: insets.bottom + 16}}>
+        <FormScrollView>
             <Text color='secondaryText'>
                 {intl.formatMessage({id: 'sessions.introduction', defaultMessage: "These devices are signed in to your account. Sign out any that you don't recognise or no longer use."})}
             </Text>

@@ -1,11 +1,10 @@
 import {useEffect} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
 import ErrorState from '@components/error_state';
-import Header from '@components/header';
 import LoadingState from '@components/loading_state';
+import ScreenFrame from '@components/screen_frame';
 import {useSession} from '@context/session';
 import {fetchOwnDevices} from '@encryption/sessions/actions';
 import {SESSION_MESSAGES} from '@encryption/sessions/messages';
@@ -16,10 +15,6 @@ import DeviceList from './device_list';
 import type {MainScreenProps} from '@typings/navigation';
 
 const REFRESH_INTERVAL_MS = 15_000;
-
-const styles = StyleSheet.create({
-    screen: {flex: 1},
-});
 
 export default function Sessions({navigation}: MainScreenProps<'Sessions'>) {
     const intl = useIntl();
@@ -35,14 +30,10 @@ export default function Sessions({navigation}: MainScreenProps<'Sessions'>) {
     }, [refetch, isFlowDone, isVerified]);
 
     return (
-        <View
-            style={styles.screen}
+        <ScreenFrame
+            title={intl.formatMessage(SESSION_MESSAGES.title)}
             testID='sessions.screen'
         >
-            <Header
-                title={intl.formatMessage(SESSION_MESSAGES.title)}
-                onBack={() => navigation.goBack()}
-            />
             {devices && (
                 <DeviceList
                     devices={devices}
@@ -56,6 +47,6 @@ export default function Sessions({navigation}: MainScreenProps<'Sessions'>) {
                     onRetry={refetch}
                 />
             ))}
-        </View>
+        </ScreenFrame>
     );
 }

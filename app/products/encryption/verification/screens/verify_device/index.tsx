@@ -90,6 +90,8 @@ export default function VerifyDevice({navigation}: Props) {
     const trust = useStore(store, (state) => state.trust);
     const isFlowDone = useStore(store, (state) => state.verification?.step.name === 'done');
     const canSkip = !trust?.isVerified || isFirstDevice(trust);
+    const title = intl.formatMessage({id: 'verify_device.title', defaultMessage: 'Verify this device'});
+    useEffect(() => navigation.setOptions({title}), [navigation, title]);
 
     // `VerificationDialog` announces the success.
     useEffect(() => {
@@ -104,7 +106,7 @@ export default function VerifyDevice({navigation}: Props) {
             testID='verify_device.screen'
         >
             <Header
-                title={intl.formatMessage({id: 'verify_device.title', defaultMessage: 'Verify this device'})}
+                title={title}
                 actions={canSkip && (
                     <Button
                         variant='link'
