@@ -87,3 +87,22 @@ test('Enter during an IME composition sends nothing', async ({signInNewUser}) =>
 
     await expect.poll(() => alice.readMessages()).toEqual(['日本']);
 });
+
+test('Escape closes a dialog, then its screen, and focus returns to the control that opened each', async ({signInNewUser}) => {
+    const alice = await signInNewUser('Alice Archer');
+    const {keyboard} = alice.page;
+    await alice.createPrivateRoom('Notes');
+    await alice.getButton('Room details').press('Enter');
+    await expect(alice.getButton('Leave room')).toBeVisible();
+    await keyboard.press('Tab');
+    await expect(alice.getButton('Back')).toBeFocused();
+    await alice.getButton('Leave room').press('Enter');
+    await expect(alice.getButton('Cancel')).toBeFocused();
+
+    await keyboard.press('Escape');
+    await expect(alice.getButton('Leave room')).toBeFocused();
+    await keyboard.press('Escape');
+
+    await expect(alice.getButton('Room details')).toBeFocused();
+    await expect(alice.getButton('Room details')).toHaveCSS('outline-style', 'auto');
+});
