@@ -13,9 +13,14 @@ export default defineConfig({
     resolve: {alias: aliases},
     test: {
         hookTimeout: 120_000,
-        retry: process.env.CI ? 1 : 0,
         testTimeout: 120_000,
         expect: {poll: {interval: 20, timeout: 30_000}},
+
+        // A worker loads the server, the app and the crypto engine once for all its files, so a test must restore any global it changes.
+        isolate: false,
+
+        // Shortens the start of the server processes that tests spawn.
+        env: {NODE_COMPILE_CACHE: path.resolve(import.meta.dirname, '.cache/node')},
 
         // Each test file starts its own servers, and a stock PostgreSQL allows 100 connections.
         maxWorkers: 3,
@@ -29,6 +34,7 @@ export default defineConfig({
                     name: 'schemas',
                     include: ['server/**/*.test.ts', 'test/{administration,federation,scenarios}/*.test.ts'],
                     exclude: ['**/node_modules', 'server/{database,mail,network,rooms/protocol,settings}'],
+                    isolate: true,
                     setupFiles: ['test/interop/schemas/setup.ts'],
                 },
             },

@@ -12,11 +12,23 @@ export type CertificatePaths = {
     keyPath: string;
 };
 
-/** Writes a certificate for `localhost` and the authority that signed it. The authority's private key is discarded. */
-export async function createLocalhostCertificate(outputDirectory: string): Promise<CertificatePaths> {
+let credentials: ReturnType<typeof generateCredentials> | undefined;
+
+/** The authority's private key is discarded. */
+async function generateCredentials() {
     const subject = {organization: 'Chancery development', countryCode: 'XX', state: '-', locality: '-'};
     const ca = await createCA({...subject, validity: VALIDITY_DAYS});
     const {cert, key} = await createCert({ca, domains: ['localhost'], validity: VALIDITY_DAYS});
+    return {authorityCertificate: ca.cert, cert, key};
+}
+
+/**
+ * Writes a certificate for `localhost` and the authority that signed it. Every call in a process writes the same ones, because
+ * OpenSSL tries only one of several trusted authorities with the same subject.
+ */
+export async function createLocalhostCertificate(outputDirectory: string): Promise<CertificatePaths> {
+    credentials ??= generateCredentials();
+    const {authorityCertificate, cert, key} = await credentials;
     const paths = {
         authorityPath: path.join(outputDirectory, 'ca.crt'),
         certificatePath: path.join(outputDirectory, 'server.crt'),
@@ -24,7 +36,7 @@ export async function createLocalhostCertificate(outputDirectory: string): Promi
     };
 
     await mkdir(outputDirectory, {recursive: true});
-    await writeFile(paths.authorityPath, ca.cert);
+    await writeFile(paths.authorityPath, authorityCertificate);
     await writeFile(paths.certificatePath, cert);
     await writeFile(paths.keyPath, key, {mode: 0o600});
     return paths;

@@ -1,6 +1,6 @@
 import {rm} from 'node:fs/promises';
 import path from 'node:path';
-import {DatabaseSync} from 'node:sqlite';
+import {DatabaseSync, type StatementSync} from 'node:sqlite';
 
 import type {SqliteDriver} from '@typings/platform/sqlite';
 
@@ -16,6 +16,7 @@ export function createNodeSqliteDriver(directory: string): SqliteDriver {
     return {
         openDatabase: async (name) => {
             const database = new DatabaseSync(path.join(directory, name));
+            const statementsBySql = new Map<string, StatementSync>();
             return {
                 executeScript: async (sql) => {
                     await yieldToEventLoop();
@@ -23,7 +24,9 @@ export function createNodeSqliteDriver(directory: string): SqliteDriver {
                 },
                 executeQuery: async (sql, parameters) => {
                     await yieldToEventLoop();
-                    return database.prepare(sql).all(...parameters) as never[];
+                    const statement = statementsBySql.get(sql) ?? database.prepare(sql);
+                    statementsBySql.set(sql, statement);
+                    return statement.all(...parameters) as never[];
                 },
                 close: async () => database[Symbol.dispose](),
             };

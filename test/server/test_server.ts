@@ -7,6 +7,7 @@ import {createLogger} from '@chancery/server/utils/logger';
 import {createDatabase, dropDatabase} from '../../dev/server/databases.ts';
 
 import {HttpClient, V3} from './http_client.ts';
+import {getNextPassword, getPasswordHash} from './passwords.ts';
 import {findFreePort} from './ports.ts';
 import {startServerProcess} from './server_process.ts';
 import {TestUser} from './test_user.ts';
@@ -53,9 +54,11 @@ export class TestServer extends HttpClient {
 
     /** Creates an account, by default with a unique username and a random password, and signs one device in. */
     async createUser(account: Partial<CreateUserBody> = {}): Promise<TestUser> {
-        const {username = generateName('user'), password = generateName('password')} = account;
-        const userId = await this.services.users.createUser({...account, username, password});
-        const credentials = await this.services.logins.issueCredentials({userId, clientAddress: '127.0.0.1'});
+        const {database, logins, users} = this.services;
+        const {username = generateName('user'), password = getNextPassword()} = account;
+        const passwordHash = await getPasswordHash(password);
+        const userId = await database.runTransaction((transaction) => users.insertUser(transaction, {...account, username, passwordHash}));
+        const credentials = await logins.issueCredentials({userId, clientAddress: '127.0.0.1'});
         return new TestUser(this.url, {...credentials, username, password});
     }
 
