@@ -11,6 +11,7 @@ import {loadHtmlTemplate} from '@chancery/server/utils/templates';
 import {generateToken} from '@chancery/server/utils/tokens';
 
 import {buildProviderEnvironment} from './provider_environment.ts';
+import {createProviderStore} from './provider_store.ts';
 
 import type {IncomingMessage, ServerResponse} from 'node:http';
 import type {Configuration} from 'oidc-provider';
@@ -46,6 +47,7 @@ const renderLoginPage = loadHtmlTemplate<{name: string; hasFailed: boolean}>(new
 function buildConfiguration({id, homeserverUrl, users}: IdentityProviderOptions, clientSecret: string): Configuration {
     const modelNames = ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'Session'];
     return {
+        adapter: createProviderStore,
         clients: [{client_id: CLIENT_ID, client_secret: clientSecret, redirect_uris: [`${homeserverUrl}${SSO_PATH}/${id}/callback`]}],
         claims: {profile: ['name', 'preferred_username'], email: ['email', 'email_verified'], groups: ['groups']},
         cookies: {keys: [generateToken()]},
