@@ -20,7 +20,7 @@ export type StoredRow = MessageRow &
 export type QueuedRow = MessageRow & SendQueueRow;
 
 // Related events follow their target, so the device has them all unless a gap follows the target or the last fetch.
-export const HAS_ALL_RELATIONS_SQL = `(
+const HAS_ALL_RELATIONS_SQL = `(
     coalesce(relations_position, position) IS NOT NULL AND NOT EXISTS (
         SELECT 1 FROM gaps WHERE gaps.room_id = events.room_id AND gaps.position >= coalesce(events.relations_position, events.position)
     )

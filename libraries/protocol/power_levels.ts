@@ -43,12 +43,12 @@ export function readLevel(levels: JsonObject, key: string): number | undefined {
     return Object.hasOwn(levels, key) ? parseLevel(levels[key]) : undefined;
 }
 
-export function getRoomCreator(createEvent: CreateEvent): string {
+function getRoomCreator(createEvent: CreateEvent): string {
     const {creator} = createEvent.content;
     return typeof creator === 'string' && VERSIONS_WITH_CREATOR_FIELD.test(getRoomVersionId(createEvent)) ? creator : createEvent.sender;
 }
 
-export function getPrivilegedCreators(createEvent: CreateEvent): string[] {
+function getPrivilegedCreators(createEvent: CreateEvent): string[] {
     if (VERSIONS_WITHOUT_PRIVILEGED_CREATORS.test(getRoomVersionId(createEvent))) {
         return [];
     }

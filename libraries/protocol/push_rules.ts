@@ -18,7 +18,7 @@ const pushConditionSchema = z.looseObject({
     value: z.union([parameterSchema, z.int(), z.boolean(), z.null()]).optional(),
 });
 
-export const pushActionsSchema = z.
+const pushActionsSchema = z.
     array(z.union([parameterSchema, z.looseObject({set_tweak: parameterSchema, value: z.unknown().optional()})])).
     max(MAX_RULE_ITEMS);
 

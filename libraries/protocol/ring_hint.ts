@@ -14,7 +14,7 @@ export const RING_LIFETIME_MS = 90_000;
 /** Matrix's opaque identifier grammar, which call and party IDs follow. */
 export const callIdSchema = z.string().regex(/^[\w.~-]{1,255}$/);
 
-export const ringHintSchema = z.object({
+const ringHintSchema = z.object({
     call_id: callIdSchema,
 
     /** `start`: an invite. `stop`: an answer, reject or hangup. `none`: other signalling, which notifies nobody. */

@@ -6,7 +6,7 @@ import type {Authentication} from '#accounts/logins';
 import type {Database} from '#database/database';
 
 /** Long enough for the web client to load again over a slow connection. */
-export const LOGIN_TOKEN_LIFETIME_MS = 120_000;
+const LOGIN_TOKEN_LIFETIME_MS = 120_000;
 
 const CONSUME_TOKEN = `
     WITH consumed AS (DELETE FROM login_tokens WHERE token_hash = $1 AND expires_ts > $2 RETURNING user_id, approver_token_hash)

@@ -30,7 +30,7 @@ import type {TestUser} from '../server/test_user.ts';
 
 export type CreateParticipants = () => Promise<{host: TestUser; guest: TestUser}>;
 
-export async function setUserLevel(sender: TestUser, roomId: string, {userId}: {userId: string}, level: number): Promise<void> {
+async function setUserLevel(sender: TestUser, roomId: string, {userId}: {userId: string}, level: number): Promise<void> {
     const content = await getState(sender, roomId, 'm.room.power_levels');
     await setState(sender, roomId, 'm.room.power_levels', {...content, users: {...content.users, [userId]: level}});
 }

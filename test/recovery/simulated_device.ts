@@ -17,7 +17,7 @@ import type {ActionResult} from '@utils/errors';
 export const SYNC_MARKER_TYPE = 'org.example.sync_marker';
 
 /** Long enough for several consecutive back-offs. */
-export const POLL_OPTIONS = {interval: 100, timeout: 180_000};
+const POLL_OPTIONS = {interval: 100, timeout: 180_000};
 
 /** A headless app whose requests can reach the server and then lose their response. */
 export class SimulatedDevice {

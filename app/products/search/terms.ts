@@ -1,6 +1,6 @@
 import {toSearchKey} from '@utils/search_key';
 
-export const MAX_TERM_COUNT = 12;
+const MAX_TERM_COUNT = 12;
 
 const PHRASE_OR_WORD = /["“„]([^"“”]+)["“”]|[^\s"“”„]+/g;
 

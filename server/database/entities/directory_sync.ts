@@ -59,7 +59,7 @@ export const DirectoryGroupEntity = new EntitySchema<DirectoryGroup>({
     uniques: [{name: 'directory_groups_issuer_external_id_key', columns: ['issuer', 'externalId']}],
 });
 
-export const GroupMemberEntity = new EntitySchema<{groupId: string; userId: string}>({
+const GroupMemberEntity = new EntitySchema<{groupId: string; userId: string}>({
     name: 'GroupMember',
     tableName: 'directory_group_members',
     columns: {

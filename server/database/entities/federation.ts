@@ -41,7 +41,7 @@ export type InboxItem = {
 };
 
 /** One row. */
-export const OrganisationPolicyEntity = new EntitySchema<OrganisationPolicy & {id: number}>({
+const OrganisationPolicyEntity = new EntitySchema<OrganisationPolicy & {id: number}>({
     name: 'OrganisationPolicy',
     tableName: 'organisation_policy',
     columns: {

@@ -81,7 +81,7 @@ export const UserSignatureEntity = new EntitySchema<UserSignature>({
 });
 
 /** The latest change of each device list. The user may belong to another server. */
-export const DeviceListChangeEntity = new EntitySchema<{userId: string; position: number}>({
+const DeviceListChangeEntity = new EntitySchema<{userId: string; position: number}>({
     name: 'DeviceListChange',
     tableName: 'device_list_changes',
     columns: {
@@ -91,7 +91,7 @@ export const DeviceListChangeEntity = new EntitySchema<{userId: string; position
     indices: [{name: 'device_list_changes_position_idx', columns: ['position']}],
 });
 
-export const ToDeviceMessageEntity = new EntitySchema<DeviceRow & {position: number; eventJson: string}>({
+const ToDeviceMessageEntity = new EntitySchema<DeviceRow & {position: number; eventJson: string}>({
     name: 'ToDeviceMessage',
     tableName: 'to_device_messages',
     columns: {

@@ -62,7 +62,7 @@ export const SsoFlowEntity = new EntitySchema<SsoFlow>({
 });
 
 /** The SAML assertions that have been presented and are still within their validity. */
-export const SamlAssertionEntity = new EntitySchema<{assertionKey: string; expiresTs: number}>({
+const SamlAssertionEntity = new EntitySchema<{assertionKey: string; expiresTs: number}>({
     name: 'SamlAssertion',
     tableName: 'saml_assertions',
     columns: {
