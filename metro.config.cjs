@@ -3,4 +3,7 @@ const {getDefaultConfig} = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
+// Inline requires defer each module's evaluation until its first use, so a start evaluates only what its first screen needs.
+config.transformer.getTransformOptions = async () => ({transform: {experimentalImportSupport: true, inlineRequires: true}});
+
 module.exports = config;
