@@ -5,12 +5,12 @@ import {observeCallSummary} from '@calls/call_summary';
 import {observeRoom} from '@queries/rooms';
 import {readQuery, unwrapResult, waitForQuery} from '@test/app/results';
 
-import type {CallAddress, CurrentCall, IncomingRing} from '@calls/types';
+import type {CallAddress, LocalCall, IncomingRing} from '@calls/types';
 import type {HeadlessApp} from '@test/app/headless_app';
 
 type CallKind = 'voice' | 'video';
 
-export function getCall(app: HeadlessApp): CurrentCall | undefined {
+export function getCall(app: HeadlessApp): LocalCall | undefined {
     return app.session.calls.store.getState().call;
 }
 

@@ -1,14 +1,14 @@
 import {selectAlertingRings} from './alerting_rings';
 
-import type {CallsState} from './types';
+import type {CallStoreState} from './types';
 import type {CallAudio, CallTone} from '@typings/platform/call_audio';
 import type {StoreApi} from 'zustand/vanilla';
 
-function selectOngoingCall({call}: CallsState) {
+function selectOngoingCall({call}: CallStoreState) {
     return call?.outcome ? undefined : call;
 }
 
-function selectTone(state: CallsState): CallTone | undefined {
+function selectTone(state: CallStoreState): CallTone | undefined {
     const call = selectOngoingCall(state);
     if (call) {
         return call.state === 'ringing' ? 'ringback' : undefined;
@@ -17,7 +17,7 @@ function selectTone(state: CallsState): CallTone | undefined {
 }
 
 /** Makes the device's tones, call mode and playback follow `store`. */
-export function startAudioController(store: StoreApi<CallsState>, audio: CallAudio): void {
+export function startAudioController(store: StoreApi<CallStoreState>, audio: CallAudio): void {
     let stopTone: (() => void) | undefined;
     let stopSession: (() => void) | undefined;
 

@@ -23,13 +23,13 @@ import {RoomChannel} from './signalling/room_channel';
 import type {Call, CallOptions} from './connection/call';
 import type {PendingInvite} from './pending_invites';
 import type {RoomChannelOptions} from './signalling/room_channel';
-import type {CallAddress, CallContext, CallDependencies, CallsState} from './types';
+import type {CallAddress, CallContext, CallDependencies, CallStoreState} from './types';
 import type {DecryptedDeviceEvent} from '@chancery/crypto-engine/device_messages';
 
 const MAX_SETTLED_INVITES = 100;
 
 export class CallManager {
-    readonly store = createStore<CallsState>(() => ({rings: [], isRingingEnabled: true, isSpeakerphoneOn: false}));
+    readonly store = createStore<CallStoreState>(() => ({rings: [], isRingingEnabled: true, isSpeakerphoneOn: false}));
 
     private readonly context: CallContext;
     private call?: Call;

@@ -14,7 +14,7 @@ import {observeCallMembers} from './queries';
 import {listActiveMembers} from './signalling/group_members';
 
 import type {CallMember} from './signalling/group_members';
-import type {CallsState, CurrentCall} from './types';
+import type {CallStoreState, LocalCall} from './types';
 
 const MAX_RENDER_DELAY_MS = 3_600_000;
 
@@ -27,12 +27,12 @@ function useRenderAfter(delayMs: number): void {
     });
 }
 
-export function useCallsState<Value>(selectValue: (state: CallsState) => Value): Value {
+export function useCallStore<Value>(selectValue: (state: CallStoreState) => Value): Value {
     return useStore(useSession().calls.store, selectValue);
 }
 
 export function useOngoingCallRoomId(): string | undefined {
-    return useCallsState(({call}) => (call?.outcome ? undefined : call?.roomId));
+    return useCallStore(({call}) => (call?.outcome ? undefined : call?.roomId));
 }
 
 /** Returns the server's time, and renders the component again as each of `deadlines` passes. */
@@ -49,7 +49,7 @@ export function useActiveCallMembers(roomId: string): CallMember[] {
 }
 
 /** Returns the name of the call's room, and its state or running duration. */
-export function useCallHeading({roomId, isGroup, state, outcome, startedTs, participants}: CurrentCall): {title: string; status: string} {
+export function useCallHeading({roomId, isGroup, state, outcome, startedTs, participants}: LocalCall): {title: string; status: string} {
     const intl = useIntl();
     const session = useSession();
     const {data: room} = useLiveQuery(useMemo(() => observeRoom(session, roomId), [session, roomId]));

@@ -93,7 +93,7 @@ export type CallFailure =
 
 export type CallOutcome = {state: 'ended'; reason: CallEndReason} | ({state: 'failed'} & CallFailure);
 
-export type CurrentCall = CallAddress & {
+export type LocalCall = CallAddress & {
 
     /** Identifies this device's part in the call. Unlike `callId`, it never changes. */
     partyId: string;
@@ -113,7 +113,7 @@ export type CurrentCall = CallAddress & {
     speakerId?: string;
 };
 
-export type CallsState = {
+export type CallStoreState = {
 
     /** Oldest first. A ring is removed once it expires or is answered, declined or cancelled, on any device. */
     rings: IncomingRing[];
@@ -122,6 +122,6 @@ export type CallsState = {
     isRingingEnabled: boolean;
 
     /** The call in progress, or its outcome until that is dismissed. */
-    call?: CurrentCall;
+    call?: LocalCall;
     isSpeakerphoneOn: boolean;
 };

@@ -2,7 +2,7 @@ import {useEffect, useMemo} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 
-import JoinCallBanner from '@calls/components/join_call_banner';
+import GroupCallBanner from '@calls/components/group_call_banner';
 import Header from '@components/header';
 import LoadingState from '@components/loading_state';
 import StatusBanners from '@components/status_banners';
@@ -91,7 +91,7 @@ export default function Room({navigation, route}: MainScreenProps<'Room'>) {
                 />
             )}
             {!isWide && <StatusBanners />}
-            {room?.membership === 'join' && <JoinCallBanner roomId={roomId} />}
+            {room?.membership === 'join' && <GroupCallBanner roomId={roomId} />}
             {room?.membership === 'join' && <RequestsBanner roomId={roomId} />}
             {room?.membership === 'join' && <SuccessorBanner roomId={roomId} />}
             {renderContent()}

@@ -8,13 +8,13 @@ import {useShallow} from 'zustand/react/shallow';
 
 import {dismissCallOutcome} from '@calls/actions';
 import {selectAlertingRings} from '@calls/alerting_rings';
-import {useCallsState} from '@calls/hooks';
+import {useCallStore} from '@calls/hooks';
 import {useSession} from '@context/session';
 import {DarkThemeProvider} from '@context/theme';
 import {useIsWideLayout} from '@hooks/wide_layout';
 
-import CurrentCallBar from './current_call_bar';
 import IncomingCallCard from './incoming_call_card';
+import OngoingCallBar from './ongoing_call_bar';
 
 import type {CallOutcome} from '@calls/types';
 
@@ -40,8 +40,8 @@ export default function CallLayout({focusedRouteName, onOpenScreen, children}: P
     const session = useSession();
     const isWide = useIsWideLayout();
     const insets = useSafeAreaInsets();
-    const rings = useCallsState(useShallow(selectAlertingRings));
-    const call = useCallsState((state) => state.call);
+    const rings = useCallStore(useShallow(selectAlertingRings));
+    const call = useCallStore((state) => state.call);
     const [barHeight, setBarHeight] = useState(0);
     const hasBar = call !== undefined && focusedRouteName !== 'Call';
     const contentInsets = useMemo(() => (hasBar ? {...insets, top: Math.max(barHeight, insets.top)} : insets), [hasBar, barHeight, insets]);
@@ -76,7 +76,7 @@ export default function CallLayout({focusedRouteName, onOpenScreen, children}: P
                     ))}
                 </View>
                 {hasBar && (
-                    <CurrentCallBar
+                    <OngoingCallBar
                         call={call}
                         onOpen={() => onOpenScreen('Call')}
                         onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}

@@ -6,7 +6,7 @@ import {watchActiveSpeaker} from './active_speaker';
 import {LocalMedia} from './local_media';
 
 import type {Peer, PeerSetup} from './peer';
-import type {CallAddress, CallContext, CallEndReason, CallFailure, CallOutcome, CurrentCall, Participant} from '@calls/types';
+import type {CallAddress, CallContext, CallEndReason, CallFailure, CallOutcome, LocalCall, Participant} from '@calls/types';
 import type {VideoSize} from '@typings/platform/webrtc';
 import type {BackgroundTask} from '@utils/background_task';
 
@@ -60,7 +60,7 @@ export abstract class Call {
         this.failOnError(this.setUp());
     }
 
-    getSnapshot(): CurrentCall {
+    getSnapshot(): LocalCall {
         const {roomId, callId, partyId, outcome, startedTs, speakerId} = this;
         const {isGroup, isRinging, participants} = this.describeSignalling();
         const pendingState = isRinging ? 'ringing' : 'connecting';

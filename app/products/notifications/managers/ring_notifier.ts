@@ -10,7 +10,7 @@ import {buildRingId, buildRingNotification} from '@notifications/content';
 import {readRuleEvaluator} from '@notifications/queries/push_rules';
 import {waitForTimeout} from '@utils/timing';
 
-import type {CallAddress, CallsState} from '@calls/types';
+import type {CallAddress, CallStoreState} from '@calls/types';
 import type {NotifierContext} from '@notifications/types';
 import type {SystemNotification} from '@typings/platform/notifications';
 import type {BackgroundTask} from '@utils/background_task';
@@ -20,7 +20,7 @@ const MAX_KNOWN_RINGS = 100;
 
 export class RingNotifier {
     private readonly context: NotifierContext;
-    private readonly callsStore: StoreApi<CallsState>;
+    private readonly callsStore: StoreApi<CallStoreState>;
     private readonly task: BackgroundTask;
 
     /** The rings that only a push has reported, by notification ID. */
@@ -30,7 +30,7 @@ export class RingNotifier {
     /** A late or repeated push must not start these rings. */
     private knownIds: string[] = [];
 
-    constructor(context: NotifierContext, callsStore: StoreApi<CallsState>) {
+    constructor(context: NotifierContext, callsStore: StoreApi<CallStoreState>) {
         this.context = context;
         this.callsStore = callsStore;
         this.task = createSessionTask('Updating ring notifications', context.session.signal, () => this.updateNotifications());

@@ -2,12 +2,12 @@ import {PlaybackManager} from './playback_manager';
 import {RecordingManager} from './recording_manager';
 
 import type {CallManager} from '@calls/call_manager';
-import type {CallsState} from '@calls/types';
+import type {CallStoreState} from '@calls/types';
 import type {FileSession} from '@files/types';
 import type {VoicePlatform} from '@typings/platform/voice';
 import type {VoiceServices} from '@voice/types';
 
-export function hasOngoingCall({call}: CallsState): boolean {
+export function hasOngoingCall({call}: CallStoreState): boolean {
     return call !== undefined && !call.outcome;
 }
 

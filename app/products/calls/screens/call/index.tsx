@@ -5,7 +5,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
 import {dismissCallOutcome} from '@calls/actions';
-import {useCallHeading, useCallsState} from '@calls/hooks';
+import {useCallHeading, useCallStore} from '@calls/hooks';
 import {CALL_MESSAGES} from '@calls/messages';
 import EncryptionMark from '@components/encryption_mark';
 import Header from '@components/header';
@@ -18,14 +18,14 @@ import Notices from './notices';
 import Outcome from './outcome';
 import Stage from './stage';
 
-import type {CurrentCall} from '@calls/types';
+import type {LocalCall} from '@calls/types';
 import type {MainScreenProps} from '@typings/navigation';
 
 const styles = StyleSheet.create({
     screen: {flex: 1, backgroundColor: DARK_THEME.header},
 });
 
-function CallHeader({call, onBack}: {call: CurrentCall; onBack: () => void}) {
+function CallHeader({call, onBack}: {call: LocalCall; onBack: () => void}) {
     const {title, status} = useCallHeading(call);
     return (
         <Header
@@ -42,7 +42,7 @@ export default function Call({navigation}: MainScreenProps<'Call'>) {
     const intl = useIntl();
     const session = useSession();
     const isFocused = useIsFocused();
-    const call = useCallsState((state) => state.call);
+    const call = useCallStore((state) => state.call);
     const isObsolete = isFocused && !call;
 
     useEffect(() => navigation.setOptions({title: intl.formatMessage(CALL_MESSAGES.call)}), [intl, navigation]);

@@ -6,10 +6,10 @@ import Banner from '@components/banner';
 import PermissionDialog from '@components/permission_dialog';
 import {ThemeProvider} from '@context/theme';
 
-import type {CurrentCall} from '@calls/types';
+import type {LocalCall} from '@calls/types';
 
 type Props = {
-    call: CurrentCall;
+    call: LocalCall;
 };
 
 const styles = StyleSheet.create({

@@ -11,10 +11,10 @@ import {ThemeProvider} from '@context/theme';
 import {COMMON_MESSAGES} from '@i18n/common_messages';
 import {ERROR_MESSAGES} from '@i18n/error_messages';
 
-import type {CallOutcome, CurrentCall} from '@calls/types';
+import type {CallOutcome, LocalCall} from '@calls/types';
 
 type Props = {
-    call: CurrentCall;
+    call: LocalCall;
     outcome: CallOutcome;
     onVerify: () => void;
 };

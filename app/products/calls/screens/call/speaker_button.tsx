@@ -4,7 +4,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {runAction} from '@actions/run_action';
 import {setSpeakerphoneEnabled} from '@calls/actions';
 import RoundButton from '@calls/components/round_button';
-import {useCallsState} from '@calls/hooks';
+import {useCallStore} from '@calls/hooks';
 import Menu from '@components/menu';
 import {useDependencies} from '@context/dependencies';
 import {useSession} from '@context/session';
@@ -26,7 +26,7 @@ const MESSAGES = defineMessages({
 function SpeakerphoneButton() {
     const intl = useIntl();
     const session = useSession();
-    const isOn = useCallsState((state) => state.isSpeakerphoneOn);
+    const isOn = useCallStore((state) => state.isSpeakerphoneOn);
     return (
         <RoundButton
             icon='volume-high'

@@ -10,11 +10,11 @@ import {useLiveQuery} from '@hooks/live_query';
 import Tile, {type TileContent} from './tile';
 import {layOutGrid, layOutInset, layOutPresentation, type Frame, type Size} from './tile_layout';
 
-import type {CurrentCall, Participant} from '@calls/types';
+import type {LocalCall, Participant} from '@calls/types';
 import type {Person} from '@typings/timeline';
 
 type Props = {
-    call: CurrentCall;
+    call: LocalCall;
 };
 
 const styles = StyleSheet.create({
@@ -25,7 +25,7 @@ function isPresenting({video}: TileContent): boolean {
     return video?.source === 'screen';
 }
 
-function buildRemoteTile(intl: IntlShape, call: CurrentCall, participant: Participant): TileContent {
+function buildRemoteTile(intl: IntlShape, call: LocalCall, participant: Participant): TileContent {
     const {userId, displayName, status, video, isMuted} = participant;
     const tile = {person: participant, label: displayName, isMuted};
     if (status === 'connected') {
@@ -35,7 +35,7 @@ function buildRemoteTile(intl: IntlShape, call: CurrentCall, participant: Partic
 }
 
 /** A preview of one's own screen would show itself recursively. */
-function buildOwnTile(intl: IntlShape, {localMedia: {video, isMuted}}: CurrentCall, person: Person): TileContent {
+function buildOwnTile(intl: IntlShape, {localMedia: {video, isMuted}}: LocalCall, person: Person): TileContent {
     const label = intl.formatMessage({id: 'calls.tile.own', defaultMessage: 'You'});
     return {person, label, isMuted, video: video?.source === 'camera' ? video : undefined};
 }

@@ -18,10 +18,10 @@ import HangUpButton from './hang_up_button';
 import MuteButton from './mute_button';
 import RoundButton from './round_button';
 
-import type {CurrentCall} from '@calls/types';
+import type {LocalCall} from '@calls/types';
 
 type Props = Pick<ViewProps, 'onLayout'> & {
-    call: CurrentCall;
+    call: LocalCall;
     onOpen: () => void;
 };
 
@@ -45,7 +45,7 @@ const useStyles = createStylesHook((theme) => ({
     texts: {flex: 1},
 }));
 
-export default function CurrentCallBar({call, onOpen, onLayout}: Props) {
+export default function OngoingCallBar({call, onOpen, onLayout}: Props) {
     const intl = useIntl();
     const styles = useStyles();
     const session = useSession();
@@ -58,7 +58,7 @@ export default function CurrentCallBar({call, onOpen, onLayout}: Props) {
         <View
             onLayout={onLayout}
             style={[styles.bar, {paddingTop: insets.top + 6}]}
-            testID='calls.current_call_bar'
+            testID='calls.ongoing_call_bar'
         >
             <StatusBar style='light' />
             <Touchable

@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
 });
 
 /** Joining starts with the camera off, because the banner does not ask. */
-export default function JoinCallBanner({roomId}: Props) {
+export default function GroupCallBanner({roomId}: Props) {
     const intl = useIntl();
     const session = useSession();
     const ongoingCallRoomId = useOngoingCallRoomId();
