@@ -93,14 +93,15 @@ export class EphemeralReader {
     }
 
     #getSnapshots(roomIds: string[]): Promise<RoomSnapshot[]> {
-        const cachedSnapshots = new Map(roomIds.map((roomId) => [roomId, this.#snapshots.get(roomId)]));
-        const missingIds = roomIds.filter((roomId) => !cachedSnapshots.get(roomId));
+        const snapshots = new Map(roomIds.map((roomId) => [roomId, this.#snapshots.get(roomId)]));
+        const missingIds = roomIds.filter((roomId) => !snapshots.get(roomId));
         const load = missingIds.length > 0 ? this.#loadSnapshots(missingIds) : Promise.resolve([]);
-        return Promise.all(roomIds.map((roomId) => {
-            const snapshot = cachedSnapshots.get(roomId) ?? load.then((rows) => rows[missingIds.indexOf(roomId)] as RoomSnapshot);
+        for (const [index, roomId] of missingIds.entries()) {
+            const snapshot = load.then((rows) => rows[index] as RoomSnapshot);
+            snapshots.set(roomId, snapshot);
             this.#snapshots.set(roomId, snapshot);
-            return snapshot;
-        }));
+        }
+        return Promise.all(roomIds.map((roomId) => snapshots.get(roomId) as Promise<RoomSnapshot>));
     }
 
     async #loadSnapshots(roomIds: string[]): Promise<RoomSnapshot[]> {

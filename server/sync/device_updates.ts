@@ -2,11 +2,15 @@ import {isRoomEncrypted} from '#rooms/encryption_policy';
 import {filterRoomPeers} from '#rooms/membership_queries';
 import {getMemberUserId} from '#rooms/store/state_history';
 
+import {hasStateChanged, listStateChanges} from './state_update.ts';
+
 import type {KeyCounts} from './sources.ts';
 import type {RoomRange, SyncDependencies, SyncRange} from './types.ts';
+import type {UserFeed} from './user_feed.ts';
 import type {ToDeviceEvent} from '@chancery/protocol/events';
 
 const MAX_TO_DEVICE_EVENTS = 100;
+const KEY_CHANGE_KINDS = ['device_list', 'room_devices'] as const;
 
 export type DeviceListChanges = {
     changed: string[];
@@ -30,7 +34,8 @@ function isTracked(membership: string | undefined): boolean {
     return membership === 'join' || membership === 'invite';
 }
 
-function collectPeerChanges({arrived, departed}: PeerChanges, {room, change, after, upTo}: RoomRange): void {
+function collectPeerChanges({arrived, departed}: PeerChanges, range: RoomRange): void {
+    const {room, change, after, upTo} = range;
     const {states} = room;
     const [startId, endId] = [room.getStateIdAt(after), room.getStateIdAt(upTo)];
     if (!isRoomEncrypted(room, endId)) {
@@ -42,7 +47,7 @@ function collectPeerChanges({arrived, departed}: PeerChanges, {room, change, aft
         const userIds = isJoined ? arrived : departed;
         states.iterateMembers(endId).filter(({value}) => isTracked(value)).forEach(({userId}) => userIds.add(userId));
     }
-    for (const {tuple, value} of after === 0 ? [] : states.diffStates(startId, endId)) {
+    for (const {tuple, value} of listStateChanges(range)) {
         const userId = getMemberUserId(tuple);
         if (userId !== undefined && value !== states.getEntry(startId, tuple)?.value) {
             (isJoined && isTracked(value) ? arrived : departed).add(userId);
@@ -56,13 +61,14 @@ export async function listDeviceListChanges(
     {feed, since}: SyncRange,
     ranges: RoomRange[],
 ): Promise<DeviceListChanges> {
-    if (!since) {
+    const changedRanges = ranges.filter((range) => range.hasTimeline && hasStateChanged(range));
+    const hasKeyChanges = since && KEY_CHANGE_KINDS.some((kind) => feed.mayHaveChanged(kind, since.position));
+    if (!since || (!hasKeyChanges && changedRanges.length === 0)) {
         return {changed: [], left: []};
     }
 
     const peerChanges: PeerChanges = {arrived: new Set(), departed: new Set()};
-    ranges.filter(({hasTimeline}) => hasTimeline).forEach((range) => collectPeerChanges(peerChanges, range));
-    const hasKeyChanges = feed.mayHaveChanged('device_list', since.position) || feed.mayHaveChanged('room_devices', since.position);
+    changedRanges.forEach((range) => collectPeerChanges(peerChanges, range));
     const updatedIds = hasKeyChanges ? await deviceLists.listChangedUsers(since.position) : [];
 
     const peers = (await filterRoomPeers(database, feed.userId, [...updatedIds, ...peerChanges.departed])).add(feed.userId);
@@ -70,6 +76,11 @@ export async function listDeviceListChanges(
         changed: [...new Set([...peerChanges.arrived, ...updatedIds.filter((userId) => peers.has(userId))])],
         left: [...peerChanges.departed.difference(peers)],
     };
+}
+
+export function isInboxKnownEmpty(feed: UserFeed, deviceId: string): boolean {
+    const {inboxEmptyAt} = feed.getDeviceState(deviceId);
+    return inboxEmptyAt !== undefined && !feed.mayHaveChanged('to_device', inboxEmptyAt);
 }
 
 /** Deletes the messages up to `acknowledgedPosition`, which the device has received, and returns the next ones. */
@@ -80,11 +91,11 @@ export async function readToDeviceUpdate(
     acknowledgedPosition: number,
     requestedLimit = MAX_TO_DEVICE_EVENTS,
 ): Promise<ToDeviceUpdate> {
-    const state = feed.getDeviceState(deviceId);
-    if (state.inboxEmptyAt !== undefined && !feed.mayHaveChanged('to_device', state.inboxEmptyAt)) {
+    if (isInboxKnownEmpty(feed, deviceId)) {
         return {events: [], position: upTo};
     }
 
+    const state = feed.getDeviceState(deviceId);
     const limit = Math.min(requestedLimit, MAX_TO_DEVICE_EVENTS);
     const [messages] = await Promise.all([
         toDevice.listMessages(feed.userId, deviceId, acknowledgedPosition, upTo, limit),

@@ -1,3 +1,4 @@
+import {prepareStatement} from '#database/sql';
 import {getJoinedUntil} from '#rooms/visibility';
 
 import type {SqlExecutor} from '#database/sql';
@@ -13,19 +14,20 @@ const SELECT_ACTIVITY = `
     WHERE room_id = ANY ($1)
 `;
 
-const SELECT_CHANGED_ROOMS = `
-    SELECT room_id FROM rooms WHERE room_id = ANY ($1) AND last_position > $2
-    UNION SELECT room_id FROM receipts WHERE room_id = ANY ($1) AND position > $2
-    UNION SELECT room_id FROM room_typing WHERE room_id = ANY ($1) AND position > $2
-`;
+const SELECT_CHANGED_ROOMS = prepareStatement(`
+    SELECT id FROM json_array_elements_text($1) AS joined (id)
+    WHERE (SELECT last_position FROM rooms WHERE room_id = id) > $2
+        OR (SELECT max(position) FROM receipts WHERE room_id = id) > $2
+        OR (SELECT position FROM room_typing WHERE room_id = id) > $2
+`);
 
 function listChangesInRoom({feed, upTo}: SyncRange, roomId: string): MembershipChange[] {
     return feed.membershipChangesByRoom.get(roomId)?.filter(({position}) => position <= upTo) ?? [];
 }
 
 /** Returns the user's last transition in each room, up to the end of the range. */
-export function listMemberships(range: SyncRange): MembershipChange[] {
-    return [...range.feed.membershipChangesByRoom.keys()].flatMap((roomId) => listChangesInRoom(range, roomId).slice(-1));
+export function listMemberships(range: SyncRange, roomIds: Iterable<string> = range.feed.membershipChangesByRoom.keys()) {
+    return Array.from(roomIds, (roomId) => listChangesInRoom(range, roomId).at(-1)).filter((change) => change !== undefined);
 }
 
 export async function dropIgnoredInvites(
@@ -52,12 +54,12 @@ export async function sortByRecency(database: SqlExecutor, memberships: Membersh
 
 async function queryChangedRoomIds(database: SqlExecutor, range: SyncRange, after: number): Promise<string[]> {
     const joinedIds = listMemberships(range).filter(({membership}) => membership === 'join').map(({roomId}) => roomId);
-    return (await database.query<{room_id: string}>(SELECT_CHANGED_ROOMS, [joinedIds, after])).map((row) => row.room_id);
+    return (await database.query<{id: string}>(SELECT_CHANGED_ROOMS, [JSON.stringify(joinedIds), after])).map(({id}) => id);
 }
 
 /** Returns the joined rooms that may have new events, receipts or typing, and the rooms in which the user's membership changed. */
-export async function listChangedRoomIds(database: SqlExecutor, range: Required<SyncRange>): Promise<string[]> {
-    const {feed, since: {position: after}} = range;
+export async function listChangedRoomIds(database: SqlExecutor, range: SyncRange, after: number): Promise<string[]> {
+    const {feed} = range;
     const activeRoomIds = feed.listChangedRoomIds(after) ?? await queryChangedRoomIds(database, range, after);
     return [...new Set([...activeRoomIds, ...feed.listMembershipChanges(after).map(({roomId}) => roomId)])];
 }

@@ -8,7 +8,7 @@ import {canSeeEvent, createUserViewer} from '#rooms/visibility';
 import {addAggregations} from './aggregations.ts';
 import {applyEventFormat} from './event_format.ts';
 import {dropIgnoredInvites} from './room_ranges.ts';
-import {buildRoomSummary, selectStateUpdate} from './state_update.ts';
+import {buildRoomSummary, hasStateChanged, listStateChanges, selectStateUpdate} from './state_update.ts';
 import {dropOverruledState, formatPrevBatch, loadTimeline} from './timeline.ts';
 import {formatUnreadCounts, hasNewReceipt} from './unread_counts.ts';
 
@@ -38,9 +38,8 @@ export function createAudience({requester}: Pick<SyncRequest, 'requester'>, {roo
     return {viewer: createUserViewer(room, userId, joinedUntil), deviceId, includesRoomId: false};
 }
 
-function listRemovedState({room, after, upTo}: RoomRange): LeftRoomUpdate['app.chancery.removed_state'] {
-    const changes = after === 0 ? [] : room.states.diffStates(room.getStateIdAt(after), room.getStateIdAt(upTo));
-    const removed = changes.filter((change) => !isStateEntry(change)).map(({tuple}) => parseStateTuple(tuple));
+function listRemovedState(range: RoomRange): LeftRoomUpdate['app.chancery.removed_state'] {
+    const removed = listStateChanges(range).filter((change) => !isStateEntry(change)).map(({tuple}) => parseStateTuple(tuple));
     return removed.length > 0 ? removed.map(({type, stateKey}) => ({type, state_key: stateKey})) : undefined;
 }
 
@@ -48,20 +47,19 @@ function listRemovedState({room, after, upTo}: RoomRange): LeftRoomUpdate['app.c
 async function buildTimelineUpdate(context: RoomUpdateContext, range: RoomRange): Promise<JoinedRoomUpdate | undefined> {
     const {dependencies, request, timelineLimit: limit, ignoredUsers} = context;
     const {events: store} = dependencies.graph;
-    const {room, after, upTo} = range;
+    const {room, upTo} = range;
     const audience = createAudience(request, range);
     const filter = request.filter.room.timeline;
     const fullTimeline = await loadTimeline(dependencies, range, audience.viewer, {filter, limit, ignoredUsers});
     const {events, limited} = request.useStateAfter ? fullTimeline : dropOverruledState(fullTimeline, range);
 
-    const stateId = room.getStateIdAt(upTo);
-    const hasNewState = request.fullState || stateId !== room.getStateIdAt(after);
+    const hasNewState = request.fullState || hasStateChanged(range);
     const accountData = context.accountDataByRoom.get(room.roomId);
     if (events.length === 0 && !limited && !hasNewState && !accountData) {
         return undefined;
     }
 
-    const summary = hasNewState ? buildRoomSummary(room, stateId, request.requester.userId) : undefined;
+    const summary = hasNewState ? buildRoomSummary(room, room.getStateIdAt(upTo), request.requester.userId) : undefined;
     const entries = selectStateUpdate(range, request, events, summary?.['m.heroes'] ?? []);
     const stateEvents = await store.listEvents(entries.map(({eventId}) => eventId));
     const matchingState = stateEvents.filter(({pdu}) => matchesEvent(request.filter.room.state, pdu, room.roomId));

@@ -2,7 +2,7 @@ import {getStateTuple, toMemberTuple} from '#rooms/protocol/pdu';
 import {isStateEntry} from '#rooms/store/state_history';
 
 import type {Room} from '#rooms/store/room';
-import type {StateEntry} from '#rooms/store/state_history';
+import type {StateChange, StateEntry} from '#rooms/store/state_history';
 import type {StoredEvent} from '#rooms/store/stored_event';
 import type {RoomRange, SyncRequest} from './types.ts';
 import type {SyncRoomSummary} from '@chancery/protocol/sync';
@@ -28,11 +28,21 @@ export function buildRoomSummary(room: Room, stateId: number, userId: string): S
     };
 }
 
+export function hasStateChanged({room, after, upTo}: RoomRange): boolean {
+    return room.getStateIdAt(after) !== room.getStateIdAt(upTo);
+}
+
+/** Returns the changes from the state that the client has to `stateId`, and none for a room that is new to it. */
+export function listStateChanges({room, after, upTo}: RoomRange, stateId = room.getStateIdAt(upTo)): StateChange[] {
+    const startId = room.getStateIdAt(after);
+    return after === 0 || startId === stateId ? [] : room.states.diffStates(startId, stateId);
+}
+
 /** Returns the entries of `stateId` that the client lacks. With lazy loading, those include the member events of `userIds`. */
-function selectEntries({room, after}: RoomRange, {filter, fullState}: SyncRequest, stateId: number, userIds: string[]): StateEntry[] {
-    const {states} = room;
-    const changes = after === 0 ? [] : states.diffStates(room.getStateIdAt(after), stateId);
-    const needsFullState = after === 0 || fullState;
+function selectEntries(range: RoomRange, {filter, fullState}: SyncRequest, stateId: number, userIds: string[]): StateEntry[] {
+    const {states} = range.room;
+    const changes = listStateChanges(range, stateId);
+    const needsFullState = range.after === 0 || fullState;
     if (!filter.room.state.lazy_load_members) {
         return needsFullState ? states.listEntries(stateId) : changes.filter(isStateEntry);
     }
@@ -51,12 +61,12 @@ export function selectStateUpdate(range: RoomRange, request: SyncRequest, timeli
     const ownUserIds = after === 0 || request.fullState ? [request.requester.userId] : [];
     const userIds = [...ownUserIds, ...heroes, ...timeline.map(({pdu}) => pdu.sender)];
     const endEntries = selectEntries(range, request, room.getStateIdAt(upTo), userIds);
-    const timelineTuples = new Set(timeline.map(({pdu}) => getStateTuple(pdu)).filter((tuple) => tuple !== undefined));
     const firstPosition = timeline[0]?.order?.position;
-    if (request.useStateAfter || timelineTuples.size === 0 || firstPosition === undefined) {
+    if (request.useStateAfter || timeline.every(({pdu}) => pdu.state_key === undefined) || firstPosition === undefined) {
         return endEntries;
     }
 
+    const timelineTuples = new Set(timeline.map(({pdu}) => getStateTuple(pdu)));
     return [
         ...selectEntries(range, request, room.getStateIdAt(firstPosition - 1), userIds).filter(({tuple}) => timelineTuples.has(tuple)),
         ...endEntries.filter(({tuple}) => !timelineTuples.has(tuple)),

@@ -6,10 +6,12 @@
  * continue from its token. The user's feed says what changed in between, so an incremental sync reads only that, and
  * usually from memory.
  */
+import {Semaphore} from 'async-mutex';
+
 import {parseSyncToken} from '#stream/sync_token';
 import {MatrixError} from '@chancery/protocol/errors';
 
-import {listDeviceListChanges} from './device_updates.ts';
+import {isInboxKnownEmpty, listDeviceListChanges} from './device_updates.ts';
 import {FeedRegistry} from './feed_registry.ts';
 import {PreferenceCache} from './preferences.ts';
 import {listChangedRoomIds, loadRoomRanges} from './room_ranges.ts';
@@ -36,26 +38,45 @@ export type SyncOutcome = {
     isReset: boolean;
 };
 
-type PollOptions = {userId: string; since?: SyncToken; timeoutMs: number; signal: AbortSignal};
+type PollOptions = {
+    userId: string;
+    since?: SyncToken;
+    timeoutMs: number;
+    signal: AbortSignal;
+
+    /** True if a result would have no updates, so that the poll can wait without building one. */
+    isUpToDate?: (feed: UserFeed, head: StreamHead) => boolean;
+};
 
 function isWithinStream({epoch, position, toDevicePosition}: SyncToken, head: StreamHead): boolean {
     return epoch === head.epoch && position <= head.position && toDevicePosition <= position;
+}
+
+function isCoveredByFeed(since: SyncToken | undefined, feed: UserFeed): since is SyncToken {
+    return since?.roomOffset === 0 && since.position >= feed.createdPosition;
 }
 
 export class SyncEngine {
     readonly #dependencies: SyncServices;
     readonly #feeds: FeedRegistry;
 
+    /** Limits the syncs that the feed cannot serve, so that thousands of reconnecting clients leave the pool's queue short. */
+    readonly #catchUpSemaphore: Semaphore;
+
     constructor(dependencies: SyncDependencies) {
         const caches = {preferenceCache: new PreferenceCache(dependencies), unreadCounter: new UnreadCounter(dependencies)};
         this.#dependencies = {...dependencies, ...caches};
         this.#feeds = new FeedRegistry(dependencies);
+        this.#catchUpSemaphore = new Semaphore(dependencies.settings.databasePoolSize);
     }
 
     /** Resolves as soon as there are updates, or without any at the timeout or when `signal` aborts. */
     async waitForUpdates(request: SyncRequest, signal: AbortSignal): Promise<SyncOutcome> {
         const since = request.since === undefined ? undefined : parseSyncToken(request.since);
-        const options = {userId: request.requester.userId, since, timeoutMs: request.fullState ? 0 : request.timeoutMs, signal};
+        const {userId, deviceId} = request.requester;
+        const isUpToDate = (feed: UserFeed, head: StreamHead) => isCoveredByFeed(since, feed) && isWithinStream(since, head) &&
+            feed.lastPosition <= since.position && isInboxKnownEmpty(feed, deviceId);
+        const options = {userId, since, timeoutMs: request.fullState ? 0 : request.timeoutMs, signal, isUpToDate};
         return this.#pollFeed(options, async (feed, head) => {
             const token = since && isWithinStream(since, head) ? since : undefined;
             return {...await buildSyncResult(this.#dependencies, request, {feed, head, token}), isReset: token !== since};
@@ -86,18 +107,19 @@ export class SyncEngine {
             }
 
             const range = {feed, since, upTo: Math.max(since.position, end.position)};
-            const roomRanges = await loadRoomRanges(dependencies, range, await listChangedRoomIds(dependencies.database, range));
-            return listDeviceListChanges(dependencies, range, roomRanges);
+            const roomIds = await listChangedRoomIds(dependencies.database, range, since.position);
+            return listDeviceListChanges(dependencies, range, await loadRoomRanges(dependencies, range, roomIds));
         });
     }
 
     /** Calls `buildResult` after each change of the user's feed, until a result has updates or the wait is over. */
     async #pollFeed<Result extends {hasUpdates: boolean}>(
-        {userId, since, timeoutMs, signal}: PollOptions,
+        {userId, since, timeoutMs, signal, isUpToDate}: PollOptions,
         buildResult: (feed: UserFeed, head: StreamHead) => Promise<Result>,
     ): Promise<Result> {
-        const {stream} = this.#dependencies;
+        const {metrics, stream} = this.#dependencies;
         const deadline = performance.now() + Math.min(timeoutMs, MAX_TIMEOUT_MS);
+        const canWait = () => performance.now() < deadline && !signal.aborted;
 
         // A request that waits learns of other processes' commits when they are announced. Any other must look for them.
         if (!since || timeoutMs === 0 || !isWithinStream(since, stream.head)) {
@@ -107,15 +129,23 @@ export class SyncEngine {
         let finalResult: Result | undefined;
         while (!finalResult) {
             finalResult = await this.#feeds.withFeed(userId, async (feed, head) => {
-                const result = await buildResult(feed, head);
-                const remainingMs = Math.ceil(deadline - performance.now());
-                if (result.hasUpdates || remainingMs <= 0 || signal.aborted) {
-                    return result;
+                if (!canWait() || !isUpToDate?.(feed, head)) {
+                    const result = await this.#limitCatchUp(feed, since, () => buildResult(feed, head));
+                    if (result.hasUpdates || !canWait()) {
+                        return result;
+                    }
                 }
-                await feed.waitForChange(head.position, remainingMs, signal);
+                metrics?.waitingSyncs.inc();
+                await feed.waitForChange(head.position, Math.max(Math.ceil(deadline - performance.now()), 0), signal);
+                metrics?.waitingSyncs.dec();
                 return undefined;
             });
         }
         return finalResult;
+    }
+
+    /** Users with fewer pending syncs go first, so that one user cannot keep the others waiting. */
+    #limitCatchUp<Result>(feed: UserFeed, since: SyncToken | undefined, buildResult: () => Promise<Result>): Promise<Result> {
+        return isCoveredByFeed(since, feed) ? buildResult() : this.#catchUpSemaphore.runExclusive(buildResult, 1, -feed.referenceCount);
     }
 }

@@ -57,7 +57,7 @@ async function selectChangedRooms(
     range: Required<SyncRange>,
     accountData: AccountDataChange[],
 ): Promise<RoomSelection> {
-    const roomIds = fullState ? range.feed.membershipChangesByRoom.keys() : await listChangedRoomIds(database, range);
+    const roomIds = fullState ? range.feed.membershipChangesByRoom.keys() : await listChangedRoomIds(database, range, range.since.position);
     return {roomIds: [...new Set([...roomIds, ...accountData.flatMap(({roomId}) => roomId ?? [])])], nextOffset: 0};
 }
 

@@ -1,10 +1,12 @@
 import type {DeviceAddress} from '#accounts/session';
 import type {Database} from '#database/database';
 import type {EphemeralReader} from '#ephemeral/ephemeral_reader';
+import type {Metrics} from '#metrics/metrics';
 import type {PushRules} from '#push/push_rules';
 import type {MembershipChange} from '#rooms/membership_queries';
 import type {RoomGraph} from '#rooms/room_graph';
 import type {Room} from '#rooms/store/room';
+import type {Settings} from '#settings/schema';
 import type {Stream} from '#stream/stream';
 import type {SyncToken} from '#stream/sync_token';
 import type {SyncFilter} from './filters.ts';
@@ -17,7 +19,9 @@ export type SyncDependencies = SyncSources & {
     database: Database;
     ephemeralReader: EphemeralReader;
     graph: RoomGraph;
+    metrics?: Metrics;
     pushRules: PushRules;
+    settings: Settings;
     stream: Stream;
 };
 

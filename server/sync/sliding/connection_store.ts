@@ -27,25 +27,26 @@ const SELECT_SNAPSHOT = prepareStatement(`
     SELECT json FROM sliding_sync_snapshots WHERE user_id = $1 AND device_id = $2 AND connection_hash = $3 AND snapshot_id = $4
 `);
 
-/** Stores nothing for a device that signed out during the request. */
-const UPSERT_SNAPSHOT = `
-    INSERT INTO sliding_sync_snapshots (user_id, device_id, connection_hash, snapshot_id, json, stored_ts)
-    SELECT user_id, device_id, $3, $4, $5, $6 FROM devices WHERE user_id = $1 AND device_id = $2 FOR KEY SHARE
-    ON CONFLICT (user_id, device_id, snapshot_id) DO UPDATE SET stored_ts = excluded.stored_ts
-`;
-
-/** The snapshots $3 rank first. The limit of the device applies to those that are within the limit of their connection. */
-const DELETE_OLD_SNAPSHOTS = `
-    DELETE FROM sliding_sync_snapshots WHERE user_id = $1 AND device_id = $2 AND snapshot_id NOT IN (
-        SELECT snapshot_id FROM (
-            SELECT snapshot_id, stored_ts,
-                row_number() OVER (PARTITION BY connection_hash ORDER BY snapshot_id = ANY ($3) DESC, stored_ts DESC) AS rank
-            FROM sliding_sync_snapshots WHERE user_id = $1 AND device_id = $2
-        ) ranked
-        WHERE rank <= ${MAX_SNAPSHOTS_PER_CONNECTION}
-        ORDER BY snapshot_id = ANY ($3) DESC, stored_ts DESC LIMIT ${MAX_SNAPSHOTS_PER_DEVICE}
+/**
+ * Stores nothing for a device that signed out during the request. The deletion leaves room for the new snapshot, and keeps the
+ * previous one, $7. The limit of the device applies to those that are within the limit of their connection.
+ */
+const STORE_SNAPSHOT = prepareStatement(`
+    WITH stored AS (
+        INSERT INTO sliding_sync_snapshots (user_id, device_id, connection_hash, snapshot_id, json, stored_ts)
+        SELECT user_id, device_id, $3, $4, $5, $6 FROM devices WHERE user_id = $1 AND device_id = $2 FOR KEY SHARE
+        ON CONFLICT (user_id, device_id, snapshot_id) DO UPDATE SET stored_ts = excluded.stored_ts
     )
-`;
+    DELETE FROM sliding_sync_snapshots WHERE user_id = $1 AND device_id = $2 AND snapshot_id <> $4 AND snapshot_id NOT IN (
+        SELECT snapshot_id FROM (
+            SELECT connection_hash, snapshot_id, stored_ts,
+                row_number() OVER (PARTITION BY connection_hash ORDER BY snapshot_id = $7 DESC, stored_ts DESC) AS rank
+            FROM sliding_sync_snapshots WHERE user_id = $1 AND device_id = $2 AND snapshot_id <> $4
+        ) ranked
+        WHERE rank + (connection_hash = $3)::integer <= ${MAX_SNAPSHOTS_PER_CONNECTION}
+        ORDER BY snapshot_id = $7 DESC, stored_ts DESC LIMIT ${MAX_SNAPSHOTS_PER_DEVICE - 1}
+    )
+`);
 
 export type Connection = {snapshotId: string; since: SyncToken; sentRooms: SentRooms};
 
@@ -106,8 +107,7 @@ export async function saveConnection(
     const json = serialiseSnapshot(sentRooms, head.position);
     const snapshotId = hash('sha256', connectionHash + json, 'hex').slice(0, ID_LENGTH);
     if (snapshotId !== previous?.snapshotId) {
-        await database.query(UPSERT_SNAPSHOT, [userId, deviceId, connectionHash, snapshotId, json, Date.now()]);
-        await database.query(DELETE_OLD_SNAPSHOTS, [userId, deviceId, [snapshotId, previous?.snapshotId ?? snapshotId]]);
+        await database.query(STORE_SNAPSHOT, [userId, deviceId, connectionHash, snapshotId, json, Date.now(), previous?.snapshotId ?? '']);
     }
     return `${snapshotId}/${formatPositionToken(head)}`;
 }

@@ -2,6 +2,7 @@ import {hash} from 'node:crypto';
 
 import {parseStateTuple, toMemberTuple, toStateTuple} from '#rooms/protocol/pdu';
 import {isStateEntry} from '#rooms/store/state_history';
+import {listStateChanges} from '#sync/state_update';
 import {EventType} from '@chancery/protocol/events';
 
 import type {StateEntry, StateHistory} from '#rooms/store/state_history';
@@ -60,18 +61,17 @@ function listMatchingEntries(states: StateHistory, stateId: number, selector: St
 
 /** Selects from the state at the end of the range: all that `newSelectors` match, and what has changed of the rest. */
 export function selectRequiredState(
-    {room, after, upTo}: RoomRange,
+    range: RoomRange,
     {selectors, newSelectors}: {selectors: StateSelector[]; newSelectors: StateSelector[]},
     timeline: StoredEvent[],
 ): StateEntry[] {
-    const {states} = room;
-    const stateId = room.getStateIdAt(upTo);
-    const changes = after === 0 ? [] : states.diffStates(room.getStateIdAt(after), stateId);
+    const {states} = range.room;
+    const stateId = range.room.getStateIdAt(range.upTo);
     const lazyUserIds = (selectors.some(loadsMembersLazily) ? timeline : []).
         flatMap(({pdu}) => (pdu.type === EventType.Member && pdu.state_key !== undefined ? [pdu.sender, pdu.state_key] : pdu.sender));
     const entries = [
         ...newSelectors.flatMap((selector) => listMatchingEntries(states, stateId, selector)),
-        ...changes.filter(({tuple}) => matchesChange(selectors, tuple)),
+        ...listStateChanges(range).filter(({tuple}) => matchesChange(selectors, tuple)),
         ...lazyUserIds.map((userId) => states.getEntry(stateId, toMemberTuple(userId))),
     ];
     return [...new Set(entries)].filter(isStateEntry);

@@ -2,24 +2,25 @@ import {listForgottenRoomIds} from '#rooms/forgotten_rooms';
 import {CREATE_TUPLE} from '#rooms/protocol/pdu';
 import {describeRoom, loadStrippedState} from '#rooms/room_description';
 import {ENCRYPTION_TUPLE, loadStateEvents} from '#rooms/room_state';
-import {dropIgnoredInvites, listMemberships, loadRoomRanges} from '#sync/room_ranges';
+import {dropIgnoredInvites, loadRoomRanges} from '#sync/room_ranges';
 import {EventType, isJsonObject} from '@chancery/protocol/events';
+
+import {listSortedRooms} from './sorted_rooms.ts';
 
 import type {MembershipChange} from '#rooms/membership_queries';
 import type {RoomDescription} from '#rooms/room_description';
 import type {RoomRange} from '#sync/types';
 import type {ListFilter} from './request.ts';
+import type {ListedRoom} from './sorted_rooms.ts';
 import type {SlidingContext} from './types.ts';
 
-const SELECT_LAST_POSITIONS = 'SELECT room_id, last_position FROM rooms WHERE room_id = ANY ($1)';
-
-type RoomMatcher = (filter: ListFilter, change: MembershipChange) => boolean;
+type RoomPredicate = (room: ListedRoom) => boolean;
 
 /** A room that the user left stays until the connection has been told. One from which they were removed stays until it is forgotten. */
-export async function listAvailableRooms(context: SlidingContext): Promise<MembershipChange[]> {
+async function dropUnavailableRooms(context: SlidingContext, allMemberships: MembershipChange[]): Promise<MembershipChange[]> {
     const {dependencies: {database, graph}, range, preferences, sentRooms} = context;
     const {userId} = range.feed;
-    const memberships = await dropIgnoredInvites(graph.events, listMemberships(range), preferences.ignoredUsers);
+    const memberships = await dropIgnoredInvites(graph.events, allMemberships, preferences.ignoredUsers);
     const pastDepartures = memberships.
         filter(({membership}) => membership === 'leave' || membership === 'ban').
         filter(({roomId, position}) => position <= (sentRooms.get(roomId)?.positions.events ?? range.since?.position ?? Infinity));
@@ -37,13 +38,12 @@ export async function listAvailableRooms(context: SlidingContext): Promise<Membe
     return memberships.filter((change) => !hiddenDepartures.has(change));
 }
 
-/** Orders by the last event of any type that the user receives, newest first, so that every update reaches the top of a list. */
-export async function sortByLastEvent({dependencies}: SlidingContext, memberships: MembershipChange[]): Promise<MembershipChange[]> {
-    const joinedIds = memberships.filter(({membership}) => membership === 'join').map(({roomId}) => roomId);
-    const rows = await dependencies.database.query<{room_id: string; last_position: number}>(SELECT_LAST_POSITIONS, [joinedIds]);
-    const lastPositions = new Map(rows.map((row) => [row.room_id, row.last_position]));
-    const getRank = ({roomId, position}: MembershipChange) => lastPositions.get(roomId) ?? position;
-    return memberships.toSorted((left, right) => getRank(right) - getRank(left));
+/** Returns the rooms that the connection may receive, in list order. */
+export async function listAvailableRooms(context: SlidingContext): Promise<ListedRoom[]> {
+    const rooms = await listSortedRooms(context);
+    const unjoinedChanges = rooms.filter(({change}) => change.membership !== 'join').map(({change}) => change);
+    const availableChanges = new Set(await dropUnavailableRooms(context, unjoinedChanges));
+    return rooms.filter(({change}) => change.membership === 'join' || availableChanges.has(change));
 }
 
 async function loadDescription(context: SlidingContext, {room, change, upTo}: RoomRange): Promise<RoomDescription> {
@@ -56,9 +56,12 @@ async function loadDescription(context: SlidingContext, {room, change, upTo}: Ro
     return describeRoom([...state.values()].map(({pdu}) => pdu));
 }
 
-async function loadDescriptions(context: SlidingContext, memberships: MembershipChange[]): Promise<Map<string, RoomDescription>> {
-    const ranges = await loadRoomRanges(context.dependencies, context.range, memberships.map(({roomId}) => roomId), () => 0);
-    return new Map(await Promise.all(ranges.map(async (range) => [range.room.roomId, await loadDescription(context, range)] as const)));
+async function loadMissingDescriptions(context: SlidingContext, rooms: ListedRoom[]): Promise<void> {
+    const roomsById = new Map(rooms.filter(({description}) => !description).map((room) => [room.change.roomId, room]));
+    const ranges = await loadRoomRanges(context.dependencies, context.range, [...roomsById.keys()], () => 0);
+    await Promise.all(ranges.map(async (range) => {
+        (roomsById.get(range.room.roomId) as ListedRoom).description = await loadDescription(context, range);
+    }));
 }
 
 async function loadTags({dependencies, range}: SlidingContext): Promise<Map<string | undefined, string[]>> {
@@ -67,31 +70,36 @@ async function loadTags({dependencies, range}: SlidingContext): Promise<Map<stri
     return new Map(tagEntries.map(({roomId, content: {tags}}) => [roomId, isJsonObject(tags) ? Object.keys(tags) : []]));
 }
 
-function matchesFlag(expected: boolean | null | undefined, actual: boolean | undefined): boolean {
-    return typeof expected !== 'boolean' || expected === actual;
+function createFlagPredicate(expected: boolean | null | undefined, getFlag: (room: ListedRoom) => boolean | undefined) {
+    return typeof expected === 'boolean' ? (room: ListedRoom) => getFlag(room) === expected : undefined;
 }
 
 /** An absent or empty `included` matches everything. */
-function matchesValues<Value>(values: Value[], included: Value[] | null | undefined, excluded: Value[] | null | undefined): boolean {
-    const isPresent = (value: Value) => values.includes(value);
-    return !excluded?.some(isPresent) && (!included?.length || included.some(isPresent));
+function createValuePredicate<Value>(
+    included: Value[] | null | undefined,
+    excluded: Value[] | null | undefined,
+    hasAnyValue: (room: ListedRoom, values: Value[]) => boolean,
+): RoomPredicate | undefined {
+    if (!included && !excluded) {
+        return undefined;
+    }
+    return (room) => !(excluded && hasAnyValue(room, excluded)) && (!included?.length || hasAnyValue(room, included));
 }
 
-/** Loads the state and tags of `memberships` only if one of `filters` refers to them. */
-export async function createRoomMatcher(
-    context: SlidingContext,
-    filters: ListFilter[],
-    memberships: MembershipChange[],
-): Promise<RoomMatcher> {
-    const needsState = filters.some((filter) => typeof filter.is_encrypted === 'boolean' || (filter.room_types ?? filter.not_room_types));
-    const descriptions = needsState ? await loadDescriptions(context, memberships) : undefined;
+/** Loads the state and tags of `rooms` only if one of `filters` refers to them. Resolves to a function that applies one of `filters`. */
+export async function createListFilter(context: SlidingContext, filters: ListFilter[], rooms: ListedRoom[]) {
+    if (filters.some((filter) => typeof filter.is_encrypted === 'boolean' || (filter.room_types ?? filter.not_room_types))) {
+        await loadMissingDescriptions(context, rooms);
+    }
+
     const tagsByRoom = filters.some((filter) => filter.tags ?? filter.not_tags) ? await loadTags(context) : undefined;
-    return (filter, {roomId, membership}) => {
-        const description = descriptions?.get(roomId);
-        return matchesFlag(filter.is_dm, context.preferences.directRoomIds.has(roomId)) &&
-            matchesFlag(filter.is_invite, membership === 'invite') &&
-            matchesFlag(filter.is_encrypted, description?.isEncrypted) &&
-            matchesValues([description?.roomType ?? null], filter.room_types, filter.not_room_types) &&
-            matchesValues(tagsByRoom?.get(roomId) ?? [], filter.tags, filter.not_tags);
-    };
+    const hasAnyTag = ({change}: ListedRoom, tags: string[]) => tags.some((tag) => tagsByRoom?.get(change.roomId)?.includes(tag));
+    const hasAnyType = ({description}: ListedRoom, types: Array<string | null>) => types.includes(description?.roomType ?? null);
+    return (filter: ListFilter) => [
+        createFlagPredicate(filter.is_dm, ({change}) => context.preferences.directRoomIds.has(change.roomId)),
+        createFlagPredicate(filter.is_invite, ({change}) => change.membership === 'invite'),
+        createFlagPredicate(filter.is_encrypted, ({description}) => description?.isEncrypted),
+        createValuePredicate(filter.room_types, filter.not_room_types, hasAnyType),
+        createValuePredicate(filter.tags, filter.not_tags, hasAnyTag),
+    ].reduce((matchingRooms, predicate) => (predicate ? matchingRooms.filter(predicate) : matchingRooms), rooms);
 }

@@ -1,26 +1,26 @@
 import {loadRoomRanges} from '#sync/room_ranges';
 
 import {createStateSelector, WILDCARD} from './required_state.ts';
-import {createRoomMatcher, listAvailableRooms, sortByLastEvent} from './room_list.ts';
+import {createListFilter, listAvailableRooms} from './room_list.ts';
 import {ROOM_SECTIONS} from './types.ts';
 
-import type {MembershipChange} from '#rooms/membership_queries';
 import type {RoomRange} from '#sync/types';
 import type {RoomConfig} from './request.ts';
+import type {ListedRoom} from './sorted_rooms.ts';
 import type {CombinedConfig, ROOM_EXTENSIONS, RoomSection, RoomSelection, SentRooms, SlidingContext} from './types.ts';
 
 const MAX_TIMELINE_LIMIT = 100;
 const UNSENT_POSITIONS = {events: 0, account_data: 0, receipts: 0, typing: 0};
 
-async function buildLists(context: SlidingContext, memberships: MembershipChange[]): Promise<RoomSelection['lists']> {
+async function buildLists(context: SlidingContext, rooms: ListedRoom[]): Promise<RoomSelection['lists']> {
     const lists = [...context.request.body.lists ?? []];
-    const sortedMemberships = lists.length > 0 ? await sortByLastEvent(context, memberships) : [];
-    const matchesFilter = await createRoomMatcher(context, lists.flatMap(([, {filters}]) => filters ?? []), memberships);
+    const applyFilter = await createListFilter(context, lists.flatMap(([, {filters}]) => filters ?? []), rooms);
     return new Map(lists.map(([name, {filters, ranges}]) => {
-        const roomIds = sortedMemberships.filter((change) => !filters || matchesFilter(filters, change)).map(({roomId}) => roomId);
-        const fullRange: [number, number] = [0, Math.max(roomIds.length - 1, 0)];
-        const ops = (ranges ?? [fullRange]).map((range) => ({op: 'SYNC' as const, range, room_ids: roomIds.slice(range[0], range[1] + 1)}));
-        return [name, {count: roomIds.length, ops}];
+        const matchingRooms = applyFilter(filters ?? {});
+        const listRoomIds = ([start, end]: [number, number]) => matchingRooms.slice(start, end + 1).map(({change}) => change.roomId);
+        const fullRange: [number, number] = [0, Math.max(matchingRooms.length - 1, 0)];
+        const ops = (ranges ?? [fullRange]).map((range) => ({op: 'SYNC' as const, range, room_ids: listRoomIds(range)}));
+        return [name, {count: matchingRooms.length, ops}];
     }));
 }
 
@@ -32,10 +32,8 @@ function filterByScope(names: string[], scope: string[] | null | undefined): str
 /** Resolves the request's lists and subscriptions to rooms. A subscription to a room that the user may not see is ignored. */
 export async function selectRooms(context: SlidingContext): Promise<RoomSelection> {
     const {body, requester} = context.request;
-    const memberships = body.lists?.size || body.room_subscriptions?.size ? await listAvailableRooms(context) : [];
-    const availableIds = new Set(memberships.map(({roomId}) => roomId));
-    const subscriptions = new Map([...body.room_subscriptions ?? []].filter(([roomId]) => availableIds.has(roomId)));
-    const lists = await buildLists(context, memberships);
+    const rooms = body.lists?.size || body.room_subscriptions?.size ? await listAvailableRooms(context) : [];
+    const lists = await buildLists(context, rooms);
     const listRoomIds = (name: string) => [...new Set(lists.get(name)?.ops.flatMap((operation) => operation.room_ids))];
 
     const configs = new Map<string, CombinedConfig>();
@@ -48,7 +46,12 @@ export async function selectRooms(context: SlidingContext): Promise<RoomSelectio
         }
     };
     body.lists?.forEach((list, name) => addConfig(list, listRoomIds(name)));
-    subscriptions.forEach((subscription, roomId) => addConfig(subscription, [roomId]));
+    for (const {change: {roomId}} of rooms) {
+        const subscription = body.room_subscriptions?.get(roomId);
+        if (subscription) {
+            addConfig(subscription, [roomId]);
+        }
+    }
 
     const listExtensionRoomIds = (name: typeof ROOM_EXTENSIONS[number]) => {
         const extension = body.extensions?.[name];

@@ -30,7 +30,7 @@ export async function buildSlidingResult(
         epoch: head.epoch,
         preferences: await dependencies.preferenceCache.getPreferences(range),
         sentRooms: connection?.sentRooms ?? new Map(),
-        changedRoomIds: new Set(since && await listChangedRoomIds(dependencies.database, {...range, since})),
+        changedRoomIds: new Set(since && await listChangedRoomIds(dependencies.database, range, since.position)),
     };
 
     const selection = await selectRooms(context);
