@@ -2,8 +2,9 @@ import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
 import {IS_ADMIN_FIELD} from '@chancery/protocol/account_api';
 import {V3} from '@test/server/http_client';
+import {generateName} from '@test/server/names';
 import {runEntryPoint} from '@test/server/server_process';
-import {generateName, startTestServer} from '@test/server/test_server';
+import {startTestServer} from '@test/server/test_server';
 
 import type {TestServer} from '@test/server/test_server';
 

@@ -8,8 +8,8 @@ import {build} from 'esbuild';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
 import {HttpClient, V3} from '@test/server/http_client';
+import {generateName} from '@test/server/names';
 import {startServerProcess} from '@test/server/server_process';
-import {generateName} from '@test/server/test_server';
 
 import {createDatabase, dropDatabase} from '../dev/server/databases.ts';
 

@@ -1,18 +1,12 @@
-import {randomBytes} from 'node:crypto';
-
-import {HttpClient, V3} from '@test/server/http_client';
-import {findFreePort} from '@test/server/ports';
+import {createServerEnvironment} from '@test/server/environment';
+import {generateName} from '@test/server/names';
 import {BUILT_ENTRY_PATH, runEntryPoint, startServerProcess, type Environment, type ServerProcess} from '@test/server/server_process';
-import {TestUser} from '@test/server/test_user';
+import {logInDevice, type TestUser} from '@test/server/test_user';
 
-import {createDatabase, dropDatabase} from '../../dev/server/databases';
+import {dropDatabase} from '../../dev/server/databases';
 
 /** An account with one API session, which has no encryption keys. */
 export type Account = TestUser & {displayName: string};
-
-function generateName(prefix: string): string {
-    return `${prefix}_${randomBytes(6).toString('hex')}`;
-}
 
 /** The shipped server in a child process, on its own database. It serves the production build from dist/web. */
 export class Homeserver {
@@ -32,18 +26,8 @@ export class Homeserver {
     }
 
     async setUp(overrides: Environment = {}): Promise<void> {
-        const port = overrides.PORT ?? String(await findFreePort());
-        this.url = `http://127.0.0.1:${port}`;
-        this.#environment = {
-            DATABASE_URL: await createDatabase(this.#databaseName),
-            HOST: '127.0.0.1',
-            PORT: port,
-            CHANCERY_SERVER_NAME: 'chancery.test',
-            CHANCERY_PUBLIC_URL: this.url,
-            CHANCERY_DATABASE_POOL_SIZE: '5',
-            CHANCERY_RATE_LIMIT_FACTOR: '1000',
-            ...overrides,
-        };
+        this.#environment = await createServerEnvironment(this.#databaseName, overrides);
+        this.url = `http://127.0.0.1:${this.#environment.PORT}`;
         await this.start();
         const indexResponse = await fetch(`${this.url}/app/`);
         if (!indexResponse.ok) {
@@ -73,10 +57,8 @@ export class Homeserver {
         this.#process = undefined;
     }
 
-    async logIn(username: string, password: string): Promise<TestUser> {
-        const identifier = {type: 'm.id.user', user: username};
-        const body = await new HttpClient(this.url).post(`${V3}/login`, {type: 'm.login.password', identifier, password});
-        return new TestUser(this.url, {username, password, userId: body.user_id, deviceId: body.device_id, accessToken: body.access_token});
+    logIn(username: string, password: string): Promise<TestUser> {
+        return logInDevice(this.url, username, password);
     }
 
     async createAccount(displayName: string): Promise<Account> {

@@ -3,8 +3,9 @@ import {afterAll, beforeAll, describe, expect, it, onTestFinished} from 'vitest'
 import {DEACTIVATED_FIELD, IS_ADMIN_FIELD} from '@chancery/protocol/account_api';
 import {AdminErrcode} from '@chancery/protocol/admin_api';
 import {matchError, V3} from '@test/server/http_client';
+import {generateName} from '@test/server/names';
 import {publishDeviceKeys, queryKeys} from '@test/server/test_keys';
-import {generateName, startTestServer} from '@test/server/test_server';
+import {startTestServer} from '@test/server/test_server';
 
 import type {TestServer} from '@test/server/test_server';
 import type {TestUser} from '@test/server/test_user';

@@ -1,7 +1,8 @@
 import pg from 'pg';
 import {afterAll, beforeAll, describe, expect, it, onTestFinished} from 'vitest';
 
-import {generateName, startTestServer} from '@test/server/test_server';
+import {generateName} from '@test/server/names';
+import {startTestServer} from '@test/server/test_server';
 
 import {createDatabase, dropDatabase, resolveBaseDatabaseUrl} from '../../dev/server/databases.ts';
 

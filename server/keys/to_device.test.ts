@@ -1,7 +1,8 @@
 import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
 
 import {matchError, V3} from '@test/server/http_client';
-import {generateName, startTestServer} from '@test/server/test_server';
+import {generateName} from '@test/server/names';
+import {startTestServer} from '@test/server/test_server';
 
 import type {TestServer} from '@test/server/test_server';
 import type {TestUser} from '@test/server/test_user';

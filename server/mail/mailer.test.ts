@@ -8,7 +8,7 @@ import {parseSettings} from '#settings/parse_settings';
 import {createLogger} from '#utils/logger';
 import {SignInErrcode} from '@chancery/protocol/sign_in_api';
 import {startTestNetwork, type TestNetwork} from '@test/federation/network';
-import {generateName} from '@test/server/test_server';
+import {generateName} from '@test/server/names';
 
 import {Mailer} from './mailer.ts';
 

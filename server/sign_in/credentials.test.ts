@@ -3,8 +3,9 @@ import {afterAll, beforeAll, describe, expect, it, onTestFinished} from 'vitest'
 import {LANGUAGE_EVENT_TYPE} from '@chancery/protocol/languages';
 import {CONFIRMATION_CODE_PATH, LoginType, SIGN_IN_CODE_PATH, SignInErrcode} from '@chancery/protocol/sign_in_api';
 import {matchError, V3} from '@test/server/http_client';
+import {generateName} from '@test/server/names';
 import {findFreePort} from '@test/server/ports';
-import {generateName, startTestServer} from '@test/server/test_server';
+import {startTestServer} from '@test/server/test_server';
 import {startMailbox} from '@test/sign_in/mailbox';
 import {logInWithBody, startSensitiveOperation} from '@test/sign_in/requests';
 

@@ -11,7 +11,8 @@ import {createPlaintextRoom, sendEvent, sendMention, sendText, sendTexts} from '
 import {createUser} from '@test/rooms/room_fixture';
 import {buildRoomPath, changeMembership, requestMembership, setState} from '@test/rooms/room_requests';
 import {V3} from '@test/server/http_client';
-import {generateName, startTestServer, type TestServer} from '@test/server/test_server';
+import {generateName} from '@test/server/names';
+import {startTestServer, type TestServer} from '@test/server/test_server';
 
 import {startSignedInApp} from './app_fixture';
 

@@ -7,7 +7,8 @@ import {loadOlderEvents} from '@actions/remote/timeline';
 import {searchUsers} from '@actions/remote/users';
 import {TIMELINE_PAGE_SIZE} from '@constants/timeline';
 import {V3} from '@test/server/http_client';
-import {generateName, startTestServer} from '@test/server/test_server';
+import {generateName} from '@test/server/names';
+import {startTestServer} from '@test/server/test_server';
 
 import {sendEventsBeyondSyncLimit, startAppConversation, startSignedInApp} from './app_fixture';
 import {unwrapResult} from './results';

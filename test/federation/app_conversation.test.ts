@@ -7,13 +7,15 @@ import {searchUsers} from '@actions/remote/users';
 import {readSendStatuses, startSignedInApp} from '@test/app/app_fixture';
 import {unwrapResult} from '@test/app/results';
 import {changeMembership, createRoom, getSyncToken, requestSync} from '@test/rooms/room_requests';
+import {generateName} from '@test/server/names';
 import {findFreePort} from '@test/server/ports';
 import {publishDeviceKeys, queryKeys} from '@test/server/test_keys';
-import {generateName, type TestServer} from '@test/server/test_server';
 
 import {createCrossSignedAccount} from './cross_signed_account.ts';
 import {runDisconnected, setAllowList, startTestNetwork, type TestNetwork} from './network.ts';
 import {V1, type TestPeer} from './test_peer.ts';
+
+import type {TestServer} from '@test/server/test_server';
 
 const DENIED_SERVER_NAME = 'denied.test';
 
@@ -86,7 +88,7 @@ describe('an encrypted message to another server', () => {
         await expect.poll(() => tablet.readTexts(roomId)).toContain('welcome');
     });
 
-    it('is sent while the link is cut, and read after it heals', async () => {
+    it('is sent while the link is cut, and read after it is restored', async () => {
         const {ada, ben, roomId} = await startActiveConversation();
 
         await runDisconnected(partner, async () => {

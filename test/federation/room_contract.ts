@@ -14,7 +14,7 @@ import {
     setState,
 } from '../rooms/room_requests.ts';
 import {V3} from '../server/http_client.ts';
-import {generateName} from '../server/test_server.ts';
+import {generateName} from '../server/names.ts';
 
 import {
     createSharedRoom,

@@ -2,7 +2,8 @@ import {afterAll, beforeAll, expect, test} from 'vitest';
 
 import {readSendStatuses, startSignedInApp} from '@test/app/app_fixture';
 import {findTablesContaining} from '@test/server/database_search';
-import {generateName, startTestServer} from '@test/server/test_server';
+import {generateName} from '@test/server/names';
+import {startTestServer} from '@test/server/test_server';
 
 import {readSdkTexts, startSdkConversation} from './sdk_client';
 

@@ -1,5 +1,5 @@
 import {GUEST_USERNAME_PREFIX} from '@chancery/protocol/guest_api';
-import {generateName} from '@test/server/test_server';
+import {generateName} from '@test/server/names';
 import {TestUser} from '@test/server/test_user';
 
 import type {TestServer} from '@test/server/test_server';

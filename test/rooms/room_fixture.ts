@@ -1,6 +1,7 @@
 import {afterAll, beforeAll, beforeEach} from 'vitest';
 
-import {generateName, startTestServer} from '../server/test_server.ts';
+import {generateName} from '../server/names.ts';
+import {startTestServer} from '../server/test_server.ts';
 import {TestUser} from '../server/test_user.ts';
 
 import type {TestServer, TestServerOptions} from '../server/test_server.ts';

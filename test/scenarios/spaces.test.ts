@@ -6,7 +6,7 @@ import {createPlaintextRoom} from '../rooms/plaintext_requests.ts';
 import {buildV1RoomPath, changeMembership, createRoom} from '../rooms/room_requests.ts';
 import {addSpaceChild, createSpace, listHierarchyIds, requestSummary} from '../rooms/space_requests.ts';
 import {matchError} from '../server/http_client.ts';
-import {generateName} from '../server/test_server.ts';
+import {generateName} from '../server/names.ts';
 
 import {setUpHomeserver} from './homeserver.ts';
 

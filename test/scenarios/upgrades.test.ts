@@ -4,7 +4,7 @@ import {getServerName} from '@chancery/protocol/identifiers';
 
 import {buildRoomPath, changeMembership, createRoom, getState, requestMembership, requestUpgrade} from '../rooms/room_requests.ts';
 import {matchError, V3} from '../server/http_client.ts';
-import {generateName} from '../server/test_server.ts';
+import {generateName} from '../server/names.ts';
 
 import {setUpHomeserver} from './homeserver.ts';
 

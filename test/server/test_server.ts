@@ -1,16 +1,15 @@
-import {randomBytes} from 'node:crypto';
-
 import {parseSettings} from '@chancery/server/settings/parse_settings';
 import {startServer} from '@chancery/server/start_server';
 import {createLogger} from '@chancery/server/utils/logger';
 
-import {createDatabase, dropDatabase} from '../../dev/server/databases.ts';
+import {dropDatabase} from '../../dev/server/databases.ts';
 
-import {HttpClient, V3} from './http_client.ts';
+import {createServerEnvironment} from './environment.ts';
+import {HttpClient} from './http_client.ts';
+import {generateName} from './names.ts';
 import {getNextPassword, getPasswordHash} from './passwords.ts';
-import {findFreePort} from './ports.ts';
 import {startServerProcess} from './server_process.ts';
-import {TestUser} from './test_user.ts';
+import {logInDevice, TestUser} from './test_user.ts';
 
 import type {Environment, ServerProcess} from './server_process.ts';
 import type {CreateUserBody} from '@chancery/protocol/account_api';
@@ -22,10 +21,6 @@ export type TestServerOptions = Partial<Omit<ServerOptions, 'settings'>> & {
     /** Overrides settings by their variable names. Rate limits are lifted unless this sets `CHANCERY_RATE_LIMIT_FACTOR`. */
     environment?: Environment;
 };
-
-export function generateName(prefix: string): string {
-    return `${prefix}_${randomBytes(6).toString('hex')}`;
-}
 
 /** A real server in the test's process, on a database of its own. Its inherited request methods send no access token. */
 export class TestServer extends HttpClient {
@@ -63,10 +58,8 @@ export class TestServer extends HttpClient {
     }
 
     /** Signs another device of `user` in. `fields` are added to the body of `POST /login`. */
-    async logIn({username, password}: Pick<TestUser, 'username' | 'password'>, fields: object = {}): Promise<TestUser> {
-        const identifier = {type: 'm.id.user', user: username};
-        const body = await this.post(`${V3}/login`, {type: 'm.login.password', identifier, password, ...fields});
-        return new TestUser(this.url, {username, password, userId: body.user_id, deviceId: body.device_id, accessToken: body.access_token});
+    logIn({username, password}: Pick<TestUser, 'username' | 'password'>, fields: object = {}): Promise<TestUser> {
+        return logInDevice(this.url, username, password, fields);
     }
 
     /** Starts the shipped entry point as another process on the same database. `stop` ends it too. */
@@ -100,19 +93,8 @@ export class TestServer extends HttpClient {
 
 export async function startTestServer({environment, ...options}: TestServerOptions = {}): Promise<TestServer> {
     const databaseName = generateName('chancery_test');
-    const databaseUrl = await createDatabase(databaseName);
-    const port = environment?.PORT ?? String(await findFreePort());
-    const server = new TestServer(databaseName, {
-        DATABASE_URL: databaseUrl,
-        HOST: '127.0.0.1',
-        PORT: port,
-        CHANCERY_SERVER_NAME: 'chancery.test',
-        CHANCERY_PUBLIC_URL: `http://127.0.0.1:${port}`,
-        CHANCERY_DATABASE_POOL_SIZE: '5',
-        CHANCERY_RATE_LIMIT_FACTOR: '1000',
-        CHANCERY_LOG_LEVEL: 'error',
-        ...environment,
-    }, options);
+    const serverEnvironment = await createServerEnvironment(databaseName, {CHANCERY_LOG_LEVEL: 'error', ...environment});
+    const server = new TestServer(databaseName, serverEnvironment, options);
 
     try {
         await server.start();

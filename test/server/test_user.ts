@@ -1,4 +1,4 @@
-import {HttpClient} from './http_client.ts';
+import {HttpClient, V3} from './http_client.ts';
 
 export type TestCredentials = {
     username: string;
@@ -33,4 +33,11 @@ export class TestUser extends HttpClient {
     buildPasswordAuth(session?: string) {
         return {type: 'm.login.password', identifier: {type: 'm.id.user', user: this.userId}, password: this.password, session};
     }
+}
+
+/** Signs a new device in. `fields` are added to the body of `POST /login`. */
+export async function logInDevice(baseUrl: string, username: string, password: string, fields: object = {}): Promise<TestUser> {
+    const identifier = {type: 'm.id.user', user: username};
+    const body = await new HttpClient(baseUrl).post(`${V3}/login`, {type: 'm.login.password', identifier, password, ...fields});
+    return new TestUser(baseUrl, {username, password, userId: body.user_id, deviceId: body.device_id, accessToken: body.access_token});
 }

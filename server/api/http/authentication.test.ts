@@ -9,7 +9,7 @@ import {deactivateUser} from '@test/administration/admin_requests';
 import {createGuest} from '@test/organisation/guests';
 import {buildRoomPath, changeMembership, createRoom} from '@test/rooms/room_requests';
 import {matchError, V3} from '@test/server/http_client';
-import {generateName} from '@test/server/test_server';
+import {generateName} from '@test/server/names';
 
 import type {TestUser} from '@test/server/test_user';
 

@@ -15,8 +15,9 @@ import {
 } from '@test/rooms/room_requests';
 import {connectSocket} from '@test/rooms/socket_client';
 import {matchError, V3} from '@test/server/http_client';
+import {generateName} from '@test/server/names';
 import {claimKey, generatePreKeys, publishDeviceKeys} from '@test/server/test_keys';
-import {generateName, startTestServer} from '@test/server/test_server';
+import {startTestServer} from '@test/server/test_server';
 import {startMailbox} from '@test/sign_in/mailbox';
 import {logInWithBody} from '@test/sign_in/requests';
 

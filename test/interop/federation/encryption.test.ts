@@ -10,12 +10,13 @@ import {runDisconnected, setAllowList, startTestNetwork, type TestNetwork} from 
 import {readSdkTexts, startSdkClient} from '@test/matrix_js_sdk/sdk_client';
 import {changeMembership, createRoom, getState} from '@test/rooms/room_requests';
 import {V3} from '@test/server/http_client';
+import {generateName} from '@test/server/names';
 import {publishDeviceKeys, publishIdentity, queryKeys} from '@test/server/test_keys';
-import {generateName, type TestServer} from '@test/server/test_server';
 
 import {readCertificateSettings, readSetting, registerSynapseUser} from './synapse.ts';
 
 import type {HeadlessApp} from '@test/app/headless_app';
+import type {TestServer} from '@test/server/test_server';
 import type {TestUser} from '@test/server/test_user';
 
 type HostName = 'Chancery' | 'Synapse';

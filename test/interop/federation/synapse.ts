@@ -1,5 +1,5 @@
 import {HttpClient, V3} from '../../server/http_client.ts';
-import {generateName} from '../../server/test_server.ts';
+import {generateName} from '../../server/names.ts';
 import {TestUser} from '../../server/test_user.ts';
 
 import type {CertificatePaths} from '../../../dev/server/local_federation.ts';

@@ -7,8 +7,8 @@ import {setTimeout as sleep} from 'node:timers/promises';
 
 import {AwsClient} from 'aws4fetch';
 
+import {generateName} from '../../server/names.ts';
 import {findFreePort} from '../../server/ports.ts';
-import {generateName} from '../../server/test_server.ts';
 
 import type {S3Bucket} from '@chancery/server/media/stores/s3_store';
 

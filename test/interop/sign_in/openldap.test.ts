@@ -6,7 +6,8 @@ import {afterAll, beforeAll, describe, expect, it, onTestFinished} from 'vitest'
 import {SignInErrcode} from '@chancery/protocol/sign_in_api';
 import {UserEntity} from '@chancery/server/database/entities/accounts';
 import {V3} from '@test/server/http_client';
-import {generateName, startTestServer} from '@test/server/test_server';
+import {generateName} from '@test/server/names';
+import {startTestServer} from '@test/server/test_server';
 import {startSensitiveOperation} from '@test/sign_in/requests';
 
 import {buildProviderEnvironment} from '../../../dev/server/provider_environment.ts';

@@ -7,8 +7,9 @@ import {LdapDirectory} from '@chancery/server/sign_in/providers/ldap_directory';
 import {buildRoomPath, createRoom} from '@test/rooms/room_requests';
 import {connectSocket} from '@test/rooms/socket_client';
 import {matchError, V3} from '@test/server/http_client';
+import {generateName} from '@test/server/names';
 import {findFreePort} from '@test/server/ports';
-import {generateName, startTestServer} from '@test/server/test_server';
+import {startTestServer} from '@test/server/test_server';
 
 import {buildProviderEnvironment} from '../../../dev/server/provider_environment.ts';
 
