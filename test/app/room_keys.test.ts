@@ -49,7 +49,7 @@ async function sendAndWait(app: HeadlessApp, roomId: string, text: string): Prom
     await expect.poll(async () => (await readSendStatuses(app, roomId)).at(-1)).toEqual({state: 'sent'});
 }
 
-test('an undecryptable message heals, in the preview too, when its key arrives', async () => {
+test('an undecryptable message is decrypted, in the preview too, when its key arrives', async () => {
     const {ben, roomId, releaseKey} = await startWithDelayedKey();
 
     releaseKey();
