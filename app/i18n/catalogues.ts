@@ -1,13 +1,11 @@
+import german from '@assets/i18n/de.json';
+import french from '@assets/i18n/fr.json';
+
 import type {Language} from '@chancery/protocol/languages';
 
-/** On the web, each catalogue is a separate download. English needs none, because its messages are the inline defaults. */
-export async function loadCatalogue(language: Language): Promise<Record<string, string>> {
-    switch (language) {
-        case 'en':
-            return {};
-        case 'de':
-            return (await import('@assets/i18n/de.json')).default;
-        case 'fr':
-            return (await import('@assets/i18n/fr.json')).default;
-    }
+/** English needs no entries, because its messages are the inline defaults. */
+const CATALOGUES: Record<Language, Record<string, string>> = {en: {}, de: german, fr: french};
+
+export function loadCatalogue(language: Language): Promise<Record<string, string>> {
+    return Promise.resolve(CATALOGUES[language]);
 }

@@ -1,5 +1,5 @@
-import {NativeModules, PermissionsAndroid, Platform} from 'react-native';
-import {RESULTS, request} from 'react-native-permissions';
+import {AppRegistry, NativeModules, PermissionsAndroid, Platform} from 'react-native';
+import {PERMISSIONS, RESULTS, request} from 'react-native-permissions';
 
 // The libraries run unchanged on stubs of their native modules, which they read when they are imported.
 function createNativeStub(): Record<string, jest.Mock> {
@@ -9,6 +9,10 @@ function createNativeStub(): Record<string, jest.Mock> {
 const nativeWebRtc = createNativeStub();
 const nativeCallManager = createNativeStub();
 Object.assign(NativeModules, {WebRTCModule: nativeWebRtc, InCallManager: nativeCallManager});
+const nativeCallService = {startService: jest.fn(async () => undefined)};
+globalThis.expo.modules.CallService = nativeCallService;
+const headlessTasks = new Map();
+jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation((name, getTask) => headlessTasks.set(name, getTask()));
 const {callAudio} = require('./call_audio');
 const {webRtc} = require('./webrtc');
 
@@ -49,3 +53,24 @@ it('routes sound to the loudspeaker', () => {
     const [method, expectedArgument] = Platform.OS === 'ios' ? ['setForceSpeakerphoneOn', 1] : ['setSpeakerphoneOn', true];
     expect(nativeCallManager[method]).toHaveBeenCalledWith(expectedArgument);
 });
+
+if (Platform.OS === 'android') {
+    it('asks for Bluetooth headsets before a call on Android 12', async () => {
+        jest.spyOn(Platform, 'Version', 'get').mockReturnValue(31);
+
+        await webRtc.captureMicrophone();
+
+        expect(request).toHaveBeenCalledWith(PERMISSIONS.ANDROID.BLUETOOTH_CONNECT);
+    });
+
+    it("runs the call service's task until the microphone is released", async () => {
+        const capture = await webRtc.captureMicrophone();
+        const [taskName] = nativeCallService.startService.mock.lastCall;
+        const task = headlessTasks.get(taskName)();
+        expect(await Promise.race([task, 'pending'])).toBe('pending');
+
+        capture.release();
+
+        await expect(task).resolves.toBeUndefined();
+    });
+}

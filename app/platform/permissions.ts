@@ -4,6 +4,8 @@ import {checkNotifications, openSettings, PERMISSIONS, request, requestNotificat
 import type {Permissions, PermissionStatus} from '@typings/platform/permissions';
 import type {PermissionStatus as SystemStatus} from 'react-native-permissions';
 
+const ANDROID_12_API_LEVEL = 31;
+
 const SYSTEM_PERMISSIONS = Platform.OS === 'ios' ?
         {camera: PERMISSIONS.IOS.CAMERA, microphone: PERMISSIONS.IOS.MICROPHONE} :
         {camera: PERMISSIONS.ANDROID.CAMERA, microphone: PERMISSIONS.ANDROID.RECORD_AUDIO};
@@ -15,6 +17,13 @@ const STATUSES: Record<SystemStatus, PermissionStatus> = {
     blocked: 'denied',
     unavailable: 'unavailable',
 };
+
+/** From Android 12 on, a call can use a Bluetooth headset only with this permission. A refusal affects nothing else. */
+export async function requestHeadsetPermission(): Promise<void> {
+    if (Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL) {
+        await request(PERMISSIONS.ANDROID.BLUETOOTH_CONNECT);
+    }
+}
 
 export const permissions: Permissions = {
     async request(name) {

@@ -18,7 +18,7 @@ function getKeyItemName(databaseName: string): string {
 /** Encrypts each database under its own random key, which is kept in `secureStore`. */
 export function createSqlcipherDriver({fileDriver, secureStore, getRandomBytes}: Dependencies): SqliteDriver {
     async function createKey(databaseName: string): Promise<string> {
-        // An iOS backup restores the file to a new device without its key, and such a file cannot be read.
+        // A file can outlive its key, as after an interrupted deletion, and then cannot be read.
         await fileDriver.deleteDatabase(databaseName);
 
         const key = Array.from(await getRandomBytes(KEY_BYTES), (byte) => byte.toString(16).padStart(2, '0')).join('');

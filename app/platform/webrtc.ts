@@ -2,7 +2,8 @@ import {mediaDevices, RTCPeerConnection} from 'react-native-webrtc';
 
 import {logWarning} from '@utils/log';
 
-import {permissions} from './permissions';
+import {startCallService, stopCallService} from './call_service';
+import {permissions, requestHeadsetPermission} from './permissions';
 
 import type {Capture, CaptureRefusal, WebRtc} from '@typings/platform/webrtc';
 
@@ -29,9 +30,25 @@ async function startCapture(constraints: Constraints, camera?: Capture['camera']
     }
 }
 
+/** The call service needs the microphone permission, so it runs for as long as the capture does. */
+async function captureMicrophone(): Promise<Capture | CaptureRefusal> {
+    await requestHeadsetPermission();
+    const capture = await startCapture({audio: true});
+    if (typeof capture === 'string') {
+        return capture;
+    }
+
+    startCallService();
+    const release = () => {
+        stopCallService();
+        capture.release();
+    };
+    return {...capture, release};
+}
+
 export const webRtc: WebRtc = {
     createPeerConnection: (configuration) => new RTCPeerConnection(configuration),
-    captureMicrophone: () => startCapture({audio: true}),
+    captureMicrophone,
     captureCamera: (size, id = FRONT_CAMERA_ID) => {
         return startCapture({video: {...size, facingMode: id}}, {id, isFrontFacing: id === FRONT_CAMERA_ID});
     },

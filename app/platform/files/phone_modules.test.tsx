@@ -47,6 +47,33 @@ it("keeps an imported file when the picker's copy is released", async () => {
     expect([new File(uri).exists, await fileStorage.listFileNames('uploads')]).toEqual([false, [PATH.name]]);
 });
 
+it("deletes only the image picker's surplus copies", async () => {
+    const copies = ['earlier', 'returned', 'surplus'].map((name) => new File(Paths.cache, `rn_image_picker_lib_temp_${name}.mp4`));
+    const [earlierCopy, returnedCopy, surplusCopy] = copies;
+    earlierCopy.create();
+    jest.mocked(launchImageLibrary).mockImplementation(async () => {
+        returnedCopy.create();
+        surplusCopy.create();
+        return {assets: [{uri: returnedCopy.uri}]};
+    });
+
+    await pickFiles('library');
+
+    expect(copies.map((copy) => copy.exists)).toEqual([true, true, false]);
+});
+
+it("deletes the libraries' unreleased copies with all other files", async () => {
+    const imagePickerCopy = Platform.OS === 'ios' ?
+            new File(Paths.document.parentDirectory, 'tmp', 'video.mov') :
+            new File(Paths.cache, 'rn_image_picker_lib_temp_video.mp4');
+    const copies = [imagePickerCopy, new File(Paths.cache, 'DocumentPicker', 'a.pdf'), new File(Paths.cache, 'ImageManipulator', 'a.jpg')];
+    copies.forEach((copy) => copy.create({intermediates: true}));
+
+    await fileStorage.deleteAllFiles();
+
+    expect(copies.map((copy) => copy.exists)).toEqual([false, false, false]);
+});
+
 it('reports a missing camera', async () => {
     jest.mocked(launchCamera).mockResolvedValue({errorCode: 'camera_unavailable'});
 

@@ -1,6 +1,7 @@
 import {Directory, File, FileMode, Paths} from 'expo-file-system';
 import {Platform} from 'react-native';
 
+import {deleteLibraryCopies} from './library_copies';
 import {adoptTemporaryFile, deleteIfPresent} from './temporary_file';
 
 import type {Bytes, FileStorage, LocalFile, StorageDirectory, StoragePath} from '@typings/platform/file_storage';
@@ -74,6 +75,7 @@ export const fileStorage: FileStorage = {
     deleteAllFiles: () => {
         [Paths.cache, Paths.document].forEach((parent) => deleteIfPresent(new Directory(parent, ROOT_NAME)));
         deleteIfPresent(getDirectory('recordings'));
+        deleteLibraryCopies();
         return Promise.resolve();
     },
 };
