@@ -39,6 +39,6 @@ export function createRoomSorter(locale?: string): RoomSorter {
             const rankedRoom = room.roomId === retainedRoom?.roomId ? retainedRoom : room;
             return order === 'name' ? nameRanks.get(room.name) ?? 0 : getUnreadRank(rankedRoom);
         };
-        return [...rooms].sort((first, second) => getRank(first) - getRank(second));
+        return rooms.map((room) => ({room, rank: getRank(room)})).sort((first, second) => first.rank - second.rank).map(({room}) => room);
     };
 }

@@ -1,5 +1,5 @@
 import {FlashList, type ListRenderItem} from '@shopify/flash-list';
-import {useCallback, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {Platform} from 'react-native';
 
 import ListCell from '@components/list_cell';
@@ -27,7 +27,10 @@ const SCROLL_ANCHORING = {disabled: true};
 // React Native Web would blur the search field on every scroll event, including the one that a new search causes.
 const KEYBOARD_DISMISS_MODE = Platform.select({native: 'on-drag'} as const);
 
-export default function RoomRows({rooms, selectionKey, openRoomId, onOpenRoom}: Props) {
+// The default on phones. With the web's 500, most of the rows that a sort or a filter renders are off screen.
+const DRAW_DISTANCE = 250;
+
+function RoomRows({rooms, selectionKey, openRoomId, onOpenRoom}: Props) {
     const listRef = useScrollReset<RoomListRow>(selectionKey);
     const currentDayTs = useCurrentDayTs();
     const [menu, setMenu] = useState<{roomId: string; position: MenuPosition}>();
@@ -54,6 +57,7 @@ export default function RoomRows({rooms, selectionKey, openRoomId, onOpenRoom}: 
                 ref={listRef}
                 data={rooms}
                 renderItem={renderRow}
+                drawDistance={DRAW_DISTANCE}
                 CellRendererComponent={ListCell}
                 keyExtractor={(room) => room.key}
                 getItemType={(room) => room.membership}
@@ -72,3 +76,5 @@ export default function RoomRows({rooms, selectionKey, openRoomId, onOpenRoom}: 
         </>
     );
 }
+
+export default memo(RoomRows);
