@@ -28,12 +28,13 @@ export class BodyTooLargeError extends MatrixError {
 
 export function sendJson(response: Response, status: number, result: RouteResult): void {
     const json = typeof result === 'string' || Buffer.isBuffer(result) ? result : JSON.stringify(result);
+    const body = typeof json === 'string' ? Buffer.from(json) : json;
     response.writeHead(status, {
         'Cache-Control': 'no-store',
-        'Content-Length': Buffer.byteLength(json),
+        'Content-Length': body.length,
         'Content-Type': 'application/json',
     });
-    response.end(json);
+    response.end(body);
     if (response.writableLength > 0) {
         response.setTimeout(STALLED_RESPONSE_TIMEOUT_MS);
     }
