@@ -5,6 +5,7 @@ import sharp from 'sharp';
 
 import {AppPage} from './app_page';
 import {getLaunchOptions} from './chromium';
+import {monitorContext} from './context_monitor';
 import {test as base, PHONE_VIEWPORT} from './fixtures';
 
 export type CameraApp = AppPage & {
@@ -39,6 +40,7 @@ export const test = base.extend<{phone: CameraApp}>({
             args: [...args, '--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${videoPath}`],
         });
         const context = await browser.newContext({baseURL: server.url, viewport: PHONE_VIEWPORT, permissions: ['camera']});
+        const faults = await monitorContext(context);
         const page = await context.newPage();
         await page.goto('/');
 
@@ -46,8 +48,7 @@ export const test = base.extend<{phone: CameraApp}>({
         const pointCameraAt = async (app: AppPage) => writeFile(videoPath, encodeVideo(await captureCode(app)), {flag: 'r+'});
         await use(Object.assign(new AppPage(page), {pointCameraAt}));
 
-        const uncaughtErrors = await page.pageErrors();
         await browser.close();
-        expect(uncaughtErrors).toEqual([]);
+        expect(faults).toEqual([]);
     },
 });
