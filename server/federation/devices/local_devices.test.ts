@@ -173,6 +173,22 @@ describe('inbound to-device messages', () => {
         expect(await readMessageIds(localUser)).toEqual(['b', 'a', 'c']);
     });
 
+    it('of different senders share one commit', async () => {
+        const {peer, localUser} = await startUnsharedRoom(network, server);
+        const edus = ['a', 'b', 'c'].map((messageId) => buildEdu(generatePeerUser(peer).userId, localUser, messageId));
+        let commitCount = 0;
+        server.services.stream.subscribe({
+            onUpdate({changes}) {
+                commitCount += Number(changes.some(({kind}) => kind === 'to_device'));
+            },
+            onReset: () => undefined,
+        });
+
+        await peer.sendTransaction(server, {edus});
+
+        expect([await readMessageIds(localUser), commitCount]).toEqual([['a', 'b', 'c'], 1]);
+    });
+
     it("are dropped unless the sender is one of the peer's users", async () => {
         const {peer, localUser, remoteUser} = await startUnsharedRoom(network, server);
         const senders = [localUser.userId, '@other:third.test', 'malformed', remoteUser.userId];

@@ -41,9 +41,7 @@ export class TransactionReceiver {
 
     async #processTransaction({origin, edus, pdus}: InboundTransaction): Promise<TransactionResponse> {
         // EDUs go first because they carry the keys of the messages.
-        for (const edu of edus) {
-            await this.#dependencies.edus.dispatchEdu(origin, edu);
-        }
+        await this.#dependencies.edus.dispatchEdus(origin, edus);
         return {pdus: await this.#dependencies.pduReceiver.receivePdus(origin, pdus)};
     }
 }
