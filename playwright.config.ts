@@ -2,6 +2,8 @@ import {defineConfig} from '@playwright/test';
 
 import {getLaunchOptions} from './e2e/support/chromium';
 
+const {executablePath, args = []} = getLaunchOptions();
+
 export default defineConfig({
     testDir: 'e2e',
     testMatch: '**/*.spec.ts',
@@ -9,15 +11,13 @@ export default defineConfig({
     timeout: 120_000,
     expect: {timeout: 30_000},
     forbidOnly: Boolean(process.env.CI),
-
-    // A test that passes only on its retry is listed as flaky, and is still a bug to fix.
-    retries: process.env.CI ? 1 : 0,
-    fullyParallel: true,
     workers: 2,
     reporter: 'list',
     use: {
         actionTimeout: 30_000,
-        launchOptions: getLaunchOptions(),
+
+        // A test ends before optimised WebAssembly code has repaid its compilation.
+        launchOptions: {executablePath, args: [...args, '--js-flags=--liftoff-only', '--use-fake-device-for-media-stream']},
         locale: 'en-GB',
         screenshot: 'only-on-failure',
 

@@ -1,8 +1,8 @@
 import {expect, PHONE_VIEWPORT, test} from './support/fixtures';
 import {listEvents} from './support/rooms';
 
-test('two people chat while the server holds only ciphertext', async ({signInNewUser}) => {
-    const [alice, bob] = await Promise.all([signInNewUser('Alice Archer'), signInNewUser('Bob Baker', {viewport: PHONE_VIEWPORT})]);
+test('two people chat while the server holds only ciphertext', async ({borrowDevice}) => {
+    const [alice, bob] = await Promise.all([borrowDevice('Alice Archer'), borrowDevice('Bob Baker', {viewport: PHONE_VIEWPORT})]);
 
     await alice.startDirectChat(bob.account);
     await alice.sendMessage('The tender closes on Friday');
@@ -18,8 +18,8 @@ test('two people chat while the server holds only ciphertext', async ({signInNew
     expect(JSON.stringify(storedEvents)).not.toContain(' tender ');
 });
 
-test('a private room is always encrypted', {tag: '@check-03'}, async ({signInNewUser}) => {
-    const alice = await signInNewUser('Alice Archer');
+test('a private room is always encrypted', {tag: '@check-03'}, async ({borrowDevice}) => {
+    const alice = await borrowDevice('Alice Archer');
     const encryptionSwitch = alice.page.getByRole('switch', {name: 'End-to-end encryption'});
     await alice.selectPlusMenuItem('New room');
     await alice.getField('Room name').fill('Budget');
@@ -35,8 +35,8 @@ test('a private room is always encrypted', {tag: '@check-03'}, async ({signInNew
     await expect(alice.getRoomRow('Budget').getByRole('img', {name: 'Encrypted'})).toBeVisible();
 });
 
-test('a public room can be created without encryption', async ({signInNewUser}) => {
-    const alice = await signInNewUser('Alice Archer');
+test('a public room can be created without encryption', async ({borrowDevice}) => {
+    const alice = await borrowDevice('Alice Archer');
     await alice.selectPlusMenuItem('New room');
     await alice.getField('Room name').fill('Canteen');
     await alice.page.getByRole('radio', {name: 'Public'}).click();
@@ -48,8 +48,8 @@ test('a public room can be created without encryption', async ({signInNewUser}) 
     await expect(alice.page.getByRole('img', {name: 'Encrypted'})).toHaveCount(0);
 });
 
-test('an invitee can decline from the preview', async ({signInNewUser}) => {
-    const [alice, bob] = await Promise.all([signInNewUser('Alice Archer'), signInNewUser('Bob Baker', {viewport: PHONE_VIEWPORT})]);
+test('an invitee can decline from the preview', async ({borrowDevice}) => {
+    const [alice, bob] = await Promise.all([borrowDevice('Alice Archer'), borrowDevice('Bob Baker', {viewport: PHONE_VIEWPORT})]);
     await alice.createPrivateRoom('Budget', [bob.account]);
     await bob.openRoom('Budget');
     const preview = bob.page.getByTestId('room.screen');
@@ -61,8 +61,8 @@ test('an invitee can decline from the preview', async ({signInNewUser}) => {
     await expect(alice.page.getByText('Bob Baker declined the invitation')).toBeVisible();
 });
 
-test('a message that is too large stays in the composer', async ({signInNewUser}) => {
-    const alice = await signInNewUser('Alice Archer');
+test('a message that is too large stays in the composer', async ({borrowDevice}) => {
+    const alice = await borrowDevice('Alice Archer');
     const text = 'word '.repeat(14_000);
     await alice.createPrivateRoom('Notes');
 

@@ -3,8 +3,8 @@ import {V3} from '@test/server/http_client';
 
 import {expect, test} from './support/fixtures';
 
-test('Settings changes the profile name', async ({signInNewUser}) => {
-    const app = await signInNewUser('Alice Archer');
+test('Settings changes the profile name', async ({borrowDevice}) => {
+    const app = await borrowDevice('Alice Archer');
     await app.page.getByRole('tab', {name: 'Settings'}).click();
 
     await app.getButton('Change name').click();

@@ -22,9 +22,9 @@ test('the recovery key brings the history back after signing out of the only dev
     await expect(app.getRoomRow('Budget')).toContainText('Minutes of the meeting');
 });
 
-test('a colleague messaged before their first sign-in waits for the sender, then reads', async ({server, openApp, signInNewUser}) => {
+test('a colleague messaged before their first sign-in waits for the sender, then reads', async ({server, openApp, borrowDevice}) => {
     const [ada, benAccount, ben] = await Promise.all([
-        signInNewUser('Ada Lovelace'),
+        borrowDevice('Ada Lovelace'),
         server.createAccount('Ben Okri'),
         openApp({viewport: PHONE_VIEWPORT}),
     ]);

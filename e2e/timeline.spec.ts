@@ -1,3 +1,5 @@
+import {changeMembership} from '@test/rooms/room_requests';
+
 import {test as base, expect, type SignedInApp} from './support/fixtures';
 import {createUnencryptedRoom, sendPlaintext} from './support/rooms';
 
@@ -7,18 +9,18 @@ const MESSAGE_COUNT = 180;
 const INITIAL_SYNC_MESSAGE_COUNT = 20;
 
 const test = base.extend<{reader: SignedInApp}>({
-    async reader({openApp, server}, use) {
-        const [app, account] = await Promise.all([openApp(), server.createAccount('Alice Archer')]);
+    async reader({borrowDevice, server}, use) {
+        const [app, account] = await Promise.all([borrowDevice('Bob Baker'), server.createAccount('Alice Archer')]);
         const roomId = await createUnencryptedRoom(account, 'Archive');
         await sendPlaintext(account, roomId, ...Array.from({length: MESSAGE_COUNT}, (_, index) => `Entry ${index + 1}`));
-        await app.signIn(account);
+        await changeMembership(app.account, roomId, 'join');
         await app.openRoom('Archive');
 
         // Opening the room fetches the first history page.
         await expect(app.getMessage(`Entry ${MESSAGE_COUNT - INITIAL_SYNC_MESSAGE_COUNT}`)).toBeAttached();
         await expect(app.getMessage(`Entry ${MESSAGE_COUNT - 12}`)).toBeInViewport();
         await expect(app.getMessage(`Entry ${MESSAGE_COUNT}`)).toBeInViewport();
-        await use(Object.assign(app, {account}));
+        await use(app);
     },
 });
 

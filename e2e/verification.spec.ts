@@ -13,8 +13,8 @@ async function writeHistory(app: SignedInApp): Promise<void> {
     await app.sendMessage(EARLIER_TEXT);
 }
 
-test('a new device scans the code of a verified one and reads the history', {tag: '@check-02'}, async ({signInNewUser, phone}) => {
-    const desktop = await signInNewUser('Alice Archer');
+test('a new device scans the code of a verified one and reads the history', {tag: '@check-02'}, async ({borrowDevice, phone}) => {
+    const desktop = await borrowDevice('Alice Archer');
     await writeHistory(desktop);
     await phone.signIn(desktop.account);
     await expect(phone.getRoomRow(ROOM_NAME)).toContainText('Unable to decrypt');
@@ -30,13 +30,14 @@ test('a new device scans the code of a verified one and reads the history', {tag
 
     await expect(phone.getHeading('Verified')).toBeVisible();
     await phone.getButton('Done').click();
+    await desktop.getButton('Done').click();
     await expect(banner).toBeHidden();
     await phone.openRoom(ROOM_NAME);
     await expect(phone.getMessage(EARLIER_TEXT)).toBeVisible();
 });
 
-test('a new device signs in by scanning a code, verified and with the history', async ({signInNewUser, phone}) => {
-    const desktop = await signInNewUser('Alice Archer');
+test('a new device signs in by scanning a code, verified and with the history', async ({borrowDevice, phone}) => {
+    const desktop = await borrowDevice('Alice Archer');
     await writeHistory(desktop);
     await desktop.page.getByRole('tab', {name: 'Settings'}).click();
     await desktop.getButton('Add a device').click();
@@ -77,11 +78,12 @@ test('the messages of an unverified session carry a shield, and Sessions signs i
     await desktop.getField('Password').press('Enter');
 
     await expect(laptop.getHeading('Sign in')).toBeVisible();
+    await expect(laptop.page.getByRole('status')).toContainText('signed out from elsewhere');
     await expect(laptopRow).toBeHidden();
 });
 
-test('a message waits until the changed identity of a member is accepted', async ({signInNewUser, server}) => {
-    const [alice, bob] = await Promise.all([signInNewUser('Alice Archer'), server.createAccount('Bob Baker')]);
+test('a message waits until the changed identity of a member is accepted', async ({borrowDevice, server}) => {
+    const [alice, bob] = await Promise.all([borrowDevice('Alice Archer'), server.createAccount('Bob Baker')]);
     await publishIdentity(bob);
     await alice.createPrivateRoom(ROOM_NAME, [bob]);
     await alice.sendMessage(EARLIER_TEXT);

@@ -17,13 +17,16 @@ type Fixtures<Harness> = {
     sendEvents: (eventCount: number) => Promise<EncryptedEvent[]>;
 };
 
+const serverTest = baseTest.extend<object, {server: TestServer}>({
+    server: [async ({browserName: _browserName}, use) => {
+        const server = await startTestServer();
+        await use(server);
+        await server.stop();
+    }, {scope: 'worker'}],
+});
+
 export function createHostTest<Harness extends HostHarness>(createHarness: (context: BrowserContext) => Promise<Harness>) {
-    return baseTest.extend<Fixtures<Harness>, {server: TestServer}>({
-        server: [async ({browserName: _browserName}, use) => {
-            const server = await startTestServer();
-            await use(server);
-            await server.stop();
-        }, {scope: 'worker'}],
+    return serverTest.extend<Fixtures<Harness>>({
         harness: async ({context}, use) => {
             const harness = await createHarness(context);
             await use(harness);

@@ -1,5 +1,3 @@
-import {expect} from '@playwright/test';
-
 import type {AppPage} from './app_page';
 import type {SignedInApp} from './fixtures';
 import type {Homeserver} from './homeserver';
@@ -18,9 +16,4 @@ export async function selectAdminTab({page}: AppPage, name: string): Promise<voi
 export async function openAdminRow({page}: AppPage, searchText: string): Promise<void> {
     await page.getByRole('searchbox').fill(searchText);
     await page.getByTestId('admin.screen').getByRole('button', {name: searchText}).click();
-}
-
-export async function confirmDialog({page}: AppPage, name: string): Promise<void> {
-    await page.getByRole('dialog').getByText(name, {exact: true}).click();
-    await expect(page.getByRole('dialog')).toBeHidden();
 }

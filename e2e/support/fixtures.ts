@@ -1,24 +1,24 @@
-import {test as base, expect, type BrowserContext, type BrowserContextOptions} from '@playwright/test';
+import {test as base, expect, type BrowserContextOptions} from '@playwright/test';
 
-import {V3} from '@test/server/http_client';
+import {openDevice, resetDevice, signInFirstDevice, type Device, type ResetOptions, type SignedInApp} from './devices';
+import {Homeserver} from './homeserver';
 
-import {AppPage} from './app_page';
-import {Homeserver, type Account} from './homeserver';
-
+import type {AppPage} from './app_page';
 import type {Environment} from '@test/server/server_process';
-
-export const PHONE_VIEWPORT = {width: 360, height: 740};
-export const DESKTOP_VIEWPORT = {width: 1440, height: 900};
-
-export type SignedInApp = AppPage & {account: Account};
 
 type TestFixtures = {
 
-    /** Opens the app on a new device. The test fails if one of its pages throws an uncaught error. */
+    /** Opens the app on a new device. The test fails on an uncaught error, a CSP violation or a request to another host. */
     openApp: (options?: BrowserContextOptions) => Promise<AppPage>;
 
-    /** Creates an account and signs it in on a new device, which is ready to receive room keys. */
+    /** Creates an account and signs it in on a new device, which takes several seconds. */
     signInNewUser: (displayName: string, options?: BrowserContextOptions) => Promise<SignedInApp>;
+
+    /**
+     * Returns a signed-in device without rooms, which later tests use again. A test that leaves other changes behind, such as a
+     * setting, a sign-out or a script in the page, needs `signInNewUser`.
+     */
+    borrowDevice: (displayName: string, options?: ResetOptions) => Promise<SignedInApp>;
 };
 
 type WorkerFixtures = {
@@ -26,12 +26,8 @@ type WorkerFixtures = {
     /** Additional server settings, for `test.use`. */
     serverEnvironment: Environment;
     server: Homeserver;
+    idleDevices: Array<Device<SignedInApp>>;
 };
-
-async function hasCrossSignedDevice(account: Account): Promise<boolean> {
-    const {device_keys: deviceKeys} = await account.post(`${V3}/keys/query`, {device_keys: {[account.userId]: []}});
-    return Object.values(deviceKeys[account.userId] ?? {}).some((device) => Object.keys(device.signatures[account.userId]).length > 1);
-}
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
     serverEnvironment: [{}, {scope: 'worker', option: true}],
@@ -46,32 +42,54 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         }
     }, {scope: 'worker'}],
 
+    idleDevices: [async ({browser: _browser, server: _server}, use) => {
+        const devices: Array<Device<SignedInApp>> = [];
+        await use(devices);
+        await Promise.all(devices.map(({app}) => app.page.context().close()));
+    }, {scope: 'worker'}],
+
     async openApp({browser, server}, use) {
-        const contexts: BrowserContext[] = [];
-        const uncaughtErrors: Error[] = [];
+        const devices: Device[] = [];
         await server.start();
 
         await use(async (options) => {
-            const context = await browser.newContext({baseURL: server.url, viewport: DESKTOP_VIEWPORT, ...options});
-            contexts.push(context);
-            context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
-            const page = await context.newPage();
-            await page.goto('/');
-            return new AppPage(page);
+            const device = await openDevice(browser, server, options);
+            devices.push(device);
+            return device.app;
         });
 
-        await Promise.all(contexts.map((context) => context.close()));
-        expect(uncaughtErrors).toEqual([]);
+        await Promise.all(devices.map(({app}) => app.page.context().close()));
+        expect(devices.flatMap(({faults}) => faults)).toEqual([]);
     },
 
     async signInNewUser({openApp, server}, use) {
         await use(async (displayName, options) => {
-            const [account, app] = await Promise.all([server.createAccount(displayName), openApp(options)]);
-            await app.signIn(account);
-            await expect.poll(() => hasCrossSignedDevice(account)).toBe(true);
-            return Object.assign(app, {account});
+            const [app, account] = await Promise.all([openApp(options), server.createAccount(displayName)]);
+            return signInFirstDevice(app, account);
         });
+    },
+
+    async borrowDevice({browser, idleDevices, server}, use) {
+        const devices: Array<Device<SignedInApp>> = [];
+        await server.start();
+
+        await use(async (displayName, options) => {
+            let device = idleDevices.pop();
+            if (device) {
+                await resetDevice(device.app, displayName, options);
+            } else {
+                const {app, faults} = await openDevice(browser, server, options);
+                device = {app: await signInFirstDevice(app, await server.createAccount(displayName)), faults};
+            }
+            devices.push(device);
+            return device.app;
+        });
+
+        // Playwright replaces the worker after a failure, so no later test gets a device from a failed one.
+        idleDevices.push(...devices);
+        expect(devices.flatMap(({faults}) => faults)).toEqual([]);
     },
 });
 
 export {expect};
+export {DESKTOP_VIEWPORT, PHONE_VIEWPORT, type SignedInApp} from './devices';

@@ -26,7 +26,7 @@ export async function openDetailsRow(app: AppPage, rowLabel: string): Promise<vo
 }
 
 export async function confirmDialog({page}: AppPage, buttonName: string): Promise<void> {
-    await page.getByRole('dialog').getByRole('button', {name: buttonName, exact: true}).click();
+    await page.getByRole('dialog').getByRole('button').getByText(buttonName, {exact: true}).click();
     await expect(page.getByRole('dialog')).toBeHidden();
 }
 
