@@ -1,6 +1,8 @@
 import {afterAll, beforeAll, expect, test, vi} from 'vitest';
 
 import {acceptIdentityChange} from '@actions/local/messages';
+import {loadAllMembers} from '@actions/remote/members';
+import {createTypingReporter} from '@actions/remote/typing';
 import {EventType} from '@chancery/protocol/events';
 import {replaceIdentity} from '@test/crypto/device_fixture';
 import {V3} from '@test/server/http_client';
@@ -48,6 +50,24 @@ async function sendAndWait(app: HeadlessApp, roomId: string, text: string): Prom
     await app.sendText(roomId, text);
     await expect.poll(async () => (await readSendStatuses(app, roomId)).at(-1)).toEqual({state: 'sent'});
 }
+
+test('typing claims the one-time keys that the first message needs', async () => {
+    const claimedUserIds: string[] = [];
+    const recordClaims = (url, options) => {
+        claimedUserIds.push(...url.endsWith('/keys/claim') ? Object.keys(JSON.parse(options.body).one_time_keys) : []);
+        return fetch(url, options);
+    };
+    const [adaUser, benUser] = await Promise.all([server.createUser(), server.createUser()]);
+    const [ada, ben] = await Promise.all([startSignedInApp(server, adaUser), startSignedInApp(server, benUser, {fetch: recordClaims})]);
+    const {roomId} = await adaUser.post('/rooms', {name: 'Budget', visibility: 'public', encrypted: true});
+    await benUser.post(`${V3}/rooms/${roomId}/join`);
+    await expect.poll(() => ben.readRoom(roomId)).toMatchObject({joinedMemberCount: 2});
+    await loadAllMembers(ben.session, roomId);
+
+    createTypingReporter(ben.session, roomId)('H');
+
+    await expect.poll(() => claimedUserIds).toEqual([ada.userId]);
+});
 
 test('an undecryptable message is decrypted, in the preview too, when its key arrives', async () => {
     const {ben, roomId, releaseKey} = await startWithDelayedKey();
