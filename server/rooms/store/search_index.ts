@@ -3,8 +3,8 @@
  *
  * Indexing a text takes longer than storing it, so it does not run under the stream's lock. A write only adds the event to
  * `search_backlog`, and does so again when it redacts the event. A periodic task turns the backlog into `search_documents`.
- * The `scopes` of a document are its room ID and the number of its segment, a fixed range of stream positions. They are in
- * the same GIN index as the words, so a query reads only the matches of the chosen rooms in one segment.
+ * `scopes` has one element, since GIN indexes arrays: the number of the event's segment, a fixed range of stream positions,
+ * followed by its room ID. It shares an index with the words, so a query reads only the matches of its rooms in one segment.
  */
 import {prepareStatement} from '#database/sql';
 import {isRoomEncrypted} from '#rooms/encryption_policy';
@@ -36,7 +36,7 @@ const INDEX_BACKLOG = `
         INSERT INTO search_documents (event_id, history_position, history_offset, key, scopes, words)
         SELECT
             event_id, history_position, history_offset, 'content.' || field,
-            ARRAY[room_id, (history_position / ${SEGMENT_POSITION_COUNT})::text], to_tsvector('simple', coalesce(content ->> field, ''))
+            ARRAY[history_position / ${SEGMENT_POSITION_COUNT} || room_id], to_tsvector('simple', coalesce(content ->> field, ''))
         FROM (SELECT DISTINCT event_id AS id FROM taken) queued,
             LATERAL (SELECT * FROM events WHERE event_id = id LIMIT 1) event,
             json_to_record(${EVENT_JSON}) AS pdu (type text, content json),

@@ -21,9 +21,12 @@ type SearchWindow = {
 
 const SELECT_SEGMENT_MATCHES = `
     SELECT event_id AS "eventId", history_position AS position, history_offset AS offset, ts_rank(words, query) AS rank
-    FROM search_documents, plainto_tsquery('simple', $3) AS query
-    WHERE scopes @> ARRAY[$1] AND scopes && $2 AND words @@ query AND key = ANY ($4) AND (history_position, history_offset) < ($5, $6)
-    ORDER BY history_position DESC, history_offset DESC LIMIT $7
+    FROM (
+        SELECT * FROM search_documents, plainto_tsquery('simple', $2) AS query
+        WHERE scopes && $1 AND words @@ query AND key = ANY ($3) AND (history_position, history_offset) < ($4, $5)
+        ORDER BY history_position DESC, history_offset DESC LIMIT $6
+    ) newest
+    ORDER BY history_position DESC, history_offset DESC
 `;
 
 /** Returns a bounded number of the events before `end` that have every word of `term` in one of `keys`, newest first. */
@@ -32,7 +35,8 @@ export async function searchWindow(database: SqlExecutor, {roomIds, term, keys, 
     const firstSegment = Math.max(lastSegment - MAX_WINDOW_SEGMENTS + 1, 0);
     const matches: TextMatch[] = [];
     for (let segment = lastSegment; segment >= firstSegment; segment--) {
-        const parameters = [segment, roomIds, term, keys, end.position, end.offset, MAX_WINDOW_MATCHES - matches.length];
+        const scopes = roomIds.map((roomId) => `${segment}${roomId}`);
+        const parameters = [scopes, term, keys, end.position, end.offset, MAX_WINDOW_MATCHES - matches.length];
         matches.push(...await database.query<TextMatch>(SELECT_SEGMENT_MATCHES, parameters));
         if (matches.length === MAX_WINDOW_MATCHES) {
             return {matches, start: matches.at(-1)};
