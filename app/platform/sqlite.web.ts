@@ -4,7 +4,23 @@ import {toSqliteConnection} from './sqlite_connection';
 
 import type {SqliteDriver} from '@typings/platform/sqlite';
 
+// The browser's file system has no shared memory, so SQLite accepts WAL mode only with an exclusive lock.
+const LOCKING_PRAGMA = 'PRAGMA locking_mode = EXCLUSIVE';
+
+// The files are not encrypted, and deleted text stays in them until a checkpoint. This allows for about ten commits.
+const CHECKPOINT_PRAGMAS = 'PRAGMA wal_autocheckpoint = 200; PRAGMA journal_size_limit = 0';
+
+// A tab that closes leaves these files beside the database, and expo-sqlite does not delete them with it.
+const JOURNAL_SUFFIXES = ['-wal', '-journal'];
+
 export const sqlite: SqliteDriver = {
-    openDatabase: async (name) => toSqliteConnection(await openDatabaseAsync(name)),
-    deleteDatabase: (name) => deleteDatabaseAsync(name),
+    async openDatabase(name) {
+        const connection = toSqliteConnection(await openDatabaseAsync(name));
+        await connection.executeScript(`${LOCKING_PRAGMA}; ${CHECKPOINT_PRAGMAS}`);
+        return connection;
+    },
+    async deleteDatabase(name) {
+        await deleteDatabaseAsync(name);
+        await Promise.all(JOURNAL_SUFFIXES.map((suffix) => deleteDatabaseAsync(name + suffix)));
+    },
 };
