@@ -1,12 +1,10 @@
 import {writeFile} from 'node:fs/promises';
 
-import {expect} from '@playwright/test';
 import sharp from 'sharp';
 
-import {AppPage} from './app_page';
-import {getLaunchOptions} from './chromium';
-import {monitorContext} from './context_monitor';
 import {test as base, PHONE_VIEWPORT} from './fixtures';
+
+import type {AppPage} from './app_page';
 
 export type CameraApp = AppPage & {
 
@@ -28,27 +26,16 @@ async function captureCode({page}: AppPage): Promise<Buffer> {
     return sharp(screenshot).resize(FRAME_SIZE, FRAME_SIZE).removeAlpha().greyscale().raw().toBuffer();
 }
 
-/** `phone` is a new device in a Chromium of its own, whose camera plays a file. */
+/** `phone` is a new device whose camera plays a file. */
 export const test = base.extend<{phone: CameraApp}>({
-    async phone({playwright, server}, use, testInfo) {
+    async phone({launchOptions, openApp}, use, testInfo) {
         const videoPath = testInfo.outputPath('camera.y4m');
         await writeFile(videoPath, encodeVideo(Buffer.alloc(PIXEL_COUNT, 128)));
-        await server.start();
-        const {executablePath, args} = getLaunchOptions();
-        const browser = await playwright.chromium.launch({
-            executablePath,
-            args: [...args, '--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${videoPath}`],
-        });
-        const context = await browser.newContext({baseURL: server.url, viewport: PHONE_VIEWPORT, permissions: ['camera']});
-        const faults = await monitorContext(context);
-        const page = await context.newPage();
-        await page.goto('/');
+        const args = [...launchOptions.args, `--use-file-for-fake-video-capture=${videoPath}`];
+        const phone = await openApp({args, viewport: PHONE_VIEWPORT, permissions: ['camera']});
 
         // Chromium keeps the file open and reads it for every frame, so it is overwritten in place.
         const pointCameraAt = async (app: AppPage) => writeFile(videoPath, encodeVideo(await captureCode(app)), {flag: 'r+'});
-        await use(Object.assign(new AppPage(page), {pointCameraAt}));
-
-        await browser.close();
-        expect(faults).toEqual([]);
+        await use(Object.assign(phone, {pointCameraAt}));
     },
 });

@@ -10,6 +10,7 @@ const DISABLED_FEATURES = [
 
     // These contact other hosts or change the requested URL.
     'AimEnabled',
+    'AutofillServerCommunication',
     'HttpsFirstBalancedModeAutoEnable',
     'HttpsUpgrades',
     'LensOverlay',
@@ -17,6 +18,7 @@ const DISABLED_FEATURES = [
     'NetworkTimeServiceQuerying',
     'OptimizationHints',
     'PreconnectToSearch',
+    'Translate',
 
     // These interfere with automation.
     'AvoidCorsURLLoaderRestartOnRedirect',

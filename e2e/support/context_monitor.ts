@@ -1,4 +1,4 @@
-import type {BrowserContext, Worker} from '@playwright/test';
+import type {BrowserContext, Page, Worker} from '@playwright/test';
 
 /** The tests run every homeserver and identity provider under these names. */
 const ALLOWED_HOSTNAMES = ['127.0.0.1', 'localhost'];
@@ -25,12 +25,15 @@ export async function monitorContext(context: BrowserContext): Promise<string[]>
     // The evaluation rejects if the worker ends first.
     const monitorWorker = (worker: Worker) => Promise.allSettled([worker.evaluate(reportViolations)]);
 
-    context.on('weberror', (webError) => faults.push(`Uncaught ${webError.error().stack || webError.error().message}`));
-    context.on('request', (request) => checkUrl(request.url()));
-    context.on('page', (page) => {
+    function monitorPage(page: Page): void {
         page.on('websocket', (socket) => checkUrl(socket.url()));
         page.on('worker', monitorWorker);
-    });
+    }
+
+    context.on('weberror', (webError) => faults.push(`Uncaught ${webError.error().stack || webError.error().message}`));
+    context.on('request', (request) => checkUrl(request.url()));
+    context.on('page', monitorPage);
+    context.pages().forEach(monitorPage);
     await context.addInitScript(reportViolations);
     return faults;
 }

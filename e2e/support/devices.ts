@@ -1,4 +1,4 @@
-import {expect, type Browser, type BrowserContextOptions, type ViewportSize} from '@playwright/test';
+import {chromium, expect, type BrowserContextOptions, type LaunchOptions, type ViewportSize} from '@playwright/test';
 
 import {changeMembership, requestSync} from '@test/rooms/room_requests';
 import {V3} from '@test/server/http_client';
@@ -13,15 +13,18 @@ export const DESKTOP_VIEWPORT = {width: 1440, height: 900};
 
 export type SignedInApp = AppPage & {account: Account};
 
-/** A browser context with the app open. `faults` is the list from `monitorContext`. */
+/** A browser with the app open. `faults` is the list from `monitorContext`. */
 export type Device<App = AppPage> = {app: App; faults: string[]};
 
 export type ResetOptions = {viewport?: ViewportSize; permissions?: string[]};
 
-export async function openDevice(browser: Browser, server: Homeserver, options?: BrowserContextOptions): Promise<Device> {
-    const context = await browser.newContext({baseURL: server.url, viewport: DESKTOP_VIEWPORT, ...options});
+export type DeviceOptions = BrowserContextOptions & LaunchOptions;
+
+/** Each device has a temporary profile on disk. In an incognito context, every SQLite read and write goes through the browser process. */
+export async function openDevice(server: Homeserver, options: DeviceOptions): Promise<Device> {
+    const context = await chromium.launchPersistentContext('', {baseURL: server.url, viewport: DESKTOP_VIEWPORT, ...options});
     const faults = await monitorContext(context);
-    const page = await context.newPage();
+    const [page] = context.pages();
     await page.goto('/');
     return {app: new AppPage(page), faults};
 }

@@ -1,6 +1,6 @@
-import {test as base, expect, type BrowserContextOptions} from '@playwright/test';
+import {test as base, expect} from '@playwright/test';
 
-import {openDevice, resetDevice, signInFirstDevice, type Device, type ResetOptions, type SignedInApp} from './devices';
+import {openDevice, resetDevice, signInFirstDevice, type Device, type DeviceOptions, type ResetOptions, type SignedInApp} from './devices';
 import {Homeserver} from './homeserver';
 
 import type {AppPage} from './app_page';
@@ -9,10 +9,10 @@ import type {Environment} from '@test/server/server_process';
 type TestFixtures = {
 
     /** Opens the app on a new device. The test fails on an uncaught error, a CSP violation or a request to another host. */
-    openApp: (options?: BrowserContextOptions) => Promise<AppPage>;
+    openApp: (options?: DeviceOptions) => Promise<AppPage>;
 
     /** Creates an account and signs it in on a new device, which takes several seconds. */
-    signInNewUser: (displayName: string, options?: BrowserContextOptions) => Promise<SignedInApp>;
+    signInNewUser: (displayName: string, options?: DeviceOptions) => Promise<SignedInApp>;
 
     /**
      * Returns a signed-in device without rooms, which later tests use again. A test that leaves other changes behind, such as a
@@ -42,18 +42,18 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         }
     }, {scope: 'worker'}],
 
-    idleDevices: [async ({browser: _browser, server: _server}, use) => {
+    idleDevices: [async ({server: _server}, use) => {
         const devices: Array<Device<SignedInApp>> = [];
         await use(devices);
         await Promise.all(devices.map(({app}) => app.page.context().close()));
     }, {scope: 'worker'}],
 
-    async openApp({browser, server}, use) {
+    async openApp({launchOptions, server}, use) {
         const devices: Device[] = [];
         await server.start();
 
         await use(async (options) => {
-            const device = await openDevice(browser, server, options);
+            const device = await openDevice(server, {...launchOptions, ...options});
             devices.push(device);
             return device.app;
         });
@@ -69,7 +69,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         });
     },
 
-    async borrowDevice({browser, idleDevices, server}, use) {
+    async borrowDevice({idleDevices, launchOptions, server}, use) {
         const devices: Array<Device<SignedInApp>> = [];
         await server.start();
 
@@ -78,7 +78,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
             if (device) {
                 await resetDevice(device.app, displayName, options);
             } else {
-                const {app, faults} = await openDevice(browser, server, options);
+                const {app, faults} = await openDevice(server, {...launchOptions, ...options});
                 device = {app: await signInFirstDevice(app, await server.createAccount(displayName)), faults};
             }
             devices.push(device);
