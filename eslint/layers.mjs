@@ -21,6 +21,11 @@ const STORAGE_AND_TRANSPORT = {
     allowTypeImports: true,
     message: 'Views call actions and read queries.',
 };
+const APP_LOGIC = {
+    regex: '^@(actions|managers|queries)/',
+    allowTypeImports: true,
+    message: 'Storage and transport must not import the code that calls them.',
+};
 const SERVER_DATABASE = {
     regex: '^(typeorm|pg$|#database/)',
     message: 'API handlers call services and contain no SQL.',
@@ -46,5 +51,6 @@ export default [
     restrictImports(['index.ts', 'app/**'], [SERVER_CODE]),
     restrictImports(['libraries/protocol/**'], [SERVER_CODE, NATIVE_MODULES]),
     restrictImports(['app/{,products/*/}{actions,client,database,managers,queries,store}/**'], [SERVER_CODE, NATIVE_MODULES, VIEWS]),
+    restrictImports(['app/{client,database}/**'], [SERVER_CODE, NATIVE_MODULES, VIEWS, APP_LOGIC]),
     restrictImports(['app/{,products/*/}{components,screens}/**'], [SERVER_CODE, STORAGE_AND_TRANSPORT]),
 ];

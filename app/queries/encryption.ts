@@ -1,9 +1,8 @@
 import {EventType} from '@chancery/protocol/events';
 import {parseHistoryVisibility} from '@chancery/protocol/room_settings';
+import {readStateContent} from '@database/room_state';
 import {parseContent} from '@database/rows';
 import {VALUE_LIST} from '@database/transaction';
-
-import {readStateContent} from './room_state';
 
 import type {EncryptedRoom, RoomKeyId} from '@chancery/crypto-engine/types';
 import type {EncryptedRoomRow, EventRow, MemberRow} from '@database/rows';

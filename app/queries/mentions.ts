@@ -1,11 +1,11 @@
 import {canTriggerNotification} from '@chancery/protocol/power_levels';
+import {readPowerLevels} from '@database/room_state';
 import {ROOM_MENTION_LABEL} from '@utils/markup/markdown';
 import {getMentionLabel} from '@utils/markup/mentions';
 import {toSearchKey} from '@utils/search_key';
 
 import {DatabaseQuery} from './live_query';
 import {readMembers} from './room_members';
-import {readPowerLevels} from './room_state';
 
 import type {Reader} from '@database/transaction';
 import type {LiveQuery} from '@typings/live_query';

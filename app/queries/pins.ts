@@ -1,11 +1,11 @@
 import {EventType} from '@chancery/protocol/events';
 import {MAX_SHOWN_PINS} from '@constants/timeline';
+import {readStateContent} from '@database/room_state';
 import {hasMessageId} from '@utils/message_id';
 import {applyPinChange, parsePinnedIds, PIN_CHANGE_TYPE} from '@utils/pins';
 
 import {DatabaseQuery, reuseEqualItems, reuseIfEqual} from './live_query';
 import {MESSAGE_TABLES, readMessages} from './messages';
-import {readStateContent} from './room_state';
 
 import type {Reader} from '@database/transaction';
 import type {LiveQuery} from '@typings/live_query';

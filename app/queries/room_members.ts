@@ -1,11 +1,11 @@
 import {getUserLevel} from '@chancery/protocol/power_levels';
 import {buildMemberNameSql} from '@database/member_names';
+import {readPowerLevels} from '@database/room_state';
 import {VALUE_LIST} from '@database/transaction';
 import {getRole, ROLE_LEVELS} from '@utils/room_permissions';
 import {toSearchKey} from '@utils/search_key';
 
 import {DatabaseQuery, reuseIfEqual} from './live_query';
-import {readPowerLevels} from './room_state';
 import {readRoomRow} from './rooms';
 
 import type {PowerLevels} from '@chancery/protocol/power_levels';

@@ -1,10 +1,10 @@
 import {EventType} from '@chancery/protocol/events';
 import {MAX_ROOM_NAME_LENGTH, MAX_ROOM_TOPIC_LENGTH} from '@chancery/protocol/limits';
 import {parseHistoryVisibility, parseJoinRule} from '@chancery/protocol/room_settings';
+import {readPowerLevels, readStateContent} from '@database/room_state';
 import {replaceLoneSurrogates, sanitizeLabel} from '@utils/untrusted_text';
 
 import {DatabaseQuery, reuseIfEqual} from './live_query';
-import {readPowerLevels, readStateContent} from './room_state';
 
 import type {Reader} from '@database/transaction';
 import type {LiveQuery} from '@typings/live_query';

@@ -1,10 +1,10 @@
 import {EventType} from '@chancery/protocol/events';
 import {getServerName, isRoomId} from '@chancery/protocol/identifiers';
 import {buildPredecessorIdSql} from '@database/room_creation';
+import {readStateRow} from '@database/room_state';
 import {parseContent} from '@database/rows';
 
 import {DatabaseQuery, reuseIfEqual} from './live_query';
-import {readStateRow} from './room_state';
 
 import type {Reader, RoomKey} from '@database/transaction';
 import type {LiveQuery} from '@typings/live_query';

@@ -8,8 +8,8 @@ import {canTriggerNotification} from '@chancery/protocol/power_levels';
 import {MAIN_THREAD_ID, NO_THREAD_ID} from '@chancery/protocol/read_state';
 import {MAX_COUNTED_EVENTS} from '@constants/read_state';
 import {MIN_POSITION} from '@constants/timeline';
+import {readPowerLevels} from '@database/room_state';
 import {toSqlBoolean} from '@database/rows';
-import {readPowerLevels} from '@queries/room_state';
 
 import type {UnreadCountRow} from '@database/read_state_rows';
 import type {SqlBoolean} from '@database/rows';

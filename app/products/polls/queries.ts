@@ -1,6 +1,6 @@
+import {readPowerLevels} from '@database/room_state';
 import {readEncryptedRoomRow} from '@queries/encryption';
 import {DatabaseQuery, reuseIfEqual} from '@queries/live_query';
-import {readPowerLevels} from '@queries/room_state';
 
 import type {PollRoom} from './tally';
 import type {LiveQuery} from '@typings/live_query';

@@ -2,7 +2,7 @@ import {setRoomState} from '@actions/remote/room_state';
 import {CallEventType} from '@chancery/protocol/calls';
 import {EventType} from '@chancery/protocol/events';
 import {canSendState, readLevel} from '@chancery/protocol/power_levels';
-import {readPowerLevels, readStateContent} from '@queries/room_state';
+import {readPowerLevels, readStateContent} from '@database/room_state';
 
 import type {SessionContext} from '@typings/session';
 

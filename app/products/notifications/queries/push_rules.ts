@@ -1,8 +1,8 @@
 import {EventType} from '@chancery/protocol/events';
 import {evaluatePushRules} from '@chancery/protocol/push_evaluator';
 import {parsePushRuleset} from '@client/rest/notification_levels';
+import {readPowerLevels} from '@database/room_state';
 import {readAccountData} from '@queries/account_data';
-import {readPowerLevels} from '@queries/room_state';
 
 import type {PushDecision, PushEvent} from '@chancery/protocol/push_evaluator';
 import type {Reader} from '@database/transaction';
