@@ -57,11 +57,13 @@ it.each([
     ['send', socketSendRequestSchema],
     ['sync', socketSyncRequestSchema],
 ])('answers generated input to the socket event %s without a server error', async (name, schema) => {
-    const socket = await connectSocket(alice);
     const shapedArbitrary = createBodyArbitrary(schema, knownStrings).map((request) => ({...request, timeoutMs: 0}));
 
     await fc.assert(fc.asyncProperty(fc.oneof(shapedArbitrary, fc.jsonValue()), async (request) => {
+        // The server closes a connection after many refusals.
+        const socket = await connectSocket(alice);
         const {status = 200} = await socket.emitWithAck(name, request);
+        socket.close();
 
         expect(status).toBeLessThan(500);
     }), {...PARAMETERS, numRuns: 200});
