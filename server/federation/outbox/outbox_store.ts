@@ -61,6 +61,8 @@ const SELECT_DUE_DESTINATIONS = prepareStatement(`
     SELECT server_name FROM federation_destinations
     WHERE greatest(next_attempt_ts, lease_expires_ts) <= $1 AND ${FIRST_ITEM_ID} IS NOT NULL`);
 
+const SELECT_IDLE_DESTINATIONS = `SELECT server_name FROM federation_destinations WHERE ${FIRST_ITEM_ID} IS NULL`;
+
 /** The stream stores these rows under its counter lock, which makes item IDs ascend in commit order. */
 export function buildItemRows(items: NewOutboxItem[]): BufferedRows[] {
     const createdTs = Date.now();
@@ -104,6 +106,5 @@ export async function listDueDestinations(database: SqlExecutor): Promise<string
 }
 
 export async function listIdleDestinations(database: SqlExecutor): Promise<string[]> {
-    const rows = await database.query<{server_name: string}>(`SELECT server_name FROM federation_destinations WHERE ${FIRST_ITEM_ID} IS NULL`);
-    return rows.map((row) => row.server_name);
+    return (await database.query<{server_name: string}>(SELECT_IDLE_DESTINATIONS)).map((row) => row.server_name);
 }
