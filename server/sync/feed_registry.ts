@@ -1,3 +1,4 @@
+import {Semaphore} from 'async-mutex';
 import {LRUCache} from 'lru-cache';
 
 import {listMembershipChanges} from '#rooms/membership_queries';
@@ -13,10 +14,14 @@ import type {StreamHead, StreamUpdate} from '#stream/types';
 const MAX_IDLE_SIZE = 500_000;
 const FEED_OVERHEAD_SIZE = 20;
 
+/** Keeps the pool's queue short when thousands of users connect at once. */
+const MAX_CONCURRENT_LOADS = 32;
+
 /** Routes the stream's changes to the feeds of the users who have synced recently on this process. */
 export class FeedRegistry {
     readonly #database: Database;
     readonly #stream: Stream;
+    readonly #loadSemaphore = new Semaphore(MAX_CONCURRENT_LOADS);
     readonly #feeds = new Map<string, UserFeed>();
     readonly #feedsByJoinedRoom = new SetMultimap<string, UserFeed>();
     readonly #idleFeeds = new LRUCache<string, UserFeed>({
@@ -45,7 +50,7 @@ export class FeedRegistry {
         feed.referenceCount++;
         try {
             while (feed.needsLoad && !feed.isClosed) {
-                feed.activeLoad ??= this.#loadMemberships(feed).finally(() => {
+                feed.activeLoad ??= this.#loadSemaphore.runExclusive(() => this.#loadMemberships(feed)).finally(() => {
                     feed.activeLoad = undefined;
                 });
                 await feed.activeLoad;

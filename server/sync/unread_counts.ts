@@ -39,7 +39,11 @@ export function countNotifications(notifications: Notification[]): NotificationC
 }
 
 export function formatUnreadCounts({notifications}: UnreadState, splitsThreads: boolean | undefined): JoinedRoomUpdate {
-    const threads = Map.groupBy(notifications, ({threadId}) => (splitsThreads ? threadId : MAIN_THREAD_ID));
+    if (!splitsThreads) {
+        return {unread_notifications: countNotifications(notifications)};
+    }
+
+    const threads = Map.groupBy(notifications, ({threadId}) => threadId);
     const threadCounts = [...threads].
         filter(([threadId]) => threadId !== MAIN_THREAD_ID).
         map(([threadId, threadNotifications]) => [threadId, countNotifications(threadNotifications)] as const);
@@ -100,10 +104,10 @@ export class UnreadCounter {
 
         const hasRedaction = events.some(({pdu}) => pdu.type === EventType.Redaction);
         const earlier = hasRedaction ? await this.#dropRedacted(previous.notifications) : previous.notifications;
-        const candidates = [...await evaluateNotifications(graph, recipient, room, events), ...earlier];
+        const candidates = (await evaluateNotifications(graph, recipient, room, events)).concat(earlier);
         const marks = candidates.length > 0 ? [...receipts, ...await listOwnEventMarks(graph, recipient.userId, events)] : [];
-        const notifications = candidates.filter((notification) => !isNotificationRead(notification, marks)).slice(0, MAX_UNREAD_EVENTS);
-        return {notifications, receipts, position: upTo};
+        const unread = marks.length > 0 ? candidates.filter((notification) => !isNotificationRead(notification, marks)) : candidates;
+        return {notifications: unread.slice(0, MAX_UNREAD_EVENTS), receipts, position: upTo};
     }
 
     async #dropRedacted(notifications: Notification[]): Promise<Notification[]> {

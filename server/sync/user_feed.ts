@@ -121,7 +121,9 @@ export class UserFeed {
         }
 
         const {promise, resolve} = Promise.withResolvers<void>();
-        const wake = () => resolve();
+
+        // Each sync gets a macrotask. Syncs that resumed together would advance in lockstep, and all answer as late as the last.
+        const wake = () => void setImmediate(resolve);
         const timer = setTimeout(wake, timeoutMs);
         signal.addEventListener('abort', wake);
         this.#waiters.add(wake);
@@ -133,5 +135,6 @@ export class UserFeed {
 
     #wakeWaiters(): void {
         this.#waiters.forEach((wake) => wake());
+        this.#waiters.clear();
     }
 }

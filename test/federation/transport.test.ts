@@ -103,6 +103,11 @@ describe('request authentication', () => {
         expect(await server.request('PUT', uri, {headers, rawBody: '{"pdus": [], "edus": []}'})).toMatchObject({status});
     });
 
+    test('a body of millions of values is not parsed unless it is signed as sent', async () => {
+        const headers = {authorization: buildAuthorizationHeader({method: 'PUT', uri, destination: server.serverName}, peer.signingKey)};
+        expect(await server.request('PUT', uri, {headers, rawBody: '['.repeat(2_000_000)})).toMatchObject({status: 413});
+    });
+
     test('an unsigned request is refused', async () => {
         expect(await server.request('PUT', uri, {body: {}})).toMatchObject({status: 401, body: {errcode: 'M_UNAUTHORIZED'}});
     });

@@ -1,3 +1,4 @@
+import {Semaphore} from 'async-mutex';
 import proxyAddress from 'proxy-addr';
 import {Server} from 'socket.io';
 
@@ -19,6 +20,9 @@ const MAX_PACKET_BYTES = 1024 * 1024;
 const HANDSHAKE_TIMEOUT_MS = 15_000;
 const DRAIN_TIMEOUT_MS = 2_000;
 
+/** A token that is not cached costs a query, and writes must not wait in the pool's queue behind thousands of them. */
+const MAX_CONCURRENT_AUTHENTICATIONS = 64;
+
 async function authenticateToken({rateLimiter, sessions}: Services, token: unknown, clientAddress: string): Promise<Session> {
     try {
         if (typeof token !== 'string') {
@@ -35,6 +39,7 @@ async function authenticateToken({rateLimiter, sessions}: Services, token: unkno
 class ConnectionAcceptor {
     readonly #services: Services;
     readonly #isTrustedProxy: ReturnType<typeof proxyAddress.compile>;
+    readonly #authenticationSemaphore = new Semaphore(MAX_CONCURRENT_AUTHENTICATIONS);
     readonly #guardsBySessionId = new Map<string | undefined, TransportGuard>();
 
     constructor(services: Services) {
@@ -75,7 +80,9 @@ class ConnectionAcceptor {
 
         guard.handshakeState = 'started';
         const clientAddress = this.#getClientAddress(connection);
-        const session = await authenticateToken(this.#services, handshake.auth.token, clientAddress);
+        const session = await this.#authenticationSemaphore.runExclusive(() => (
+            authenticateToken(this.#services, handshake.auth.token, clientAddress)
+        ));
         await rateLimiter.consume('socket', session.userId);
         guard.replaceReservation(memoryBudgets.reserveMemory(session.userId, 0, () => guard.measureOutput()));
         guard.handshakeState = 'authenticated';

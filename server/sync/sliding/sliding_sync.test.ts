@@ -1,7 +1,9 @@
 import {describe, expect, it} from 'vitest';
 
+import {EventType, MEGOLM_ALGORITHM} from '@chancery/protocol/events';
 import {createPlaintextRoom, sendText} from '@test/rooms/plaintext_requests';
 import {addDevice, setUpRoomTests} from '@test/rooms/room_fixture';
+import {setState} from '@test/rooms/room_requests';
 import {buildListBody, openConnection, SLIDING_SYNC_PATH} from '@test/rooms/sliding_sync';
 import {matchError} from '@test/server/http_client';
 
@@ -10,6 +12,24 @@ import {MAX_SNAPSHOTS_PER_CONNECTION, MAX_SNAPSHOTS_PER_DEVICE} from './connecti
 import type {RoomTestContext} from '@test/rooms/room_fixture';
 
 setUpRoomTests();
+
+describe('the cached room order', () => {
+    it<RoomTestContext>('moves a room with a new event to the top', async ({alice}) => {
+        const [olderId, newerId] = [await createPlaintextRoom(alice, []), await createPlaintextRoom(alice, [])];
+        const connection = await openConnection(alice);
+        await sendText(alice, olderId, 'new');
+
+        expect((await connection.requestUpdates()).lists.all.ops[0].room_ids).toEqual([olderId, newerId]);
+    });
+
+    it<RoomTestContext>('applies a filter to the current state of a room', async ({alice}) => {
+        const roomId = await createPlaintextRoom(alice, []);
+        const connection = await openConnection(alice, buildListBody({filters: {is_encrypted: true}}));
+        await setState(alice, roomId, EventType.Encryption, {algorithm: MEGOLM_ALGORITHM});
+
+        expect((await connection.requestUpdates()).lists.all.ops[0].room_ids).toEqual([roomId]);
+    });
+});
 
 describe('connections', () => {
     it<RoomTestContext>('continues on another process', async ({server, alice, bob}) => {

@@ -7,6 +7,9 @@ import type {RoomDescription} from '#rooms/room_description';
 import type {UserFeed} from '#sync/user_feed';
 import type {SlidingContext} from './types.ts';
 
+/** Up to this many rooms are taken from the room cache, because a response is likely to need all of them anyway. */
+const MAX_LOADED_ROOMS = 20;
+
 const SELECT_LAST_POSITIONS = prepareStatement(`
     SELECT id, (SELECT last_position FROM rooms WHERE room_id = id) AS position FROM json_array_elements_text($1) AS requested (id)
 `);
@@ -24,12 +27,19 @@ export type ListedRoom = {
 
 const listsByFeed = new WeakMap<UserFeed, {position: number; rooms: ListedRoom[]}>();
 
-async function loadListedRooms({dependencies: {database}, range}: SlidingContext, roomIds: Iterable<string>): Promise<ListedRoom[]> {
-    const memberships = listMemberships(range, roomIds);
+async function loadLastPositions({dependencies: {database, graph}}: SlidingContext, roomIds: string[]): Promise<Map<string, number>> {
+    if (roomIds.length <= MAX_LOADED_ROOMS) {
+        return new Map((await graph.rooms.getRooms(roomIds)).map(({roomId, head}) => [roomId, head.lastPosition]));
+    }
+
+    const rows = await database.query<{id: string; position: number}>(SELECT_LAST_POSITIONS, [JSON.stringify(roomIds)]);
+    return new Map(rows.map(({id, position}) => [id, position]));
+}
+
+async function loadListedRooms(context: SlidingContext, roomIds: Iterable<string>): Promise<ListedRoom[]> {
+    const memberships = listMemberships(context.range, roomIds);
     const joinedIds = memberships.filter(({membership}) => membership === 'join').map(({roomId}) => roomId);
-    const parameters = [JSON.stringify(joinedIds)];
-    const rows = joinedIds.length > 0 ? await database.query<{id: string; position: number}>(SELECT_LAST_POSITIONS, parameters) : [];
-    const lastPositions = new Map(rows.map(({id, position}) => [id, position]));
+    const lastPositions = await loadLastPositions(context, joinedIds);
     return memberships.map((change) => ({change, lastPosition: lastPositions.get(change.roomId) ?? change.position}));
 }
 
