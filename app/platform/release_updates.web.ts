@@ -11,8 +11,14 @@ const SCRIPT_URL = `${process.env.EXPO_BASE_URL ?? ''}/service_worker.js`;
 const CHECK_INTERVAL_MS = 60 * 60 * 1000;
 const ACTIVATION_TIMEOUT_MS = 10_000;
 
-function watchWaitingWorker(registration: ServiceWorkerRegistration, store: ReleaseUpdates['store']): void {
-    const reportState = () => store.setState({isUpdateReady: registration.waiting !== null});
+/** A page without a controller has come from the network, so no worker holds a newer release. */
+function findNewerWorker(container: ServiceWorkerContainer, registration: ServiceWorkerRegistration | undefined): ServiceWorker | null {
+    return container.controller && registration ? registration.waiting : null;
+}
+
+async function watchWaitingWorker(container: ServiceWorkerContainer, store: ReleaseUpdates['store']): Promise<void> {
+    const registration = await container.ready;
+    const reportState = () => store.setState({isUpdateReady: findNewerWorker(container, registration) !== null});
     const watchInstallation = () => registration.installing?.addEventListener('statechange', reportState);
     registration.addEventListener('updatefound', watchInstallation);
     watchInstallation();
@@ -29,29 +35,17 @@ async function checkForRelease(container: ServiceWorkerContainer): Promise<void>
     }
 }
 
+/** The timeout elapses only if the browser delays the activation. */
 async function activateWaitingWorker(container: ServiceWorkerContainer): Promise<void> {
-    const worker = (await container.getRegistration())?.waiting;
+    const worker = findNewerWorker(container, await container.getRegistration());
     if (worker) {
-        container.addEventListener('controllerchange', reloadPage);
+        container.addEventListener('controllerchange', () => location.reload());
         worker.postMessage('activate');
         await new Promise((resolve) => setTimeout(resolve, ACTIVATION_TIMEOUT_MS));
     }
 }
 
-function reloadPage(): void {
-    location.reload();
-}
-
-/** A page's first controller holds the release that the page runs. Any later one holds another release. */
-function reloadOnReleaseChange(container: ServiceWorkerContainer): void {
-    if (container.controller) {
-        container.addEventListener('controllerchange', reloadPage);
-    } else {
-        container.addEventListener('controllerchange', () => reloadOnReleaseChange(container), {once: true});
-    }
-}
-
-/** Returns undefined where the browser has no service workers, as in Lockdown Mode and without TLS. */
+/** Returns undefined where the browser has no service workers. */
 export function createReleaseUpdates(): ReleaseUpdates | undefined {
     if (!('serviceWorker' in navigator)) {
         return undefined;
@@ -60,12 +54,11 @@ export function createReleaseUpdates(): ReleaseUpdates | undefined {
     const container = navigator.serviceWorker;
     const store = createStore(() => ({isUpdateReady: false}));
     const requestCheck = () => void checkForRelease(container);
-    reloadOnReleaseChange(container);
     return {
         store,
         applyUpdate: () => activateWaitingWorker(container).catch((error: unknown) => logWarning('Applying a new release failed', error)),
         startChecking: () => {
-            void container.ready.then((registration) => watchWaitingWorker(registration, store));
+            void watchWaitingWorker(container, store);
             window.addEventListener('online', requestCheck);
             document.addEventListener('visibilitychange', requestCheck);
             setInterval(requestCheck, CHECK_INTERVAL_MS);
