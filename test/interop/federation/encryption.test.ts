@@ -9,6 +9,7 @@ import {createCrossSignedAccount} from '@test/federation/cross_signed_account';
 import {runDisconnected, setAllowList, startTestNetwork, type TestNetwork} from '@test/federation/network';
 import {readSdkTexts, startSdkClient} from '@test/matrix_js_sdk/sdk_client';
 import {changeMembership, createRoom, getState} from '@test/rooms/room_requests';
+import {dumpDatabase, finishRestoreAndStart, restoreDump} from '@test/server/backups';
 import {V3} from '@test/server/http_client';
 import {generateName} from '@test/server/names';
 import {publishDeviceKeys, publishIdentity, queryKeys} from '@test/server/test_keys';
@@ -147,5 +148,41 @@ describe.each(HOST_NAMES)("%s's cache of a remote device list", (hostName) => {
         await createRoom(reader, [owner]);
 
         await expect.poll(readDevices).toMatchObject([deviceKeys]);
+    });
+});
+
+describe('after Chancery is restored from a backup, Synapse', () => {
+    it('exchanges encrypted messages and returns the lost ones', async () => {
+        const user = await server.createUser();
+        const app = await startSignedInApp(server, user);
+        const {sdk, roomId} = await startConversation(app, user);
+        const dump = await dumpDatabase(server);
+        await app.sendText(roomId, 'lost');
+        await expect.poll(() => readSdkTexts(sdk, roomId)).toContain('lost');
+        await app.goOffline();
+        await restoreDump(server, dump);
+        await finishRestoreAndStart(server);
+        await app.goOnline();
+
+        await app.sendText(roomId, 'restored');
+        await expect.poll(() => readSdkTexts(sdk, roomId)).toContain('restored');
+        await sdk.sendTextMessage(roomId, 'welcome');
+
+        await expect.poll(() => app.readTexts(roomId)).toEqual(expect.arrayContaining(['lost', 'welcome']));
+    });
+
+    it('forgets a device from after the backup', async () => {
+        const [user, synapseUser] = await Promise.all([server.createUser(), registerSynapseUser()]);
+        const listDeviceIds = async () => Object.keys((await queryKeys(synapseUser, user)).device_keys[user.userId] ?? {});
+        await publishDeviceKeys(user);
+        await changeMembership(synapseUser, await createRoom(user, [], {invite: [synapseUser.userId]}), 'join');
+        const dump = await dumpDatabase(server);
+        await publishDeviceKeys(await server.logIn(user));
+        await expect.poll(listDeviceIds).toHaveLength(2);
+
+        await restoreDump(server, dump);
+        await finishRestoreAndStart(server);
+
+        await expect.poll(listDeviceIds).toEqual([user.deviceId]);
     });
 });
