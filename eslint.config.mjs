@@ -58,6 +58,13 @@ export default defineConfig([
         rules: {'no-console': 'off'},
     },
     {
+        files: ['app/**/*.test.tsx'],
+        ignores: ['app/platform/**'],
+        rules: {
+            'no-restricted-properties': ['error', {object: 'jest', property: 'mock', message: 'View tests share one module registry.'}],
+        },
+    },
+    {
         files: UNTYPED_FILES,
         extends: [typescript.configs.disableTypeChecked],
         languageOptions: {globals: globals.jest},

@@ -20,13 +20,15 @@ const ES_MODULE_PACKAGES = [
     'standard-navigation',
 ];
 
+const TRANSFORMER = '<rootDir>/test/components/shared_transformer.cjs';
+
 function createProject(platform) {
-    const [transformer, babelOptions] = require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
+    const [, babelOptions] = require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
 
     return {
         displayName: platform,
         preset: `jest-expo/${platform}`,
-        roots: ['<rootDir>/app'],
+        roots: ['<rootDir>/app', '<rootDir>/test/components'],
         testMatch: ['**/*.test.tsx'],
         resolver: 'react-native-reanimated/jest/resolver.js',
         moduleNameMapper: {
@@ -38,8 +40,9 @@ function createProject(platform) {
             '^@matrix-org/matrix-sdk-crypto-wasm$': require.resolve('@matrix-org/matrix-sdk-crypto-wasm'),
         },
         transform: {
-            '/crypto_engine/.+\\.ts$': [transformer, {...babelOptions, plugins: ['@babel/plugin-transform-explicit-resource-management']}],
-            '\\.mjs$': [transformer, babelOptions],
+            '/crypto_engine/.+\\.ts$': [TRANSFORMER, {...babelOptions, plugins: ['@babel/plugin-transform-explicit-resource-management']}],
+            '\\.[jt]sx?$': [TRANSFORMER, babelOptions],
+            '\\.mjs$': [TRANSFORMER, babelOptions],
         },
         transformIgnorePatterns: [
             `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
