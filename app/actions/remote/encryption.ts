@@ -1,3 +1,5 @@
+import {runAction} from '@actions/run_action';
+import {getRecipientIds} from '@chancery/crypto-engine/recipients';
 import {EventType} from '@chancery/protocol/events';
 import {completeKeyRotation} from '@database/writers/encrypted_rooms';
 import {replaceUnreachableServers} from '@database/writers/unreachable_servers';
@@ -15,6 +17,7 @@ import type {EncryptedRoomRow} from '@database/rows';
 import type {Reader} from '@database/transaction';
 import type {KeyInbox} from '@managers/key_inbox';
 import type {SessionContext} from '@typings/session';
+import type {ActionResult} from '@utils/errors';
 
 type Readiness =
     | {status: 'unencrypted'}
@@ -48,6 +51,22 @@ async function checkUnreachableServers({database}: SessionContext, roomId: strin
     if (awaitedNames.length > 0) {
         throw new AppError('remote_unreachable', `Cannot fetch device keys from ${awaitedNames.join(', ')}`);
     }
+}
+
+/**
+ * Fetches the known members' devices and opens Olm sessions ahead of an event, which is half of the work of a first message.
+ * It shares no room key, and `encryptForRoom` repeats whatever it leaves undone.
+ */
+export function prepareEncryption({account, database, encryption}: SessionContext, roomId: string): Promise<ActionResult<void>> {
+    return runAction(async () => {
+        const room = await database.read(async (reader) => {
+            const row = await readEncryptedRoomRow(reader, roomId);
+            return row && readKeyRecipients(reader, row);
+        });
+        if (room) {
+            await encryption.services.keyExchange.prepareRecipients(getRecipientIds(room, account.userId));
+        }
+    });
 }
 
 /** Returns the event to send. In an encrypted room, first waits until the member list is complete and the key inbox is empty. */

@@ -1,6 +1,7 @@
 // A call between two people, signalled with Matrix's `m.call.*` room events. The peer's first description travels as
 // the invite or the answer, and everything after it passes through unchanged.
 
+import {prepareEncryption} from '@actions/remote/encryption';
 import {loadAllMembers} from '@actions/remote/members';
 import {readOtherMember} from '@calls/queries';
 import {WireReason} from '@calls/signalling/call_messages';
@@ -97,6 +98,7 @@ export class DirectCall extends Call {
         } else if (this.isCaller) {
             this.assertNotOffline();
             await loadAllMembers(session, this.roomId);
+            void prepareEncryption(session, this.roomId);
             this.remotePerson = await session.database.read((reader) => readOtherMember(reader, this.roomId, session.account.userId));
             this.publishState();
         }
@@ -113,8 +115,10 @@ export class DirectCall extends Call {
 
         // A push does not name the caller, so its ring stands for the room's other member.
         this.remotePerson ??= await session.database.read((reader) => readOtherMember(reader, roomId, session.account.userId));
-        const hasRemotePersonLeft = await this.readHasRemotePersonLeft();
-        const events = await loadTrustedEvents(session, {roomId, callId}, this.remotePerson?.userId);
+        const [hasRemotePersonLeft, events] = await Promise.all([
+            this.readHasRemotePersonLeft(),
+            loadTrustedEvents(session, {roomId, callId}, this.remotePerson?.userId),
+        ]);
         const progress = callId === this.callId ? getCallProgress(events, this.getCalleePartyId()) : undefined;
         if (progress?.hangup) {
             this.handleRefusal(progress.hangup);
