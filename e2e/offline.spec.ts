@@ -39,6 +39,19 @@ test('queued messages survive closing the app and arrive in order', async ({borr
     expect(await listEvents(alice.account, alice.roomId, 'm.room.encrypted')).toHaveLength(3);
 });
 
+test('cached rooms are readable before the crypto engine has loaded', async ({borrowDevice}) => {
+    const alice = await borrowDevice('Alice Archer');
+    await alice.createPrivateRoom('Notes');
+    await alice.sendMessage('Platform 4 at noon');
+    const heldDownload = Promise.withResolvers();
+    await alice.page.route(/engine\.\w+\.wasm$/, heldDownload.resolve);
+
+    await alice.page.reload();
+
+    await expect(alice.getRoomRow('Notes')).toContainText('Platform 4 at noon');
+    await (await heldDownload.promise).continue();
+});
+
 test('the app reconnects after the server restarts', async ({server, borrowDevice}) => {
     const alice = await borrowDevice('Alice Archer');
     await alice.createPrivateRoom('Notes');
