@@ -1,5 +1,5 @@
 // `openApp` fails every test in which the monitor records a fault. These tests show that it records each kind.
-import {monitorContext} from './support/context_monitor';
+import {openDevice} from './support/devices';
 import {test as base, expect} from './support/fixtures';
 
 import type {Page, Worker} from '@playwright/test';
@@ -7,12 +7,11 @@ import type {Page, Worker} from '@playwright/test';
 type MonitoredApp = {scopes: {page: Page; worker: Worker}; faults: string[]; otherHost: string};
 
 const test = base.extend<object, {app: MonitoredApp}>({
-    app: [async ({browser, server}, use) => {
+    app: [async ({launchOptions, server}, use) => {
         await server.start();
-        await using context = await browser.newContext({serviceWorkers: 'block'});
-        const faults = await monitorContext(context);
-        const page = await context.newPage();
-        const response = await page.goto(`${server.url}/app/`);
+        const {app: {page}, faults} = await openDevice(server, {...launchOptions, serviceWorkers: 'block'});
+        await using context = page.context();
+        const response = await context.request.get('/app/');
 
         const headers = {'content-type': 'text/javascript', 'content-security-policy': response.headers()['content-security-policy']};
         await page.route('**/empty_worker.js', (route) => route.fulfill({headers, body: ''}));
