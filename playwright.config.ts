@@ -11,7 +11,9 @@ export default defineConfig({
     timeout: 120_000,
     expect: {timeout: 30_000},
     forbidOnly: Boolean(process.env.CI),
-    workers: 2,
+
+    // Tests spend part of their time waiting, so a third worker keeps two cores busy.
+    workers: 3,
     reporter: 'list',
     use: {
         actionTimeout: 30_000,

@@ -92,7 +92,7 @@ test('"Use here" moves the session to a second tab, and closing that tab moves i
     await secondTab.getButton('Use here').click();
     await secondTab.sendMessage('second tab');
 
-    expect(await secondTab.readMessages()).toEqual(['first tab', 'second tab']);
+    await expect.poll(() => secondTab.readMessages()).toEqual(['first tab', 'second tab']);
     await expect(firstTab.getHeading('Chancery is open in another tab')).toBeVisible();
 
     await secondTab.page.close();

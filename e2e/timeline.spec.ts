@@ -77,12 +77,13 @@ test('sending from an earlier position scrolls to the new message', async ({read
 });
 
 test('the composer grows with its text and leaves the last message visible', async ({reader}) => {
-    const {height: initialHeight} = await reader.composer.boundingBox();
+    const readHeight = async () => (await reader.composer.boundingBox()).height;
+    const initialHeight = await readHeight();
 
     await reader.composer.fill('1\n2\n3\n4\n5');
-    expect((await reader.composer.boundingBox()).height).toBeGreaterThan(initialHeight * 2);
+    await expect.poll(readHeight).toBeGreaterThan(initialHeight * 2);
     await expect(reader.getMessage(`Entry ${MESSAGE_COUNT}`)).toBeInViewport({ratio: 1});
 
     await reader.composer.clear();
-    expect((await reader.composer.boundingBox()).height).toBe(initialHeight);
+    await expect.poll(readHeight).toBe(initialHeight);
 });

@@ -126,6 +126,7 @@ test("seeks in Element's Ogg/Opus and in a phone's recording that was cut inside
 
         expect(startSeconds).toBeCloseTo(330, -1);
         await expectPlaybackPast(getSeekBar(ada), startSeconds);
+        await ada.getButton('Pause voice message').click();
     }
     await expect(ada.getButton('Playback speed 2×')).toBeVisible();
 });

@@ -67,6 +67,12 @@ export async function resetDevice(app: SignedInApp, displayName: string, {viewpo
     account.displayName = displayName;
     await page.setViewportSize(viewport ?? DESKTOP_VIEWPORT);
 
+    // After a test that stopped the server, a network change ends the device's back-off.
+    if (await app.offlineBanner.isVisible()) {
+        await app.setOffline(true);
+        await app.setOffline(false);
+    }
+
     await expect(app.getHeading('No conversations yet')).toBeVisible();
     await expect(page.getByTestId('room.screen')).toHaveCount(0);
     await expect(page.getByRole('dialog'), 'An earlier test left a dialog open').toHaveCount(0);
