@@ -84,11 +84,10 @@ export class StreamFollower {
 
     /** Brings the subscribers exactly to `lockedHead`, which cannot advance while the caller holds the counter lock. */
     async advanceTo(lockedHead: StreamHead): Promise<void> {
-        const isCurrent = () => this.head.epoch === lockedHead.epoch && this.head.position === lockedHead.position;
-        if (!isCurrent()) {
+        if (!this.#isAtHead(lockedHead)) {
             await this.refresh();
         }
-        if (!isCurrent()) {
+        if (!this.#isAtHead(lockedHead)) {
             this.#reset(lockedHead);
         }
     }
@@ -104,6 +103,10 @@ export class StreamFollower {
         this.#subscribers.forEach((subscriber) => subscriber.onUpdate(update));
     }
 
+    #isAtHead({epoch, position}: StreamHead): boolean {
+        return this.head.epoch === epoch && this.head.position === position;
+    }
+
     #reset(head: StreamHead): void {
         this.head = head;
         this.#subscribers.forEach((subscriber) => subscriber.onReset());
@@ -111,6 +114,11 @@ export class StreamFollower {
 
     async #readLog(): Promise<void> {
         const [{entries, ...head}] = await this.#database.query(READ_LOG, [this.head.position]) as [LogRow];
+
+        // An optimistic commit may be waiting for the lock of another process, which must not delay readers.
+        if (this.#isAtHead(head)) {
+            return;
+        }
         await this.#localCommit;
 
         for (const entry of entries) {

@@ -137,6 +137,16 @@ describe('an idempotent write', () => {
         expect(await readEntryNames()).toEqual(['optimistic', 'locked']);
     });
 
+    it('does not delay readers while it waits for the lock of another process', async () => {
+        const {secondStream} = await createSecondStream();
+        const selectBlocked = 'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))';
+        await stream.write(async (transaction) => {
+            void writeAttemptName(secondStream);
+            await expect.poll(() => transaction.query(selectBlocked)).toHaveLength(1);
+            await expect(secondStream.refresh()).resolves.toBeUndefined();
+        });
+    });
+
     it('fails with the error of the locked attempt', async () => {
         const {secondStream} = await createSecondStream();
         const result = writeAttemptName(secondStream, ({isLocked}) => Promise.reject(new Error(`isLocked is ${isLocked}`)));
