@@ -72,6 +72,22 @@ describe('migrations', () => {
     });
 });
 
+describe('a statement that times out', () => {
+    it('stops waiting for its lock', async () => {
+        const {database, logger, settings} = server.services;
+        const secondDatabase = await openDatabase({...settings, databaseTimeoutMs: 2_000}, logger);
+        onTestFinished(() => secondDatabase.close());
+
+        await database.runTransaction(async (transaction) => {
+            await transaction.query('SELECT pg_advisory_xact_lock(1)');
+            await expect(secondDatabase.query('SELECT pg_advisory_xact_lock(1)')).rejects.toThrow(/silent|lock timeout/);
+
+            const selectBlocked = 'SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))';
+            await expect.poll(() => transaction.query(selectBlocked)).toEqual([]);
+        });
+    });
+});
+
 describe('GET /health', () => {
     it('fails while the database refuses connections, and recovers', async () => {
         const client = new pg.Client({connectionString: resolveBaseDatabaseUrl()});

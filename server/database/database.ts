@@ -8,7 +8,7 @@ import {StartupError} from '#utils/startup_error';
 import {describeConnectionError} from './connection_errors.ts';
 import {migrateDatabase} from './migrate.ts';
 import {ENTITIES, MIGRATIONS} from './schema.ts';
-import {buildTransactionTimeout, destroySilentConnections} from './silent_connections.ts';
+import {buildSessionTimeouts, destroySilentConnections} from './silent_connections.ts';
 import {createSqlExecutor} from './sql.ts';
 
 import type {Settings} from '#settings/schema';
@@ -91,7 +91,7 @@ function createDataSource(settings: Settings, logger: Logger): DataSource {
             keepAlive: true,
             options: PLANNER_OPTIONS,
             types: typeOverrides,
-            ...buildTransactionTimeout(settings.databaseTimeoutMs),
+            ...buildSessionTimeouts(settings.databaseTimeoutMs),
         },
     });
 }

@@ -35,6 +35,7 @@ async function assertCanStoreUnicode(manager: EntityManager): Promise<void> {
 /** Runs all pending migrations in one transaction. An advisory lock serialises processes that start together. */
 export async function migrateDatabase(dataSource: DataSource, logger: Logger): Promise<void> {
     const migrations = await dataSource.transaction(async (manager) => {
+        await manager.query('SET LOCAL lock_timeout = 0');
         await manager.query("SELECT pg_advisory_xact_lock(hashtext('chancery.migrations'))");
 
         const executor = new MigrationExecutor(dataSource, manager.queryRunner);

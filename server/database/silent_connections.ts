@@ -9,9 +9,12 @@ function getSocket(client: PoolClient): Socket {
     return client.connection.stream as Socket;
 }
 
-/** PostgreSQL gives up first, so that a statement that waits for the silent connection's locks does not time out too. */
-export function buildTransactionTimeout(timeoutMs: number): PoolConfig {
-    return {idle_in_transaction_session_timeout: timeoutMs / 2};
+/**
+ * An idle transaction ends first, so that a statement that waits for its locks does not time out too. A backend that waits for
+ * a lock does not detect a closed connection, so without `lock_timeout` such backends would accumulate up to `max_connections`.
+ */
+export function buildSessionTimeouts(timeoutMs: number): PoolConfig {
+    return {idle_in_transaction_session_timeout: timeoutMs / 2, lock_timeout: timeoutMs};
 }
 
 /**
