@@ -68,6 +68,20 @@ it('finds a message that was stored before the index existed', async ({server, a
     expect((await searchEvents(alice, CRITERIA)).results).toMatchObject([{result: {event_id: eventId}}]);
 });
 
+it('leaves connections for other requests while searches wait for indexing', async ({server, alice}) => {
+    const {database, settings} = server.services;
+    const searches = await database.runTransaction(async (transaction) => {
+        await transaction.query('LOCK TABLE search_documents IN SHARE MODE');
+        const waitingSearches = Array.from({length: settings.databasePoolSize}, () => searchEvents(alice, CRITERIA));
+        const selectBlocked = 'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))';
+        await expect.poll(() => transaction.query(selectBlocked)).not.toHaveLength(0);
+
+        expect(await server.request('GET', '/health')).toMatchObject({status: 200});
+        return waitingSearches;
+    });
+    await Promise.all(searches);
+});
+
 it('pages through more matches than one window holds', async ({alice}) => {
     await sendTexts(alice, await createPlaintextRoom(alice, []), MAX_WINDOW_MATCHES + 1);
     const criteria = {search_term: 'entry', filter: {limit: 50}};

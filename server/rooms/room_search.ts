@@ -4,6 +4,7 @@
  * A request reads one window of matches from the index, newest first, and ranks and counts those that the user may see.
  * A page token names the end of a window and an index among its visible matches.
  */
+import {Mutex} from 'async-mutex';
 import {z} from 'zod';
 
 import {toStorableText} from '#database/storable_text';
@@ -62,6 +63,9 @@ function parsePageToken(token: string): SearchCursor {
 export class RoomSearch {
     readonly #dependencies: RoomSearchDependencies;
 
+    /** Indexing runs wait for each other's row locks. Waiting here instead occupies no pooled connection. */
+    readonly #indexingMutex = new Mutex();
+
     constructor(dependencies: RoomSearchDependencies) {
         this.#dependencies = dependencies;
     }
@@ -75,7 +79,7 @@ export class RoomSearch {
         const viewers = await this.#loadViewers(requester, filter);
         const ignoredUsers = await loadIgnoredUsers(database, requester.userId);
 
-        await indexBacklogBatch(database);
+        await this.#indexingMutex.runExclusive(() => indexBacklogBatch(database));
         const {matches: candidates, start} = await searchWindow(database, {roomIds: [...viewers.keys()], term, keys, end});
         const events = await graph.events.getEvents(candidates.map(({eventId}) => eventId));
         const matches = candidates.flatMap((candidate) => {
