@@ -1,6 +1,7 @@
 /**
  * Detects a database that was restored from a dump. `server_identity` records its own OID: pg_restore creates the table under a
  * new OID but copies the recorded one. pg_upgrade, failover and physical restores keep OIDs, and so are not detected.
+ * New clusters assign the same OIDs, so neither is the second of two successive restores into new clusters.
  */
 import {StartupError} from '#utils/startup_error';
 
