@@ -16,6 +16,7 @@ const CODE_SIZE = 224;
 
 const styles = StyleSheet.create({
     container: {alignItems: 'center', gap: 8},
+    caption: {textAlign: 'center'},
 
     // The padding is the quiet zone of four modules.
     frame: {padding: 24, borderRadius: RADIUS.card, backgroundColor: QR_CODE_COLORS.background},
@@ -47,6 +48,7 @@ export default function QrCode({code}: Props) {
             <Text
                 variant='caption'
                 color='secondaryText'
+                style={styles.caption}
             >
                 {intl.formatMessage({id: 'qr_code.lifetime', defaultMessage: 'This code works once, for {minutes} minutes.'}, {minutes: QR_CODE_LIFETIME_MS / 60_000})}
             </Text>

@@ -6,9 +6,7 @@ type Props = Omit<TextProps, 'children'> & {
     userId: string;
 };
 
-const ZERO_WIDTH_SPACE = '\u200b';
-
-/** A user ID that wraps before its server name. Phones need a character for that, which must not be copied with a selection. */
+/** In browsers the ID wraps before its server name. Phones would need an invisible character, which a copy would include. */
 export default function UserIdText({userId, ...props}: Props) {
     const serverIndex = userId.indexOf(':') + 1;
     return (
@@ -18,7 +16,7 @@ export default function UserIdText({userId, ...props}: Props) {
             {...props}
         >
             {userId.slice(0, serverIndex)}
-            {Platform.OS === 'web' ? <wbr /> : !props.selectable && ZERO_WIDTH_SPACE}
+            {Platform.OS === 'web' && <wbr />}
             {userId.slice(serverIndex)}
         </Text>
     );

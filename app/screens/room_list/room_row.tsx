@@ -60,11 +60,13 @@ function RoomRow({room, isOpen, hasOpenMenu, currentDayTs, onOpen, onOpenMenu}: 
     const openRoom = () => onOpen(room.roomId);
     const openMenu = (position: MenuPosition) => onOpenMenu(room.roomId, position);
     const menuTrigger = useContextMenuTrigger(openMenu);
+
+    // An invite records no hover, because React reports no leave once the Accept button under the pointer is removed.
     const hasMenu = room.membership === 'join';
 
     return (
         <View
-            onPointerEnter={(event) => setIsHovered(event.nativeEvent.pointerType === 'mouse')}
+            onPointerEnter={(event) => setIsHovered(hasMenu && event.nativeEvent.pointerType === 'mouse')}
             onPointerLeave={() => setIsHovered(false)}
             style={(isOpen || hasOpenMenu) && styles.selectedRow}
             testID='room_list.row'

@@ -18,8 +18,16 @@ type Props = {
 
 const useStyles = createStylesHook((theme) => ({
     strip: {borderBottomWidth: StyleSheet.hairlineWidth, borderColor: theme.divider},
-    tabs: {flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: FORM_MAX_WIDTH, paddingHorizontal: 16},
-    tab: {flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: 48, borderBottomWidth: 2, borderColor: 'transparent'},
+    tabs: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        columnGap: 8,
+        alignSelf: 'center',
+        width: '100%',
+        maxWidth: FORM_MAX_WIDTH,
+        paddingHorizontal: 16,
+    },
+    tab: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', minHeight: 48, borderBottomWidth: 2, borderColor: 'transparent'},
     activeTab: {borderColor: theme.link},
 }));
 

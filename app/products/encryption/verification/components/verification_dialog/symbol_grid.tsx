@@ -13,7 +13,7 @@ type Props = {
 
 const styles = StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: 16, paddingVertical: 8},
-    cell: {alignItems: 'center', minWidth: '25%'},
+    cell: {alignItems: 'center', minWidth: '25%', paddingHorizontal: 6},
 });
 
 export default function SymbolGrid({symbols}: Props) {
