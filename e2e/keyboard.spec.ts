@@ -17,8 +17,8 @@ test('sign-in works with the keyboard alone', async ({openApp, server}) => {
 });
 
 for (const viewport of [PHONE_VIEWPORT, DESKTOP_VIEWPORT]) {
-    test(`a menu takes focus and returns it on Escape at width ${viewport.width}`, async ({signInNewUser}) => {
-        const alice = await signInNewUser('Alice Archer', {viewport});
+    test(`a menu takes focus and returns it on Escape at width ${viewport.width}`, async ({borrowDevice}) => {
+        const alice = await borrowDevice('Alice Archer', {viewport});
         const {page} = alice;
 
         await alice.getButton('New conversation').press('Enter');
@@ -32,8 +32,8 @@ for (const viewport of [PHONE_VIEWPORT, DESKTOP_VIEWPORT]) {
     });
 }
 
-test('the New room form works with Tab and the space bar', async ({signInNewUser}) => {
-    const alice = await signInNewUser('Alice Archer');
+test('the New room form works with Tab and the space bar', async ({borrowDevice}) => {
+    const alice = await borrowDevice('Alice Archer');
     await alice.selectPlusMenuItem('New room');
     await expect(alice.getField('Room name')).toBeFocused();
 
@@ -43,10 +43,13 @@ test('the New room form works with Tab and the space bar', async ({signInNewUser
 
     await expect(alice.page.getByRole('radio', {name: 'Public'})).toBeChecked();
     await expect(alice.page.getByRole('switch', {name: 'End-to-end encryption'})).not.toBeChecked();
+
+    await alice.page.keyboard.press('Escape');
+    await alice.getButton('Discard').press('Enter');
 });
 
-test('Tab follows the order on screen after rooms are added at the top', async ({signInNewUser}) => {
-    const alice = await signInNewUser('Alice Archer');
+test('Tab follows the order on screen after rooms are added at the top', async ({borrowDevice}) => {
+    const alice = await borrowDevice('Alice Archer');
     for (const name of ['Bottom', 'Middle', 'Top']) {
         await createUnencryptedRoom(alice.account, name);
         await expect(alice.getRoomRow(name)).toBeVisible();
@@ -61,8 +64,8 @@ test('Tab follows the order on screen after rooms are added at the top', async (
     }
 });
 
-test('Shift-Enter breaks the line and Enter sends', async ({signInNewUser}) => {
-    const alice = await signInNewUser('Alice Archer');
+test('Shift-Enter breaks the line and Enter sends', async ({borrowDevice}) => {
+    const alice = await borrowDevice('Alice Archer');
     await alice.createPrivateRoom('Notes');
     await expect(alice.composer).toBeFocused();
 
@@ -74,8 +77,8 @@ test('Shift-Enter breaks the line and Enter sends', async ({signInNewUser}) => {
     await expect(alice.composer).toBeFocused();
 });
 
-test('Enter during an IME composition sends nothing', async ({signInNewUser}) => {
-    const alice = await signInNewUser('Alice Archer');
+test('Enter during an IME composition sends nothing', async ({borrowDevice}) => {
+    const alice = await borrowDevice('Alice Archer');
     await alice.createPrivateRoom('Notes');
     await expect(alice.composer).toBeFocused();
     const devTools = await alice.page.context().newCDPSession(alice.page);
@@ -88,8 +91,8 @@ test('Enter during an IME composition sends nothing', async ({signInNewUser}) =>
     await expect.poll(() => alice.readMessages()).toEqual(['日本']);
 });
 
-test('Escape closes a dialog, then its screen, and focus returns to the control that opened each', async ({signInNewUser}) => {
-    const alice = await signInNewUser('Alice Archer');
+test('Escape closes a dialog, then its screen, and focus returns to the control that opened each', async ({borrowDevice}) => {
+    const alice = await borrowDevice('Alice Archer');
     const {keyboard} = alice.page;
     await alice.createPrivateRoom('Notes');
     await alice.getButton('Room details').press('Enter');

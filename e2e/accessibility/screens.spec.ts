@@ -5,7 +5,7 @@ import {expectNoAxeViolations} from '../support/accessibility';
 import {DESKTOP_VIEWPORT, expect, PHONE_VIEWPORT} from '../support/fixtures';
 import {test} from '../support/sign_in_fixtures';
 
-import {visitEveryScreen} from './tour';
+import {visitEveryScreen, visitVerification, waitUntilLoaded} from './tour';
 
 const TOUR_TIMEOUT_MS = 300_000;
 const SCREEN_PATHS = Object.values({...SIGN_IN_PATHS, ...HOME_TAB_PATHS, ...MAIN_STACK_PATHS});
@@ -33,3 +33,15 @@ for (const [viewport, colorScheme] of [[PHONE_VIEWPORT, 'light'], [DESKTOP_VIEWP
         expect(listUnvisitedPaths(visitedPaths)).toEqual([]);
     });
 }
+
+test('the verification of a second device passes axe in both themes', async ({openApp, signInNewUser}) => {
+    const [firstDevice, app] = await Promise.all([signInNewUser('Alice Archer'), openApp({viewport: PHONE_VIEWPORT})]);
+
+    await visitVerification(app, firstDevice, (name) => test.step(name, async () => {
+        for (const colorScheme of ['light', 'dark'] as const) {
+            await app.page.emulateMedia({colorScheme});
+            await waitUntilLoaded(app);
+            await expectNoAxeViolations(app.page);
+        }
+    }));
+});

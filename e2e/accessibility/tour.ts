@@ -4,7 +4,7 @@ import {sendEvent} from '@test/rooms/plaintext_requests';
 import {ENCRYPTED} from '@test/rooms/room_requests';
 
 import {chooseFiles, getAttachment} from '../support/files';
-import {expect} from '../support/fixtures';
+import {expect, type SignedInApp} from '../support/fixtures';
 
 import {createSampleRooms, ROOM_NAME, type SampleRooms} from './sample_rooms';
 
@@ -65,7 +65,7 @@ async function openPath({page}: AppPage, path: string): Promise<void> {
     }, `/app/${path}`);
 }
 
-async function waitUntilLoaded({page}: AppPage): Promise<void> {
+export async function waitUntilLoaded({page}: AppPage): Promise<void> {
     await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
     await expect(page.locator('[role=progressbar]:visible')).toHaveCount(0);
 }
@@ -150,9 +150,43 @@ async function visitCall(app: AppPage, {knockRoomId, member}: SampleRooms, inspe
     await expect(app.page.getByTestId('calls.tile')).toBeVisible();
     await inspect('Call');
     await app.getButton('Back').click();
+    await app.composer.pressSequentially('@');
+    await expect(app.page.getByRole('listbox')).toBeVisible();
+    await inspect('Room, mention suggestions');
     await app.setOffline(true);
     await app.queueMessage('See you there');
     await inspect('Room, offline during a call');
+}
+
+async function visitVoiceRecording(app: AppPage, {roomId}: SampleRooms, inspect: Inspect): Promise<void> {
+    await openPath(app, `rooms/${roomId}`);
+    await app.getButton('Record voice message').click();
+    await expect(app.page.getByRole('timer', {name: /[1-9]/})).toBeVisible();
+    await inspect('Room, recording');
+    await app.page.keyboard.press('Enter');
+    await expect(app.getButton('Send voice message')).toBeVisible();
+    await inspect('Room, voice draft');
+}
+
+/** Starts on Server select, and verifies `app` as a second device of the account of `firstDevice`. */
+export async function visitVerification(app: AppPage, firstDevice: SignedInApp, inspect: Inspect): Promise<void> {
+    const showCodeButton = app.page.getByRole('button', {name: 'Show a QR code'});
+    await app.getButton('Continue').click();
+    await app.submitPassword(firstDevice.account);
+    await expect(showCodeButton).toBeVisible();
+    await inspect('VerifyDevice, choices');
+    await showCodeButton.click();
+    await firstDevice.getButton('Continue').click();
+    await app.getButton('Compare emoji').click({trial: true});
+    await inspect('VerifyDevice, QR code');
+    await app.getButton('Compare emoji').click();
+    await app.getButton('They match').click({trial: true});
+    await inspect('VerifyDevice, emoji');
+    await app.page.keyboard.press('Escape');
+    await expect(app.getHeading('Verification failed')).toBeVisible();
+    await app.page.keyboard.press('Escape');
+    await app.skipVerification();
+    await inspect('Chats, unverified');
 }
 
 /** Starts on Server select, signs in as a new administrator, and opens every screen and each kind of overlay. */
@@ -170,5 +204,6 @@ export async function visitEveryScreen(app: AppPage, server: Homeserver, inspect
     await expect(app.getRoomRow(ROOM_NAME)).toContainText('Please sign');
     await visitPaths(app, rooms, inspect);
     await visitSearchResults(app, inspect);
+    await visitVoiceRecording(app, rooms, inspect);
     await visitCall(app, rooms, inspect);
 }
