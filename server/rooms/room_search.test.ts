@@ -56,6 +56,17 @@ it('erases the words of a redacted message from the index', async ({server, alic
     expect(await database.query('SELECT words FROM search_documents WHERE event_id = $1', [eventId])).toEqual([{words: ''}]);
 });
 
+it('indexes a backlog of long messages in several batches', async ({server, alice}) => {
+    const eventId = await sendText(alice, await createPlaintextRoom(alice, []), 'budget '.repeat(8_000));
+
+    const hasMoreResults = await server.services.database.runTransaction(async (transaction) => {
+        await transaction.query('INSERT INTO search_backlog (event_id) SELECT $1 FROM generate_series(1, 20)', [eventId]);
+        return [await indexBacklogBatch(transaction), await indexBacklogBatch(transaction)];
+    });
+
+    expect(hasMoreResults).toEqual([true, false]);
+});
+
 it('finds a message that was stored before the index existed', async ({server, alice}) => {
     const eventId = await sendText(alice, await createPlaintextRoom(alice, []), 'Old budget');
     const migration = new CreateSearchIndex1799530000000();

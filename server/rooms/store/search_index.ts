@@ -22,6 +22,7 @@ import type {StoredEvent} from './stored_event.ts';
 export const SEGMENT_POSITION_COUNT = 250_000;
 
 const INDEXING_BATCH_SIZE = 1_000;
+const INDEXING_BATCH_BYTES = 1024 * 1024;
 const INDEXING_INTERVAL_MS = 2_000;
 const TEXT_FIELDS_BY_TYPE = new Map<string, string>([[EventType.Message, 'body'], [EventType.Name, 'name'], [EventType.Topic, 'topic']]);
 
@@ -29,8 +30,11 @@ const INSERT_BACKLOG = prepareStatement('INSERT INTO search_backlog (event_id) S
 
 // FOR UPDATE makes concurrent runs commit in backlog order, so the words of a redacted event cannot return.
 const INDEX_BACKLOG = `
-    WITH taken AS (
-        DELETE FROM search_backlog WHERE id = ANY (ARRAY(SELECT id FROM search_backlog ORDER BY id LIMIT ${INDEXING_BATCH_SIZE} FOR UPDATE))
+    WITH oldest AS (
+        SELECT id, sum((SELECT octet_length(json) FROM events WHERE event_id = item.event_id)) OVER (ORDER BY id) AS byte_count
+        FROM (SELECT * FROM search_backlog ORDER BY id LIMIT ${INDEXING_BATCH_SIZE} FOR UPDATE) item
+    ), taken AS (
+        DELETE FROM search_backlog WHERE id = ANY (ARRAY(SELECT id FROM oldest WHERE coalesce(byte_count, 0) <= ${INDEXING_BATCH_BYTES}))
         RETURNING event_id
     ), written AS (
         INSERT INTO search_documents (event_id, history_position, history_offset, key, scopes, words)
@@ -44,7 +48,7 @@ const INDEX_BACKLOG = `
         WHERE field IS NOT NULL
         ON CONFLICT (event_id) DO UPDATE SET words = excluded.words
     )
-    SELECT count(*) FROM taken
+    SELECT count(*) = ${INDEXING_BATCH_SIZE} OR max(byte_count) > ${INDEXING_BATCH_BYTES} AS "hasMore" FROM oldest
 `;
 
 function createBacklogBatch() {
@@ -61,8 +65,9 @@ export function queueForSearch(transaction: StreamTransaction, room: RoomView, {
 
 /** Indexes the oldest events of the backlog, and resolves to whether there may be more. */
 export async function indexBacklogBatch(database: SqlExecutor): Promise<boolean> {
-    const [taken] = await database.query<{count: number}>(INDEX_BACKLOG, [JSON.stringify(Object.fromEntries(TEXT_FIELDS_BY_TYPE))]);
-    return taken?.count === INDEXING_BATCH_SIZE;
+    const textFields = JSON.stringify(Object.fromEntries(TEXT_FIELDS_BY_TYPE));
+    const [row] = await database.query<{hasMore: boolean | null}>(INDEX_BACKLOG, [textFields]);
+    return row?.hasMore ?? false;
 }
 
 export function scheduleSearchIndexing({database, logger, shutdown}: Infrastructure): AsyncDisposable {
