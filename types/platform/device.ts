@@ -10,6 +10,9 @@ export type ForegroundState = {
 
     /** Reports changes of visibility. The app assumes the foreground until `listener` is first called. */
     subscribe: (listener: (isForeground: boolean) => void) => Unsubscribe;
+
+    /** True if timers stop in the background although network events are still delivered. */
+    suspendsTimers?: boolean;
 };
 
 export type Device = {

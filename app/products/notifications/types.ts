@@ -1,4 +1,5 @@
 import type {NotificationSettings} from './settings';
+import type {ForegroundState} from '@typings/platform/device';
 import type {NotificationPresenter, NotificationTarget} from '@typings/platform/notifications';
 import type {SessionContext} from '@typings/session';
 import type {StoreApi} from 'zustand/vanilla';
@@ -16,5 +17,6 @@ export type NotificationsState = {
 export type NotifierContext = {
     session: SessionContext;
     presenter: NotificationPresenter;
+    foregroundState: ForegroundState;
     store: StoreApi<NotificationsState>;
 };

@@ -43,9 +43,10 @@ export class NotificationManager {
     private readonly ringNotifier: RingNotifier;
 
     constructor(session: ManagedSession, dependencies: RuntimeDependencies) {
+        const {notificationPresenter: presenter, foregroundState} = dependencies;
         this.session = session;
         this.dependencies = dependencies;
-        this.context = {session, presenter: dependencies.notificationPresenter, store: this.store};
+        this.context = {session, presenter, foregroundState, store: this.store};
         this.ringNotifier = new RingNotifier(this.context, session.calls.store);
     }
 

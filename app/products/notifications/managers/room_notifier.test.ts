@@ -1,4 +1,4 @@
-import {afterAll, beforeAll, describe, expect, it} from 'vitest';
+import {afterAll, beforeAll, describe, expect, it, onTestFinished, vi} from 'vitest';
 
 import {setPreference} from '@actions/local/preferences';
 import {sendTextMessage} from '@actions/local/text_messages';
@@ -63,6 +63,19 @@ describe('what notifies', () => {
         const cryptoHost = new SuspendableCryptoHost();
         const {ada, ben, roomId} = await startAppConversation(server, {ben: {cryptoHost}});
         cryptoHost.suspend();
+
+        await ada.sendText(roomId, 'Hello');
+
+        await expectVisibleBodies(ben, 'Ada: New message').finally(() => cryptoHost.resume());
+    });
+
+    it('does not wait for decryption in the background where timers are suspended', async () => {
+        const cryptoHost = new SuspendableCryptoHost();
+        const {ada, ben, roomId} = await startAppConversation(server, {ben: {cryptoHost}});
+        Object.assign(ben.foregroundState, {suspendsTimers: true}).emit(false);
+        cryptoHost.suspend();
+        const clockSpy = vi.spyOn(Date, 'now').mockReturnValue(Date.now());
+        onTestFinished(() => clockSpy.mockRestore());
 
         await ada.sendText(roomId, 'Hello');
 
