@@ -7,10 +7,26 @@ import type {TimelineRow} from './rows';
 import type {FlashListRef} from '@shopify/flash-list';
 import type {NativeScrollEvent, ScrollViewInstance} from 'react-native';
 
+type AnchorState = {isAnchored: boolean; offset: number; contentHeight: number};
+
 const END_TOLERANCE = 16;
+const ROUNDING_TOLERANCE = 1;
 
 export function getDistanceFromEnd({contentOffset, contentSize, layoutMeasurement}: NativeScrollEvent): number {
     return contentSize.height - contentOffset.y - layoutMeasurement.height;
+}
+
+/** On phones, a slow drag moves less than `ROUNDING_TOLERANCE` per event, so its steps must add up. */
+export function applyScroll(state: AnchorState, event: NativeScrollEvent, isSuspended: boolean): AnchorState {
+    const {contentOffset: {y: offset}, contentSize: {height: contentHeight}} = event;
+    if (getDistanceFromEnd(event) <= END_TOLERANCE) {
+        return {isAnchored: true, offset, contentHeight};
+    }
+
+    // Content that shrinks lowers the offset too.
+    const expectedOffset = state.offset + Math.min(contentHeight - state.contentHeight, 0);
+    const hasScrolledBack = offset < expectedOffset - ROUNDING_TOLERANCE;
+    return {isAnchored: state.isAnchored && !hasScrolledBack && !isSuspended, offset: Math.max(offset, expectedOffset), contentHeight};
 }
 
 /** `isSuspended` releases the anchor, for a jump and for a list that ends before the newest message. */
@@ -18,15 +34,7 @@ export function useEndAnchor(listRef: RefObject<FlashListRef<TimelineRow> | null
     const stateRef = useRef({isAnchored: true, offset: 0, contentHeight: 0});
 
     const recordScroll = (event: NativeScrollEvent) => {
-        const {isAnchored, offset, contentHeight} = stateRef.current;
-
-        // Content that shrinks lowers the offset too.
-        const hasScrolledBack = event.contentOffset.y - offset < Math.min(event.contentSize.height - contentHeight, 0) - 1;
-        stateRef.current = {
-            isAnchored: getDistanceFromEnd(event) <= END_TOLERANCE || (isAnchored && !hasScrolledBack && !isSuspended),
-            offset: event.contentOffset.y,
-            contentHeight: event.contentSize.height,
-        };
+        stateRef.current = applyScroll(stateRef.current, event, isSuspended);
     };
 
     const restoreEnd = () => {
