@@ -55,7 +55,7 @@ export default function DevicesCard({user: {userId, devices, hasRecoveryKey}}: {
             {selectedDevice && (
                 <ConfirmationDialog
                     title={intl.formatMessage({id: 'admin.devices.sign_out.title', defaultMessage: 'Sign out {name}?'}, {name: getDeviceName(selectedDevice)})}
-                    message={intl.formatMessage({id: 'admin.devices.sign_out.message', defaultMessage: 'The device loses access at once, and erases its messages and keys the next time it connects. If its sign-in has expired or is locked, it erases them at the next sign-in.'})}
+                    message={intl.formatMessage({id: 'admin.devices.sign_out.message', defaultMessage: 'The device loses access at once, and erases its messages and keys the next time it connects.'})}
                     confirmLabel={intl.formatMessage(COMMON_MESSAGES.signOut)}
                     isDestructive={true}
                     onConfirm={() => applyChange(signOutUserDevice(session, userId, selectedDevice.deviceId))}
