@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
-import {MAX_ALLOWED_ROOMS} from '#rooms/restricted_joins';
-import {SPACE_CHILD_TYPE, type FederatedHierarchy} from '#rooms/room_preview';
+import {SPACE_CHILD_TYPE, type FederatedHierarchy} from '#rooms/directory/room_preview';
+import {MAX_ALLOWED_ROOMS} from '#rooms/membership/restricted_joins';
 import {MEGOLM_ALGORITHM} from '@chancery/protocol/events';
 import {getServerName, parseServerName} from '@chancery/protocol/identifiers';
 import {MAX_DISPLAY_NAME_LENGTH} from '@chancery/protocol/limits';

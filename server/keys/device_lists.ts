@@ -1,5 +1,5 @@
 import {prepareStatement} from '#database/sql';
-import {notifyDeviceListChange} from '#rooms/membership_queries';
+import {notifyDeviceListChange} from '#rooms/membership/membership_queries';
 
 import type {Database} from '#database/database';
 import type {StreamTransaction} from '#stream/types';

@@ -4,8 +4,8 @@ import {RoomAdministration} from './room_administration.ts';
 import {updateRoomSummary} from './room_summaries.ts';
 
 import type {Devices} from '#accounts/devices';
+import type {RoomMembership} from '#rooms/membership/room_membership';
 import type {RoomGraph} from '#rooms/room_graph';
-import type {RoomMembership} from '#rooms/room_membership';
 import type {Infrastructure} from '#services';
 
 type Dependencies = Infrastructure & {devices: Devices; graph: RoomGraph; membership: RoomMembership};

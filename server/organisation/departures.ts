@@ -6,7 +6,7 @@
  * so the work resumes after a crash. Leaving is idempotent, which makes concurrent runs harmless.
  */
 import {PendingDepartureEntity} from '#database/entities/administration';
-import {appendMemberEvent} from '#rooms/room_membership';
+import {appendMemberEvent} from '#rooms/membership/room_membership';
 import {KeyedWorker} from '#utils/keyed_worker';
 import {isUserId} from '@chancery/protocol/identifiers';
 
@@ -14,8 +14,8 @@ import {hasActiveMembership, promoteSuccessor} from './room_power.ts';
 
 import type {Database} from '#database/database';
 import type {SqlExecutor} from '#database/sql';
+import type {RoomMembership} from '#rooms/membership/room_membership';
 import type {RoomGraph} from '#rooms/room_graph';
-import type {RoomMembership} from '#rooms/room_membership';
 import type {MemberAddress} from './room_power.ts';
 import type {Logger} from 'pino';
 

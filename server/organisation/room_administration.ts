@@ -5,8 +5,8 @@
  * usual auth rules. The administrator never joins the room. Repeating a change adds neither an event nor an audit entry.
  */
 import {RemovedCreatorEntity, RoomShutdownEntity} from '#database/entities/administration';
-import {assertCanEnterRoom} from '#rooms/room_entry';
-import {appendMemberEvent} from '#rooms/room_membership';
+import {assertCanEnterRoom} from '#rooms/membership/room_entry';
+import {appendMemberEvent} from '#rooms/membership/room_membership';
 import {loadPowerLevels} from '#rooms/room_state';
 import {EMPTY_STATE_ID} from '#rooms/store/state_history';
 import {AdminErrcode} from '@chancery/protocol/admin_api';
@@ -27,8 +27,8 @@ import {
 } from './room_power.ts';
 
 import type {Database} from '#database/database';
+import type {RoomMembership} from '#rooms/membership/room_membership';
 import type {RoomGraph} from '#rooms/room_graph';
-import type {RoomMembership} from '#rooms/room_membership';
 import type {RoomView} from '#rooms/store/room_draft';
 import type {Settings} from '#settings/schema';
 import type {Actor} from './audit_log.ts';

@@ -1,6 +1,6 @@
 import {appendLocalEvent} from '#rooms/admission/local_events';
+import {ACTIVE_MEMBERSHIPS} from '#rooms/membership/room_entry';
 import {CREATE_TUPLE, POWER_LEVELS_TUPLE} from '#rooms/protocol/pdu';
-import {ACTIVE_MEMBERSHIPS} from '#rooms/room_entry';
 import {loadPowerLevels, loadStateEvent} from '#rooms/room_state';
 import {EventType} from '@chancery/protocol/events';
 import {isGuestUser} from '@chancery/protocol/guest_api';

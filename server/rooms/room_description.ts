@@ -1,11 +1,11 @@
+import {findSuppliedStrippedState} from '#rooms/membership/membership_queries';
 import {EventType} from '@chancery/protocol/events';
 import {parseJoinRule} from '@chancery/protocol/room_settings';
 
-import {findSuppliedStrippedState} from './membership_queries.ts';
 import {loadStrippedStateEvents, stripStateEvent} from './room_state.ts';
 
 import type {SqlExecutor} from '#database/sql';
-import type {MembershipChange} from './membership_queries.ts';
+import type {MembershipChange} from '#rooms/membership/membership_queries';
 import type {EventStore} from './store/event_store.ts';
 import type {Room} from './store/room.ts';
 import type {JoinRule, JsonObject, StrippedStateEvent} from '@chancery/protocol/events';

@@ -1,5 +1,5 @@
+import type {FederatedHierarchy} from '#rooms/directory/room_preview';
 import type {SerializedEvent} from './protocol/pdu.ts';
-import type {FederatedHierarchy} from './room_preview.ts';
 import type {HistoryGap, Room} from './store/room.ts';
 import type {JsonObject} from '@chancery/protocol/events';
 

@@ -1,13 +1,13 @@
+import {listMembershipChanges} from '#rooms/membership/membership_queries';
 import {EventType} from '@chancery/protocol/events';
 
-import {listMembershipChanges} from './membership_queries.ts';
 import {describeRoom, loadStrippedState} from './room_description.ts';
 import {loadStrippedStateEvents} from './room_state.ts';
 import {getHistoryVisibility} from './visibility.ts';
 
 import type {Database} from '#database/database';
+import type {MembershipChange} from '#rooms/membership/membership_queries';
 import type {Stream} from '#stream/stream';
-import type {MembershipChange} from './membership_queries.ts';
 import type {RoomGraph} from './room_graph.ts';
 import type {Room} from './store/room.ts';
 import type {BasicEvent} from '@chancery/protocol/events';

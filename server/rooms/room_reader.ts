@@ -1,10 +1,10 @@
+import {bundleAggregations} from '#rooms/history/bundled_aggregations';
+import {parseHistoryToken} from '#rooms/history/history_token';
+import {listJoinedRoomIds, listRememberedChanges} from '#rooms/membership/membership_queries';
 import {MatrixError} from '@chancery/protocol/errors';
 
-import {bundleAggregations} from './bundled_aggregations.ts';
 import {formatStateEvents, formatTimelineEvents} from './client_events.ts';
-import {parseHistoryToken} from './history_token.ts';
 import {isIgnoredEvent, loadIgnoredUsers} from './ignored_users.ts';
-import {listJoinedRoomIds, listRememberedChanges} from './membership_queries.ts';
 import {toStateTuple} from './protocol/pdu.ts';
 import {assertJoined} from './room_state.ts';
 import {EMPTY_STATE_ID} from './store/state_history.ts';

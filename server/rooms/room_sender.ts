@@ -13,10 +13,10 @@ import {assertJoined, loadPowerLevels, loadStateEvent} from './room_state.ts';
 import {getRelationColumns} from './store/relation_queries.ts';
 
 import type {DeviceAddress} from '#accounts/session';
+import type {RoomAliases} from '#rooms/directory/room_aliases';
+import type {RoomMembership} from '#rooms/membership/room_membership';
 import type {EventDraft} from './protocol/pdu.ts';
-import type {RoomAliases} from './room_aliases.ts';
 import type {RoomGraph} from './room_graph.ts';
-import type {RoomMembership} from './room_membership.ts';
 import type {EventReader} from './store/event_store.ts';
 import type {RoomBatch} from './store/room_batch.ts';
 import type {RoomView} from './store/room_draft.ts';

@@ -1,18 +1,19 @@
-import {RoomAliases} from './room_aliases.ts';
-import {RoomContext} from './room_context.ts';
-import {RoomCreator} from './room_creator.ts';
-import {RoomDirectory} from './room_directory.ts';
-import {RoomHistory} from './room_history.ts';
+import {RoomCreator} from '#rooms/creation/room_creator';
+import {RoomUpgrades} from '#rooms/creation/room_upgrades';
+import {RoomAliases} from '#rooms/directory/room_aliases';
+import {RoomDirectory} from '#rooms/directory/room_directory';
+import {SpaceHierarchy} from '#rooms/directory/space_hierarchy';
+import {RoomContext} from '#rooms/history/room_context';
+import {RoomHistory} from '#rooms/history/room_history';
+import {RoomRelations} from '#rooms/history/room_relations';
+import {RoomSearch} from '#rooms/history/room_search';
+import {RoomThreads} from '#rooms/history/room_threads';
+import {TimestampLookup} from '#rooms/history/timestamp_lookup';
+import {RoomMembership} from '#rooms/membership/room_membership';
+
 import {RoomList} from './room_list.ts';
-import {RoomMembership} from './room_membership.ts';
 import {RoomReader} from './room_reader.ts';
-import {RoomRelations} from './room_relations.ts';
-import {RoomSearch} from './room_search.ts';
 import {RoomSender} from './room_sender.ts';
-import {RoomThreads} from './room_threads.ts';
-import {RoomUpgrades} from './room_upgrades.ts';
-import {SpaceHierarchy} from './space_hierarchy.ts';
-import {TimestampLookup} from './timestamp_lookup.ts';
 
 import type {Users} from '#accounts/users';
 import type {Infrastructure} from '#services';

@@ -11,7 +11,7 @@ import {parseHistoryVisibility} from '@chancery/protocol/room_settings';
 import {toMemberTuple} from './protocol/pdu.ts';
 import {createNotInRoomError, HISTORY_VISIBILITY_TUPLE} from './room_state.ts';
 
-import type {MembershipChange} from './membership_queries.ts';
+import type {MembershipChange} from '#rooms/membership/membership_queries';
 import type {Room} from './store/room.ts';
 import type {StoredEvent} from './store/stored_event.ts';
 import type {HistoryVisibility} from '@chancery/protocol/events';

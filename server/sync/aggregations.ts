@@ -1,5 +1,5 @@
 import {prepareStatement} from '#database/sql';
-import {bundleAggregations} from '#rooms/bundled_aggregations';
+import {bundleAggregations} from '#rooms/history/bundled_aggregations';
 
 import type {EventAudience} from '#rooms/client_events';
 import type {SyncDependencies} from './types.ts';

@@ -1,5 +1,5 @@
 import {isRoomEncrypted} from '#rooms/encryption_policy';
-import {filterRoomPeers} from '#rooms/membership_queries';
+import {filterRoomPeers} from '#rooms/membership/membership_queries';
 import {getMemberUserId} from '#rooms/store/state_history';
 
 import {hasStateChanged, listStateChanges} from './state_update.ts';

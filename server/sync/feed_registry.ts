@@ -1,7 +1,7 @@
 import {Semaphore} from 'async-mutex';
 import {LRUCache} from 'lru-cache';
 
-import {listMembershipChanges} from '#rooms/membership_queries';
+import {listMembershipChanges} from '#rooms/membership/membership_queries';
 import {SetMultimap} from '#utils/set_multimap';
 
 import {UserFeed} from './user_feed.ts';

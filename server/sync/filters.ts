@@ -4,7 +4,7 @@ import {LRUCache} from 'lru-cache';
 import {z} from 'zod';
 
 import {SyncFilterEntity} from '#database/entities/rooms';
-import {eventFilterSchema, roomSelectionSchema} from '#rooms/event_filter';
+import {eventFilterSchema, roomSelectionSchema} from '#rooms/history/event_filter';
 import {MatrixError} from '@chancery/protocol/errors';
 
 import type {Database} from '#database/database';

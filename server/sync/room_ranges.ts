@@ -2,7 +2,7 @@ import {prepareStatement} from '#database/sql';
 import {getJoinedUntil} from '#rooms/visibility';
 
 import type {SqlExecutor} from '#database/sql';
-import type {MembershipChange} from '#rooms/membership_queries';
+import type {MembershipChange} from '#rooms/membership/membership_queries';
 import type {EventReader} from '#rooms/store/event_store';
 import type {RoomRange, SyncDependencies, SyncRange} from './types.ts';
 

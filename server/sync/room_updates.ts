@@ -1,5 +1,5 @@
 import {formatStateEvents, formatTimelineEvents} from '#rooms/client_events';
-import {matchesEvent} from '#rooms/event_filter';
+import {matchesEvent} from '#rooms/history/event_filter';
 import {parseStateTuple} from '#rooms/protocol/pdu';
 import {loadStrippedState} from '#rooms/room_description';
 import {isStateEntry} from '#rooms/store/state_history';

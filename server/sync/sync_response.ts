@@ -1,5 +1,5 @@
-import {matchesEvent, matchesRoom} from '#rooms/event_filter';
-import {listForgottenRoomIds} from '#rooms/forgotten_rooms';
+import {matchesEvent, matchesRoom} from '#rooms/history/event_filter';
+import {listForgottenRoomIds} from '#rooms/membership/forgotten_rooms';
 import {formatSyncToken} from '#stream/sync_token';
 
 import {readAccountData} from './account_data.ts';

@@ -1,11 +1,11 @@
-import {matchesEvent} from '#rooms/event_filter';
-import {formatHistoryToken, getOrderAfter} from '#rooms/history_token';
+import {matchesEvent} from '#rooms/history/event_filter';
+import {formatHistoryToken, getOrderAfter} from '#rooms/history/history_token';
 import {isIgnoredEvent} from '#rooms/ignored_users';
 import {getStateTuple} from '#rooms/protocol/pdu';
 import {listLiveEntries} from '#rooms/store/history_queries';
 import {canSeeEvent} from '#rooms/visibility';
 
-import type {EventFilter} from '#rooms/event_filter';
+import type {EventFilter} from '#rooms/history/event_filter';
 import type {StoredEvent} from '#rooms/store/stored_event';
 import type {Viewer} from '#rooms/visibility';
 import type {RoomRange, SyncDependencies} from './types.ts';

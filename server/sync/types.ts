@@ -3,7 +3,7 @@ import type {Database} from '#database/database';
 import type {EphemeralReader} from '#ephemeral/ephemeral_reader';
 import type {Metrics} from '#metrics/metrics';
 import type {PushRules} from '#push/push_rules';
-import type {MembershipChange} from '#rooms/membership_queries';
+import type {MembershipChange} from '#rooms/membership/membership_queries';
 import type {RoomGraph} from '#rooms/room_graph';
 import type {Room} from '#rooms/store/room';
 import type {Settings} from '#settings/schema';

@@ -1,4 +1,4 @@
-import type {MembershipChange} from '#rooms/membership_queries';
+import type {MembershipChange} from '#rooms/membership/membership_queries';
 import type {ChangeKind} from '#stream/types';
 import type {KeyCounts} from './sources.ts';
 

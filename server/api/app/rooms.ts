@@ -2,13 +2,13 @@ import {z} from 'zod';
 
 import {countParameterSchema, roomParamsSchema, tokenParameterSchema} from '#api/query_schemas';
 import {defineRoute} from '#api/route';
-import {MAX_ROOM_OPTIONS_BYTES} from '#rooms/initial_state';
-import {formatFailedInvites} from '#rooms/room_creator';
+import {MAX_ROOM_OPTIONS_BYTES} from '#rooms/creation/initial_state';
+import {formatFailedInvites} from '#rooms/creation/room_creator';
 import {DIRECT_ROOM_FIELD} from '#rooms/room_list';
 import {EventType, MEGOLM_ALGORITHM} from '@chancery/protocol/events';
 import {createRoomBodySchema, identifierSchema, sendEventBodySchema} from '@chancery/protocol/room_api';
 
-import type {RoomOptions} from '#rooms/initial_state';
+import type {RoomOptions} from '#rooms/creation/initial_state';
 import type {CreateRoomResponse, RoomHistoryResponse, RoomListResponse, SendEventResponse} from '@chancery/protocol/room_api';
 
 const DEFAULT_HISTORY_PAGE_SIZE = 50;

@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {countParameterSchema, jsonParameterSchema, roomParamsSchema, tokenParameterSchema} from '#api/query_schemas';
 import {CLIENT_V3, defineRoute} from '#api/route';
-import {eventFilterSchema} from '#rooms/event_filter';
+import {eventFilterSchema} from '#rooms/history/event_filter';
 import {EventType} from '@chancery/protocol/events';
 import {identifierSchema, jsonObjectSchema} from '@chancery/protocol/room_api';
 

@@ -2,10 +2,10 @@ import {z} from 'zod';
 
 import {roomParamsSchema, tokenParameterSchema} from '#api/query_schemas';
 import {CLIENT_V3, defineRoute} from '#api/route';
-import {forgetRoom} from '#rooms/forgotten_rooms';
-import {MAX_ROOM_OPTIONS_BYTES, roomOptionsSchema} from '#rooms/initial_state';
+import {MAX_ROOM_OPTIONS_BYTES, roomOptionsSchema} from '#rooms/creation/initial_state';
+import {formatFailedInvites} from '#rooms/creation/room_creator';
+import {forgetRoom} from '#rooms/membership/forgotten_rooms';
 import {getRoomVersion} from '#rooms/protocol/room_versions';
-import {formatFailedInvites} from '#rooms/room_creator';
 import {MAX_INVITEES_PER_REQUEST, MAX_VIA_SERVERS} from '@chancery/protocol/limits';
 import {identifierSchema, roomAliasSchema, roomIdSchema, userIdSchema} from '@chancery/protocol/room_api';
 

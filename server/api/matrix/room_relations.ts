@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {countParameterSchema, jsonParameterSchema, roomParamsSchema, tokenParameterSchema} from '#api/query_schemas';
 import {CLIENT_V3, defineRoute} from '#api/route';
-import {eventFilterSchema} from '#rooms/event_filter';
+import {eventFilterSchema} from '#rooms/history/event_filter';
 import {parseOpaqueId} from '@chancery/protocol/identifiers';
 import {MAX_HISTORY_PAGE_SIZE} from '@chancery/protocol/limits';
 

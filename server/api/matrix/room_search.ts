@@ -2,13 +2,13 @@ import {z} from 'zod';
 
 import {tokenParameterSchema} from '#api/query_schemas';
 import {CLIENT_V3, defineRoute} from '#api/route';
-import {searchCriteriaSchema} from '#rooms/room_search';
+import {searchCriteriaSchema} from '#rooms/history/room_search';
 import {EventType} from '@chancery/protocol/events';
 
 import {readText} from './room_membership.ts';
 
 import type {DeviceAddress} from '#accounts/session';
-import type {SearchMatch} from '#rooms/room_search';
+import type {SearchMatch} from '#rooms/history/room_search';
 import type {RoomServices} from '#rooms/room_services';
 import type {ClientEvent} from '@chancery/protocol/events';
 

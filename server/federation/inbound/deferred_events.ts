@@ -3,7 +3,7 @@ import {verifyEvent} from '#federation/rooms/event_verification';
 import {admitWithAncestors} from '#federation/rooms/missing_events';
 import {assertAllowedByAcl} from '#federation/rooms/server_acl';
 import {admitEvent} from '#rooms/admission/admit_event';
-import {listMembershipChangesInRoom} from '#rooms/membership_queries';
+import {listMembershipChangesInRoom} from '#rooms/membership/membership_queries';
 import {EventType, type StrippedStateEvent} from '@chancery/protocol/events';
 import {getServerName} from '@chancery/protocol/identifiers';
 

@@ -1,11 +1,11 @@
-import {canPreviewRoom, loadChildEvents, loadRoomPreview, selectChildren} from '#rooms/room_preview';
+import {canPreviewRoom, loadChildEvents, loadRoomPreview, selectChildren} from '#rooms/directory/room_preview';
 import {createServerViewer} from '#rooms/visibility';
 import {MatrixError} from '@chancery/protocol/errors';
 
 import {isServerAllowedInRoom} from './server_acl.ts';
 
+import type {FederatedHierarchy, HierarchyRoom} from '#rooms/directory/room_preview';
 import type {RoomGraph} from '#rooms/room_graph';
-import type {FederatedHierarchy, HierarchyRoom} from '#rooms/room_preview';
 import type {Room} from '#rooms/store/room';
 
 type HierarchyRequest = {origin: string; isSuggestedOnly: boolean};

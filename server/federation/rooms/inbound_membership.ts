@@ -3,9 +3,9 @@
 import {assertUserOfOrigin} from '#federation/transport/authenticator';
 import {admitEvent} from '#rooms/admission/admit_event';
 import {buildAuthorisedTemplate} from '#rooms/admission/local_events';
+import {findJoinAuthoriser} from '#rooms/membership/restricted_joins';
 import {getJoinAuthoriser} from '#rooms/protocol/auth_selection';
 import {countersignEvent} from '#rooms/protocol/event_signing';
-import {findJoinAuthoriser} from '#rooms/restricted_joins';
 import {loadStrippedStateEvents} from '#rooms/room_state';
 import {canSeeEvent, createServerViewer} from '#rooms/visibility';
 import {MatrixError} from '@chancery/protocol/errors';

@@ -1,5 +1,5 @@
 /** Confines guests to their own rooms and those rooms' members. */
-import {filterRoomPeers, listMembershipChangesInRoom} from '#rooms/membership_queries';
+import {filterRoomPeers, listMembershipChangesInRoom} from '#rooms/membership/membership_queries';
 import {MatrixError} from '@chancery/protocol/errors';
 import {isGuestUser} from '@chancery/protocol/guest_api';
 import {isRoomId, isUserId} from '@chancery/protocol/identifiers';

@@ -7,11 +7,11 @@
  * have to vouch for is refused with a 403 instead of being stored.
  */
 
+import {updateListing} from '#rooms/directory/room_listing';
+import {ACTIVE_MEMBERSHIPS, assertCanEnterRoom} from '#rooms/membership/room_entry';
 import {encodeCanonicalJson} from '#rooms/protocol/canonical_json';
 import {CREATE_TUPLE, getStateTuple} from '#rooms/protocol/pdu';
 import {getRedactedEventId} from '#rooms/protocol/redaction';
-import {ACTIVE_MEMBERSHIPS, assertCanEnterRoom} from '#rooms/room_entry';
-import {updateListing} from '#rooms/room_listing';
 import {EMPTY_STATE_ID, toStateEntry} from '#rooms/store/state_history';
 import {MatrixError} from '@chancery/protocol/errors';
 import {EventType} from '@chancery/protocol/events';

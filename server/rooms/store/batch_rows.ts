@@ -2,7 +2,7 @@ import {prepareStatement} from '#database/sql';
 
 import {getRelationColumns} from './relation_queries.ts';
 
-import type {MembershipChange} from '#rooms/membership_queries';
+import type {MembershipChange} from '#rooms/membership/membership_queries';
 import type {BufferedRows} from '#stream/types';
 import type {RoomDraft} from './room_draft.ts';
 import type {StoredEvent} from './stored_event.ts';

@@ -1,4 +1,4 @@
-import {listForgottenRoomIds} from '#rooms/forgotten_rooms';
+import {listForgottenRoomIds} from '#rooms/membership/forgotten_rooms';
 import {CREATE_TUPLE} from '#rooms/protocol/pdu';
 import {describeRoom, loadStrippedState} from '#rooms/room_description';
 import {ENCRYPTION_TUPLE, loadStateEvents} from '#rooms/room_state';
@@ -7,7 +7,7 @@ import {EventType, isJsonObject} from '@chancery/protocol/events';
 
 import {listSortedRooms} from './sorted_rooms.ts';
 
-import type {MembershipChange} from '#rooms/membership_queries';
+import type {MembershipChange} from '#rooms/membership/membership_queries';
 import type {RoomDescription} from '#rooms/room_description';
 import type {RoomRange} from '#sync/types';
 import type {ListFilter} from './request.ts';

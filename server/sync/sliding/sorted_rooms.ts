@@ -2,7 +2,7 @@
 import {prepareStatement} from '#database/sql';
 import {listChangedRoomIds, listMemberships} from '#sync/room_ranges';
 
-import type {MembershipChange} from '#rooms/membership_queries';
+import type {MembershipChange} from '#rooms/membership/membership_queries';
 import type {RoomDescription} from '#rooms/room_description';
 import type {UserFeed} from '#sync/user_feed';
 import type {SlidingContext} from './types.ts';

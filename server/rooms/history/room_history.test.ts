@@ -1,5 +1,6 @@
 import {describe, expect, it} from 'vitest';
 
+import {admitBackfilledEvents} from '#rooms/admission/remote_events';
 import {MatrixError} from '@chancery/protocol/errors';
 import {buildMemberDraft, buildMessageDraft, RemoteEvents} from '@test/rooms/remote_events';
 import {setUpRoomTests} from '@test/rooms/room_fixture';
@@ -14,7 +15,6 @@ import {
     sendMessages,
 } from '@test/rooms/room_requests';
 
-import {admitBackfilledEvents} from './admission/remote_events.ts';
 import {RoomHistory} from './room_history.ts';
 
 setUpRoomTests();

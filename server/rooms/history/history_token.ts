@@ -1,6 +1,6 @@
 import {parseSyncToken} from '#stream/sync_token';
 
-import type {HistoryOrder} from './store/stored_event.ts';
+import type {HistoryOrder} from '#rooms/store/stored_event';
 
 const TOKEN_PATTERN = /^h(\d{1,15})_(-?\d{1,15})$/;
 

@@ -1,19 +1,19 @@
 import {splitSearchWords} from '#accounts/search_terms';
 import {recordAudit} from '#organisation/audit_log';
+import {EMPTY_STATE_ID} from '#rooms/store/state_history';
 import {MatrixError} from '@chancery/protocol/errors';
 
 import {authorizeListingChange} from './room_aliases.ts';
 import {isRoomListable} from './room_listing.ts';
 import {loadDirectoryEntry} from './room_preview.ts';
-import {EMPTY_STATE_ID} from './store/state_history.ts';
 
 import type {Session} from '#accounts/session';
 import type {Database} from '#database/database';
+import type {PublicRoomsQuery, RoomFederation} from '#rooms/room_federation';
+import type {RoomGraph} from '#rooms/room_graph';
+import type {RoomView} from '#rooms/store/room_draft';
 import type {Settings} from '#settings/schema';
 import type {Stream} from '#stream/stream';
-import type {PublicRoomsQuery, RoomFederation} from './room_federation.ts';
-import type {RoomGraph} from './room_graph.ts';
-import type {RoomView} from './store/room_draft.ts';
 import type {PublicRoom, PublicRoomsResponse} from '@chancery/protocol/room_api';
 
 const MAX_PAGE_SIZE = 500;

@@ -1,20 +1,19 @@
 /** What someone outside a room may learn of it, in the form of Matrix's directory entries and room summaries. */
 import {z} from 'zod';
 
+import {isRoomEncrypted} from '#rooms/encryption_policy';
+import {loadAllowedRoomIds} from '#rooms/membership/restricted_joins';
+import {parseStateTuple} from '#rooms/protocol/pdu';
+import {describeRoom} from '#rooms/room_description';
+import {loadStateEvents, STRIPPED_STATE_TUPLES, stripStateEvent} from '#rooms/room_state';
+import {getHistoryVisibility} from '#rooms/visibility';
 import {MEGOLM_ALGORITHM} from '@chancery/protocol/events';
 import {isRoomId} from '@chancery/protocol/identifiers';
 import {isListableJoinRule} from '@chancery/protocol/room_settings';
 
-import {isRoomEncrypted} from './encryption_policy.ts';
-import {parseStateTuple} from './protocol/pdu.ts';
-import {loadAllowedRoomIds} from './restricted_joins.ts';
-import {describeRoom} from './room_description.ts';
-import {loadStateEvents, STRIPPED_STATE_TUPLES, stripStateEvent} from './room_state.ts';
-import {getHistoryVisibility} from './visibility.ts';
-
-import type {RoomGraph} from './room_graph.ts';
-import type {EventStore} from './store/event_store.ts';
-import type {Room} from './store/room.ts';
+import type {RoomGraph} from '#rooms/room_graph';
+import type {EventStore} from '#rooms/store/event_store';
+import type {Room} from '#rooms/store/room';
 import type {StrippedStateEvent} from '@chancery/protocol/events';
 import type {PublicRoom} from '@chancery/protocol/room_api';
 

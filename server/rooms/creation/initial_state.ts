@@ -1,5 +1,7 @@
 import {z} from 'zod';
 
+import {JOIN_RULES_TUPLE, toStateTuple} from '#rooms/protocol/pdu';
+import {ENCRYPTION_TUPLE} from '#rooms/room_state';
 import {CallEventType} from '@chancery/protocol/calls';
 import {EventType, MEGOLM_ALGORITHM} from '@chancery/protocol/events';
 import {MAX_INVITEES_PER_REQUEST, MAX_ROOM_NAME_LENGTH, MAX_ROOM_TOPIC_LENGTH} from '@chancery/protocol/limits';
@@ -7,10 +9,7 @@ import {ADMIN_LEVEL, MODERATOR_LEVEL} from '@chancery/protocol/power_levels';
 import {identifierSchema, jsonObjectSchema, userIdSchema} from '@chancery/protocol/room_api';
 import {buildTopicContent} from '@chancery/protocol/room_settings';
 
-import {JOIN_RULES_TUPLE, toStateTuple} from './protocol/pdu.ts';
-import {ENCRYPTION_TUPLE} from './room_state.ts';
-
-import type {RoomVersion} from './protocol/room_versions.ts';
+import type {RoomVersion} from '#rooms/protocol/room_versions';
 import type {JsonObject} from '@chancery/protocol/events';
 
 export const MAX_ROOM_OPTIONS_BYTES = 256 * 1024;

@@ -4,19 +4,20 @@
  * Timestamps have no index, which every send would have to maintain. Where the clocks of a room's servers disagree, the result
  * is one of the points at which the history crosses the timestamp.
  */
+
+import {listHistoryEntries} from '#rooms/store/history_queries';
+import {getReadablePosition} from '#rooms/visibility';
 import {MatrixError} from '@chancery/protocol/errors';
 
 import {formatHistoryToken, getOrderAfter} from './history_token.ts';
-import {listHistoryEntries} from './store/history_queries.ts';
-import {getReadablePosition} from './visibility.ts';
 
 import type {DeviceAddress} from '#accounts/session';
 import type {Database} from '#database/database';
+import type {RoomGraph} from '#rooms/room_graph';
+import type {RoomReader} from '#rooms/room_reader';
+import type {HistoryOrder} from '#rooms/store/stored_event';
 import type {Stream} from '#stream/stream';
-import type {RoomGraph} from './room_graph.ts';
 import type {RoomHistory} from './room_history.ts';
-import type {RoomReader} from './room_reader.ts';
-import type {HistoryOrder} from './store/stored_event.ts';
 import type {ClientEvent} from '@chancery/protocol/events';
 
 type TimestampLookupDependencies = {database: Database; graph: RoomGraph; history: RoomHistory; reader: RoomReader; stream: Stream};

@@ -8,26 +8,26 @@ import {Mutex} from 'async-mutex';
 import {z} from 'zod';
 
 import {toStorableText} from '#database/storable_text';
+import {isRoomEncrypted} from '#rooms/encryption_policy';
+import {isIgnoredEvent, loadIgnoredUsers} from '#rooms/ignored_users';
+import {listMembershipChanges} from '#rooms/membership/membership_queries';
+import {indexBacklogBatch} from '#rooms/store/search_index';
+import {SEARCH_KEYS, searchWindow} from '#rooms/store/search_queries';
+import {canSeeEvent} from '#rooms/visibility';
 import {MatrixError} from '@chancery/protocol/errors';
 
-import {isRoomEncrypted} from './encryption_policy.ts';
 import {eventFilterSchema, matchesEvent, matchesRoom} from './event_filter.ts';
 import {formatHistoryToken, getOrderAfter, parseHistoryToken} from './history_token.ts';
-import {isIgnoredEvent, loadIgnoredUsers} from './ignored_users.ts';
-import {listMembershipChanges} from './membership_queries.ts';
-import {indexBacklogBatch} from './store/search_index.ts';
-import {SEARCH_KEYS, searchWindow} from './store/search_queries.ts';
-import {canSeeEvent} from './visibility.ts';
 
 import type {DeviceAddress} from '#accounts/session';
 import type {Database} from '#database/database';
+import type {RoomGraph} from '#rooms/room_graph';
+import type {RoomReader} from '#rooms/room_reader';
+import type {TextMatch} from '#rooms/store/search_queries';
+import type {HistoryOrder} from '#rooms/store/stored_event';
+import type {Viewer} from '#rooms/visibility';
 import type {Stream} from '#stream/stream';
 import type {EventFilter} from './event_filter.ts';
-import type {RoomGraph} from './room_graph.ts';
-import type {RoomReader} from './room_reader.ts';
-import type {TextMatch} from './store/search_queries.ts';
-import type {HistoryOrder} from './store/stored_event.ts';
-import type {Viewer} from './visibility.ts';
 
 const MAX_TERM_LENGTH = 500;
 const DEFAULT_PAGE_SIZE = 10;

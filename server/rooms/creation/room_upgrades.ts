@@ -2,22 +2,22 @@
  * Replaces a room by one of another version, in one transaction: either the successor, the moved aliases and the tombstone all
  * exist, or none does. The successor is written like any new room, so the encryption policy applies to it.
  */
+import {appendLocalEvent} from '#rooms/admission/local_events';
+import {assertCanEnterRoom} from '#rooms/membership/room_entry';
+import {toMemberDraft} from '#rooms/membership/room_membership';
+import {POWER_LEVELS_TUPLE, toStateTuple} from '#rooms/protocol/pdu';
+import {assertJoined, loadPowerLevels, loadStateEvent} from '#rooms/room_state';
 import {MatrixError} from '@chancery/protocol/errors';
 import {EventType} from '@chancery/protocol/events';
 import {canSendState, getRequiredLevel, getUserLevel, MODERATOR_LEVEL} from '@chancery/protocol/power_levels';
 
-import {appendLocalEvent} from './admission/local_events.ts';
-import {POWER_LEVELS_TUPLE, toStateTuple} from './protocol/pdu.ts';
 import {writeRoom} from './room_creator.ts';
-import {assertCanEnterRoom} from './room_entry.ts';
-import {toMemberDraft} from './room_membership.ts';
-import {assertJoined, loadPowerLevels, loadStateEvent} from './room_state.ts';
 import {buildSuccessorLevels, buildSuccessorOptions} from './successor_state.ts';
 
 import type {Profile, Users} from '#accounts/users';
-import type {RoomGraph} from './room_graph.ts';
-import type {RoomBatch} from './store/room_batch.ts';
-import type {RoomDraft} from './store/room_draft.ts';
+import type {RoomGraph} from '#rooms/room_graph';
+import type {RoomBatch} from '#rooms/store/room_batch';
+import type {RoomDraft} from '#rooms/store/room_draft';
 import type {Upgrade} from './successor_state.ts';
 import type {JsonObject} from '@chancery/protocol/events';
 

@@ -7,31 +7,31 @@
 import {isDeepStrictEqual} from 'node:util';
 
 import {createGuestForbiddenError} from '#organisation/guests/guest_scope';
+import {admitEvent} from '#rooms/admission/admit_event';
+import {appendLocalEvent, buildAuthorisedTemplate} from '#rooms/admission/local_events';
+import {buildEvent} from '#rooms/protocol/event_signing';
+import {CREATE_TUPLE, getNextDepth, toMemberTuple} from '#rooms/protocol/pdu';
+import {assertJoined, createNotInRoomError, loadStateEvent} from '#rooms/room_state';
 import {MatrixError} from '@chancery/protocol/errors';
 import {EventType} from '@chancery/protocol/events';
 import {isGuestUser} from '@chancery/protocol/guest_api';
 import {getServerName, isUserId, parseServerName} from '@chancery/protocol/identifiers';
 import {MAX_DISPLAY_NAME_LENGTH} from '@chancery/protocol/limits';
 
-import {admitEvent} from './admission/admit_event.ts';
-import {appendLocalEvent, buildAuthorisedTemplate} from './admission/local_events.ts';
 import {listJoinedRoomIds, listMembershipChangesInRoom} from './membership_queries.ts';
-import {buildEvent} from './protocol/event_signing.ts';
-import {CREATE_TUPLE, getNextDepth, toMemberTuple} from './protocol/pdu.ts';
 import {findJoinAuthoriser} from './restricted_joins.ts';
 import {assertCanEnterRoom} from './room_entry.ts';
-import {assertJoined, createNotInRoomError, loadStateEvent} from './room_state.ts';
 
 import type {Profile, Users} from '#accounts/users';
 import type {Database} from '#database/database';
+import type {EventDraft} from '#rooms/protocol/pdu';
+import type {RemoteMembershipRequest, RoomFederation} from '#rooms/room_federation';
+import type {RoomGraph} from '#rooms/room_graph';
+import type {Room} from '#rooms/store/room';
+import type {RoomBatch} from '#rooms/store/room_batch';
+import type {RoomView} from '#rooms/store/room_draft';
+import type {StoredEvent} from '#rooms/store/stored_event';
 import type {Settings} from '#settings/schema';
-import type {EventDraft} from './protocol/pdu.ts';
-import type {RemoteMembershipRequest, RoomFederation} from './room_federation.ts';
-import type {RoomGraph} from './room_graph.ts';
-import type {Room} from './store/room.ts';
-import type {RoomBatch} from './store/room_batch.ts';
-import type {RoomView} from './store/room_draft.ts';
-import type {StoredEvent} from './store/stored_event.ts';
 import type {JsonObject, Membership} from '@chancery/protocol/events';
 import type {Logger} from 'pino';
 

@@ -1,13 +1,12 @@
 /** The directory lists only rooms that anybody may join or ask to join, and follows changes of the join rule from any client. */
+import {CREATE_TUPLE, JOIN_RULES_TUPLE} from '#rooms/protocol/pdu';
+import {loadStateEvents} from '#rooms/room_state';
 import {getServerName} from '@chancery/protocol/identifiers';
 import {isListableJoinRule, parseJoinRule} from '@chancery/protocol/room_settings';
 
-import {CREATE_TUPLE, JOIN_RULES_TUPLE} from './protocol/pdu.ts';
-import {loadStateEvents} from './room_state.ts';
-
-import type {EventReader} from './store/event_store.ts';
-import type {RoomBatch} from './store/room_batch.ts';
-import type {RoomDraft, RoomView} from './store/room_draft.ts';
+import type {EventReader} from '#rooms/store/event_store';
+import type {RoomBatch} from '#rooms/store/room_batch';
+import type {RoomDraft, RoomView} from '#rooms/store/room_draft';
 
 export async function isRoomListable(reader: EventReader, room: RoomView, stateId = room.currentStateId): Promise<boolean> {
     const events = await loadStateEvents(reader, room, [JOIN_RULES_TUPLE], stateId);

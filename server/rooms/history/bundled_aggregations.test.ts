@@ -1,12 +1,11 @@
 import {expect, it} from 'vitest';
 
+import {MAX_CHILDREN_PER_GROUP} from '#rooms/store/aggregation_queries';
 import {createPlaintextRoom, sendEvent, sendText} from '@test/rooms/plaintext_requests';
 import {setUpRoomTests} from '@test/rooms/room_fixture';
 import {buildRoomPath, buildV1RoomPath, changeMembership, createRoom, ENCRYPTED, sendMessage, setState} from '@test/rooms/room_requests';
 import {connectSocket} from '@test/rooms/socket_client';
 import {V3} from '@test/server/http_client';
-
-import {MAX_CHILDREN_PER_GROUP} from './store/aggregation_queries.ts';
 
 setUpRoomTests();
 

@@ -1,17 +1,17 @@
+import {formatTimelineEvents} from '#rooms/client_events';
+import {isIgnoredEvent, loadIgnoredUsers} from '#rooms/ignored_users';
+import {listThreadEntries} from '#rooms/store/aggregation_queries';
+import {canSeeEvent, getReadablePosition} from '#rooms/visibility';
 import {MAX_HISTORY_PAGE_SIZE} from '@chancery/protocol/limits';
 
 import {bundleAggregations} from './bundled_aggregations.ts';
-import {formatTimelineEvents} from './client_events.ts';
 import {formatHistoryToken, parseHistoryToken} from './history_token.ts';
-import {isIgnoredEvent, loadIgnoredUsers} from './ignored_users.ts';
 import {HISTORY_END} from './room_history.ts';
-import {listThreadEntries} from './store/aggregation_queries.ts';
-import {canSeeEvent, getReadablePosition} from './visibility.ts';
 
 import type {DeviceAddress} from '#accounts/session';
 import type {Database} from '#database/database';
-import type {RoomGraph} from './room_graph.ts';
-import type {RoomReader} from './room_reader.ts';
+import type {RoomGraph} from '#rooms/room_graph';
+import type {RoomReader} from '#rooms/room_reader';
 import type {ClientEvent} from '@chancery/protocol/events';
 
 type ThreadsQuery = {include: 'all' | 'participated'; limit: number; from?: string};

@@ -1,18 +1,18 @@
+import {formatTimelineEvents} from '#rooms/client_events';
+import {listRelationEntries} from '#rooms/store/relation_queries';
+import {canSeeEvent, getReadablePosition} from '#rooms/visibility';
 import {MAX_HISTORY_PAGE_SIZE} from '@chancery/protocol/limits';
 
-import {formatTimelineEvents} from './client_events.ts';
 import {formatHistoryToken, getOrderAfter, parseHistoryToken} from './history_token.ts';
 import {HISTORY_END, HISTORY_START} from './room_history.ts';
-import {listRelationEntries} from './store/relation_queries.ts';
-import {canSeeEvent, getReadablePosition} from './visibility.ts';
 
 import type {DeviceAddress} from '#accounts/session';
 import type {Database} from '#database/database';
-import type {RoomGraph} from './room_graph.ts';
+import type {RoomGraph} from '#rooms/room_graph';
+import type {RoomReader} from '#rooms/room_reader';
+import type {HistoryRange} from '#rooms/store/history_queries';
+import type {RelationSelector} from '#rooms/store/relation_queries';
 import type {HistoryQuery} from './room_history.ts';
-import type {RoomReader} from './room_reader.ts';
-import type {HistoryRange} from './store/history_queries.ts';
-import type {RelationSelector} from './store/relation_queries.ts';
 import type {ClientEvent} from '@chancery/protocol/events';
 
 type RelationsQuery = Omit<HistoryQuery, 'filter'> & {maxDepth: number};

@@ -6,18 +6,18 @@
  */
 import {LRUCache} from 'lru-cache';
 
+import {listMembershipChanges, listMembershipChangesInRoom} from '#rooms/membership/membership_queries';
+import {createNotInRoomError} from '#rooms/room_state';
 import {MatrixError} from '@chancery/protocol/errors';
 import {parseServerName} from '@chancery/protocol/identifiers';
 
-import {listMembershipChanges, listMembershipChangesInRoom} from './membership_queries.ts';
 import {canPreviewRoom, loadChildEvents, loadRoomPreview, selectChildren, SPACE_ROOM_TYPE} from './room_preview.ts';
-import {createNotInRoomError} from './room_state.ts';
 
 import type {Database} from '#database/database';
-import type {RoomFederation} from './room_federation.ts';
-import type {RoomGraph} from './room_graph.ts';
+import type {RoomFederation} from '#rooms/room_federation';
+import type {RoomGraph} from '#rooms/room_graph';
+import type {Room} from '#rooms/store/room';
 import type {FederatedHierarchy, HierarchyRoom, RoomPreview} from './room_preview.ts';
-import type {Room} from './store/room.ts';
 import type {Membership} from '@chancery/protocol/events';
 
 const MAX_PAGE_SIZE = 100;

@@ -1,19 +1,19 @@
+import {formatStateEvents} from '#rooms/client_events';
+import {EMPTY_STATE_ID} from '#rooms/store/state_history';
+import {getReadablePosition} from '#rooms/visibility';
 import {MatrixError} from '@chancery/protocol/errors';
 
-import {formatStateEvents} from './client_events.ts';
 import {matchesEvent} from './event_filter.ts';
 import {formatHistoryToken, getOrderAfter} from './history_token.ts';
 import {listSenderMemberIds} from './room_history.ts';
-import {EMPTY_STATE_ID} from './store/state_history.ts';
-import {getReadablePosition} from './visibility.ts';
 
 import type {DeviceAddress} from '#accounts/session';
-import type {EventAudience} from './client_events.ts';
+import type {EventAudience} from '#rooms/client_events';
+import type {RoomGraph} from '#rooms/room_graph';
+import type {RoomReader} from '#rooms/room_reader';
+import type {StoredEvent} from '#rooms/store/stored_event';
 import type {EventFilter} from './event_filter.ts';
-import type {RoomGraph} from './room_graph.ts';
 import type {RoomHistory} from './room_history.ts';
-import type {RoomReader} from './room_reader.ts';
-import type {StoredEvent} from './store/stored_event.ts';
 
 type ContextQuery = {roomId: string; eventId: string; beforeLimit: number; afterLimit: number; filter: EventFilter};
 type RoomContextDependencies = {graph: RoomGraph; history: RoomHistory; reader: RoomReader};

@@ -4,26 +4,27 @@
  * A page holds the events that the user may see, so it may take several reads to fill. Paging backwards stops at a gap in
  * the graph, asks other servers for the missing events, and goes on. A gap that they cannot or will not fill is skipped.
  */
+
+import {formatStateEvents, formatTimelineEvents} from '#rooms/client_events';
+import {toMemberTuple} from '#rooms/protocol/pdu';
+import {listHistoryEntries} from '#rooms/store/history_queries';
+import {canSeeEvent, getReadablePosition} from '#rooms/visibility';
 import {MatrixError} from '@chancery/protocol/errors';
 import {MAX_HISTORY_PAGE_SIZE} from '@chancery/protocol/limits';
 
-import {formatStateEvents, formatTimelineEvents} from './client_events.ts';
 import {matchesEvent} from './event_filter.ts';
 import {formatHistoryToken, getOrderAfter, parseHistoryToken} from './history_token.ts';
-import {toMemberTuple} from './protocol/pdu.ts';
-import {listHistoryEntries} from './store/history_queries.ts';
-import {canSeeEvent, getReadablePosition} from './visibility.ts';
 
 import type {DeviceAddress} from '#accounts/session';
 import type {Database} from '#database/database';
+import type {EventAudience} from '#rooms/client_events';
+import type {RoomFederation} from '#rooms/room_federation';
+import type {RoomGraph} from '#rooms/room_graph';
+import type {RoomReader} from '#rooms/room_reader';
+import type {HistoryGap, Room} from '#rooms/store/room';
+import type {HistoryOrder, StoredEvent} from '#rooms/store/stored_event';
 import type {Stream} from '#stream/stream';
-import type {EventAudience} from './client_events.ts';
 import type {EventFilter} from './event_filter.ts';
-import type {RoomFederation} from './room_federation.ts';
-import type {RoomGraph} from './room_graph.ts';
-import type {RoomReader} from './room_reader.ts';
-import type {HistoryGap, Room} from './store/room.ts';
-import type {HistoryOrder, StoredEvent} from './store/stored_event.ts';
 import type {ClientEvent} from '@chancery/protocol/events';
 
 const MAX_READS_PER_PAGE = 8;

@@ -2,23 +2,22 @@ import {z} from 'zod';
 
 import {RoomAliasEntity} from '#database/entities/rooms';
 import {recordAudit, toConsoleActor} from '#organisation/audit_log';
+import {toStateTuple} from '#rooms/protocol/pdu';
+import {assertJoined, loadPowerLevels, loadStateEvent} from '#rooms/room_state';
+import {getHistoryVisibility} from '#rooms/visibility';
 import {MatrixError} from '@chancery/protocol/errors';
 import {EventType} from '@chancery/protocol/events';
 import {getServerName, parseRoomAlias} from '@chancery/protocol/identifiers';
 import {getRequiredLevel, getUserLevel} from '@chancery/protocol/power_levels';
 import {roomAliasSchema} from '@chancery/protocol/room_api';
 
-import {toStateTuple} from './protocol/pdu.ts';
-import {assertJoined, loadPowerLevels, loadStateEvent} from './room_state.ts';
-import {getHistoryVisibility} from './visibility.ts';
-
 import type {Session} from '#accounts/session';
 import type {Database} from '#database/database';
 import type {SqlExecutor} from '#database/sql';
 import type {Actor} from '#organisation/audit_log';
+import type {ResolvedAlias, RoomFederation} from '#rooms/room_federation';
+import type {RoomGraph} from '#rooms/room_graph';
 import type {Settings} from '#settings/schema';
-import type {ResolvedAlias, RoomFederation} from './room_federation.ts';
-import type {RoomGraph} from './room_graph.ts';
 import type {JsonObject} from '@chancery/protocol/events';
 
 const MAX_ALTERNATIVE_ALIASES = 50;

@@ -1,12 +1,11 @@
 import {expect, it} from 'vitest';
 
 import {CreateSearchIndex1799530000000} from '#database/migrations/1799530000000_create_search_index';
+import {indexBacklogBatch, SEGMENT_POSITION_COUNT} from '#rooms/store/search_index';
+import {MAX_WINDOW_MATCHES, MAX_WINDOW_SEGMENTS} from '#rooms/store/search_queries';
 import {createPlaintextRoom, sendText, sendTexts} from '@test/rooms/plaintext_requests';
 import {setUpRoomTests} from '@test/rooms/room_fixture';
 import {buildRoomPath, changeMembership, searchEvents, setState} from '@test/rooms/room_requests';
-
-import {indexBacklogBatch, SEGMENT_POSITION_COUNT} from './store/search_index.ts';
-import {MAX_WINDOW_MATCHES, MAX_WINDOW_SEGMENTS} from './store/search_queries.ts';
 
 setUpRoomTests();
 

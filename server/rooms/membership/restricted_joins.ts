@@ -1,14 +1,13 @@
+import {JOIN_RULES_TUPLE} from '#rooms/protocol/pdu';
+import {loadPowerLevels, loadStateEvent} from '#rooms/room_state';
 import {MatrixError} from '@chancery/protocol/errors';
 import {isJsonObject} from '@chancery/protocol/events';
 import {getServerName, isRoomId} from '@chancery/protocol/identifiers';
 import {getUserLevel} from '@chancery/protocol/power_levels';
 
-import {JOIN_RULES_TUPLE} from './protocol/pdu.ts';
-import {loadPowerLevels, loadStateEvent} from './room_state.ts';
-
-import type {RoomGraph} from './room_graph.ts';
-import type {EventReader} from './store/event_store.ts';
-import type {RoomView} from './store/room_draft.ts';
+import type {RoomGraph} from '#rooms/room_graph';
+import type {EventReader} from '#rooms/store/event_store';
+import type {RoomView} from '#rooms/store/room_draft';
 
 export const MAX_ALLOWED_ROOMS = 100;
 

@@ -3,18 +3,18 @@
  *
  * One indexed query serves a whole list of events. Only those that have children cause further reads.
  */
+
+import {formatTimelineEvents} from '#rooms/client_events';
+import {listChildStateIds, listRelationGroups} from '#rooms/store/aggregation_queries';
+import {canSeeEvent, findReadablePosition, isStateVisible} from '#rooms/visibility';
 import {EventType, isJsonObject} from '@chancery/protocol/events';
 import {parseRelation, RelationType} from '@chancery/protocol/relations';
 
-import {formatTimelineEvents} from './client_events.ts';
-import {listChildStateIds, listRelationGroups} from './store/aggregation_queries.ts';
-import {canSeeEvent, findReadablePosition, isStateVisible} from './visibility.ts';
-
 import type {SqlExecutor} from '#database/sql';
-import type {EventAudience} from './client_events.ts';
-import type {RoomGraph} from './room_graph.ts';
-import type {RelationGroup, VisibleStates} from './store/aggregation_queries.ts';
-import type {Viewer} from './visibility.ts';
+import type {EventAudience} from '#rooms/client_events';
+import type {RoomGraph} from '#rooms/room_graph';
+import type {RelationGroup, VisibleStates} from '#rooms/store/aggregation_queries';
+import type {Viewer} from '#rooms/visibility';
 import type {BundledAggregations, ClientEvent} from '@chancery/protocol/events';
 
 type AggregationDependencies = {database: SqlExecutor; graph: RoomGraph};

@@ -1,24 +1,24 @@
 import {randomBytes} from 'node:crypto';
 
+import {admitEvent} from '#rooms/admission/admit_event';
+import {appendLocalEvent} from '#rooms/admission/local_events';
+import {assertLocalAlias, insertAlias} from '#rooms/directory/room_aliases';
+import {isRoomListable} from '#rooms/directory/room_listing';
+import {toMemberDraft} from '#rooms/membership/room_membership';
+import {buildEvent} from '#rooms/protocol/event_signing';
+import {DEFAULT_ROOM_VERSION, getRoomVersion} from '#rooms/protocol/room_versions';
 import {MatrixError} from '@chancery/protocol/errors';
 import {EventType} from '@chancery/protocol/events';
 import {getServerName} from '@chancery/protocol/identifiers';
 
-import {admitEvent} from './admission/admit_event.ts';
-import {appendLocalEvent} from './admission/local_events.ts';
 import {buildCreateContent, buildInitialState} from './initial_state.ts';
-import {buildEvent} from './protocol/event_signing.ts';
-import {DEFAULT_ROOM_VERSION, getRoomVersion} from './protocol/room_versions.ts';
-import {assertLocalAlias, insertAlias} from './room_aliases.ts';
-import {isRoomListable} from './room_listing.ts';
-import {toMemberDraft} from './room_membership.ts';
 
 import type {Profile} from '#accounts/users';
+import type {RoomMembership} from '#rooms/membership/room_membership';
+import type {RoomGraph} from '#rooms/room_graph';
+import type {RoomBatch} from '#rooms/store/room_batch';
+import type {RoomDraft} from '#rooms/store/room_draft';
 import type {RoomOptions, RoomPlan} from './initial_state.ts';
-import type {RoomGraph} from './room_graph.ts';
-import type {RoomMembership} from './room_membership.ts';
-import type {RoomBatch} from './store/room_batch.ts';
-import type {RoomDraft} from './store/room_draft.ts';
 import type {JsonObject} from '@chancery/protocol/events';
 import type {CreateRoomResponse} from '@chancery/protocol/room_api';
 

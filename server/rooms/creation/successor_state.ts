@@ -1,14 +1,14 @@
 /** Derives the state of an upgraded room's successor. */
+
+import {CREATE_TUPLE, toStateTuple} from '#rooms/protocol/pdu';
+import {loadStateEvent, loadStateEvents} from '#rooms/room_state';
 import {EventType, MEGOLM_ALGORITHM} from '@chancery/protocol/events';
 import {ADMIN_LEVEL, getRequiredLevel, parseLevel} from '@chancery/protocol/power_levels';
 
-import {CREATE_TUPLE, toStateTuple} from './protocol/pdu.ts';
-import {loadStateEvent, loadStateEvents} from './room_state.ts';
-
+import type {RoomVersion} from '#rooms/protocol/room_versions';
+import type {EventReader} from '#rooms/store/event_store';
+import type {RoomView} from '#rooms/store/room_draft';
 import type {RoomOptions} from './initial_state.ts';
-import type {RoomVersion} from './protocol/room_versions.ts';
-import type {EventReader} from './store/event_store.ts';
-import type {RoomView} from './store/room_draft.ts';
 import type {PowerLevels} from '@chancery/protocol/power_levels';
 
 const COPIED_TYPES = [
