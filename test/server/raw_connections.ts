@@ -5,6 +5,7 @@ import {onTestFinished} from 'vitest';
 import {WebSocket} from 'ws';
 
 import type {HttpClient} from './http_client.ts';
+import type {Agent} from 'node:http';
 import type {Socket} from 'node:net';
 
 type Client = Pick<HttpClient, 'accessToken' | 'baseUrl'>;
@@ -34,8 +35,8 @@ export function formatConnectPacket({accessToken}: Client): string {
 }
 
 /** Opens an Engine.IO WebSocket, which has not authenticated yet. It closes when the test ends. */
-export async function openRawWebSocket({baseUrl}: Client): Promise<WebSocket> {
-    const webSocket = new WebSocket(`${baseUrl}/socket.io/?EIO=4&transport=websocket`).on('error', () => webSocket.terminate());
+export async function openRawWebSocket({baseUrl}: Client, agent?: Agent): Promise<WebSocket> {
+    const webSocket = new WebSocket(`${baseUrl}/socket.io/?EIO=4&transport=websocket`, {agent}).on('error', () => webSocket.terminate());
     onTestFinished(() => webSocket.terminate());
     await once(webSocket, 'message');
     return webSocket;

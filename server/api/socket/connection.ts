@@ -20,7 +20,7 @@ const PENDING_SYNC_RETRY_MS = 1_000;
 
 /** A client that exceeds either is flooding, and its connection closes. The rate limits admit fewer pending requests than this. */
 const MAX_PENDING_REQUESTS = 2_000;
-const MAX_REFUSALS = 100;
+const MAX_LIMIT_REFUSALS = 100;
 
 const SYNC_FILTER = syncFilterSchema.parse({room: {state: {lazy_load_members: true}, timeline: {limit: 100}}});
 const INITIAL_PAGING = {firstPageSize: 20, pageSize: 100, timelineLimit: 20};
@@ -40,7 +40,7 @@ export class SocketConnection {
     readonly #closeController = new AbortController();
     readonly #pendingAcknowledgements = new Set<Acknowledge>();
     #pendingSyncCount = 0;
-    #refusalCount = 0;
+    #limitRefusalCount = 0;
 
     constructor(services: Services, socket: ClientSocket) {
         this.#services = services;
@@ -63,7 +63,7 @@ export class SocketConnection {
             this.#closeController.abort(reason);
         });
         socket.onAny((name: unknown, ...values: unknown[]) => {
-            if (this.#pendingAcknowledgements.size >= MAX_PENDING_REQUESTS || this.#refusalCount >= MAX_REFUSALS) {
+            if (this.#pendingAcknowledgements.size >= MAX_PENDING_REQUESTS || this.#limitRefusalCount >= MAX_LIMIT_REFUSALS) {
                 socket.conn.close(true);
             } else if (!shutdown.hasStarted) {
                 const acknowledge = typeof values.at(-1) === 'function' ? values.pop() as Acknowledge : () => undefined;
@@ -98,7 +98,9 @@ export class SocketConnection {
             stopTimer?.({status: 200});
         } catch (error) {
             const refusal = toSocketError(error, logger);
-            this.#refusalCount++;
+            if (refusal.status === 429) {
+                this.#limitRefusalCount++;
+            }
             acknowledge(refusal);
             stopTimer?.({status: refusal.status});
         } finally {

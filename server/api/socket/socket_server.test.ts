@@ -1,9 +1,13 @@
+import {once} from 'node:events';
+import {Agent, request as sendHttpRequest} from 'node:http';
+
 import {describe, expect, it, onTestFinished} from 'vitest';
 
 import {createUser, setUpRoomTests} from '@test/rooms/room_fixture';
 import {createRoom, ENCRYPTED, getSyncToken, listLabels, readHistory, sendMessage, setState} from '@test/rooms/room_requests';
 import {connectSocket} from '@test/rooms/socket_client';
 import {V3} from '@test/server/http_client';
+import {formatConnectPacket, openRawWebSocket} from '@test/server/raw_connections';
 import {startTestServer} from '@test/server/test_server';
 
 setUpRoomTests();
@@ -19,6 +23,27 @@ describe('connecting', () => {
             await expect(connectSocket({baseUrl: server.url, accessToken})).rejects.toMatchObject({data: {status: 401, errcode}});
         },
     );
+
+    it('succeeds on a TCP connection that a reverse proxy has used for a large request', async ({alice}) => {
+        const agent = new Agent({keepAlive: true, maxSockets: 1});
+        const url = `${alice.baseUrl}${V3}/user/${alice.userId}/account_data/org.example.test`;
+        const options = {agent, method: 'PUT', headers: {Authorization: `Bearer ${alice.accessToken}`}};
+        sendHttpRequest(url, options, (response) => response.resume()).end(JSON.stringify({text: 'x'.repeat(40_000)}));
+        await once(agent, 'free');
+
+        const webSocket = await openRawWebSocket(alice, agent);
+        webSocket.send(formatConnectPacket(alice));
+
+        const [packet] = await Promise.race([once(webSocket, 'message'), once(webSocket, 'close')]);
+        expect(String(packet)).toMatch(/^40\{"sid"/);
+    });
+
+    it('stays open after any number of refusals within the rate limit', async ({alice}) => {
+        const socket = await connectSocket(alice);
+        await Promise.all(Array.from({length: 150}, () => socket.emitWithAck('send', {})));
+
+        expect(await socket.emitWithAck('sync', {})).toHaveProperty('next_batch');
+    });
 
     it('ends with a 401 for the waiting sync when the token is revoked', async ({alice}) => {
         const socket = await connectSocket(alice);

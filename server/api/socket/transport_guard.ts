@@ -15,7 +15,7 @@ import type {Socket} from 'socket.io';
 const MAX_QUEUED_PACKETS = 5_000;
 const CLOSE_HANDSHAKE_TIMEOUT_MS = 2_000;
 
-/** Covers the HTTP headers and the packet with the access token. */
+/** Covers the packet with the access token. */
 const MAX_UNAUTHENTICATED_BYTES = 32 * 1024;
 
 export type EngineConnection = Socket['conn'];
@@ -91,8 +91,10 @@ export class TransportGuard {
     }
 
     #watchWebSocket(tcpSocket: TcpSocket): void {
+        // A reverse proxy may upgrade a TCP connection that has carried other requests.
+        const initialByteCount = tcpSocket.bytesRead;
         this.#tcpSockets.add(tcpSocket);
-        tcpSocket.on('data', () => this.#limitUnauthenticatedInput(tcpSocket, tcpSocket.bytesRead));
+        tcpSocket.on('data', () => this.#limitUnauthenticatedInput(tcpSocket, tcpSocket.bytesRead - initialByteCount));
         this.#connection.once('close', () => tcpSocket.setTimeout(CLOSE_HANDSHAKE_TIMEOUT_MS, () => tcpSocket.destroy()));
     }
 
