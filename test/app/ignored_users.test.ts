@@ -1,8 +1,10 @@
 import {expect, test} from 'vitest';
 
 import {EventType} from '@chancery/protocol/events';
+import {storeAllRelations} from '@database/writers/timeline';
 import {observeSearchResults} from '@search/queries/results';
 
+import {buildReaction} from './relation_fixtures';
 import {readQuery} from './results';
 import {startScriptedApp} from './scripted_app';
 import {buildEvent, buildRoomUpdate, buildText, OTHER_USER_ID, OWN_USER_ID, ROOM_ID} from './sync_fixtures';
@@ -50,6 +52,18 @@ test("an ignored user's reaction is not shown", async () => {
     await deliverUpdate(buildRoomUpdate([buildEvent('m.reaction', content), buildEvent('m.reaction', content, COLLEAGUE)]));
 
     expect(await app.readMessages(ROOM_ID)).toMatchObject([{reactions: [{senders: [{userId: COLLEAGUE.sender}]}]}]);
+});
+
+test("an ignored user's reaction is not erased when the server omits it from the relations", async () => {
+    const {app, deliverUpdate, colleagueEvent} = await startIgnoring();
+    await deliverUpdate(buildRoomUpdate([buildReaction(colleagueEvent, '👍')]));
+
+    await app.session.database.write((transaction) => (
+        storeAllRelations(transaction, ROOM_ID, colleagueEvent.event_id, {events: [], members: []}, Number.MAX_SAFE_INTEGER)
+    ));
+    await deliverUpdate(buildIgnoreList());
+
+    expect((await app.readMessages(ROOM_ID))[0].reactions).toMatchObject([{senders: [{userId: OTHER_USER_ID}]}]);
 });
 
 test("an ignored user's invite is not listed", async () => {

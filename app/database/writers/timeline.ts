@@ -5,6 +5,7 @@
 // An event that is fetched by its ID, such as a quoted or pinned message, is detached: it has no position until paging reaches it.
 
 import {toEventRow} from '@database/event_rows';
+import {IGNORED_USER_IDS_SQL} from '@database/ignored_users';
 import {VALUE_LIST} from '@database/transaction';
 
 import {storeFormerProfiles, storeHistoricalMembers} from './members';
@@ -102,10 +103,10 @@ export async function storeAllRelations(transaction: Transaction, roomId: string
     await storeDetachedEvents(transaction, roomId, page);
 
     // The server omits a related event once it is redacted, and the redaction may lie in a gap. A detached event may also be
-    // newer than `page`, so it is deleted, which lets sync store it again.
+    // newer than `page`, so it is deleted, which lets sync store it again. The server also omits the events of ignored users.
     const omittedSql = `
         events WHERE room_id = ? AND related_event_id = ? AND category = 'hidden' AND relation_type IS NOT NULL
-            AND event_id NOT IN ${VALUE_LIST}
+            AND event_id NOT IN ${VALUE_LIST} AND sender NOT IN ${IGNORED_USER_IDS_SQL}
     `;
     const parameters = [roomId, eventId, page.events.map((event) => event.event_id)];
     const redactedSql = `SELECT event_id FROM ${omittedSql} AND position < ?`;
