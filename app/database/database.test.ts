@@ -1,4 +1,4 @@
-import {mkdtemp, rm} from 'node:fs/promises';
+import {mkdtemp, rm, stat} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
@@ -6,7 +6,7 @@ import {expect, onTestFinished, test, vi} from 'vitest';
 
 import {createNodeSqliteDriver} from '@test/app/sqlite_driver';
 
-import {openDatabase} from './database';
+import {DATABASE_NAME, openDatabase} from './database';
 
 import type {Reader} from './transaction';
 
@@ -17,7 +17,7 @@ async function openTestDatabase() {
     const driver = createNodeSqliteDriver(directory);
     const database = await openDatabase(driver);
     onTestFinished(() => database.close().then(() => rm(directory, {recursive: true})));
-    return {database, driver};
+    return {database, directory, driver};
 }
 
 function readGaps(reader: Reader) {
@@ -58,6 +58,17 @@ test('an upsert reports only the rooms whose rows differ', async () => {
     const roomIds = await database.write((transaction) => transaction.upsertRows('gaps', [GAP, {...GAP, room_id: '!b', token: 'next'}]));
 
     expect(roomIds).toEqual(['!b']);
+});
+
+test('opening truncates the write-ahead log of a database that was not closed', async () => {
+    const {database, directory, driver} = await openTestDatabase();
+    await database.write((transaction) => transaction.insertRows('gaps', [GAP]));
+
+    const reopenedDatabase = await openDatabase(driver);
+    onTestFinished(() => reopenedDatabase.close());
+
+    expect(await stat(path.join(directory, `${DATABASE_NAME}-wal`))).toMatchObject({size: 0});
+    expect(await reopenedDatabase.read(readGaps)).toEqual([GAP]);
 });
 
 test('refuses a database that a newer version of the app has migrated', async () => {

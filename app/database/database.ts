@@ -4,6 +4,7 @@
 import {Mutex} from 'async-mutex';
 
 import {AppError} from '@utils/errors';
+import {logWarning} from '@utils/log';
 
 import {applyMigrations} from './migrations';
 import {Reader, Transaction} from './transaction';
@@ -22,6 +23,18 @@ const CONNECTION_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL
 
 // 32 MiB holds the table that a search over 100,000 messages scans.
 const CACHE_PRAGMA = 'PRAGMA cache_size = -32768';
+
+/**
+ * `secure_delete` clears only the new version of a page. Earlier versions stay in the database file until a checkpoint, and in the
+ * write-ahead log until it is truncated. A failure, as on a full disk, does not undo a commit, so it is only logged.
+ */
+async function truncateWriteAheadLog(connection: SqliteConnection): Promise<void> {
+    try {
+        await connection.executeScript('PRAGMA wal_checkpoint(TRUNCATE)');
+    } catch (error) {
+        logWarning('Truncating the write-ahead log failed', error);
+    }
+}
 
 export class Database {
     private readonly connection: SqliteConnection;
@@ -87,6 +100,9 @@ export class Database {
                 await hook(transaction);
             }
             await this.connection.executeScript('COMMIT');
+            if (transaction.hasErasedText) {
+                await truncateWriteAheadLog(this.connection);
+            }
             return result;
         } catch (error) {
             // After some errors, such as a full disk, SQLite has already rolled back and ROLLBACK fails.
@@ -105,5 +121,8 @@ export async function openDatabase(driver: SqliteDriver): Promise<Database> {
         await connection.close();
         throw error;
     }
+
+    // The previous run may have ended between a commit and its truncation.
+    await truncateWriteAheadLog(connection);
     return new Database(connection);
 }

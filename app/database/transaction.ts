@@ -36,6 +36,9 @@ export class Reader {
 export class Transaction extends Reader {
     readonly changes = new ChangeSet();
 
+    /** Set by a writer that deletes text of which no copy may stay on disk. */
+    hasErasedText = false;
+
     /** Runs a statement that writes to `table`, and records and returns the room of each changed row. */
     async mutate(table: TableName, sql: string, ...parameters: SqlParameter[]): Promise<string[]> {
         const rows = await this.query<RoomKey>(`${sql} RETURNING room_id`, ...parameters);

@@ -7,7 +7,7 @@ import type {SqliteDriver} from '@typings/platform/sqlite';
 // The browser's file system has no shared memory, so SQLite accepts WAL mode only with an exclusive lock.
 const LOCKING_PRAGMA = 'PRAGMA locking_mode = EXCLUSIVE';
 
-// The files are not encrypted, and deleted text stays in them until a checkpoint. 200 pages are about ten stored messages.
+// The files are not encrypted, and overwritten text such as a draft's stays in them until a checkpoint. 200 pages are about ten messages.
 const CHECKPOINT_PRAGMAS = 'PRAGMA wal_autocheckpoint = 200; PRAGMA journal_size_limit = 0';
 
 // A tab that closes leaves these files beside the database, and expo-sqlite does not delete them with it.

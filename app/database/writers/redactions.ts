@@ -49,6 +49,7 @@ export async function eraseEvents(transaction: Transaction, keys: EventKey[]): P
         return;
     }
 
+    transaction.hasErasedText = true;
     const contentSql = `SELECT content FROM events WHERE (room_id, event_id) IN ${PAIR_LIST}`;
     await discardCachedFiles(transaction, await transaction.query(contentSql, keys));
     await transaction.mutate('events', `

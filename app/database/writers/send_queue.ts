@@ -100,6 +100,7 @@ export async function deleteUnsentEvent(transaction: Transaction, roomId: string
     const sql = "SELECT content FROM send_queue WHERE room_id = ? AND txn_id = ? AND state IN ('queued', 'failed')";
     const entry = await transaction.queryFirst<Pick<SendQueueRow, 'content'>>(sql, roomId, txnId);
     if (entry) {
+        transaction.hasErasedText = true;
         await discardCachedFiles(transaction, [entry]);
         await deleteQueueEntry(transaction, txnId);
     }
