@@ -83,6 +83,20 @@ test('signing out leaves no message, account or key in storage', async ({signInN
     await expect.poll(() => readIndexedDbRecords(alice.page)).toHaveLength(0);
 });
 
+test('a redacted message leaves no text in storage', async ({borrowDevice}) => {
+    const alice = await borrowDevice('Alice Archer');
+    const isTextStored = async () => (await readStoredText(alice.page)).includes('salary figures');
+    await alice.createPrivateRoom('Notes');
+    await alice.sendMessage('salary figures');
+    await expect(async () => expect(await isTextStored()).toBe(true)).toPass();
+
+    await alice.getMessage('salary figures').getByRole('button', {name: 'Message options'}).press('Enter');
+    await alice.page.getByRole('menuitem', {name: 'Redact'}).click();
+    await alice.getButton('Redact').click();
+
+    await expect(async () => expect(await isTextStored()).toBe(false)).toPass();
+});
+
 test('"Use here" moves the session to a second tab, and closing that tab moves it back', async ({borrowDevice}) => {
     const firstTab = await borrowDevice('Alice Archer');
     await firstTab.createPrivateRoom('Notes');
