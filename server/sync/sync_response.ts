@@ -89,6 +89,12 @@ function groupAccountData(entries: AccountDataChange[], {filter}: SyncRequest): 
     return groups;
 }
 
+function selectTimelineLimit({filter, initialPaging, maxTimelineEvents = Infinity}: SyncRequest, {since}: SyncRange, ranges: RoomRange[]) {
+    const requestedLimit = (since ? undefined : initialPaging?.timelineLimit) ?? filter.room.timeline.limit ?? DEFAULT_TIMELINE_LIMIT;
+    const activeRoomCount = ranges.filter(({room, after}) => room.head.lastPosition > after).length;
+    return Math.min(requestedLimit, MAX_TIMELINE_LIMIT, Math.max(Math.floor(maxTimelineEvents / activeRoomCount), 1));
+}
+
 /** Builds the response for everything between `token` and `head`. All pages of an initial sync are read at the position of the first. */
 export async function buildSyncResult(
     dependencies: SyncServices,
@@ -110,8 +116,7 @@ export async function buildSyncResult(
             await selectInitialRooms(dependencies, request, range, token?.roomOffset ?? 0);
     const roomRanges = await loadRoomRanges(dependencies, range, roomIds.filter((roomId) => matchesRoom(filter.room, roomId)));
 
-    const requestedLimit = (range.since ? undefined : request.initialPaging?.timelineLimit) ?? filter.room.timeline.limit;
-    const timelineLimit = Math.min(requestedLimit ?? DEFAULT_TIMELINE_LIMIT, MAX_TIMELINE_LIMIT);
+    const timelineLimit = selectTimelineLimit(request, range, roomRanges);
     const ephemeralByRoom = await readEphemeralEvents(dependencies, feed, roomRanges);
     const usesPreferences = request.usesPreferences && roomRanges.length > 0;
     const preferenceContext = usesPreferences ? await readPreferenceContext(dependencies, range, roomRanges) : undefined;

@@ -41,6 +41,9 @@ export type SyncRequest = {
 
     /** Splits the initial sync into pages of rooms, the most recently active first, each with a timeline of this length. */
     initialPaging?: {firstPageSize: number; pageSize: number; timelineLimit: number};
+
+    /** Shortens the timelines so that together they hold at most this many events. Each keeps at least one. */
+    maxTimelineEvents?: number;
 };
 
 /** The stream positions `(since.position, upTo]`, as one user sees them. */

@@ -25,6 +25,9 @@ const MAX_LIMIT_REFUSALS = 100;
 const SYNC_FILTER = syncFilterSchema.parse({room: {state: {lazy_load_members: true}, timeline: {limit: 100}}});
 const INITIAL_PAGING = {firstPageSize: 20, pageSize: 100, timelineLimit: 20};
 
+/** About 2 MB, so that a device that has been offline for long can catch up within its timeout on a slow link. */
+const MAX_TIMELINE_EVENTS = 2_000;
+
 /** Guests are refused every other event. These reach only rooms in which the requester has a membership. */
 const GUEST_EVENTS = new Set<unknown>(['send', 'sync']);
 
@@ -155,6 +158,7 @@ export class SocketConnection {
                 filter: SYNC_FILTER,
                 useStateAfter: true,
                 initialPaging: INITIAL_PAGING,
+                maxTimelineEvents: MAX_TIMELINE_EVENTS,
             }, this.#closeController.signal);
             return {...response, is_reset: isReset || undefined, has_more_rooms: hasMoreRooms || undefined};
         } finally {

@@ -143,6 +143,16 @@ describe('sync', () => {
         expect([secondPage, update].flatMap(({rooms}) => listLabels(rooms.join[oldestRoomId].timeline.events))).toEqual(['between']);
     });
 
+    it('shortens the timelines when many rooms have new events', async ({alice}) => {
+        const roomIds = await createRooms(alice, 40);
+        const since = await getSyncToken(alice);
+        await Promise.all([...roomIds, ...Array(50).fill(roomIds[0])].map((roomId, index) => sendMessage(alice, roomId, String(index))));
+
+        const {timeline} = (await (await connectSocket(alice)).emitWithAck('sync', {since})).rooms.join[roomIds[0]];
+
+        expect([timeline.events.length, timeline.limited]).toEqual([50, true]);
+    });
+
     it('starts afresh for a token of an earlier epoch', async ({server, alice}) => {
         const roomId = await createRoom(alice);
         const response = (await connectSocket(alice)).emitWithAck('sync', {since: await getSyncToken(alice)});
