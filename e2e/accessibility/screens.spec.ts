@@ -1,6 +1,5 @@
 import {HOME_TAB_PATHS, MAIN_STACK_PATHS, SIGN_IN_PATHS} from '@screens/navigation/screen_paths';
 
-import {getMediaLaunchOptions} from '../calls/support/media';
 import {expectNoAxeViolations} from '../support/accessibility';
 import {DESKTOP_VIEWPORT, expect, PHONE_VIEWPORT} from '../support/fixtures';
 import {test} from '../support/sign_in_fixtures';
@@ -17,7 +16,7 @@ function listUnvisitedPaths(visitedPaths: string[]): string[] {
     });
 }
 
-test.use({launchOptions: getMediaLaunchOptions(1)});
+test.describe.configure({mode: 'parallel'});
 
 for (const [viewport, colorScheme] of [[PHONE_VIEWPORT, 'light'], [DESKTOP_VIEWPORT, 'dark']] as const) {
     test(`every screen passes axe at width ${viewport.width} in the ${colorScheme} theme`, async ({openApp, server}) => {
