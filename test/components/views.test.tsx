@@ -6,7 +6,12 @@ import path from 'node:path';
 import './render_app';
 
 describe.each(globSync('app/**/*.test.tsx', {exclude: ['app/platform/**']}).sort())('%s', (filePath) => {
-    afterAll(() => jest.restoreAllMocks());
+    afterAll(() => {
+        jest.restoreAllMocks();
+
+        // The recorded calls of React Native's mocks would retain every rendered tree.
+        jest.clearAllMocks();
+    });
 
     require(path.resolve(filePath));
 });
