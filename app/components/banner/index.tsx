@@ -25,7 +25,7 @@ type Props = {
 };
 
 /** The action moves below a message that would be narrower than this. */
-const MIN_MESSAGE_WIDTH = 140;
+const MIN_MESSAGE_WIDTH = 112;
 
 const styles = StyleSheet.create({
     banner: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', minHeight: 40, paddingStart: 12, borderRadius: RADIUS.menu},

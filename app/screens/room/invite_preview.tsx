@@ -5,6 +5,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import Avatar from '@components/avatar';
 import InviteActions from '@components/invite_actions';
 import Text from '@components/text';
+import UserIdText from '@components/user_id_text';
 import {formatInvitation, formatRoomName} from '@i18n/room_text';
 
 import type {Room} from '@typings/rooms';
@@ -51,13 +52,12 @@ export default function InvitePreview({room, onDeclined}: Props) {
                     >
                         {formatInvitation(intl, room)}
                     </Text>
-                    <Text
-                        variant='secondary'
-                        color='secondaryText'
-                        style={styles.centered}
-                    >
-                        {room.inviter?.userId}
-                    </Text>
+                    {room.inviter && (
+                        <UserIdText
+                            userId={room.inviter.userId}
+                            style={styles.centered}
+                        />
+                    )}
                 </View>
                 <InviteActions
                     roomId={room.roomId}

@@ -7,6 +7,7 @@ import Banner from '@components/banner';
 import Button from '@components/button';
 import Tag from '@components/tag';
 import Text from '@components/text';
+import {useHasLargeText} from '@context/font_scale';
 import {useSession} from '@context/session';
 import {createStylesHook} from '@context/theme';
 import {useAction} from '@hooks/action';
@@ -43,8 +44,9 @@ const ACTIONS = {join: joinRoomByAddress, knock: askToJoin, withdraw: leaveRoom}
 
 const useStyles = createStylesHook((theme) => ({
     row: {gap: 8, marginHorizontal: 16, paddingVertical: 12, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: theme.divider},
-    content: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
+    content: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'flex-end', gap: 12},
     texts: {flex: 1, gap: 2},
+    largeTexts: {minWidth: '75%'},
     facts: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, minHeight: 20},
     button: {minWidth: 72, maxWidth: '40%'},
 }));
@@ -66,6 +68,7 @@ function runCommand(session: SessionContext, roomId: string, command: keyof type
 export default function DirectoryRow({room, membership, onOpen}: Props) {
     const intl = useIntl();
     const styles = useStyles();
+    const hasLargeText = useHasLargeText();
     const session = useSession();
     const {run, isPending, errorMessage} = useAction(runCommand);
     const name = room.name ?? intl.formatMessage({id: 'room_directory.unnamed', defaultMessage: 'Unnamed room'});
@@ -94,7 +97,7 @@ export default function DirectoryRow({room, membership, onOpen}: Props) {
                     avatarUrl={room.avatarUrl}
                     size={48}
                 />
-                <View style={styles.texts}>
+                <View style={[styles.texts, hasLargeText && styles.largeTexts]}>
                     <Text
                         color='headerText'
                         numberOfLines={2}
@@ -128,7 +131,7 @@ export default function DirectoryRow({room, membership, onOpen}: Props) {
                         aria-label={`${label}, ${name}`}
                         isLoading={isPending}
                         onPress={handlePress}
-                        style={styles.button}
+                        style={!hasLargeText && styles.button}
                     />
                 )}
             </View>

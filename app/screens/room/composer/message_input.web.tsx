@@ -1,6 +1,8 @@
 import {useEffect, useLayoutEffect} from 'react';
+import {useWindowDimensions} from 'react-native';
 
 import BareInput from '@components/bare_input';
+import {useFontScale} from '@context/font_scale';
 
 import type {MessageInputProps} from './types';
 import type {TextInputKeyPressEvent} from 'react-native';
@@ -19,11 +21,13 @@ function fitHeightToContent(textArea: HTMLElement): void {
 }
 
 export default function MessageInput({ref, onSubmitEditing, onCommandKey, ...props}: MessageInputProps) {
+    const {width} = useWindowDimensions();
+    const fontScale = useFontScale();
     useLayoutEffect(() => {
         if (ref.current instanceof HTMLElement) {
             fitHeightToContent(ref.current);
         }
-    }, [ref, props.value]);
+    }, [ref, props.value, width, fontScale]);
 
     // On a touch screen, focus would open the keyboard over the conversation.
     useEffect(() => {

@@ -22,7 +22,7 @@ const MAX_CHIP_COUNT = 30;
 const useStyles = createStylesHook((theme) => ({
     row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -6, maxWidth: '100%'},
     ownRow: {justifyContent: 'flex-end'},
-    target: {justifyContent: 'center'},
+    target: {paddingVertical: 6},
     activeTarget: {backgroundColor: 'transparent', opacity: 0.7},
     chip: {
         flexDirection: 'row',

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import FormattedText from '@components/formatted_text';
 import Touchable from '@components/touchable';
 import {RADIUS} from '@constants/layout';
+import {useContainerScale} from '@context/font_scale';
 import FileIcon from '@files/components/file_icon';
 import FileLabel from '@files/components/file_label';
 import UploadStatus from '@files/components/upload_status';
@@ -29,6 +30,7 @@ export default function AttachmentBody({roomId, message, content: {attachment}, 
     const openFilePreview = useOpenFilePreview();
     const {onLongPress} = useMessageMenuTrigger(message.key);
     const {kind, name, caption, source} = attachment;
+    const cardWidth = CARD_WIDTH * useContainerScale();
     const isVisual = isVisualAttachment(attachment);
     const label = intl.formatMessage(
         {id: 'files.open', defaultMessage: 'Open {kind, select, image {photo} video {video} other {file}} {name}, {details}'},
@@ -36,7 +38,7 @@ export default function AttachmentBody({roomId, message, content: {attachment}, 
     );
 
     return (
-        <View style={[styles.body, {width: isVisual ? getThumbnailFrame(attachment).width : CARD_WIDTH}]}>
+        <View style={[styles.body, {width: isVisual ? getThumbnailFrame(attachment).width : cardWidth}]}>
             <Touchable
                 role='button'
                 aria-label={label}
