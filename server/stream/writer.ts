@@ -13,8 +13,8 @@ import {MatrixError} from '@chancery/protocol/errors';
 
 import {Batch} from './batch.ts';
 
-import type {Metrics} from '#metrics/metrics';
 import type {Database} from '#database/database';
+import type {Metrics} from '#metrics/metrics';
 import type {StreamFollower} from './follower.ts';
 import type {StreamHead, StreamUpdate, StreamWrite} from './types.ts';
 import type {PoolClient} from 'pg';
