@@ -4,6 +4,7 @@ import {describe, expect, it} from 'vitest';
 import {AVATAR_COLORS, DARK_THEME, LIGHT_THEME, type ThemeColor} from './theme';
 
 const MIN_CONTRAST = 4.5;
+const MIN_NON_TEXT_CONTRAST = 3;
 const SURFACES: ThemeColor[] = ['surface', 'raisedSurface', 'header', 'tabBar', 'selectedRow', 'timeline', 'otherBubble', 'accentTint'];
 const TEXT_COLORS: ThemeColor[] = ['text', 'secondaryText', 'headerText', 'link', 'errorText', 'successText'];
 const COLOR_PAIRS: ThemeColor[][] = [
@@ -23,6 +24,10 @@ const COLOR_PAIRS: ThemeColor[][] = [
 describe.each([['light', LIGHT_THEME], ['dark', DARK_THEME]])('%s theme', (_name, theme) => {
     it.each(COLOR_PAIRS)('%s on %s meets WCAG AA', (foreground, background) => {
         expect(tinycolor.readability(theme[foreground], theme[background])).toBeGreaterThanOrEqual(MIN_CONTRAST);
+    });
+
+    it.each(SURFACES)('fieldBorder on %s meets WCAG AA', (background) => {
+        expect(tinycolor.readability(theme.fieldBorder, theme[background])).toBeGreaterThanOrEqual(MIN_NON_TEXT_CONTRAST);
     });
 
     it.each(AVATAR_COLORS)('initials on the avatar colour %s meet WCAG AA', (background) => {

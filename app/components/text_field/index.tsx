@@ -26,7 +26,7 @@ const useStyles = createStylesHook((theme) => ({
         flexDirection: 'row',
         alignItems: 'center',
         borderWidth: 1,
-        borderColor: theme.border,
+        borderColor: theme.fieldBorder,
         borderRadius: RADIUS.control,
         backgroundColor: theme.surface,
     },

@@ -46,7 +46,7 @@ const useStyles = createStylesHook((theme) => ({
         paddingVertical: 10,
         lineHeight: 22,
         borderWidth: 1,
-        borderColor: theme.border,
+        borderColor: theme.fieldBorder,
         borderRadius: RADIUS.control,
         backgroundColor: theme.surface,
     },
