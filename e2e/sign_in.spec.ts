@@ -9,11 +9,13 @@ test('Server select is prefilled with the server that serves the page', async ({
 test('an unreachable server can be retried', async ({openApp}) => {
     const app = await openApp();
     await expect(app.getButton('Continue')).toBeVisible();
-    await app.page.context().setOffline(true);
+
+    // The client's own files stay reachable, since the crypto engine may still be downloading.
+    await app.page.route(({pathname}) => !pathname.startsWith('/app/'), (route) => route.abort());
     await app.getButton('Continue').click();
     await expect(app.page.getByRole('alert')).toHaveText("Can't reach server");
 
-    await app.page.context().setOffline(false);
+    await app.page.unrouteAll();
     await app.getButton('Retry').click();
 
     await expect(app.getHeading('Sign in')).toBeVisible();
