@@ -1,39 +1,49 @@
 import {useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
 
+import {parseUserId} from '@chancery/protocol/identifiers';
 import Card from '@components/card';
+import Icon from '@components/icon';
 import IgnoreDialog, {getIgnoreMessages} from '@components/ignore_dialog';
-import OptionRow from '@components/option_row';
+import PersonRow from '@components/person_row';
 import {useSession} from '@context/session';
 import {useLiveQuery} from '@hooks/live_query';
 import {observeIgnoredUserIds} from '@queries/ignored_users';
+
+import type {Person} from '@typings/timeline';
 
 /** Reaches people with whom no room is shared any more. Hidden while nobody is ignored. */
 export default function IgnoredPeopleCard() {
     const intl = useIntl();
     const session = useSession();
-    const [selectedUserId, setSelectedUserId] = useState<string>();
+    const [selectedPerson, setSelectedPerson] = useState<Person>();
     const {data: userIds = []} = useLiveQuery(useMemo(() => observeIgnoredUserIds(session), [session]));
+    const people = userIds.map((userId) => ({userId, displayName: parseUserId(userId)?.localpart ?? userId}));
     return (
         <>
-            {userIds.length > 0 && (
+            {people.length > 0 && (
                 <Card title={intl.formatMessage({id: 'settings.ignored_people', defaultMessage: 'Ignored people'})}>
-                    {userIds.map((userId) => (
-                        <OptionRow
-                            key={userId}
-                            icon='account-off-outline'
-                            label={userId}
-                            description={intl.formatMessage(getIgnoreMessages(false).action)}
-                            onPress={() => setSelectedUserId(userId)}
+                    {people.map((person) => (
+                        <PersonRow
+                            key={person.userId}
+                            role='button'
+                            person={person}
+                            trailing={(
+                                <Icon
+                                    name='close'
+                                    label={intl.formatMessage(getIgnoreMessages(false).action)}
+                                />
+                            )}
+                            onPress={() => setSelectedPerson(person)}
                         />
                     ))}
                 </Card>
             )}
-            {selectedUserId !== undefined && (
+            {selectedPerson && (
                 <IgnoreDialog
-                    person={{userId: selectedUserId, displayName: selectedUserId}}
+                    person={selectedPerson}
                     shouldIgnore={false}
-                    onClose={() => setSelectedUserId(undefined)}
+                    onClose={() => setSelectedPerson(undefined)}
                 />
             )}
         </>
