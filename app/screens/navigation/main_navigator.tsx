@@ -36,6 +36,7 @@ import RoomMembers from '@screens/room_members';
 import RoomNotifications from '@screens/room_notifications';
 import RoomPins from '@screens/room_pins';
 import RoomSecurity from '@screens/room_security';
+import SettingsPreloader from '@screens/settings/preloader';
 import MessageSearch from '@search/screens/message_search';
 import RoomSearch from '@search/screens/message_search/room_search';
 
@@ -214,6 +215,7 @@ export default function MainNavigator() {
             <VerificationDialog />
             <ReauthenticationDialog />
             <NotificationEffects />
+            <SettingsPreloader />
             {Platform.OS === 'web' && <QuickSwitcher />}
         </MainNavigationRoot>
     );

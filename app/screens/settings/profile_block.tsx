@@ -1,8 +1,7 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
-import {fetchProfile} from '@actions/remote/users';
 import {parseUserId} from '@chancery/protocol/identifiers';
 import IconButton from '@components/icon_button';
 import Text from '@components/text';
@@ -11,8 +10,10 @@ import {useHasLargeText} from '@context/font_scale';
 import {useSession} from '@context/session';
 import {changeProfileAvatar} from '@files/actions/avatars';
 import AvatarEditor from '@files/components/avatar_editor';
-import {useRemoteQuery} from '@hooks/remote_query';
+import {useLiveQuery} from '@hooks/live_query';
+import {observeOwnMemberName} from '@queries/own_memberships';
 
+import {useOwnProfile} from './account_queries';
 import ProfileNameDialog from './profile_name_dialog';
 
 import type {PickedFile} from '@typings/platform/files';
@@ -31,8 +32,9 @@ export default function ProfileBlock() {
     const hasLargeText = useHasLargeText();
     const {userId} = session.account;
     const [isEditing, setIsEditing] = useState(false);
-    const {data: profile, refetch} = useRemoteQuery(['profile', userId], () => fetchProfile(session, userId));
-    const name = profile?.displayName ?? parseUserId(userId)?.localpart ?? userId;
+    const {data: profile, refetch} = useOwnProfile();
+    const {data: memberName} = useLiveQuery(useMemo(() => observeOwnMemberName(session), [session]));
+    const name = profile?.displayName ?? memberName ?? parseUserId(userId)?.localpart ?? userId;
 
     const changeAvatar = async (picture?: PickedFile) => {
         const result = await changeProfileAvatar(session, picture);
