@@ -2,6 +2,7 @@ import {Platform, StyleSheet, View} from 'react-native';
 
 import SearchField from '@components/search_field';
 import {FORM_MAX_WIDTH} from '@constants/layout';
+import {useContainerScale} from '@context/font_scale';
 
 import type {ComponentProps, ReactNode} from 'react';
 
@@ -24,20 +25,23 @@ export const RESULT_LIST_PROPS = {
     maintainVisibleContentPosition: {disabled: true},
 } as const;
 
+const MIN_FIELD_WIDTH = 160;
+
 const styles = StyleSheet.create({
     column: {flex: 1, alignSelf: 'center', width: '100%', maxWidth: FORM_MAX_WIDTH},
     controls: {gap: 8, padding: 16, paddingBottom: 8},
     searchRow: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-    field: {flexGrow: 1, flexShrink: 1, flexBasis: 160},
+    field: {flexGrow: 1, flexShrink: 1},
 });
 
 /** A search field that stays above a scrolling list. */
 export default function SearchLayout({action, banner, children, ...searchProps}: Props) {
+    const flexBasis = MIN_FIELD_WIDTH * useContainerScale();
     return (
         <View style={styles.column}>
             <View style={styles.controls}>
                 <View style={styles.searchRow}>
-                    <View style={styles.field}><SearchField {...searchProps} /></View>
+                    <View style={[styles.field, {flexBasis}]}><SearchField {...searchProps} /></View>
                     {action}
                 </View>
                 {banner}
