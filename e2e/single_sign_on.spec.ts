@@ -76,6 +76,8 @@ test('an SSO account signs another device out by authenticating in a second wind
     await app.getButton('Sessions').click();
     await app.page.getByRole('group').getByRole('button', {name: 'Sign out'}).click();
     await app.page.getByRole('dialog').getByRole('button', {name: 'Sign out'}).click();
+    await app.getButton('Open sign-in page').click({trial: true});
+    await expectNoAxeViolations(app.page);
 
     const [secondPage] = await Promise.all([app.page.context().waitForEvent('page'), app.getButton('Open sign-in page').click()]);
     await secondPage.getByRole('link', {name: 'Continue with Staff account'}).click();
@@ -114,6 +116,7 @@ test('changing the password asks for the current one', async ({signInNewUser, se
     await app.getButton('Save password').click();
 
     await app.getField('Password').fill(app.account.password);
+    await expectNoAxeViolations(app.page);
     await app.getButton('Confirm').click();
 
     await expect(app.getHeading('Password changed')).toBeVisible();

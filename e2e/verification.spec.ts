@@ -1,5 +1,6 @@
 import {publishIdentity} from '@test/server/test_keys';
 
+import {expectNoAxeViolations} from './support/accessibility';
 import {test} from './support/camera';
 import {expect} from './support/fixtures';
 
@@ -24,6 +25,8 @@ test('a new device scans the code of a verified one and reads the history', {tag
     await phone.getButton('Verify').click();
     await phone.page.getByRole('button', {name: 'Scan a QR code'}).click();
     await desktop.getButton('Continue').click();
+    await expect(phone.page.getByRole('dialog', {name: 'QR code scanner'})).toBeVisible();
+    await expectNoAxeViolations(phone.page);
     await phone.pointCameraAt(desktop);
     await expect(phone.getHeading('Code scanned')).toBeVisible();
     await desktop.getButton('Yes, it worked').click();
