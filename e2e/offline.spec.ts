@@ -3,6 +3,8 @@ import {V3} from '@test/server/http_client';
 import {expect, test} from './support/fixtures';
 import {createUnencryptedRoom, listEvents} from './support/rooms';
 
+const ENGINE_URL_PATTERN = /engine\.\w+\.wasm$/;
+
 test('a message queued offline is sent exactly once', {tag: '@check-04'}, async ({borrowDevice}) => {
     const [alice, bob] = await Promise.all([borrowDevice('Alice Archer'), borrowDevice('Bob Baker')]);
     await alice.createPrivateRoom('Budget', [bob.account]);
@@ -44,12 +46,25 @@ test('cached rooms are readable before the crypto engine has loaded', async ({bo
     await alice.createPrivateRoom('Notes');
     await alice.sendMessage('Platform 4 at noon');
     const heldDownload = Promise.withResolvers();
-    await alice.page.route(/engine\.\w+\.wasm$/, heldDownload.resolve);
+    await alice.page.route(ENGINE_URL_PATTERN, heldDownload.resolve);
 
     await alice.page.reload();
 
     await expect(alice.getRoomRow('Notes')).toContainText('Platform 4 at noon');
     await (await heldDownload.promise).continue();
+});
+
+test('sign-in succeeds after a failed download of the crypto engine', async ({openApp, server}) => {
+    const app = await openApp();
+    await expect(app.getButton('Continue')).toBeVisible();
+    const heldDownload = Promise.withResolvers();
+    await app.page.route(ENGINE_URL_PATTERN, heldDownload.resolve, {times: 1});
+    await app.page.reload();
+    await (await heldDownload.promise).abort();
+
+    await app.signIn(await server.createAccount('Alice Archer'));
+
+    await expect(app.getHeading('No conversations yet')).toBeVisible();
 });
 
 test('the app reconnects after the server restarts', async ({server, borrowDevice}) => {

@@ -35,7 +35,7 @@ export function createWorkerHost(createWorker: () => Worker, wasmUrl: string): C
     let preloadedChannel: ContextChannel | undefined;
 
     const openChannel = () => {
-        const channel = preloadedChannel ?? connectWorker(createWorker(), wasmUrl);
+        const channel = preloadedChannel && !preloadedChannel.isTerminated ? preloadedChannel : connectWorker(createWorker(), wasmUrl);
         preloadedChannel = undefined;
         return channel;
     };

@@ -27,6 +27,10 @@ export class ContextChannel {
         this.options = options;
     }
 
+    get isTerminated(): boolean {
+        return this.terminationError !== undefined;
+    }
+
     async call<Name extends keyof ContextMethods>(method: Name, params: Parameters<ContextMethods[Name]>[0]) {
         const {timeoutMs} = this.options;
         const timer = setTimeout(() => {

@@ -9,8 +9,7 @@ import {createDatabases, writeRecords, writeRevisions} from '../mirror/refill.ts
 import type {CryptoPort} from '../port.ts';
 import type {ContextMessage, ContextMethods, ContextRequest} from './messages.ts';
 
-function createMethods(wasmUrl: string): ContextMethods {
-    const wasmInitialization = initAsync(wasmUrl);
+function createMethods(wasmInitialization: Promise<void>): ContextMethods {
     const journal = new Journal();
     let engine: CryptoPort | undefined;
     return {
@@ -47,7 +46,10 @@ export function serveContext(wasmUrl: string, postMessage: (message: string) => 
     addEventListener('error', (event) => sendFailure(event.message));
     addEventListener('unhandledrejection', (event) => sendFailure(event.reason));
 
-    const methods = createMethods(wasmUrl);
+    const wasmInitialization = initAsync(wasmUrl);
+    wasmInitialization.catch(sendFailure);
+
+    const methods = createMethods(wasmInitialization);
     const handleMessage = (event: MessageEvent<string>) => {
         const {method, params} = JSON.parse(event.data) as ContextRequest;
         methods[method](params as never).then((result) => sendMessage({type: 'result', result}), sendFailure);
