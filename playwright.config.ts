@@ -2,6 +2,9 @@ import {defineConfig} from '@playwright/test';
 
 import {getLaunchOptions} from './e2e/support/chromium';
 
+// Each device is a browser of its own, and a test ends before extra processes or fully optimised code have repaid their cost.
+const LOW_CPU_ARGUMENTS = ['--enable-features=NetworkServiceInProcess2', '--in-process-gpu', '--js-flags=--liftoff-only --no-turbofan'];
+
 const {executablePath, args = []} = getLaunchOptions();
 
 export default defineConfig({
@@ -17,9 +20,7 @@ export default defineConfig({
     reporter: 'list',
     use: {
         actionTimeout: 30_000,
-
-        // A test ends before optimised WebAssembly code has repaid its compilation.
-        launchOptions: {executablePath, args: [...args, '--js-flags=--liftoff-only', '--use-fake-device-for-media-stream']},
+        launchOptions: {executablePath, args: [...args, ...LOW_CPU_ARGUMENTS, '--use-fake-device-for-media-stream']},
         locale: 'en-GB',
         screenshot: 'only-on-failure',
 

@@ -26,9 +26,10 @@ const DISABLED_FEATURES = [
     'DestroyProfileOnBrowserClose',
     'PaintHolding',
 
-    // These start a renderer for the browser's own interface, which costs a second of CPU for each context.
+    // These start a renderer that the page does not need, which costs a second of CPU for each context.
     'InitialWebUI',
     'PreloadTopChromeWebUI',
+    'SpareRendererForSitePerProcess',
     'WebUIOmniboxAimPopup',
     'WebUIOmniboxFullPopup',
     'WebUIOmniboxPopup',
