@@ -31,6 +31,7 @@ export default defineConfig({
 
                     // A worker loads the server and the app once for all its files, so a test must restore any global that it changes.
                     isolate: false,
+                    globalSetup: 'test/server/global_setup.ts',
                 },
             },
             {extends: true, test: {name: 'release', include: ['test/release/*.test.ts']}},

@@ -54,8 +54,22 @@ export async function createDatabase(name: string): Promise<string> {
     return buildDatabaseUrl(name);
 }
 
-export async function dropDatabase(name: string): Promise<void> {
-    // WITH (FORCE) fails for a non-superuser while an autovacuum worker is connected, so end only our own sessions.
+export async function listDatabases(namePrefix: string): Promise<string[]> {
+    const {rows} = await queryBaseDatabase('SELECT datname FROM pg_database WHERE starts_with(datname, $1)', [namePrefix]);
+    return rows.map(({datname}: {datname: string}) => datname);
+}
+
+/** A role that is not a superuser cannot end an autovacuum worker, so `DROP DATABASE ... WITH (FORCE)` could fail. */
+async function terminateOwnSessions(name: string): Promise<void> {
     await queryBaseDatabase('SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user', [name]);
+}
+
+export async function renameDatabase(name: string, newName: string): Promise<void> {
+    await terminateOwnSessions(name);
+    await queryBaseDatabase(`ALTER DATABASE ${pg.escapeIdentifier(name)} RENAME TO ${pg.escapeIdentifier(newName)}`);
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+    await terminateOwnSessions(name);
     await queryBaseDatabase(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
 }

@@ -4,6 +4,7 @@ import {createLogger} from '@chancery/server/utils/logger';
 
 import {dropDatabase} from '../../dev/server/databases.ts';
 
+import {claimIdleDatabase, recordInitialSnapshot, releaseDatabase} from './database_pool.ts';
 import {createServerEnvironment} from './environment.ts';
 import {HttpClient} from './http_client.ts';
 import {generateName} from './names.ts';
@@ -84,15 +85,16 @@ export class TestServer extends HttpClient {
         await this.start();
     }
 
-    /** Stops every process and drops the database. */
+    /** Stops every process and gives up the database. */
     async stop(): Promise<void> {
         await Promise.all([this.shutDown(), ...this.#processes.map((serverProcess) => serverProcess.stop())]);
-        await dropDatabase(this.databaseName);
+        await releaseDatabase(this.databaseName);
     }
 }
 
 export async function startTestServer({environment, ...options}: TestServerOptions = {}): Promise<TestServer> {
     const databaseName = generateName('chancery_test');
+    await claimIdleDatabase(databaseName);
     const serverEnvironment = await createServerEnvironment(databaseName, {CHANCERY_LOG_LEVEL: 'error', ...environment});
     const server = new TestServer(databaseName, serverEnvironment, options);
 
@@ -102,5 +104,6 @@ export async function startTestServer({environment, ...options}: TestServerOptio
         await dropDatabase(databaseName);
         throw error;
     }
+    await recordInitialSnapshot(databaseName);
     return server;
 }
