@@ -1,4 +1,4 @@
-import {act, cleanup, render, screen, userEvent} from '@testing-library/react-native';
+import {act, cleanup, fireEvent, render, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {createStore} from 'zustand/vanilla';
 
 import App from '@init/app';
@@ -69,9 +69,15 @@ export async function renderSignedInApp(updates: ScriptedUpdate[] = [], options?
 }
 
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-    await userEvent.press(await screen.findByRole(role, {name}));
+    await userEvent.press(await screen.findByRole(role, {name, disabled: false}));
+}
+
+/** For a control with `onLongPress`. `userEvent.press` releases on a real timer, which a slow machine delays past `delayLongPress`. */
+export async function pressControlInstantly(name: string | RegExp, role = 'button'): Promise<void> {
+    await fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {
-    await userEvent.paste(await screen.findByLabelText(label), text);
+    await waitFor(() => expect(screen.getByLabelText(label)).toBeEnabled());
+    await userEvent.paste(screen.getByLabelText(label), text);
 }

@@ -27,7 +27,7 @@ it('shows progress during a slow join, then the room with the tag from its summa
     joinResponse.resolve({room_id: ROOM_ID});
     socketServer.pushUpdate(buildRoomUpdate([buildState('m.room.name', {name: 'Tender'})], {summary}));
     expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
-    expect(screen.getByText('External')).toBeOnTheScreen();
+    expect(await screen.findByText('External')).toBeOnTheScreen();
 });
 
 it.each([

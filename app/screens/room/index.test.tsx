@@ -5,7 +5,7 @@ import {MatrixError} from '@chancery/protocol/errors';
 import {MEGOLM_ALGORITHM} from '@chancery/protocol/events';
 import {buildEvent, buildMember, buildRoomUpdate, buildState, buildText, OTHER_USER_ID, OWN_USER_ID} from '@test/app/sync_fixtures';
 import {setWindowWidth, TABLET_WIDTH} from '@test/components/render';
-import {fillField, pressControl, renderSignedInApp} from '@test/components/render_app';
+import {fillField, pressControl, pressControlInstantly, renderSignedInApp} from '@test/components/render_app';
 
 import type {ClientEvent} from '@chancery/protocol/events';
 
@@ -15,7 +15,7 @@ const REFUSAL = new MatrixError(403, 'M_FORBIDDEN', 'Power level too low');
 async function openRoom(events: ClientEvent[] = [], options = {}) {
     const initialState = [buildMember(OWN_USER_ID, 'Ada'), buildMember(OTHER_USER_ID, 'Ben'), buildState('m.room.name', {name: 'Budget'})];
     const fixture = await renderSignedInApp([buildRoomUpdate([...initialState, ...events])], options);
-    await pressControl(/Budget/);
+    await pressControlInstantly(/Budget/);
     await screen.findByText('Ben joined');
     return fixture;
 }
@@ -104,5 +104,5 @@ it('keeps the room open beside the list when the window widens', async () => {
     await setWindowWidth(TABLET_WIDTH);
 
     expect(await screen.findByText('Ben: hello')).toBeOnTheScreen();
-    expect(screen.getByText('hello')).toBeOnTheScreen();
+    expect(await screen.findByText('hello')).toBeOnTheScreen();
 });

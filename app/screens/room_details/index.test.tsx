@@ -1,8 +1,8 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {GUEST_INVITES_CAPABILITY} from '@chancery/protocol/guest_api';
 import {buildMember, buildRoomUpdate, buildState, OTHER_USER_ID, OWN_USER_ID, ROOM_ID} from '@test/app/sync_fixtures';
-import {fillField, pressControl, renderSignedInApp} from '@test/components/render_app';
+import {fillField, pressControl, pressControlInstantly, renderSignedInApp} from '@test/components/render_app';
 
 const REFUSAL_TEXT = "You don't have permission to do this.";
 
@@ -20,7 +20,7 @@ async function openDetails() {
         ...members,
     ])]);
     fixture.routes.set('/members', () => ({chunk: members}));
-    await pressControl(/Budget/);
+    await pressControlInstantly(/Budget/);
     await pressControl('Room details');
     return fixture;
 }
@@ -29,7 +29,7 @@ it('tags an outside member in the member list', async () => {
     await openDetails();
     await pressControl(/^Members/);
     await fillField('Search by name or user ID', 'partner');
-    expect(await screen.findByTestId('room_members.row')).toHaveTextContent(/Erin.*External/);
+    await waitFor(() => expect(screen.getByTestId('room_members.row')).toHaveTextContent(/Erin.*External/));
 });
 
 it('keeps the address of a guest whose invitation could not be mailed', async () => {
@@ -61,7 +61,7 @@ it('returns to the saved choice when a setting is refused', async () => {
     await pressControl('Security and privacy');
     await pressControl('Members, since they joined', 'radio');
     expect(await screen.findByText(REFUSAL_TEXT)).toBeOnTheScreen();
-    expect(screen.getByRole('radio', {name: 'Members, the whole history'})).toBeChecked();
+    await waitFor(() => expect(screen.getByRole('radio', {name: 'Members, the whole history'})).toBeChecked());
 });
 
 it('keeps an edited name that could not be saved', async () => {

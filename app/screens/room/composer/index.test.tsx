@@ -4,7 +4,7 @@ import {Linking} from 'react-native';
 import {setComposerTarget} from '@actions/local/composer_target';
 import {saveDraft} from '@actions/local/drafts';
 import {buildMember, buildRoomUpdate, buildState, buildText, OTHER_USER_ID, OWN_USER_ID, ROOM_ID} from '@test/app/sync_fixtures';
-import {fillField, pressControl, renderSignedInApp} from '@test/components/render_app';
+import {fillField, pressControl, pressControlInstantly, renderSignedInApp} from '@test/components/render_app';
 
 import type {Draft} from '@typings/drafts';
 
@@ -22,7 +22,7 @@ async function openRoomWithDraft(draft: Draft = {message: {text: '', mentions: [
     const state = [buildState('m.room.name', {name: 'Budget'}), buildMember(OTHER_USER_ID, 'Ben Baker'), buildMember(OWN_USER_ID, 'Ada')];
     const fixture = await renderSignedInApp([buildRoomUpdate([...state, OTHER_MESSAGE, OWN_MESSAGE])]);
     await act(() => saveDraft(fixture.app.session, ROOM_ID, draft));
-    await pressControl(/Budget/);
+    await pressControlInstantly(/Budget/);
     await screen.findByText('the plan');
     await waitForInput(draft.message.text);
     return fixture;
@@ -111,7 +111,7 @@ it('posts a poll and counts a vote in it', async () => {
     await fillField('Answer 2', 'Salad');
     await pressControl('Send');
 
-    await pressControl('Salad, 0 votes', 'radio');
+    await pressControlInstantly('Salad, 0 votes', 'radio');
 
     expect(await screen.findByRole('radio', {name: 'Salad, 1 vote'})).toBeChecked();
 });

@@ -5,7 +5,7 @@ import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handl
 import {trigger} from 'react-native-haptic-feedback';
 
 import {buildMember, buildRoomUpdate, buildState, buildText, OTHER_USER_ID, OWN_USER_ID} from '@test/app/sync_fixtures';
-import {pressControl, renderSignedInApp} from '@test/components/render_app';
+import {pressControl, pressControlInstantly, renderSignedInApp} from '@test/components/render_app';
 
 const MESSAGE = buildText('The draft is ready');
 
@@ -17,7 +17,7 @@ async function openRoom(powerLevel = 0) {
         buildState('m.room.name', {name: 'Budget'}),
         MESSAGE,
     ])]);
-    await pressControl(/Budget/);
+    await pressControlInstantly(/Budget/);
     return {...fixture, bubble: await screen.findByTestId('room.message.bubble')};
 }
 
