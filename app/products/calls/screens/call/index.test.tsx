@@ -4,7 +4,7 @@ import {CallEventType, MAX_CALL_PARTICIPANTS} from '@chancery/protocol/calls';
 import {EventType, MEGOLM_ALGORITHM, type ClientEvent} from '@chancery/protocol/events';
 import {RING_HINT_KEY} from '@chancery/protocol/ring_hint';
 import {buildEvent, buildMember, buildRoomUpdate, buildState, OTHER_USER_ID, OWN_USER_ID} from '@test/app/sync_fixtures';
-import {pressControl, renderSignedInApp} from '@test/components/render_app';
+import {pressControl, pressControlInstantly, renderSignedInApp} from '@test/components/render_app';
 
 const MEMBERS = [buildMember(OWN_USER_ID, 'Ada'), buildMember(OTHER_USER_ID, 'Ben')];
 
@@ -74,7 +74,7 @@ describe('Call', () => {
             return buildEvent(CallEventType.GroupMember, {call_id: 'call', device}, {sender: userId, state_key: userId});
         }));
         routes.set('/members', () => ({chunk: [...MEMBERS, ...members]}));
-        await pressControl(/Budget/);
+        await pressControlInstantly(/Budget/);
 
         await pressControl('Join');
 

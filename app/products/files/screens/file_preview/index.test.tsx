@@ -3,7 +3,7 @@ import {readFileSync} from 'node:fs';
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {buildEvent, buildMember, buildRoomUpdate, buildState, OTHER_USER_ID, OWN_USER_ID} from '@test/app/sync_fixtures';
-import {fillField, pressControl, renderSignedInApp} from '@test/components/render_app';
+import {fillField, pressControl, pressControlInstantly, renderSignedInApp} from '@test/components/render_app';
 import {createPickedFile} from '@test/files/attachments';
 
 import type {JsonObject} from '@chancery/protocol/events';
@@ -20,7 +20,7 @@ async function openRoom(...contents: JsonObject[]) {
     fixture.routes.set('/media/config', () => ({'m.upload.size': 1024}));
     fixture.routes.set('/media', () => ({mxcUri: MXC_URI}));
     fixture.routes.set('/download/example.test/abc', () => new Response(FILE_TEXT));
-    await pressControl(/Budget/);
+    await pressControlInstantly(/Budget/);
     return {...fixture, pickFiles, fileExporter};
 }
 
@@ -56,7 +56,7 @@ it('explains a denied camera and does not open it', async () => {
 it('shows a downloaded picture with zoom controls, and shares it under its name', async () => {
     const {fileExporter} = await openRoom({msgtype: 'm.image', body: 'Σχέδιο.png', info: {mimetype: 'image/png', size: FILE_TEXT.length}});
 
-    await pressControl(/Open photo Σχέδιο.png/);
+    await pressControlInstantly(/Open photo Σχέδιο.png/);
     await screen.findByRole('button', {name: 'Zoom in'});
     await pressControl('Share');
 

@@ -1,18 +1,18 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {buildMember, buildRoomUpdate, buildState, OWN_USER_ID} from '@test/app/sync_fixtures';
-import {pressControl, renderSignedInApp} from '@test/components/render_app';
+import {pressControl, pressControlInstantly, renderSignedInApp} from '@test/components/render_app';
 
 async function openRoom() {
     const events = [buildMember(OWN_USER_ID, 'Ada'), buildState('m.room.name', {name: 'Budget'})];
     const fixture = await renderSignedInApp([buildRoomUpdate(events)]);
-    await pressControl(/Budget/);
+    await pressControlInstantly(/Budget/);
     return fixture;
 }
 
 async function startRecording(seconds: number) {
     const {app} = await openRoom();
-    await pressControl('Record voice message');
+    await pressControlInstantly('Record voice message');
     await waitFor(() => expect(app.voice.capture).toBeDefined());
     await act(() => app.voice.deliverTone(seconds));
     return app;
@@ -22,7 +22,7 @@ it('opens the system settings from the explanation of a denied microphone', asyn
     const {permissions} = await openRoom();
     permissions.statuses.set('microphone', 'denied');
 
-    await pressControl('Record voice message');
+    await pressControlInstantly('Record voice message');
     await pressControl('Settings');
 
     expect(permissions.openSettings).toHaveBeenCalledTimes(1);
@@ -42,7 +42,7 @@ it("seeks by a screen reader's gesture", async () => {
     await pressControl('Stop recording');
 
     await fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {nativeEvent: {actionName: 'increment'}});
-    await pressControl('Play voice message');
+    await pressControlInstantly('Play voice message');
 
     await screen.findByRole('button', {name: 'Pause voice message'});
     expect(app.voice.players).toMatchObject([{positionMs: 1_000}]);
