@@ -17,7 +17,11 @@ import type {Fetch} from '@typings/runtime';
 /** Maps the end of a URL path to a function of the request body. It returns a `Response`, or the body of a successful one. */
 type StubRoutes = Map<string, (body: unknown) => unknown>;
 
-type Options = Pick<HeadlessAppOptions, 'cryptoHost' | 'pushGateway'> & {width?: number; dependencies?: Partial<AppDependencies>};
+type Options = Pick<HeadlessAppOptions, 'cryptoHost' | 'pushGateway'> & {
+    width?: number;
+    dependencies?: Partial<AppDependencies>;
+    extraRoutes?: StubRoutes;
+};
 
 const FAKE_VIEWS = {QrCamera: FakeQrCamera, StreamView: FakeStreamView};
 
@@ -40,10 +44,11 @@ function createStubFetch(routes: StubRoutes): Fetch {
 }
 
 /** Renders the whole app on the real core and SQLite, with a scripted socket server and stub HTTP routes. */
-export async function renderApp({width = PHONE_WIDTH, dependencies, ...appOptions}: Options = {}) {
+export async function renderApp({width = PHONE_WIDTH, dependencies, extraRoutes, ...appOptions}: Options = {}) {
     const routes: StubRoutes = new Map([
         ['/versions', () => ({versions: ['v1.19']})],
         ['/login', () => ({flows: [{type: 'm.login.password'}], user_id: OWN_USER_ID, device_id: 'DEVICE', access_token: 'token'})],
+        ...extraRoutes ?? [],
     ]);
     const socketServer = new ScriptedSocketServer();
     const app = await startHeadlessApp({fetch: createStubFetch(routes), connectSocket: socketServer.connectSocket, ...appOptions});

@@ -33,6 +33,8 @@ const RESPONSES_BY_PATH = {
     '/devices': {devices: [{device_id: 'DEVICE', last_seen_ts: 0, last_seen_ip: '192.0.2.1'}]},
     '/keys/upload': {one_time_key_counts: {signed_curve25519: 50}},
     '/keys/query': {device_keys: {}},
+    '/keys/device_signing/upload': {},
+    '/keys/signatures/upload': {},
     '/publicRooms': {chunk: []},
     '/admin/sign-in-methods': {code: true, password: true},
     '/admin/users': {items: [USER]},
@@ -45,15 +47,14 @@ function getTestId(screenName: string): string {
     return `${TEST_ID_PREFIXES[screenName] ?? screenName.replace(/\B[A-Z]/g, '_$&').toLowerCase()}.screen`;
 }
 
-async function renderAsAdministrator() {
-    const fixture = await renderSignedInApp([buildRoomUpdate([
+function renderAsAdministrator() {
+    const extraRoutes = new Map(Object.entries(RESPONSES_BY_PATH).map(([path, body]) => [path, () => body]));
+    return renderSignedInApp([buildRoomUpdate([
         buildState(EventType.Name, {name: ROOM.name}),
         buildState(EventType.PowerLevels, {users: {[OWN_USER_ID]: 100}}),
         buildState(EventType.Encryption, {algorithm: MEGOLM_ALGORITHM}),
         ...MEMBERS,
-    ], {summary: {'m.joined_member_count': MEMBERS.length}})]);
-    Object.entries(RESPONSES_BY_PATH).forEach(([path, body]) => fixture.routes.set(path, () => body));
-    return fixture;
+    ], {summary: {'m.joined_member_count': MEMBERS.length}})], {extraRoutes});
 }
 
 async function openLink(pathPattern: string): Promise<void> {
@@ -84,6 +85,14 @@ it('renders every screen that a link can open', async () => {
         await waitFor(() => expect({name, spinnerCount: view.queryAllByRole('progressbar').length}).toEqual({name, spinnerCount: 0}));
         expect({name, hasError: view.queryByText('Something went wrong') !== null}).toEqual({name, hasError: false});
     }
+});
+
+it('renders the list of sessions', async () => {
+    await renderAsAdministrator();
+
+    await openLink(MAIN_STACK_PATHS.Sessions);
+
+    expect(await screen.findByText(/192\.0\.2\.1/)).toBeOnTheScreen();
 });
 
 it('renders the call screen', async () => {
