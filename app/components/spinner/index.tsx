@@ -17,6 +17,8 @@ export default function Spinner({size = 'small', color = 'link'}: Props) {
         <ActivityIndicator
             size={size}
             color={theme[color]}
+            accessible={true}
+            role='progressbar'
             aria-label={intl.formatMessage({id: 'spinner.label', defaultMessage: 'Loading'})}
         />
     );
