@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 
-import {createStubFetch} from '@test/app/scripted_app';
+import {createStubFetch} from '@test/app/stub_fetch';
 
 import {createAccountsApi} from './accounts';
 

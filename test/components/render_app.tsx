@@ -4,7 +4,7 @@ import {createStore} from 'zustand/vanilla';
 import App from '@init/app';
 import {startHeadlessApp, type HeadlessApp, type HeadlessAppOptions} from '@test/app/headless_app';
 import {ScriptedSocketServer, type ScriptedUpdate} from '@test/app/scripted_socket_server';
-import {OWN_USER_ID} from '@test/app/sync_fixtures';
+import {createSessionRoutes, createStubFetch, type StubRoutes} from '@test/app/stub_fetch';
 import FakeStreamView from '@test/calls/fake_stream_view';
 
 import {FakePermissions} from './fake_permissions';
@@ -12,10 +12,6 @@ import FakeQrCamera from './fake_qr_camera';
 import {PHONE_WIDTH, setWindowWidth} from './render';
 
 import type {AppDependencies} from '@typings/app_dependencies';
-import type {Fetch} from '@typings/runtime';
-
-/** Maps the end of a URL path to a function of the request body. It returns a `Response`, or the body of a successful one. */
-type StubRoutes = Map<string, (body: unknown) => unknown>;
 
 type Options = Pick<HeadlessAppOptions, 'cryptoHost' | 'pushGateway'> & {
     width?: number;
@@ -32,24 +28,9 @@ afterEach(async () => {
     await Promise.all(runningApps.splice(0).map((app) => app.dispose()));
 });
 
-function createStubFetch(routes: StubRoutes): Fetch {
-    return async (url, {body, signal}) => {
-        const [, handleRequest] = [...routes].find(([suffix]) => url.split('?')[0].endsWith(suffix)) ?? [];
-        if (!handleRequest || signal.aborted) {
-            throw new TypeError('Network request failed');
-        }
-        const result = await handleRequest(typeof body === 'string' ? JSON.parse(body) : body);
-        return result instanceof Response ? result : Response.json(result);
-    };
-}
-
 /** Renders the whole app on the real core and SQLite, with a scripted socket server and stub HTTP routes. */
 export async function renderApp({width = PHONE_WIDTH, dependencies, extraRoutes, ...appOptions}: Options = {}) {
-    const routes: StubRoutes = new Map([
-        ['/versions', () => ({versions: ['v1.19']})],
-        ['/login', () => ({flows: [{type: 'm.login.password'}], user_id: OWN_USER_ID, device_id: 'DEVICE', access_token: 'token'})],
-        ...extraRoutes ?? [],
-    ]);
+    const routes = new Map([...createSessionRoutes(), ...extraRoutes ?? []]);
     const socketServer = new ScriptedSocketServer();
     const app = await startHeadlessApp({fetch: createStubFetch(routes), connectSocket: socketServer.connectSocket, ...appOptions});
     runningApps.push(app);

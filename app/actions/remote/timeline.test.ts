@@ -17,7 +17,7 @@ async function startWithHistory() {
     const fixture = await startScriptedApp();
     const {app, routes, deliverUpdate} = fixture;
     const history = [];
-    routes.set('/history', ({searchParams}) => {
+    routes.set('/history', (_body, {searchParams}) => {
         const end = Number(searchParams.get('from'));
         const start = Math.max(end - Number(searchParams.get('limit')), 0);
         return {events: history.slice(start, end).reverse(), members: [], nextToken: start > 0 ? String(start) : undefined};
