@@ -4,6 +4,7 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
 // Inline requires defer each module's evaluation until its first use, so a start evaluates only what its first screen needs.
+// An import for a side effect must therefore have no bindings.
 config.transformer.getTransformOptions = async () => ({transform: {experimentalImportSupport: true, inlineRequires: true}});
 
 module.exports = config;

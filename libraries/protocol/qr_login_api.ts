@@ -1,4 +1,8 @@
-// The rendezvous through which two devices exchange the encrypted messages of a QR login. docs/encryption.md describes the protocol.
+// The rendezvous through which two devices exchange the encrypted messages of a QR login.
+//
+// The devices open an ECIES channel, and the person enters the new device's check code on the signed-in one. That device obtains a
+// login token, and sends it with the cross-signing keys and the backup key. The approval is signed with the master key, so that a
+// stolen access token is not enough. The new session inherits the approver's expiry, so that a chain of approvals extends nothing.
 
 import * as z from 'zod';
 

@@ -3,6 +3,7 @@
  *
  * A process remembers the unread notifications of each user and room, and the position up to which it has evaluated the push
  * rules. An incremental sync evaluates only the new events, which are in memory, and queries receipts only after one has moved.
+ * The user's current push rules apply, so a changed rule also changes the count of earlier events.
  */
 import {LRUCache} from 'lru-cache';
 

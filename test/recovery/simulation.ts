@@ -1,7 +1,7 @@
 /**
  * Drives several people's devices through random steps on a real server and crypto engine.
  *
- * Most steps do not wait for their effects. The exceptions stay within the limits in docs/encryption.md: a departure or
+ * Most steps do not wait for their effects. The exceptions stay within the limits in docs/limits.md: a departure or
  * a removal counts from the moment that the online devices have synced it, a device finishes its backup before it is
  * removed, a person leaves only when they owe no keys, and an inviter can read the history that they share.
  */

@@ -1,5 +1,11 @@
 // Phones record AAC in ADTS, in which every frame has its own header, so a kill leaves a usable file. They send it as M4A.
 // The native recorder writes the file and enforces the limit, because Android suspends JavaScript timers in the background.
+//
+// This relies on the source of expo-audio 58:
+// - Only `AudioRecorder` starts Android's microphone foreground service. `AudioStream` does not, so phones do not record WAV.
+// - The recorder writes only into `Audio` (Android) or `ExpoAudio` (iOS), which is therefore the storage directory `recordings`.
+// - Levels are polled. Android suspends the polling in the background, which leaves that part of the waveform flat.
+// - On iOS, an interruption such as a telephone call pauses the recorder, and the system may resume it afterwards.
 
 import {AudioModule, AudioQuality, IOSOutputFormat, setAudioModeAsync} from 'expo-audio';
 import {randomUUID} from 'expo-crypto';

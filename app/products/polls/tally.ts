@@ -1,3 +1,6 @@
+// Counts a poll on the device. Each person's latest vote counts, and one for an unknown answer, or for none, withdraws the earlier one.
+// The first end from the creator, or from someone who now has the room's `redact` level, closes the poll.
+
 import {EventType} from '@chancery/protocol/events';
 import {getUserLevel, type PowerLevels} from '@chancery/protocol/power_levels';
 

@@ -3,6 +3,9 @@
  *
  * Wasm objects are freed with `using`. The exceptions are those that the bindings take ownership of: the items of
  * a `UserId[]` argument and the value assigned to `sharingStrategy`.
+ *
+ * A new method is declared in `messages.ts`. It empties `recipient_cache.ts` unless it is listed there as neutral, and tracks
+ * users only through `device_tracker.ts`.
  */
 import {DeviceId, OlmMachine, StoreHandle, UserId} from '@matrix-org/matrix-sdk-crypto-wasm';
 

@@ -1,5 +1,5 @@
 /**
- * Simplified sliding sync (`org.matrix.simplified_msc3575`).
+ * Simplified sliding sync (`org.matrix.simplified_msc3575`), in the form that Synapse serves and not that of the merged MSC4186.
  *
  * It reads rooms as `/sync` does, between two stream positions. The difference is that each room has its own start: the
  * position at which the connection last received it. A room that returns to the client's selection continues from there.

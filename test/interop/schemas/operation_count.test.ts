@@ -24,7 +24,7 @@ it.each([['Client-Server', 'client-server'], ['Server-Server', 'server-server']]
     const operations = await loadOperations(api);
     const disabledCount = countRouted(operations, DISABLED_FEATURE_ROUTES);
     const routedCount = countRouted(operations, [...ROUTES, SSO_ROUTE]);
-    const lines = (await readFile(new URL('../../../docs/matrix-support.md', import.meta.url), 'utf8')).split('\n');
+    const lines = (await readFile(new URL('../../../docs/api.md', import.meta.url), 'utf8')).split('\n');
 
     expect(lines.find((line) => line.startsWith(`- ${name} API:`)).match(/\d+/g).map(Number)).
         toEqual([routedCount - disabledCount, operations.length, disabledCount, operations.length - routedCount]);

@@ -1,5 +1,8 @@
 // Sync does not announce a replaced or deleted backup. A device checks the version whenever it connects, when secret
 // storage or its secrets change, and when the server refuses an upload.
+//
+// A replacement is used only with its private key, and until then nothing is uploaded. A deleted backup is created again with
+// the same key, unless `m.key_backup` account data turns backups off.
 
 import {Mutex} from 'async-mutex';
 
