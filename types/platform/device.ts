@@ -11,8 +11,8 @@ export type ForegroundState = {
     /** Reports changes of visibility. The app assumes the foreground until `listener` is first called. */
     subscribe: (listener: (isForeground: boolean) => void) => Unsubscribe;
 
-    /** True if timers stop in the background although network events are still delivered. */
-    suspendsTimers?: boolean;
+    /** Keeps timers running for at least 5 s, where they stop in the background although network events are still delivered. */
+    keepTimersRunning?: () => void;
 };
 
 export type Device = {

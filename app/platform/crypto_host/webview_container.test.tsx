@@ -2,7 +2,11 @@ import {act, render, screen} from '@testing-library/react-native';
 import {useImperativeHandle} from 'react';
 import {View} from 'react-native';
 
+import {extendBackgroundWork} from '../background_work';
+
 import {createWebViewContainer} from './webview_container';
+
+jest.mock('../background_work', () => ({extendBackgroundWork: jest.fn()}));
 
 const PAGE_URI = 'file:///var/containers/Chancery.app/assets/page.html';
 
@@ -36,6 +40,7 @@ async function renderWithPendingCall(loadPageUri = () => Promise.resolve(PAGE_UR
 
 beforeEach(() => {
     jest.useFakeTimers();
+    extendBackgroundWork.mockClear();
 });
 afterEach(() => {
     jest.useRealTimers();
@@ -55,6 +60,21 @@ it('posts a call only once the page is ready', async () => {
     await emitMessage({type: 'ready'});
 
     expect(postMessage.mock.calls).toEqual([[JSON.stringify({method: 'describeDatabases', params: 'store'})]]);
+});
+
+it('extends background work to mount the page', async () => {
+    await renderWithPendingCall();
+
+    expect(extendBackgroundWork).toHaveBeenCalledTimes(1);
+});
+
+it('extends background work to post a call', async () => {
+    await renderWithPendingCall();
+    extendBackgroundWork.mockClear();
+
+    await emitMessage({type: 'ready'});
+
+    expect(extendBackgroundWork).toHaveBeenCalledTimes(1);
 });
 
 it('resolves a call with the result from the page', async () => {

@@ -5,6 +5,8 @@ import {createStore, useStore} from 'zustand';
 import {ContextChannel} from '@chancery/crypto-engine/context/channel';
 import {CryptoHostError} from '@chancery/crypto-engine/port';
 
+import {extendBackgroundWork} from '../background_work';
+
 import EngineWebView from './engine_webview';
 
 import type {WebView} from 'react-native-webview';
@@ -37,10 +39,16 @@ export function createWebViewContainer(WebViewComponent: typeof WebView, loadPag
         const id = nextPageId++;
         const ref = createRef<WebView<object>>();
         const channel = new ContextChannel({
-            postMessage: (message) => ref.current?.postMessage(message),
+            postMessage: (message) => {
+                extendBackgroundWork();
+                ref.current?.postMessage(message);
+            },
             destroyContext: () => store.setState(({pages}) => ({pages: pages.filter((page) => page.id !== id)})),
             timeoutMs: CALL_TIMEOUT_MS,
         });
+
+        // In the background, Android mounts views and delivers messages to them only during background work.
+        extendBackgroundWork();
         store.setState(({pages}) => ({pages: [...pages, {id, channel, ref}]}));
         loadPageUri().then(
             (pageUri) => store.setState({pageUri}),

@@ -38,7 +38,11 @@ export function startRoomNotifier(context: NotifierContext): void {
     const task = createSessionTask('Updating notifications', signal, async () => {
         const decisions = await database.read((reader) => readDecisions(reader, context));
         const waitDecisions = decisions.filter((decision) => decision.action === 'wait');
-        timer.start(Math.min(...waitDecisions.map(({untilTs = Infinity}) => untilTs)) - Date.now(), () => task.requestRun());
+        const delayMs = Math.min(...waitDecisions.map(({untilTs = Infinity}) => untilTs)) - Date.now();
+        timer.start(delayMs, () => task.requestRun());
+        if (delayMs !== Infinity) {
+            context.foregroundState.keepTimersRunning?.();
+        }
         if (decisions.length > waitDecisions.length) {
             await applyDecisions(context, decisions);
         }

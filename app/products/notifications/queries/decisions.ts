@@ -31,7 +31,6 @@ type RoomContext = {
     evaluateRules: RuleEvaluator;
     events: Map<string, CandidateEventRow>;
     serverTs: number;
-    decryptionTimeoutMs: number;
 };
 
 /** After this time a message notifies without its text, because the crypto engine may be suspended. */
@@ -60,7 +59,7 @@ function applyRules({room, settings, evaluateRules}: RoomContext, event: Candida
 
 /** An event that does not notify as ciphertext waits, because it may prove to be a mention or a missed call. */
 function decideCiphertext(context: RoomContext, event: CandidateEventRow, receivedTs: number): Outcome {
-    const untilTs = receivedTs + context.decryptionTimeoutMs;
+    const untilTs = receivedTs + DECRYPTION_TIMEOUT_MS;
     if (untilTs > Date.now()) {
         return {action: 'wait', untilTs};
     }
@@ -91,19 +90,13 @@ async function decideCandidate(context: RoomContext, candidate: CandidateRow): P
     return event.type === EventType.Encrypted ? decideCiphertext(context, event, candidate.received_ts) : decidePlaintext(context, event);
 }
 
-/** Without timers, a wait would last until the app returns to the foreground. */
-function getDecryptionTimeoutMs({session, foregroundState}: NotifierContext): number {
-    return foregroundState.suspendsTimers && session.store.getState().isInBackground ? 0 : DECRYPTION_TIMEOUT_MS;
-}
-
 async function readRoomContext(reader: Reader, context: NotifierContext, roomId: string): Promise<RoomContext | undefined> {
     const {session, store} = context;
     const room = await readRoom(reader, session.account.userId, roomId);
     const evaluateRules = await readRuleEvaluator(reader, session.account.userId, roomId);
     const events = await readCandidateEvents(reader, roomId);
     const {settings} = store.getState();
-    const decryptionTimeoutMs = getDecryptionTimeoutMs(context);
-    return room && {reader, room, evaluateRules, events, settings, serverTs: getServerTs(session.store), decryptionTimeoutMs};
+    return room && {reader, room, evaluateRules, events, settings, serverTs: getServerTs(session.store)};
 }
 
 /** Decides every open candidate. Of several that would have the same notification ID, only the newest is shown. */
