@@ -6,6 +6,7 @@ import {Mutex} from 'async-mutex';
 import {AppError} from '@utils/errors';
 import {logWarning} from '@utils/log';
 
+import {compactIfDue, markCompactionPending} from './compaction';
 import {applyMigrations} from './migrations';
 import {Reader, Transaction} from './transaction';
 
@@ -59,6 +60,11 @@ export class Database {
         return result;
     }
 
+    /** Removes the remaining copies of erased text. Other operations wait meanwhile, for seconds in a large database. */
+    compactIfDue(): Promise<void> {
+        return this.runExclusive(() => compactIfDue(this.connection));
+    }
+
     /** `hook` runs last in every transaction, to update the rows that derive from its changes. */
     addCommitHook(hook: CommitHook): void {
         this.commitHooks.push(hook);
@@ -98,6 +104,9 @@ export class Database {
             const result = await operation(transaction);
             for (const hook of this.commitHooks) {
                 await hook(transaction);
+            }
+            if (transaction.hasErasedText) {
+                await markCompactionPending(this.connection);
             }
             await this.connection.executeScript('COMMIT');
             if (transaction.hasErasedText) {

@@ -18,6 +18,7 @@ import {createVoiceServices} from '@voice/managers/voice_services';
 
 import {DecryptionManager} from './decryption_manager';
 import {startDirectRoomPublisher} from './direct_room_publisher';
+import {startIdleCompaction} from './idle_compaction';
 import {startKeyInbox} from './key_inbox';
 import {startLanguagePublisher} from './language_publisher';
 import {startOpenRoomLoader} from './open_room_loader';
@@ -132,6 +133,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
     startOpenRoomLoader(session);
     startDirectRoomPublisher(session);
     startLanguagePublisher(session);
+    startIdleCompaction({...session, calls, voice});
     calls.start();
     notifications.start();
     void syncManager.run();

@@ -20,6 +20,12 @@ export async function readQueuedRoomIds(reader: Reader): Promise<string[]> {
     return rows.map((row) => row.room_id);
 }
 
+/** Events that were sent or have failed do not count. */
+export async function hasEventQueuedSince(reader: Reader, sinceTs: number): Promise<boolean> {
+    const sql = "SELECT 1 FROM send_queue WHERE state IN ('queued', 'sending') AND created_ts > ?";
+    return await reader.queryFirst(sql, sinceTs) !== undefined;
+}
+
 /**
  * Returns the oldest event that is not sent, refused or waiting for its upload, and whose target has an event ID. After an epoch
  * reset, there is none until sync delivers the room again.

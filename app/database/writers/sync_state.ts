@@ -25,6 +25,7 @@ export async function deleteKeyInboxEntry(transaction: Transaction, sequence: nu
 /** Deletes what the server sends again in a new epoch. The send queue, the key inbox and the list of encrypted rooms stay. */
 export async function clearSyncedData(transaction: Transaction): Promise<void> {
     const roomIds = await transaction.mutate('rooms', 'DELETE FROM rooms');
+    transaction.hasErasedText ||= roomIds.length > 0;
     for (const table of ROOM_DATA_TABLES) {
         await transaction.query(`DELETE FROM ${table}`);
         roomIds.forEach((roomId) => transaction.changes.add(table, roomId));

@@ -16,7 +16,7 @@ import {mergeEchoes} from './send_queue';
 import type {HistoryPage} from '@client/rest/rooms';
 import type {RoomUpdate} from '@client/sync_batch';
 import type {EventRow, GapRow, SyncedRoomRow} from '@database/rows';
-import type {Transaction} from '@database/transaction';
+import type {SqlParameter, Transaction} from '@database/transaction';
 
 export type TimelineChunk = {
     gap?: GapRow;
@@ -50,8 +50,14 @@ export async function appendChunks(transaction: Transaction, userId: string, chu
     await applyRedactions(transaction, rows);
 }
 
+/** The device may never receive the redaction of an event that it has deleted, so the event's text counts as erased. */
+async function deleteEvents(transaction: Transaction, selectionSql: string, ...parameters: SqlParameter[]): Promise<void> {
+    const roomIds = await transaction.mutate('events', `DELETE FROM ${selectionSql}`, ...parameters);
+    transaction.hasErasedText ||= roomIds.length > 0;
+}
+
 export async function deleteTimelines(transaction: Transaction, roomIds: string[]): Promise<void> {
-    await transaction.mutate('events', `DELETE FROM events WHERE room_id IN ${VALUE_LIST}`, roomIds);
+    await deleteEvents(transaction, `events WHERE room_id IN ${VALUE_LIST}`, roomIds);
     await transaction.mutate('gaps', `DELETE FROM gaps WHERE room_id IN ${VALUE_LIST}`, roomIds);
 }
 
@@ -112,7 +118,7 @@ export async function storeAllRelations(transaction: Transaction, roomId: string
     const redactedSql = `SELECT event_id FROM ${omittedSql} AND position < ?`;
     const redactedRows = await transaction.query<Pick<EventRow, 'event_id'>>(redactedSql, ...parameters, position);
     await eraseEvents(transaction, redactedRows.map((row) => [roomId, row.event_id]));
-    await transaction.mutate('events', `DELETE FROM ${omittedSql} AND position IS NULL`, ...parameters);
+    await deleteEvents(transaction, `${omittedSql} AND position IS NULL`, ...parameters);
     await transaction.mutate('events', `
         UPDATE events SET relations_position = ? WHERE room_id = ? AND event_id = ?
     `, position, roomId, eventId);
