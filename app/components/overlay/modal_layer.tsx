@@ -11,7 +11,11 @@ import type {OverlayProps} from './types';
 
 const EXIT_ANIMATION = FadeOut.duration(150);
 
-/** Uses a portal, because iOS cannot present a picker or a second `Modal` while a `Modal` is being dismissed. */
+/**
+ * Uses a portal, because iOS cannot present a picker or a second `Modal` while a `Modal` is being dismissed.
+ * New `children` arrive one commit late, and a text input reverts each keystroke until its `value` follows. So a component
+ * inside the layer must hold that value, or subscribe to it.
+ */
 export default function ModalLayer({label, onClose, children}: OverlayProps) {
     const setOverlayCount = use(OverlayCountContext);
 

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useForm} from 'react-hook-form';
 import {defineMessages, useIntl} from 'react-intl';
 import {Platform} from 'react-native';
 
@@ -32,7 +32,7 @@ export default function AttachButton({roomId, furtherItems}: Props) {
     const selection = useFileSelection();
 
     // Outlives the dialog, so that dismissing it by accident loses no text.
-    const [caption, setCaption] = useState('');
+    const captionForm = useForm({defaultValues: {caption: ''}});
 
     const sources = (['library', 'camera', 'documents'] as const).filter((source) => source !== 'camera' || canTakePhotos());
     const sourceItems = sources.map<MenuItem>((source) => ({
@@ -55,8 +55,7 @@ export default function AttachButton({roomId, furtherItems}: Props) {
                 <SendDialog
                     roomId={roomId}
                     selection={selection}
-                    caption={caption}
-                    onChangeCaption={setCaption}
+                    captionForm={captionForm}
                 />
             )}
         </>

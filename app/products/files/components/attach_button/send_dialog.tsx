@@ -1,4 +1,5 @@
 import {useMemo, useState} from 'react';
+import {Controller, type UseFormReturn} from 'react-hook-form';
 import {useIntl} from 'react-intl';
 import {Platform, StyleSheet, View} from 'react-native';
 
@@ -25,15 +26,14 @@ import type {AppError} from '@utils/errors';
 type Props = {
     roomId: string;
     selection: FileSelection;
-    caption: string;
-    onChangeCaption: (caption: string) => void;
+    captionForm: UseFormReturn<{caption: string}>;
 };
 
 const styles = StyleSheet.create({
     option: {marginHorizontal: -16},
 });
 
-export default function SendDialog({roomId, selection, caption, onChangeCaption}: Props) {
+export default function SendDialog({roomId, selection, captionForm}: Props) {
     const {files, removeFile} = selection;
     const intl = useIntl();
     const session = useSession();
@@ -54,13 +54,14 @@ export default function SendDialog({roomId, selection, caption, onChangeCaption}
     /** The first file carries the caption and the reply. Stops at a file that fails. */
     const queueFiles = async () => {
         const options = {asFile, signal: controller.signal};
+        const caption = captionForm.getValues('caption');
         for (const [index, file] of files.entries()) {
             const {error} = await sendFile(session, roomId, file, index === 0 ? {...options, caption, quotedMessage} : options);
             if (error) {
                 setFailure({file, error});
                 return;
             }
-            onChangeCaption('');
+            captionForm.setValue('caption', '');
             removeFile(file);
             if (quotedMessage) {
                 setComposerTarget(session, roomId, undefined);
@@ -101,14 +102,20 @@ export default function SendDialog({roomId, selection, caption, onChangeCaption}
                     onRemove={() => removeFile(file)}
                 />
             ))}
-            <TextField
-                label={intl.formatMessage({id: 'files.send.caption', defaultMessage: 'Caption (optional)'})}
-                value={caption}
-                autoFocus={Platform.OS === 'web'}
-                readOnly={isQueueing}
-                enterKeyHint='send'
-                onChangeText={onChangeCaption}
-                onSubmitEditing={sendFiles}
+            <Controller
+                control={captionForm.control}
+                name='caption'
+                render={({field}) => (
+                    <TextField
+                        label={intl.formatMessage({id: 'files.send.caption', defaultMessage: 'Caption (optional)'})}
+                        value={field.value}
+                        autoFocus={Platform.OS === 'web'}
+                        readOnly={isQueueing}
+                        enterKeyHint='send'
+                        onChangeText={field.onChange}
+                        onSubmitEditing={sendFiles}
+                    />
+                )}
             />
             {files.some((file) => isMediaType(file.mimeType, 'image')) && (
                 <View style={styles.option}>
