@@ -1,9 +1,9 @@
-import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
+import {focusManager, onlineManager, QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {useEffect, useState, type ReactNode} from 'react';
 
 import {SessionContext} from './session';
 
-import type {Session} from '@typings/session';
+import type {Session, SessionState} from '@typings/session';
 
 type Props = {
     session: Session;
@@ -15,10 +15,20 @@ function createQueryClient(): QueryClient {
     return new QueryClient({defaultOptions: {queries: {networkMode: 'always', refetchOnReconnect: true, retry: false}}});
 }
 
+/** TanStack Query detects a reconnection and a return to the foreground from browser events, which phones lack. */
+function reportRefetchConditions({connectionState, isInBackground}: SessionState): void {
+    onlineManager.setOnline(connectionState !== 'offline');
+    focusManager.setFocused(!isInBackground);
+}
+
 /** Provides `session`, and a cache of server responses that is discarded with it. */
 export function SessionProvider({session, children}: Props) {
     const [queryClient] = useState(createQueryClient);
     useEffect(() => () => queryClient.clear(), [queryClient]);
+    useEffect(() => {
+        reportRefetchConditions(session.store.getState());
+        return session.store.subscribe(reportRefetchConditions);
+    }, [session]);
 
     return (
         <SessionContext value={session}>

@@ -13,9 +13,7 @@ export function useAdminFlag() {
     const session = useSession();
     const queryClient = useQueryClient();
     const isAdmin = useStore(session.store, (state) => state.isAdmin);
-    const isOffline = useStore(session.store, (state) => state.connectionState === 'offline');
-    const isInBackground = useStore(session.store, (state) => state.isInBackground);
-    const query = useRemoteQuery(['admin_flag', isOffline], () => refreshAdminFlag(session), {enabled: !isInBackground});
+    const query = useRemoteQuery(['admin_flag'], () => refreshAdminFlag(session));
 
     useEffect(() => {
         if (isAdmin === false) {
