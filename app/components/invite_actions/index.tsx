@@ -1,3 +1,5 @@
+import {NavigationContainerRefContext} from '@react-navigation/native';
+import {use} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 
@@ -10,6 +12,8 @@ import {useAction} from '@hooks/action';
 
 type Props = {
     roomId: string;
+
+    /** Not called if the person has opened another screen during the join, which can take minutes. */
     onAccepted?: () => void;
     onDeclined?: () => void;
     style?: StyleProp<ViewStyle>;
@@ -24,14 +28,16 @@ const styles = StyleSheet.create({
 export default function InviteActions({roomId, onAccepted, onDeclined, style}: Props) {
     const intl = useIntl();
     const session = useSession();
+    const container = use(NavigationContainerRefContext);
     const acceptAction = useAction(acceptInvite);
     const declineAction = useAction(leaveRoom);
     const errorMessage = acceptAction.errorMessage ?? declineAction.errorMessage;
 
     const handleAccept = async () => {
         declineAction.clearError();
+        const routeKey = container?.getCurrentRoute()?.key;
         const {error} = await acceptAction.run(session, roomId);
-        if (!error) {
+        if (!error && container?.getCurrentRoute()?.key === routeKey) {
             onAccepted?.();
         }
     };

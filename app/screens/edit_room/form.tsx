@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useIntl} from 'react-intl';
 
@@ -12,6 +12,7 @@ import {roomFieldsSchema, unnamedRoomFieldsSchema} from '@components/room_fields
 import SubmitBar from '@components/submit_bar';
 import {useSession} from '@context/session';
 import {useAction} from '@hooks/action';
+import {useScreenExit} from '@hooks/screen_exit';
 
 import type {RoomDetails} from '@typings/room_details';
 
@@ -31,12 +32,7 @@ export default function EditRoomForm({details: {room, settings, permissions}}: P
     });
     const {dirtyFields, isDirty} = form.formState;
 
-    // Navigates from an effect, so that the discard guard has been released by then.
-    useEffect(() => {
-        if (isSaved && navigation.isFocused()) {
-            navigation.goBack();
-        }
-    }, [navigation, isSaved]);
+    useScreenExit(isSaved, () => navigation.goBack());
 
     // Sending an unedited field would revert a change that someone else made meanwhile.
     const submitForm = form.handleSubmit(async ({name, topic}) => {

@@ -13,6 +13,7 @@ import ScreenFrame from '@components/screen_frame';
 import SubmitBar from '@components/submit_bar';
 import {useSession} from '@context/session';
 import {useAction} from '@hooks/action';
+import {useScreenExit} from '@hooks/screen_exit';
 import {isExternalUser} from '@utils/matrix_address';
 
 import AccessOptions from './access_options';
@@ -35,12 +36,7 @@ export default function NewRoom({navigation}: MainScreenProps<'NewRoom'>) {
     const isFederated = useWatch({control, compute: (values) => resolveAccess(values).federate});
     const hasExcludedInvitee = !isFederated && invitees.value.some(({userId}) => isExternalUser(userId, session.account.userId));
 
-    // Navigates from an effect, so that the discard guard has been released by then.
-    useEffect(() => {
-        if (createdRoom?.failedInvites.length === 0) {
-            navigation.replace('Room', {roomId: createdRoom.roomId});
-        }
-    }, [navigation, createdRoom]);
+    useScreenExit(createdRoom?.failedInvites.length === 0, () => createdRoom && navigation.replace('Room', {roomId: createdRoom.roomId}));
 
     useEffect(() => setFocus('name'), [setFocus]);
 

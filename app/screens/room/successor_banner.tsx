@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
@@ -27,6 +28,7 @@ const styles = StyleSheet.create({
 export default function SuccessorBanner({roomId}: Props) {
     const intl = useIntl();
     const session = useSession();
+    const navigation = useNavigation();
     const openScreen = useOpenScreen();
     const {run, isPending, errorMessage} = useAction(joinSuccessor);
     const {data: successor} = useLiveQuery(useMemo(() => observeRoomSuccessor(session, roomId), [session, roomId]));
@@ -36,7 +38,7 @@ export default function SuccessorBanner({roomId}: Props) {
 
     const openSuccessor = async () => {
         const {error} = await run(session, successor);
-        if (!error) {
+        if (!error && navigation.isFocused()) {
             openScreen('Room', {roomId: successor.roomId});
         }
     };

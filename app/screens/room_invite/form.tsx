@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
 
@@ -11,6 +11,7 @@ import FormScrollView from '@components/form_scroll_view';
 import PeoplePicker from '@components/people_picker';
 import SubmitBar from '@components/submit_bar';
 import {useSession} from '@context/session';
+import {useScreenExit} from '@hooks/screen_exit';
 import {ERROR_MESSAGES} from '@i18n/error_messages';
 
 import GuestCard from './guest_card';
@@ -35,12 +36,7 @@ export default function InviteForm({roomId}: Props) {
     const [failures, setFailures] = useState<CreatedRoom['failedInvites']>();
     const isComplete = failures?.length === 0 && selection.length === 0;
 
-    // Navigates from an effect, so that the discard guard has been released by then.
-    useEffect(() => {
-        if (isComplete && navigation.isFocused()) {
-            navigation.goBack();
-        }
-    }, [navigation, isComplete]);
+    useScreenExit(isComplete, () => navigation.goBack());
 
     const changeSelection = (people: Person[]) => {
         setSelection(people);

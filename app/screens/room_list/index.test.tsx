@@ -1,7 +1,7 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {trigger} from 'react-native-haptic-feedback';
 
-import {buildRoomUpdate, buildState, buildText} from '@test/app/sync_fixtures';
+import {buildMember, buildRoomUpdate, buildState, buildText, OTHER_USER_ID, OWN_USER_ID, ROOM_ID} from '@test/app/sync_fixtures';
 import {fillField, pressControl, renderSignedInApp} from '@test/components/render_app';
 
 function renderRooms(...names: string[]) {
@@ -32,4 +32,33 @@ it('offers all rooms again after a search without results', async () => {
     await pressControl('Show all');
 
     expect(await screen.findByText('Budget')).toBeOnTheScreen();
+});
+
+describe('accepting an invite', () => {
+    /** Returns a function that completes the join. */
+    async function startJoin() {
+        const invite = {...buildMember(OWN_USER_ID, 'Ada', 'invite'), sender: OTHER_USER_ID};
+        const {routes, socketServer} = await renderSignedInApp([{rooms: {invite: {[ROOM_ID]: {invite_state: {events: [invite]}}}}}]);
+        routes.set('/join', () => ({}));
+        await pressControl('Accept');
+        return () => act(() => socketServer.pushUpdate(buildRoomUpdate([buildMember(OWN_USER_ID, 'Ada'), buildText('hello')])));
+    }
+
+    it('opens the room', async () => {
+        const completeJoin = await startJoin();
+
+        await completeJoin();
+
+        expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+    });
+
+    it('stays on a screen that was opened during the join', async () => {
+        const completeJoin = await startJoin();
+        await pressControl('Settings', 'tab');
+
+        await completeJoin();
+
+        await screen.findByText(/hello/, {includeHiddenElements: true});
+        expect(screen.queryByTestId('room.screen')).toBeNull();
+    });
 });

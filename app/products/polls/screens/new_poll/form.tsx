@@ -12,6 +12,7 @@ import RadioRow from '@components/radio_row';
 import SubmitBar from '@components/submit_bar';
 import {useSession} from '@context/session';
 import {useAction} from '@hooks/action';
+import {useScreenExit} from '@hooks/screen_exit';
 import {createPoll} from '@polls/actions';
 import {MAX_QUESTION_LENGTH, newPollSchema, type NewPollValues} from '@polls/schema';
 
@@ -35,12 +36,7 @@ export default function PollForm({roomId}: Props) {
     const {field: kind} = useController({control, name: 'kind'});
     const [isQueued, setIsQueued] = useState(false);
 
-    // Navigates from an effect, so that the discard guard has been released by then.
-    useEffect(() => {
-        if (isQueued) {
-            navigation.goBack();
-        }
-    }, [navigation, isQueued]);
+    useScreenExit(isQueued, () => navigation.goBack());
 
     useEffect(() => setFocus('question'), [setFocus]);
 
