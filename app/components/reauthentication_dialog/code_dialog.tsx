@@ -12,6 +12,7 @@ import CodeField from '@components/code_field';
 import Dialog from '@components/dialog';
 import {useSession} from '@context/session';
 import {useAction} from '@hooks/action';
+import {useFormSubmit} from '@hooks/form_submit';
 import {SIGN_IN_MESSAGES} from '@i18n/sign_in_messages';
 
 import {MESSAGES} from './messages';
@@ -30,8 +31,8 @@ export default function CodeDialog({prompt}: Props) {
     const [sentCount, setSentCount] = useState(0);
     const codeRequest = useAction(requestConfirmationCode);
     const confirmation = useAction(confirmWithCode);
-    const {control, handleSubmit} = useForm({resolver: zodResolver(formSchema), defaultValues: {code: ''}});
-    const submitForm = handleSubmit(({code}) => confirmation.run(prompt, code));
+    const form = useForm({resolver: zodResolver(formSchema), defaultValues: {code: ''}});
+    const submitForm = useFormSubmit(form, ({code}) => confirmation.run(prompt, code));
 
     const sendCode = async () => {
         confirmation.clearError();
@@ -63,7 +64,7 @@ export default function CodeDialog({prompt}: Props) {
             {sentCount > 0 && (
                 <>
                     <CodeField
-                        control={control}
+                        control={form.control}
                         name='code'
                         error={confirmation.errorMessage}
                         autoFocus={true}

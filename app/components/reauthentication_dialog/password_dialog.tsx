@@ -8,6 +8,7 @@ import Dialog from '@components/dialog';
 import PasswordField from '@components/password_field';
 import {useSession} from '@context/session';
 import {useAction} from '@hooks/action';
+import {useFormSubmit} from '@hooks/form_submit';
 import {SIGN_IN_MESSAGES} from '@i18n/sign_in_messages';
 
 import {MESSAGES} from './messages';
@@ -24,8 +25,8 @@ export default function PasswordDialog({prompt}: Props) {
     const intl = useIntl();
     const session = useSession();
     const {run, isPending, errorMessage} = useAction(confirmWithPassword);
-    const {control, handleSubmit} = useForm({resolver: zodResolver(formSchema), defaultValues: {password: ''}});
-    const submitForm = handleSubmit(({password}) => run(session, prompt, password));
+    const form = useForm({resolver: zodResolver(formSchema), defaultValues: {password: ''}});
+    const submitForm = useFormSubmit(form, ({password}) => run(session, prompt, password));
 
     return (
         <Dialog
@@ -35,7 +36,7 @@ export default function PasswordDialog({prompt}: Props) {
             onClose={prompt.cancel}
         >
             <PasswordField
-                control={control}
+                control={form.control}
                 name='password'
                 label={intl.formatMessage(SIGN_IN_MESSAGES.password)}
                 invalidMessage={intl.formatMessage(SIGN_IN_MESSAGES.missingPassword)}

@@ -13,6 +13,7 @@ import SubmitBar from '@components/submit_bar';
 import SwitchRow from '@components/switch_row';
 import {useSession} from '@context/session';
 import {useAction} from '@hooks/action';
+import {useFormSubmit} from '@hooks/form_submit';
 import {COMMON_MESSAGES} from '@i18n/common_messages';
 import {SIGN_IN_MESSAGES} from '@i18n/sign_in_messages';
 
@@ -26,7 +27,7 @@ export default function ChangePassword({navigation}: MainScreenProps<'ChangePass
     const [isChanged, setIsChanged] = useState(false);
     const {run, isPending, errorMessage} = useAction(changePassword);
 
-    const submitForm = form.handleSubmit(async ({newPassword}) => {
+    const submitForm = useFormSubmit(form, async ({newPassword}) => {
         const {error} = await run(session, {newPassword, signsOutOtherDevices});
         setIsChanged(!error);
     });

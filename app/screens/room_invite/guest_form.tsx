@@ -15,6 +15,7 @@ import SubmitBar from '@components/submit_bar';
 import Text from '@components/text';
 import {useSession} from '@context/session';
 import {useAction} from '@hooks/action';
+import {useFormSubmit} from '@hooks/form_submit';
 
 type Props = {
     roomId: string;
@@ -31,10 +32,7 @@ export default function GuestForm({roomId}: Props) {
     const {run, isPending, errorMessage} = useAction(inviteGuest);
     const form = useForm({resolver: zodResolver(guestInviteSchema), defaultValues: {displayName: '', email: ''}});
 
-    const submitForm = form.handleSubmit(async (invite) => {
-        if (isPending) {
-            return;
-        }
+    const submitForm = useFormSubmit(form, async (invite) => {
         setConfirmation(undefined);
         const {data} = await run(session, roomId, invite);
         if (data) {

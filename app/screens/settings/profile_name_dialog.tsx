@@ -10,6 +10,7 @@ import Dialog from '@components/dialog';
 import FormTextField from '@components/form_text_field';
 import {useSession} from '@context/session';
 import {useAction} from '@hooks/action';
+import {useFormSubmit} from '@hooks/form_submit';
 
 type Props = {
     currentName: string;
@@ -22,10 +23,10 @@ const formSchema = z.object({name: displayNameSchema.min(1)});
 export default function ProfileNameDialog({currentName, onSaved, onClose}: Props) {
     const intl = useIntl();
     const session = useSession();
-    const {control, handleSubmit, formState} = useForm({resolver: zodResolver(formSchema), defaultValues: {name: currentName}});
+    const form = useForm({resolver: zodResolver(formSchema), defaultValues: {name: currentName}});
     const {run, errorMessage} = useAction(changeDisplayName);
 
-    const submitForm = handleSubmit(async ({name}) => {
+    const submitForm = useFormSubmit(form, async ({name}) => {
         const {error} = await run(session, name);
         if (!error) {
             await onSaved();
@@ -38,13 +39,13 @@ export default function ProfileNameDialog({currentName, onSaved, onClose}: Props
             title={intl.formatMessage({id: 'profile_name.title', defaultMessage: 'Your name'})}
             action={{
                 label: intl.formatMessage({id: 'profile_name.save', defaultMessage: 'Save'}),
-                isLoading: formState.isSubmitting,
+                isLoading: form.formState.isSubmitting,
                 onPress: () => void submitForm(),
             }}
             onClose={onClose}
         >
             <FormTextField
-                control={control}
+                control={form.control}
                 name='name'
                 label={intl.formatMessage({id: 'profile_name.label', defaultMessage: 'Name'})}
                 hint={intl.formatMessage({id: 'profile_name.hint', defaultMessage: 'Everyone in your conversations sees it.'})}

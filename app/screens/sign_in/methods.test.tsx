@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {changePassword} from '@actions/remote/password';
 import {CONFIRMATION_CODE_PATH, LoginType, SIGN_IN_CODE_PATH} from '@chancery/protocol/sign_in_api';
@@ -57,7 +57,7 @@ describe('the re-authentication dialog', () => {
         const challenge = {session: 'challenge', flows: [{stages: [stage]}]};
         routes.set('/account/password', ({auth = {}}) => (isConfirmed(auth) ? {} : Response.json(challenge, {status: 401})));
         routes.set(CONFIRMATION_CODE_PATH, () => ({}));
-        return act(() => ({app, result: changePassword(app.session, {newPassword: crypto.randomUUID()})}));
+        return act(() => ({app, routes, result: changePassword(app.session, {newPassword: crypto.randomUUID()})}));
     }
 
     it('confirms with a password after a wrong one', async () => {
@@ -70,6 +70,22 @@ describe('the re-authentication dialog', () => {
         await pressControl('Confirm');
 
         expect((await act(() => result)).error).toBeUndefined();
+    });
+
+    it('ignores the return key while a password is being checked', async () => {
+        const {routes} = await startChallengedAction(LoginType.Password, () => false);
+        await fillField('Password', 'correct');
+        const response = Promise.withResolvers();
+        const postPassword = jest.fn(() => response.promise);
+        routes.set('/account/password', postPassword);
+        await pressControl('Confirm');
+        await waitFor(() => expect(postPassword).toHaveBeenCalled());
+
+        await fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+        await act(() => response.resolve({}));
+
+        await waitFor(() => expect(screen.queryByLabelText('Password')).toBeNull());
+        expect(postPassword).toHaveBeenCalledTimes(1);
     });
 
     it('confirms with a mailed code', async () => {

@@ -8,6 +8,7 @@ import FormTextField from '@components/form_text_field';
 import PasswordField from '@components/password_field';
 import {useRuntime} from '@context/runtime';
 import {useAction} from '@hooks/action';
+import {useFormSubmit} from '@hooks/form_submit';
 import {SIGN_IN_MESSAGES} from '@i18n/sign_in_messages';
 
 import FormLayout from './form_layout';
@@ -23,16 +24,12 @@ export default function PasswordForm({userId, autoFocus}: Props) {
     const intl = useIntl();
     const runtime = useRuntime();
     const {run, isPending, errorMessage} = useAction(signInWithPassword);
-    const {control, handleSubmit, setFocus} = useForm({
+    const form = useForm({
         resolver: zodResolver(formSchema),
         defaultValues: {username: userId ?? '', password: ''},
     });
 
-    const submitForm = handleSubmit(async ({username, password}) => {
-        if (!isPending) {
-            await run(runtime, username, password);
-        }
-    });
+    const submitForm = useFormSubmit(form, ({username, password}) => run(runtime, username, password));
 
     return (
         <FormLayout
@@ -42,7 +39,7 @@ export default function PasswordForm({userId, autoFocus}: Props) {
             onSubmit={submitForm}
         >
             <FormTextField
-                control={control}
+                control={form.control}
                 name='username'
                 label={intl.formatMessage({id: 'sign_in.username', defaultMessage: 'Username'})}
                 invalidMessage={intl.formatMessage({id: 'sign_in.username.invalid', defaultMessage: 'Enter your username.'})}
@@ -53,10 +50,10 @@ export default function PasswordForm({userId, autoFocus}: Props) {
                 autoFocus={autoFocus && userId === undefined}
                 enterKeyHint='next'
                 submitBehavior='submit'
-                onSubmitEditing={() => setFocus('password')}
+                onSubmitEditing={() => form.setFocus('password')}
             />
             <PasswordField
-                control={control}
+                control={form.control}
                 name='password'
                 label={intl.formatMessage(SIGN_IN_MESSAGES.password)}
                 invalidMessage={intl.formatMessage(SIGN_IN_MESSAGES.missingPassword)}

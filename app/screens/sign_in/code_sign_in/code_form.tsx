@@ -11,6 +11,7 @@ import CodeField from '@components/code_field';
 import FormTextField from '@components/form_text_field';
 import {useRuntime} from '@context/runtime';
 import {useAction} from '@hooks/action';
+import {useFormSubmit} from '@hooks/form_submit';
 import {SIGN_IN_MESSAGES} from '@i18n/sign_in_messages';
 
 import FormLayout from '../form_layout';
@@ -44,9 +45,9 @@ export default function CodeForm({initialEmail = '', onNewPasswordRequired}: Pro
         }
     };
 
-    const submitForm = form.handleSubmit(async (values) => {
+    const submitForm = useFormSubmit(form, async (values) => {
         codeRequest.clearError();
-        if (!login.isPending && (await login.run(runtime, values)).error?.code === 'new_password_required') {
+        if ((await login.run(runtime, values)).error?.code === 'new_password_required') {
             onNewPasswordRequired(values);
         }
     });

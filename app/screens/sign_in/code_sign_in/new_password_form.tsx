@@ -5,6 +5,7 @@ import NewPasswordFields from '@components/new_password_fields';
 import {useNewPasswordForm} from '@components/new_password_fields/form';
 import {useRuntime} from '@context/runtime';
 import {useAction} from '@hooks/action';
+import {useFormSubmit} from '@hooks/form_submit';
 
 import FormLayout from '../form_layout';
 
@@ -20,11 +21,7 @@ export default function NewPasswordForm({login}: Props) {
     const form = useNewPasswordForm();
     const {run, isPending, errorMessage} = useAction(signInWithCode);
 
-    const submitForm = form.handleSubmit(async ({newPassword}) => {
-        if (!isPending) {
-            await run(runtime, {...login, new_password: newPassword});
-        }
-    });
+    const submitForm = useFormSubmit(form, ({newPassword}) => run(runtime, {...login, new_password: newPassword}));
 
     return (
         <FormLayout

@@ -10,6 +10,7 @@ import FormScrollView from '@components/form_scroll_view';
 import SubmitBar from '@components/submit_bar';
 import {useSession} from '@context/session';
 import {useAction} from '@hooks/action';
+import {useFormSubmit} from '@hooks/form_submit';
 import {COMMON_MESSAGES} from '@i18n/common_messages';
 
 import {toCreateUserBody, useNewUserForm, type NewUserValues} from './form';
@@ -38,11 +39,7 @@ export default function NewUserForm({methods}: {methods: SignInMethods}) {
     const usernameError = errorCode === 'username_taken' ? errorMessage : undefined;
     const emailError = errorCode === 'email_taken' ? errorMessage : undefined;
 
-    const submitForm = form.handleSubmit(async (values) => {
-        if (!isPending) {
-            setCreatedUser((await run(values)).data);
-        }
-    });
+    const submitForm = useFormSubmit(form, async (values) => setCreatedUser((await run(values)).data));
 
     return (
         <>
