@@ -25,7 +25,7 @@ export type Account = {
 };
 
 /** `connecting` means that no attempt has failed yet. After a failure, the state stays `offline` during further attempts. */
-export type ConnectionState = 'connecting' | 'online' | 'offline';
+type ConnectionState = 'connecting' | 'online' | 'offline';
 
 export type SessionState = {
     connectionState: ConnectionState;

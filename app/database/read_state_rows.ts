@@ -33,7 +33,7 @@ export type UnreadCountRow = {
 };
 
 /** The values are JSON. The effective value is `pending_value`, else `synced_value`, else the default. */
-export type PreferenceRow = {
+type PreferenceRow = {
     room_id: string;
     name: PreferenceName;
     synced_value: string | null;

@@ -7,7 +7,7 @@ import {createSessionTask} from './session_task';
 
 import type {RuntimeDependencies} from '@typings/runtime';
 
-export type PendingLogout = {
+type PendingLogout = {
     baseUrl: string;
     accessToken: string;
 };

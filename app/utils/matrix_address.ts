@@ -1,6 +1,6 @@
 import {getServerName, isRoomId, isUserId, parseRoomAlias, parseServerName} from '@chancery/protocol/identifiers';
 
-export type RoomAddress = {
+type RoomAddress = {
     roomIdOrAlias: string;
 
     /** Servers that are likely to be in the room. */

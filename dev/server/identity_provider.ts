@@ -32,7 +32,7 @@ export type ProviderUser = {
     authTime?: number;
 };
 
-export type IdentityProviderOptions = {
+type IdentityProviderOptions = {
     id: string;
     name: string;
     port: number;

@@ -6,7 +6,7 @@ import {test as base, PHONE_VIEWPORT} from './fixtures';
 
 import type {AppPage} from './app_page';
 
-export type CameraApp = AppPage & {
+type CameraApp = AppPage & {
 
     /** Puts a screenshot of the QR code that `app` shows in front of this device's camera. */
     pointCameraAt: (app: AppPage) => Promise<void>;

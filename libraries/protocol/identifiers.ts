@@ -7,7 +7,7 @@ export type ServerAddress = {
     port?: number;
 };
 
-export type ScopedIdentifier = {
+type ScopedIdentifier = {
     localpart: string;
     serverName: string;
 };

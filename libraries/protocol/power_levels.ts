@@ -1,6 +1,6 @@
 import {isJsonObject, type JsonObject} from './events.ts';
 
-export type CreateEvent = {
+type CreateEvent = {
     sender: string;
     content: JsonObject;
 };

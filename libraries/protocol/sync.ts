@@ -1,10 +1,10 @@
 import type {BasicEvent, ClientEvent, StrippedStateEvent, ToDeviceEvent} from './events.ts';
 
-export type EventList<Event> = {
+type EventList<Event> = {
     events: Event[];
 };
 
-export type SyncTimeline = EventList<ClientEvent> & {
+type SyncTimeline = EventList<ClientEvent> & {
 
     /** True when events between the request's token and the first of `events` are omitted. */
     limited?: boolean;

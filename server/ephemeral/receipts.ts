@@ -25,7 +25,7 @@ const UPSERT_RECEIPT = prepareStatement(`
 `);
 
 /** Event IDs by the type of marker. */
-export type ReadMarkers = Partial<Record<ReceiptTypeName | typeof EventType.FullyRead, string>>;
+type ReadMarkers = Partial<Record<ReceiptTypeName | typeof EventType.FullyRead, string>>;
 
 export function formatReceiptData({ts, threadId}: Receipt): {ts: number; thread_id?: string} {
     return threadId === NO_THREAD_ID ? {ts} : {ts, thread_id: threadId};

@@ -22,7 +22,7 @@ const UPSERT_TYPING = prepareStatement(`
 `);
 
 export type TypingRow = {typists: string; position: number};
-export type TypingUpdate = {roomId: string; userId: string; isTyping: boolean; timeoutMs?: number};
+type TypingUpdate = {roomId: string; userId: string; isTyping: boolean; timeoutMs?: number};
 
 /** The time at which each user stops typing, by user ID. */
 type ExpiryTimes = Record<string, number>;

@@ -20,7 +20,7 @@ export type DeviceListChange = {
 };
 
 /** Runs in the transaction that stores the change, after its rows are written. */
-export type DeviceListObserver = (transaction: StreamTransaction, change: DeviceListChange) => Promise<void>;
+type DeviceListObserver = (transaction: StreamTransaction, change: DeviceListChange) => Promise<void>;
 
 /** Tracks whose keys changed, so that sync can tell those who share a room with them to query again. */
 export class DeviceLists {

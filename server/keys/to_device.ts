@@ -45,7 +45,7 @@ export type ToDeviceBatch = {
 };
 
 /** Queues the part of a batch that is addressed to the users of `serverName`, in the transaction that stores the rest. */
-export type ToDeviceForwarder = (transaction: StreamTransaction, serverName: string, batch: ToDeviceBatch) => void;
+type ToDeviceForwarder = (transaction: StreamTransaction, serverName: string, batch: ToDeviceBatch) => void;
 
 type StoredMessage = {position: number; event: ToDeviceEvent};
 

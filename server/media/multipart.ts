@@ -10,7 +10,7 @@ import {limitByteCount} from '#utils/byte_stream';
 
 import type {ByteStream} from '#utils/byte_stream';
 
-export type MediaPart = {headers: Record<string, string>; content: ByteStream};
+type MediaPart = {headers: Record<string, string>; content: ByteStream};
 type MultipartBody = {contentType: string; byteCount: number; content: ByteStream};
 
 const CRLF = '\r\n';

@@ -22,7 +22,7 @@ import type {RingHint} from '@chancery/protocol/ring_hint';
 
 export type PushSources = {database: Database; graph: RoomGraph; pushRules: PushRules; stream: Stream};
 
-export type NextPush = {
+type NextPush = {
 
     /** Absent if there is nothing to tell the gateway. */
     payload?: PushPayload;

@@ -33,7 +33,7 @@ export type Notification = {
 };
 
 /** The user has read a thread, or with `NO_THREAD_ID` the whole room, up to the event at `position`. */
-export type ReadMark = {threadId: string; position: number};
+type ReadMark = {threadId: string; position: number};
 
 export type ReceiptMark = ReadMark & {roomId: string; updatedPosition: number};
 

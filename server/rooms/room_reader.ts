@@ -19,7 +19,7 @@ import type {StateEntry} from './store/state_history.ts';
 import type {StoredEvent} from './store/stored_event.ts';
 import type {ClientEvent, Membership} from '@chancery/protocol/events';
 
-export type MemberQuery = {
+type MemberQuery = {
 
     /** A sync or history token. */
     at?: string;

@@ -23,7 +23,7 @@ import type {RoomView} from './store/room_draft.ts';
 import type {JsonObject} from '@chancery/protocol/events';
 import type {SocketSendRequest} from '@chancery/protocol/socket_api';
 
-export type StateEventRequest = {
+type StateEventRequest = {
     roomId: string;
     type: string;
     stateKey: string;

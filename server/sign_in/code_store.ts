@@ -16,7 +16,7 @@ const RESERVE_ATTEMPT = `
     RETURNING user_id AS "userId", purpose, code_hash AS "codeHash"
 `;
 
-export type VerifiedCode = {
+type VerifiedCode = {
     userId: string;
     purpose: CodePurpose;
     codeHash: string;

@@ -4,10 +4,10 @@ import type {PreparedStatement, SqlExecutor} from '#database/sql';
  * Keyed by user ID. `session` means that at least one of the user's access tokens may no longer be valid, `pusher` that the
  * user set a pusher, and `receipt` that a local user sent a read marker.
  */
-export type UserChangeKind = 'account_data' | 'device_list' | 'key_counts' | 'membership' | 'pusher' | 'receipt' | 'session' | 'to_device';
+type UserChangeKind = 'account_data' | 'device_list' | 'key_counts' | 'membership' | 'pusher' | 'receipt' | 'session' | 'to_device';
 
 /** Keyed by room ID. `room_devices` means that the device list of a member changed, and `ephemeral` that receipts or typing did. */
-export type RoomChangeKind = 'ephemeral' | 'room' | 'room_devices';
+type RoomChangeKind = 'ephemeral' | 'room' | 'room_devices';
 
 /** `event` is keyed by event ID and means that a stored event was rewritten. `outbox` is keyed by server name. */
 export type ChangeKind = UserChangeKind | RoomChangeKind | 'event' | 'outbox';

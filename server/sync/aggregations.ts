@@ -10,7 +10,7 @@ const SELECT_RELATION_TARGETS = prepareStatement(`
         LATERAL (SELECT FROM events WHERE relates_to = id AND rel_type <> 'm.annotation' LIMIT 1) relation
 `);
 
-export type AudienceTimeline = {audience: EventAudience; events: ClientEvent[]};
+type AudienceTimeline = {audience: EventAudience; events: ClientEvent[]};
 
 /** Bundles aggregations into `timelines` in place. One query finds the rooms that have any, so that the others cost none. */
 export async function addAggregations(

@@ -17,7 +17,7 @@ export type DeviceListChanges = {
     left: string[];
 };
 
-export type ToDeviceUpdate = {
+type ToDeviceUpdate = {
     events: ToDeviceEvent[];
 
     /** The device has received every message up to this position once it has `events`. */

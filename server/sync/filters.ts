@@ -30,7 +30,7 @@ export const syncFilterSchema = z.object({
 
 export type SyncFilter = z.infer<typeof syncFilterSchema>;
 
-export type StoredFilter = {
+type StoredFilter = {
     filter: SyncFilter;
 
     /** The definition as the client uploaded it. */

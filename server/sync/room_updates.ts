@@ -19,7 +19,7 @@ import type {UnreadState} from './unread_counts.ts';
 import type {BasicEvent, ClientEvent} from '@chancery/protocol/events';
 import type {JoinedRoomUpdate, LeftRoomUpdate, SyncResponse} from '@chancery/protocol/sync';
 
-export type RoomUpdateContext = {
+type RoomUpdateContext = {
     dependencies: SyncDependencies;
     request: SyncRequest;
     timelineLimit: number;

@@ -30,7 +30,7 @@ import type {SyncResponse} from '@chancery/protocol/sync';
 
 const MAX_TIMEOUT_MS = 300_000;
 
-export type SyncOutcome = {
+type SyncOutcome = {
     response: SyncResponse;
     hasMoreRooms: boolean;
 

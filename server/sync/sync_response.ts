@@ -18,7 +18,7 @@ import type {SyncResponse} from '@chancery/protocol/sync';
 const DEFAULT_TIMELINE_LIMIT = 10;
 const MAX_TIMELINE_LIMIT = 500;
 
-export type SyncResult = {
+type SyncResult = {
     response: SyncResponse;
     hasUpdates: boolean;
     hasMoreRooms: boolean;

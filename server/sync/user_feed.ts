@@ -4,13 +4,13 @@ import type {KeyCounts} from './sources.ts';
 
 const MAX_RECENT_ROOMS = 128;
 
-export type RoomChange = {
+type RoomChange = {
     roomId: string;
     position: number;
 };
 
 /** What earlier syncs of a device have read, so that later ones can skip the query. */
-export type DeviceSyncState = {
+type DeviceSyncState = {
 
     /** The device had no to-device messages up to this position. */
     inboxEmptyAt?: number;

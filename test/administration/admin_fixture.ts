@@ -6,7 +6,7 @@ import type {RoomTestContext} from '../rooms/room_fixture.ts';
 import type {TestServer, TestServerOptions} from '../server/test_server.ts';
 import type {TestUser} from '../server/test_user.ts';
 
-export type AdminTestContext = RoomTestContext & {admin: TestUser};
+type AdminTestContext = RoomTestContext & {admin: TestUser};
 
 /** Creates an account and makes it the server's only administrator. */
 async function createOnlyAdministrator(server: TestServer): Promise<TestUser> {

@@ -1,6 +1,6 @@
 import type {KeyValueStore} from '@typings/platform/key_value_store';
 
-export type MemoryStore = KeyValueStore & {items: Map<string, string>};
+type MemoryStore = KeyValueStore & {items: Map<string, string>};
 
 export function createMemoryStore(): MemoryStore {
     const items = new Map<string, string>();

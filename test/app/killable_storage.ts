@@ -1,6 +1,6 @@
 import type {RuntimeDependencies} from '@typings/runtime';
 
-export type DeviceStorage = Pick<RuntimeDependencies, 'sqlite' | 'secureStore' | 'settings' | 'cryptoHost' | 'files'>;
+type DeviceStorage = Pick<RuntimeDependencies, 'sqlite' | 'secureStore' | 'settings' | 'cryptoHost' | 'files'>;
 
 /** Receives the name and arguments of each storage call before it runs, for example `sqlite.executeQuery`. */
 export type StorageObserver = (callName: string, callArguments: unknown[]) => void;

@@ -7,7 +7,7 @@ import type {ConnectSocket} from '@typings/socket';
 export type ScriptedUpdate = Omit<SocketSyncResponse, 'next_batch'>;
 
 /** `drop_acknowledgement` accepts the event and closes the connection. A `MatrixError` refuses the event. */
-export type SendOutcome = 'acknowledge' | 'drop_acknowledgement' | MatrixError;
+type SendOutcome = 'acknowledge' | 'drop_acknowledgement' | MatrixError;
 
 type Connection = {
     controller: AbortController;

@@ -37,7 +37,7 @@ function createStream(id: string, tracks: FakeTrack[] = []) {
     return {id, tracks, getAudioTracks: () => listTracks('audio'), getVideoTracks: () => listTracks('video')};
 }
 
-export class FakePeerConnection extends Emitter {
+class FakePeerConnection extends Emitter {
     readonly id = crypto.randomUUID();
     readonly senders: Array<{kind: Kind; streamId: string; track: FakeTrack | null}> = [];
     configuration: IceConfiguration;

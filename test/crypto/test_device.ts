@@ -10,7 +10,7 @@ import type {TestUser} from '@test/server/test_user';
 import type {CryptoHost} from '@typings/platform/crypto_host';
 
 /** Decides the outcome of a request of the manager. `send` forwards it to the server. */
-export type RequestInterceptor = (path: string, send: () => Promise<unknown>) => Promise<unknown>;
+type RequestInterceptor = (path: string, send: () => Promise<unknown>) => Promise<unknown>;
 
 const V3 = '/_matrix/client/v3';
 

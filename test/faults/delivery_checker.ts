@@ -9,7 +9,7 @@ export type RoomRecord = {
     timelines: Message[][];
 };
 
-export type Violation = {kind: 'diverged' | 'duplicated' | 'lost' | 'reordered' | 'unacknowledged'; source: string; message: Message};
+type Violation = {kind: 'diverged' | 'duplicated' | 'lost' | 'reordered' | 'unacknowledged'; source: string; message: Message};
 
 function checkSequence(source: string, messages: Message[], acknowledged: Message[]): Violation[] {
     const violations: Violation[] = [];

@@ -22,7 +22,7 @@ const PROCESS_COUNT = 2;
 const POLL_INTERVAL_MS = 20;
 const STALL_TIMEOUT_MS = 90_000;
 
-export type FaultRunOptions = {
+type FaultRunOptions = {
     seed: number;
     memberCount: number;
 

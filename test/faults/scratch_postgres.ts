@@ -11,7 +11,7 @@ const ROLE = 'chancery';
 /** It only names the socket file, because the cluster does not listen on TCP. */
 const PORT = 5432;
 
-export type ScratchPostgres = {
+type ScratchPostgres = {
     url: string;
 
     /** `immediate` skips the shutdown checkpoint, so the next start recovers as after a crash. */

@@ -4,7 +4,7 @@ import {connect, createServer} from 'node:net';
 import type {AddressInfo, NetConnectOpts, Socket} from 'node:net';
 
 /** `cut` closes both sides. `silence` discards all further data, and tells neither side when the other closes. */
-export type FailureMode = 'cut' | 'silence';
+type FailureMode = 'cut' | 'silence';
 
 /** Matches the first response that contains `response`, on a connection that has sent a request containing `request`. */
 export type ResponsePattern = {request: string; response: string};

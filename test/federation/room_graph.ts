@@ -12,7 +12,7 @@ import type {SigningKey} from '@chancery/server/rooms/protocol/json_signing';
 import type {EventDraft, PduTemplate, RoomEvent, StateMap} from '@chancery/server/rooms/protocol/pdu';
 import type {RoomVersion} from '@chancery/server/rooms/protocol/room_versions';
 
-export type TestEventDraft = EventDraft & Partial<PduTemplate>;
+type TestEventDraft = EventDraft & Partial<PduTemplate>;
 
 export function draftState(sender: string, type: string, content: JsonObject, stateKey = ''): EventDraft {
     return {sender, type, content, state_key: stateKey};

@@ -18,7 +18,7 @@ export const V2 = '/_matrix/federation/v2';
 export type NamedServer = {serverName: string};
 export type PeerRequest = {url: string; headers: IncomingHttpHeaders; tlsServerName: unknown; body?: Record<string, unknown>};
 export type PeerResponse = {status?: number; headers?: Record<string, string>; body?: unknown};
-export type PeerHandler = (request: PeerRequest) => PeerResponse | Promise<PeerResponse>;
+type PeerHandler = (request: PeerRequest) => PeerResponse | Promise<PeerResponse>;
 
 export function generateSigningKey(serverName: string, keyId = 'ed25519:test'): SigningKey {
     return createSigningKey(serverName, keyId, randomBytes(32));

@@ -11,7 +11,7 @@ import type {HeadlessApp} from '@test/app/headless_app';
 import type {PickedFile} from '@typings/platform/files';
 import type {Timeline} from '@typings/timeline';
 
-export type TestFile = {bytes: Uint8Array; name?: string; mimeType?: string};
+type TestFile = {bytes: Uint8Array; name?: string; mimeType?: string};
 
 export async function createPickedFile(app: HeadlessApp, file: TestFile): Promise<PickedFile> {
     const {bytes, name = 'report.pdf', mimeType = 'application/pdf'} = file;

@@ -11,7 +11,7 @@ import type {ThumbnailSize} from '@chancery/protocol/media_api';
 export const UPLOAD_PATH = '/_matrix/media/v3/upload';
 export const CREATE_PATH = '/_matrix/media/v1/create';
 
-export type UploadOptions = {contentType?: string; filename?: string};
+type UploadOptions = {contentType?: string; filename?: string};
 
 /** `suffix` is appended to the URL. */
 type DownloadOptions = {suffix?: string; method?: string; headers?: Record<string, string>};

@@ -7,7 +7,7 @@ export function buildListBody(list: object = {}, fields: object = {}) {
     return {lists: {all: {ranges: [[0, 19]], timeline_limit: 1, required_state: [], ...list}}, ...fields};
 }
 
-export class SlidingConnection {
+class SlidingConnection {
     user: TestUser;
     body: object;
     pos: string | undefined;

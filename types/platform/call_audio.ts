@@ -9,7 +9,7 @@ export type AudioOutput = {
 };
 
 /** A phone switches between its loudspeaker and its earpiece or headset. */
-export type SpeakerphoneRouting = {
+type SpeakerphoneRouting = {
     kind: 'speakerphone';
     setEnabled: (isEnabled: boolean) => void;
 };

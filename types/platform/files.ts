@@ -1,6 +1,6 @@
 import type {Bytes, FileStorage, LocalFile} from './file_storage';
 
-export type Sha256Hash = {
+type Sha256Hash = {
     update: (bytes: Bytes) => void;
     digest: () => Uint8Array;
 };
@@ -37,7 +37,7 @@ export type ImageEncoding = {
 
 export type EncodedImage = LocalFile & Dimensions & {mimeType: string};
 
-export type VideoDescription = {poster: EncodedImage; durationMs: number};
+type VideoDescription = {poster: EncodedImage; durationMs: number};
 
 /** Both functions reject if the platform cannot decode the file. Their images are upright and have no metadata. */
 export type MediaEncoder = {

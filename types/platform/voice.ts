@@ -30,7 +30,7 @@ export type Recorder = {
     createPlayableFile: (file: StoredFile) => Promise<PlayableFile>;
 };
 
-export type PlayerStatus = {
+type PlayerStatus = {
     isPlaying: boolean;
     positionMs: number;
 

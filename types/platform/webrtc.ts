@@ -34,7 +34,7 @@ export type TrackSender = {
     replaceTrack(track: MediaTrack | null): Promise<void>;
 };
 
-export type StatsReport = {
+type StatsReport = {
     forEach(callback: (stats: {type: string; audioLevel?: number}) => void): void;
 };
 

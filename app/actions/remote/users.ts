@@ -10,7 +10,7 @@ import type {ActionResult} from '@utils/errors';
 
 const EXTERNAL_PROFILE_TIMEOUT_MS = 5_000;
 
-export type UserSearchResult = Person & {
+type UserSearchResult = Person & {
 
     /** True if the person's server returned no profile, so that the account may not exist. */
     isUnconfirmed?: boolean;

@@ -18,7 +18,7 @@ import type {RoomUpdate} from '@client/sync_batch';
 import type {EventRow, GapRow, SyncedRoomRow} from '@database/rows';
 import type {SqlParameter, Transaction} from '@database/transaction';
 
-export type TimelineChunk = {
+type TimelineChunk = {
     gap?: GapRow;
     events: EventRow[];
     nextPosition: number;

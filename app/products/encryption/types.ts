@@ -13,7 +13,7 @@ import type {CryptoHost} from '@typings/platform/crypto_host';
 export type SendMatrixRequest = (method: 'GET' | 'POST' | 'PUT', path: string, body?: JsonObject) => Promise<unknown>;
 
 /** Receives the other servers, if any, that have devices to which the room key cannot be sent. Rejecting cancels the encryption. */
-export type CheckUnreachableServers = (serverNames: string[]) => Promise<void>;
+type CheckUnreachableServers = (serverNames: string[]) => Promise<void>;
 
 export type EncryptionManagerOptions = {
     userId: string;
@@ -44,7 +44,7 @@ export type EncryptionManagerOptions = {
 };
 
 /** What the other features of this product build on. */
-export type EncryptionServices = {
+type EncryptionServices = {
     engine: EngineClient;
     sender: RequestSender;
     keyExchange: KeyExchange;

@@ -1,6 +1,6 @@
-export type PollKind = 'disclosed' | 'undisclosed';
+type PollKind = 'disclosed' | 'undisclosed';
 
-export type PollAnswer = {
+type PollAnswer = {
     id: string;
     text: string;
 };

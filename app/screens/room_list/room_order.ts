@@ -1,7 +1,7 @@
 import type {RoomSortOrder} from '@typings/preferences';
 import type {RoomListRow} from '@typings/rooms';
 
-export type RoomSorter = (rooms: RoomListRow[], order: RoomSortOrder, retainedRoom?: RoomListRow) => RoomListRow[];
+type RoomSorter = (rooms: RoomListRow[], order: RoomSortOrder, retainedRoom?: RoomListRow) => RoomListRow[];
 
 export function isRoomUnread(room: RoomListRow): boolean {
     return room.unreadCount > 0 || room.isMarkedUnread;

@@ -9,7 +9,7 @@ import {buildUserLink, isAllowedUrl} from './links';
 
 import type {Mention} from './types';
 
-export type RenderedMarkdown = {
+type RenderedMarkdown = {
 
     /** Unset if the text has no formatting. */
     html?: string;

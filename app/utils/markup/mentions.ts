@@ -5,7 +5,7 @@ import {getLinkedUserId} from './links';
 import type {ComposedText, Mention} from './types';
 
 /** The part of the text, from an `@` to the cursor, that a suggestion replaces. */
-export type MentionQuery = {
+type MentionQuery = {
     start: number;
     end: number;
     term: string;

@@ -2,7 +2,7 @@ import {openDB} from 'idb';
 
 const OBJECT_STORE = 'tracked_users';
 
-export type DeviceListStatus = 'current' | 'outdated';
+type DeviceListStatus = 'current' | 'outdated';
 
 /** Holds the status of each tracked user's device list. Reads are served from memory. */
 export type TrackedUserStore = {

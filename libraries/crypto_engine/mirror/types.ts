@@ -10,7 +10,7 @@
  * those in the mirror, IndexedDB is refilled from the mirror. The engine has already encrypted all secret values.
  */
 
-export type IndexSchema = {
+type IndexSchema = {
     name: string;
     keyPath: string | string[];
     unique: boolean;

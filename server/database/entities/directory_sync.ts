@@ -12,7 +12,7 @@ type ScimUserRow = {
     createdTs: number;
 };
 
-export type DirectoryGroup = {
+type DirectoryGroup = {
     groupId: string;
     issuer: string;
 

@@ -2,7 +2,7 @@ import {EntitySchema} from 'typeorm';
 
 import {referenceUser} from './accounts.ts';
 
-export type ExternalIdentity = {
+type ExternalIdentity = {
     issuer: string;
     subject: string;
     userId: string;

@@ -11,7 +11,7 @@ import type {Logger} from 'pino';
  * An EDU can arrive more than once. A `MatrixError` with a 4xx status other than 429 drops the EDU. Any other error
  * fails the transaction, so that the peer sends it again.
  */
-export type EduHandler<Content> = (origin: string, content: Content) => Promise<void>;
+type EduHandler<Content> = (origin: string, content: Content) => Promise<void>;
 
 const eduSchema = z.object({edu_type: z.string(), content: z.unknown()});
 

@@ -12,7 +12,7 @@ import type {PartnerContacts} from '#organisation/partner_contacts';
 import type {Policy} from '#organisation/policy';
 import type {Settings} from '#settings/schema';
 
-export type InboundRequest = {
+type InboundRequest = {
     method: string;
     uri: string;
     authorization?: string;

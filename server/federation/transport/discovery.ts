@@ -9,7 +9,7 @@ import type {HttpClient, HttpResponse} from '#network/http_client';
 import type {SrvRecord} from 'node:dns';
 import type {Logger} from 'pino';
 
-export type ResolvedServer = {
+type ResolvedServer = {
 
     /** The `Host` header. Its host is also the name that the certificate must have. */
     hostHeader: string;

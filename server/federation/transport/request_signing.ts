@@ -1,7 +1,7 @@
 import {encodeMembers, joinMembers, setMember} from '#rooms/protocol/canonical_json';
 import {signText, type SigningKey} from '#rooms/protocol/json_signing';
 
-export type SignableRequest = {
+type SignableRequest = {
     method: string;
     uri: string;
     origin: string;

@@ -24,7 +24,7 @@ import type {CreateRoomResponse} from '@chancery/protocol/room_api';
 
 const ROOM_ID_RANDOM_BYTES = 12;
 
-export type FailedInvite = {
+type FailedInvite = {
     userId: string;
     error: MatrixError;
 };

@@ -32,7 +32,7 @@ const childContentSchema = z.object({
 });
 
 export type RoomPreview = PublicRoom & {allowed_room_ids?: string[]; encryption?: string; room_version?: string};
-export type ChildEvent = StrippedStateEvent & {origin_server_ts: number};
+type ChildEvent = StrippedStateEvent & {origin_server_ts: number};
 export type HierarchyRoom = RoomPreview & {children_state: ChildEvent[]};
 
 /** The body of a federation `/hierarchy` response. */

@@ -37,7 +37,7 @@ import type {Logger} from 'pino';
 
 const PROFILE_UPDATE_CHUNK_SIZE = 100;
 
-export type MembershipRequest = {
+type MembershipRequest = {
     roomId: string;
     sender: string;
     target: string;

@@ -12,7 +12,7 @@ export type EventSource = {
 
 export type EventsById = ReadonlyMap<string, RoomEvent>;
 
-export type StateConflicts = {
+type StateConflicts = {
     unconflictedState: Map<string, string>;
 
     /** For each input state, the IDs of its events that are not in `unconflictedState`. */

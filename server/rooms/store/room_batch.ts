@@ -34,7 +34,7 @@ export type StateObserver = (
     reader: EventReader,
 ) => Promise<void> | void;
 
-export type RoomBatchDependencies = {
+type RoomBatchDependencies = {
     database: SqlExecutor;
     events: EventStore;
     outbox: PduOutbox;

@@ -36,7 +36,7 @@ export type StateDelta = {
     changes: StateChange[];
 };
 
-export type MemberEntry = StateEntry & {userId: string};
+type MemberEntry = StateEntry & {userId: string};
 
 export type MemberCounts = {
     joined: number;

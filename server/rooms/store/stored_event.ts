@@ -21,7 +21,7 @@ export type ClientTransaction = {
 };
 
 /** IDs in the room's `StateHistory`. */
-export type EventState = {
+type EventState = {
     before: number;
     after: number;
 };

@@ -2,7 +2,7 @@ import {Ajv2020} from 'ajv/dist/2020.js';
 
 import {loadErrorSchema, loadOperations} from './operations.ts';
 
-export type ObservedResponse = {method: string; path: string; status: number; body: unknown};
+type ObservedResponse = {method: string; path: string; status: number; body: unknown};
 
 // The schemas have OpenAPI keywords and Matrix formats that JSON Schema does not define.
 const ajv = new Ajv2020({allErrors: true, strict: false, validateFormats: false, validateSchema: false});

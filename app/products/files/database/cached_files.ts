@@ -2,7 +2,7 @@ import {VALUE_LIST} from '@database/transaction';
 
 import type {Reader, Transaction} from '@database/transaction';
 
-export type CachedFileRow = {
+type CachedFileRow = {
 
     /** In the storage directory `cache`. */
     name: string;

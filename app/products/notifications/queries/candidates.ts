@@ -7,7 +7,7 @@ import type {Reader} from '@database/transaction';
 import type {CandidateRow} from '@notifications/database/candidates';
 
 /** `is_unread` is false once the message is read or redacted, or the invite is answered or withdrawn. */
-export type OpenCandidateRow = CandidateRow & {is_unread: SqlBoolean};
+type OpenCandidateRow = CandidateRow & {is_unread: SqlBoolean};
 
 export type CandidateEventRow = EventRow & {sender_name: string};
 
