@@ -8,6 +8,6 @@ export function retryStart(runtime: Runtime): Promise<ActionResult> {
     return runAction(() => runtime.sessionManager.restore());
 }
 
-export function reconnect(session: Session): void {
+export function reconnectSession(session: Session): void {
     session.syncManager.ensureConnected();
 }

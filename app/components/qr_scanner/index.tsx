@@ -14,12 +14,12 @@ type Props = Omit<ComponentProps<typeof Viewfinder>, 'isCameraOn' | 'onCameraErr
 
 /** A full-screen scanner, open while it is mounted. It asks for the camera permission itself. */
 export default function QrScanner({children, ...props}: Props) {
-    const {request, refusal, isGranted} = usePermission('camera');
+    const {requestPermission, refusal, isGranted} = usePermission('camera');
     const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
     useEffect(() => {
-        void request();
-    }, [request]);
+        void requestPermission();
+    }, [requestPermission]);
 
     const handleCameraError = (error: unknown) => {
         logWarning('The camera failed', error);

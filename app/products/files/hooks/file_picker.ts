@@ -12,7 +12,7 @@ export type FilePicker = ReturnType<typeof useFilePicker>;
 /** `PickerFeedback` shows a refusal or failure of the result. */
 export function useFilePicker() {
     const {pickFiles} = useDependencies();
-    const {request: requestCamera, refusal} = usePermission('camera');
+    const {requestPermission: requestCamera, refusal} = usePermission('camera');
     const {run, errorMessage, clearError} = useAction((source: PickerSource) => runAction(() => pickFiles(source)));
 
     // A browser hands over to the system's camera app, which needs no permission.

@@ -24,7 +24,7 @@ export default function PermissionBanner() {
     const intl = useIntl();
     const {permissions} = useDependencies();
     const isForeground = useIsForeground();
-    const {request, refusal, isGranted} = usePermission('notifications');
+    const {requestPermission, refusal, isGranted} = usePermission('notifications');
     const [status, setStatus] = useState<NotificationPermissionStatus>('granted');
     const hasRefusal = refusal !== undefined;
 
@@ -43,7 +43,7 @@ export default function PermissionBanner() {
                 tone={status === 'denied' ? 'error' : 'info'}
                 icon='bell-off-outline'
                 message={intl.formatMessage(MESSAGES_BY_STATUS[status])}
-                action={status === 'unavailable' ? undefined : {label, onPress: () => void request()}}
+                action={status === 'unavailable' ? undefined : {label, onPress: () => void requestPermission()}}
                 testID='notifications.permission_banner'
             />
             {refusal && <PermissionDialog {...refusal} />}

@@ -25,12 +25,12 @@ type Props = {
 /** The steps of a QR login on either device. */
 export default function QrLoginFlow({title, directions, runLogin, children}: Props) {
     const intl = useIntl();
-    const {state, start, cancel} = useQrLoginState(runLogin);
+    const {state, startLogin, cancelLogin} = useQrLoginState(runLogin);
     const [isScanning, setIsScanning] = useState(false);
 
-    const startLogin = async (scannedCode?: number[]) => {
+    const startAttempt = async (scannedCode?: number[]) => {
         setIsScanning(false);
-        await start(scannedCode);
+        await startLogin(scannedCode);
     };
 
     if (state.name === 'done') {
@@ -41,7 +41,7 @@ export default function QrLoginFlow({title, directions, runLogin, children}: Pro
             <LoginStep
                 step={state}
                 scannerDirections={intl.formatMessage({id: 'qr_login.directions.scan', defaultMessage: '{directions} Then choose "Scan a QR code".'}, {directions})}
-                onCancel={cancel}
+                onCancel={cancelLogin}
             />
         );
     }
@@ -51,7 +51,7 @@ export default function QrLoginFlow({title, directions, runLogin, children}: Pro
             variant='secondary'
             icon='qrcode'
             label={intl.formatMessage(VERIFICATION_MESSAGES.showCode)}
-            onPress={startLogin}
+            onPress={startAttempt}
         />
     );
     return (
@@ -75,7 +75,7 @@ export default function QrLoginFlow({title, directions, runLogin, children}: Pro
             {isScanning && (
                 <QrScanner
                     instruction={intl.formatMessage({id: 'qr_login.directions.show', defaultMessage: '{directions} Then choose "Show a QR code".'}, {directions})}
-                    onScan={startLogin}
+                    onScan={startAttempt}
                     onClose={() => setIsScanning(false)}
                 >
                     {showCodeButton}

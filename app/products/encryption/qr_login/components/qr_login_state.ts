@@ -13,12 +13,12 @@ export function useQrLoginState(runLogin: RunQrLogin) {
     const controllerRef = useRef<AbortController>(undefined);
     useEffect(() => () => controllerRef.current?.abort(), []);
 
-    const cancel = () => {
+    const cancelLogin = () => {
         controllerRef.current?.abort();
         setState({name: 'idle'});
     };
 
-    const start = async (scannedCode?: number[]) => {
+    const startLogin = async (scannedCode?: number[]) => {
         controllerRef.current?.abort();
         controllerRef.current = new AbortController();
         const {signal} = controllerRef.current;
@@ -33,5 +33,5 @@ export function useQrLoginState(runLogin: RunQrLogin) {
         publishState(error ? {name: 'idle', errorCode: error.code} : {name: 'done'});
     };
 
-    return {state, start, cancel};
+    return {state, startLogin, cancelLogin};
 }

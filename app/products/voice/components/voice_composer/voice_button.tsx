@@ -40,7 +40,7 @@ export default function VoiceButton({mode, onRecord, onSend}: Props) {
             return;
         }
         isRequestingRef.current = true;
-        const isGranted = await microphone.request().finally(() => {
+        const isGranted = await microphone.requestPermission().finally(() => {
             isRequestingRef.current = false;
         });
         if (isGranted) {

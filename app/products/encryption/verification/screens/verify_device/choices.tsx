@@ -26,7 +26,7 @@ export default function Choices({hasOtherVerifiedDevices, onEnterRecoveryKey, on
     const recoveryKeyLabel = intl.formatMessage(VERIFICATION_MESSAGES.enterRecoveryKey);
 
     const requestScan = async () => {
-        if (await camera.request()) {
+        if (await camera.requestPermission()) {
             await run(session, 'scan_code');
         }
     };
