@@ -44,7 +44,8 @@ describe('the database', () => {
     });
 
     it('holds passwords as Argon2id hashes', async () => {
-        const [row] = await server.services.database.query('SELECT password_hash FROM users WHERE user_id = $1', [user.userId]);
+        const {userId} = await user.post('/admin/users', {username: 'hashed', password: user.password});
+        const [row] = await server.services.database.query('SELECT password_hash FROM users WHERE user_id = $1', [userId]);
 
         expect(row.password_hash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
     });

@@ -1,3 +1,6 @@
+import {randomUUID} from 'node:crypto';
+
+import {hashPassword} from '@chancery/server/accounts/passwords';
 import {parseSettings} from '@chancery/server/settings/parse_settings';
 import {startServer} from '@chancery/server/start_server';
 import {createLogger} from '@chancery/server/utils/logger';
@@ -8,7 +11,7 @@ import {claimIdleDatabase, recordInitialSnapshot, releaseDatabase} from './datab
 import {createServerEnvironment} from './environment.ts';
 import {HttpClient} from './http_client.ts';
 import {generateName} from './names.ts';
-import {getNextPassword, getPasswordHash} from './passwords.ts';
+import {hashPasswordAtMinimumCost} from './passwords.ts';
 import {startServerProcess} from './server_process.ts';
 import {logInDevice, TestUser} from './test_user.ts';
 
@@ -48,11 +51,14 @@ export class TestServer extends HttpClient {
         return this.#server.services;
     }
 
-    /** Creates an account, by default with a unique username and a random password, and signs one device in. */
+    /**
+     * Creates an account, by default with a unique username and a random password, and signs one device in.
+     * Only an explicit `password` is hashed at the shipped cost.
+     */
     async createUser(account: Partial<CreateUserBody> = {}): Promise<TestUser> {
         const {database, logins, users} = this.services;
-        const {username = generateName('user'), password = getNextPassword()} = account;
-        const passwordHash = await getPasswordHash(password);
+        const {username = generateName('user'), password = randomUUID()} = account;
+        const passwordHash = await (account.password ? hashPassword(password) : hashPasswordAtMinimumCost(password));
         const userId = await database.runTransaction((transaction) => users.insertUser(transaction, {...account, username, passwordHash}));
         const credentials = await logins.issueCredentials({userId, clientAddress: '127.0.0.1'});
         return new TestUser(this.url, {...credentials, username, password});
