@@ -1,11 +1,12 @@
 import {defineConfig} from '@playwright/test';
 
-import {getLaunchOptions} from './e2e/support/chromium';
+import {getMediaLaunchOptions} from './e2e/support/chromium';
 
-// Each device is a browser of its own, and a test ends before extra processes or fully optimised code have repaid their cost.
-const LOW_CPU_ARGUMENTS = ['--enable-features=NetworkServiceInProcess2', '--in-process-gpu', '--js-flags=--liftoff-only --no-turbofan'];
+const CAMERA_FRAMES_PER_SECOND = 5;
 
-const {executablePath, args = []} = getLaunchOptions();
+// Each device is a browser of its own, and a test ends before extra processes or optimised code have repaid their cost.
+const V8_FLAGS = '--liftoff-only --wasm-lazy-validation --no-maglev --no-turbofan --min-semi-space-size=32 --single-threaded-gc';
+const LOW_CPU_ARGUMENTS = ['--enable-features=NetworkServiceInProcess2', '--in-process-gpu', '--kiosk', `--js-flags=${V8_FLAGS}`];
 
 export default defineConfig({
     testDir: 'e2e',
@@ -13,6 +14,7 @@ export default defineConfig({
     testIgnore: 'interop/**',
     timeout: 120_000,
     expect: {timeout: 30_000},
+    fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),
     retries: process.env.CI ? 1 : 0,
 
@@ -21,7 +23,7 @@ export default defineConfig({
     reporter: 'list',
     use: {
         actionTimeout: 30_000,
-        launchOptions: {executablePath, args: [...args, ...LOW_CPU_ARGUMENTS, '--use-fake-device-for-media-stream']},
+        launchOptions: getMediaLaunchOptions(CAMERA_FRAMES_PER_SECOND, LOW_CPU_ARGUMENTS),
         locale: 'en-GB',
         screenshot: 'only-on-failure',
 

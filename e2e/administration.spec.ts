@@ -3,14 +3,15 @@ import {readFile} from 'node:fs/promises';
 import {createRoom, getState} from '@test/rooms/room_requests';
 import {V3} from '@test/server/http_client';
 
-import {openAdminConsole, openAdminRow, selectAdminTab} from './support/administration';
-import {expect, PHONE_VIEWPORT, test} from './support/fixtures';
+import {openAdminConsole, openAdminRow, selectAdminTab, test} from './support/administration';
+import {expect, PHONE_VIEWPORT} from './support/fixtures';
 import {confirmDialog} from './support/room_details';
 
-test('a deactivated user loses access and their device returns to Server select', {tag: '@check-11'}, async ({signInNewUser, server}) => {
-    const [admin, leaver] = await Promise.all([signInNewUser('Ada Admin', {viewport: PHONE_VIEWPORT}), signInNewUser('Leo Leaver')]);
+test('a deactivated user loses access and their device returns to Server select', {tag: '@check-11'}, async ({admin, signInNewUser}) => {
+    const leaver = await signInNewUser('Leo Leaver');
+    await admin.page.setViewportSize(PHONE_VIEWPORT);
     await leaver.createPrivateRoom('Payroll');
-    await openAdminConsole(server, admin);
+    await openAdminConsole(admin);
     await openAdminRow(admin, leaver.account.username);
 
     await admin.getButton('Deactivate account').click();
@@ -27,22 +28,23 @@ test('a deactivated user loses access and their device returns to Server select'
     await expect(leaver.page.getByText('This account has been deactivated. Contact your administrator.')).toBeVisible();
 });
 
-test('an administrator manages a user, a room and the policy, and exports the audit record', async ({signInNewUser, server}) => {
-    const admin = await signInNewUser('Ada Admin');
+test('an administrator manages a user, a room and the policy, and exports the audit record', async ({admin, server}) => {
     const {page} = admin;
     const password = crypto.randomUUID();
-    await openAdminConsole(server, admin);
+    await openAdminConsole(admin);
 
     await test.step('creates a user', async () => {
         await admin.getButton('New user').click();
         await admin.getField('Full name').fill('Nina Novak');
         await admin.getField('Username').fill('Nina');
+        await page.getByRole('radio', {name: /^Password/}).click();
         await admin.getField('First password').fill(password);
         await admin.getButton('Create user').click();
         await confirmDialog(admin, 'Close');
         await expect(admin.getHeading('Nina Novak')).toBeVisible();
         await admin.getButton('Back').click();
-        await expect(page.getByRole('button', {name: '@nina:chancery.test'})).toBeVisible();
+        await page.getByRole('searchbox').fill('nina');
+        await expect(page.getByRole('button', {name: '@nina:localhost'})).toBeVisible();
     });
 
     await test.step('assigns a role and shuts the room down', async () => {
@@ -64,13 +66,13 @@ test('an administrator manages a user, a room and the policy, and exports the au
     });
 
     await test.step('pastes partners into the allow-list', async () => {
+        await server.admin.put('/admin/policy', {federationAllow: []});
         await selectAdminTab(admin, 'Policy');
         await admin.getField('Server names').fill('https://Partner.invalid/,\nsupplier.invalid');
         await admin.getButton('Add to allow-list').click();
         await admin.getButton('Remove supplier.invalid').click();
         await confirmDialog(admin, 'Remove');
         expect(await server.admin.get('/admin/policy')).toMatchObject({federationAllow: ['partner.invalid']});
-        await server.admin.put('/admin/policy', {federationAllow: []});
     });
 
     await test.step('exports the matching audit entries', async () => {

@@ -1,31 +1,26 @@
 // `openApp` fails every test in which the monitor records a fault. These tests show that it records each kind.
-import {openDevice} from './support/devices';
+import {monitorContext} from './support/context_monitor';
 import {test as base, expect} from './support/fixtures';
 
 import type {Page, Worker} from '@playwright/test';
 
 type MonitoredApp = {scopes: {page: Page; worker: Worker}; faults: string[]; otherHost: string};
 
-const test = base.extend<object, {app: MonitoredApp}>({
-    app: [async ({launchOptions, server}, use) => {
-        await server.start();
-        const {app: {page}, faults} = await openDevice(server, {...launchOptions, serviceWorkers: 'block'});
-        await using context = page.context();
-        const response = await context.request.get('/app/');
-
-        const headers = {'content-type': 'text/javascript', 'content-security-policy': response.headers()['content-security-policy']};
-        await page.route('**/empty_worker.js', (route) => route.fulfill({headers, body: ''}));
-        const [worker] = await Promise.all([
-            page.waitForEvent('worker', (candidate) => candidate.url().endsWith('empty_worker.js')),
-            page.evaluateHandle(() => new Worker('empty_worker.js')),
-        ]);
+/** `app` is an empty page and an empty worker under the web client's CSP. */
+const test = base.extend<{app: MonitoredApp}>({
+    async app({context, page, server}, use) {
+        const faults = await monitorContext(context);
+        const policy = (await fetch(`${server.url}/app/`)).headers.get('content-security-policy');
+        const headers = {'content-security-policy': policy};
+        await page.route('**/empty.html', (route) => route.fulfill({headers, contentType: 'text/html', body: ''}));
+        await page.route('**/empty.js', (route) => route.fulfill({headers, contentType: 'text/javascript', body: ''}));
+        await page.goto(`${server.url}/app/empty.html`);
+        const [worker] = await Promise.all([page.waitForEvent('worker'), page.evaluateHandle(() => new Worker('empty.js'))]);
 
         // Chromium resolves every name below `localhost` to the loopback address, so this is the test's own server.
         await use({scopes: {page, worker}, faults, otherHost: `other.localhost:${new URL(server.url).port}`});
-    }, {scope: 'worker'}],
+    },
 });
-
-test.describe.configure({mode: 'default'});
 
 for (const scope of ['page', 'worker'] as const) {
     test(`records a request from a ${scope} to another host`, async ({app: {scopes, faults, otherHost}}) => {

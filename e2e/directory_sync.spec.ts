@@ -2,22 +2,24 @@ import {TestScimClient} from '@test/organisation/scim_client';
 import {createRoom} from '@test/rooms/room_requests';
 
 import {expectNoAxeViolations} from './support/accessibility';
+import {test} from './support/administration';
 import {expect, PHONE_VIEWPORT} from './support/fixtures';
 import {confirmDialog, getRow} from './support/room_details';
-import {openProviderPage, SCIM_TOKEN, test} from './support/sign_in_fixtures';
+import {SCIM_TOKEN} from './support/services';
 
-test('a linked group invites a provisioned person, and disabling them ends their access', async ({openApp, provider, server}) => {
+test('a linked group invites a provisioned person, and disabling them ends their access', async ({admin, openApp, provider, server}) => {
     const scim = new TestScimClient(server.url, SCIM_TOKEN);
     const person = provider.addUser();
     const resource = await scim.createUser({externalId: person.subject});
     await scim.createGroup([resource], 'Legal');
     const roomId = await createRoom(await server.createAccount('Alice Archer'), [], {name: 'Contracts'});
-    const [admin, employee] = await Promise.all([openApp({viewport: PHONE_VIEWPORT}), openApp()]);
-    await Promise.all([admin.signIn(server.admin), openProviderPage(employee)]);
+    const employee = await openApp();
+    await employee.openProviderPage();
     await employee.submitPassword(person);
     await employee.skipVerification();
 
-    await admin.page.goto(`/app/admin/rooms/${encodeURIComponent(roomId)}`);
+    await admin.page.setViewportSize(PHONE_VIEWPORT);
+    await admin.openPath(`admin/rooms/${encodeURIComponent(roomId)}`);
     await getRow(admin, 'Legal').click();
     await confirmDialog(admin, 'Link group');
     await expect(getRow(admin, 'Legal')).toContainText('Linked');

@@ -11,9 +11,9 @@ function getExternalTag(container: Locator): Locator {
     return container.getByText('External', {exact: true});
 }
 
-test('a supplier is invited and tagged, and an unlisted server is refused', async ({signInNewUser, openApp, partner}) => {
+test('a supplier is invited and tagged, and an unlisted server is refused', async ({borrowDevice, openApp, partner}) => {
     const [ada, supplier, ben] = await Promise.all([
-        signInNewUser('Ada Lindqvist'),
+        borrowDevice('Ada Lindqvist'),
         partner.createAccount('Ben Okafor'),
         openApp({baseURL: partner.url, viewport: PHONE_VIEWPORT}),
     ]);

@@ -1,14 +1,13 @@
 import {ENCRYPTED, readHistory} from '@test/rooms/room_requests';
 
-import {expect, PHONE_VIEWPORT} from './support/fixtures';
+import {expect, PHONE_VIEWPORT, test} from './support/fixtures';
 import {getRow} from './support/room_details';
-import {test} from './support/sign_in_fixtures';
 
 const EMAIL = 'gil+tender@supplier.example';
 
-test('a guest goes from the invitation mail to an encrypted reply', async ({openApp, signInNewUser, mailbox, server}) => {
+test('a guest goes from the invitation mail to an encrypted reply', async ({borrowDevice, openApp, mailbox, server}) => {
     await server.admin.put('/admin/policy', {guestAccess: true});
-    const [alice, guest] = await Promise.all([signInNewUser('Alice Archer'), openApp({viewport: PHONE_VIEWPORT})]);
+    const [alice, guest] = await Promise.all([borrowDevice('Alice Archer'), openApp({viewport: PHONE_VIEWPORT})]);
 
     await test.step('a member invites the guest', async () => {
         await alice.createPrivateRoom('Tender');

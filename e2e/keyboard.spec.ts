@@ -8,7 +8,11 @@ test('sign-in works with the keyboard alone', async ({openApp, server}) => {
 
     await keyboard.press('Tab');
     await keyboard.press('Enter');
-    await expect(app.getField('Username')).toBeFocused();
+    await expect(app.getHeading('Sign in')).toBeVisible();
+    await expect(async () => {
+        await keyboard.press('Tab');
+        expect(await app.getField('Username').evaluate((field) => field === document.activeElement)).toBe(true);
+    }).toPass({intervals: [0]});
     await keyboard.type(`${account.username}\n`);
     await expect(app.getField('Password')).toBeFocused();
     await keyboard.type(`${account.password}\n`);

@@ -4,18 +4,17 @@ import {sendMention, sendText} from '@test/rooms/plaintext_requests';
 import {expect, PHONE_VIEWPORT, test} from './support/fixtures';
 import {clickNotification, expectNotifications, recordNotifications} from './support/notifications';
 import {createUnencryptedRoom} from './support/rooms';
+import {toggleSetting} from './support/settings';
 import {hidePage} from './support/visibility';
 
-test('a hidden page notifies of messages, counts them in its title and opens their room', async ({server, signInNewUser}) => {
-    const [ada, ben] = await Promise.all([server.createAccount('Ada'), signInNewUser('Ben', {permissions: ['notifications']})]);
+test('a hidden page notifies of messages, counts them in its title and opens their room', async ({borrowDevice, server}) => {
+    const [ada, ben] = await Promise.all([server.createAccount('Ada'), borrowDevice('Ben', {permissions: ['notifications']})]);
     const roomId = await createUnencryptedRoom(ada, 'Budget', [ben.account]);
-    await ben.page.getByRole('tab', {name: 'Settings'}).click();
-    await ben.page.getByRole('switch', {name: 'Mentions'}).click();
-    await ben.page.getByRole('tab', {name: 'Chats'}).click();
+    await toggleSetting(ben, 'Mentions');
     await sendText(ben.account, roomId, 'Joined');
     await expect(ben.getRoomRow('Budget')).toContainText('Joined');
     await recordNotifications(ben.page);
-    await hidePage(ben.page);
+    const showPage = await hidePage(ben.page);
 
     await test.step('a message appears, and clears when another device reads it', async () => {
         await sendMention(ada, roomId, ben.account);
@@ -33,13 +32,15 @@ test('a hidden page notifies of messages, counts them in its title and opens the
         await expectNotifications(ben.page, [{title: 'Budget', body: 'Ada: One more figure'}]);
 
         await clickNotification(ben.page);
-        await ben.page.bringToFront();
+        await showPage();
         await expect(ben.getMessage('One more figure')).toBeVisible();
     });
+
+    await toggleSetting(ben, 'Mentions');
 });
 
-test('Settings explains denied notifications', async ({signInNewUser}) => {
-    const ada = await signInNewUser('Ada', {permissions: [], viewport: PHONE_VIEWPORT});
+test('Settings explains denied notifications', async ({borrowDevice}) => {
+    const ada = await borrowDevice('Ada', {permissions: [], viewport: PHONE_VIEWPORT});
     await ada.page.getByRole('tab', {name: 'Settings'}).click();
     await expect(ada.page.getByRole('alert').getByText('Notifications are blocked')).toBeVisible();
 
@@ -47,4 +48,5 @@ test('Settings explains denied notifications', async ({signInNewUser}) => {
     await ada.getButton('Settings').click();
 
     await expect(ada.page.getByText('Allow Notifications.')).toBeVisible();
+    await ada.page.keyboard.press('Escape');
 });

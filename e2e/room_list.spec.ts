@@ -2,6 +2,7 @@ import {sendMention} from '@test/rooms/plaintext_requests';
 
 import {expect, PHONE_VIEWPORT, test} from './support/fixtures';
 import {createUnencryptedRoom, sendPlaintext} from './support/rooms';
+import {toggleSetting} from './support/settings';
 
 import type {AppPage} from './support/app_page';
 
@@ -20,13 +21,17 @@ async function selectMenuItem({page}: AppPage, name: string): Promise<void> {
 /** Headless Chromium reports every page as visible. */
 async function setPageHidden({page}: AppPage, isHidden: boolean): Promise<void> {
     await page.evaluate((value) => {
-        Object.defineProperty(document, 'hidden', {value, configurable: true});
+        if (value) {
+            Object.defineProperty(document, 'hidden', {value, configurable: true});
+        } else {
+            delete document.hidden;
+        }
         document.dispatchEvent(new Event('visibilitychange'));
     }, isHidden);
 }
 
-test('two people see each other type and read', async ({borrowDevice, signInNewUser}) => {
-    const [alice, bob] = await Promise.all([borrowDevice('Alice Archer'), signInNewUser('Bob Baker')]);
+test('two people see each other type and read', async ({borrowDevice}) => {
+    const [alice, bob] = await Promise.all([borrowDevice('Alice Archer'), borrowDevice('Bob Baker')]);
     const receipt = alice.getButton('Read by Bob Baker');
     const readReceiptOffset = async (text: string) => (await receipt.boundingBox()).y - (await alice.getMessage(text).boundingBox()).y;
     await alice.createPrivateRoom('Budget', [bob.account]);
@@ -60,10 +65,12 @@ test('two people see each other type and read', async ({borrowDevice, signInNewU
         await alice.sendMessage('third');
         expect(await readReceiptOffset('second')).toBeLessThan(0);
     });
+
+    await toggleSetting(bob, 'Private receipts');
 });
 
-test('reading on one device clears the other, also after a reload', async ({signInNewUser, openApp, server}) => {
-    const [alice, phone] = await Promise.all([signInNewUser('Alice Archer'), openApp({viewport: PHONE_VIEWPORT})]);
+test('reading on one device clears the other, also after a reload', async ({borrowDevice, openApp, server}) => {
+    const [alice, phone] = await Promise.all([borrowDevice('Alice Archer'), openApp({viewport: PHONE_VIEWPORT})]);
     const bob = await server.createAccount('Bob Baker');
     const roomId = await createUnencryptedRoom(bob, 'Budget', [alice.account]);
     await sendMention(bob, roomId, alice.account);

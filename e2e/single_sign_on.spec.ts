@@ -6,13 +6,12 @@ import {authenticateAtProvider} from '@test/sign_in/test_provider';
 
 import {expectNoAxeViolations} from './support/accessibility';
 import {AppPage} from './support/app_page';
-import {expect, PHONE_VIEWPORT} from './support/fixtures';
-import {openProviderPage, test} from './support/sign_in_fixtures';
+import {expect, PHONE_VIEWPORT, test} from './support/fixtures';
 
 test('SSO from a fresh install shows the verification prompt and an empty room list', {tag: '@check-01'}, async ({openApp, provider}) => {
     const app = await openApp({viewport: PHONE_VIEWPORT});
 
-    await openProviderPage(app);
+    await app.openProviderPage();
     await app.submitPassword(provider.addUser());
 
     await expect(app.getHeading('Verify this device')).toBeVisible();
@@ -36,7 +35,7 @@ test('a provider that is down can be retried', async ({openApp, provider}) => {
 
 test('going back from the provider explains that the sign-in was cancelled', async ({openApp}) => {
     const app = await openApp();
-    await openProviderPage(app);
+    await app.openProviderPage();
 
     await app.page.goBack();
 
@@ -45,7 +44,7 @@ test('going back from the provider explains that the sign-in was cancelled', asy
 
 test('a refused account is told so and can return to Sign-in', async ({openApp, provider}) => {
     const app = await openApp();
-    await openProviderPage(app);
+    await app.openProviderPage();
 
     await app.submitPassword(provider.addUser({claims: {groups: []}}));
 
@@ -58,7 +57,7 @@ test('a refused account is told so and can return to Sign-in', async ({openApp, 
 test("a link with another person's login token does not sign in", async ({openApp, provider, server}) => {
     const appVisit = await authenticateAtProvider(new CookieBrowser(), buildLoginUrl(server, 'staff'), provider.addUser());
     const app = await openApp();
-    await openProviderPage(app);
+    await app.openProviderPage();
 
     await app.page.goto(`/app/sign-in?state=${randomUUID()}&loginToken=${readQueryParameters(appVisit).loginToken}`);
 
@@ -69,7 +68,7 @@ test('an SSO account signs another device out by authenticating in a second wind
     const user = provider.addUser();
     await redeemLoginToken(server, await authenticateAtProvider(new CookieBrowser(), buildLoginUrl(server, 'staff'), user));
     const app = await openApp();
-    await openProviderPage(app);
+    await app.openProviderPage();
     await app.submitPassword(user);
     await app.skipVerification();
     await app.page.getByRole('tab', {name: 'Settings'}).click();

@@ -52,15 +52,14 @@ test('a reload keeps the session, the open room and the keys', async ({borrowDev
     await expect.poll(() => bob.readMessages()).toEqual(['before', 'after']);
 });
 
-test('the access token is not stored in plaintext', async ({openApp, server}) => {
-    const [app, account] = await Promise.all([openApp(), server.createAccount('Alice Archer')]);
-    const loginRequest = app.page.waitForRequest((request) => request.url().endsWith('/login') && request.method() === 'POST');
+test('the access token is not stored in plaintext', async ({borrowDevice}) => {
+    const alice = await borrowDevice('Alice Archer');
+    const [request] = await Promise.all([alice.page.waitForRequest('**/rooms'), alice.createPrivateRoom('Notes')]);
+    const [, accessToken] = request.headers().authorization.split(' ');
 
-    await app.signIn(account);
-
-    const loginResponse = await (await loginRequest).response();
-    const {access_token: accessToken} = await loginResponse.json();
-    expect([await readStoredText(app.page), ...await readIndexedDbRecords(app.page)].join().includes(accessToken)).toBe(false);
+    await expect(async () => {
+        expect([await readStoredText(alice.page), ...await readIndexedDbRecords(alice.page)].join().includes(accessToken)).toBe(false);
+    }).toPass();
 });
 
 test('signing out leaves no message, account or key in storage', async ({signInNewUser}) => {

@@ -34,8 +34,8 @@ async function decodeAudio(bytes: number[]): Promise<{durationMs: number; peak: 
     return {durationMs: Math.round(audio.duration * 1_000), peak: audio.getChannelData(0).reduce((peak, sample) => Math.max(peak, sample))};
 }
 
-test('explains a denied microphone and links to Settings', {tag: '@check-12'}, async ({signInNewUser}) => {
-    const ada = await signInNewUser('Ada', {permissions: [], viewport: PHONE_VIEWPORT});
+test('explains a denied microphone and links to Settings', {tag: '@check-12'}, async ({borrowDevice}) => {
+    const ada = await borrowDevice('Ada', {permissions: [], viewport: PHONE_VIEWPORT});
     await ada.createPrivateRoom('Survey');
 
     await ada.getButton('Record voice message').click();
@@ -45,6 +45,7 @@ test('explains a denied microphone and links to Settings', {tag: '@check-12'}, a
     await dialog.getByRole('button', {name: 'Settings'}).click();
     await expect(dialog).toContainText('Allow Microphone, then try again');
     await expect(ada.page.getByRole('timer', {includeHidden: true})).toHaveCount(0);
+    await ada.page.keyboard.press('Escape');
 });
 
 test('records, reviews and sends a message that the recipient plays', async ({borrowDevice}) => {

@@ -32,8 +32,8 @@ test('with reduced motion, a sheet appears without sliding', async ({signInNewUs
     expect(await visibleTops.evaluate((tops) => [...tops])).toHaveLength(1);
 });
 
-test('a new message is announced, unless its sender is ignored', async ({server, signInNewUser}) => {
-    const [alice, bob] = await Promise.all([signInNewUser('Alice Archer'), server.createAccount('Bob Baker')]);
+test('a new message is announced, unless its sender is ignored', async ({borrowDevice, server}) => {
+    const [alice, bob] = await Promise.all([borrowDevice('Alice Archer'), server.createAccount('Bob Baker')]);
     const roomId = await createUnencryptedRoom(bob, 'Canteen', [alice.account]);
     await alice.openRoom('Canteen');
     await alice.sendMessage('What is for lunch?');

@@ -1,8 +1,7 @@
 import {HOME_TAB_PATHS, MAIN_STACK_PATHS, SIGN_IN_PATHS} from '@screens/navigation/screen_paths';
 
 import {expectNoAxeViolations} from '../support/accessibility';
-import {DESKTOP_VIEWPORT, expect, PHONE_VIEWPORT} from '../support/fixtures';
-import {test} from '../support/sign_in_fixtures';
+import {DESKTOP_VIEWPORT, expect, PHONE_VIEWPORT, test} from '../support/fixtures';
 
 import {visitEveryScreen, visitVerification, waitUntilLoaded} from './tour';
 
@@ -15,8 +14,6 @@ function listUnvisitedPaths(visitedPaths: string[]): string[] {
         return !visitedPaths.some((visitedPath) => pattern.test(visitedPath));
     });
 }
-
-test.describe.configure({mode: 'parallel'});
 
 for (const [viewport, colorScheme] of [[PHONE_VIEWPORT, 'light'], [DESKTOP_VIEWPORT, 'dark']] as const) {
     test(`every screen passes axe at width ${viewport.width} in the ${colorScheme} theme`, async ({openApp, server}) => {
@@ -33,8 +30,8 @@ for (const [viewport, colorScheme] of [[PHONE_VIEWPORT, 'light'], [DESKTOP_VIEWP
     });
 }
 
-test('the verification of a second device passes axe in both themes', async ({openApp, signInNewUser}) => {
-    const [firstDevice, app] = await Promise.all([signInNewUser('Alice Archer'), openApp({viewport: PHONE_VIEWPORT})]);
+test('the verification of a second device passes axe in both themes', async ({borrowDevice, openApp}) => {
+    const [firstDevice, app] = await Promise.all([borrowDevice('Alice Archer'), openApp({viewport: PHONE_VIEWPORT})]);
 
     await visitVerification(app, firstDevice, (name) => test.step(name, async () => {
         for (const colorScheme of ['light', 'dark'] as const) {

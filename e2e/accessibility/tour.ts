@@ -57,14 +57,6 @@ const OVERLAYS_BY_SCREEN: Record<string, Record<string, OpenOverlay>> = {
     AdminUser: {deactivation: pressButton('Deactivate account')},
 };
 
-/** Navigates as the browser's Forward button does, which is much quicker than loading the page. */
-async function openPath({page}: AppPage, path: string): Promise<void> {
-    await page.evaluate((url) => {
-        history.pushState(null, '', url);
-        dispatchEvent(new PopStateEvent('popstate'));
-    }, `/app/${path}`);
-}
-
 export async function waitUntilLoaded({page}: AppPage): Promise<void> {
     await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
     await expect(page.locator('[role=progressbar]:visible')).toHaveCount(0);
@@ -121,18 +113,18 @@ async function visitPaths(app: AppPage, {roomId, knockRoomId, invitedRoomId, mem
         'Admin, audit': 'admin/audit',
     };
     for (const [name, path] of Object.entries(paths)) {
-        await openPath(app, path.replace(':roomId', roomId).replace(':userId', member.userId));
+        await app.openPath(path.replace(':roomId', roomId).replace(':userId', member.userId));
         await inspect(name);
         await visitOverlays(app, name, inspect);
     }
 }
 
 async function visitSearchResults(app: AppPage, inspect: Inspect): Promise<void> {
-    await openPath(app, MAIN_STACK_PATHS.Search);
+    await app.openPath(MAIN_STACK_PATHS.Search);
     await app.page.getByRole('searchbox', {name: 'Search messages'}).fill('sign');
     await expect(app.page.getByTestId('search.hit')).toBeVisible();
     await inspect('Search, results');
-    await openPath(app, MAIN_STACK_PATHS.NewDirectMessage);
+    await app.openPath(MAIN_STACK_PATHS.NewDirectMessage);
     await app.getField('Search people').fill('Feather');
     await expect(app.page.getByTestId('new_direct_message.screen').getByText('Maximiliane').first()).toBeVisible();
     await inspect('NewDirectMessage, results');
@@ -140,7 +132,7 @@ async function visitSearchResults(app: AppPage, inspect: Inspect): Promise<void>
 
 async function visitCall(app: AppPage, {knockRoomId, member}: SampleRooms, inspect: Inspect): Promise<void> {
     const sendRingHint = (action: string) => sendEvent(member, knockRoomId, ENCRYPTED, {[RING_HINT_KEY]: {call_id: 'call', action}});
-    await openPath(app, `rooms/${knockRoomId}`);
+    await app.openPath(`rooms/${knockRoomId}`);
     await sendRingHint('start');
     await expect(app.getButton('Answer')).toBeVisible();
     await inspect('Call, ring');
@@ -159,7 +151,7 @@ async function visitCall(app: AppPage, {knockRoomId, member}: SampleRooms, inspe
 }
 
 async function visitVoiceRecording(app: AppPage, {roomId}: SampleRooms, inspect: Inspect): Promise<void> {
-    await openPath(app, `rooms/${roomId}`);
+    await app.openPath(`rooms/${roomId}`);
     await app.getButton('Record voice message').click();
     await expect(app.page.getByRole('timer', {name: /[1-9]/})).toBeVisible();
     await inspect('Room, recording');

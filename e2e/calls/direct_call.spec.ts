@@ -3,10 +3,10 @@ import {expect, PHONE_VIEWPORT} from '../support/fixtures';
 import {createEncryptedRoom, getTile, openRoomWithMembers, test} from './support/fixtures';
 import {expectIncomingMedia, MEDIA_PERMISSIONS} from './support/media';
 
-test('the controls of a call work, and the call goes on while a room is open', async ({signInParticipant}) => {
+test('the controls of a call work, and the call goes on while a room is open', async ({borrowParticipant}) => {
     const [ada, ben] = await Promise.all([
-        signInParticipant('Ada', {permissions: []}),
-        signInParticipant('Ben', {viewport: PHONE_VIEWPORT}),
+        borrowParticipant('Ada', {permissions: []}),
+        borrowParticipant('Ben', {viewport: PHONE_VIEWPORT}),
     ]);
     await createEncryptedRoom('Budget', ada.account, ben.account);
     await Promise.all([ada, ben].map((app) => openRoomWithMembers(app, 'Budget', 2)));

@@ -23,16 +23,16 @@ function isTonePlaying(page: Page): Promise<boolean> {
     return page.evaluate(() => window.tone?.context.state === 'running' && window.tone.buffer.getChannelData(0).some(Boolean));
 }
 
-test('a call rings a hidden page, and answering it connects encrypted media', {tag: '@check-10'}, async ({server, signInParticipant}) => {
+test('a call rings a hidden page, and answering it connects encrypted media', {tag: '@check-10'}, async ({server, borrowParticipant}) => {
     const [ada, ben] = await Promise.all([
-        signInParticipant('Ada'),
-        signInParticipant('Ben', {permissions: [...MEDIA_PERMISSIONS, 'notifications']}),
+        borrowParticipant('Ada'),
+        borrowParticipant('Ben', {permissions: [...MEDIA_PERMISSIONS, 'notifications']}),
     ]);
     await createEncryptedRoom('Budget', ada.account, ben.account);
     await openRoomWithMembers(ada, 'Budget', 2);
     await recordTones(ben.page);
     await recordNotifications(ben.page);
-    await hidePage(ben.page);
+    const showPage = await hidePage(ben.page);
 
     await test.step('the hidden page rings and shows a notification', async () => {
         await ada.getButton('Video call').click();
@@ -43,7 +43,7 @@ test('a call rings a hidden page, and answering it connects encrypted media', {t
 
     await test.step('answering opens the call screen, with video and sound on both sides', async () => {
         await clickNotification(ben.page);
-        await ben.page.bringToFront();
+        await showPage();
         await expect(ben.getHeading('Budget')).toBeVisible();
         await ben.getButton('Answer').click();
         await expect(getTile(ben, 'Ada').locator('video')).toBeVisible();

@@ -4,9 +4,9 @@ import {createEncryptedRoom, getTile, openRoomWithMembers, test} from './support
 import {expectIncomingMedia} from './support/media';
 import {startSdkInPage} from './support/sdk_page';
 
-test('calls connect with matrix-js-sdk in both directions', async ({browser, server, signInParticipant}) => {
+test('calls connect with matrix-js-sdk in both directions', async ({browser, server, borrowParticipant}) => {
     await using sdkContext = await browser.newContext({bypassCSP: true});
-    const [ada, benAccount, sdkPage] = await Promise.all([signInParticipant('Ada'), server.createAccount('Ben'), sdkContext.newPage()]);
+    const [ada, benAccount, sdkPage] = await Promise.all([borrowParticipant('Ada'), server.createAccount('Ben'), sdkContext.newPage()]);
     await startSdkInPage(sdkPage, server.url, benAccount);
     const roomId = await createEncryptedRoom('Tender', ada.account, benAccount);
     await openRoomWithMembers(ada, 'Tender', 2);

@@ -1,11 +1,11 @@
-import {test as baseTest, type BrowserContext} from '@playwright/test';
-
 import {createInProcessCryptoHost} from '@test/crypto/in_process_host';
 import {createEncryptedRoom, TestDevice} from '@test/crypto/test_device';
-import {startTestServer, type TestServer} from '@test/server/test_server';
+
+import {test as base} from '../support/fixtures';
 
 import type {HostHarness} from './harness';
 import type {EncryptedEvent} from '@chancery/crypto-engine/types';
+import type {BrowserContext} from '@playwright/test';
 
 type Fixtures<Harness> = {
     harness: Harness;
@@ -17,29 +17,21 @@ type Fixtures<Harness> = {
     sendEvents: (eventCount: number) => Promise<EncryptedEvent[]>;
 };
 
-const serverTest = baseTest.extend<object, {server: TestServer}>({
-    server: [async ({browserName: _browserName}, use) => {
-        const server = await startTestServer();
-        await use(server);
-        await server.stop();
-    }, {scope: 'worker'}],
-});
-
 export function createHostTest<Harness extends HostHarness>(createHarness: (context: BrowserContext) => Promise<Harness>) {
-    return serverTest.extend<Fixtures<Harness>>({
+    return base.extend<Fixtures<Harness>>({
         harness: async ({context}, use) => {
             const harness = await createHarness(context);
             await use(harness);
             await harness.close();
         },
         device: async ({server, harness}, use) => {
-            const device = new TestDevice(await server.createUser(), harness.host);
+            const device = new TestDevice(await server.createAccount('Recipient'), harness.host);
             await device.start();
             await use(device);
             await device.manager.close();
         },
         sendEvents: ({server, device}, use) => use(async (eventCount) => {
-            const sender = new TestDevice(await server.createUser(), createInProcessCryptoHost());
+            const sender = new TestDevice(await server.createAccount('Sender'), createInProcessCryptoHost());
             const room = await createEncryptedRoom(sender.user, [device.user]);
             const events = [];
             while (events.length < eventCount) {

@@ -34,8 +34,8 @@ const test = callTest.extend({
     }, {scope: 'worker'}],
 });
 
-test('a video call connects through coturn alone', async ({signInParticipant}) => {
-    const [ada, ben] = await Promise.all([signInParticipant('Ada'), signInParticipant('Ben')]);
+test('a video call connects through coturn alone', async ({borrowParticipant}) => {
+    const [ada, ben] = await Promise.all([borrowParticipant('Ada'), borrowParticipant('Ben')]);
     await createEncryptedRoom('Budget', ada.account, ben.account);
     await openRoomWithMembers(ada, 'Budget', 2);
 

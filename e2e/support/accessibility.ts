@@ -1,10 +1,17 @@
-import {AxeBuilder} from '@axe-core/playwright';
+import {readFile} from 'node:fs/promises';
+import {createRequire} from 'node:module';
+
 import {expect, type Page} from '@playwright/test';
 
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const AXE_SCRIPT_PATH = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
+const AXE_OPTIONS = {resultTypes: ['violations'], runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']};
 
 export async function expectNoAxeViolations(page: Page): Promise<void> {
-    // The app has no frames, so axe does not need the extra page in which it would merge their results.
-    const {violations} = await new AxeBuilder({page}).setLegacyMode().options({resultTypes: ['violations']}).withTags(WCAG_TAGS).analyze();
+    // Evaluating axe costs more than running it, so each document gets it once.
+    if (await page.evaluate(() => !window.axe)) {
+        await page.evaluate(await readFile(AXE_SCRIPT_PATH, 'utf8'));
+    }
+
+    const violations = await page.evaluate(async (options) => (await window.axe.run(options)).violations, AXE_OPTIONS);
     expect.soft(violations.flatMap(({id, nodes}) => nodes.map((node) => `${id}: ${node.html}`))).toEqual([]);
 }

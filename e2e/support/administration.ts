@@ -1,10 +1,19 @@
-import type {AppPage} from './app_page';
-import type {SignedInApp} from './fixtures';
-import type {Homeserver} from './homeserver';
+import {test as base, type SignedInApp} from './fixtures';
 
-/** Makes the account an administrator and opens the console from Settings. */
-export async function openAdminConsole(server: Homeserver, app: SignedInApp): Promise<void> {
-    await server.admin.put(`/admin/users/${app.account.userId}/admin`, {admin: true});
+import type {AppPage} from './app_page';
+
+/** `admin` is a borrowed device whose account is an administrator for the duration of the test. */
+export const test = base.extend<{admin: SignedInApp}>({
+    async admin({borrowDevice, server}, use) {
+        const app = await borrowDevice('Ada Admin');
+        const path = `/admin/users/${app.account.userId}/admin`;
+        await server.admin.put(path, {admin: true});
+        await use(app);
+        await server.admin.put(path, {admin: false});
+    },
+});
+
+export async function openAdminConsole(app: AppPage): Promise<void> {
     await app.page.getByRole('tab', {name: 'Settings'}).click();
     await app.getButton('Admin console').click();
 }

@@ -67,6 +67,13 @@ export class AppPage {
         await this.getButton('Sign in').click();
     }
 
+    /** Starts on Server select, and resolves on the identity provider's login page. */
+    async openProviderPage(): Promise<void> {
+        await this.getButton('Continue').click();
+        await this.getButton('Continue with Staff account').click();
+        await expect(this.getHeading('Staff account')).toBeVisible();
+    }
+
     /** Leaves the Verify device screen, which follows the sign-in of every new device. */
     async skipVerification(): Promise<void> {
         await this.getButton('Skip').click();
@@ -86,6 +93,14 @@ export class AppPage {
         await this.getButton('Sign out').click();
         await this.page.getByRole('dialog').getByRole('button', {name: 'Sign out'}).click();
         await expect(this.getField('Server name or user ID')).toBeVisible();
+    }
+
+    /** Navigates as the browser's Forward button does, which is much quicker than loading the page. */
+    async openPath(path: string): Promise<void> {
+        await this.page.evaluate((url) => {
+            history.pushState(null, '', url);
+            dispatchEvent(new PopStateEvent('popstate'));
+        }, `/app/${path}`);
     }
 
     async selectPlusMenuItem(name: string): Promise<void> {

@@ -48,7 +48,7 @@ async function leaveAllRooms(account: Account): Promise<void> {
     }
 }
 
-/** Brings a used device back to an empty room list. It navigates through the History API, because a reload restarts the crypto engine. */
+/** Brings a used device back to an empty room list, without a reload, which would restart the crypto engine. */
 export async function resetDevice(app: SignedInApp, displayName: string, {viewport, permissions}: ResetOptions = {}): Promise<void> {
     const {account, page} = app;
     await page.unrouteAll({behavior: 'ignoreErrors'});
@@ -58,10 +58,7 @@ export async function resetDevice(app: SignedInApp, displayName: string, {viewpo
     }
 
     await page.mouse.move(0, 0);
-    await page.evaluate(() => {
-        history.pushState(null, '', '/app/chats');
-        dispatchEvent(new PopStateEvent('popstate'));
-    });
+    await app.openPath('chats');
     await leaveAllRooms(account);
     await account.put(`${V3}/profile/${account.userId}/displayname`, {displayname: displayName});
     account.displayName = displayName;

@@ -1,10 +1,9 @@
-import {test as base, expect} from '@playwright/test';
+import {expect} from '@playwright/test';
 
 import {openDevice, resetDevice, signInFirstDevice, type Device, type DeviceOptions, type ResetOptions, type SignedInApp} from './devices';
-import {Homeserver} from './homeserver';
+import {test as base} from './services';
 
 import type {AppPage} from './app_page';
-import type {Environment} from '@test/server/server_process';
 
 type TestFixtures = {
 
@@ -21,27 +20,7 @@ type TestFixtures = {
     borrowDevice: (displayName: string, options?: ResetOptions) => Promise<SignedInApp>;
 };
 
-type WorkerFixtures = {
-
-    /** Additional server settings, for `test.use`. */
-    serverEnvironment: Environment;
-    server: Homeserver;
-    idleDevices: Array<Device<SignedInApp>>;
-};
-
-export const test = base.extend<TestFixtures, WorkerFixtures>({
-    serverEnvironment: [{}, {scope: 'worker', option: true}],
-
-    server: [async ({serverEnvironment}, use) => {
-        const server = new Homeserver();
-        try {
-            await server.setUp(serverEnvironment);
-            await use(server);
-        } finally {
-            await server.tearDown();
-        }
-    }, {scope: 'worker'}],
-
+export const test = base.extend<TestFixtures, {idleDevices: Array<Device<SignedInApp>>}>({
     idleDevices: [async ({server: _server}, use) => {
         const devices: Array<Device<SignedInApp>> = [];
         await use(devices);

@@ -2,30 +2,32 @@ import {V3} from '@test/server/http_client';
 
 import {test as base, type SignedInApp} from '../../support/fixtures';
 
-import {getMediaLaunchOptions, limitCaptureLoad, MEDIA_PERMISSIONS, recordPeerConnections} from './media';
+import {limitCaptureLoad, MEDIA_PERMISSIONS, recordPeerConnections, restoreCapture} from './media';
 
 import type {AppPage} from '../../support/app_page';
-import type {BrowserContextOptions, Locator} from '@playwright/test';
+import type {ResetOptions} from '../../support/devices';
+import type {Locator} from '@playwright/test';
 import type {TestUser} from '@test/server/test_user';
 
 type CallFixtures = {
 
-    /** Like `signInNewUser`, on a device that may use its camera and microphone and whose connections are recorded. */
-    signInParticipant: (displayName: string, options?: BrowserContextOptions) => Promise<SignedInApp>;
+    /** Like `borrowDevice`, for a device that may use its camera and microphone and whose connections are recorded. */
+    borrowParticipant: (displayName: string, options?: ResetOptions) => Promise<SignedInApp>;
 };
 
-export const FRAMES_PER_SECOND = 5;
-
 export const test = base.extend<CallFixtures>({
-    launchOptions: [getMediaLaunchOptions(FRAMES_PER_SECOND), {scope: 'worker'}],
+    async borrowParticipant({borrowDevice}, use) {
+        const apps: SignedInApp[] = [];
 
-    async signInParticipant({signInNewUser}, use) {
         await use(async (displayName, options) => {
-            const app = await signInNewUser(displayName, {permissions: MEDIA_PERMISSIONS, ...options});
+            const app = await borrowDevice(displayName, {permissions: MEDIA_PERMISSIONS, ...options});
             await recordPeerConnections(app.page);
             await limitCaptureLoad(app.page);
+            apps.push(app);
             return app;
         });
+
+        await Promise.all(apps.map(({page}) => restoreCapture(page)));
     },
 });
 

@@ -1,6 +1,4 @@
-import {expect, type LaunchOptions, type Page} from '@playwright/test';
-
-import {getLaunchOptions} from '../../support/chromium';
+import {expect, type Page} from '@playwright/test';
 
 type MediaExpectation = {
     peerCount?: number;
@@ -12,21 +10,12 @@ const TIMEOUT_PER_PEER_MS = 30_000;
 
 export const MEDIA_PERMISSIONS = ['camera', 'microphone'];
 
-/** Gives Chromium a microphone that beeps and two cameras, and lets peers connect over loopback. */
-export function getMediaLaunchOptions(framesPerSecond: number, extraArgs: string[] = []): LaunchOptions {
-    const {executablePath, args} = getLaunchOptions();
-    const mediaArgs = [
-        `--use-fake-device-for-media-stream=fps=${framesPerSecond},device-count=2`,
-        '--allow-loopback-in-peer-connection',
-    ];
-    return {executablePath, args: [...args, ...mediaArgs, ...extraArgs]};
-}
-
 /** Collects the page's future peer connections in `window.peerConnections`. */
 export function recordPeerConnections(page: Page): Promise<void> {
     return page.evaluate(() => {
         window.peerConnections = [];
-        window.RTCPeerConnection = new Proxy(RTCPeerConnection, {
+        window.NativePeerConnection ??= RTCPeerConnection;
+        window.RTCPeerConnection = new Proxy(window.NativePeerConnection, {
             construct(Connection, constructorArguments) {
                 window.peerConnections.push(new Connection(...constructorArguments));
                 return window.peerConnections.at(-1);
@@ -44,6 +33,11 @@ export function limitCaptureLoad(page: Page): Promise<void> {
             return getUserMedia({audio: audio && rawAudio, video: video && {...video, width: 320, height: 240}});
         };
     });
+}
+
+/** Undoes `limitCaptureLoad`. */
+export function restoreCapture(page: Page): Promise<boolean> {
+    return page.evaluate(() => delete navigator.mediaDevices.getUserMedia);
 }
 
 function readConnectionStats(page: Page) {
