@@ -9,7 +9,7 @@ async function openForm() {
         socketServer.pushUpdate(buildRoomUpdate([buildState('m.room.name', {name})]));
         return {roomId: ROOM_ID};
     });
-    routes.set('/rooms', postRoom);
+    routes.set('/rooms', (body) => postRoom(body));
     routes.set('/user_directory/search', () => ({results: [{user_id: OTHER_USER_ID, display_name: 'Ben Okafor'}]}));
     await pressControl('New conversation');
     await pressControl('New room', 'menuitem');
