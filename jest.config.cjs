@@ -15,6 +15,7 @@ const ES_MODULE_PACKAGES = [
     'htmlparser2',
     'intl-messageformat',
     'matrix-js-sdk',
+    'qr/',
     'react-intl',
     'react-native',
     'standard-navigation',

@@ -19,7 +19,7 @@ function captureFrame(video: HTMLVideoElement, canvas: HTMLCanvasElement): Image
 }
 
 async function scanUntilAborted(video: HTMLVideoElement, signal: AbortSignal, onScan: QrCameraProps['onScan']): Promise<void> {
-    const {default: decodeQrCode} = await import('jsqr');
+    const {decodeQrCode} = await import('./qr_decoder');
     const canvas = document.createElement('canvas');
     const stream = await navigator.mediaDevices.getUserMedia(CONSTRAINTS);
     try {
@@ -27,9 +27,9 @@ async function scanUntilAborted(video: HTMLVideoElement, signal: AbortSignal, on
         await video.play();
         while (!signal.aborted) {
             const frame = captureFrame(video, canvas);
-            const code = frame && decodeQrCode(frame.data, frame.width, frame.height, {inversionAttempts: 'dontInvert'});
-            if (code?.binaryData.length) {
-                onScan(code.binaryData);
+            const code = frame && decodeQrCode({format: 'RGBA', data: frame.data, width: frame.width, height: frame.height});
+            if (code) {
+                onScan(code);
             }
             await waitForTimeout(SCAN_INTERVAL_MS, signal);
         }
