@@ -50,6 +50,10 @@ it('the English iOS catalogue equals the usage descriptions in app.json', () => 
     expect(CATALOGUE_READERS.ios(DEFAULT_LANGUAGE)).toEqual(Object.fromEntries(descriptions));
 });
 
+it('the German app catalogue has a soft hyphen in each word of 15 letters or more, so that it wraps with large text', () => {
+    expect(Object.values(CATALOGUE_READERS.app('de')).join(' ').match(/\p{L}\p{Ll}{14,}/gu)).toBeNull();
+});
+
 describe.each(Object.entries(CATALOGUE_READERS))('the %s catalogue', (_name, readCatalogue) => {
     const english = readCatalogue(DEFAULT_LANGUAGE);
 

@@ -26,14 +26,29 @@ export const policySchema = z.object({
 /** The body of `PUT /admin/policy`. An omitted field keeps its value. */
 export const policyUpdateSchema = z.strictObject(policySchema.shape).partial();
 
+const partnerErrorKindSchema = z.enum([
+    'unknown_host',
+    'blocked_address',
+    'certificate',
+    'unreachable',
+    'outage',
+    'unauthorized',
+    'forbidden',
+    'refused',
+]);
+
 /** An item of `GET /admin/policy/partners`. A contact is a successful request in either direction. */
 export const partnerStatusSchema = z.object({
     serverName: z.string(),
     lastContactTs: z.number().nullable(),
     lastErrorTs: z.number().nullable(),
     lastError: z.string().nullable(),
+
+    /** Null without an error, and for one that an older release recorded. */
+    lastErrorKind: partnerErrorKindSchema.nullable().default(null),
 });
 
 export type OrganisationPolicy = z.output<typeof policySchema>;
 export type PolicyUpdate = z.output<typeof policyUpdateSchema>;
+export type PartnerErrorKind = z.output<typeof partnerErrorKindSchema>;
 export type PartnerStatus = z.output<typeof partnerStatusSchema>;

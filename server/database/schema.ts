@@ -32,6 +32,7 @@ import {CreateRateLimits1799500400000} from './migrations/1799500400000_create_r
 import {AddRestoreMarker1799500900000} from './migrations/1799500900000_add_restore_marker.ts';
 import {CreateSearchIndex1799530000000} from './migrations/1799530000000_create_search_index.ts';
 import {IndexMemberServers1799530010000} from './migrations/1799530010000_index_member_servers.ts';
+import {AddPartnerErrorKind1799610000000} from './migrations/1799610000000_add_partner_error_kind.ts';
 
 export const ENTITIES = [
     ...ACCOUNT_ENTITIES,
@@ -71,4 +72,5 @@ export const MIGRATIONS = [
     AddRestoreMarker1799500900000,
     CreateSearchIndex1799530000000,
     IndexMemberServers1799530010000,
+    AddPartnerErrorKind1799610000000,
 ];

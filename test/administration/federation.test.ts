@@ -49,7 +49,8 @@ test('the last error says that the partner does not allow contact', async ({onTe
     await setAllowList(partner, []);
     onTestFinished(() => setAllowList(partner, [server]));
 
-    expect(await readStatusAfterRequest(partner.serverName)).toMatchObject({lastError: expect.stringContaining('does not allow contact')});
+    expect(await readStatusAfterRequest(partner.serverName)).
+        toMatchObject({lastErrorKind: 'forbidden', lastError: expect.stringContaining('does not allow contact')});
 });
 
 test('the last error says that a partner is unreachable', async ({onTestFinished}) => {
@@ -57,5 +58,6 @@ test('the last error says that a partner is unreachable', async ({onTestFinished
     await setAllowList(server, [{serverName}]);
     onTestFinished(() => setAllowList(server, [partner]));
 
-    expect(await readStatusAfterRequest(serverName)).toMatchObject({lastContactTs: null, lastError: expect.stringMatching(/^Cannot reach/)});
+    expect(await readStatusAfterRequest(serverName)).
+        toMatchObject({lastContactTs: null, lastErrorKind: 'unreachable', lastError: expect.stringMatching(/^Cannot reach/)});
 });

@@ -77,6 +77,25 @@ it('names an invalid server name', async () => {
     expect(await screen.findByText(/“\*\.test” isn't a server name/)).toBeOnTheScreen();
 });
 
+it("explains a partner's last error without the server's text", async () => {
+    const {routes} = await openConsole();
+    const status = {serverName: 'partner.test', lastContactTs: null, lastErrorTs: 1, lastError: 'ENOTFOUND', lastErrorKind: 'unknown_host'};
+    routes.set('/admin/policy', () => ({federationAllow: [status.serverName], guestAccess: false}));
+    routes.set('/partners', () => ({partners: [status]}));
+    await pressControl('Policy', 'tab');
+
+    expect(await screen.findByText(/: No server has this name. Check its spelling.$/)).toBeOnTheScreen();
+});
+
+it('names the role of a power level in the audit log', async () => {
+    const {routes} = await openConsole();
+    const subjects = {actorId: null, userId: USER.userId, roomId: null, roomName: null};
+    routes.set('/admin/audit', () => ({items: [{id: 1, ts: 0, source: 'scim', action: 'power_level_changed', detail: '50', ...subjects}]}));
+    await pressControl('Audit', 'tab');
+
+    expect(await screen.findByText('New role: Moderator (level 50)')).toBeOnTheScreen();
+});
+
 it('passes the audit export to the file exporter', async () => {
     const {routes, fileExporter} = await openConsole();
     routes.set('/admin/audit', () => ({items: []}));

@@ -70,6 +70,7 @@ const FederationContactEntity = new EntitySchema<PartnerStatus>({
         lastContactTs: {name: 'last_contact_ts', type: 'bigint', nullable: true},
         lastErrorTs: {name: 'last_error_ts', type: 'bigint', nullable: true},
         lastError: {name: 'last_error', type: 'text', nullable: true},
+        lastErrorKind: {name: 'last_error_kind', type: 'text', nullable: true},
     },
 });
 

@@ -2,6 +2,10 @@ import {z} from 'zod';
 
 import {MatrixError} from '@chancery/protocol/errors';
 
+import {classifyConnectionError, classifyRefusal} from './error_kinds.ts';
+
+import type {PartnerErrorKind} from '@chancery/protocol/policy_api';
+
 const MAX_REMOTE_MESSAGE_LENGTH = 300;
 
 /** The refusals that mean the same to our client. Any other, such as a 401, would be mistaken for a fault of its own request. */
@@ -26,9 +30,12 @@ const errorBodySchema = z.looseObject({errcode: z.string(), error: z.string().op
 export class FederationError extends MatrixError {}
 
 export class ServerUnreachableError extends FederationError {
+    readonly kind: PartnerErrorKind;
+
     constructor(serverName: string, cause: unknown) {
         super(502, 'M_CONNECTION_FAILED', `Cannot reach ${serverName}`);
         this.cause = cause;
+        this.kind = classifyConnectionError(cause);
     }
 }
 
@@ -39,6 +46,7 @@ export class InvalidResponseError extends FederationError {
 }
 
 export class RemoteRefusalError extends FederationError {
+    readonly kind: PartnerErrorKind;
     readonly remoteStatus: number;
 
     /** Undefined if the response was not a Matrix error, as from a reverse proxy. */
@@ -50,6 +58,7 @@ export class RemoteRefusalError extends FederationError {
         const errcode = body && FORWARDED_STATUSES.has(body.errcode) ? body.errcode : defaultErrcode;
         const reason = (body?.error ?? `HTTP ${remoteStatus}`).slice(0, MAX_REMOTE_MESSAGE_LENGTH);
         super(FORWARDED_STATUSES.get(errcode) ?? 502, errcode, `${serverName} refused the request: ${reason}`);
+        this.kind = classifyRefusal(remoteStatus);
         this.remoteStatus = remoteStatus;
         this.remoteBody = body;
     }
@@ -58,7 +67,7 @@ export class RemoteRefusalError extends FederationError {
 /** Whether `error` means that a server is down or overloaded, as opposed to having answered. */
 export function isOutageError(error: unknown): boolean {
     if (error instanceof RemoteRefusalError) {
-        return error.remoteStatus >= 500 || error.remoteStatus === 429;
+        return error.kind === 'outage';
     }
     return error instanceof ServerUnreachableError;
 }

@@ -6,6 +6,7 @@ import Text from '@components/text';
 import {createStylesHook} from '@context/theme';
 import {sanitizeLabel} from '@utils/untrusted_text';
 
+import {formatAuditDetail} from './detail_text';
 import {ACTION_MESSAGES, SOURCE_MESSAGES} from './messages';
 
 import type {AuditEntry} from '@chancery/protocol/audit_api';
@@ -19,7 +20,8 @@ const useStyles = createStylesHook((theme) => ({
 export default function EntryRow({entry: {ts, source, actorId, action, userId, roomId, roomName, detail}}: {entry: AuditEntry}) {
     const intl = useIntl();
     const styles = useStyles();
-    const subjects = [userId, roomName ?? roomId, detail].flatMap((field) => sanitizeLabel(field, MAX_FIELD_LENGTH) ?? []);
+    const subjects = [userId, roomName ?? roomId].flatMap((field) => sanitizeLabel(field, MAX_FIELD_LENGTH) ?? []);
+    const detailLabel = sanitizeLabel(detail, MAX_FIELD_LENGTH);
 
     return (
         <View
@@ -29,6 +31,7 @@ export default function EntryRow({entry: {ts, source, actorId, action, userId, r
         >
             <Text color='headerText'>{intl.formatMessage(ACTION_MESSAGES[action])}</Text>
             {subjects.length > 0 && <Text variant='secondary'>{subjects.join(' · ')}</Text>}
+            {detailLabel !== undefined && <Text variant='secondary'>{formatAuditDetail(intl, action, detailLabel)}</Text>}
             <Text
                 variant='caption'
                 color='secondaryText'
