@@ -10,7 +10,7 @@ import type {Reader, RoomKey} from '@database/transaction';
 import type {LiveQuery} from '@typings/live_query';
 import type {SessionContext} from '@typings/session';
 
-type RoomSuccessor = {roomId: string; viaServerNames: string[]};
+export type RoomSuccessor = {roomId: string; viaServerNames: string[]};
 
 async function readSuccessor(reader: Reader, roomId: string): Promise<RoomSuccessor | undefined> {
     const tombstone = await readStateRow(reader, roomId, EventType.Tombstone);

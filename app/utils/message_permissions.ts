@@ -11,6 +11,10 @@ export function canTargetMessage({content, sendStatus}: MessageItem): boolean {
     return content.kind !== 'redacted' && sendStatus.state !== 'failed';
 }
 
+export function canSendMessages(levels: PowerLevels, userId: string, isEncrypted: boolean): boolean {
+    return getUserLevel(levels, userId) >= getRequiredLevel(levels, isEncrypted ? EventType.Encrypted : EventType.Message, false);
+}
+
 export function canPinMessages(levels: PowerLevels, userId: string): boolean {
     return getUserLevel(levels, userId) >= MODERATOR_LEVEL && canSendState(levels, userId, EventType.PinnedEvents);
 }

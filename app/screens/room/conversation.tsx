@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useStore} from 'zustand';
 
 import {closeRoom, openRoom} from '@actions/local/timeline';
@@ -7,11 +7,16 @@ import LoadingState from '@components/loading_state';
 import {useSession} from '@context/session';
 import IdentityNotice from '@encryption/identities/components/identity_notice';
 import FilePreviewHost from '@files/screens/file_preview/host';
+import {useLiveQuery} from '@hooks/live_query';
+import {observeRoomSettings} from '@queries/room_settings';
+import {observeRoomSuccessor} from '@queries/room_successor';
+import {canSendMessages} from '@utils/message_permissions';
 
 import Composer from './composer';
 import MessageActionsProvider from './message_actions/provider';
 import PinnedBanner from './pinned_banner';
 import TypingIndicator from './presence/typing_indicator';
+import ReadOnlyBar from './read_only_bar';
 import TimelineList from './timeline';
 import {useLiveTimeline} from './timeline/live_timeline';
 
@@ -26,6 +31,10 @@ export default function Conversation({room}: Props) {
     const session = useSession();
     const timeline = useLiveTimeline(roomId);
     const isRoomOpen = useStore(session.store, (state) => state.timelineWindows.has(roomId));
+    const {data: successor} = useLiveQuery(useMemo(() => observeRoomSuccessor(session, roomId), [session, roomId]));
+    const {data: settings} = useLiveQuery(useMemo(() => observeRoomSettings(session, roomId), [session, roomId]));
+    const isPermitted = !settings || canSendMessages(settings.powerLevels, session.account.userId, room.isEncrypted);
+    const hasComposer = isPermitted && !successor;
 
     // A previous screen for this room unmounts only after its exit animation, and can close the room after this one opened it.
     useEffect(() => {
@@ -43,6 +52,7 @@ export default function Conversation({room}: Props) {
                     <MessageActionsProvider
                         roomId={roomId}
                         items={timeline.items}
+                        hasComposer={hasComposer}
                     >
                         <TimelineList
                             room={room}
@@ -53,7 +63,7 @@ export default function Conversation({room}: Props) {
             ) : <LoadingState />}
             <TypingIndicator roomId={roomId} />
             <IdentityNotice roomId={roomId} />
-            <Composer room={room} />
+            {hasComposer ? <Composer room={room} /> : <ReadOnlyBar successor={successor} />}
         </KeyboardScreen>
     );
 }

@@ -1,4 +1,4 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 
 import {CryptoHostError} from '@chancery/crypto-engine/port';
 import {MatrixError} from '@chancery/protocol/errors';
@@ -96,6 +96,23 @@ it('explains that encryption is unavailable without WebAssembly', async () => {
     await openRoom([], {cryptoHost});
 
     expect(await screen.findByText(/Lockdown Mode/)).toBeOnTheScreen();
+});
+
+it('replaces the composer of a replaced room with a link to its successor', async () => {
+    await openRoom([buildState('m.room.tombstone', {replacement_room: '!new:example.test'})]);
+
+    expect(await screen.findByRole('button', {name: 'Go to new room'})).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+it('offers no reply to a member who may not send messages', async () => {
+    await openRoom([buildState('m.room.power_levels', {events_default: 50}), buildText('hello')]);
+    await screen.findByText('You can read this room, but not write in it.');
+
+    await userEvent.longPress(await screen.findByText('hello'));
+
+    expect(await screen.findByText('Copy')).toBeOnTheScreen();
+    expect(screen.queryByText('Reply')).toBeNull();
 });
 
 it('keeps the room open beside the list when the window widens', async () => {

@@ -18,7 +18,6 @@ import InvitePreview from './invite_preview';
 import PendingRequest from './pending_request';
 import RequestsBanner from './requests_banner';
 import RoomHeader from './room_header';
-import SuccessorBanner from './successor_banner';
 import UnavailableRoom from './unavailable_room';
 
 import type {MainScreenProps} from '@typings/navigation';
@@ -93,7 +92,6 @@ export default function Room({navigation, route}: MainScreenProps<'Room'>) {
             {!isWide && <StatusBanners />}
             {room?.membership === 'join' && <GroupCallBanner roomId={roomId} />}
             {room?.membership === 'join' && <RequestsBanner roomId={roomId} />}
-            {room?.membership === 'join' && <SuccessorBanner roomId={roomId} />}
             {renderContent()}
         </View>
     );

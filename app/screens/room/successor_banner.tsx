@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
 
@@ -7,12 +6,12 @@ import {joinSuccessor} from '@actions/remote/rooms';
 import Banner from '@components/banner';
 import {useSession} from '@context/session';
 import {useAction} from '@hooks/action';
-import {useLiveQuery} from '@hooks/live_query';
 import {useOpenScreen} from '@hooks/open_screen';
-import {observeRoomSuccessor} from '@queries/room_successor';
+
+import type {RoomSuccessor} from '@queries/room_successor';
 
 type Props = {
-    roomId: string;
+    successor: RoomSuccessor;
 };
 
 const MESSAGES = defineMessages({
@@ -22,19 +21,15 @@ const MESSAGES = defineMessages({
 });
 
 const styles = StyleSheet.create({
-    banner: {marginHorizontal: 8, marginTop: 8},
+    banner: {margin: 8},
 });
 
-export default function SuccessorBanner({roomId}: Props) {
+export default function SuccessorBanner({successor}: Props) {
     const intl = useIntl();
     const session = useSession();
     const navigation = useNavigation();
     const openScreen = useOpenScreen();
     const {run, isPending, errorMessage} = useAction(joinSuccessor);
-    const {data: successor} = useLiveQuery(useMemo(() => observeRoomSuccessor(session, roomId), [session, roomId]));
-    if (!successor) {
-        return null;
-    }
 
     const openSuccessor = async () => {
         const {error} = await run(session, successor);

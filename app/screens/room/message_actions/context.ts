@@ -6,6 +6,9 @@ import type {MenuPosition} from '@hooks/menu_anchor';
 export type MessageOverlay = {kind: 'menu'; position: MenuPosition} | {kind: 'emoji_picker' | 'reactions' | 'redaction'};
 
 export type MessageActions = {
+
+    /** `startReply` and `startEdit` have no effect without a composer. */
+    hasComposer: boolean;
     openOverlay: (messageId: string, overlay: MessageOverlay) => void;
     startReply: (messageId: string) => void;
     startEdit: (messageId: string) => void;

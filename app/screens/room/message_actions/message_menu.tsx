@@ -45,8 +45,8 @@ export default function MessageMenu({roomId, message, actions, position, onClose
     );
     const items = [
         permissions.canReact && buildItem('react', 'emoticon-plus-outline', () => actions.openOverlay(key, {kind: 'emoji_picker'})),
-        permissions.canReply && buildItem('reply', 'reply-outline', () => actions.startReply(key)),
-        permissions.canEdit && buildItem('edit', 'pencil-outline', () => actions.startEdit(key)),
+        actions.hasComposer && permissions.canReply && buildItem('reply', 'reply-outline', () => actions.startReply(key)),
+        actions.hasComposer && permissions.canEdit && buildItem('edit', 'pencil-outline', () => actions.startEdit(key)),
         permissions.canCopy && buildItem('copy', 'content-copy', () => void setStringAsync(formatMessageContent(intl, content, sender))),
         permissions.canPin && !isPinned && buildItem('pin', 'pin-outline', () => actions.setPinned(key, true)),
         permissions.canPin && isPinned && buildItem('unpin', 'pin-off-outline', () => actions.setPinned(key, false)),

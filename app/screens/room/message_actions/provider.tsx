@@ -15,11 +15,12 @@ import type {TimelineItem} from '@typings/timeline';
 type Props = {
     roomId: string;
     items: TimelineItem[];
+    hasComposer: boolean;
     children: ReactNode;
 };
 
 /** Owns the menu and the dialogs of all messages, because the list recycles its rows. */
-export default function MessageActionsProvider({roomId, items, children}: Props) {
+export default function MessageActionsProvider({roomId, items, hasComposer, children}: Props) {
     const session = useSession();
     const [overlay, setOverlay] = useState<MessageOverlay & {messageId: string}>();
     const {run: runReactionChange, ...reactionChange} = useAction(toggleReaction);
@@ -28,12 +29,13 @@ export default function MessageActionsProvider({roomId, items, children}: Props)
     const failedChange = reactionChange.errorMessage === undefined ? pinChange : reactionChange;
 
     const actions = useMemo<MessageActions>(() => ({
+        hasComposer,
         openOverlay: (messageId, nextOverlay) => setOverlay({...nextOverlay, messageId}),
         startReply: (messageId) => setComposerTarget(session, roomId, {mode: 'reply', messageId}),
         startEdit: (messageId) => setComposerTarget(session, roomId, {mode: 'edit', messageId}),
         toggleReaction: (messageId, emoji) => void runReactionChange(session, roomId, messageId, emoji),
         setPinned: (messageId, isPinned) => void runPinChange(session, roomId, {messageId, isPinned}),
-    }), [session, roomId, runReactionChange, runPinChange]);
+    }), [session, roomId, hasComposer, runReactionChange, runPinChange]);
 
     return (
         <MessageActionsContext value={actions}>

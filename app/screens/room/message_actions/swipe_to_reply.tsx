@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
 
 /** The swipe goes to the left, because a swipe to the right navigates back on iOS. */
 export default function SwipeToReply({message, children}: Props) {
-    const {startReply} = useMessageActions();
+    const {hasComposer, startReply} = useMessageActions();
     const distance = useSharedValue(0);
     const rowStyle = useAnimatedStyle(() => ({transform: [{translateX: -distance.get()}]}));
     const iconStyle = useAnimatedStyle(() => ({opacity: Math.min(distance.get() / REPLY_DISTANCE, 1)}));
@@ -39,7 +39,7 @@ export default function SwipeToReply({message, children}: Props) {
     };
 
     const gesture = usePanGesture({
-        enabled: canTargetMessage(message),
+        enabled: hasComposer && canTargetMessage(message),
         activeOffsetX: -ACTIVATION_DISTANCE,
         failOffsetX: ACTIVATION_DISTANCE,
         failOffsetY: [-MAX_VERTICAL_DISTANCE, MAX_VERTICAL_DISTANCE],

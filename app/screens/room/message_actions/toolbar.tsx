@@ -29,14 +29,14 @@ const styles = StyleSheet.create({
 /** Appears beside a bubble under the pointer and on keyboard focus. */
 export default function MessageToolbar({message, isHovered}: Props) {
     const intl = useIntl();
-    const {openOverlay, startReply} = useMessageActions();
+    const {hasComposer, openOverlay, startReply} = useMessageActions();
     const {width} = useWindowDimensions();
     const menuButtonRef = useRef<ViewInstance>(null);
     const [isFocused, setIsFocused] = useState(false);
 
     return (
         <View style={[styles.toolbar, message.isOwn ? styles.ownToolbar : styles.otherToolbar, !isHovered && !isFocused && styles.hidden]}>
-            {isHovered && width >= MIN_WIDTH_FOR_SHORTCUTS && canTargetMessage(message) && (
+            {isHovered && width >= MIN_WIDTH_FOR_SHORTCUTS && hasComposer && canTargetMessage(message) && (
                 <>
                     <IconButton
                         icon='emoticon-plus-outline'
