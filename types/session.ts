@@ -13,7 +13,7 @@ import type {Homeserver} from '@typings/accounts';
 import type {Draft} from '@typings/drafts';
 import type {Device} from '@typings/platform/device';
 import type {ReauthenticationPrompt} from '@typings/reauthentication';
-import type {ComposerTarget, JumpRequest, TimelineWindow, UnsavedMessage} from '@typings/timeline';
+import type {ComposerTarget, JumpRequest, Person, TimelineWindow, UnsavedMessage} from '@typings/timeline';
 import type {ErrorCode} from '@utils/errors';
 import type {VoiceServices} from '@voice/types';
 import type {StoreApi} from 'zustand/vanilla';
@@ -27,7 +27,16 @@ export type Account = {
 /** `connecting` means that no attempt has failed yet. After a failure, the state stays `offline` during further attempts. */
 type ConnectionState = 'connecting' | 'online' | 'offline';
 
-export type SessionState = {
+/** What the server last reported about the account, in this run or an earlier one. A field is unset until it has been fetched. */
+export type AccountDetails = {
+    profile?: Person;
+    isAdmin?: boolean;
+
+    /** True if the server stores the account's password. */
+    canChangePassword?: boolean;
+};
+
+export type SessionState = AccountDetails & {
     connectionState: ConnectionState;
 
     /** True once a sync response has been stored, in this run or an earlier one. */
@@ -38,9 +47,6 @@ export type SessionState = {
 
     /** True if this run of the app created the device by signing in. */
     isNewDevice?: boolean;
-
-    /** The server's admin flag. Unset until it has been fetched. */
-    isAdmin?: boolean;
 
     /** The verification in progress, or its result until that is closed. */
     verification?: VerificationFlow;

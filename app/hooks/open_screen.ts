@@ -3,7 +3,10 @@ import {use, useCallback} from 'react';
 
 import type {MainStackParams} from '@typings/navigation';
 
-/** Returns a function that opens a screen directly above Home, in place of any other screens. If it is there already, it stays. */
+/**
+ * Returns a function that opens a screen directly above Home, in place of any other screens. If it is there already, it stays.
+ * Opening `Home` closes all other screens.
+ */
 export function useOpenScreen() {
     const container = use(NavigationContainerRefContext);
 
@@ -12,8 +15,9 @@ export function useOpenScreen() {
         if (container && state) {
             const [, openRoute] = state.routes;
             const isOpen = openRoute?.name === name && JSON.stringify(openRoute.params) === JSON.stringify(params);
-            const routes = [...state.routes.slice(0, 1), isOpen ? openRoute : {name, params}];
-            container.dispatch({...CommonActions.reset({...state, index: 1, routes}), target: state.key});
+            const stackedRoutes = name === 'Home' ? [] : [isOpen ? openRoute : {name, params}];
+            const routes = [...state.routes.slice(0, 1), ...stackedRoutes];
+            container.dispatch({...CommonActions.reset({...state, index: routes.length - 1, routes}), target: state.key});
         }
     }, [container]);
 }

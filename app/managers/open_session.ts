@@ -1,5 +1,6 @@
 import {CallManager} from '@calls/call_manager';
 import {createRestClient} from '@client/rest/client';
+import {readAccountDetails} from '@database/account_details';
 import {openDatabase} from '@database/database';
 import {requeueEvents} from '@database/writers/send_queue';
 import {startIdentityMonitor} from '@encryption/identities/identity_monitor';
@@ -16,6 +17,7 @@ import {createSessionStore} from '@store/session_store';
 import {toAppError} from '@utils/errors';
 import {createVoiceServices} from '@voice/managers/voice_services';
 
+import {startAccountDetailsWriter} from './account_details_writer';
 import {DecryptionManager} from './decryption_manager';
 import {startDirectRoomPublisher} from './direct_room_publisher';
 import {startIdleCompaction} from './idle_compaction';
@@ -92,6 +94,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
     const {userId, deviceId, server: {baseUrl}} = account;
     const database = await openDatabase(sqlite);
     const token = await recoverDatabase(database);
+    const store = createSessionStore(token !== undefined, await database.read(readAccountDetails));
 
     const controller = new AbortController();
     const {signal} = controller;
@@ -108,7 +111,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
         onRequestsSent: () => verification.refreshActiveFlow(),
         onBackgroundError: (error) => logBackgroundFailure('A key request', error),
     });
-    const session: SessionContext = {account, client, database, device, encryption, signal, store: createSessionStore(token !== undefined)};
+    const session: SessionContext = {account, client, database, device, encryption, signal, store};
 
     const keyInbox = startKeyInbox(session);
     const decryptionManager = new DecryptionManager(session, keyInbox);
@@ -121,6 +124,7 @@ export async function openSession({dependencies, account, accessToken, storeKey,
     const files = createFileServices(session, dependencies.files);
     const voice = createVoiceServices({...session, files}, calls, dependencies.voice);
 
+    startAccountDetailsWriter(session);
     startReadState(session);
     startSearchIndexer(session);
     startEncryption(session);

@@ -38,18 +38,3 @@ export function observeOwnMembershipChange(session: SessionContext, roomId: stri
         },
     });
 }
-
-/** The account's display name in any one of its joined rooms. Unlike the profile, it is available offline. */
-export function observeOwnMemberName(session: SessionContext): LiveQuery<string | undefined> {
-    return new DatabaseQuery(session, {
-        tables: ['members'],
-        load: async (reader) => {
-            const row = await reader.queryFirst<{display_name: string}>(`
-                SELECT display_name FROM members
-                WHERE room_id IN (SELECT room_id FROM rooms WHERE membership = 'join') AND user_id = ? AND display_name IS NOT NULL
-                LIMIT 1
-            `, session.account.userId);
-            return row?.display_name;
-        },
-    });
-}

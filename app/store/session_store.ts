@@ -1,11 +1,11 @@
 import {createStore} from 'zustand/vanilla';
 
-import type {SessionState} from '@typings/session';
+import type {AccountDetails, SessionState} from '@typings/session';
 import type {TimelineWindow} from '@typings/timeline';
 import type {StoreApi} from 'zustand/vanilla';
 
-export function createSessionStore(isInitialSyncDone: boolean): StoreApi<SessionState> {
-    return createStore<SessionState>(() => ({connectionState: 'connecting', isInitialSyncDone, timelineWindows: new Map()}));
+export function createSessionStore(isInitialSyncDone: boolean, details: AccountDetails): StoreApi<SessionState> {
+    return createStore<SessionState>(() => ({...details, connectionState: 'connecting', isInitialSyncDone, timelineWindows: new Map()}));
 }
 
 /** Returns the current time in the homeserver's clock. */

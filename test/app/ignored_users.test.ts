@@ -2,12 +2,13 @@ import {expect, test} from 'vitest';
 
 import {EventType} from '@chancery/protocol/events';
 import {storeAllRelations} from '@database/writers/timeline';
+import {observeIgnoredPeople} from '@queries/ignored_users';
 import {observeSearchResults} from '@search/queries/results';
 
 import {buildReaction} from './relation_fixtures';
 import {readQuery} from './results';
 import {startScriptedApp} from './scripted_app';
-import {buildEvent, buildRoomUpdate, buildText, OTHER_USER_ID, OWN_USER_ID, ROOM_ID} from './sync_fixtures';
+import {buildEvent, buildMember, buildRoomUpdate, buildText, OTHER_USER_ID, OWN_USER_ID, ROOM_ID} from './sync_fixtures';
 
 const COLLEAGUE = {sender: '@cy:example.test'};
 
@@ -76,6 +77,15 @@ test("an ignored user's invite is not listed", async () => {
     }}});
 
     expect(await app.readRoomList()).toMatchObject([{roomId: '!listed'}, {roomId: ROOM_ID}]);
+});
+
+test('ignored people have their display name from a room, or else their user ID', async () => {
+    const {app, deliverUpdate} = await startScriptedApp();
+    await deliverUpdate(buildRoomUpdate([buildMember(OTHER_USER_ID, 'Ben Baker')]));
+
+    await deliverUpdate(buildIgnoreList(OTHER_USER_ID, COLLEAGUE.sender));
+
+    expect(await readQuery(observeIgnoredPeople(app.session))).toMatchObject([{displayName: 'Ben Baker'}, {displayName: COLLEAGUE.sender}]);
 });
 
 test('the messages return once the user is no longer ignored', async () => {

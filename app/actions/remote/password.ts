@@ -7,8 +7,12 @@ import type {PasswordChange} from '@client/rest/credentials';
 import type {SessionContext} from '@typings/session';
 import type {ActionResult} from '@utils/errors';
 
-export function fetchCanChangePassword({client}: SessionContext): Promise<ActionResult<boolean>> {
-    return runAction(() => getCanChangePassword(client));
+export function refreshCanChangePassword({client, store}: SessionContext): Promise<ActionResult<boolean>> {
+    return runAction(async () => {
+        const canChangePassword = await getCanChangePassword(client);
+        store.setState({canChangePassword});
+        return canChangePassword;
+    });
 }
 
 export function changePassword(session: SessionContext, change: PasswordChange): Promise<ActionResult> {

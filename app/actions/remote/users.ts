@@ -45,6 +45,14 @@ export function fetchProfile({client}: SessionContext, userId: string): Promise<
     return runAction(async () => await getProfile(client, userId) ?? {userId, displayName: userId});
 }
 
+export async function refreshOwnProfile(session: SessionContext): Promise<ActionResult<Person>> {
+    const result = await fetchProfile(session, session.account.userId);
+    if (!result.error) {
+        session.store.setState({profile: result.data});
+    }
+    return result;
+}
+
 export function changeDisplayName({account, client}: SessionContext, displayName: string): Promise<ActionResult> {
     return runAction(() => putDisplayName(client, account.userId, displayName));
 }

@@ -7,11 +7,12 @@ import calls from './006_calls';
 import notifications from './007_notifications';
 import voiceDrafts from './008_voice_drafts';
 import compaction from './009_compaction';
+import accountDetails from './010_account_details';
 
 import type {SqliteConnection} from '@typings/platform/sqlite';
 
 /** Append only. `PRAGMA user_version` holds the number of migrations that a database has had. */
-const MIGRATIONS = [initialSchema, readState, drafts, search, files, calls, notifications, voiceDrafts, compaction];
+const MIGRATIONS = [initialSchema, readState, drafts, search, files, calls, notifications, voiceDrafts, compaction, accountDetails];
 
 export async function applyMigrations(connection: SqliteConnection): Promise<void> {
     const [row] = await connection.executeQuery<{user_version: number}>('PRAGMA user_version', []);

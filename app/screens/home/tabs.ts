@@ -2,12 +2,15 @@ import {defineMessage, type MessageDescriptor} from 'react-intl';
 
 import RoomList from '@screens/room_list';
 import Settings from '@screens/settings';
+import GeneralPane from '@screens/settings/general_pane';
+
+import NoOpenRoom from './no_open_room';
 
 import type {IconName} from '@components/icon';
 import type {HomeTabParams} from '@typings/navigation';
 import type {ComponentType} from 'react';
 
-export type HomeTab = {
+type HomeTab = {
     name: keyof HomeTabParams;
     label: MessageDescriptor;
     icon: IconName;
@@ -15,7 +18,7 @@ export type HomeTab = {
     Content: ComponentType<{openRoomId?: string}>;
 
     /** Shown beside the sidebar while no screen is open. */
-    hint: MessageDescriptor;
+    DefaultPane: ComponentType;
 };
 
 export const HOME_TABS: [HomeTab, ...HomeTab[]] = [
@@ -25,7 +28,7 @@ export const HOME_TABS: [HomeTab, ...HomeTab[]] = [
         icon: 'message-text-outline',
         activeIcon: 'message-text',
         Content: RoomList,
-        hint: defineMessage({id: 'home.chats.hint', defaultMessage: 'Choose a conversation, or start one with the plus button.'}),
+        DefaultPane: NoOpenRoom,
     },
     {
         name: 'Settings',
@@ -33,7 +36,7 @@ export const HOME_TABS: [HomeTab, ...HomeTab[]] = [
         icon: 'cog-outline',
         activeIcon: 'cog',
         Content: Settings,
-        hint: defineMessage({id: 'home.settings.hint', defaultMessage: 'Your account and settings are in the sidebar.'}),
+        DefaultPane: GeneralPane,
     },
 ];
 

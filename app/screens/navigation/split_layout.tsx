@@ -7,6 +7,7 @@ import {View} from 'react-native';
 import ErrorBoundary from '@components/error_boundary';
 import {SIDEBAR_WIDTH} from '@constants/layout';
 import {useContainerScale} from '@context/font_scale';
+import {OpenScreenNameContext} from '@context/open_screen_name';
 import {createStylesHook} from '@context/theme';
 import {useIsWideLayout} from '@hooks/wide_layout';
 import TabBar from '@screens/home/tab_bar';
@@ -39,7 +40,9 @@ export default function SplitLayout({state, onSelectTab, children}: Props) {
         <View style={styles.panes}>
             {isWide && (
                 <View style={[styles.sidebar, {width: sidebarWidth}]}>
-                    <ErrorBoundary key={tab.name}><tab.Content openRoomId={openRoomId} /></ErrorBoundary>
+                    <OpenScreenNameContext value={openRoute?.name ?? 'Home'}>
+                        <ErrorBoundary key={tab.name}><tab.Content openRoomId={openRoomId} /></ErrorBoundary>
+                    </OpenScreenNameContext>
                     <TabBar
                         activeName={tab.name}
                         onSelect={onSelectTab}

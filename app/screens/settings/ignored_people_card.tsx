@@ -1,14 +1,13 @@
 import {useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
 
-import {parseUserId} from '@chancery/protocol/identifiers';
 import Card from '@components/card';
-import Icon from '@components/icon';
-import IgnoreDialog, {getIgnoreMessages} from '@components/ignore_dialog';
-import PersonRow from '@components/person_row';
+import IgnoreDialog from '@components/ignore_dialog';
 import {useSession} from '@context/session';
 import {useLiveQuery} from '@hooks/live_query';
-import {observeIgnoredUserIds} from '@queries/ignored_users';
+import {observeIgnoredPeople} from '@queries/ignored_users';
+
+import IgnoredPersonRow from './ignored_person_row';
 
 import type {Person} from '@typings/timeline';
 
@@ -17,24 +16,16 @@ export default function IgnoredPeopleCard() {
     const intl = useIntl();
     const session = useSession();
     const [selectedPerson, setSelectedPerson] = useState<Person>();
-    const {data: userIds = []} = useLiveQuery(useMemo(() => observeIgnoredUserIds(session), [session]));
-    const people = userIds.map((userId) => ({userId, displayName: parseUserId(userId)?.localpart ?? userId}));
+    const {data: people = []} = useLiveQuery(useMemo(() => observeIgnoredPeople(session), [session]));
     return (
         <>
             {people.length > 0 && (
                 <Card title={intl.formatMessage({id: 'settings.ignored_people', defaultMessage: 'Ignored people'})}>
                     {people.map((person) => (
-                        <PersonRow
+                        <IgnoredPersonRow
                             key={person.userId}
-                            role='button'
                             person={person}
-                            trailing={(
-                                <Icon
-                                    name='close'
-                                    label={intl.formatMessage(getIgnoreMessages(false).action)}
-                                />
-                            )}
-                            onPress={() => setSelectedPerson(person)}
+                            onSelect={setSelectedPerson}
                         />
                     ))}
                 </Card>

@@ -2,7 +2,7 @@ import {useAdminFlag} from '@admin/hooks/admin_flag';
 
 import {useCanChangePassword, useOwnProfile} from './account_queries';
 
-/** Mounted once. It keeps the queries that decide the rows of Settings cached, so that the list does not shift when it opens. */
+/** Mounted once. It fetches what decides the rows of Settings, so that the list is complete when it opens, also offline. */
 export default function SettingsPreloader() {
     useOwnProfile();
     useCanChangePassword();

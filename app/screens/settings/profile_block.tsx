@@ -1,8 +1,7 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
-import {parseUserId} from '@chancery/protocol/identifiers';
 import IconButton from '@components/icon_button';
 import Text from '@components/text';
 import UserIdText from '@components/user_id_text';
@@ -10,8 +9,6 @@ import {useHasLargeText} from '@context/font_scale';
 import {useSession} from '@context/session';
 import {changeProfileAvatar} from '@files/actions/avatars';
 import AvatarEditor from '@files/components/avatar_editor';
-import {useLiveQuery} from '@hooks/live_query';
-import {observeOwnMemberName} from '@queries/own_memberships';
 
 import {useOwnProfile} from './account_queries';
 import ProfileNameDialog from './profile_name_dialog';
@@ -32,9 +29,7 @@ export default function ProfileBlock() {
     const hasLargeText = useHasLargeText();
     const {userId} = session.account;
     const [isEditing, setIsEditing] = useState(false);
-    const {data: profile, refetch} = useOwnProfile();
-    const {data: memberName} = useLiveQuery(useMemo(() => observeOwnMemberName(session), [session]));
-    const name = profile?.displayName ?? memberName ?? parseUserId(userId)?.localpart ?? userId;
+    const {name, avatarUrl, refetch} = useOwnProfile();
 
     const changeAvatar = async (picture?: PickedFile) => {
         const result = await changeProfileAvatar(session, picture);
@@ -47,7 +42,7 @@ export default function ProfileBlock() {
             <AvatarEditor
                 label={intl.formatMessage({id: 'settings.change_avatar', defaultMessage: 'Change profile picture'})}
                 name={name}
-                avatarUrl={profile?.avatarUrl}
+                avatarUrl={avatarUrl}
                 size={56}
                 changeAvatar={changeAvatar}
             />

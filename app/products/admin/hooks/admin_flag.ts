@@ -8,7 +8,7 @@ import {useRemoteQuery} from '@hooks/remote_query';
 
 import {ADMIN_QUERY_KEY} from './admin_change';
 
-/** `data` is undefined until the server has answered. It is fetched again after a reconnection and on return to the foreground. */
+/** `data` is the last known flag, if any. It is fetched again after a reconnection and on return to the foreground. */
 export function useAdminFlag() {
     const session = useSession();
     const queryClient = useQueryClient();

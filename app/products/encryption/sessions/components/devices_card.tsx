@@ -2,44 +2,45 @@ import {useIntl} from 'react-intl';
 import {useStore} from 'zustand';
 
 import Card from '@components/card';
-import Icon from '@components/icon';
 import OptionRow from '@components/option_row';
+import ScreenLinkRow from '@components/screen_link_row';
 import {useSession} from '@context/session';
 import {VERIFICATION_MESSAGES} from '@encryption/verification/messages';
-import {useOpenScreen} from '@hooks/open_screen';
 
 import {SESSION_MESSAGES} from '../messages';
 
 /** The card of Settings for this device's trust, the sessions list and QR login. */
 export default function DevicesCard() {
     const intl = useIntl();
-    const openScreen = useOpenScreen();
     const trust = useStore(useSession().store, (state) => state.trust);
-    const chevron = <Icon name='chevron-right' />;
 
     return (
         <Card>
-            {trust && (
+            {trust?.isVerified === true && (
                 <OptionRow
-                    icon={trust.isVerified ? 'shield-check-outline' : 'shield-alert-outline'}
+                    icon='shield-check-outline'
                     label={intl.formatMessage(SESSION_MESSAGES.thisDevice)}
-                    description={intl.formatMessage(trust.isVerified ? VERIFICATION_MESSAGES.verified : VERIFICATION_MESSAGES.unverified)}
-                    trailing={!trust.isVerified && chevron}
-                    onPress={trust.isVerified ? undefined : () => openScreen('VerifyDevice')}
+                    description={intl.formatMessage(VERIFICATION_MESSAGES.verified)}
                 />
             )}
-            <OptionRow
+            {trust?.isVerified === false && (
+                <ScreenLinkRow
+                    icon='shield-alert-outline'
+                    label={intl.formatMessage(SESSION_MESSAGES.thisDevice)}
+                    description={intl.formatMessage(VERIFICATION_MESSAGES.unverified)}
+                    screenName='VerifyDevice'
+                />
+            )}
+            <ScreenLinkRow
                 icon='devices'
                 label={intl.formatMessage(SESSION_MESSAGES.title)}
-                trailing={chevron}
-                onPress={() => openScreen('Sessions')}
+                screenName='Sessions'
             />
             {trust?.isVerified && trust.hasIdentityKeys && (
-                <OptionRow
+                <ScreenLinkRow
                     icon='qrcode-scan'
                     label={intl.formatMessage(SESSION_MESSAGES.linkDevice)}
-                    trailing={chevron}
-                    onPress={() => openScreen('LinkDevice')}
+                    screenName='LinkDevice'
                 />
             )}
         </Card>

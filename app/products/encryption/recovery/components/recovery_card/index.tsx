@@ -2,12 +2,10 @@ import {defineMessages, useIntl} from 'react-intl';
 import {useStore} from 'zustand';
 
 import Card from '@components/card';
-import Icon from '@components/icon';
-import OptionRow from '@components/option_row';
+import ScreenLinkRow from '@components/screen_link_row';
 import {useSession} from '@context/session';
 import {RECOVERY_MESSAGES} from '@encryption/recovery/messages';
 import {selectRecoveryStep, type RecoveryStep} from '@encryption/recovery/recovery_step';
-import {useOpenScreen} from '@hooks/open_screen';
 
 const LABELS = {enter: RECOVERY_MESSAGES.enterKey, set_up: RECOVERY_MESSAGES.setUpKey, change: RECOVERY_MESSAGES.changeKey};
 
@@ -19,7 +17,6 @@ const DESCRIPTIONS = defineMessages<RecoveryStep>({
 
 export default function RecoveryCard() {
     const intl = useIntl();
-    const openScreen = useOpenScreen();
     const step = useStore(useSession().store, selectRecoveryStep);
     if (!step) {
         return null;
@@ -27,17 +24,11 @@ export default function RecoveryCard() {
 
     return (
         <Card>
-            <OptionRow
+            <ScreenLinkRow
                 icon='key-outline'
                 label={intl.formatMessage(LABELS[step])}
                 description={intl.formatMessage(DESCRIPTIONS[step])}
-                trailing={(
-                    <Icon
-                        name='chevron-right'
-                        color='secondaryText'
-                    />
-                )}
-                onPress={() => openScreen(step === 'enter' ? 'EnterRecoveryKey' : 'SetUpRecoveryKey')}
+                screenName={step === 'enter' ? 'EnterRecoveryKey' : 'SetUpRecoveryKey'}
             />
         </Card>
     );
