@@ -14,3 +14,6 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** Limits the system text scale in headers, tabs and display text, which have no room to reflow. */
 export const MAX_BAR_FONT_SCALE = 1.4;
+
+/** Above `MAX_BAR_FONT_SCALE`, titles take this share of the text scale. They stay larger than body text, and long words still fit. */
+export const TITLE_FONT_SCALE_RATIO = 0.85;

@@ -5,7 +5,7 @@ import Text from '@components/text';
 import Touchable from '@components/touchable';
 import {RADIUS} from '@constants/layout';
 import {MAX_BAR_FONT_SCALE} from '@constants/typography';
-import {useContainerScale} from '@context/font_scale';
+import {useContainerScale, useHasLargeText} from '@context/font_scale';
 import {useTheme} from '@context/theme';
 import {useAnnouncement} from '@hooks/announcement';
 
@@ -27,6 +27,10 @@ type Props = {
 /** The action moves below a message that would be narrower than this. */
 const MIN_MESSAGE_WIDTH = 112;
 
+/** Applies with large text to a message of more than `SHORT_MESSAGE_LENGTH` characters. */
+const MIN_LONG_MESSAGE_WIDTH = 168;
+const SHORT_MESSAGE_LENGTH = 40;
+
 const styles = StyleSheet.create({
     banner: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', minHeight: 40, paddingStart: 12, borderRadius: RADIUS.menu},
     message: {flexGrow: 1, flexShrink: 1, paddingStart: 8, paddingEnd: 12, paddingVertical: 10},
@@ -37,7 +41,8 @@ const styles = StyleSheet.create({
 export default function Banner({message, tone = 'info', icon, action, style, testID}: Props) {
     const theme = useTheme();
     const {background, foreground, defaultIcon} = TONES[tone];
-    const flexBasis = MIN_MESSAGE_WIDTH * useContainerScale();
+    const isLong = useHasLargeText() && message.length > SHORT_MESSAGE_LENGTH;
+    const flexBasis = (isLong ? MIN_LONG_MESSAGE_WIDTH : MIN_MESSAGE_WIDTH) * useContainerScale();
     useAnnouncement(message);
 
     // A banner with an action stays in view above a list, for which it must leave room.

@@ -5,6 +5,7 @@ import Spinner from '@components/spinner';
 import Text from '@components/text';
 import Touchable, {type TouchableProps} from '@components/touchable';
 import {RADIUS} from '@constants/layout';
+import {useHasLargeText} from '@context/font_scale';
 import {createStylesHook} from '@context/theme';
 
 const LABEL_COLORS = {primary: 'onAccent', danger: 'onAccent', secondary: 'text', link: 'link', dangerLink: 'errorText'} as const;
@@ -21,6 +22,7 @@ const useStyles = createStylesHook((theme) => ({
     base: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8, borderRadius: RADIUS.control},
     regular: {minHeight: 48, paddingHorizontal: 24, paddingVertical: 8},
     compact: {paddingHorizontal: 12, paddingVertical: 8},
+    narrowPadding: {paddingHorizontal: 12},
     label: {flexShrink: 1, textAlign: 'center'},
     disabled: {backgroundColor: theme.fill},
 }));
@@ -45,6 +47,7 @@ export default function Button({label, variant = 'primary', size = 'regular', ic
     const styles = useStyles();
     const variantStyle = useVariantStyles()[variant];
     const activeStyle = useActiveStyles()[variant];
+    const sizeStyle = [styles[size], useHasLargeText() && styles.narrowPadding];
     const color = disabled ? 'secondaryText' : LABEL_COLORS[variant];
 
     return (
@@ -54,7 +57,7 @@ export default function Button({label, variant = 'primary', size = 'regular', ic
             role='button'
             aria-busy={isLoading}
             disabled={disabled || isLoading}
-            style={[styles.base, styles[size], variantStyle, disabled && styles.disabled, style]}
+            style={[styles.base, sizeStyle, variantStyle, disabled && styles.disabled, style]}
             activeStyle={activeStyle}
         >
             {isLoading && <View aria-hidden={true}><Spinner color={color} /></View>}

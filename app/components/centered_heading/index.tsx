@@ -1,6 +1,8 @@
 import {StyleSheet, View, type Role} from 'react-native';
 
+import {isUserId} from '@chancery/protocol/identifiers';
 import Text from '@components/text';
+import UserIdText from '@components/user_id_text';
 
 type Props = {
     title: string;
@@ -28,7 +30,14 @@ export default function CenteredHeading({title, description, role}: Props) {
             >
                 {title}
             </Text>
-            {Boolean(description) && (
+            {isUserId(description) && (
+                <UserIdText
+                    userId={description}
+                    selectable={true}
+                    style={styles.centered}
+                />
+            )}
+            {Boolean(description) && !isUserId(description) && (
                 <Text
                     color='secondaryText'
                     selectable={true}

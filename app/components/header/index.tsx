@@ -8,6 +8,7 @@ import Text from '@components/text';
 import Touchable from '@components/touchable';
 import {RADIUS} from '@constants/layout';
 import {MAX_BAR_FONT_SCALE} from '@constants/typography';
+import {useHasLargeText} from '@context/font_scale';
 import {createStylesHook} from '@context/theme';
 
 import type {ReactNode} from 'react';
@@ -42,6 +43,9 @@ export default function Header({title, subtitle, onBack, leading, titleAccessory
     const styles = useStyles();
     const insets = useSafeAreaInsets();
 
+    // A title beside a picture is a name, which can be of any length.
+    const titleLineCount = useHasLargeText() && !leading ? 2 : 1;
+
     return (
         <View style={[styles.container, {paddingTop: insets.top}]}>
             <View style={styles.bar}>
@@ -60,7 +64,7 @@ export default function Header({title, subtitle, onBack, leading, titleAccessory
                                 role='heading'
                                 variant='header'
                                 color='headerText'
-                                numberOfLines={1}
+                                numberOfLines={titleLineCount}
                                 maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                                 style={styles.title}
                             >

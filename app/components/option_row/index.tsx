@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Icon, {type IconName} from '@components/icon';
 import Text from '@components/text';
 import Touchable, {type TouchableProps} from '@components/touchable';
+import {useHasLargeText} from '@context/font_scale';
 
 import type {ReactNode} from 'react';
 
@@ -24,9 +25,11 @@ const styles = StyleSheet.create({
 
 /** A row of a `Card` or `Menu`. Without `onPress` it only displays information. */
 export default function OptionRow({label, description, icon, isDestructive = false, trailing, role = 'button', onPress, ...props}: Props) {
+    // Large text needs the width of the icon. A menu keeps its icons, which can mark the selected item.
+    const showsIcon = !useHasLargeText() || role === 'menuitem';
     const content = (
         <>
-            {icon && (
+            {icon && showsIcon && (
                 <Icon
                     name={icon}
                     color={isDestructive ? 'errorText' : 'secondaryText'}

@@ -4,6 +4,7 @@ import Avatar from '@components/avatar';
 import PersonName from '@components/person_name';
 import Touchable, {type TouchableProps} from '@components/touchable';
 import UserIdText from '@components/user_id_text';
+import {useHasLargeText} from '@context/font_scale';
 
 import type {Person} from '@typings/timeline';
 import type {ReactNode} from 'react';
@@ -19,6 +20,7 @@ const styles = StyleSheet.create({
 });
 
 export default function PersonRow({person, trailing, ...props}: Props) {
+    const hasLargeText = useHasLargeText();
     return (
         <Touchable
             {...props}
@@ -33,7 +35,7 @@ export default function PersonRow({person, trailing, ...props}: Props) {
                 <PersonName
                     person={person}
                     color='headerText'
-                    numberOfLines={2}
+                    numberOfLines={hasLargeText ? 4 : 2}
                 />
                 {person.displayName !== person.userId && <UserIdText userId={person.userId} />}
             </View>

@@ -18,7 +18,15 @@ type Props = {
 };
 
 const useStyles = createStylesHook((theme) => ({
-    frame: {flexDirection: 'row', alignItems: 'center', paddingStart: 12, borderRadius: RADIUS.menu, backgroundColor: theme.fill},
+    frame: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingStart: 12,
+        borderWidth: 1,
+        borderColor: theme.fieldBorder,
+        borderRadius: RADIUS.menu,
+        backgroundColor: theme.surface,
+    },
     focusedFrame: {outlineColor: theme.link, outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2},
     input: {flex: 1, minHeight: MIN_TARGET_SIZE, paddingHorizontal: 8},
 }));

@@ -1,7 +1,7 @@
 import {Platform, StyleSheet, Text as NativeText, type TextProps} from 'react-native';
 
-import {TYPOGRAPHY, type TextVariant} from '@constants/typography';
-import {useScaledTextStyle} from '@context/font_scale';
+import {MAX_BAR_FONT_SCALE, TITLE_FONT_SCALE_RATIO, TYPOGRAPHY, type TextVariant} from '@constants/typography';
+import {useFontScale, useScaledTextStyle} from '@context/font_scale';
 import {useTheme} from '@context/theme';
 
 import type {ThemeColor} from '@constants/theme';
@@ -21,10 +21,12 @@ const styles = StyleSheet.create({
 
 export default function Text({variant = 'body', color = 'text', style, ...props}: Props) {
     const theme = useTheme();
-    const scaledStyle = useScaledTextStyle([styles.text, variantStyles[variant], {color: theme[color]}, style], props);
+    const titleFontScale = Math.max(MAX_BAR_FONT_SCALE, useFontScale() * TITLE_FONT_SCALE_RATIO);
+    const textProps = variant === 'title' ? {maxFontSizeMultiplier: titleFontScale, ...props} : props;
+    const scaledStyle = useScaledTextStyle([styles.text, variantStyles[variant], {color: theme[color]}, style], textProps);
     return (
         <NativeText
-            {...props}
+            {...textProps}
             style={scaledStyle}
         />
     );

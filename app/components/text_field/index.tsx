@@ -43,8 +43,9 @@ export default function TextField({label, error, hint, trailing, placeholder, on
     const styles = useStyles();
     const fontScale = useFontScale();
     const [isFocused, setIsFocused] = useState(false);
-    const isLabelFloating = useHasLargeText() || isFocused || props.value !== '';
-    const paddingTop = LABEL_TOP + (TYPOGRAPHY.caption.lineHeight * fontScale);
+    const isLabelAbove = useHasLargeText();
+    const isLabelFloating = isFocused || props.value !== '';
+    const paddingTop = LABEL_TOP + (isLabelAbove ? 0 : TYPOGRAPHY.caption.lineHeight * fontScale);
     useAnnouncement(error);
 
     const handleBlur = () => {
@@ -54,6 +55,14 @@ export default function TextField({label, error, hint, trailing, placeholder, on
 
     return (
         <View style={styles.container}>
+            {isLabelAbove && (
+                <Text
+                    aria-hidden={true}
+                    variant='secondary'
+                >
+                    {label}
+                </Text>
+            )}
             <View style={[styles.frame, isFocused && styles.focusedFrame, Boolean(error) && styles.invalidFrame]}>
                 <BareInput
                     {...props}
@@ -65,18 +74,20 @@ export default function TextField({label, error, hint, trailing, placeholder, on
                     onBlur={handleBlur}
                     style={[styles.input, props.multiline ? [styles.multilineInput, {marginTop: paddingTop}] : {paddingTop}]}
                 />
-                <View
-                    aria-hidden={true}
-                    style={[styles.label, isLabelFloating && styles.floatingLabel, Boolean(trailing) && styles.shortLabel]}
-                >
-                    <Text
-                        variant={isLabelFloating ? 'caption' : 'body'}
-                        color='secondaryText'
-                        numberOfLines={1}
+                {!isLabelAbove && (
+                    <View
+                        aria-hidden={true}
+                        style={[styles.label, isLabelFloating && styles.floatingLabel, Boolean(trailing) && styles.shortLabel]}
                     >
-                        {label}
-                    </Text>
-                </View>
+                        <Text
+                            variant={isLabelFloating ? 'caption' : 'body'}
+                            color='secondaryText'
+                            numberOfLines={1}
+                        >
+                            {label}
+                        </Text>
+                    </View>
+                )}
                 {trailing}
             </View>
             {Boolean(error) && (

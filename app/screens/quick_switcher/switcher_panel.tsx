@@ -1,12 +1,13 @@
 import {useId, useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View, type TextInputProps} from 'react-native';
+import {View, type TextInputProps} from 'react-native';
 
 import BareInput from '@components/bare_input';
 import FloatingPanel from '@components/overlay/floating_panel';
 import Text from '@components/text';
 import {RADIUS} from '@constants/layout';
 import {ARROW_KEY_OFFSETS, LISTBOX_ROLE} from '@constants/listbox';
+import {MAX_BAR_FONT_SCALE} from '@constants/typography';
 import {useSession} from '@context/session';
 import {createStylesHook} from '@context/theme';
 import {useLiveQuery} from '@hooks/live_query';
@@ -26,7 +27,7 @@ const MAX_OPTIONS = 8;
 
 const useStyles = createStylesHook((theme) => ({
     panel: {position: 'absolute', top: '10%', width: 520, maxWidth: '90%', borderRadius: RADIUS.card},
-    input: {minHeight: 56, paddingHorizontal: 16, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: theme.border},
+    input: {minHeight: 56, paddingHorizontal: 16, borderBottomWidth: 1, borderColor: theme.fieldBorder},
     options: {padding: 8},
     footer: {paddingHorizontal: 16, paddingBottom: 12},
 }));
@@ -79,6 +80,7 @@ export default function SwitcherPanel({onClose}: Props) {
                 autoFocus={true}
                 autoComplete='off'
                 blurOnSubmit={false}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 style={styles.input}
             />
             <View

@@ -7,6 +7,7 @@ import PersonTag from '@components/person_tag';
 import Text from '@components/text';
 import Touchable from '@components/touchable';
 import {RADIUS} from '@constants/layout';
+import {useHasLargeText} from '@context/font_scale';
 import {createStylesHook} from '@context/theme';
 import {ROOM_MESSAGES} from '@i18n/room_messages';
 
@@ -23,6 +24,7 @@ const AVATAR_SIZE = 48;
 const useStyles = createStylesHook((theme) => ({
     grid: {flexDirection: 'row', flexWrap: 'wrap', padding: 8},
     cell: {alignItems: 'center', gap: 4, width: '25%', paddingHorizontal: 2, paddingVertical: 8, borderRadius: RADIUS.menu},
+    wideCell: {width: '50%'},
     name: {maxWidth: '100%'},
     inviteTile: {
         alignItems: 'center',
@@ -39,6 +41,7 @@ const useStyles = createStylesHook((theme) => ({
 export default function MemberGrid({members, onOpenMember, onInvite}: Props) {
     const intl = useIntl();
     const styles = useStyles();
+    const cellStyle = [styles.cell, useHasLargeText() && styles.wideCell];
 
     return (
         <View style={styles.grid}>
@@ -47,7 +50,7 @@ export default function MemberGrid({members, onOpenMember, onInvite}: Props) {
                     key={userId}
                     role='button'
                     onPress={() => onOpenMember(userId)}
-                    style={styles.cell}
+                    style={cellStyle}
                 >
                     <Avatar
                         name={displayName}
@@ -69,7 +72,7 @@ export default function MemberGrid({members, onOpenMember, onInvite}: Props) {
                     role='button'
                     aria-label={intl.formatMessage(ROOM_MESSAGES.invitePeople)}
                     onPress={onInvite}
-                    style={styles.cell}
+                    style={cellStyle}
                 >
                     <View style={styles.inviteTile}>
                         <Icon

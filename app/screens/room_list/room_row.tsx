@@ -41,6 +41,7 @@ const useStyles = createStylesHook((theme) => ({
     selectedRow: {backgroundColor: theme.selectedRow},
     summary: {flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 72, paddingHorizontal: 16, paddingVertical: 12},
     texts: {flex: 1, gap: 2},
+    textsBesideButton: {marginEnd: 48},
     line: {flexDirection: 'row', alignItems: 'center', gap: 4},
     name: {flexShrink: 1},
     time: {flexShrink: 0, marginStart: 'auto', paddingStart: 4},
@@ -54,6 +55,7 @@ function RoomRow({room, isOpen, hasOpenMenu, currentDayTs, onOpen, onOpenMenu}: 
     const styles = useStyles();
     const hasLargeText = useHasLargeText();
     const [isHovered, setIsHovered] = useState(false);
+    const [isButtonFocused, setIsButtonFocused] = useState(false);
     const isUnread = isRoomUnread(room);
     const hasStayedUnread = useDebouncedValue(isOpen && isUnread, BADGE_DELAY_MS);
     const showsUnread = isUnread && (!isOpen || hasStayedUnread);
@@ -63,6 +65,17 @@ function RoomRow({room, isOpen, hasOpenMenu, currentDayTs, onOpen, onOpenMenu}: 
 
     // An invite records no hover, because React reports no leave once the Accept button under the pointer is removed.
     const hasMenu = room.membership === 'join';
+    const showsMenuButton = hasMenu && (isHovered || isButtonFocused);
+
+    const time = (
+        <Text
+            variant='caption'
+            color='secondaryText'
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+            {formatActivityTime(intl, room.lastEventTs, currentDayTs)}
+        </Text>
+    );
 
     return (
         <View
@@ -83,7 +96,7 @@ function RoomRow({room, isOpen, hasOpenMenu, currentDayTs, onOpen, onOpenMenu}: 
                     avatarUrl={room.avatarUrl}
                     size={48}
                 />
-                <View style={styles.texts}>
+                <View style={[styles.texts, showsMenuButton && styles.textsBesideButton]}>
                     <View style={styles.line}>
                         <Text
                             variant='bodyStrong'
@@ -96,14 +109,7 @@ function RoomRow({room, isOpen, hasOpenMenu, currentDayTs, onOpen, onOpenMenu}: 
                         </Text>
                         {room.isEncrypted && <EncryptionMark />}
                         <RoomTags room={room} />
-                        <Text
-                            variant='caption'
-                            color='secondaryText'
-                            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-                            style={styles.time}
-                        >
-                            {formatActivityTime(intl, room.lastEventTs, currentDayTs)}
-                        </Text>
+                        {!hasLargeText && !showsMenuButton && <View style={styles.time}>{time}</View>}
                     </View>
                     <View style={styles.line}>
                         <PreviewLine room={room} />
@@ -112,6 +118,7 @@ function RoomRow({room, isOpen, hasOpenMenu, currentDayTs, onOpen, onOpenMenu}: 
                             showsUnread={showsUnread}
                         />
                     </View>
+                    {hasLargeText && time}
                 </View>
                 {showsUnread && (
                     <UnreadBadge
@@ -123,7 +130,8 @@ function RoomRow({room, isOpen, hasOpenMenu, currentDayTs, onOpen, onOpenMenu}: 
             {hasMenu && Platform.OS === 'web' && (
                 <RowMenuButton
                     roomName={formatRoomName(intl, room)}
-                    isRowHovered={isHovered}
+                    isVisible={showsMenuButton}
+                    onFocusChange={setIsButtonFocused}
                     onOpenMenu={openMenu}
                 />
             )}

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useRef} from 'react';
 import {useIntl} from 'react-intl';
 import {View, type ViewInstance} from 'react-native';
 
@@ -9,14 +9,16 @@ import {getPositionBelow, type MenuPosition} from '@hooks/menu_anchor';
 
 type Props = {
     roomName: string;
-    isRowHovered: boolean;
+    isVisible: boolean;
+    onFocusChange: (isFocused: boolean) => void;
     onOpenMenu: (position: MenuPosition) => void;
 };
 
 const useStyles = createStylesHook((theme) => ({
     frame: {
         position: 'absolute',
-        top: 13,
+        top: '50%',
+        marginTop: -23,
         end: 12,
         borderWidth: 1,
         borderColor: theme.border,
@@ -26,18 +28,17 @@ const useStyles = createStylesHook((theme) => ({
     hidden: {opacity: 0, pointerEvents: 'none'},
 }));
 
-/** Appears under the pointer and on keyboard focus. */
-export default function RowMenuButton({roomName, isRowHovered, onOpenMenu}: Props) {
+/** Stays in the tab order while it is not visible. */
+export default function RowMenuButton({roomName, isVisible, onFocusChange, onOpenMenu}: Props) {
     const intl = useIntl();
     const styles = useStyles();
     const buttonRef = useRef<ViewInstance>(null);
-    const [isFocused, setIsFocused] = useState(false);
 
     return (
         <View
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
-            style={[styles.frame, !isRowHovered && !isFocused && styles.hidden]}
+            onFocus={() => onFocusChange(true)}
+            onBlur={() => onFocusChange(false)}
+            style={[styles.frame, !isVisible && styles.hidden]}
         >
             <IconButton
                 ref={buttonRef}

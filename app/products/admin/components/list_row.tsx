@@ -6,6 +6,7 @@ import Icon from '@components/icon';
 import Text from '@components/text';
 import Touchable from '@components/touchable';
 import UserIdText from '@components/user_id_text';
+import {useHasLargeText} from '@context/font_scale';
 
 import type {ReactNode} from 'react';
 
@@ -27,6 +28,7 @@ const styles = StyleSheet.create({
 
 /** A person or a room. It either opens their screen or ends in a control. */
 export default function ListRow({title, subtitle, avatarUrl, tags, ...props}: Props) {
+    const hasLargeText = useHasLargeText();
     const content = (
         <>
             <Avatar
@@ -38,7 +40,7 @@ export default function ListRow({title, subtitle, avatarUrl, tags, ...props}: Pr
                 <View style={styles.titleLine}>
                     <Text
                         color='headerText'
-                        numberOfLines={2}
+                        numberOfLines={hasLargeText ? 4 : 2}
                         style={styles.title}
                     >
                         {title}
@@ -67,7 +69,7 @@ export default function ListRow({title, subtitle, avatarUrl, tags, ...props}: Pr
             style={styles.row}
         >
             {content}
-            <Icon name='chevron-right' />
+            {!hasLargeText && <Icon name='chevron-right' />}
         </Touchable>
     );
 }

@@ -5,6 +5,7 @@ import Banner from '@components/banner';
 import BottomBar from '@components/bottom_bar';
 import IconButton from '@components/icon_button';
 import {MIN_TARGET_SIZE, RADIUS} from '@constants/layout';
+import {MAX_BAR_FONT_SCALE} from '@constants/typography';
 import {createStylesHook} from '@context/theme';
 import {ERROR_MESSAGES} from '@i18n/error_messages';
 import VoiceComposer from '@voice/components/voice_composer';
@@ -138,6 +139,7 @@ export default function Composer({room}: Props) {
                     ref={inputRef}
                     aria-label={intl.formatMessage({id: 'composer.label', defaultMessage: 'Message'})}
                     placeholder={placeholder}
+                    maxFontSizeMultiplier={composed.text === '' ? MAX_BAR_FONT_SCALE : undefined}
                     value={composed.text}
                     onChangeText={changeText}
                     onSubmitEditing={sendMessage}

@@ -27,7 +27,7 @@ export default function MessageInput({ref, onSubmitEditing, onCommandKey, ...pro
         if (ref.current instanceof HTMLElement) {
             fitHeightToContent(ref.current);
         }
-    }, [ref, props.value, width, fontScale]);
+    }, [ref, props.value, props.placeholder, width, fontScale]);
 
     // On a touch screen, focus would open the keyboard over the conversation.
     useEffect(() => {

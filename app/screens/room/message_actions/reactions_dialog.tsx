@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import Dialog from '@components/dialog';
 import Text from '@components/text';
+import {useHasLargeText} from '@context/font_scale';
 import {COMMON_MESSAGES} from '@i18n/common_messages';
 
 import {ACTION_MESSAGES} from './messages';
@@ -16,12 +17,14 @@ type Props = {
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', gap: 16},
+    stackedRow: {gap: 4},
     emoji: {maxWidth: '30%', fontSize: 24, lineHeight: 32},
     names: {flex: 1, paddingTop: 4},
 });
 
 export default function ReactionsDialog({reactions, onClose}: Props) {
     const intl = useIntl();
+    const hasLargeText = useHasLargeText();
     return (
         <Dialog
             title={intl.formatMessage(ACTION_MESSAGES.reactions)}
@@ -32,7 +35,7 @@ export default function ReactionsDialog({reactions, onClose}: Props) {
                 <View
                     key={emoji}
                     accessible={true}
-                    style={styles.row}
+                    style={hasLargeText ? styles.stackedRow : styles.row}
                 >
                     <Text
                         numberOfLines={1}
@@ -40,7 +43,7 @@ export default function ReactionsDialog({reactions, onClose}: Props) {
                     >
                         {emoji}
                     </Text>
-                    <Text style={styles.names}>{senders.map((sender) => sender.displayName).join(', ')}</Text>
+                    <Text style={!hasLargeText && styles.names}>{senders.map((sender) => sender.displayName).join(', ')}</Text>
                 </View>
             ))}
         </Dialog>

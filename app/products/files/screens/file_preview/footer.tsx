@@ -25,8 +25,8 @@ const useStyles = createStylesHook((theme) => ({
     footer: {alignItems: 'center', backgroundColor: theme.header},
     content: {gap: 12, width: '100%', maxWidth: FORM_MAX_WIDTH, padding: 12},
     caption: {textAlign: 'center'},
-    buttons: {flexDirection: 'row', justifyContent: 'center', gap: 12},
-    button: {flex: 1, maxWidth: 200},
+    buttons: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 12},
+    button: {minWidth: 160, maxWidth: '100%'},
 }));
 
 export default function PreviewFooter({attachment: {name, caption, source: {mimeType}}, uri}: Props) {

@@ -11,6 +11,7 @@ import {MAX_ANSWER_COUNT, MAX_ANSWER_LENGTH, MIN_ANSWER_COUNT, type NewPollValue
 const styles = StyleSheet.create({
     section: {gap: 8},
     footer: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 8},
+    limits: {flexShrink: 1},
 });
 
 export default function AnswerFields() {
@@ -61,6 +62,7 @@ export default function AnswerFields() {
                 <Text
                     variant='caption'
                     color='secondaryText'
+                    style={styles.limits}
                 >
                     {intl.formatMessage({id: 'new_poll.answer.limits', defaultMessage: 'A poll has {min} to {max} answers'}, {min: MIN_ANSWER_COUNT, max: MAX_ANSWER_COUNT})}
                 </Text>

@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
     row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingStart: 16, paddingEnd: 4},
     summary: {flexDirection: 'row', flexGrow: 1, flexBasis: 280, gap: 16, paddingVertical: 12, paddingEnd: 12},
     texts: {flex: 1},
-    buttons: {flexDirection: 'row', marginStart: 'auto'},
+    buttons: {flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', justifyContent: 'flex-end', marginStart: 'auto'},
 });
 
 export default function DeviceRow({device, onVerify, onSignOut}: Props) {
