@@ -1,47 +1,64 @@
-// The service worker of the production web client, bundled by `scripts/build_service_worker.ts`. It serves the files of one release
+// The service worker of the production web client, bundled by `scripts/build_service_worker.ts`. It serves the client's files
 // from Cache Storage and handles no other request, so it never stores an API response or media.
 //
 // Installation checks each file against its hash. It fails, and is tried again later, if a server answers with a file of
-// another release. The files of the previous release are deleted only on activation.
+// another release. Activation reloads no tab, since one may be in a call. So it keeps the previous release's bundles and assets.
 
-import {cleanupOutdatedCaches, createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry} from 'workbox-precaching';
+import {cleanupOutdatedCaches, PrecacheController, PrecacheRoute, type PrecacheEntry} from 'workbox-precaching';
 import {NavigationRoute, registerRoute} from 'workbox-routing';
+
+type LifecycleEvent = {waitUntil: (promise: Promise<unknown>) => void};
 
 /** Defined by the build. URLs are relative to this script. */
 declare const PRECACHE_MANIFEST: PrecacheEntry[];
 
 // The type library of service workers cannot be combined with the DOM's, so these declare the globals in use.
 declare function skipWaiting(): Promise<void>;
-declare function addEventListener(type: 'activate', listener: (event: {waitUntil: (promise: Promise<void>) => void}) => void): void;
-declare function addEventListener(type: 'message', listener: (event: {data: unknown; source: {id: string}}) => void): void;
-declare const clients: {
-    claim: () => Promise<void>;
-    matchAll: () => Promise<Array<{id: string; url: string; navigate: (url: string) => Promise<unknown>}>>;
-};
+declare function addEventListener(type: 'install' | 'activate', listener: (event: LifecycleEvent) => void): void;
+declare function addEventListener(type: 'message', listener: (event: {data: unknown}) => void): void;
+declare const clients: {claim: () => Promise<void>};
 
-/** The tab that asked for the activation. It reloads itself, because `url` is only the address at which a tab was loaded. */
-let requestingTabId: string | undefined;
+const PREVIOUS_RELEASE_CACHE_NAME = 'chancery.previous_release';
 
-/**
- * Reloads the other tabs of the previous release, which may not even have loaded their script yet.
- * A tab without a worker has loaded this release from the network, and is only claimed.
- */
-async function takeOverTabs(): Promise<void> {
-    const outdatedTabs = (await clients.matchAll()).filter((tab) => tab.id !== requestingTabId);
-    await clients.claim();
+/** Metro puts a content hash in the name of each file in these directories. */
+const BUNDLED_FILE_PREFIXES = ['_expo/', 'assets/'].map((directory) => new URL(directory, location.href).href);
 
-    // A navigation waits for the activation, so it must not be awaited. With a fragment, it would not reload.
-    void Promise.allSettled(outdatedTabs.map((tab) => tab.navigate(tab.url.replace(/#.*/, ''))));
+const precache = new PrecacheController();
+
+function isBundledFile({url}: Request): boolean {
+    return BUNDLED_FILE_PREFIXES.some((prefix) => url.startsWith(prefix));
 }
 
-precacheAndRoute(PRECACHE_MANIFEST);
-registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
+/** Copies the files that are not part of this release out of the precache, and deletes those of the release before. */
+async function keepPreviousRelease(): Promise<void> {
+    await caches.delete(PREVIOUS_RELEASE_CACHE_NAME);
+    const source = await caches.open(precache.strategy.cacheName);
+    const target = await caches.open(PREVIOUS_RELEASE_CACHE_NAME);
+    const previousRequests = (await source.keys()).filter((request) => isBundledFile(request) && !precache.getCacheKeyForURL(request.url));
+    for (const request of previousRequests) {
+        const response = await source.match(request);
+        if (response) {
+            await target.put(request, response);
+        }
+    }
+}
+
+async function activateRelease(event: LifecycleEvent): Promise<void> {
+    await clients.claim();
+    await keepPreviousRelease();
+    await precache.activate(event);
+}
+
+precache.addToCacheList(PRECACHE_MANIFEST);
+registerRoute(new PrecacheRoute(precache));
+registerRoute(({request}) => isBundledFile(request), async ({request}) => await caches.match(request) ?? fetch(request));
+registerRoute(new NavigationRoute(precache.createHandlerBoundToURL('index.html')));
 cleanupOutdatedCaches();
 
-addEventListener('activate', (event) => event.waitUntil(takeOverTabs()));
+addEventListener('install', (event) => event.waitUntil(precache.install(event)));
+addEventListener('activate', (event) => event.waitUntil(activateRelease(event)));
 addEventListener('message', (event) => {
     if (event.data === 'activate') {
-        requestingTabId = event.source.id;
         void skipWaiting();
     }
 });

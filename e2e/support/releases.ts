@@ -5,11 +5,13 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
 
-import express from 'express';
+import express, {type Router} from 'express';
 
 import {createWebClientRouter} from '@chancery/server/api/web_client';
 
 import type {Page} from '@playwright/test';
+
+type ReleaseName = 'current' | 'next';
 
 const CURRENT_RELEASE_DIRECTORY = 'dist/web';
 const BUNDLE_DIRECTORY = '_expo/static/js/web';
@@ -20,7 +22,7 @@ export async function waitForServiceWorker(page: Page): Promise<void> {
     await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated', undefined, {polling: 100});
 }
 
-export async function readReleaseName(page: Page): Promise<'current' | 'next'> {
+export async function readReleaseName(page: Page): Promise<ReleaseName> {
     return (await page.locator('script[defer]').last().getAttribute('src')).includes('-next-') ? 'next' : 'current';
 }
 
@@ -38,28 +40,29 @@ async function buildNextRelease(directory: string): Promise<void> {
 
 /** Serves the web client with the server's own router, on an origin whose release a test can replace. */
 export async function startReleaseHost() {
-    const nextDirectory = await mkdtemp(path.join(tmpdir(), 'chancery-release-'));
-    const listener = express().use((request, response, next) => router(request, response, next)).listen(0, '127.0.0.1');
+    const directories = {current: CURRENT_RELEASE_DIRECTORY, next: await mkdtemp(path.join(tmpdir(), 'chancery-release-'))};
+    await buildNextRelease(directories.next);
+
+    let selectRouter: (urlPath: string) => Router;
+    const listener = express().use((request, response, next) => selectRouter(request.path)(request, response, next)).listen(0, '127.0.0.1');
     await once(listener, 'listening');
     const url = `http://127.0.0.1:${listener.address().port}`;
     const services = {settings: {publicUrl: url}, rateLimiter: {consume: () => Promise.resolve()}};
-    let router = createWebClientRouter(services, CURRENT_RELEASE_DIRECTORY);
+
+    /** `staleUrlPath` is answered from the current release, as it would be by a process that is not yet upgraded. */
+    function deployRelease(name: ReleaseName, staleUrlPath?: string): void {
+        const deployedRouter = createWebClientRouter(services, directories[name]);
+        const staleRouter = createWebClientRouter(services, directories.current);
+        selectRouter = (urlPath) => (urlPath === staleUrlPath ? staleRouter : deployedRouter);
+    }
+    deployRelease('current');
 
     return {
         url,
-
-        /** `staleFileName` keeps its content of the current release, as it would on a process that is not yet upgraded. */
-        async deployNextRelease(staleFileName?: string) {
-            await rm(nextDirectory, {recursive: true});
-            await buildNextRelease(nextDirectory);
-            if (staleFileName) {
-                await cp(path.join(CURRENT_RELEASE_DIRECTORY, staleFileName), path.join(nextDirectory, staleFileName));
-            }
-            router = createWebClientRouter(services, nextDirectory);
-        },
+        deployRelease,
         async stop() {
             listener.close().closeAllConnections();
-            await rm(nextDirectory, {recursive: true});
+            await rm(directories.next, {recursive: true, force: true});
         },
     };
 }
