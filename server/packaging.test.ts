@@ -17,6 +17,7 @@ import manifest from './package.json' with {type: 'json'};
 
 const ROOT_DIRECTORY = path.dirname(import.meta.dirname);
 const SHIPPED_DIRECTORIES = ['server/', 'libraries/protocol/'];
+const UNSHIPPED_NAMES = ['.cache', 'dist', 'node_modules'];
 const REGISTRY_PACKAGES = Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@chancery/'));
 
 function isShipped(importPath: string): boolean {
@@ -50,7 +51,7 @@ async function linkPackage(installDirectory: string, name: string, target: strin
 /** Copies the shipped source files, and links only the declared production dependencies. */
 async function installServer(installDirectory: string): Promise<void> {
     for (const directory of SHIPPED_DIRECTORIES) {
-        const filter = (source: string) => !source.endsWith('.test.ts') && !['dist', 'node_modules'].includes(path.basename(source));
+        const filter = (source: string) => !source.endsWith('.test.ts') && !UNSHIPPED_NAMES.includes(path.basename(source));
         await cp(path.join(ROOT_DIRECTORY, directory), path.join(installDirectory, directory), {recursive: true, filter});
     }
     await linkPackage(installDirectory, '@chancery/protocol', path.join(installDirectory, 'libraries/protocol'));

@@ -35,7 +35,7 @@ export async function runEntryPoint(command: string[], environment: Environment,
     return {stdout, stderr, exitCode};
 }
 
-/** Starts the server as a child process and waits until it listens. `npm run bench` sets `SERVER_ENTRY_PATH` to the built server. */
+/** Starts the server as a child process and waits until it listens. Vitest and `npm run bench` set `SERVER_ENTRY_PATH` to a build. */
 export async function startServerProcess(
     environment: Environment,
     entryPath = process.env.SERVER_ENTRY_PATH ?? 'main.ts',
