@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import {describe, expect, it, onTestFinished} from 'vitest';
+import {describe, expect, it} from 'vitest';
 
 import {createUser, setUpRoomTests} from '@test/rooms/room_fixture';
 import {
@@ -15,12 +15,17 @@ import {
     sendMessage,
 } from '@test/rooms/room_requests';
 
+import type {ServerProcess} from '@test/server/server_process';
+import type {TestServer} from '@test/server/test_server';
+
 setUpRoomTests();
 
-async function startSecondProcess(server) {
-    const secondProcess = await server.startProcess();
-    onTestFinished(() => secondProcess.stop());
-    return secondProcess;
+let sharedProcess: Promise<ServerProcess> | undefined;
+
+/** The process ends with `server`. */
+function getSecondProcess(server: TestServer): Promise<ServerProcess> {
+    sharedProcess ??= server.startProcess();
+    return sharedProcess;
 }
 
 /** What a client knows of its rooms from applying sync responses. */
@@ -77,7 +82,7 @@ describe('after random actions on two processes', () => {
     }
 
     it('the earlier state plus the sync updates equals a fresh sync', async ({server}) => {
-        const processes = [server, await startSecondProcess(server)];
+        const processes = [server, await getSecondProcess(server)];
         await fc.assert(fc.asyncProperty(actionsArbitrary, async (actions) => {
             const [owner, ...users] = await Promise.all(Array.from({length: 4}, () => createUser(server)));
             const roomIds = await Promise.all(['public', 'knock'].map((joinRule) => (
@@ -116,7 +121,7 @@ describe('two processes', () => {
     }
 
     it('deliver concurrent messages once and in order, although each is sent to both', async ({server, alice, bob, carol}) => {
-        const secondProcess = await startSecondProcess(server);
+        const secondProcess = await getSecondProcess(server);
         const roomId = await createRoom(alice, [bob, carol]);
         const delivery = receiveLabels([carol, carol.connectTo(secondProcess)], roomId, await getSyncToken(carol), 2 * MESSAGE_COUNT);
         await Promise.all([alice, bob].map(async (sender) => {
@@ -134,7 +139,7 @@ describe('two processes', () => {
     });
 
     it('enforce a ban that the other process made', async ({server, alice, bob}) => {
-        const remoteBob = bob.connectTo(await startSecondProcess(server));
+        const remoteBob = bob.connectTo(await getSecondProcess(server));
         const roomId = await createRoom(alice, [remoteBob]);
         await sendMessage(remoteBob, roomId, 'allowed');
         await changeMembership(alice, roomId, 'ban', bob);
@@ -144,12 +149,12 @@ describe('two processes', () => {
     it('stop serving content that the other process redacted', async ({server, alice}) => {
         const roomId = await createRoom(alice);
         const eventId = await sendMessage(alice, roomId, 'secret');
-        await alice.connectTo(await startSecondProcess(server)).put(buildRoomPath(roomId, 'redact', eventId, 'txn'));
+        await alice.connectTo(await getSecondProcess(server)).put(buildRoomPath(roomId, 'redact', eventId, 'txn'));
         expect((await alice.get(buildRoomPath(roomId, 'event', eventId))).content).toEqual({});
     });
 
     it('store each message once when one is killed and the senders retry on the other', async ({server, alice}) => {
-        const secondProcess = await startSecondProcess(server);
+        const secondProcess = await server.startProcess();
         const roomId = await createRoom(alice);
         const labels = buildLabels('message');
         const attempts = labels.map((label) => sendMessage(alice.connectTo(secondProcess), roomId, label, label));

@@ -13,7 +13,7 @@ export async function addDevice(server: TestServer, {userId, username}: Pick<Tes
     return new TestUser(server.url, {...credentials, username, password: ''});
 }
 
-/** The account has no password, because hashing one would take longer than most room tests. */
+/** The account has no password. */
 export async function createUser(server: TestServer, displayName?: string): Promise<TestUser> {
     const username = generateName('user');
     return addDevice(server, {userId: await server.services.users.createUser({username, displayName}), username});
