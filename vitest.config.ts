@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import {defineConfig} from 'vitest/config';
 
+import {SlowFirstSequencer} from './test/slow_first_sequencer.ts';
 import tsconfig from './tsconfig.json' with {type: 'json'};
 
 const aliases = Object.entries(tsconfig.compilerOptions.paths).map(([alias, [target = '']]) => ({
@@ -22,6 +23,7 @@ export default defineConfig({
 
         // Each test file starts its own servers, and a stock PostgreSQL allows 100 connections.
         maxWorkers: 3,
+        sequence: {sequencer: SlowFirstSequencer},
         projects: [
             {
                 extends: true,
@@ -32,6 +34,9 @@ export default defineConfig({
 
                     // A worker loads the server and the app once for all its files, so a test must restore any global that it changes.
                     isolate: false,
+
+                    // Such a worker holds about 200 MB, which every full garbage collection marks again.
+                    execArgv: ['--heap-growing-percent=300'],
                     globalSetup: 'test/server/global_setup.ts',
                 },
             },
