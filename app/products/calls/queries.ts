@@ -1,4 +1,5 @@
 import {CallEventType} from '@chancery/protocol/calls';
+import {EventType} from '@chancery/protocol/events';
 import {IGNORED_USER_IDS_SQL} from '@database/ignored_users';
 import {buildMemberAvatarSql, buildMemberNameSql} from '@database/member_names';
 import {parseContent} from '@database/rows';
@@ -34,6 +35,9 @@ function toPerson(row: PersonColumns): Person {
 
 const EVENT_COLUMNS = `events.*, ${buildPersonColumns('events.room_id', 'events.sender')}`;
 
+const RING_TYPES = [EventType.Encrypted, CallEventType.Invite, CallEventType.Answer, CallEventType.Reject, CallEventType.Hangup];
+const RING_TYPES_SQL = `(${RING_TYPES.map((type) => `'${type}'`).join(', ')})`;
+
 /** Selects the call memberships in joined rooms, except those of users who are known not to be in the room. */
 const MEMBER_STATE_SQL = `
     SELECT state.room_id, state.content, ${buildPersonColumns('state.room_id', 'state.state_key')}
@@ -42,13 +46,13 @@ const MEMBER_STATE_SQL = `
         SELECT 1 FROM members WHERE members.room_id = state.room_id AND members.user_id = state.state_key AND members.membership != 'join'
     )`;
 
-/** Reads the call events after `sinceTs` in rooms of two, encrypted ones included. The first condition is that of the index. */
+/** Reads the events after `sinceTs` that can start or stop a ring in a room of two. The first condition is that of the index. */
 export function readRecentCallRows(reader: Reader, sinceTs: number): Promise<RingEventRow[]> {
     return reader.query(`
         SELECT ${EVENT_COLUMNS}, ${buildPreferenceSql('notificationLevel', 'events.room_id')} ->> '$' = 'muted' AS is_muted
         FROM events INDEXED BY events_ringing
         WHERE (type GLOB 'm.call.*' OR instr(encrypted_content, '"app.chancery.ring"')) AND origin_ts > ?
-            AND state_key IS NULL AND position IS NOT NULL
+            AND type IN ${RING_TYPES_SQL} AND state_key IS NULL AND position IS NOT NULL
             AND sender NOT IN ${IGNORED_USER_IDS_SQL}
             AND (SELECT membership = 'join' AND joined_member_count = 2 FROM rooms WHERE rooms.room_id = events.room_id)
         ORDER BY origin_ts
