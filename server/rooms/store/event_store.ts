@@ -79,19 +79,26 @@ export class EventStore implements EventReader {
 
     async getEvents(eventIds: Iterable<string>): Promise<EventsById> {
         const events: EventsById = new Map();
-        const missingIds = new Set<string>();
+        const loadsById = new Map<string, Promise<EventsById>>();
         for (const eventId of eventIds) {
             const event = this.#cache.get(eventId);
             if (event) {
                 events.set(eventId, event);
             } else {
-                missingIds.add(eventId);
+                loadsById.set(eventId, this.#joinLoad(eventId));
             }
         }
 
-        if (missingIds.size > 0) {
-            for (const loadedEvents of await Promise.all(new Set([...missingIds].map((eventId) => this.#joinLoad(eventId))))) {
-                loadedEvents.values().filter(({eventId}) => missingIds.has(eventId)).forEach((event) => events.set(event.eventId, event));
+        if (loadsById.size === 0) {
+            return events;
+        }
+
+        // A load also holds the events of other readers, so iterating over it would be quadratic in the number of readers.
+        await Promise.all(new Set(loadsById.values()));
+        for (const [eventId, load] of loadsById) {
+            const event = (await load).get(eventId);
+            if (event) {
+                events.set(eventId, event);
             }
         }
         return events;
