@@ -38,9 +38,6 @@ type Evaluation = PushContext & {event: PushEvent; remainingCost: number};
 
 /** `path` is separated by dots. A backslash escapes a dot or a backslash. */
 export function splitPropertyPath(path: string): string[] {
-    if (!path.includes('\\')) {
-        return path.split('.').filter(Boolean);
-    }
     return (path.match(PATH_SEGMENT_PATTERN) ?? []).map((segment) => segment.replace(/\\([\\.])/g, '$1'));
 }
 
