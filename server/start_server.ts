@@ -3,7 +3,6 @@ import {createServer} from 'node:http';
 import {startTlsListener} from '#api/federation/tls_listener';
 import {createApp} from '#api/http/create_app';
 import {startListening, stopListening} from '#api/http/listener';
-import {createMessageClasses} from '#api/http/message_classes';
 import {startMetricsListener} from '#api/metrics_listener';
 import {ROUTES} from '#api/routes';
 import {createScimRouter} from '#api/scim/router';
@@ -41,7 +40,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const webClientHandlers = options.webClientDirectory ? [createWebClientRouter(services, options.webClientDirectory)] : [];
     const routers = [createSsoRouter(services), createScimRouter(services), ...webClientHandlers];
     const app = createApp(services, ROUTES, routers);
-    const httpServer = createServer(createMessageClasses(app), app);
+    const httpServer = createServer(app);
     attachSocketServer(httpServer, services);
 
     const {host, port} = options.settings;
