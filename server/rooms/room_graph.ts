@@ -1,4 +1,5 @@
 import {EventStore} from './store/event_store.ts';
+import {HistoryIndex} from './store/history_index.ts';
 import {RoomBatch} from './store/room_batch.ts';
 import {RoomStore} from './store/room_store.ts';
 
@@ -13,6 +14,7 @@ import type {PduOutbox, StateObserver} from './store/room_batch.ts';
 /** The event graphs of all rooms: committed data for readers, and batches for writers. It applies no access rules. */
 export class RoomGraph {
     readonly events: EventStore;
+    readonly history: HistoryIndex;
     readonly rooms: RoomStore;
     readonly signingKey: SigningKey;
 
@@ -32,6 +34,7 @@ export class RoomGraph {
             stateObservers: this.#stateObservers,
         };
         this.events = events;
+        this.history = new HistoryIndex(dependencies);
         this.rooms = rooms;
         this.signingKey = dependencies.signingKey;
         this.#stream = dependencies.stream;

@@ -4,7 +4,7 @@ import {listJoinedRoomIds, listRememberedChanges} from '#rooms/membership/member
 import {MatrixError} from '@chancery/protocol/errors';
 
 import {formatStateEvents, formatTimelineEvents} from './client_events.ts';
-import {isIgnoredEvent, loadIgnoredUsers} from './ignored_users.ts';
+import {IgnoreLists, isIgnoredEvent} from './ignored_users.ts';
 import {toStateTuple} from './protocol/pdu.ts';
 import {assertJoined} from './room_state.ts';
 import {EMPTY_STATE_ID} from './store/state_history.ts';
@@ -12,6 +12,7 @@ import {canSeeEvent, createUserViewer, getJoinedUntil, getReadablePosition, isSt
 
 import type {DeviceAddress} from '#accounts/session';
 import type {Database} from '#database/database';
+import type {Stream} from '#stream/stream';
 import type {EventAudience} from './client_events.ts';
 import type {RoomGraph} from './room_graph.ts';
 import type {Room} from './store/room.ts';
@@ -39,10 +40,12 @@ function matchesMemberQuery(value: string | undefined, {membership, notMembershi
 export class RoomReader {
     readonly #database: Database;
     readonly #graph: RoomGraph;
+    readonly #ignoreLists: IgnoreLists;
 
-    constructor({database, graph}: {database: Database; graph: RoomGraph}) {
+    constructor({database, graph, stream}: {database: Database; graph: RoomGraph; stream: Stream}) {
         this.#database = database;
         this.#graph = graph;
+        this.#ignoreLists = new IgnoreLists({database, stream});
     }
 
     async createAudience({userId, deviceId}: DeviceAddress, room: Room): Promise<EventAudience> {
@@ -61,7 +64,7 @@ export class RoomReader {
     /** Prepares events for a Matrix client: omits those of ignored users, and bundles the aggregations of the others. */
     async prepareEvents(requester: DeviceAddress, roomId: string, events: ClientEvent[]): Promise<ClientEvent[]> {
         const audience = await this.createAudience(requester, await this.#graph.rooms.getRoom(roomId));
-        const ignoredUsers = await loadIgnoredUsers(this.#database, requester.userId);
+        const ignoredUsers = await this.#ignoreLists.getIgnoredUsers(requester.userId);
         const keptEvents = events.filter((event) => !isIgnoredEvent(ignoredUsers, event));
         return bundleAggregations({database: this.#database, graph: this.#graph}, audience, keptEvents, ignoredUsers);
     }

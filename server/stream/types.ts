@@ -6,10 +6,13 @@ import type {PreparedStatement, SqlExecutor} from '#database/sql';
  */
 type UserChangeKind = 'account_data' | 'device_list' | 'key_counts' | 'membership' | 'pusher' | 'receipt' | 'session' | 'to_device';
 
-/** Keyed by room ID. `room_devices` means that the device list of a member changed, and `ephemeral` that receipts or typing did. */
-type RoomChangeKind = 'ephemeral' | 'room' | 'room_devices';
+/**
+ * Keyed by room ID. `room_devices` means that the device list of a member changed, `ephemeral` that receipts or typing did,
+ * and `backfill` that an event was inserted before the end of the history.
+ */
+type RoomChangeKind = 'backfill' | 'ephemeral' | 'room' | 'room_devices';
 
-/** `event` is keyed by event ID and means that a stored event was rewritten. `outbox` is keyed by server name. */
+/** `event` is keyed by event ID and means that the event was rewritten or has a new bundled child. `outbox` is keyed by server name. */
 export type ChangeKind = UserChangeKind | RoomChangeKind | 'event' | 'outbox';
 
 export type StreamChange = {

@@ -96,7 +96,7 @@ export class FeedRegistry {
                 Iterator.from(this.#feedsByJoinedRoom.get(key)).forEach((feed) => feed.recordRoomChange(kind, roomChange));
             } else if (kind === 'room_devices') {
                 Iterator.from(this.#feedsByJoinedRoom.get(key)).forEach((feed) => feed.recordChange(kind, position));
-            } else {
+            } else if (kind !== 'event') {
                 this.#feeds.get(key)?.recordChange(kind, position);
             }
         }

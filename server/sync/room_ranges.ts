@@ -6,6 +6,8 @@ import type {MembershipChange} from '#rooms/membership/membership_queries';
 import type {EventReader} from '#rooms/store/event_store';
 import type {RoomRange, SyncDependencies, SyncRange} from './types.ts';
 
+export const ROOMS_PER_CHUNK = 100;
+
 const SELECT_ACTIVITY = `
     SELECT room_id, CASE WHEN activity_position <= $2 THEN activity_position ELSE (
         SELECT coalesce(max(history_position), 0) FROM events WHERE room_id = rooms.room_id AND history_position <= $2 AND is_activity
@@ -84,4 +86,13 @@ export async function loadRoomRanges(
         const upTo = Math.min(range.upTo, joinedUntil);
         return {room, change, joinedUntil, after: isNewlyJoined ? 0 : since, upTo, hasTimeline: joinedUntil > since};
     });
+}
+
+/**
+ * A response reads one chunk of rooms at a time. That bounds the events and the queries that it has in progress, and the events
+ * that it loads to count notifications are still cached when it builds the timelines.
+ */
+export function splitIntoChunks(ranges: RoomRange[]): RoomRange[][] {
+    const chunkCount = Math.ceil(ranges.length / ROOMS_PER_CHUNK);
+    return Array.from({length: chunkCount}, (_value, index) => ranges.slice(index * ROOMS_PER_CHUNK, (index + 1) * ROOMS_PER_CHUNK));
 }

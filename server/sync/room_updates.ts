@@ -1,34 +1,36 @@
 import {formatStateEvents, formatTimelineEvents} from '#rooms/client_events';
+import {bundleAggregations} from '#rooms/history/bundled_aggregations';
 import {matchesEvent} from '#rooms/history/event_filter';
 import {parseStateTuple} from '#rooms/protocol/pdu';
 import {loadStrippedState} from '#rooms/room_description';
 import {isStateEntry} from '#rooms/store/state_history';
 import {canSeeEvent, createUserViewer} from '#rooms/visibility';
 
-import {addAggregations} from './aggregations.ts';
 import {applyEventFormat} from './event_format.ts';
-import {dropIgnoredInvites} from './room_ranges.ts';
+import {dropIgnoredInvites, splitIntoChunks} from './room_ranges.ts';
 import {buildRoomSummary, hasStateChanged, listStateChanges, selectStateUpdate} from './state_update.ts';
 import {dropOverruledState, formatPrevBatch, loadTimeline} from './timeline.ts';
 import {formatUnreadCounts, hasNewReceipt} from './unread_counts.ts';
 
 import type {EventAudience} from '#rooms/client_events';
 import type {EventStore} from '#rooms/store/event_store';
-import type {RoomRange, SyncDependencies, SyncRequest} from './types.ts';
+import type {Preferences} from './preferences.ts';
+import type {RoomRange, SyncRequest, SyncServices} from './types.ts';
 import type {UnreadState} from './unread_counts.ts';
+import type {UserFeed} from './user_feed.ts';
 import type {BasicEvent, ClientEvent} from '@chancery/protocol/events';
 import type {JoinedRoomUpdate, LeftRoomUpdate, SyncResponse} from '@chancery/protocol/sync';
 
 type RoomUpdateContext = {
-    dependencies: SyncDependencies;
+    dependencies: SyncServices;
     request: SyncRequest;
+    feed: UserFeed;
     timelineLimit: number;
     accountDataByRoom: ReadonlyMap<string | undefined, BasicEvent[]>;
     ephemeralByRoom: ReadonlyMap<string, BasicEvent[]>;
 
-    /** Both are present only with `SyncRequest.usesPreferences`. */
-    ignoredUsers?: ReadonlySet<string>;
-    unreadByRoom?: ReadonlyMap<string, UnreadState>;
+    /** Present only with `SyncRequest.usesPreferences`. */
+    preferences?: Preferences;
 };
 
 type RoomUpdates = NonNullable<SyncResponse['rooms']>;
@@ -45,7 +47,8 @@ function listRemovedState(range: RoomRange): LeftRoomUpdate['app.chancery.remove
 
 /** Returns undefined if the client would learn nothing from the update. */
 async function buildTimelineUpdate(context: RoomUpdateContext, range: RoomRange): Promise<JoinedRoomUpdate | undefined> {
-    const {dependencies, request, timelineLimit: limit, ignoredUsers} = context;
+    const {dependencies, request, timelineLimit: limit} = context;
+    const ignoredUsers = context.preferences?.ignoredUsers;
     const {events: store} = dependencies.graph;
     const {room, upTo} = range;
     const audience = createAudience(request, range);
@@ -64,10 +67,14 @@ async function buildTimelineUpdate(context: RoomUpdateContext, range: RoomRange)
     const stateEvents = await store.listEvents(entries.map(({eventId}) => eventId));
     const matchingState = stateEvents.filter(({pdu}) => matchesEvent(request.filter.room.state, pdu, room.roomId));
     const state = {events: await formatStateEvents(store, audience, matchingState)};
+    const timeline = await formatTimelineEvents(store, audience, events);
+
+    // A client that receives a timeline without a gap has seen every relation, and aggregates them itself.
+    const followsGap = range.after === 0 || limited;
     return {
         summary,
         timeline: {
-            events: await formatTimelineEvents(store, audience, events),
+            events: ignoredUsers && followsGap ? await bundleAggregations(dependencies, audience, timeline, ignoredUsers) : timeline,
             limited,
             prev_batch: formatPrevBatch(events, range),
         },
@@ -105,14 +112,13 @@ async function buildLeftRoomUpdate(context: RoomUpdateContext, range: RoomRange)
     };
 }
 
-async function addRoomUpdate(updates: RoomUpdates, context: RoomUpdateContext, range: RoomRange): Promise<void> {
+async function addRoomUpdate(updates: RoomUpdates, context: RoomUpdateContext, range: RoomRange, unreadState?: UnreadState): Promise<void> {
     const {dependencies: {database, graph}, request} = context;
     const {room, change} = range;
     if (change.membership === 'join') {
         const update = await buildTimelineUpdate(context, range);
         const events = context.ephemeralByRoom.get(room.roomId)?.
             filter((event) => matchesEvent(request.filter.room.ephemeral, event, room.roomId)) ?? [];
-        const unreadState = context.unreadByRoom?.get(room.roomId);
         if (update || events.length > 0 || hasNewReceipt(unreadState, range.after)) {
             const counts = unreadState && formatUnreadCounts(unreadState, request.filter.room.timeline.unread_thread_notifications);
             (updates.join ??= {})[room.roomId] = {...update, ...counts, ephemeral: events.length > 0 ? {events} : undefined};
@@ -130,26 +136,18 @@ async function addRoomUpdate(updates: RoomUpdates, context: RoomUpdateContext, r
     }
 }
 
-/** A client that receives a timeline without a gap has seen every relation, and aggregates them itself. */
-function listTimelinesAfterGaps(updates: RoomUpdates, {request}: RoomUpdateContext, ranges: RoomRange[]) {
-    return ranges.flatMap((range) => {
-        const {timeline} = updates.join?.[range.room.roomId] ?? updates.leave?.[range.room.roomId] ?? {};
-        const followsGap = range.after === 0 || timeline?.limited;
-        return timeline && followsGap ? {audience: createAudience(request, range), events: timeline.events} : [];
-    });
-}
-
 /** Returns the `rooms` section of a sync response, or undefined if it is empty. */
 export async function buildRoomUpdates(context: RoomUpdateContext, allRanges: RoomRange[]): Promise<RoomUpdates | undefined> {
-    const {dependencies, request, ignoredUsers} = context;
+    const {dependencies, request, feed, preferences} = context;
+    const ignoredUsers = preferences?.ignoredUsers;
     const {events: store} = dependencies.graph;
     const changes = ignoredUsers && new Set(await dropIgnoredInvites(store, allRanges.map(({change}) => change), ignoredUsers));
     const ranges = changes ? allRanges.filter(({change}) => changes.has(change)) : allRanges;
 
     const updates: RoomUpdates = {};
-    await Promise.all(ranges.map((range) => addRoomUpdate(updates, context, range)));
-    if (ignoredUsers) {
-        await addAggregations(dependencies, listTimelinesAfterGaps(updates, context, ranges), ignoredUsers);
+    for (const chunk of splitIntoChunks(ranges)) {
+        const unreadByRoom = preferences && await dependencies.unreadCounter.getUnreadStates(feed, preferences, chunk);
+        await Promise.all(chunk.map((range) => addRoomUpdate(updates, context, range, unreadByRoom?.get(range.room.roomId))));
     }
     await applyEventFormat(store, request.filter, updates);
     return Object.keys(updates).length > 0 ? updates : undefined;

@@ -66,11 +66,6 @@ function listNewlyJoinedRoomIds({feed, since}: SyncRange): Set<string> {
     return new Set(changes.filter(({membership}) => membership === 'join').map(({roomId}) => roomId));
 }
 
-async function readPreferenceContext({preferenceCache, unreadCounter}: SyncServices, range: SyncRange, roomRanges: RoomRange[]) {
-    const preferences = await preferenceCache.getPreferences(range);
-    return {ignoredUsers: preferences.ignoredUsers, unreadByRoom: await unreadCounter.getUnreadStates(range.feed, preferences, roomRanges)};
-}
-
 export async function readEphemeralEvents({ephemeralReader}: SyncDependencies, feed: UserFeed, ranges: RoomRange[]) {
     const changedRanges = ranges.filter(({change, after}) => change.membership === 'join' && feed.mayHaveChanged('ephemeral', after));
     return changedRanges.length > 0 ? ephemeralReader.listEvents(feed.userId, changedRanges) : new Map<string, BasicEvent[]>();
@@ -119,8 +114,8 @@ export async function buildSyncResult(
     const timelineLimit = selectTimelineLimit(request, range, roomRanges);
     const ephemeralByRoom = await readEphemeralEvents(dependencies, feed, roomRanges);
     const usesPreferences = request.usesPreferences && roomRanges.length > 0;
-    const preferenceContext = usesPreferences ? await readPreferenceContext(dependencies, range, roomRanges) : undefined;
-    const context = {dependencies, request, timelineLimit, accountDataByRoom, ephemeralByRoom, ...preferenceContext};
+    const preferences = usesPreferences ? await dependencies.preferenceCache.getPreferences(range) : undefined;
+    const context = {dependencies, request, feed, timelineLimit, accountDataByRoom, ephemeralByRoom, preferences};
     const rooms = await buildRoomUpdates(context, roomRanges);
     const deviceLists = await listDeviceListChanges(dependencies, range, roomRanges);
 

@@ -155,6 +155,9 @@ async function admitToGraph(context: AdmissionContext, admission: Admission): Pr
     updateHistoryGaps(room, event.eventId, order ? before.missingEventIds : [], order?.position ?? 0);
     const after = status === 'rejected' ? before.stateId : addStateAfter(room, event, before.stateId);
     storeEvent({status, state: {before: before.stateId, after}, order: status === 'accepted' ? order : undefined});
+    if (order) {
+        batch.transaction.notify('backfill', room.roomId);
+    }
     return result;
 }
 
@@ -225,7 +228,19 @@ export async function admitEvent(batch: RoomBatch, request: Admission): Promise<
 
     const transaction = admission.origin === 'local' ? admission.transaction : undefined;
     const storeEvent = ({status, state, order, followsGap, isActivity}: Placement) => {
-        const event = {eventId, roomId, pdu, status, size: json.length, state, order, followsGap, redactedBy: undefined, transaction};
+        const event = {
+            eventId,
+            roomId,
+            pdu,
+            status,
+            size: json.length,
+            state,
+            order,
+            followsGap,
+            hasBundledChildren: batch.hasBundledChildren(eventId),
+            redactedBy: undefined,
+            transaction,
+        };
         const pending = {event, json, redacts: getRedactedEventId(pdu, admission.version), isActivity};
         return existing ? batch.rewriteEvent(room, pending) : batch.insertEvent(room, pending);
     };

@@ -1,7 +1,7 @@
 /**
  * Builds `unsigned['m.relations']`: an event's thread summary, latest edit and references, as one viewer sees them.
  *
- * One indexed query serves a whole list of events. Only those that have children cause further reads.
+ * Only the events that have children cause queries, which they share.
  */
 
 import {formatTimelineEvents} from '#rooms/client_events';
@@ -83,7 +83,8 @@ export async function bundleAggregations(
     events: ClientEvent[],
     ignoredUsers: ReadonlySet<string>,
 ): Promise<ClientEvent[]> {
-    const parents = events.filter((event) => event.state_key === undefined);
+    const storedEvents = await dependencies.graph.events.getEvents(events.map((event) => event.event_id));
+    const parents = events.filter((event) => event.state_key === undefined && storedEvents.get(event.event_id)?.hasBundledChildren);
     if (parents.length === 0) {
         return events;
     }

@@ -7,7 +7,7 @@
 
 import {formatStateEvents, formatTimelineEvents} from '#rooms/client_events';
 import {toMemberTuple} from '#rooms/protocol/pdu';
-import {listHistoryEntries} from '#rooms/store/history_queries';
+import {getEarlierOrder} from '#rooms/store/stored_event';
 import {canSeeEvent, getReadablePosition} from '#rooms/visibility';
 import {MatrixError} from '@chancery/protocol/errors';
 import {MAX_HISTORY_PAGE_SIZE} from '@chancery/protocol/limits';
@@ -16,7 +16,6 @@ import {matchesEvent} from './event_filter.ts';
 import {formatHistoryToken, getOrderAfter, parseHistoryToken} from './history_token.ts';
 
 import type {DeviceAddress} from '#accounts/session';
-import type {Database} from '#database/database';
 import type {EventAudience} from '#rooms/client_events';
 import type {RoomFederation} from '#rooms/room_federation';
 import type {RoomGraph} from '#rooms/room_graph';
@@ -51,7 +50,7 @@ export type HistoryPage = {
     end?: string;
 };
 
-type RoomHistoryDependencies = {database: Database; graph: RoomGraph; reader: RoomReader; roomFederation: RoomFederation; stream: Stream};
+type RoomHistoryDependencies = {graph: RoomGraph; reader: RoomReader; roomFederation: RoomFederation; stream: Stream};
 
 type PageScan = {
     audience: EventAudience;
@@ -61,14 +60,6 @@ type PageScan = {
     /** The stream position up to which `audience` knows the room. */
     upTo: number;
 };
-
-function compareOrders(left: HistoryOrder, right: HistoryOrder): number {
-    return left.position - right.position || left.offset - right.offset;
-}
-
-function getEarlierOrder(left: HistoryOrder, right: HistoryOrder): HistoryOrder {
-    return compareOrders(left, right) < 0 ? left : right;
-}
 
 /** Returns the gaps that paging backwards meets first, among those in the positions `(after, upTo]`. */
 function findNextGaps(room: Room, after: number, upTo: number): HistoryGap[] {
@@ -141,12 +132,12 @@ export class RoomHistory {
 
     /** Adds events to `scan`, from its cursor toward `bound`. Resolves to whether more events may lie before `bound`. */
     async #scanRange(scan: PageScan, bound: HistoryOrder, {direction, limit, filter}: HistoryQuery): Promise<boolean> {
-        const {database, graph} = this.#dependencies;
+        const {graph} = this.#dependencies;
         const {audience: {viewer}, upTo} = scan;
         for (let readCount = 0; readCount < MAX_READS_PER_PAGE; readCount++) {
             const readSize = Math.max(limit - scan.events.length + 1, readCount === 0 ? 0 : MIN_REPEATED_READ_SIZE);
             const [start, end] = direction === 'b' ? [bound, scan.cursor] : [scan.cursor, bound];
-            const entries = await listHistoryEntries(database, viewer.room.roomId, {start, end, upTo, direction, limit: readSize});
+            const entries = await graph.history.listEntries(viewer.room.roomId, {start, end, upTo, direction, limit: readSize});
             const events = await graph.events.getEvents(entries.map(({eventId}) => eventId));
             for (const entry of entries) {
                 if (scan.events.length >= limit) {

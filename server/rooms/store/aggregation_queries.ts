@@ -1,7 +1,7 @@
 import {prepareStatement} from '#database/sql';
 
 import {EVENT_JSON} from './event_json.ts';
-import {buildChildrenSql} from './relation_queries.ts';
+import {buildChildrenSql, IS_BUNDLED} from './relation_queries.ts';
 
 import type {SqlExecutor} from '#database/sql';
 import type {HistoryEntry, HistoryRange} from './history_queries.ts';
@@ -26,19 +26,17 @@ export type VisibleStates = {position: number; earlierIds: number[]; laterIds: n
 type ChildQuery = {roomId: string; parents: ClientEvent[]; upTo: number};
 type GroupQuery = ChildQuery & {userId?: string; ignoredUsers: ReadonlySet<string>; visibleStates: VisibleStates};
 
-const BUNDLED_TYPES = "('m.thread', 'm.replace', 'm.reference')";
-
 const SELECT_CHILD_STATES = prepareStatement(`
     SELECT DISTINCT unnest(ARRAY[state_before, state_after]) AS state_id
     FROM unnest($2::text[]) AS parent (parent_id), ${buildChildrenSql('parent_id')} child
-    WHERE room_id = $1 AND rel_type IN ${BUNDLED_TYPES} AND history_position <= $3
+    WHERE room_id = $1 AND ${IS_BUNDLED} AND history_position <= $3
 `);
 
 const SELECT_GROUPS = prepareStatement(`
     WITH children AS MATERIALIZED (
         SELECT event_id, relates_to, rel_type, history_position, history_offset, parent_sender, ${EVENT_JSON} ->> 'sender' AS sender
         FROM unnest($2::text[], $3::text[]) AS parent (parent_id, parent_sender), ${buildChildrenSql('parent_id')} child
-        WHERE room_id = $1 AND rel_type IN ${BUNDLED_TYPES} AND history_position <= $4
+        WHERE room_id = $1 AND ${IS_BUNDLED} AND history_position <= $4
             AND ARRAY[state_before, state_after] && CASE WHEN history_position <= $7 THEN $8::integer[] ELSE $9::integer[] END
     )
     SELECT

@@ -4,6 +4,7 @@ import {LRUCache} from 'lru-cache';
 
 import {prepareStatement} from '#database/sql';
 
+import {buildHasBundledChildrenSql} from './relation_queries.ts';
 import {EVENT_COLUMNS, parseEventRow} from './stored_event.ts';
 
 import type {Database} from '#database/database';
@@ -15,7 +16,7 @@ const ENTRY_OVERHEAD_BYTES = 600;
 
 // PostgreSQL plans a statement with an array parameter again for each call. With a JSON parameter it reuses one plan.
 const SELECT_EVENTS = prepareStatement(`
-    SELECT event.*
+    SELECT event.*, ${buildHasBundledChildrenSql('id')} AS has_bundled_children
     FROM json_array_elements_text($1) AS requested (id), LATERAL (SELECT ${EVENT_COLUMNS} FROM events WHERE event_id = id LIMIT 1) event
 `);
 

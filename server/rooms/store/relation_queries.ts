@@ -7,6 +7,11 @@ import type {SqlExecutor} from '#database/sql';
 import type {EventDraft} from '#rooms/protocol/pdu';
 import type {HistoryEntry, HistoryRange} from './history_queries.ts';
 
+const BUNDLED_TYPES: string[] = [RelationType.Thread, RelationType.Replace, RelationType.Reference];
+
+/** SQL for whether a row of `events` has a type of relation that is bundled with its parent. */
+export const IS_BUNDLED = `rel_type IN (${BUNDLED_TYPES.map((type) => `'${type}'`).join()})`;
+
 /** The columns of `events` that index an event's relation. Redaction clears all of them except `rel_type`. */
 export type RelationColumns = {
     relates_to: string;
@@ -32,6 +37,17 @@ export type RelationSelector = {
  */
 export function buildChildrenSql(parentId: string, condition = 'true'): string {
     return `LATERAL (SELECT * FROM events WHERE relates_to = ${parentId} AND ${condition} OFFSET 0)`;
+}
+
+/** SQL for `StoredEvent.hasBundledChildren`. The order forces the use of the index, whatever the statistics say. */
+export function buildHasBundledChildrenSql(parentId: string): string {
+    return `(SELECT true FROM events WHERE relates_to = ${parentId} AND ${IS_BUNDLED} ORDER BY history_position LIMIT 1) IS NOT NULL`;
+}
+
+/** Returns the ID of the event whose bundled aggregations may include `draft`. */
+export function findBundledParentId({content}: EventDraft): string | undefined {
+    const relation = parseRelation(content);
+    return relation && BUNDLED_TYPES.includes(relation.type) ? relation.eventId : undefined;
 }
 
 export function getRelationColumns({type, sender, content}: EventDraft): RelationColumns | undefined {

@@ -3,7 +3,7 @@ import {MAX_BATCH_SIZE} from '#stream/writer';
 import {SetMultimap} from '#utils/set_multimap';
 
 import {buildRoomRows} from './batch_rows.ts';
-import {getRelationColumns, isSameRelation, listRelatedIds} from './relation_queries.ts';
+import {buildHasBundledChildrenSql, findBundledParentId, getRelationColumns, isSameRelation, listRelatedIds} from './relation_queries.ts';
 import {RoomDraft} from './room_draft.ts';
 import {queueForSearch} from './search_index.ts';
 
@@ -20,6 +20,14 @@ import type {StoredEvent} from './stored_event.ts';
 const SELECT_TRANSACTIONS = prepareStatement(`
     SELECT key, (SELECT event_id FROM events WHERE transaction_key = key) FROM json_array_elements_text($1) AS requested (key)
 `);
+
+const SELECT_REFERRERS = prepareStatement(`
+    SELECT id, ARRAY(SELECT event_id FROM events WHERE redacts = id) AS "redactionIds",
+        ${buildHasBundledChildrenSql('id')} AS "hasBundledChildren"
+    FROM json_array_elements_text($1) AS requested (id)
+`);
+
+type ReferrerRow = {id: string; redactionIds: string[]; hasBundledChildren: boolean};
 
 /** Queues an event for other servers in the transaction that stores it. `destinations` may include this server. */
 export type PduOutbox = {
@@ -59,6 +67,7 @@ export class RoomBatch implements BatchParticipant, EventReader {
     readonly #membershipChanges: PendingMembershipChange[] = [];
     readonly #eventIdsByTransactionKey = new Map<string, string | null>();
     readonly #redactionIdsByTarget = new SetMultimap<string, string>();
+    readonly #bundledParentIds = new Set<string>();
     readonly #prefetchedIds = new Set<string>();
     readonly #prefetchedEvents: EventsById = new Map();
     #flushedDrafts: RoomDraft[] = [];
@@ -98,7 +107,7 @@ export class RoomBatch implements BatchParticipant, EventReader {
         return this.#dependencies.events.expandAuthChain(chainIds);
     }
 
-    /** Loads the stored copies and the redactions of events that are about to be admitted, with two queries for all of them. */
+    /** Loads the stored copies of events that are about to be admitted, and what refers to them, with two queries for all. */
     async prefetchEvents(eventIds: string[]): Promise<void> {
         const newIds = eventIds.filter((eventId) => !this.#prefetchedIds.has(eventId));
         if (newIds.length === 0) {
@@ -106,13 +115,23 @@ export class RoomBatch implements BatchParticipant, EventReader {
         }
 
         const {database, events} = this.#dependencies;
-        const [storedEvents, redactions] = await Promise.all([
+        const [storedEvents, referrers] = await Promise.all([
             events.getEvents(newIds),
-            database.query<{redacts: string; event_id: string}>('SELECT redacts, event_id FROM events WHERE redacts = ANY ($1)', [newIds]),
+            database.query<ReferrerRow>(SELECT_REFERRERS, [JSON.stringify(newIds)]),
         ]);
         storedEvents.forEach((event, eventId) => this.#prefetchedEvents.set(eventId, event));
-        redactions.forEach((row) => this.#redactionIdsByTarget.add(row.redacts, row.event_id));
-        newIds.forEach((eventId) => this.#prefetchedIds.add(eventId));
+        for (const {id, redactionIds, hasBundledChildren} of referrers) {
+            this.#prefetchedIds.add(id);
+            redactionIds.forEach((redactionId) => this.#redactionIdsByTarget.add(id, redactionId));
+            if (hasBundledChildren) {
+                this.#bundledParentIds.add(id);
+            }
+        }
+    }
+
+    /** Considers only committed children. `eventId` must have been prefetched, unless it is new and so can have none. */
+    hasBundledChildren(eventId: string): boolean {
+        return this.#bundledParentIds.has(eventId);
     }
 
     /** `targetId` must have been prefetched. */
@@ -140,7 +159,7 @@ export class RoomBatch implements BatchParticipant, EventReader {
     }
 
     insertEvent(draft: RoomDraft, pending: PendingEvent): void {
-        const {eventId, transaction} = pending.event;
+        const {eventId, pdu, transaction} = pending.event;
         draft.updateHead({});
         this.#pendingEvents.set(eventId, pending);
         queueForSearch(this.transaction, draft, pending.event);
@@ -149,6 +168,12 @@ export class RoomBatch implements BatchParticipant, EventReader {
         }
         if (pending.redacts !== undefined) {
             this.#redactionIdsByTarget.add(pending.redacts, eventId);
+        }
+
+        // Every process then drops its cached copy of the parent, whose `hasBundledChildren` may be outdated.
+        const parentId = findBundledParentId(pdu);
+        if (parentId !== undefined) {
+            this.transaction.notify('event', parentId);
         }
     }
 

@@ -41,6 +41,9 @@ export type StoredEvent = RoomEvent & {
     /** True if one of its `prev_events` was missing when the event arrived. */
     followsGap?: boolean;
 
+    /** True if a stored event is an edit of this one, a reply in its thread or a reference to it, whoever may see that event. */
+    hasBundledChildren: boolean;
+
     /** The ID of the redaction that pruned `pdu`. */
     redactedBy?: string;
 
@@ -58,6 +61,7 @@ export type EventRow = {
     state_before: number | null;
     state_after: number;
     follows_gap: boolean;
+    has_bundled_children: boolean;
     redacted_by: string | null;
     rel_type: string | null;
     transaction_key: string | null;
@@ -81,6 +85,7 @@ export function parseEventRow(row: EventRow): StoredEvent {
         state: row.state_before === null ? undefined : {before: row.state_before, after: row.state_after},
         order: row.history_position === null ? undefined : {position: row.history_position, offset: row.history_offset},
         followsGap: row.follows_gap,
+        hasBundledChildren: row.has_bundled_children,
         redactedBy: row.redacted_by ?? undefined,
         redactedRelType: row.redacted_by === null ? undefined : row.rel_type ?? undefined,
         transaction: row.transaction_key === null ? undefined : {key: row.transaction_key, deviceId: row.device_id, txnId: row.txn_id},
@@ -90,4 +95,16 @@ export function parseEventRow(row: EventRow): StoredEvent {
 /** True if the event passed the auth rules, so that it may authorise other events and take part in state resolution. */
 export function isAuthorised({status}: StoredEvent): boolean {
     return status === 'accepted' || status === 'soft_failed';
+}
+
+export function compareOrders(left: HistoryOrder, right: HistoryOrder): number {
+    return left.position - right.position || left.offset - right.offset;
+}
+
+export function getEarlierOrder(left: HistoryOrder, right: HistoryOrder): HistoryOrder {
+    return compareOrders(left, right) < 0 ? left : right;
+}
+
+export function getLaterOrder(left: HistoryOrder, right: HistoryOrder): HistoryOrder {
+    return compareOrders(left, right) < 0 ? right : left;
 }

@@ -1,8 +1,9 @@
 import {formatStateEvents, formatTimelineEvents} from '#rooms/client_events';
+import {bundleAggregations} from '#rooms/history/bundled_aggregations';
 import {toMemberTuple, toStateTuple} from '#rooms/protocol/pdu';
 import {describeRoom, loadStrippedState} from '#rooms/room_description';
 import {loadStateEvents} from '#rooms/room_state';
-import {addAggregations} from '#sync/aggregations';
+import {splitIntoChunks} from '#sync/room_ranges';
 import {createAudience, loadDepartureEvents} from '#sync/room_updates';
 import {buildRoomSummary} from '#sync/state_update';
 import {formatPrevBatch, loadTimeline} from '#sync/timeline';
@@ -14,6 +15,7 @@ import {loadSectionRanges, mayHaveUpdates} from './room_selection.ts';
 
 import type {StoredEvent} from '#rooms/store/stored_event';
 import type {RoomRange} from '#sync/types';
+import type {UnreadState} from '#sync/unread_counts';
 import type {StateSelector} from './required_state.ts';
 import type {CombinedConfig, RoomSelection, SentRoom, SlidingContext} from './types.ts';
 import type {ClientEvent, StrippedStateEvent} from '@chancery/protocol/events';
@@ -84,10 +86,11 @@ async function buildTimelineResult(context: SlidingContext, range: RoomRange, co
     const stateEvents = await store.listEvents(selectRequiredState(range, config, events).map(({eventId}) => eventId));
     const timeline = await formatTimelineEvents(store, audience, events);
     const liveIds = new Set(events.filter(({order}) => since && order && order.position > since.position).map(({eventId}) => eventId));
+    const followsGap = timelineRange.after === 0 || limited;
     return {
         ...await buildSummary(context, range),
         required_state: await formatStateEvents(store, audience, stateEvents),
-        timeline,
+        timeline: followsGap ? await bundleAggregations(dependencies, audience, timeline, ignoredUsers) : timeline,
         limited,
         prev_batch: formatPrevBatch(events, range),
         num_live: timeline.filter((event) => liveIds.has(event.event_id)).length,
@@ -130,34 +133,37 @@ async function buildRoomResult(context: SlidingContext, range: RoomRange, config
     return {initial, bump_stamp: bumpStamp, ...await buildTimelineResult(context, range, config)};
 }
 
+/** Returns undefined if the connection would learn nothing from the result. */
+async function buildRoomUpdate(context: SlidingContext, range: RoomRange, requested: CombinedConfig, unreadState: UnreadState | undefined) {
+    const {room: {roomId, head}, change, after} = range;
+    const config = compareConfig(requested, after === 0 ? undefined : context.sentRooms.get(roomId));
+    if (Math.max(head.lastPosition, change.position) <= after && !config.isExpanded && !hasNewReceipt(unreadState, after)) {
+        return undefined;
+    }
+    return {
+        ...await buildRoomResult(context, range, config),
+        ...countNotifications(unreadState?.notifications ?? []),
+        is_dm: context.preferences.directRoomIds.has(roomId) || undefined,
+    };
+}
+
 /** Returns the rooms of `selection` that are new to the connection, have changed, or are requested in more detail. */
 export async function buildRoomResults(context: SlidingContext, {configs}: RoomSelection): Promise<Record<string, RoomResult>> {
-    const {dependencies, request, preferences, sentRooms} = context;
+    const {dependencies, preferences, sentRooms} = context;
     const candidateIds = [...configs].
         filter(([roomId, config]) => mayHaveUpdates(context, 'events', roomId) || compareConfig(config, sentRooms.get(roomId)).isExpanded).
         map(([roomId]) => roomId);
-    const ranges = await loadSectionRanges(context, 'events', candidateIds);
-    const unreadStates = await dependencies.unreadCounter.getUnreadStates(context.range.feed, preferences, ranges);
 
-    const results = (await Promise.all(ranges.map(async (range) => {
-        const {room: {roomId, head}, change, after} = range;
-        const config = compareConfig(configs.get(roomId) as CombinedConfig, after === 0 ? undefined : sentRooms.get(roomId));
-        const unreadState = unreadStates.get(roomId);
-        if (Math.max(head.lastPosition, change.position) <= after && !config.isExpanded && !hasNewReceipt(unreadState, after)) {
-            return [];
-        }
-
-        const result: RoomResult = {
-            ...await buildRoomResult(context, range, config),
-            ...countNotifications(unreadState?.notifications ?? []),
-            is_dm: preferences.directRoomIds.has(roomId) || undefined,
-        };
-        return {range, result};
-    }))).flat();
-
-    const timelines = results.
-        filter(({result}) => result.initial ?? result.unstable_expanded_timeline ?? result.limited).
-        map(({range, result}) => ({audience: createAudience(request, range), events: result.timeline ?? []}));
-    await addAggregations(dependencies, timelines, preferences.ignoredUsers);
-    return Object.fromEntries(results.map(({range, result}) => [range.room.roomId, result]));
+    const results: Record<string, RoomResult> = {};
+    for (const chunk of splitIntoChunks(await loadSectionRanges(context, 'events', candidateIds))) {
+        const unreadStates = await dependencies.unreadCounter.getUnreadStates(context.range.feed, preferences, chunk);
+        await Promise.all(chunk.map(async (range) => {
+            const {roomId} = range.room;
+            const result = await buildRoomUpdate(context, range, configs.get(roomId) as CombinedConfig, unreadStates.get(roomId));
+            if (result) {
+                results[roomId] = result;
+            }
+        }));
+    }
+    return results;
 }
