@@ -5,6 +5,7 @@ import Animated, {FadeOut} from 'react-native-reanimated';
 
 import {useHardwareBack} from '@hooks/hardware_back';
 
+import {AlertContext} from './alert_context';
 import {OverlayCountContext} from './overlay_host';
 
 import type {OverlayProps} from './types';
@@ -17,6 +18,7 @@ const EXIT_ANIMATION = FadeOut.duration(150);
  * inside the layer must hold that value, or subscribe to it.
  */
 export default function ModalLayer({label, onClose, children}: OverlayProps) {
+    const alert = use(AlertContext);
     const setOverlayCount = use(OverlayCountContext);
 
     useEffect(() => {
@@ -38,6 +40,7 @@ export default function ModalLayer({label, onClose, children}: OverlayProps) {
                 style={StyleSheet.absoluteFill}
             >
                 {children}
+                {alert}
             </Animated.View>
         </Portal>
     );

@@ -1,9 +1,13 @@
+import {use} from 'react';
 import {Modal} from 'react-native';
+
+import {AlertContext} from './alert_context';
 
 import type {OverlayProps} from './types';
 
 /** React Native Web's `Modal` traps focus, restores it on close, and calls `onRequestClose` on Escape. */
 export default function ModalLayer({label, onClose, children}: OverlayProps) {
+    const alert = use(AlertContext);
     return (
         <Modal
             transparent={true}
@@ -11,6 +15,7 @@ export default function ModalLayer({label, onClose, children}: OverlayProps) {
             onRequestClose={onClose}
         >
             {children}
+            {alert}
         </Modal>
     );
 }

@@ -9,6 +9,7 @@ import {useShallow} from 'zustand/react/shallow';
 import {dismissCallOutcome} from '@calls/actions';
 import {selectAlertingRings} from '@calls/alerting_rings';
 import {useCallStore} from '@calls/hooks';
+import {AlertContext} from '@components/overlay/alert_context';
 import {useSession} from '@context/session';
 import {DarkThemeProvider} from '@context/theme';
 import {useIsWideLayout} from '@hooks/wide_layout';
@@ -63,27 +64,35 @@ export default function CallLayout({focusedRouteName, onOpenScreen, children}: P
         return () => clearTimeout(timer);
     }, [session, dismissalDelayMs]);
 
+    const ringCards = rings.length > 0 && (
+        <DarkThemeProvider>
+            <View style={[styles.rings, isWide ? styles.wideRings : styles.narrowRings, {top: contentInsets.top + MARGIN}]}>
+                {rings.map((ring) => (
+                    <IncomingCallCard
+                        key={ring.eventId}
+                        ring={ring}
+                        onVerify={focusedRouteName === 'VerifyDevice' ? undefined : () => onOpenScreen('VerifyDevice')}
+                    />
+                ))}
+            </View>
+        </DarkThemeProvider>
+    );
+
     return (
         <View style={styles.layout}>
-            <DarkThemeProvider>
-                <View style={[styles.rings, isWide ? styles.wideRings : styles.narrowRings, {top: contentInsets.top + MARGIN}]}>
-                    {rings.map((ring) => (
-                        <IncomingCallCard
-                            key={ring.eventId}
-                            ring={ring}
-                            onVerify={focusedRouteName === 'VerifyDevice' ? undefined : () => onOpenScreen('VerifyDevice')}
-                        />
-                    ))}
-                </View>
-                {hasBar && (
+            {ringCards}
+            {hasBar && (
+                <DarkThemeProvider>
                     <OngoingCallBar
                         call={call}
                         onOpen={() => onOpenScreen('Call')}
                         onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}
                     />
-                )}
-            </DarkThemeProvider>
-            <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+                </DarkThemeProvider>
+            )}
+            <AlertContext value={ringCards}>
+                <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+            </AlertContext>
         </View>
     );
 }

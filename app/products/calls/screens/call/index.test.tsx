@@ -34,6 +34,16 @@ describe('Call', () => {
         expect(app.calls.audio).toMatchObject({tone: undefined, isInCallMode: true, isSpeakerphoneOn: true});
     });
 
+    it('can be answered while a menu is open', async () => {
+        const {app} = await renderRingingApp();
+        await pressControl('New conversation');
+        await screen.findByRole('menuitem', {name: 'New room'});
+
+        await pressControl('Answer');
+
+        await waitFor(() => expect(app.calls.audio.isInCallMode).toBe(true));
+    });
+
     it('continues in a bar after Back', async () => {
         const {app} = await renderRingingApp();
         await pressControl('Answer');
