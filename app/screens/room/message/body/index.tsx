@@ -34,5 +34,12 @@ const BODY_RENDERERS: BodyRenderers = {
 
 export default function MessageBody<Kind extends ContentKind>({kind, ...props}: BodyProps<ContentByKind[Kind]> & {kind: Kind}) {
     const Body: ComponentType<BodyProps<ContentByKind[Kind]>> = BODY_RENDERERS[kind];
-    return <Body {...props} />;
+
+    // The timeline recycles rows, and a poll's state belongs to one message.
+    return (
+        <Body
+            key={kind === 'poll' ? props.message.key : undefined}
+            {...props}
+        />
+    );
 }

@@ -27,6 +27,7 @@ export default function DeviceList({devices, onVerifyThisDevice, onChange}: Prop
     const session = useSession();
     const trust = useStore(session.store, (state) => state.trust);
     const [selectedDevice, setSelectedDevice] = useState<OwnDevice>();
+    const [targetDeviceId, setTargetDeviceId] = useState<string>();
     const verifyAction = useAction(requestDeviceVerification);
     const signOutAction = useAction(signOutDevice);
     const errorMessage = verifyAction.errorMessage ?? signOutAction.errorMessage;
@@ -34,8 +35,14 @@ export default function DeviceList({devices, onVerifyThisDevice, onChange}: Prop
     const otherDevices = devices.filter((device) => device !== currentDevice);
     const verifiedCount = devices.filter((device) => device.trust === 'verified').length;
 
+    const verifyDevice = async ({deviceId}: OwnDevice) => {
+        setTargetDeviceId(deviceId);
+        await verifyAction.run(session, 'any', deviceId);
+    };
+
     const confirmSignOut = async ({deviceId}: OwnDevice) => {
         setSelectedDevice(undefined);
+        setTargetDeviceId(deviceId);
         await signOutAction.run(session, deviceId);
         onChange();
     };
@@ -67,7 +74,9 @@ export default function DeviceList({devices, onVerifyThisDevice, onChange}: Prop
                     <DeviceRow
                         key={device.deviceId}
                         device={device}
-                        onVerify={trust?.isVerified ? () => verifyAction.run(session, 'any', device.deviceId) : undefined}
+                        isVerifying={verifyAction.isPending && device.deviceId === targetDeviceId}
+                        isSigningOut={signOutAction.isPending && device.deviceId === targetDeviceId}
+                        onVerify={trust?.isVerified ? () => verifyDevice(device) : undefined}
                         onSignOut={() => setSelectedDevice(device)}
                     />
                 ))}

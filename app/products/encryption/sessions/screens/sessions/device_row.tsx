@@ -14,6 +14,8 @@ import type {OwnDevice} from '@encryption/sessions/actions';
 
 type Props = {
     device: OwnDevice;
+    isVerifying?: boolean;
+    isSigningOut?: boolean;
     onVerify?: () => void;
     onSignOut?: () => void;
 };
@@ -25,7 +27,7 @@ const styles = StyleSheet.create({
     buttons: {flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', justifyContent: 'flex-end', marginStart: 'auto'},
 });
 
-export default function DeviceRow({device, onVerify, onSignOut}: Props) {
+export default function DeviceRow({device, isVerifying, isSigningOut, onVerify, onSignOut}: Props) {
     const intl = useIntl();
     const nowTs = useCurrentDayTs();
     const {deviceId, lastSeenTs, lastSeenAddress, trust} = device;
@@ -76,6 +78,7 @@ export default function DeviceRow({device, onVerify, onSignOut}: Props) {
                         variant='link'
                         size='compact'
                         label={intl.formatMessage(VERIFICATION_MESSAGES.verify)}
+                        isLoading={isVerifying}
                         onPress={onVerify}
                     />
                 )}
@@ -84,6 +87,7 @@ export default function DeviceRow({device, onVerify, onSignOut}: Props) {
                         variant='dangerLink'
                         size='compact'
                         label={intl.formatMessage(COMMON_MESSAGES.signOut)}
+                        isLoading={isSigningOut}
                         onPress={onSignOut}
                     />
                 )}
