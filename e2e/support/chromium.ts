@@ -62,7 +62,7 @@ export function getLaunchOptions(): LaunchOptions {
 
 /** Gives Chromium a microphone that beeps and two cameras, and lets peers connect over loopback. */
 export function getMediaLaunchOptions(framesPerSecond: number, extraArgs: string[] = []): LaunchOptions {
-    const {executablePath, args} = getLaunchOptions();
+    const {executablePath, args = []} = getLaunchOptions();
     const mediaArgs = [
         `--use-fake-device-for-media-stream=fps=${framesPerSecond},device-count=2`,
         '--allow-loopback-in-peer-connection',
