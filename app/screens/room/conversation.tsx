@@ -1,4 +1,4 @@
-import {useEffect, useMemo} from 'react';
+import {useEffect} from 'react';
 import {useStore} from 'zustand';
 
 import {closeRoom, openRoom} from '@actions/local/timeline';
@@ -7,10 +7,6 @@ import LoadingState from '@components/loading_state';
 import {useSession} from '@context/session';
 import IdentityNotice from '@encryption/identities/components/identity_notice';
 import FilePreviewHost from '@files/screens/file_preview/host';
-import {useLiveQuery} from '@hooks/live_query';
-import {observeRoomSettings} from '@queries/room_settings';
-import {observeRoomSuccessor} from '@queries/room_successor';
-import {canSendMessages} from '@utils/message_permissions';
 
 import Composer from './composer';
 import MessageActionsProvider from './message_actions/provider';
@@ -20,21 +16,19 @@ import ReadOnlyBar from './read_only_bar';
 import TimelineList from './timeline';
 import {useLiveTimeline} from './timeline/live_timeline';
 
+import type {WriteAccess} from './write_access';
 import type {Room} from '@typings/rooms';
 
 type Props = {
     room: Room;
+    writeAccess: WriteAccess;
 };
 
-export default function Conversation({room}: Props) {
+export default function Conversation({room, writeAccess: {canWrite, successor}}: Props) {
     const {roomId} = room;
     const session = useSession();
     const timeline = useLiveTimeline(roomId);
     const isRoomOpen = useStore(session.store, (state) => state.timelineWindows.has(roomId));
-    const {data: successor} = useLiveQuery(useMemo(() => observeRoomSuccessor(session, roomId), [session, roomId]));
-    const {data: settings} = useLiveQuery(useMemo(() => observeRoomSettings(session, roomId), [session, roomId]));
-    const isPermitted = !settings || canSendMessages(settings.powerLevels, session.account.userId, room.isEncrypted);
-    const hasComposer = isPermitted && !successor;
 
     // A previous screen for this room unmounts only after its exit animation, and can close the room after this one opened it.
     useEffect(() => {
@@ -52,7 +46,7 @@ export default function Conversation({room}: Props) {
                     <MessageActionsProvider
                         roomId={roomId}
                         items={timeline.items}
-                        hasComposer={hasComposer}
+                        hasComposer={canWrite}
                     >
                         <TimelineList
                             room={room}
@@ -63,7 +57,7 @@ export default function Conversation({room}: Props) {
             ) : <LoadingState />}
             <TypingIndicator roomId={roomId} />
             <IdentityNotice roomId={roomId} />
-            {hasComposer ? <Composer room={room} /> : <ReadOnlyBar successor={successor} />}
+            {canWrite ? <Composer room={room} /> : <ReadOnlyBar successor={successor} />}
         </KeyboardScreen>
     );
 }

@@ -115,6 +115,14 @@ it('offers no reply to a member who may not send messages', async () => {
     expect(screen.queryByText('Reply')).toBeNull();
 });
 
+it('offers no call in a replaced room', async () => {
+    await openRoom([buildState('m.room.tombstone', {replacement_room: '!new:example.test'})]);
+
+    await screen.findByRole('button', {name: 'Go to new room'});
+
+    expect(screen.queryByRole('button', {name: 'Voice call'})).toBeNull();
+});
+
 it('keeps the room open beside the list when the window widens', async () => {
     await openRoom([buildText('hello')]);
 

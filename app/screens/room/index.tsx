@@ -19,6 +19,7 @@ import PendingRequest from './pending_request';
 import RequestsBanner from './requests_banner';
 import RoomHeader from './room_header';
 import UnavailableRoom from './unavailable_room';
+import {useWriteAccess} from './write_access';
 
 import type {MainScreenProps} from '@typings/navigation';
 
@@ -33,6 +34,7 @@ export default function Room({navigation, route}: MainScreenProps<'Room'>) {
     const session = useSession();
     const isWide = useIsWideLayout();
     const {data: room, isLoading} = useLiveQuery(useMemo(() => observeRoom(session, roomId), [session, roomId]));
+    const writeAccess = useWriteAccess(roomId, room?.isEncrypted ?? true);
     const title = room && formatRoomName(intl, room);
     const closeScreen = () => {
         if (navigation.isFocused()) {
@@ -46,7 +48,12 @@ export default function Room({navigation, route}: MainScreenProps<'Room'>) {
     const renderContent = () => {
         switch (room?.membership) {
             case 'join':
-                return <Conversation room={room} />;
+                return (
+                    <Conversation
+                        room={room}
+                        writeAccess={writeAccess}
+                    />
+                );
             case 'invite':
                 return (
                     <InvitePreview
@@ -80,6 +87,7 @@ export default function Room({navigation, route}: MainScreenProps<'Room'>) {
             {room ? (
                 <RoomHeader
                     room={room}
+                    canCall={writeAccess.canWrite}
                     onBack={onBack}
                     onOpenDetails={() => navigation.navigate('RoomDetails', {roomId})}
                 />

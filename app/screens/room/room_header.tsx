@@ -13,6 +13,7 @@ import type {Room} from '@typings/rooms';
 
 type Props = {
     room: Room;
+    canCall: boolean;
     onBack?: () => void;
     onOpenDetails: () => void;
 };
@@ -32,7 +33,7 @@ function formatSubtitle(intl: IntlShape, {membership, isDirect, joinedMemberCoun
     return topic ? `${members} · ${topic}` : members;
 }
 
-export default function RoomHeader({room, onBack, onOpenDetails}: Props) {
+export default function RoomHeader({room, canCall, onBack, onOpenDetails}: Props) {
     const intl = useIntl();
     const detailsAction = {label: intl.formatMessage(ROOM_MESSAGES.details), onPress: onOpenDetails};
     return (
@@ -56,7 +57,7 @@ export default function RoomHeader({room, onBack, onOpenDetails}: Props) {
             actions={room.membership === 'join' && (
                 <>
                     <SearchButton roomId={room.roomId} />
-                    <CallButtons roomId={room.roomId} />
+                    {canCall && <CallButtons roomId={room.roomId} />}
                 </>
             )}
             onBack={onBack}
