@@ -7,4 +7,7 @@ config.resolver.assetExts.push('wasm');
 // An import for a side effect must therefore have no bindings.
 config.transformer.getTransformOptions = async () => ({transform: {experimentalImportSupport: true, inlineRequires: true}});
 
+// Below this size Metro renames each module's parameters in an extra, slow pass. The minifier shortens them anyway.
+config.transformer.optimizationSizeLimit = 0;
+
 module.exports = config;
