@@ -25,9 +25,9 @@ it('creates an encrypted private room with the selected invitees and opens it', 
     await pressControl('Create room');
 
     expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
-    expect(postRoom.mock.calls).toMatchObject([[
+    expect(postRoom.mock.calls.map(([body]) => body)).toMatchObject([
         {name: 'Budget', visibility: 'private', encrypted: true, federate: true, invitees: [OTHER_USER_ID]},
-    ]]);
+    ]);
 });
 
 it('locks the encryption switch only for a private room', async () => {
