@@ -18,7 +18,7 @@ export default defineConfig([
     {
         languageOptions: {
             globals: globals.node,
-            parserOptions: {projectService: true, tsconfigRootDir: import.meta.dirname},
+            parserOptions: {projectService: true, jsDocParsingMode: 'none', tsconfigRootDir: import.meta.dirname},
         },
         linterOptions: {noInlineConfig: true},
         rules: {
@@ -40,6 +40,11 @@ export default defineConfig([
             'no-param-reassign': 'error',
             'object-shorthand': 'error',
         },
+    },
+    {
+        // The nearest tsconfig.json would load the whole app into a second TypeScript program.
+        files: ['dev/*.ts'],
+        languageOptions: {parserOptions: {projectService: false, project: 'tsconfig.json'}},
     },
     {
         files: ['app/**', 'dev/**/*.tsx'],
