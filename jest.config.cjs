@@ -21,10 +21,12 @@ const ES_MODULE_PACKAGES = [
     'standard-navigation',
 ];
 
-const TRANSFORMER = '<rootDir>/test/components/shared_transformer.cjs';
-
 function createProject(platform) {
     const [, babelOptions] = require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
+
+    // As in the phone bundles, the `hermes` engine makes Babel keep classes and async functions.
+    const caller = {...babelOptions.caller, engine: 'hermes'};
+    const transformer = ['<rootDir>/test/components/transformer.cjs', {...babelOptions, caller}];
 
     return {
         displayName: platform,
@@ -40,16 +42,16 @@ function createProject(platform) {
             // Tests run the crypto engine in the Jest process, which needs the package's Node entry point.
             '^@matrix-org/matrix-sdk-crypto-wasm$': require.resolve('@matrix-org/matrix-sdk-crypto-wasm'),
         },
-        transform: {
-            '/crypto_engine/.+\\.ts$': [TRANSFORMER, {...babelOptions, plugins: ['@babel/plugin-transform-explicit-resource-management']}],
-            '\\.[jt]sx?$': [TRANSFORMER, babelOptions],
-            '\\.mjs$': [TRANSFORMER, babelOptions],
-        },
+        transform: {'\\.[jt]sx?$': transformer, '\\.mjs$': transformer},
         transformIgnorePatterns: [
             `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
             '/node_modules/react-native-reanimated/plugin/',
             '/node_modules/@react-native/babel-preset/',
+            '/node_modules/react-native/Libraries/Renderer/implementations/',
         ],
+
+        // Reading a global of Jest's sandbox is slow, and React reads these for every element.
+        sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
         setupFiles: [
             'react-native-gesture-handler/jestSetup.js',
             '@shopify/flash-list/jestSetup.js',

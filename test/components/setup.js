@@ -8,3 +8,6 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 
 // This package does not export its test double.
 jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
+
+// React Native's preset makes this a mock, which would record each of React's many calls.
+performance.now = Date.now;
