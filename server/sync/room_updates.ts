@@ -35,9 +35,10 @@ type RoomUpdateContext = {
 
 type RoomUpdates = NonNullable<SyncResponse['rooms']>;
 
-export function createAudience({requester}: Pick<SyncRequest, 'requester'>, {room, joinedUntil}: RoomRange): EventAudience {
+/** The user may be removed while the response is built, so the viewer ends where the range does. */
+export function createAudience({requester}: Pick<SyncRequest, 'requester'>, {room, upTo}: RoomRange): EventAudience {
     const {userId, deviceId} = requester;
-    return {viewer: createUserViewer(room, userId, joinedUntil), deviceId, includesRoomId: false};
+    return {viewer: createUserViewer(room, userId, upTo), deviceId, includesRoomId: false};
 }
 
 function listRemovedState(range: RoomRange): LeftRoomUpdate['app.chancery.removed_state'] {

@@ -1,10 +1,6 @@
-import {useState} from 'react';
-import {useIntl} from 'react-intl';
-
 import Banner from '@components/banner';
 import Dialog from '@components/dialog';
 import {useAction} from '@hooks/action';
-import {COMMON_MESSAGES} from '@i18n/common_messages';
 
 import type {ActionResult} from '@utils/errors';
 import type {ReactNode} from 'react';
@@ -22,24 +18,17 @@ type Props = Confirmation & {
     children?: ReactNode;
 };
 
-/** Asks before running `onConfirm`. It closes on success, and shows a failure even if it was dismissed while the action ran. */
+/** Asks before running `onConfirm`. It closes on success, and stays open to show a failure. */
 export default function ConfirmationDialog({title, message, confirmLabel, isDestructive = false, onConfirm, onClose, children}: Props) {
-    const intl = useIntl();
     const {run, isPending, errorMessage} = useAction(onConfirm);
-    const [isDismissed, setIsDismissed] = useState(false);
 
     const confirmAction = async () => {
         const {error} = await run();
-        if (error) {
-            setIsDismissed(false);
-        } else {
+        if (!error) {
             onClose();
         }
     };
 
-    if (isDismissed) {
-        return null;
-    }
     return (
         <Dialog
             title={title}
@@ -50,8 +39,7 @@ export default function ConfirmationDialog({title, message, confirmLabel, isDest
                 isLoading: isPending,
                 onPress: () => void confirmAction(),
             }}
-            closeLabel={intl.formatMessage(isPending ? COMMON_MESSAGES.close : COMMON_MESSAGES.cancel)}
-            onClose={isPending ? () => setIsDismissed(true) : onClose}
+            onClose={onClose}
         >
             {children}
             {errorMessage !== undefined && (

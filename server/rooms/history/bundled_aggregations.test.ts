@@ -1,9 +1,18 @@
-import {expect, it} from 'vitest';
+import {expect, it, onTestFinished, vi} from 'vitest';
 
 import {MAX_CHILDREN_PER_GROUP} from '#rooms/store/aggregation_queries';
 import {createPlaintextRoom, sendEvent, sendText} from '@test/rooms/plaintext_requests';
 import {setUpRoomTests} from '@test/rooms/room_fixture';
-import {buildRoomPath, buildV1RoomPath, changeMembership, createRoom, ENCRYPTED, sendMessage, setState} from '@test/rooms/room_requests';
+import {
+    buildRoomPath,
+    buildV1RoomPath,
+    changeMembership,
+    createRoom,
+    ENCRYPTED,
+    requestSync,
+    sendMessage,
+    setState,
+} from '@test/rooms/room_requests';
 import {connectSocket} from '@test/rooms/socket_client';
 import {V3} from '@test/server/http_client';
 
@@ -82,6 +91,24 @@ it("lists an ignored user's thread without the content of its root", async ({ali
     await alice.put(`${V3}/user/${alice.userId}/account_data/m.ignored_user_list`, {ignored_users: {[bob.userId]: {}}});
 
     expect((await alice.get(buildV1RoomPath(roomId, 'threads'))).chunk.map(({content}) => content)).toEqual([{}]);
+});
+
+it('bundles no reply into a sync during which the user was removed', async ({server, alice, bob}) => {
+    const roomId = await createPlaintextRoom(alice, [bob]);
+    const rootId = await sendText(alice, roomId, 'Root');
+    await sendText(alice, roomId, 'Before the removal', buildRelation('m.thread', rootId));
+    const {events: store} = server.services.graph;
+    const listEvents = vi.spyOn(store, 'listEvents').mockImplementationOnce(async (eventIds) => {
+        await alice.post(buildRoomPath(roomId, 'kick'), {user_id: bob.userId});
+        await sendText(alice, roomId, 'After the removal', buildRelation('m.thread', rootId));
+        return store.listEvents(eventIds);
+    });
+    onTestFinished(() => listEvents.mockRestore());
+
+    const {rooms} = await requestSync(bob);
+
+    expect(rooms.join[roomId].timeline.events.find((event) => event.event_id === rootId).unsigned['m.relations']['m.thread']).
+        toMatchObject({count: 1, latest_event: {content: {body: 'Before the removal'}}});
 });
 
 it('bundles nothing on the socket', async ({alice}) => {
