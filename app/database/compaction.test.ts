@@ -43,7 +43,7 @@ test('a database without erased text is not compacted', async () => {
     const {database, onVacuum} = await openTestDatabase();
     await database.write((transaction) => storeSyncToken(transaction, 'token'));
 
-    await database.compactIfDue();
+    await database.compactIfDue('idle');
 
     expect(onVacuum).not.toHaveBeenCalled();
 });
@@ -52,9 +52,9 @@ test('one erasure leads to one compaction', async () => {
     const {database, eraseText, onVacuum} = await openTestDatabase();
     await eraseText();
 
-    await database.compactIfDue();
+    await database.compactIfDue('idle');
     vi.setSystemTime(Date.now() + HOUR_MS);
-    await database.compactIfDue();
+    await database.compactIfDue('idle');
 
     expect(onVacuum).toHaveBeenCalledTimes(1);
 });
@@ -62,14 +62,14 @@ test('one erasure leads to one compaction', async () => {
 test.each([['advances', HOUR_MS], ['is set back', -HOUR_MS]])('a second compaction waits until the clock %s', async (_name, offsetMs) => {
     const {database, eraseText, onVacuum} = await openTestDatabase();
     await eraseText();
-    await database.compactIfDue();
+    await database.compactIfDue('idle');
     await eraseText();
 
-    await database.compactIfDue();
+    await database.compactIfDue('idle');
     expect(onVacuum).toHaveBeenCalledTimes(1);
 
     vi.setSystemTime(Date.now() + offsetMs);
-    await database.compactIfDue();
+    await database.compactIfDue('idle');
     expect(onVacuum).toHaveBeenCalledTimes(2);
 });
 
@@ -79,13 +79,13 @@ test('a failed compaction is repeated only after the interval', async () => {
     onVacuum.mockImplementationOnce(() => {
         throw new Error('database or disk is full');
     });
-    await expect(database.compactIfDue()).rejects.toThrow('disk is full');
+    await expect(database.compactIfDue('idle')).rejects.toThrow('disk is full');
 
-    await database.compactIfDue();
+    await database.compactIfDue('idle');
     expect(onVacuum).toHaveBeenCalledTimes(1);
 
     vi.setSystemTime(Date.now() + HOUR_MS);
-    await database.compactIfDue();
+    await database.compactIfDue('idle');
     expect(onVacuum).toHaveBeenCalledTimes(2);
 });
 
@@ -93,10 +93,10 @@ test('an erasure that starts during a compaction leads to another', async () => 
     const {database, eraseText, onVacuum} = await openTestDatabase();
     await eraseText();
     onVacuum.mockImplementationOnce(eraseText);
-    await database.compactIfDue();
+    await database.compactIfDue('idle');
 
     vi.setSystemTime(Date.now() + HOUR_MS);
-    await database.compactIfDue();
+    await database.compactIfDue('idle');
 
     expect(onVacuum).toHaveBeenCalledTimes(2);
 });
@@ -106,11 +106,17 @@ test('the migration schedules a compaction of a database that has synced', async
     await database.write((transaction) => storeSyncToken(transaction, 'token'));
     await connection.executeScript(`DROP TABLE compaction; ${compactionMigration}`);
 
-    await database.compactIfDue();
+    await database.compactIfDue('idle');
 
     expect(onVacuum).toHaveBeenCalledTimes(1);
 });
 
-test.each([[6_000_000, 1], [60_000_000, 10], [1_000_000_000, 24]])('the interval for %i bytes is %i h', (sizeBytes, hourCount) => {
-    expect(getCompactionIntervalMs(sizeBytes)).toBe(hourCount * HOUR_MS);
+test.each([
+    [6_000_000, 'idle', 1],
+    [60_000_000, 'idle', 10],
+    [1_000_000_000, 'idle', 24],
+    [6_000_000, 'background', 1],
+    [60_000_000, 'background', 168],
+])('the interval for %i bytes and the trigger %s is %i h', (sizeBytes, trigger, hourCount) => {
+    expect(getCompactionIntervalMs(sizeBytes, trigger)).toBe(hourCount * HOUR_MS);
 });

@@ -6,7 +6,7 @@ import {Mutex} from 'async-mutex';
 import {AppError} from '@utils/errors';
 import {logWarning} from '@utils/log';
 
-import {compactIfDue, markCompactionPending} from './compaction';
+import {compactIfDue, markCompactionPending, type CompactionTrigger} from './compaction';
 import {applyMigrations} from './migrations';
 import {Reader, Transaction} from './transaction';
 
@@ -61,8 +61,8 @@ export class Database {
     }
 
     /** Removes the remaining copies of erased text. Other operations wait meanwhile, for seconds in a large database. */
-    compactIfDue(): Promise<void> {
-        return this.runExclusive(() => compactIfDue(this.connection));
+    compactIfDue(trigger: CompactionTrigger): Promise<void> {
+        return this.runExclusive(() => compactIfDue(this.connection, trigger));
     }
 
     /** `hook` runs last in every transaction, to update the rows that derive from its changes. */

@@ -3,6 +3,7 @@ import {hasOngoingCall} from '@voice/managers/voice_services';
 
 import {createSessionTask} from './session_task';
 
+import type {CompactionTrigger} from '@database/compaction';
 import type {Session, SessionContext} from '@typings/session';
 
 type CompactionContext = SessionContext & Pick<Session, 'calls' | 'voice'>;
@@ -35,11 +36,13 @@ function watchUserActivity({database, store}: SessionContext, onActivity: () => 
  */
 export function startIdleCompaction(session: CompactionContext): void {
     const {database, signal, store} = session;
-    const task = createSessionTask('Compacting the database', signal, async () => {
+    const createTask = (trigger: CompactionTrigger) => createSessionTask('Compacting the database', signal, async () => {
         if (!await isBusy(session)) {
-            await database.compactIfDue();
+            await database.compactIfDue(trigger);
         }
     });
+    const idleTask = createTask('idle');
+    const backgroundTask = createTask('background');
 
     let wasUserActive = false;
     watchUserActivity(session, () => {
@@ -47,7 +50,7 @@ export function startIdleCompaction(session: CompactionContext): void {
     });
     const timer = setInterval(() => {
         if (!wasUserActive) {
-            task.requestRun();
+            idleTask.requestRun();
         }
         wasUserActive = false;
     }, IDLE_INTERVAL_MS);
@@ -55,7 +58,7 @@ export function startIdleCompaction(session: CompactionContext): void {
 
     store.subscribe((state, previousState) => {
         if (state.isInBackground && !previousState.isInBackground) {
-            task.requestRun();
+            backgroundTask.requestRun();
         }
     });
 }

@@ -78,7 +78,7 @@ test('a compaction keeps the timeline', async () => {
     const {app} = await startWithRedactedMessages();
     const timeline = await app.readTimeline(ROOM_ID);
 
-    await app.session.database.compactIfDue();
+    await app.session.database.compactIfDue('idle');
 
     expect(await app.readTimeline(ROOM_ID)).toEqual(timeline);
 });
