@@ -1,4 +1,7 @@
 import {createContext, type ReactNode} from 'react';
 
-/** An absolutely positioned element that must stay usable, so each overlay below the provider repeats it on top of its own content. */
-export const AlertContext = createContext<ReactNode>(null);
+/**
+ * Renders an absolutely positioned alert, which each overlay below the provider repeats on top of its own content. The alert calls
+ * `closeOverlay` before it opens a screen.
+ */
+export const AlertContext = createContext<(closeOverlay: () => void) => ReactNode>(() => null);

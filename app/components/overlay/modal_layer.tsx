@@ -18,7 +18,7 @@ const EXIT_ANIMATION = FadeOut.duration(150);
  * inside the layer must hold that value, or subscribe to it.
  */
 export default function ModalLayer({label, onClose, children}: OverlayProps) {
-    const alert = use(AlertContext);
+    const renderAlert = use(AlertContext);
     const setOverlayCount = use(OverlayCountContext);
 
     useEffect(() => {
@@ -40,7 +40,7 @@ export default function ModalLayer({label, onClose, children}: OverlayProps) {
                 style={StyleSheet.absoluteFill}
             >
                 {children}
-                {alert}
+                {renderAlert(onClose)}
             </Animated.View>
         </Portal>
     );

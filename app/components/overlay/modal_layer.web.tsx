@@ -7,7 +7,7 @@ import type {OverlayProps} from './types';
 
 /** React Native Web's `Modal` traps focus, restores it on close, and calls `onRequestClose` on Escape. */
 export default function ModalLayer({label, onClose, children}: OverlayProps) {
-    const alert = use(AlertContext);
+    const renderAlert = use(AlertContext);
     return (
         <Modal
             transparent={true}
@@ -15,7 +15,7 @@ export default function ModalLayer({label, onClose, children}: OverlayProps) {
             onRequestClose={onClose}
         >
             {children}
-            {alert}
+            {renderAlert(onClose)}
         </Modal>
     );
 }

@@ -2,6 +2,7 @@
 // make room for it while keeping their frames, on which keyboard avoidance depends.
 
 import {useEffect, useEffectEvent, useMemo, useState, type ReactNode} from 'react';
+import {useIntl} from 'react-intl';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useShallow} from 'zustand/react/shallow';
@@ -12,6 +13,7 @@ import {useCallStore} from '@calls/hooks';
 import {AlertContext} from '@components/overlay/alert_context';
 import {useSession} from '@context/session';
 import {DarkThemeProvider} from '@context/theme';
+import {useAnnouncement} from '@hooks/announcement';
 import {useIsWideLayout} from '@hooks/wide_layout';
 
 import IncomingCallCard from './incoming_call_card';
@@ -38,6 +40,7 @@ const styles = StyleSheet.create({
 });
 
 export default function CallLayout({focusedRouteName, onOpenScreen, children}: Props) {
+    const intl = useIntl();
     const session = useSession();
     const isWide = useIsWideLayout();
     const insets = useSafeAreaInsets();
@@ -48,6 +51,9 @@ export default function CallLayout({focusedRouteName, onOpenScreen, children}: P
     const contentInsets = useMemo(() => (hasBar ? {...insets, top: Math.max(barHeight, insets.top)} : insets), [hasBar, barHeight, insets]);
     const partyId = call?.partyId;
     const dismissalDelayMs = call?.outcome && DISMISSAL_DELAYS_MS[call.outcome.reason];
+
+    const lastRing = rings.at(-1);
+    useAnnouncement(lastRing && intl.formatMessage({id: 'calls.incoming.announcement', defaultMessage: '{name} is calling'}, {name: lastRing.callerName}));
 
     const showNewCall = useEffectEvent(() => {
         Keyboard.dismiss();
@@ -64,13 +70,14 @@ export default function CallLayout({focusedRouteName, onOpenScreen, children}: P
         return () => clearTimeout(timer);
     }, [session, dismissalDelayMs]);
 
-    const ringCards = rings.length > 0 && (
+    const renderRings = (closeOverlay?: () => void) => rings.length > 0 && (
         <DarkThemeProvider>
             <View style={[styles.rings, isWide ? styles.wideRings : styles.narrowRings, {top: contentInsets.top + MARGIN}]}>
                 {rings.map((ring) => (
                     <IncomingCallCard
                         key={ring.eventId}
                         ring={ring}
+                        onRespond={closeOverlay}
                         onVerify={focusedRouteName === 'VerifyDevice' ? undefined : () => onOpenScreen('VerifyDevice')}
                     />
                 ))}
@@ -80,7 +87,7 @@ export default function CallLayout({focusedRouteName, onOpenScreen, children}: P
 
     return (
         <View style={styles.layout}>
-            {ringCards}
+            {renderRings()}
             {hasBar && (
                 <DarkThemeProvider>
                     <OngoingCallBar
@@ -90,7 +97,7 @@ export default function CallLayout({focusedRouteName, onOpenScreen, children}: P
                     />
                 </DarkThemeProvider>
             )}
-            <AlertContext value={ringCards}>
+            <AlertContext value={renderRings}>
                 <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
             </AlertContext>
         </View>

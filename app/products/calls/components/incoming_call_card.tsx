@@ -12,7 +12,6 @@ import {MAX_BAR_FONT_SCALE} from '@constants/typography';
 import {useHasLargeText} from '@context/font_scale';
 import {useSession} from '@context/session';
 import {createStylesHook} from '@context/theme';
-import {useAnnouncement} from '@hooks/announcement';
 
 import RoundButton from './round_button';
 
@@ -20,6 +19,9 @@ import type {IncomingRing} from '@calls/types';
 
 type Props = {
     ring: IncomingRing;
+
+    /** Called when Answer or Verify is pressed, each of which opens a screen. */
+    onRespond?: () => void;
 
     /** Absent while the person is already verifying the device. */
     onVerify?: () => void;
@@ -39,14 +41,22 @@ const useStyles = createStylesHook((theme) => ({
     largeTexts: {minWidth: '70%'},
 }));
 
-export default function IncomingCallCard({ring, onVerify}: Props) {
+export default function IncomingCallCard({ring, onRespond, onVerify}: Props) {
     const intl = useIntl();
     const styles = useStyles();
     const hasLargeText = useHasLargeText();
     const session = useSession();
     const isUnverified = useStore(session.store, (state) => state.trust?.isVerified === false);
     const description = ring.isVideo ? intl.formatMessage({id: 'calls.incoming.video', defaultMessage: 'Incoming video call'}) : intl.formatMessage({id: 'calls.incoming', defaultMessage: 'Incoming call'});
-    useAnnouncement(intl.formatMessage({id: 'calls.incoming.announcement', defaultMessage: '{name} is calling'}, {name: ring.callerName}));
+
+    const answerRing = () => {
+        onRespond?.();
+        return answerCall(session, ring);
+    };
+    const startVerification = () => {
+        onRespond?.();
+        onVerify?.();
+    };
 
     return (
         <View
@@ -86,7 +96,7 @@ export default function IncomingCallCard({ring, onVerify}: Props) {
                         icon={ring.isVideo ? 'video' : 'phone'}
                         label={intl.formatMessage({id: 'calls.answer', defaultMessage: 'Answer'})}
                         tone='accept'
-                        onPress={() => answerCall(session, ring)}
+                        onPress={answerRing}
                     />
                 )}
             </View>
@@ -94,7 +104,7 @@ export default function IncomingCallCard({ring, onVerify}: Props) {
                 <Button
                     icon='shield-check-outline'
                     label={intl.formatMessage({id: 'calls.verify_to_answer', defaultMessage: 'Verify to answer'})}
-                    onPress={onVerify}
+                    onPress={startVerification}
                 />
             )}
         </View>
