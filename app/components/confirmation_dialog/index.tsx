@@ -18,7 +18,7 @@ type Props = Confirmation & {
     children?: ReactNode;
 };
 
-/** Asks before running `onConfirm`. It closes on success, and stays open to show a failure. */
+/** Asks before running `onConfirm`. It stays open while that runs and to show a failure, and closes on success. */
 export default function ConfirmationDialog({title, message, confirmLabel, isDestructive = false, onConfirm, onClose, children}: Props) {
     const {run, isPending, errorMessage} = useAction(onConfirm);
 
@@ -39,6 +39,7 @@ export default function ConfirmationDialog({title, message, confirmLabel, isDest
                 isLoading: isPending,
                 onPress: () => void confirmAction(),
             }}
+            isLocked={isPending}
             onClose={onClose}
         >
             {children}

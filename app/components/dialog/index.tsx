@@ -10,7 +10,6 @@ import {useHasLargeText} from '@context/font_scale';
 import {useIsWideLayout} from '@hooks/wide_layout';
 import {COMMON_MESSAGES} from '@i18n/common_messages';
 
-import type {OverlayProps} from '@components/overlay/types';
 import type {ComponentProps, ReactNode} from 'react';
 
 type Props = {
@@ -20,6 +19,9 @@ type Props = {
 
     /** Defaults to "Cancel". */
     closeLabel?: string;
+
+    /** True while the dialog cannot be dismissed. */
+    isLocked?: boolean;
     onClose: () => void;
     children?: ReactNode;
 };
@@ -33,18 +35,21 @@ const styles = StyleSheet.create({
     panelButtons: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8, marginTop: 12},
 });
 
-function CenteredPanel(props: OverlayProps) {
+function CenteredPanel({label, onClose, children}: ComponentProps<typeof Sheet>) {
     return (
         <FloatingPanel
-            {...props}
+            label={label}
+            onClose={onClose}
             hasScrim={true}
             style={styles.panel}
-        />
+        >
+            {children}
+        </FloatingPanel>
     );
 }
 
 /** A bottom sheet on narrow layouts and a centred modal on wide ones. It is open while it is mounted. */
-export default function Dialog({title, message, action, closeLabel, onClose, children}: Props) {
+export default function Dialog({title, message, action, closeLabel, isLocked = false, onClose, children}: Props) {
     const intl = useIntl();
     const isWide = useIsWideLayout();
     const Container = isWide ? CenteredPanel : Sheet;
@@ -55,7 +60,8 @@ export default function Dialog({title, message, action, closeLabel, onClose, chi
     return (
         <Container
             label={title}
-            onClose={onClose}
+            isLocked={isLocked}
+            onClose={isLocked ? () => undefined : onClose}
         >
             <View
                 tabIndex={takesInitialFocus ? -1 : undefined}
@@ -75,6 +81,7 @@ export default function Dialog({title, message, action, closeLabel, onClose, chi
                     <Button
                         variant='secondary'
                         label={closeLabel ?? intl.formatMessage(COMMON_MESSAGES.cancel)}
+                        disabled={isLocked}
                         onPress={onClose}
                     />
                     {action && <Button {...action} />}

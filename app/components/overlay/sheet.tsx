@@ -9,6 +9,13 @@ import {createStylesHook} from '@context/theme';
 import ModalLayer from './modal_layer';
 
 import type {OverlayProps} from './types';
+import type {ComponentProps} from 'react';
+
+type Props = OverlayProps & {
+
+    /** Turns off the gestures that slide the sheet away. */
+    isLocked?: boolean;
+};
 
 const useStyles = createStylesHook((theme) => ({
     backdrop: {backgroundColor: theme.scrim},
@@ -17,7 +24,7 @@ const useStyles = createStylesHook((theme) => ({
 }));
 
 // As a button, the backdrop would take the initial focus. Escape, Back and VoiceOver's escape gesture close the sheet.
-function SheetBackdrop({style, ...props}: BottomSheetBackdropProps) {
+function SheetBackdrop({style, ...props}: ComponentProps<typeof BottomSheetBackdrop>) {
     const styles = useStyles();
     return (
         <BottomSheetBackdrop
@@ -33,13 +40,22 @@ function SheetBackdrop({style, ...props}: BottomSheetBackdropProps) {
     );
 }
 
+function LockedBackdrop(props: BottomSheetBackdropProps) {
+    return (
+        <SheetBackdrop
+            {...props}
+            pressBehavior='none'
+        />
+    );
+}
+
 // The library's own handle, background and container are announced as sliders.
 function SheetHandle() {
     return <View style={useStyles().handle} />;
 }
 
 /** The sheet is `detached` so that its container does not clip: a browser would scroll a clipping container to the focused item. */
-export default function Sheet({label, onClose, children}: OverlayProps) {
+export default function Sheet({label, isLocked = false, onClose, children}: Props) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const keyboardHeight = useKeyboardState((state) => state.height);
@@ -55,9 +71,9 @@ export default function Sheet({label, onClose, children}: OverlayProps) {
                 accessibilityLabel={null}
                 detached={true}
                 enableOverDrag={false}
-                enablePanDownToClose={true}
+                enablePanDownToClose={!isLocked}
                 topInset={insets.top}
-                backdropComponent={SheetBackdrop}
+                backdropComponent={isLocked ? LockedBackdrop : SheetBackdrop}
                 backgroundComponent={null}
                 handleComponent={SheetHandle}
                 onClose={onClose}
