@@ -84,9 +84,11 @@ test('a refused message can be retried', async ({server, borrowDevice}) => {
     const [alice, moderator] = await Promise.all([borrowDevice('Alice Archer'), server.createAccount('Mona Moss')]);
     const roomId = await createUnencryptedRoom(moderator, 'Announcements', [alice.account]);
     const powerLevelsPath = `${V3}/rooms/${roomId}/state/m.room.power_levels/`;
-    await moderator.put(powerLevelsPath, {events_default: 50});
     await alice.openRoom('Announcements');
+    await alice.setOffline(true);
     await alice.queueMessage('hello');
+    await moderator.put(powerLevelsPath, {events_default: 50});
+    await alice.setOffline(false);
     await expect(alice.getMessage('hello')).toContainText("Not sent. You don't have permission");
 
     await moderator.put(powerLevelsPath, {events_default: 0});

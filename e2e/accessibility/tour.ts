@@ -175,7 +175,9 @@ export async function visitVerification(app: AppPage, firstDevice: SignedInApp, 
     await app.getButton('They match').click({trial: true});
     await inspect('VerifyDevice, emoji');
     await app.getButton("They don't match").press('Enter');
-    await app.page.getByRole('dialog', {name: 'Verification failed'}).getByRole('button', {name: 'Close'}).press('Enter');
+    for (const {page} of [app, firstDevice]) {
+        await page.getByRole('dialog', {name: 'Verification failed'}).getByRole('button', {name: 'Close'}).press('Enter');
+    }
     await app.skipVerification();
     await inspect('Chats, unverified');
 }
