@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 
 import {defineConfig} from 'vitest/config';
@@ -22,7 +23,7 @@ export default defineConfig({
         env: {NODE_COMPILE_CACHE: path.resolve(import.meta.dirname, '.cache/node')},
 
         // Each test file starts its own servers, and a stock PostgreSQL allows 100 connections.
-        maxWorkers: 3,
+        maxWorkers: Math.min(availableParallelism(), 3),
         sequence: {sequencer: SlowFirstSequencer},
         projects: [
             {
@@ -34,9 +35,6 @@ export default defineConfig({
 
                     // A worker loads the server and the app once for all its files, so a test must restore any global that it changes.
                     isolate: false,
-
-                    // Such a worker holds about 200 MB, which every full garbage collection marks again.
-                    execArgv: ['--heap-growing-percent=300'],
                     globalSetup: 'test/server/global_setup.ts',
                 },
             },
