@@ -54,11 +54,16 @@ export type HistoryMethods = {
 
     /** Returns the signed replacement of `published`, or null if it is current or this device lacks the master key. */
     signGrants: (params: {roomId: string; published?: JsonObject}) => Promise<JsonObject | null>;
+
+    /** Returns the newest offer of each room and sender. Completing it reveals the previous one. */
     listBundleOffers: (params: null) => Promise<BundleOffer[]>;
 
     /** Returns false while the identity of `senderId` has changed without acknowledgement. */
     acceptsBundlesFrom: (senderId: string) => Promise<boolean>;
 
-    /** Imports `ciphertext`, in base64, and deletes `offer`. An invalid or absent bundle only deletes it. */
+    /**
+     * Imports `ciphertext`, in base64, and deletes `offer`. An invalid or absent bundle only deletes it.
+     * Does nothing if its sender has made a newer offer for the room, which must be completed first.
+     */
     completeBundleOffer: (params: {offer: BundleOffer; ciphertext?: string}) => Promise<void>;
 };

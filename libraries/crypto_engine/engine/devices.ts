@@ -26,6 +26,15 @@ export async function listCrossSignedDeviceIds(machine: OlmMachine, userId: stri
     return deviceIds;
 }
 
+export async function isCrossSignedDeviceKey(machine: OlmMachine, userId: string, curve25519Key: string): Promise<boolean> {
+    let isCrossSigned = false;
+    for (using device of await getDevices(machine, userId)) {
+        using key = device.curve25519Key;
+        isCrossSigned ||= key?.toBase64() === curve25519Key && device.isCrossSignedByOwner();
+    }
+    return isCrossSigned;
+}
+
 /** Returns whether `userId` has a device to which room keys are sent (see `encryption.ts`). */
 export async function hasRecipientDevice(machine: OlmMachine, userId: string): Promise<boolean> {
     if ((await listCrossSignedDeviceIds(machine, userId)).length > 0) {

@@ -41,7 +41,7 @@ type EngineState = {
     methods: EngineMethods;
 };
 
-function parseStoreKey(storeKey: string): Uint8Array {
+function parseStoreKey(storeKey: string): Uint8Array<ArrayBuffer> {
     if (!(/^[0-9a-f]{64}$/i).test(storeKey)) {
         throw new Error('storeKey must consist of 64 hexadecimal digits');
     }
@@ -109,7 +109,8 @@ export function createEngine(storeName: string): CryptoPort {
         const deviceTracker = new DeviceTracker(machine, trackedUserStore);
         updateCollector.observeMachine(machine);
         const recipientCache = new RecipientCache(machine, historyStore);
-        const methods = createMethods({machine, pinStore, historyStore, deviceTracker, updateCollector}, recipientCache);
+        const storeKey = parseStoreKey(account.storeKey);
+        const methods = createMethods({machine, pinStore, historyStore, storeKey, deviceTracker, updateCollector}, recipientCache);
         state = {machine, pinStore, historyStore, trackedUserStore, recipientCache, methods};
     }
 

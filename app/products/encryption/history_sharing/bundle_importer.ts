@@ -45,12 +45,22 @@ export class BundleImporter {
 
     /** Imports the bundles for the rooms in which the account has one of `memberships`. */
     async importOffers(memberships: Membership[]): Promise<void> {
+        let hasImported = true;
+        while (hasImported) {
+            hasImported = await this.importNewestOffers(memberships);
+        }
+    }
+
+    /** Resolves with false if no offer could be imported. */
+    private async importNewestOffers(memberships: Membership[]): Promise<boolean> {
+        let hasImported = false;
         this.offers = await this.session.encryption.services.engine.call('listBundleOffers', null);
         await runForEach(this.offers, async (offer) => {
-            if (await this.isOfferDue(offer, memberships)) {
-                await this.importOffer(offer);
+            if (await this.isOfferDue(offer, memberships) && await this.importOffer(offer)) {
+                hasImported = true;
             }
         });
+        return hasImported;
     }
 
     private async isOfferDue({roomId, senderId}: BundleOffer, memberships: Membership[]): Promise<boolean> {
@@ -66,15 +76,17 @@ export class BundleImporter {
     }
 
     /** The engine authenticates the sending device against the sender's identity, so their keys must be current. */
-    private async importOffer(offer: BundleOffer): Promise<void> {
+    private async importOffer(offer: BundleOffer): Promise<boolean> {
         const {engine, keyExchange} = this.session.encryption.services;
         const [unreachableServerName] = await keyExchange.queryKeys([offer.senderId]);
         if (unreachableServerName !== undefined) {
             throw new AppError('remote_unreachable', `Cannot fetch device keys from ${unreachableServerName}`);
         }
-        if (await engine.call('acceptsBundlesFrom', offer.senderId)) {
+        const isAccepted = await engine.call('acceptsBundlesFrom', offer.senderId);
+        if (isAccepted) {
             await engine.call('completeBundleOffer', {offer, ciphertext: await this.downloadBundle(offer.mxcUri)});
         }
+        return isAccepted;
     }
 
     /** Resolves with undefined if the bundle can never be imported. */

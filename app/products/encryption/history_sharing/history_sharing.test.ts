@@ -1,8 +1,10 @@
+import {toByteArray} from 'base64-js';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
 import {openRoom} from '@actions/local/timeline';
 import {inviteToRoom} from '@actions/remote/rooms';
 import {signOut} from '@actions/remote/session';
+import {uploadBytes} from '@client/rest/media';
 import {finishBackup} from '@encryption/recovery/actions';
 import {startSignedInApp} from '@test/app/app_fixture';
 import {unwrapResult} from '@test/app/results';
@@ -14,8 +16,12 @@ import {V3} from '@test/server/http_client';
 
 import {KEY_GRANTS_TYPE} from './bundle_sender';
 
+import type {EncryptedEvent} from '@chancery/crypto-engine/types';
+import type {HeadlessApp} from '@test/app/headless_app';
 import type {TestServer} from '@test/server/test_server';
 import type {TestUser} from '@test/server/test_user';
+
+type KeyOffer = {owner: HeadlessApp; sender?: HeadlessApp; ben: HeadlessApp; ciphertexts: EncryptedEvent[]};
 
 let network: TestNetwork;
 let home: TestServer;
@@ -83,6 +89,87 @@ describe.each(['the same server', 'another server'])('a colleague on %s', (locat
 
         const ciphertexts = await fetchCiphertexts(adaUser, roomId);
         await expect.poll(() => decryptTexts(ben, ciphertexts)).toEqual(['Welcome']);
+    });
+});
+
+describe('a bundle that a later one from the same person replaces before its import', () => {
+    /** Uploads the keys of `ciphertexts` from `owner`, and offers them to `ben` from `sender`, whether or not it is verified. */
+    async function offerKeys({owner, sender = owner, ben, ciphertexts}: KeyOffer): Promise<void> {
+        const [{roomId}] = ciphertexts;
+        const sessionIds = ciphertexts.map(({event}) => String(event.content.session_id));
+        const delivery = {roomId, userId: ben.userId, isJoined: false, inviteGrantIds: [], sessionIds};
+        const bundle = await owner.session.encryption.services.engine.call('buildBundle', delivery);
+        const file = {...JSON.parse(bundle.encryptionInfo), url: await uploadBytes(owner.session.client, toByteArray(bundle.ciphertext))};
+
+        const {engine, keyExchange, sender: requestSender} = sender.session.encryption.services;
+        const {userId, deviceId} = ben.session.account;
+        await keyExchange.prepareRecipients([userId]);
+        const event = {type: 'm.room_key_bundle', content: {room_id: roomId, file}};
+        const content = await engine.call('encryptDeviceEvent', {address: {userId, deviceId}, event});
+        const path = `${V3}/sendToDevice/m.room.encrypted/${crypto.randomUUID()}`;
+        await requestSender.sendRequest({method: 'PUT', path, body: {messages: {[userId]: {[deviceId]: content}}}});
+    }
+
+    /** "Minutes" and "Agenda" have a room key each. Ben is invited without a grant, so he gets only what a test offers. */
+    async function inviteWithoutKeys() {
+        const {user: adaUser, app: ada, roomId} = await startAccountWithHistory(home);
+        await ada.session.encryption.discardRoomKey(roomId);
+        await deliverText(ada, roomId, 'Agenda');
+        const [minutes, agenda] = await fetchCiphertexts(adaUser, roomId);
+        const ben = await startSignedInApp(home, await home.createUser());
+        await adaUser.post(buildRoomPath(roomId, 'invite'), {user_id: ben.userId});
+        return {adaUser, ada, ben, roomId, minutes, agenda};
+    }
+
+    async function joinAndImport(app: HeadlessApp, roomId: string): Promise<void> {
+        await app.joinRoom(roomId);
+        await app.session.recovery.finishBackup();
+    }
+
+    it('is still imported after a restart', async () => {
+        const {ada, ben, roomId, minutes, agenda} = await inviteWithoutKeys();
+        await offerKeys({owner: ada, ben, ciphertexts: [minutes]});
+        await offerKeys({owner: ada, ben, ciphertexts: [agenda]});
+        await expect.poll(() => ben.session.encryption.services.engine.call('listBundleOffers', null)).toHaveLength(1);
+        await ben.restart();
+
+        await ben.joinRoom(roomId);
+        await openRoom(ben.session, roomId);
+
+        await expect.poll(() => ben.readTexts(roomId)).toEqual(['Minutes', 'Agenda']);
+    });
+
+    it('has its keys passed on with the next invite', async () => {
+        const {ada, ben, roomId, minutes, agenda} = await inviteWithoutKeys();
+        await offerKeys({owner: ada, ben, ciphertexts: [minutes]});
+        await offerKeys({owner: ada, ben, ciphertexts: [agenda]});
+        await joinAndImport(ben, roomId);
+        const cara = await startSignedInApp(home, await home.createUser());
+
+        unwrapResult(await inviteToRoom(ben.session, roomId, cara.userId));
+        await cara.joinRoom(roomId);
+
+        await expect.poll(() => decryptTexts(cara, [minutes, agenda])).toEqual(['Minutes', 'Agenda']);
+    });
+
+    it('does not erase the supplier of a key that both bundles contain', async () => {
+        const {ada, ben, roomId, minutes, agenda} = await inviteWithoutKeys();
+        await offerKeys({owner: ada, ben, ciphertexts: [minutes, agenda]});
+        await offerKeys({owner: ada, ben, ciphertexts: [agenda]});
+
+        await joinAndImport(ben, roomId);
+
+        expect(await ben.session.encryption.decryptEvents([agenda])).toMatchObject([{keySupplierId: ada.userId}]);
+    });
+
+    it('is ignored if an unverified device sent it', async () => {
+        const {adaUser, ada, ben, roomId, minutes, agenda} = await inviteWithoutKeys();
+        await offerKeys({owner: ada, sender: await startSignedInApp(home, adaUser), ben, ciphertexts: [minutes]});
+        await offerKeys({owner: ada, ben, ciphertexts: [agenda]});
+
+        await joinAndImport(ben, roomId);
+
+        expect(await decryptTexts(ben, [minutes, agenda])).toEqual(['Agenda']);
     });
 });
 

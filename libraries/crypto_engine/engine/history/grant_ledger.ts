@@ -31,6 +31,7 @@ export type HistoryDependencies = {
     machine: OlmMachine;
     pinStore: PinStore;
     historyStore: HistoryStore;
+    storeKey: Uint8Array<ArrayBuffer>;
     deviceTracker: DeviceTracker;
     updateCollector: UpdateCollector;
 };

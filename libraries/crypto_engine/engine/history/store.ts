@@ -3,12 +3,17 @@ import {openDB, type IDBPDatabase} from 'idb';
 import type {BundleOffer} from '../../history_messages.ts';
 import type {Grant} from './grants.ts';
 
+/** `encryptedDetails` is encrypted with the store key (see `offers.ts`). */
+export type StoredOffer = BundleOffer & {encryptedDetails: {iv: string; ciphertext: string; mac: string}};
+
 type Schema = {
     grants: Grant[];
 
     /** The recipients who had no device when the room's current key was last used. */
     deviceless_users: string[];
-    offers: BundleOffer[];
+
+    /** The offers of each sender are oldest first. */
+    offers: StoredOffer[];
 
     /** At most one: the room key with which this device last encrypted. `OlmMachine` does not reveal its age. */
     outbound_sessions: Array<{sessionId: string; createdTs: number}>;
