@@ -1,5 +1,5 @@
-// A file is a sequence of blobs in IndexedDB. The browser keeps them on disk, each append is durable by itself, and
-// joining them into one blob copies no bytes. In OPFS, a page's writes last only once the file is closed.
+// A file is a sequence of blobs in IndexedDB. The browser keeps them on disk, and each append is durable by itself. In OPFS, a page's
+// writes last only once the file is closed.
 
 import {openDB, type DBSchema, type IDBPDatabase} from 'idb';
 
@@ -47,6 +47,19 @@ async function readBytes(blob: Blob, offset: number, length: number): Promise<By
     }
 }
 
+/** Chromium can kill a tab that slices or wraps a blob from IndexedDB (crbug.com/392376370), so each is read into a new one. */
+async function joinStoredBlobs(storedBlobs: Blob[], mimeType: string): Promise<Blob> {
+    const copies: Blob[] = [];
+    try {
+        for (const storedBlob of storedBlobs) {
+            copies.push(new Blob([await storedBlob.arrayBuffer()]));
+        }
+    } catch (error) {
+        throw new AppError('file_unreadable', `Cannot read chunk ${copies.length} of ${storedBlobs.length}`, error);
+    }
+    return new Blob(copies, {type: mimeType});
+}
+
 /** Copies the bytes, because IndexedDB may store a picked file as a mere reference to the original. */
 async function importFile(uri: string, path: StoragePath): Promise<void> {
     const blob = getBlob(uri);
@@ -66,7 +79,7 @@ export const fileStorage: FileStorage = {
             return undefined;
         }
 
-        const blob = new Blob(chunks.map((chunk) => chunk.blob), {type: mimeType});
+        const blob = await joinStoredBlobs(chunks.map((chunk) => chunk.blob), mimeType);
         return {...createLocalFile(blob), readBytes: (offset, length) => readBytes(blob, offset, length)};
     },
     listFileNames: async (directory) => {
