@@ -69,7 +69,7 @@ test('an incoming message scrolls into view at the end of the timeline', async (
 });
 
 test('sending from an earlier position scrolls to the new message', async ({reader}) => {
-    await scrollUpUntil(reader, () => reader.getMessage('Entry 60').isVisible());
+    await scrollUpUntil(reader, async () => Number((await reader.readMessages())[0]?.replace('Entry ', '')) <= 60);
 
     await reader.sendMessage('Latest');
 

@@ -176,7 +176,7 @@ export async function visitVerification(app: AppPage, firstDevice: SignedInApp, 
     await inspect('VerifyDevice, emoji');
     await app.getButton("They don't match").press('Enter');
     for (const {page} of [app, firstDevice]) {
-        await page.getByRole('dialog', {name: 'Verification failed'}).getByRole('button', {name: 'Close'}).press('Enter');
+        await page.getByRole('dialog', {name: 'Verification failed'}).getByText('Close', {exact: true}).click();
     }
     await app.skipVerification();
     await inspect('Chats, unverified');
